@@ -1,0 +1,8 @@
+export const ROLES = ['user', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const LOCALES = ['tr', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+/** Shared by everyone who has not chosen a name, so that it links no two reviews. */
+export const DEFAULT_DISPLAY_NAME = 'Kiracı';

@@ -1,0 +1,96 @@
+import type { InferType } from 'yup';
+import { LOCALES, ROLES } from '../account';
+import { LENGTHS, SIGN_IN_CODE } from '../limits';
+import { cleanLine, fold } from '../text';
+import type { Endpoints } from './endpoint';
+import { changesTo, choice, fields, line, nothing, rule, tidied } from './fields';
+import { reply } from './replies';
+
+const EMAIL = /^(?=.{6,254}$)[\w%+'-]+(?:\.[\w%+'-]+)*@(?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
+// Only A to Z are lowered: İ must stay, so that the refusal can name it.
+export const email = tidied((text) => cleanLine(text).replace(/[A-Z]/g, (a) => a.toLowerCase()))
+  .test('turkish_letter', (value, context) => {
+    const letter = value?.match(/[çğıöşüÇĞİÖŞÜ]/)?.[0];
+    return !letter || context.createError({ message: 'turkish_letter', params: { letter } });
+  })
+  .test(rule<string>('invalid_email', (value) => EMAIL.test(value)))
+  .required();
+
+const code = tidied((text) => fold(text).replace(/[\s-]/g, ''))
+  .matches(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), 'invalid_code')
+  .required();
+
+const refreshToken = line(LENGTHS.token);
+
+export const user = reply.object({
+  id: reply.id,
+  displayName: reply.text,
+  role: reply.oneOf(ROLES),
+  locale: reply.oneOf(LOCALES),
+  suspended: reply.flag,
+  createdAt: reply.timestamp,
+});
+export type User = InferType<typeof user>;
+
+export const signedIn = reply.object({ accessToken: reply.text, refreshToken: reply.text, user });
+export type SignedIn = InferType<typeof signedIn>;
+
+export const accountEndpoints = {
+  requestCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Mail a sign-in code. The answer is the same for known and unknown addresses',
+    access: 'public',
+    input: fields({ email, locale: choice(LOCALES) }),
+    output: reply.object({ expiresInSeconds: reply.count }),
+    errors: ['mail_unavailable'],
+  },
+  verifyCode: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Sign in with a mailed code, creating the account if it is new',
+    access: 'public',
+    input: fields({ email, code }),
+    output: signedIn,
+    errors: ['wrong_code'],
+  },
+  refreshSession: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    input: fields({ refreshToken: refreshToken.required() }),
+    output: signedIn,
+    errors: ['sign_in_required'],
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End the sign-in of the given refresh token, or else of the Bearer token',
+    access: 'public',
+    input: fields({ refreshToken }),
+    errors: ['sign_in_required'],
+  },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'Read my account',
+    access: 'user',
+    input: nothing,
+    output: user,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change my display name or language',
+    access: 'user',
+    input: fields(
+      changesTo({
+        displayName: line(LENGTHS.displayName).required(),
+        locale: choice(LOCALES).required(),
+      }),
+    ),
+    output: user,
+  },
+} as const satisfies Endpoints;

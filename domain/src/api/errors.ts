@@ -1,0 +1,85 @@
+/**
+ * Every refusal's stable code, with its HTTP status. The app translates the codes.
+ * 401 and 403 send a person to Sign in, so no business rule uses them.
+ */
+export const ERROR_STATUS = {
+  malformed_request: 400,
+  sign_in_required: 401,
+  moderators_only: 403,
+  not_found: 404,
+  already_reviewed: 409,
+  key_reused: 409,
+  review_blocked: 409,
+  account_suspended: 409,
+  review_deleted: 410,
+  body_too_large: 413,
+  unsupported_media_type: 415,
+  invalid_input: 422,
+  wrong_code: 422,
+  rate_limited: 429,
+  server_error: 500,
+  mail_unavailable: 503,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export type FieldErrorCode =
+  | 'required'
+  | 'invalid'
+  | 'invalid_characters'
+  | 'too_short'
+  | 'too_long'
+  | 'too_small'
+  | 'too_large'
+  | 'too_many'
+  | 'invalid_email'
+  | 'turkish_letter'
+  | 'invalid_code'
+  | 'not_one_amount'
+  | 'not_positive'
+  | 'month_in_future'
+  | 'end_before_start'
+  | 'currency_required'
+  | 'unknown_district'
+  | 'outside_turkey';
+
+export interface FieldError {
+  field: string;
+  code: FieldErrorCode;
+  min?: number;
+  max?: number;
+  letter?: string;
+}
+
+export interface ProblemDetails {
+  errors?: FieldError[];
+  /** Seconds until a limit lifts. */
+  retryAfter?: number;
+  /** With `already_reviewed`: the review to edit instead. */
+  reviewId?: string;
+}
+
+/** An error reply, after RFC 9457. */
+export interface Problem extends ProblemDetails {
+  type: string;
+  title: string;
+  status: number;
+  code: ErrorCode;
+  detail?: string;
+}
+
+/** Thrown where a rule says no. The server answers it as a `Problem`. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: ProblemDetails = {},
+  ) {
+    super(code);
+  }
+}
+
+export const invalidField = (field: string, code: FieldErrorCode = 'invalid'): Refusal =>
+  new Refusal('invalid_input', { errors: [{ field, code }] });
+
+export const notFound = (): Refusal => new Refusal('not_found');

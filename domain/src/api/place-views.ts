@@ -1,0 +1,30 @@
+import type { InferType } from 'yup';
+import { PLACE_TYPES } from '../place';
+import { reply } from './replies';
+
+/** Enough to name a place. */
+export const placeAddress = reply.object({
+  id: reply.id,
+  type: reply.oneOf(PLACE_TYPES),
+  addressText: reply.text,
+  city: reply.text,
+  county: reply.text,
+  neighbourhood: reply.text,
+  floor: reply.text.nullable(),
+  unit: reply.text.nullable(),
+});
+export type PlaceAddress = InferType<typeof placeAddress>;
+
+/** A place in a list. It holds all of Place detail's header, which can so be drawn at once. */
+export const placeCard = placeAddress.shape({
+  lat: reply.number,
+  lon: reply.number,
+  approximate: reply.flag,
+  avgOverall: reply.number.nullable(),
+  avgOwner: reply.number.nullable(),
+  avgBuilding: reply.number.nullable(),
+  avgLocation: reply.number.nullable(),
+  avgFees: reply.number.nullable(),
+  reviewCount: reply.count,
+});
+export type PlaceCard = InferType<typeof placeCard>;

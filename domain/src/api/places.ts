@@ -1,0 +1,113 @@
+import type { InferType, NumberSchema } from 'yup';
+import { parseBox, TURKEY } from '../geo';
+import { LENGTHS, type Bounds } from '../limits';
+import { PLACE_SORTS, PLACE_TYPES } from '../place';
+import type { Endpoints } from './endpoint';
+import {
+  byId,
+  choice,
+  cursor,
+  fields,
+  idempotencyKey,
+  line,
+  queryNumber,
+  rule,
+  strictBoolean,
+  strictNumber,
+} from './fields';
+import { placeCard } from './place-views';
+import { pageOf, reply } from './replies';
+import { publicReview } from './review-views';
+
+export const districtName = line(LENGTHS.query);
+
+export const bbox = line(LENGTHS.query).test(
+  rule<string>('invalid', (value) => parseBox(value) !== null),
+);
+
+export const placeFilters = { type: choice(PLACE_TYPES), minRating: queryNumber().min(0).max(5) };
+
+const between = (low: number, high: number) =>
+  rule<number>('outside_turkey', (value) => value >= low && value <= high);
+
+const pointInTurkey = (number: NumberSchema) => ({
+  lat: number.test(between(TURKEY.south, TURKEY.north)).required(),
+  lon: number.test(between(TURKEY.west, TURKEY.east)).required(),
+});
+
+/** A floor or unit. People fill one that does not apply with a dash, and programs send numbers. */
+const dashForNone = (bounds: Bounds) =>
+  line(bounds)
+    .transform((value: unknown) => (Number.isInteger(value) ? String(value) : value))
+    .transform((value: unknown) =>
+      typeof value === 'string' && /^[-–—_./ ]+$/.test(value) ? null : value,
+    )
+    .nullable()
+    .default(null);
+
+export const placeFields = {
+  type: choice(PLACE_TYPES).required(),
+  addressText: line(LENGTHS.address).required(),
+  city: districtName.required(),
+  county: districtName.required(),
+  neighbourhood: districtName.required(),
+  floor: dashForNone(LENGTHS.floor),
+  unit: dashForNone(LENGTHS.unit),
+  ...pointInTurkey(strictNumber()),
+  approximate: strictBoolean(),
+};
+
+export const placeDetail = placeCard.shape({ reviews: pageOf(publicReview) });
+export type PlaceDetail = InferType<typeof placeDetail>;
+
+const nearbyPlace = placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag });
+export type NearbyPlace = InferType<typeof nearbyPlace>;
+
+export const placeEndpoints = {
+  searchPlaces: {
+    method: 'GET',
+    path: '/places',
+    summary: 'List places by district or bounding box',
+    access: 'public',
+    input: fields({
+      city: districtName,
+      county: districtName,
+      neighbourhood: districtName,
+      bbox,
+      ...placeFilters,
+      sort: choice(PLACE_SORTS),
+      cursor,
+    }),
+    output: pageOf(placeCard),
+  },
+  createPlace: {
+    method: 'POST',
+    path: '/places',
+    summary: 'Add a place. A retry with the same key gives the same place',
+    access: 'writer',
+    input: fields({ idempotencyKey, ...placeFields }),
+    output: placeCard,
+    creates: true,
+  },
+  listNearbyPlaces: {
+    method: 'GET',
+    path: '/places/nearby',
+    summary: 'List every place within 30 m, those of the same type and unit first',
+    access: 'public',
+    input: fields({
+      ...pointInTurkey(queryNumber()),
+      type: choice(PLACE_TYPES),
+      unit: placeFields.unit,
+    }),
+    output: pageOf(nearbyPlace),
+  },
+  getPlace: {
+    method: 'GET',
+    path: '/places/{id}',
+    summary: 'Read a place and its first reviews. A merged place answers as the one it joined',
+    access: 'public',
+    input: byId,
+    output: placeDetail,
+    errors: ['not_found'],
+  },
+} as const satisfies Endpoints;

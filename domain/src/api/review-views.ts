@@ -1,0 +1,46 @@
+import type { InferType } from 'yup';
+import { CURRENCIES } from '../amount';
+import { REVIEW_STATUSES } from '../review';
+import { placeAddress } from './place-views';
+import { reply } from './replies';
+
+/** What every view shares. A reply holds only the fields of its view, whatever was selected. */
+export const reviewBase = reply.object({
+  id: reply.id,
+  placeId: reply.id,
+  overall: reply.count,
+  owner: reply.count,
+  building: reply.count,
+  location: reply.count,
+  fees: reply.count,
+  title: reply.text,
+  body: reply.text,
+  rent: reply.number.nullable(),
+  currency: reply.oneOf(CURRENCIES).nullable(),
+  rentYear: reply.count.nullable(),
+  verified: reply.flag,
+  helpfulCount: reply.count,
+  createdAt: reply.timestamp,
+  editedAt: reply.timestamp.nullable(),
+});
+
+/** Years instead of months, and days instead of moments: finer ones would point to a person. */
+export const publicReview = reviewBase.shape({
+  displayName: reply.text,
+  tenancyStartYear: reply.count,
+  tenancyEndYear: reply.count.nullable(),
+});
+export type PublicReview = InferType<typeof publicReview>;
+
+export const ownReview = reviewBase.shape({
+  tenancyStart: reply.text,
+  tenancyEnd: reply.text.nullable(),
+  status: reply.oneOf(REVIEW_STATUSES),
+  removalReason: reply.text.nullable(),
+  /** An appeal was denied, so the removal stands for good. */
+  final: reply.flag,
+  /** After a merge another review by this author counts for the place. */
+  superseded: reply.flag,
+  place: placeAddress,
+});
+export type OwnReview = InferType<typeof ownReview>;

@@ -1,0 +1,28 @@
+import type { Point } from '../geo';
+
+export interface County extends Point {
+  name: string;
+}
+
+export interface City extends Point {
+  name: string;
+  counties: County[];
+}
+
+/** Neighbourhood names by city and county, in Turkish order. */
+export type Neighbourhoods = Record<string, Record<string, string[]>>;
+
+export interface District {
+  city: string;
+  county: string;
+  neighbourhood: string;
+}
+
+export const DISTRICT_LEVELS = ['city', 'county', 'neighbourhood'] as const;
+export type DistrictLevel = (typeof DISTRICT_LEVELS)[number];
+
+/** A district chosen down to any level. */
+export type DistrictChoice = { [Level in DistrictLevel]?: string | null };
+
+export const districtLabel = ({ neighbourhood, county, city }: DistrictChoice): string =>
+  [neighbourhood, county, city].filter(Boolean).join(', ');

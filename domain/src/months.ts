@@ -1,0 +1,18 @@
+import { HOUR } from './limits';
+
+/** `YYYY-MM`. Never a Date, so that no time zone can shift it; it also sorts as text. */
+export type Month = string;
+
+export const MONTH_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])$/;
+export const EARLIEST_MONTH: Month = '1950-01';
+
+/** Turkey has kept UTC+3 all year since 2016. */
+const ISTANBUL_OFFSET = 3 * HOUR;
+
+export const currentMonth = (now: Date): Month =>
+  new Date(now.getTime() + ISTANBUL_OFFSET).toISOString().slice(0, 7);
+
+export const yearOf = (month: Month): number => Number(month.slice(0, 4));
+
+export const toMonth = (year: number, monthOfYear: number): Month =>
+  `${year}-${String(monthOfYear).padStart(2, '0')}`;

@@ -1,0 +1,57 @@
+import { cleanText } from './text';
+
+export const PERSONAL_DATA_KINDS = ['phone', 'email', 'iban', 'national_id'] as const;
+export type PersonalDataKind = (typeof PERSONAL_DATA_KINDS)[number];
+
+export interface PersonalData {
+  kind: PersonalDataKind;
+  text: string;
+}
+
+const GAP = '[ .()/\\-‐–]{0,3}';
+const PHONE_FORMS = [
+  `(?:\\+ ?|(?<![.,])00)[1-9](?:${GAP}\\d){9,13}`,
+  `(?:90|0)${GAP}[2-58]\\d{2}(?:${GAP}\\d){7}`,
+  `0${GAP}5(?:${GAP}\\d){9}`,
+  // Without the leading 0, only a phone number's own grouping tells it from a run of prices.
+  `(?!\\d{3}\\.000[ -])5\\d{2}${GAP}\\d{3}${GAP}\\d{2}${GAP}\\d{2}`,
+  `[2-48]\\d{2}${GAP}\\d{3}[ .-]\\d{2}[ .-]\\d{2}`,
+];
+
+const DATE = /(?<![\d.])(?:0?[1-9]|[12]\d|3[01])([./-])(?:0?[1-9]|1[0-2])\1(?:19|20)\d{2}(?!\d)/g;
+
+function hasNationalIdCheckDigits(text: string): boolean {
+  const sum = (...positions: number[]) =>
+    positions.reduce((total, position) => total + Number(text[position]), 0);
+  const odd = sum(0, 2, 4, 6, 8);
+  const even = sum(1, 3, 5, 7);
+  return (odd * 7 + even * 9) % 10 === sum(9) && (odd + even + sum(9)) % 10 === sum(10);
+}
+
+/** Longest first: what one detector finds is blanked, so an IBAN is not also a phone number. */
+const DETECTORS: { kind: PersonalDataKind; pattern: RegExp; confirm?(text: string): boolean }[] = [
+  {
+    kind: 'email',
+    pattern: /[\wçğıöşüİ.+-]{1,64}(?:@| ?[([]at[)\]] ?)[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/gi,
+  },
+  { kind: 'iban', pattern: /TR(?:[\s-]{0,2}\d){24}/gi },
+  {
+    kind: 'national_id',
+    pattern: /(?<![\d+])[1-9]\d{10}(?!\d)/g,
+    confirm: hasNationalIdCheckDigits,
+  },
+  { kind: 'phone', pattern: new RegExp(`(?<!\\d)(?:${PHONE_FORMS.join('|')})(?!\\d)`, 'g') },
+];
+
+export function findPersonalData(text: string): PersonalData[] {
+  const found: PersonalData[] = [];
+  let rest = cleanText(text).normalize('NFKC').replace(DATE, '|');
+  for (const detector of DETECTORS) {
+    rest = rest.replace(detector.pattern, (match) => {
+      if (detector.confirm?.(match) === false) return match;
+      found.push({ kind: detector.kind, text: match });
+      return '|';
+    });
+  }
+  return found;
+}
