@@ -1,0 +1,19 @@
+import { API_PREFIX } from '@rental/domain';
+import type { Services } from '../infra/services';
+import { startServer } from '../start';
+
+/** Serves until the process is told to stop. */
+export async function runServer(services: Services) {
+  const { DATABASE_URL, DATA_DIR, SMTP_URL } = services.settings;
+  const { url, stop } = await startServer(services);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+
+  console.log(`
+Rental Review Community is running.
+
+  Web app   ${url}
+  API       ${url}${API_PREFIX}
+  Database  ${DATABASE_URL ? 'Postgres at DATABASE_URL' : `embedded, in ${DATA_DIR}`}
+  Mail      ${SMTP_URL ? 'sent through SMTP_URL' : 'printed here, sign-in codes included'}
+`);
+}

@@ -1,0 +1,3 @@
+export { getMe, updateMe } from './me';
+export { refreshSession, signOut } from './sessions';
+export { requestCode, verifyCode } from './sign-in-codes';

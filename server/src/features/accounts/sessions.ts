@@ -1,0 +1,81 @@
+import { hash } from 'node:crypto';
+import { DAY, Refusal, type SignedIn, type User } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
+import { randomToken } from '../../infra/secret';
+import type { Services } from '../../infra/services';
+import { after } from '../../infra/time';
+import { authenticate, findSignedInUser } from './authenticate';
+
+export const SESSION_IDLE_LIMIT = 60 * DAY;
+
+const hashOf = (refreshToken: string) => hash('sha256', refreshToken, 'base64url');
+
+const sessionOf = (db: Db, tokenHash: string) =>
+  db
+    .selectFrom('refreshTokens')
+    .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
+    .select('sessions.id')
+    .where('hash', '=', tokenHash);
+
+async function issueTokens(
+  { tokens, now }: Services,
+  trx: Db,
+  { sessionId, ...user }: User & { sessionId: string },
+  parentHash: string | null,
+): Promise<SignedIn> {
+  const refreshToken = randomToken();
+  await trx
+    .insertInto('refreshTokens')
+    .values({ hash: hashOf(refreshToken), sessionId, parentHash, createdAt: now() })
+    .execute();
+  const accessToken = await tokens.sign({ sub: user.id, role: user.role, sid: sessionId });
+  return { accessToken, refreshToken, user };
+}
+
+export async function startSession(services: Services, trx: Db, user: User): Promise<SignedIn> {
+  const { id } = await trx
+    .insertInto('sessions')
+    .values({ userId: user.id, lastUsedAt: services.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return issueTokens(services, trx, { ...user, sessionId: id }, null);
+}
+
+export const refreshSession: Handler<'refreshSession'> = async (services, { refreshToken }) => {
+  const { db, now } = services;
+  const tokenHash = hashOf(refreshToken);
+
+  const signedIn = await db.transaction().execute(async (trx) => {
+    const session = await sessionOf(trx, tokenHash)
+      .select(['parentHash', 'lastUsedHash', 'lastUsedAt'])
+      .forUpdate('sessions')
+      .executeTakeFirst();
+    if (!session) return null;
+
+    // The last token used may come again, as its reply may have been lost. An older one was copied.
+    const isCurrent = [tokenHash, session.parentHash].includes(session.lastUsedHash);
+    const [user] = await findSignedInUser(trx, { sessionId: session.id });
+    if (!user || !isCurrent || now() > after(session.lastUsedAt, SESSION_IDLE_LIMIT)) {
+      await trx.deleteFrom('sessions').where('id', '=', session.id).execute();
+      return null;
+    }
+    await trx
+      .updateTable('sessions')
+      .set({ lastUsedHash: tokenHash, lastUsedAt: now() })
+      .where('id', '=', session.id)
+      .execute();
+    return issueTokens(services, trx, user, tokenHash);
+  });
+
+  if (!signedIn) throw new Refusal('sign_in_required');
+  return signedIn;
+};
+
+export const signOut: Handler<'signOut'> = async (services, { refreshToken }, { request }) => {
+  const { db } = services;
+  const session = refreshToken
+    ? sessionOf(db, hashOf(refreshToken))
+    : (await authenticate(services, request.headers.authorization)).sessionId;
+  await db.deleteFrom('sessions').where('id', '=', session).execute();
+};

@@ -1,0 +1,39 @@
+import type { Generated } from 'kysely';
+import type { Locale, Role } from '@rental/domain';
+import type { Timestamp } from '../../infra/database/tables';
+
+declare module '../../infra/database/tables' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      email: string | null;
+      displayName: string;
+      role: Generated<Role>;
+      locale: Locale;
+      pushToken: string | null;
+      createdAt: Timestamp;
+      suspendedAt: Timestamp | null;
+      deletedAt: Timestamp | null;
+    };
+    signInCodes: {
+      id: Generated<string>;
+      emailHash: string;
+      codeHash: string;
+      locale: Locale;
+      wrongGuesses: Generated<number>;
+      createdAt: Timestamp;
+    };
+    sessions: {
+      id: Generated<string>;
+      userId: string;
+      lastUsedHash: string | null;
+      lastUsedAt: Timestamp;
+    };
+    refreshTokens: {
+      hash: string;
+      sessionId: string;
+      parentHash: string | null;
+      createdAt: Timestamp;
+    };
+  }
+}

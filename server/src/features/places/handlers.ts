@@ -1,0 +1,2 @@
+export { createPlace } from './create-place';
+export { listNearbyPlaces } from './nearby-places';

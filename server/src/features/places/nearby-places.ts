@@ -1,0 +1,40 @@
+import {
+  boxAround,
+  distanceMetres,
+  DUPLICATE_RADIUS_METRES,
+  isSameUnit,
+  type Point,
+} from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { wholeList } from '../../infra/database/paging';
+import type { Db } from '../../infra/database/tables';
+import { boxText, CARD_COLUMNS, IS_LISTED, isInBox } from './place-queries';
+
+/** Listed places within a radius, nearest first. */
+export async function placesAround(db: Db, centre: Point, metres: number) {
+  const inBox = await db
+    .selectFrom('places')
+    .select(CARD_COLUMNS)
+    .where(IS_LISTED)
+    .where(isInBox(boxText(boxAround(centre, metres))))
+    .execute();
+  return inBox
+    .filter((place) => distanceMetres(place, centre) <= metres)
+    .map((place) => ({ ...place, distanceMetres: Math.round(distanceMetres(place, centre)) }))
+    .sort((a, b) => a.distanceMetres - b.distanceMetres);
+}
+
+export const listNearbyPlaces: Handler<'listNearbyPlaces'> = async (
+  { db },
+  { type, unit, ...pin },
+) => {
+  const places = await placesAround(db, pin, DUPLICATE_RADIUS_METRES);
+  return wholeList(
+    places
+      .map((place) => ({
+        ...place,
+        likelySame: type !== undefined && isSameUnit(place, { type, unit }),
+      }))
+      .sort((a, b) => Number(b.likelySame) - Number(a.likelySame)),
+  );
+};

@@ -1,0 +1,51 @@
+import { sql, type Expression } from 'kysely';
+import type { Box } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+
+export const ADDRESS_COLUMNS = [
+  'places.id',
+  'places.type',
+  'places.addressText',
+  'places.city',
+  'places.county',
+  'places.neighbourhood',
+  'places.floor',
+  'places.unit',
+] as const;
+
+export const CARD_COLUMNS = [
+  ...ADDRESS_COLUMNS,
+  'places.lat',
+  'places.lon',
+  'places.approximate',
+  'places.avgOverall',
+  'places.avgOwner',
+  'places.avgBuilding',
+  'places.avgLocation',
+  'places.avgFees',
+  'places.reviewCount',
+] as const;
+
+/** Spelled as in the partial indexes, which a parameter would not match. */
+export const IS_LISTED = sql<boolean>`places.listed`;
+
+/** A `Box` as Postgres reads one. */
+export const boxText = ({ west, south, east, north }: Box) =>
+  `(${west},${south}),(${east},${north})`;
+
+export const isInBox = (box: string | Expression<string>) =>
+  sql<boolean>`point(places.lon, places.lat) <@ ${box}::text::box`;
+
+/** The id of the place itself, or of the one it was merged into. */
+export const survivorOf = (db: Db, id: string | Expression<string>) =>
+  db
+    .selectFrom('places as asked')
+    .select((eb) => eb.fn.coalesce('asked.mergedInto', 'asked.id').as('id'))
+    .where('asked.id', '=', id);
+
+/** The place that a reader who follows a link to `id` gets. */
+export const readablePlace = (db: Db, id: string | Expression<string>) =>
+  db
+    .selectFrom('places')
+    .where('places.id', '=', survivorOf(db, id))
+    .where('places.withdrawnAt', 'is', null);

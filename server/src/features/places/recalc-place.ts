@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import { AVERAGE_OF, RATING_NAMES } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+
+const AVERAGE_COLUMNS = sql.join(RATING_NAMES.map((name) => sql.ref(AVERAGE_OF[name])));
+
+// The mean of integers is a numeric, which rounds halves up. A float would not.
+const MEANS = sql.join(RATING_NAMES.map((name) => sql`round(avg(${sql.ref(name)}), 1)`));
+
+/** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
+export async function recalcPlace(trx: Db, placeId: string) {
+  await sql`
+    update places set (${AVERAGE_COLUMNS}, review_count, last_reviewed_at) = (
+      select ${MEANS}, count(*), max(published_at)
+      from reviews where place_id = places.id and counted
+    ) where id = ${placeId}`.execute(trx);
+}

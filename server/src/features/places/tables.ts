@@ -1,0 +1,36 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { PlaceType } from '@rental/domain';
+import type { Timestamp } from '../../infra/database/tables';
+
+declare module '../../infra/database/tables' {
+  interface Tables {
+    places: {
+      id: Generated<string>;
+      type: PlaceType;
+      addressText: string;
+      city: string;
+      county: string;
+      neighbourhood: string;
+      floor: string | null;
+      unit: string | null;
+      lat: number;
+      lon: number;
+      approximate: Generated<boolean>;
+      createdBy: string | null;
+      idempotencyKey: string | null;
+      createdAt: Timestamp;
+      mergedInto: string | null;
+      withdrawnAt: Timestamp | null;
+      avgOverall: number | null;
+      avgOwner: number | null;
+      avgBuilding: number | null;
+      avgLocation: number | null;
+      avgFees: number | null;
+      reviewCount: Generated<number>;
+      lastReviewedAt: Timestamp | null;
+      listed: GeneratedAlways<boolean>;
+      newestRank: GeneratedAlways<number>;
+      highestRank: GeneratedAlways<number>;
+    };
+  }
+}

@@ -1,0 +1,47 @@
+import { isDeepStrictEqual } from 'node:util';
+import { rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { recalcPlace } from '../places/recalc-place';
+import { logEvent } from './events';
+import { lockOwnReview } from './lock-review';
+import { readOwnReview } from './own-reviews';
+import { withTenancyDates, withTenancyMonths } from './review-columns';
+
+export const editReview: Handler<'editReview'> = ({ db, now }, { id, ...changes }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
+    const editedAt = now();
+    // Rules that span two fields can only be checked on the whole.
+    const content = validate(reviewContent, { ...stored, ...changes }, editedAt);
+    const changed = (...fields: (keyof ReviewContent)[]) =>
+      fields.some((field) => !isDeepStrictEqual(content[field], stored[field]));
+    if (!changed(...(Object.keys(content) as (keyof ReviewContent)[])))
+      return readOwnReview(trx, id);
+
+    const reworded = changed('title', 'body');
+    if (reworded) {
+      const { revision, title, body } = stored;
+      await trx
+        .insertInto('reviewRevisions')
+        .values({ reviewId: id, revision, title, body, replacedAt: editedAt })
+        .execute();
+    }
+    await trx
+      .updateTable('reviews')
+      .set({
+        ...withTenancyDates(content),
+        rentYear: changed('rent', 'currency', 'tenancyEnd')
+          ? rentYear(content, editedAt)
+          : stored.rentYear,
+        // The proof vouched for the old start.
+        verified: stored.verified && !changed('tenancyStart'),
+        revision: stored.revision + Number(reworded),
+        version: stored.version + 1,
+        editedAt,
+      })
+      .where('id', '=', id)
+      .execute();
+    await logEvent(trx, { action: 'edit', actorId: user.id, reviewId: id, createdAt: editedAt });
+    await recalcPlace(trx, stored.placeId);
+    return readOwnReview(trx, id);
+  });

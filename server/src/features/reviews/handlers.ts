@@ -1,0 +1,5 @@
+export { createReview } from './create-review';
+export { deleteReview } from './delete-review';
+export { editReview } from './edit-review';
+export { listMyReviews } from './own-reviews';
+export { getPlace, listPlaceReviews } from './public-reviews';

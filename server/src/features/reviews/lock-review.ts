@@ -1,0 +1,19 @@
+import { notFound } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { lockPlace } from '../places/lock-place';
+import type { ReviewRow } from './tables';
+
+/** Locks the review's place and then the review, the order that every writer keeps. */
+export async function lockReview(trx: Db, id: string): Promise<ReviewRow> {
+  const review = trx.selectFrom('reviews').where('id', '=', id);
+  const { placeId } = await review.select('placeId').executeTakeFirstOrThrow(notFound);
+  await lockPlace(trx, placeId);
+  return review.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
+}
+
+/** Someone else's review is "not found", which does not tell whether it exists. */
+export async function lockOwnReview(trx: Db, id: string, authorId: string): Promise<ReviewRow> {
+  const review = await lockReview(trx, id);
+  if (review.authorId !== authorId) throw notFound();
+  return review;
+}

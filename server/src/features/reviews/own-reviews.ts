@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import type { Db } from '../../infra/database/tables';
+import { ADDRESS_COLUMNS, survivorOf } from '../places/place-queries';
+import { REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
+
+const ownReviews = (db: Db) =>
+  db
+    .selectFrom('reviews')
+    .select(REVIEW_COLUMNS)
+    .select([
+      'tenancyStart',
+      'tenancyEnd',
+      'status',
+      'removalReason',
+      'final',
+      'superseded',
+      'createdAt',
+      'editedAt',
+    ])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('places')
+          .select(ADDRESS_COLUMNS)
+          .whereRef('places.id', '=', 'reviews.placeId'),
+      )
+        .$notNull()
+        .as('place'),
+    );
+
+export const readOwnReview = async (db: Db, id: string): Promise<OwnReview> =>
+  withTenancyMonths(await ownReviews(db).where('id', '=', id).executeTakeFirstOrThrow());
+
+export const listMyReviews: Handler<'listMyReviews'> = async (
+  { db },
+  { placeId, cursor },
+  { user },
+) => {
+  const last = readCursor(cursor);
+  let query = ownReviews(db).select(timeRank('createdAt')).where('authorId', '=', user.id);
+  if (placeId)
+    query = query
+      .where('placeId', '=', survivorOf(db, placeId))
+      .where(sql<boolean>`not superseded`);
+  if (last)
+    query = query.where(sql<boolean>`(created_at, id) < (${new Date(last.rank)}, ${last.id})`);
+  const rows = await query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(pageLimit(REVIEWS_PER_PAGE))
+    .execute();
+  return toPage(rows.map(withTenancyMonths), REVIEWS_PER_PAGE);
+};

@@ -1,0 +1,56 @@
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Currency, RatingName, ReviewStatus } from '@rental/domain';
+import type { Timestamp } from '../../infra/database/tables';
+
+interface ReviewsTable extends Record<RatingName, number> {
+  id: Generated<string>;
+  placeId: string;
+  authorId: string;
+  idempotencyKey: string;
+  title: string;
+  body: string;
+  tenancyStart: string;
+  tenancyEnd: string | null;
+  rent: number | null;
+  currency: Currency | null;
+  rentYear: number | null;
+  verified: Generated<boolean>;
+  status: ReviewStatus;
+  removalReason: string | null;
+  final: Generated<boolean>;
+  superseded: Generated<boolean>;
+  helpfulCount: Generated<number>;
+  revision: Generated<number>;
+  version: Generated<number>;
+  createdAt: Timestamp;
+  publishedAt: Timestamp | null;
+  editedAt: Timestamp | null;
+  counted: GeneratedAlways<boolean>;
+}
+
+export type ReviewRow = Selectable<ReviewsTable>;
+
+declare module '../../infra/database/tables' {
+  interface Tables {
+    reviews: ReviewsTable;
+    reviewRevisions: {
+      reviewId: string;
+      revision: number;
+      title: string;
+      body: string;
+      replacedAt: Timestamp;
+    };
+    deletedReviewKeys: { authorId: string; idempotencyKey: string };
+    reviewBlocks: { authorId: string; placeId: string; expiresAt: Timestamp | null };
+    events: {
+      id: GeneratedAlways<number>;
+      action: string;
+      actorId: string | null;
+      reviewId: string | null;
+      placeId: string | null;
+      reason: string | null;
+      note: string | null;
+      createdAt: Timestamp;
+    };
+  }
+}

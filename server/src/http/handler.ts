@@ -1,0 +1,26 @@
+import type { Readable } from 'node:stream';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Api, EndpointName, InputOf, OutputOf, User } from '@rental/domain';
+import type { Services } from '../infra/services';
+
+export interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Caller<Name extends EndpointName> = Api[Name]['access'] extends 'public'
+  ? Exchange
+  : Exchange & { user: User };
+
+type Answer<Name extends EndpointName> = Api[Name] extends { produces: string }
+  ? Readable | Buffer
+  : OutputOf<Api[Name]>;
+
+/** Answers one endpoint. Access and input are already checked; a `Refusal` is its way to say no. */
+export type Handler<Name extends EndpointName> = (
+  services: Services,
+  input: InputOf<Api[Name]>,
+  caller: Caller<Name>,
+) => Promise<Answer<Name>> | Answer<Name>;
+
+export type Handlers = { [Name in EndpointName]: Handler<Name> };

@@ -1,0 +1,76 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import {
+  API_PREFIX,
+  hasJsonBody,
+  invalidField,
+  PATH_FIELD,
+  Refusal,
+  validate,
+  type Access,
+  type Endpoint,
+  type EndpointName,
+  type User,
+} from '@rental/domain';
+import { authenticate } from '../features/accounts/authenticate';
+import type { Services } from '../infra/services';
+import type { Exchange } from './handler';
+import { handlers } from './handlers';
+import { toJsonSchema } from './json-schema';
+import { successStatus } from './openapi';
+
+type AnyHandler = (
+  services: Services,
+  input: unknown,
+  caller: Exchange & { user?: User },
+) => unknown;
+
+async function admit(services: Services, request: FastifyRequest, access: Access) {
+  const user = await authenticate(services, request.headers.authorization);
+  if (access === 'moderator' && user.role !== 'moderator') throw new Refusal('moderators_only');
+  if (access === 'writer' && user.suspended) throw new Refusal('account_suspended');
+  return user;
+}
+
+function gatherInput(endpoint: Endpoint, { body = {}, query, params }: FastifyRequest) {
+  const given = hasJsonBody(endpoint) ? body : query;
+  if (typeof given !== 'object' || Array.isArray(given)) throw invalidField('request');
+  return { ...given, ...(params as object) };
+}
+
+function addRoute(server: FastifyInstance, services: Services, name: string, endpoint: Endpoint) {
+  const { method, path, access, input, output, produces } = endpoint;
+  const handle = handlers[name as EndpointName] as AnyHandler;
+  const status = successStatus(endpoint);
+
+  server.route({
+    method,
+    url: API_PREFIX + path.replace(PATH_FIELD, ':$1'),
+    // The serializer writes only the fields that `output` names.
+    schema: { operationId: name, response: output && { [status]: toJsonSchema(output) } },
+    async handler(request, reply) {
+      const user = access === 'public' ? undefined : await admit(services, request, access);
+      const valid: unknown = validate(input, gatherInput(endpoint, request), services.now());
+      reply.code(status).header('cache-control', 'no-store');
+      if (produces) reply.type(produces);
+      return reply.send(await handle(services, valid, { request, reply, user }));
+    },
+  });
+}
+
+export function mountEndpoints(
+  server: FastifyInstance,
+  services: Services,
+  endpoints: Record<string, Endpoint>,
+) {
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    server.register((scope, _options, done) => {
+      if (endpoint.consumes) {
+        // A file is judged by its content, so whatever type it claims, `request.body` is its stream.
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser('*', (_request, stream, parsed) => parsed(null, stream));
+      }
+      addRoute(scope, services, name, endpoint);
+      done();
+    });
+  }
+}

@@ -1,0 +1,44 @@
+import { STATUS_CODES } from 'node:http';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ERROR_STATUS, Refusal, type ErrorCode, type Problem } from '@rental/domain';
+
+export const PROBLEM_TYPE = 'application/problem+json';
+
+const FASTIFY_REFUSALS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'body_too_large',
+  415: 'unsupported_media_type',
+};
+
+function toRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  return new Refusal(
+    FASTIFY_REFUSALS[statusCode] ?? (statusCode < 500 ? 'malformed_request' : 'server_error'),
+  );
+}
+
+export function sendProblem(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { code, details } = toRefusal(error);
+  if (code === 'server_error') request.log.error({ err: error }, 'request failed');
+  const status = ERROR_STATUS[code];
+  const problem: Problem = {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? code,
+    status,
+    code,
+    detail: details.errors?.map((each) => `${each.field}: ${each.code}`).join(', '),
+    ...details,
+  };
+  if (details.retryAfter !== undefined) reply.header('retry-after', details.retryAfter);
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  reply
+    .code(status)
+    .type(PROBLEM_TYPE)
+    .header('cache-control', 'no-store')
+    .send(JSON.stringify(problem));
+}

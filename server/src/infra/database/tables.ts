@@ -1,0 +1,14 @@
+import type { ColumnType, Kysely } from 'kysely';
+
+/** Read as an ISO 8601 string. */
+export type Timestamp = ColumnType<string, Date | string, Date | string>;
+
+/** Each feature adds its own tables to this, in its `tables.ts`. */
+export interface Tables {
+  migrations: { name: string };
+  jobs: { name: string; dueAt: Timestamp };
+  rateLimits: { subject: string; name: string; used: number; resetsAt: Timestamp };
+}
+
+/** The database, or a transaction in it. */
+export type Db = Kysely<Tables>;

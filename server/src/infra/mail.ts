@@ -1,0 +1,31 @@
+import { createTransport } from 'nodemailer';
+import { SECOND } from '@rental/domain';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export type Mailer = (mail: Mail) => Promise<void>;
+
+/** Short enough for the app, which waits 10 s, to hear why no mail is coming. */
+const SMTP_TIMEOUT = 7 * SECOND;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = createTransport({
+    url,
+    dnsTimeout: SMTP_TIMEOUT,
+    connectionTimeout: SMTP_TIMEOUT,
+    greetingTimeout: SMTP_TIMEOUT,
+    socketTimeout: SMTP_TIMEOUT,
+  });
+  return async (mail) => {
+    await transport.sendMail({ from, ...mail });
+  };
+}
+
+export const terminalMailer: Mailer = ({ to, subject, text }) => {
+  console.log(`\nMail to ${to}\n${subject}\n\n${text}\n`);
+  return Promise.resolve();
+};
