@@ -1,0 +1,7 @@
+import './src/platform/start-up';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/app';
+import { backendPorts } from './src/data/backend-ports';
+
+registerRootComponent(() => createElement(App, { ports: backendPorts }));

@@ -1,0 +1,25 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PortsContext } from './data/ports-context';
+import { queryClient } from './data/query-client';
+import './i18n';
+import { Navigation } from './navigation/navigation';
+import type { Ports } from './ports';
+import { ConfirmHost } from './ui/confirm';
+import { ToastHost } from './ui/toast';
+
+export function App({ ports }: { ports: Ports }) {
+  return (
+    <PortsContext value={ports}>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <Navigation />
+          <ConfirmHost />
+          <ToastHost />
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </PortsContext>
+  );
+}

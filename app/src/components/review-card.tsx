@@ -1,0 +1,109 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RATING_NAMES, type PublicReview, type RatingName } from '@rental/domain';
+import { formatMoney, formatMonth, formatName } from '../i18n/format';
+import { Card } from '../ui/card';
+import { Row, Stack } from '../ui/layout';
+import { Tag } from '../ui/notice';
+import { StarRow } from '../ui/stars';
+import { Heading, Text } from '../ui/text';
+import { Touch } from '../ui/touch';
+
+export type ShownReview = Pick<
+  PublicReview,
+  | RatingName
+  | 'displayName'
+  | 'verified'
+  | 'title'
+  | 'body'
+  | 'tenancyStartYear'
+  | 'tenancyEndYear'
+  | 'rent'
+  | 'currency'
+  | 'rentYear'
+  | 'createdAt'
+  | 'editedAt'
+>;
+
+const FOLDED = { lines: 5, overCharacters: 420 };
+
+function FoldedText({ text }: { text: string }) {
+  const { t } = useTranslation();
+  // The text rather than a flag, because a list reuses this component for other reviews.
+  const [openText, setOpenText] = useState<string>();
+  const long = text.length > FOLDED.overCharacters || text.split('\n').length > FOLDED.lines;
+  const folded = long && openText !== text;
+  const label = t(folded ? 'place.readMore' : 'place.readLess');
+  return (
+    <Stack gap="none">
+      <Text numberOfLines={folded ? FOLDED.lines : undefined}>{text}</Text>
+      {long && (
+        <Touch
+          label={label}
+          aria-expanded={!folded}
+          onPress={() => setOpenText(folded ? text : undefined)}
+        >
+          <Text variant="label" color="accent">
+            {label}
+          </Text>
+        </Touch>
+      )}
+    </Stack>
+  );
+}
+
+function Tenancy({ review }: { review: ShownReview }) {
+  const { t } = useTranslation();
+  const { tenancyStartYear: start, tenancyEndYear: end, rent, currency, rentYear } = review;
+  const period =
+    end === null
+      ? t('place.currentTenant', { start })
+      : t('place.pastTenant', { years: start === end ? start : `${start}–${end}` });
+  const paid =
+    rent !== null &&
+    currency &&
+    t('place.rent', { amount: formatMoney(rent, currency), year: rentYear });
+  return (
+    <Text variant="detail" color="muted">
+      {[period, paid].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+/** A review as readers see it. `children` follow the text: its photos, and what can be done with it. */
+export function ReviewCard({ review, children }: { review: ShownReview; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const date = formatMonth(review.createdAt);
+  return (
+    <Card role="article">
+      <Stack gap="xs">
+        <Row wrap spread>
+          <Text variant="label">{formatName(review.displayName)}</Text>
+          {review.verified && (
+            <Tag tone="accent" icon={BadgeCheck}>
+              {t('place.verified')}
+            </Tag>
+          )}
+        </Row>
+        <Tenancy review={review} />
+      </Stack>
+      <Row wrap>
+        <StarRow label={t('ratings.overall.name')} value={review.overall} />
+        <Text variant="caption" color="muted">
+          {review.editedAt ? t('place.edited', { date }) : date}
+        </Text>
+      </Row>
+      <Stack gap="xs">
+        <Heading level={3}>{review.title}</Heading>
+        <FoldedText text={review.body} />
+      </Stack>
+      <Row wrap gap="xs">
+        {RATING_NAMES.slice(1).map((name) => (
+          <Tag key={name}>{`${t(`ratings.${name}.name`)} ${review[name]}/5`}</Tag>
+        ))}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Ports } from '../ports';
+import { call } from './call';
+
+export const backendPorts: Ports = {
+  geocoder: { search: async (q) => (await call('geocode', { q })).items },
+  accounts: {
+    requestCode: (email, locale) => call('requestCode', { email, locale }),
+    verifyCode: (email, code) => call('verifyCode', { email, code }),
+  },
+};

@@ -1,0 +1,50 @@
+import type { EndpointName, SignedIn } from '@rental/domain';
+import { failedWith } from './failure';
+import { request, type Input, type Output } from './request';
+import { session } from './session';
+
+let refreshing: Promise<void> | undefined;
+
+/** Only the server's rejection signs someone out. No network does not. */
+async function refresh({ refreshToken }: SignedIn) {
+  const renewed = await request('refreshSession', { refreshToken }).catch((error: unknown) => {
+    if (failedWith(error, 'sign_in_required')) return null;
+    throw error;
+  });
+  if (session.current?.refreshToken === refreshToken) session.set(renewed);
+}
+
+async function requestWithRefresh<Name extends EndpointName>(name: Name, input: Input<Name>) {
+  const used = session.current;
+  try {
+    return await request(name, input, used?.accessToken);
+  } catch (error) {
+    if (!used || !failedWith(error, 'sign_in_required', 'moderators_only')) throw error;
+    if (session.current?.accessToken === used.accessToken) {
+      await (refreshing ??= refresh(used).finally(() => (refreshing = undefined)));
+    }
+    // Never repeat one person's request in another's name.
+    if (session.current?.user.id !== used.user.id) throw error;
+    return request(name, input, session.current.accessToken);
+  }
+}
+
+/** Calls an endpoint as the signed-in user. Rejects with a `Failure`. */
+export async function call<Name extends EndpointName>(
+  name: Name,
+  input: Input<Name>,
+): Promise<Output<Name>> {
+  try {
+    return await requestWithRefresh(name, input);
+  } catch (error) {
+    if (failedWith(error, 'sign_in_required', 'moderators_only')) session.askToSignIn();
+    throw error;
+  }
+}
+
+/** Signs out here at once. If the server cannot be told, the tokens are gone all the same. */
+export async function signOut() {
+  const refreshToken = session.current?.refreshToken;
+  session.set(null);
+  await request('signOut', { refreshToken }).catch(() => undefined);
+}

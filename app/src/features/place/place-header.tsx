@@ -1,0 +1,103 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AVERAGE_OF,
+  districtLabel,
+  placeTitle,
+  RATING_NAMES,
+  type PlaceCard,
+} from '@rental/domain';
+import { Map, Pin } from '../../components/map';
+import { formatScore } from '../../i18n/format';
+import { Card } from '../../ui/card';
+import { Cell, Row, Stack } from '../../ui/layout';
+import { Tag } from '../../ui/notice';
+import { ScoreBadge, ScoreBar } from '../../ui/score';
+import { PageTitle } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
+import { RADIUS } from '../../ui/tokens';
+
+function SmallMap({ place }: { place: PlaceCard }) {
+  const { t } = useTranslation();
+  const { lat, lon, approximate } = place;
+  const camera = useMemo(
+    () => ({ lat, lon, zoom: approximate ? 13 : 16 }),
+    [lat, lon, approximate],
+  );
+  return (
+    <Stack gap="xs">
+      <Map
+        still
+        label={t('place.map')}
+        camera={camera}
+        markers={[{ key: 'place', lat, lon, label: placeTitle(place), view: <Pin /> }]}
+        style={{ height: 150, borderRadius: RADIUS.card }}
+      />
+      {approximate && (
+        <Text variant="caption" color="muted">
+          {t('place.approximate')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row wrap gap="l">
+        <Stack gap="s">
+          <Stack
+            accessible
+            role="img"
+            aria-label={`${t('ratings.overall.name')}: ${t('common.outOfFive', { score: formatScore(overall) })}`}
+            gap="s"
+          >
+            <Text variant="label" center>
+              {t('ratings.overall.name')}
+            </Text>
+            <ScoreBadge size="large" score={overall} />
+          </Stack>
+          <Text variant="detail" color="muted" center>
+            {t('common.reviewCount', { count: place.reviewCount })}
+          </Text>
+        </Stack>
+        <Cell min={160}>
+          <Stack gap="s">
+            {RATING_NAMES.slice(1).map((name) => {
+              const score = place[AVERAGE_OF[name]];
+              return (
+                score !== null && (
+                  <ScoreBar key={name} label={t(`ratings.${name}.name`)} score={score} />
+                )
+              );
+            })}
+          </Stack>
+        </Cell>
+      </Row>
+    </Card>
+  );
+}
+
+export function PlaceHeader({ place }: { place: PlaceCard }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Stack gap="s">
+        <PageTitle title={placeTitle(place)} lead={districtLabel(place)} />
+        <Row wrap>
+          <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
+          {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
+        </Row>
+      </Stack>
+      <SmallMap place={place} />
+      {place.avgOverall !== null && (
+        <>
+          <Scores place={place} overall={place.avgOverall} />
+          <Heading>{t('place.reviews')}</Heading>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EndlessList } from '../../components/endless-list';
+import { LoadFailure } from '../../components/loaded';
+import { ReviewCard } from '../../components/review-card';
+import { failedWith } from '../../data/failure';
+import { rememberedCard } from '../../data/places';
+import { useApi } from '../../data/queries';
+import { session } from '../../data/session';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Screen, ScrollScreen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { PlaceHeader } from './place-header';
+import { usePlaceReviews } from './use-place-reviews';
+
+export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const detail = useApi('getPlace', { id }, { staleTime: 0 });
+  const reviews = usePlaceReviews(id, detail);
+  const place = detail.data ?? rememberedCard(id);
+
+  // A merged place answers as the one it joined.
+  useEffect(() => {
+    if (place && place.id !== id) navigation.setParams({ id: place.id });
+  }, [place, id, navigation]);
+
+  if (failedWith(detail.error, 'not_found', 'invalid_input')) {
+    return (
+      <ScrollScreen>
+        <LoadFailure error={detail.error} onRetry={detail.refetch} />
+      </ScrollScreen>
+    );
+  }
+
+  const writeReview = () =>
+    session.whenSignedIn(() => navigation.navigate('WriteReview', { placeId: id }));
+  return (
+    <Screen
+      footer={place && <Button label={t('write.title')} icon={Pencil} onPress={writeReview} />}
+    >
+      <EndlessList
+        pages={reviews}
+        header={place && <PlaceHeader place={place} />}
+        empty={
+          <EmptyState
+            icon={MessageSquareText}
+            title={t('place.noReviews')}
+            body={t('place.noReviewsBody')}
+          />
+        }
+        renderItem={(review) => <ReviewCard review={review} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { districtLabel, placeTitle, type OwnReview } from '@rental/domain';
+import { StatusTag } from '../../components/status-tag';
+import { useAction } from '../../components/use-action';
+import { call } from '../../data/call';
+import { refetch } from '../../data/query-client';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { confirm } from '../../ui/confirm';
+import { Row } from '../../ui/layout';
+import { MenuRow } from '../../ui/list-row';
+import { StarRow } from '../../ui/stars';
+import { Heading } from '../../ui/text';
+import { toast } from '../../ui/toast';
+
+export function OwnReviewCard({ review }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, place } = review;
+
+  const remove = useAction(async () => {
+    const question = {
+      title: t('profile.deleteTitle'),
+      body: t('profile.deleteBody'),
+      yes: t('profile.deleteAction'),
+    };
+    if (!(await confirm({ ...question, risky: true }))) return;
+    await call('deleteReview', { id });
+    toast(t('profile.deleted'));
+    await refetch();
+  });
+
+  return (
+    <Card role="article" gap="s">
+      <Row wrap spread>
+        <StatusTag status={review.status} />
+        <StarRow label={t('ratings.overall.name')} value={review.overall} />
+      </Row>
+      <Heading level={3}>{review.title}</Heading>
+      <MenuRow
+        icon={MapPin}
+        label={placeTitle(place)}
+        value={districtLabel(place)}
+        onPress={() => navigation.navigate('Place', { id: place.id })}
+      />
+      <Row wrap>
+        <Button
+          kind="plain"
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('WriteReview', { placeId: place.id })}
+        />
+        <Button
+          kind="quiet"
+          icon={Trash}
+          label={t('common.delete')}
+          busy={remove.busy}
+          onPress={remove.run}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { currentMonth, rentYear, yearOf } from '@rental/domain';
+import { ReviewCard } from '../../components/review-card';
+import { Stack } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import type { SectionProps } from './form-control';
+import { useChecked } from './use-checked';
+
+export function Preview({ control, displayName }: SectionProps & { displayName: string }) {
+  const { t } = useTranslation();
+  const content = useChecked(control).value;
+  if (!content) return null;
+  const now = new Date();
+  return (
+    <Stack>
+      <Heading>{t('write.preview')}</Heading>
+      <ReviewCard
+        review={{
+          ...content,
+          displayName,
+          tenancyStartYear: yearOf(content.tenancyStart),
+          tenancyEndYear: content.tenancyEnd ? yearOf(content.tenancyEnd) : null,
+          rentYear: rentYear(content, now),
+          verified: false,
+          createdAt: currentMonth(now),
+          editedAt: null,
+        }}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { DEFAULT_DISPLAY_NAME, yearOf, type Currency, type Month } from '@rental/domain';
+import { i18n } from '.';
+
+// These follow the current language. A component that uses them re-renders through useTranslation.
+
+export const CURRENCY_SIGNS: Record<Currency, string> = { TRY: '₺', USD: '$', EUR: '€' };
+
+export const formatNumber = (value: number, minimumFractionDigits = 0): string =>
+  i18n.t('common.number', { value, formatParams: { value: { minimumFractionDigits } } });
+
+export const formatScore = (average: number): string => formatNumber(average, 1);
+
+export const formatMoney = (amount: number, currency: Currency): string =>
+  CURRENCY_SIGNS[currency] + formatNumber(amount, Number.isInteger(amount) ? 0 : 2);
+
+export const monthNames = (): string[] => i18n.t('common.months').split(' ');
+
+/** Also takes a timestamp, of which it shows the month. */
+export const formatMonth = (month: Month): string =>
+  `${monthNames()[Number(month.slice(5, 7)) - 1]} ${yearOf(month)}`;
+
+/** The names that nobody chose are shown in the reader's language. */
+export const formatName = (displayName: string): string =>
+  displayName === DEFAULT_DISPLAY_NAME ? i18n.t('common.tenant') : displayName;

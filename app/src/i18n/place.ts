@@ -1,0 +1,36 @@
+import { texts } from './texts';
+
+export const place = texts(
+  {
+    title: 'Place',
+    floor: 'Floor: {{floor}}',
+    map: 'Where the place is',
+    approximate: 'The pin is approximate.',
+    reviews: 'Reviews',
+    noReviews: 'Be the first to review',
+    noReviewsBody: 'If you rented here, the next tenant would like to know how it went.',
+    verified: 'Verified tenant',
+    currentTenant: 'Tenant since {{start}}',
+    pastTenant: 'Rented {{years}}',
+    rent: '{{amount}} a month ({{year}})',
+    edited: '{{date}}, edited',
+    readMore: 'Read more',
+    readLess: 'Show less',
+  },
+  {
+    title: 'Yer bilgisi',
+    floor: 'Kat: {{floor}}',
+    map: 'Yerin konumu',
+    approximate: 'İşaret yaklaşık konumu gösterir.',
+    reviews: 'Yorumlar',
+    noReviews: 'İlk yorumu siz yazın',
+    noReviewsBody: 'Burada kiracı olduysanız yaşadıklarınız sonraki kiracıya yol gösterir.',
+    verified: 'Doğrulanmış kiracı',
+    currentTenant: '{{start}} yılından beri kiracı',
+    pastTenant: '{{years}} kiracısı',
+    rent: 'Aylık {{amount}} ({{year}})',
+    edited: '{{date}}, düzenlendi',
+    readMore: 'Devamını oku',
+    readLess: 'Daha az göster',
+  },
+);

@@ -1,0 +1,56 @@
+import { texts } from './texts';
+
+export const profile = texts(
+  {
+    signIn: 'Sign in to write reviews and manage the ones you wrote.',
+    myReviews: 'My reviews',
+    noReviews: 'You have not written a review yet',
+    noReviewsBody: 'Find a place that you rented, or add it.',
+    findPlace: 'Find a place',
+    statuses: {
+      pending: 'Scheduled',
+      published: 'Published',
+      hidden: 'Hidden',
+      appealed: 'Appealed',
+      removed: 'Removed',
+    },
+    deleteTitle: 'Delete this review?',
+    deleteBody: 'Its text, files and votes are erased for good.',
+    deleteAction: 'Delete review',
+    deleted: 'Your review is deleted.',
+    settings: 'Settings',
+    displayName: 'Display name',
+    nameWarning:
+      'This name will show on all of your reviews. It lets readers link them, and may tell an owner who you are.',
+    nameSaved: 'Your display name is changed.',
+    language: 'Language',
+    deviceLanguage: 'Same as device',
+    signOut: 'Sign out',
+  },
+  {
+    signIn: 'Yorum yazmak ve yorumlarınızı yönetmek için giriş yapın.',
+    myReviews: 'Yorumlarım',
+    noReviews: 'Henüz yorum yazmadınız',
+    noReviewsBody: 'Kiraladığınız yeri bulun ya da ekleyin.',
+    findPlace: 'Yer ara',
+    statuses: {
+      pending: 'Planlandı',
+      published: 'Yayında',
+      hidden: 'Gizlendi',
+      appealed: 'İtiraz edildi',
+      removed: 'Kaldırıldı',
+    },
+    deleteTitle: 'Yorum silinsin mi?',
+    deleteBody: 'Yorumun metni, dosyaları ve oyları kalıcı olarak silinir.',
+    deleteAction: 'Yorumu sil',
+    deleted: 'Yorumunuz silindi.',
+    settings: 'Ayarlar',
+    displayName: 'Görünen ad',
+    nameWarning:
+      'Bu ad tüm yorumlarınızda görünür. Okuyanlar yorumlarınızı eşleştirebilir, mülk sahibi de kim olduğunuzu anlayabilir.',
+    nameSaved: 'Görünen adınız değiştirildi.',
+    language: 'Dil',
+    deviceLanguage: 'Cihaz dili',
+    signOut: 'Çıkış yap',
+  },
+);

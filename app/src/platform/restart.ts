@@ -1,0 +1,1 @@
+export { reloadAppAsync as restart } from 'expo';

@@ -1,0 +1,15 @@
+import type { GeoResult, Locale, SignedIn } from '@rental/domain';
+
+export interface Geocoder {
+  search(text: string): Promise<GeoResult[]>;
+}
+
+export interface Accounts {
+  requestCode(email: string, locale: Locale): Promise<unknown>;
+  verifyCode(email: string, code: string): Promise<SignedIn>;
+}
+
+export interface Ports {
+  geocoder: Geocoder;
+  accounts: Accounts;
+}

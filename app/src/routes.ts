@@ -1,0 +1,34 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { District, PlaceType } from '@rental/domain';
+
+// Features reach each other by these names, and never by import.
+
+export type TabParams = {
+  Search: undefined;
+  Add: Partial<District & { type: PlaceType; addressText: string }> | undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Place: { id: string };
+  WriteReview: { placeId: string };
+  SignIn: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes route types
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

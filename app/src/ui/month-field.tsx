@@ -1,0 +1,105 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { toMonth, yearOf, type Month } from '@rental/domain';
+import { formatMonth, monthNames } from '../i18n/format';
+import { Button } from './button';
+import { Chip, type ChoiceProps } from './chip';
+import { PickerField, type FieldProps } from './field';
+import { Row } from './layout';
+import { Sheet } from './sheet';
+import { SPACE } from './tokens';
+
+interface Props extends FieldProps {
+  value: Month | null;
+  onChange: (month: Month | null) => void;
+  /** The months on offer. Years are listed starting from `from`'s, which may be the later one. */
+  from: Month;
+  to: Month;
+  /** What having no month means. Given that, the month can be cleared. */
+  noneLabel?: string;
+}
+
+function Grid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap gap="none">
+      {options.map((option) => (
+        <View key={option.label} style={{ minWidth: '33.3%', paddingHorizontal: SPACE.xs }}>
+          <Chip
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function YearThenMonth({ label, value, onChange, from, to, noneLabel }: Props) {
+  const { t } = useTranslation();
+  const [year, setYear] = useState<number>();
+
+  if (year === undefined) {
+    const span = yearOf(to) - yearOf(from);
+    const years = Array.from(
+      { length: Math.abs(span) + 1 },
+      (_, step) => yearOf(from) + step * Math.sign(span),
+    );
+    return (
+      <>
+        {noneLabel !== undefined && (
+          <Button kind="secondary" label={noneLabel} onPress={() => onChange(null)} />
+        )}
+        <Grid
+          label={t('common.year')}
+          options={years.map((each) => ({ value: each, label: String(each) }))}
+          value={value ? yearOf(value) : null}
+          onChange={setYear}
+        />
+      </>
+    );
+  }
+
+  const months = monthNames()
+    .map((name, index) => ({ value: toMonth(year, index + 1), label: name }))
+    .filter((month) => [from, month.value, to].sort()[1] === month.value);
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon={ChevronLeft}
+        label={String(year)}
+        onPress={() => setYear(undefined)}
+      />
+      <Grid label={label} options={months} value={value} onChange={onChange} />
+    </>
+  );
+}
+
+export function MonthField(props: Props) {
+  const { label, hint, error, value, noneLabel } = props;
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  function choose(month: Month | null) {
+    props.onChange(month);
+    setOpen(false);
+  }
+  return (
+    <>
+      <PickerField
+        {...{ label, hint, error }}
+        value={value && formatMonth(value)}
+        placeholder={noneLabel ?? t('common.choose')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <YearThenMonth {...props} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
