@@ -1,0 +1,98 @@
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { startProduct } from '../../../test/support/product';
+import '../../src/platform/start-up';
+import { App } from '../../src/app';
+import { backendPorts } from '../../src/data/backend-ports';
+import { filters } from '../../src/data/filters';
+import { queryClient } from '../../src/data/query-client';
+import { session } from '../../src/data/session';
+import { store } from '../../src/platform/store';
+import { network } from '../doubles/network';
+import { keychain } from '../doubles/secure-store';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const last = (elements) => elements[elements.length - 1];
+const control = (name, state = { disabled: false }) =>
+  screen.findAllByRole(/^(button|link|radio|checkbox|switch|tab)$/, { name, ...state }).then(last);
+const labelled = (label, options) => screen.findAllByLabelText(label, options).then(last);
+const count = (find) => waitFor(() => expect(find().length).toBe(0));
+
+/** What a person can do and see. The browser tests have a twin with the same verbs. */
+const user = {
+  /** Starts the app at a link, signed in `as` a member if one is given. Storage outlasts a restart. */
+  async open(path, { as, ports } = {}) {
+    cleanup();
+    queryClient.clear();
+    filters.set({ district: {}, type: undefined, minRating: undefined, sort: 'newest' });
+    session.closePrompt();
+    if (as) keychain.set('session', JSON.stringify(as));
+    session.reload();
+    Linking.getInitialURL.mockResolvedValue(`rental-reviews:/${path}`);
+    render(<App ports={{ ...backendPorts, ...ports }} />);
+    await act(async () => {});
+  },
+  async tap(name) {
+    const target = await control(name);
+    await act(async () => void fireEvent.press(target));
+  },
+  async doubleTap(name) {
+    const target = await control(name);
+    await act(async () => {
+      fireEvent.press(target);
+      fireEvent.press(target);
+    });
+  },
+  async type(name, value) {
+    const field = await labelled(name);
+    await act(async () => fireEvent.changeText(field, value));
+  },
+  async rate(name, stars) {
+    const star = await labelled(`${name} ${stars}`, { includeHiddenElements: true });
+    await act(async () => fireEvent.press(star));
+  },
+  async dragPin() {
+    const pin = await labelled('The pin');
+    const { latitude, longitude } = pin.props.coordinate;
+    expect(pin.props.draggable).toBe(true);
+    fireEvent(pin, 'dragEnd', {
+      nativeEvent: { coordinate: { latitude: latitude - 0.002, longitude } },
+    });
+  },
+  slowNetwork: async (delay) => void (network.delay = delay),
+
+  sees: (text) => screen.findAllByText(text),
+  seesNo: (text) => count(() => screen.queryAllByText(text)),
+  seesLabel: labelled,
+  seesNoLabel: (label) => count(() => screen.queryAllByLabelText(label)),
+  findsDisabled: (name) => control(name, { disabled: true }),
+  findsValue: (name, value) =>
+    waitFor(() => expect(last(screen.getAllByLabelText(name))).toHaveDisplayValue(value)),
+};
+
+/** A test of the whole phone app, freshly installed, against a real server of its own. */
+export function phoneTest(name, steps) {
+  test(name, async () => {
+    const product = await startProduct();
+    process.env.EXPO_PUBLIC_API_URL = product.url;
+    try {
+      await steps({ user, product });
+    } finally {
+      cleanup();
+      queryClient.clear();
+      network.reset();
+      keychain.clear();
+      await store.remove('');
+      await product.stop();
+    }
+  });
+}

@@ -1,0 +1,35 @@
+import { network } from '../doubles/network';
+
+jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../doubles/op-sqlite'));
+jest.mock('expo-secure-store', () => jest.requireActual('../doubles/secure-store'));
+jest.mock('react-native-maps', () => jest.requireActual('../doubles/maps'));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapsKey: true } } }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(1500),
+    measureFirstChildLayout: sized(1500),
+    measureItemLayout: sized(120),
+  };
+});
+
+Object.assign(globalThis, globalThis.nodeGlobals, { fetch: network.fetch });
+
+// Hermes has none of these, so the app must work without them.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'])
+  delete Intl[name];
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Map.groupBy;
+
+// Replies come from a real server in their own time, so updates outside `act` are expected.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

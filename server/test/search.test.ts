@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { PLACE_SORTS } from '@rental/domain';
+import { CAFERAGA } from '../../test/support/samples';
+import { invalid, testServer } from './support/test-server';
+
+const server = await testServer();
+const ANKARA = {
+  city: 'Ankara',
+  county: 'Çankaya',
+  neighbourhood: 'Kavaklıdere',
+  lat: 39.91,
+  lon: 32.86,
+};
+
+for (const [addressText, stars, fields] of [
+  ['twice five', [5, 5]],
+  ['thrice low', [2, 3, 3], { type: 'office' }],
+  ['once five', [5]],
+  ['unrated', []],
+  ['elsewhere', [4], { neighbourhood: 'Göztepe', lon: 29.06 }],
+]) {
+  const place = await server.addPlace({ addressText, ...fields });
+  for (const overall of stars) await server.addReview(place.id, { overall });
+}
+for (let count = 0; count < 45; count++) await server.addPlace(ANKARA);
+
+test.each([
+  [CAFERAGA, ['unrated', 'once five', 'thrice low', 'twice five']],
+  [{ ...CAFERAGA, sort: 'highest' }, ['twice five', 'once five', 'thrice low', 'unrated']],
+  [{ ...CAFERAGA, sort: 'most_reviewed' }, ['thrice low', 'twice five', 'once five', 'unrated']],
+  [{ city: 'istanbul', county: 'KADIKÖY', neighbourhood: 'goztepe mah.' }, ['elsewhere']],
+  [{ neighbourhood: 'Göztepe' }, ['elsewhere']],
+  [{ type: 'office', minRating: 2.7 }, ['thrice low']],
+  [{ minRating: 4.5, city: '' }, ['once five', 'twice five']],
+  [{ bbox: '29.05,40.9,29.1,41' }, ['elsewhere']],
+  [{ city: '%' }, []],
+  [{ city: "' OR 1=1" }, []],
+])('%j finds %j', async (query, addresses) => {
+  const { items } = await server.visitor.call('searchPlaces', query);
+  expect(items.map(({ addressText }) => addressText)).toEqual(addresses);
+});
+
+test.each(PLACE_SORTS)('paging by %s returns each place once', async (sort) => {
+  const ids = [];
+  let cursor;
+  do {
+    const page = await server.visitor.call('searchPlaces', { city: 'Ankara', sort, cursor });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect([ids.length, new Set(ids).size]).toEqual([45, 45]);
+});
+
+test.each([
+  ['cursor', 'forged'],
+  ['bbox', '1,2,3'],
+  ['sort', 'cheapest'],
+  ['minRating', 'high'],
+])('a bad %s is named', async (field, value) => {
+  expect(await server.visitor.send('searchPlaces', { [field]: value })).toMatchObject(
+    invalid(field, 'invalid'),
+  );
+});

@@ -1,0 +1,45 @@
+import { BODY, CAFERAGA } from '../support/samples';
+
+export const RATINGS = { Overall: 4, Owner: 5, Building: 3, Location: 2, Fees: 1 };
+
+export async function pickDistrict(user, { city, county, neighbourhood } = CAFERAGA) {
+  for (const [level, name] of [
+    [/^City: /, city],
+    [/^County: /, county],
+    [/^Neighbourhood: /, neighbourhood],
+  ]) {
+    await user.tap(level);
+    await user.type('Type to filter', name);
+    await user.tap(name);
+  }
+}
+
+/** Goes through the Sign in screen, which must be open. */
+export async function enterCode(user, product, email) {
+  await user.type('E-mail address', email);
+  await user.tap('Send code');
+  await user.type('6-digit code', await product.codeFor(email));
+  await user.tap('Continue');
+}
+
+export async function pickMonth(user, field, year, month) {
+  await user.tap(new RegExp(`^${field}: `));
+  await user.tap(String(year));
+  await user.tap(month);
+}
+
+export async function fillReview(user, { body = BODY } = {}) {
+  for (const [name, stars] of Object.entries(RATINGS)) await user.rate(name, stars);
+  await user.type('Title', 'A fair deal');
+  await user.type('Your review', body);
+  await pickMonth(user, 'Tenancy start', 2022, 'March');
+}
+
+/** Opens Write review on a new place, signed in as a new member. */
+export async function startWriting(user, product) {
+  const place = await product.addPlace();
+  const author = await product.member();
+  await user.open(`/places/${place.id}`, { as: author });
+  await user.tap('Write review');
+  return { place, author };
+}

@@ -1,0 +1,60 @@
+import { pickDistrict } from '../acceptance/steps';
+import { aPlace } from '../support/samples';
+import { expect, expectAccessible, test } from './fixtures';
+
+test('Search filters by district, type and rating', async ({ user, product, page }) => {
+  const home = await product.addPlace({ addressText: 'Konut Sk. 1' });
+  await product.addReview(home.id, { overall: 5 });
+  await product.addPlace({ addressText: 'Ofis Sk. 2', type: 'office' });
+  await product.addPlace({ addressText: 'Uzak Sk. 3', neighbourhood: 'Göztepe' });
+  await user.open('/');
+  await user.sees('Uzak Sk. 3');
+  await expectAccessible(page);
+
+  await pickDistrict(user);
+  await user.sees('Ofis Sk. 2');
+  await user.seesNo('Uzak Sk. 3');
+  await user.tap(/^Minimum rating/);
+  await user.tap('4 and up');
+  await user.sees('Konut Sk. 1');
+  await user.seesNo('Ofis Sk. 2');
+  await user.tap('Office');
+  await user.sees('No places yet');
+});
+
+test('the list scrolls on past its first page, and Back keeps the position', async ({
+  user,
+  product,
+  page,
+}) => {
+  const member = await product.member();
+  for (let door = 1; door <= 30; door++)
+    await member.call('createPlace', aPlace({ addressText: `Örnek Sk. ${door}` }));
+  await user.open('/');
+  await page.getByText('Örnek Sk. 30').hover();
+  const oldest = page.getByRole('link', { name: /^Örnek Sk\. 1\. / });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(oldest).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await oldest.click();
+  await user.sees('Be the first to review');
+  await page.goBack();
+  await expect(oldest).toBeInViewport();
+});
+
+test('a failed search offers Retry, and never says that there are no places', async ({
+  user,
+  page,
+}) => {
+  await page.route(
+    '**/api/v1/places?*',
+    (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }),
+    { times: 1 },
+  );
+  await user.open('/');
+  await user.sees('This could not be loaded');
+  await user.seesNo('No places yet');
+  await user.tap('Retry');
+  await user.sees('No places yet');
+});

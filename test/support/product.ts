@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { apiClient, signedInClient } from '../../dev/api-client';
+import { launch } from '../../scripts/launch';
+import { blankDataDir } from './data-dir';
+import { seeding } from './samples';
+
+export const CLI = resolve('server/dist/cli.js');
+
+/** The built `rental-reviews local`, as `npm start` runs it, on an empty database. */
+export async function startProduct(settings = {}) {
+  const DATA_DIR = blankDataDir();
+  let running = await launch([CLI, 'local'], { DATA_DIR, ...settings });
+  const { url } = running;
+  const visitor = apiClient(url);
+  const taken = new Set();
+
+  /** The next sign-in code that the terminal shows for an address. */
+  async function codeFor(email) {
+    const code = await running.printed(
+      (output) =>
+        [...output.matchAll(/Mail to (\S+)\n\D*(\d{6})/g)].findLast(
+          ([, to, digits]) => to === email && !taken.has(digits),
+        )?.[2],
+    );
+    taken.add(code);
+    return code;
+  }
+
+  async function member({ email = `${randomUUID()}@rental.test` } = {}) {
+    await visitor.call('requestCode', { email });
+    const signedIn = await visitor.call('verifyCode', { email, code: await codeFor(email) });
+    return { ...signedInClient(url, signedIn), email };
+  }
+
+  return {
+    url,
+    DATA_DIR,
+    visitor,
+    codeFor,
+    member,
+    ...seeding(member),
+    async restart(signal) {
+      await running.stop(signal);
+      running = await launch([CLI, 'local'], { DATA_DIR, ...settings, PORT: new URL(url).port });
+    },
+    async stop() {
+      await running.stop('SIGKILL');
+      rmSync(DATA_DIR, { recursive: true });
+    },
+  };
+}
