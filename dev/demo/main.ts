@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { runServer } from '../../server/src/cli/run-server';
+import { openServices } from '../../server/src/infra/services';
+import { readSettings } from '../../server/src/infra/settings';
+import { addPlacesAndReviews } from './places';
+import { openStage } from './stage';
+
+// No setting that names a store is passed on, so samples can never reach real data.
+const { PORT, HOST, MAP_STYLE_URL } = process.env;
+const settings = readSettings({
+  PORT,
+  HOST,
+  MAP_STYLE_URL,
+  DATA_DIR: '.demo-data',
+  LOG_LEVEL: 'warn',
+});
+
+if (!existsSync(settings.DATA_DIR)) {
+  console.log('Writing sample content…');
+  const unfinished = `${settings.DATA_DIR}.new`;
+  await rm(unfinished, { recursive: true, force: true });
+  const stage = await openStage({ ...settings, DATA_DIR: unfinished });
+  const samples = await addPlacesAndReviews(stage);
+  await stage.stop();
+  await rename(unfinished, settings.DATA_DIR);
+  console.log(`${samples.length} sample reviews written.`);
+}
+
+await runServer(await openServices(settings));
+console.log('This is the demo: every street, tenant and review in it is invented.');

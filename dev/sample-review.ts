@@ -1,0 +1,32 @@
+import { RATING_NAMES, toMonth, type PlaceType, type RatingName } from '@rental/domain';
+import type { Random } from './random';
+import { PHRASES, type Mood } from './sample-phrases';
+
+const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, office: 48_000 };
+const YEARLY_RISE = 1.4;
+
+const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good');
+
+/** An invented review whose words agree with its stars. `quality` is the place's, from 1 to 5. */
+export function sampleReview(random: Random, type: PlaceType, quality: number, writtenAt: Date) {
+  const stars = () => Math.min(5, Math.max(1, Math.round(quality + random.spread() * 2)));
+  const parts = { owner: stars(), building: stars(), location: stars(), fees: stars() };
+  const overall = Math.round((parts.owner + parts.building + parts.location + parts.fees) / 4);
+  const ratings = { overall, ...parts };
+  const about = (name: RatingName) => random.pick(PHRASES[type][name][moodOf(ratings[name])]);
+
+  const yearsAgo = random.between(0, 3);
+  const lastYear = writtenAt.getUTCFullYear() - yearsAgo;
+  const rent = (RENT_TODAY[type] * (1 + random.spread() * 0.4)) / YEARLY_RISE ** yearsAgo;
+  const givesRent = random.chance(0.85);
+
+  return {
+    ...ratings,
+    title: about('overall'),
+    body: RATING_NAMES.slice(1).map(about).join(' '),
+    tenancyStart: toMonth(lastYear - random.between(1, 4), random.between(1, 12)),
+    tenancyEnd: yearsAgo === 0 ? null : toMonth(lastYear, random.between(1, 12)),
+    rent: givesRent ? Math.round(rent / 250) * 250 : null,
+    currency: givesRent ? ('TRY' as const) : null,
+  };
+}
