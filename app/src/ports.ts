@@ -1,4 +1,4 @@
-import type { GeoResult, Locale, SignedIn } from '@rental/domain';
+import type { Ad, GeoResult, Locale, SignedIn } from '@rental/domain';
 
 export interface Geocoder {
   search(text: string): Promise<GeoResult[]>;
@@ -9,7 +9,12 @@ export interface Accounts {
   verifyCode(email: string, code: string): Promise<SignedIn>;
 }
 
+export interface AdSource {
+  load(audience: { city?: string; locale: Locale }): Promise<Ad[]>;
+}
+
 export interface Ports {
+  adSource: AdSource;
   geocoder: Geocoder;
   accounts: Accounts;
 }

@@ -7,6 +7,7 @@ import type { District, PlaceType } from '@rental/domain';
 
 export type TabParams = {
   Search: undefined;
+  Map: undefined;
   Add: Partial<District & { type: PlaceType; addressText: string }> | undefined;
   Profile: undefined;
 };

@@ -24,6 +24,7 @@ create table places (
   avg_fees double precision,
   review_count int not null default 0,
   last_reviewed_at timestamptz,
+  photo_id uuid,
 
   -- Whether lists, the map and the geocoder may know of the place.
   listed boolean not null generated always as (merged_into is null and withdrawn_at is null) stored,

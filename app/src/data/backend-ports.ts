@@ -1,7 +1,9 @@
 import type { Ports } from '../ports';
+import { backendAdSource } from './ads';
 import { call } from './call';
 
 export const backendPorts: Ports = {
+  adSource: backendAdSource,
   geocoder: { search: async (q) => (await call('geocode', { q })).items },
   accounts: {
     requestCode: (email, locale) => call('requestCode', { email, locale }),

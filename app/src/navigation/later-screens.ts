@@ -3,3 +3,4 @@ export { AddPlaceScreen } from '../features/add-place/add-place-screen';
 export { ProfileScreen } from '../features/profile/profile-screen';
 export { SignInScreen } from '../features/sign-in/sign-in-screen';
 export { WriteReviewScreen } from '../features/write-review/write-review-screen';
+export { MapScreen } from '../features/map/map-screen';

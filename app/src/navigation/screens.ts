@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { lazy, type ComponentType } from 'react';
@@ -22,6 +23,7 @@ export const TABS: {
   [Name in keyof TabParams]: Entry<TabProps<Name>> & { icon: Glyph; moderatorsOnly?: true };
 } = {
   Search: { path: '', icon: Search, component: SearchScreen },
+  Map: { path: 'map', icon: MapIcon, component: later('MapScreen') },
   Add: { path: 'add', icon: CirclePlus, component: later('AddPlaceScreen') },
   Profile: { path: 'profile', icon: UserRound, component: later('ProfileScreen') },
 };

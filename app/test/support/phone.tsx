@@ -16,8 +16,8 @@ import { filters } from '../../src/data/filters';
 import { queryClient } from '../../src/data/query-client';
 import { session } from '../../src/data/session';
 import { store } from '../../src/platform/store';
-import { network } from '../doubles/network';
-import { keychain } from '../doubles/secure-store';
+import { network } from './network';
+import { keychain } from 'expo-secure-store';
 
 configure({ asyncUtilTimeout: 20_000 });
 

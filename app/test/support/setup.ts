@@ -1,8 +1,5 @@
-import { network } from '../doubles/network';
+import { network } from './network';
 
-jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../doubles/op-sqlite'));
-jest.mock('expo-secure-store', () => jest.requireActual('../doubles/secure-store'));
-jest.mock('react-native-maps', () => jest.requireActual('../doubles/maps'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapsKey: true } } }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),

@@ -2,6 +2,12 @@ import { accountEndpoints } from './accounts';
 import { geoEndpoints } from './geo';
 import { placeEndpoints } from './places';
 import { reviewEndpoints } from './reviews';
+import { searchEndpoints } from './search';
+import { mediaEndpoints } from './media';
+import { adEndpoints } from './ads';
+import { communityEndpoints } from './community';
+import { moderationEndpoints } from './moderation';
+import { notificationEndpoints } from './notifications';
 import { systemEndpoints } from './system';
 
 /** The one contract: the server's routes, the app's calls and OpenAPI all derive from it. */
@@ -11,6 +17,12 @@ export const api = {
   ...placeEndpoints,
   ...reviewEndpoints,
   ...geoEndpoints,
+  ...searchEndpoints,
+  ...mediaEndpoints,
+  ...adEndpoints,
+  ...communityEndpoints,
+  ...moderationEndpoints,
+  ...notificationEndpoints,
 };
 
 export type Api = typeof api;

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { PLACE_TYPES } from '../place';
+import { thumbnail } from './media-views';
 import { reply } from './replies';
 
 /** Enough to name a place. */
@@ -26,5 +27,6 @@ export const placeCard = placeAddress.shape({
   avgLocation: reply.number.nullable(),
   avgFees: reply.number.nullable(),
   reviewCount: reply.count,
+  photo: thumbnail.nullable(),
 });
 export type PlaceCard = InferType<typeof placeCard>;

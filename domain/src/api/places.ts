@@ -1,12 +1,11 @@
 import type { InferType, NumberSchema } from 'yup';
 import { parseBox, TURKEY } from '../geo';
 import { LENGTHS, type Bounds } from '../limits';
-import { PLACE_SORTS, PLACE_TYPES } from '../place';
+import { PLACE_TYPES } from '../place';
 import type { Endpoints } from './endpoint';
 import {
   byId,
   choice,
-  cursor,
   fields,
   idempotencyKey,
   line,
@@ -64,22 +63,6 @@ const nearbyPlace = placeCard.shape({ distanceMetres: reply.count, likelySame: r
 export type NearbyPlace = InferType<typeof nearbyPlace>;
 
 export const placeEndpoints = {
-  searchPlaces: {
-    method: 'GET',
-    path: '/places',
-    summary: 'List places by district or bounding box',
-    access: 'public',
-    input: fields({
-      city: districtName,
-      county: districtName,
-      neighbourhood: districtName,
-      bbox,
-      ...placeFilters,
-      sort: choice(PLACE_SORTS),
-      cursor,
-    }),
-    output: pageOf(placeCard),
-  },
   createPlace: {
     method: 'POST',
     path: '/places',

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
 import { REVIEW_STATUSES } from '../review';
+import { photo, proofState } from './media-views';
 import { placeAddress } from './place-views';
 import { reply } from './replies';
 
@@ -18,6 +19,7 @@ export const reviewBase = reply.object({
   rent: reply.number.nullable(),
   currency: reply.oneOf(CURRENCIES).nullable(),
   rentYear: reply.count.nullable(),
+  photos: reply.list(photo),
   verified: reply.flag,
   helpfulCount: reply.count,
   createdAt: reply.timestamp,
@@ -41,6 +43,7 @@ export const ownReview = reviewBase.shape({
   final: reply.flag,
   /** After a merge another review by this author counts for the place. */
   superseded: reply.flag,
+  proof: proofState.nullable(),
   place: placeAddress,
 });
 export type OwnReview = InferType<typeof ownReview>;

@@ -4,6 +4,9 @@ import { program } from 'commander';
 import { OperatorError } from '../infra/operator-error';
 import { openServices } from '../infra/services';
 import { readSettings } from '../infra/settings';
+import { moderatorCommand } from './moderator';
+import { adsCommand } from './ads';
+import { importMapCommand } from './import-map';
 import { runServer } from './run-server';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -17,6 +20,8 @@ program
   .action(async () =>
     runServer(await openServices(readSettings({ LOG_LEVEL: 'warn', ...process.env }))),
   );
+
+program.addCommand(moderatorCommand).addCommand(adsCommand).addCommand(importMapCommand);
 
 try {
   await program.parseAsync();

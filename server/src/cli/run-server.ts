@@ -1,10 +1,12 @@
 import { API_PREFIX } from '@rental/domain';
+import { LOCAL_MODERATOR, setUpLocalModerator } from '../features/accounts/users';
 import type { Services } from '../infra/services';
 import { startServer } from '../start';
 
 /** Serves until the process is told to stop. */
 export async function runServer(services: Services) {
   const { DATABASE_URL, DATA_DIR, SMTP_URL } = services.settings;
+  await setUpLocalModerator(services);
   const { url, stop } = await startServer(services);
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
 
@@ -14,6 +16,6 @@ Rental Review Community is running.
   Web app   ${url}
   API       ${url}${API_PREFIX}
   Database  ${DATABASE_URL ? 'Postgres at DATABASE_URL' : `embedded, in ${DATA_DIR}`}
-  Mail      ${SMTP_URL ? 'sent through SMTP_URL' : 'printed here, sign-in codes included'}
+  Mail      ${SMTP_URL ? 'sent through SMTP_URL' : `printed here, sign-in codes included; ${LOCAL_MODERATOR} is a moderator`}
 `);
 }

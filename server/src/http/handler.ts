@@ -1,11 +1,13 @@
 import type { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api, EndpointName, InputOf, OutputOf, User } from '@rental/domain';
+import type { PhotoLinks } from '../infra/photo-links';
 import type { Services } from '../infra/services';
 
 export interface Exchange {
   request: FastifyRequest;
   reply: FastifyReply;
+  links: PhotoLinks;
 }
 
 type Caller<Name extends EndpointName> = Api[Name]['access'] extends 'public'

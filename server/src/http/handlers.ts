@@ -3,6 +3,12 @@ import * as geo from '../features/geo/handlers';
 import * as places from '../features/places/handlers';
 import * as reviews from '../features/reviews/handlers';
 import * as search from '../features/search/handlers';
+import * as media from '../features/media/handlers';
+import * as map from '../features/map/handlers';
+import * as ads from '../features/ads/handlers';
+import * as community from '../features/community/handlers';
+import * as moderation from '../features/moderation/handlers';
+import * as notifications from '../features/notifications/handlers';
 import type { Handlers } from './handler';
 import * as system from './system';
 
@@ -13,4 +19,10 @@ export const handlers: Handlers = {
   ...reviews,
   ...search,
   ...geo,
+  ...media,
+  ...map,
+  ...ads,
+  ...community,
+  ...moderation,
+  ...notifications,
 };

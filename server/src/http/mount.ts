@@ -12,6 +12,7 @@ import {
   type User,
 } from '@rental/domain';
 import { authenticate } from '../features/accounts/authenticate';
+import { photoLinks } from '../infra/photo-links';
 import type { Services } from '../infra/services';
 import type { Exchange } from './handler';
 import { handlers } from './handlers';
@@ -52,7 +53,8 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
       const valid: unknown = validate(input, gatherInput(endpoint, request), services.now());
       reply.code(status).header('cache-control', 'no-store');
       if (produces) reply.type(produces);
-      return reply.send(await handle(services, valid, { request, reply, user }));
+      const caller = { request, reply, user, links: photoLinks(services, request) };
+      return reply.send(await handle(services, valid, caller));
     },
   });
 }

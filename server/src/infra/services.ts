@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import { accessTokens, type AccessTokens } from './access-tokens';
 import { openDatabase } from './database/open';
 import type { Db } from './database/tables';
+import { diskStore } from './files/disk';
+import type { FileStore } from './files/file-store';
 import { createLog } from './log';
 import { smtpMailer, terminalMailer, type Mailer } from './mail';
 import { generatedSecret } from './secret';
@@ -11,6 +13,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   db: Db;
+  files: FileStore;
   sendMail: Mailer;
   secret: string;
   tokens: AccessTokens;
@@ -28,6 +31,7 @@ export async function openServices(
   return {
     settings,
     db,
+    files: diskStore(settings.DATA_DIR),
     sendMail: SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : terminalMailer,
     secret,
     tokens: await accessTokens(secret, now),

@@ -24,6 +24,11 @@ const schema = yup.object({
   CONTACT_EMAIL: yup.string().email(),
   TRUST_PROXY: yup.string(),
   MAP_STYLE_URL: url('https', 'http'),
+  APPLE_CLIENT_ID: yup.string(),
+  APPLE_TEAM_ID: yup.string(),
+  APPLE_KEY_ID: yup.string(),
+  APPLE_PRIVATE_KEY: yup.string(),
+  APPLE_URL: url('https', 'http').default('https://appleid.apple.com'),
   LOG_LEVEL: yup.string().oneOf(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

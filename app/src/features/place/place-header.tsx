@@ -5,9 +5,11 @@ import {
   districtLabel,
   placeTitle,
   RATING_NAMES,
+  type Photo,
   type PlaceCard,
 } from '@rental/domain';
 import { Map, Pin } from '../../components/map';
+import { PhotoStrip } from '../../components/photo-strip';
 import { formatScore } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
@@ -16,6 +18,7 @@ import { ScoreBadge, ScoreBar } from '../../ui/score';
 import { PageTitle } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
+import { PlaceMenu } from './place-menu';
 
 function SmallMap({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
@@ -80,7 +83,7 @@ function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
   );
 }
 
-export function PlaceHeader({ place }: { place: PlaceCard }) {
+export function PlaceHeader({ place, photos }: { place: PlaceCard; photos: Photo[] }) {
   const { t } = useTranslation();
   return (
     <>
@@ -89,12 +92,15 @@ export function PlaceHeader({ place }: { place: PlaceCard }) {
         <Row wrap>
           <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
           {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
+          <Stack fill />
+          <PlaceMenu place={place} />
         </Row>
       </Stack>
       <SmallMap place={place} />
       {place.avgOverall !== null && (
         <>
           <Scores place={place} overall={place.avgOverall} />
+          <PhotoStrip photos={photos} />
           <Heading>{t('place.reviews')}</Heading>
         </>
       )}

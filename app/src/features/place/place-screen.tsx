@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EndlessList } from '../../components/endless-list';
 import { LoadFailure } from '../../components/loaded';
-import { ReviewCard } from '../../components/review-card';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
@@ -14,6 +13,7 @@ import { Button } from '../../ui/button';
 import { Screen, ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { PlaceHeader } from './place-header';
+import { PlaceReview } from './place-review';
 import { usePlaceReviews } from './use-place-reviews';
 
 export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
@@ -44,7 +44,14 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
     >
       <EndlessList
         pages={reviews}
-        header={place && <PlaceHeader place={place} />}
+        header={
+          place && (
+            <PlaceHeader
+              place={place}
+              photos={detail.data?.reviews.items.flatMap(({ photos }) => photos) ?? []}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon={MessageSquareText}
@@ -52,7 +59,7 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
             body={t('place.noReviewsBody')}
           />
         }
-        renderItem={(review) => <ReviewCard review={review} />}
+        renderItem={(review) => <PlaceReview review={review} />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type OwnReview } from '@rental/domain';
+import { ProofStatus } from '../../components/proof-status';
 import { StatusTag } from '../../components/status-tag';
 import { useAction } from '../../components/use-action';
 import { call } from '../../data/call';
@@ -47,6 +48,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         value={districtLabel(place)}
         onPress={() => navigation.navigate('Place', { id: place.id })}
       />
+      <ProofStatus review={review} />
       <Row wrap>
         <Button
           kind="plain"

@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { DisplayNameSetting } from './display-name-setting';
+import { DraftList } from './draft-list';
 import { LanguageSetting } from './language-setting';
 import { MyReviews } from './my-reviews';
 
@@ -17,6 +18,7 @@ export const ProfileScreen = observer(function ProfileScreen() {
   return (
     <ScrollScreen>
       <PageTitle title={t('common.tabs.Profile')} />
+      {user && <DraftList />}
       {user ? <MyReviews key={user.id} /> : <SignInPrompt reason={t('profile.signIn')} />}
       <Card title={t('profile.settings')} gap="s">
         {user && <DisplayNameSetting user={user} />}

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DEFAULT_DISPLAY_NAME, type Locale, type User } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import type { Services } from '../../infra/services';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -10,6 +11,15 @@ export const USER_COLUMNS = [
   'users.createdAt',
   sql<boolean>`users.suspended_at is not null`.as('suspended'),
 ] as const;
+
+/** While mail goes to the terminal, whoever reads it can sign in as this moderator. */
+export const LOCAL_MODERATOR = 'moderator@rental.test';
+
+export async function setUpLocalModerator({ db, settings, now }: Services) {
+  if (!settings.SMTP_URL) await findOrCreateUser(db, LOCAL_MODERATOR, 'tr', now());
+  const role = settings.SMTP_URL ? 'user' : 'moderator';
+  await db.updateTable('users').set({ role }).where('email', '=', LOCAL_MODERATOR).execute();
+}
 
 export const findOrCreateUser = (db: Db, email: string, locale: Locale, now: Date): Promise<User> =>
   db

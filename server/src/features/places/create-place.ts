@@ -6,7 +6,7 @@ import { CARD_COLUMNS, survivorOf } from './place-queries';
 
 const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
 
-export const createPlace: Handler<'createPlace'> = ({ db, now }, input, { user }) =>
+export const createPlace: Handler<'createPlace'> = ({ db, now }, input, { user, links }) =>
   db.transaction().execute(async (trx) => {
     const created = await trx
       .insertInto('places')
@@ -16,7 +16,7 @@ export const createPlace: Handler<'createPlace'> = ({ db, now }, input, { user }
       .executeTakeFirst();
     if (created) {
       await spend(trx, PLACES_PER_DAY, user.id, now());
-      return created;
+      return links.card(created);
     }
 
     const earlier = await trx
@@ -29,5 +29,6 @@ export const createPlace: Handler<'createPlace'> = ({ db, now }, input, { user }
       .selectFrom('places')
       .select(CARD_COLUMNS)
       .where('id', '=', survivorOf(trx, earlier.id))
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow()
+      .then(links.card);
   });

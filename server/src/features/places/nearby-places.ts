@@ -27,12 +27,13 @@ export async function placesAround(db: Db, centre: Point, metres: number) {
 export const listNearbyPlaces: Handler<'listNearbyPlaces'> = async (
   { db },
   { type, unit, ...pin },
+  { links },
 ) => {
   const places = await placesAround(db, pin, DUPLICATE_RADIUS_METRES);
   return wholeList(
     places
       .map((place) => ({
-        ...place,
+        ...links.card(place),
         likelySame: type !== undefined && isSameUnit(place, { type, unit }),
       }))
       .sort((a, b) => Number(b.likelySame) - Number(a.likelySame)),

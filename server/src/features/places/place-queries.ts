@@ -24,6 +24,7 @@ export const CARD_COLUMNS = [
   'places.avgLocation',
   'places.avgFees',
   'places.reviewCount',
+  'places.photoId',
 ] as const;
 
 /** Spelled as in the partial indexes, which a parameter would not match. */

@@ -13,5 +13,8 @@ export async function recalcPlace(trx: Db, placeId: string) {
     update places set (${AVERAGE_COLUMNS}, review_count, last_reviewed_at) = (
       select ${MEANS}, count(*), max(published_at)
       from reviews where place_id = places.id and counted
+    ), photo_id = (
+      select photos.id from reviews join photos on review_id = reviews.id
+      where place_id = places.id and counted order by published_at desc, "order" limit 1
     ) where id = ${placeId}`.execute(trx);
 }

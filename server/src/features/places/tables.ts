@@ -28,6 +28,7 @@ declare module '../../infra/database/tables' {
       avgFees: number | null;
       reviewCount: Generated<number>;
       lastReviewedAt: Timestamp | null;
+      photoId: string | null;
       listed: GeneratedAlways<boolean>;
       newestRank: GeneratedAlways<number>;
       highestRank: GeneratedAlways<number>;

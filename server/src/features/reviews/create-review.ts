@@ -8,6 +8,7 @@ import { lockPlace } from '../places/lock-place';
 import { recalcPlace } from '../places/recalc-place';
 import { logEvent } from './events';
 import { readOwnReview } from './own-reviews';
+import { flagPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
 
 const REVIEWS_PER_DAY = { name: 'reviews', max: 20, window: DAY };
@@ -57,7 +58,7 @@ async function findEarlierResult(
   return null;
 }
 
-export const createReview: Handler<'createReview'> = ({ db, now }, input, { user }) =>
+export const createReview: Handler<'createReview'> = ({ db, now }, input, { user, links }) =>
   db.transaction().execute(async (trx) => {
     const place = await lockPlace(trx, input.placeId);
     if (place.withdrawnAt) throw notFound();
@@ -65,7 +66,7 @@ export const createReview: Handler<'createReview'> = ({ db, now }, input, { user
     const review = { ...withTenancyDates(input), placeId: place.id, authorId: user.id };
 
     const earlierId = await findEarlierResult(trx, review, createdAt);
-    if (earlierId) return readOwnReview(trx, earlierId);
+    if (earlierId) return readOwnReview(trx, earlierId, links);
 
     await spend(trx, REVIEWS_PER_DAY, user.id, createdAt);
     const { id } = await trx
@@ -81,6 +82,7 @@ export const createReview: Handler<'createReview'> = ({ db, now }, input, { user
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
     await logEvent(trx, { action: 'create', actorId: user.id, reviewId: id, createdAt });
+    await flagPersonalData(trx, { ...review, id }, createdAt);
     await recalcPlace(trx, place.id);
-    return readOwnReview(trx, id);
+    return readOwnReview(trx, id, links);
   });

@@ -2,12 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 import { rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { recalcPlace } from '../places/recalc-place';
-import { logEvent } from './events';
+import { recordAuthorChange } from './events';
 import { lockOwnReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
+import { flagPersonalData } from './personal-data-flag';
 import { withTenancyDates, withTenancyMonths } from './review-columns';
 
-export const editReview: Handler<'editReview'> = ({ db, now }, { id, ...changes }, { user }) =>
+export const editReview: Handler<'editReview'> = (
+  { db, now },
+  { id, ...changes },
+  { user, links },
+) =>
   db.transaction().execute(async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
     const editedAt = now();
@@ -16,7 +21,7 @@ export const editReview: Handler<'editReview'> = ({ db, now }, { id, ...changes 
     const changed = (...fields: (keyof ReviewContent)[]) =>
       fields.some((field) => !isDeepStrictEqual(content[field], stored[field]));
     if (!changed(...(Object.keys(content) as (keyof ReviewContent)[])))
-      return readOwnReview(trx, id);
+      return readOwnReview(trx, id, links);
 
     const reworded = changed('title', 'body');
     if (reworded) {
@@ -36,12 +41,12 @@ export const editReview: Handler<'editReview'> = ({ db, now }, { id, ...changes 
         // The proof vouched for the old start.
         verified: stored.verified && !changed('tenancyStart'),
         revision: stored.revision + Number(reworded),
-        version: stored.version + 1,
         editedAt,
       })
       .where('id', '=', id)
       .execute();
-    await logEvent(trx, { action: 'edit', actorId: user.id, reviewId: id, createdAt: editedAt });
+    await recordAuthorChange(trx, stored, 'edit', editedAt);
+    if (reworded) await flagPersonalData(trx, { ...stored, ...content }, editedAt);
     await recalcPlace(trx, stored.placeId);
-    return readOwnReview(trx, id);
+    return readOwnReview(trx, id, links);
   });

@@ -1,6 +1,22 @@
 import type { Insertable } from 'kysely';
 import type { Db, Tables } from '../../infra/database/tables';
+import type { ReviewRow } from './tables';
 
 export async function logEvent(trx: Db, event: Insertable<Tables['events']>) {
   await trx.insertInto('events').values(event).execute();
+}
+
+/** Logs an author's change to a locked review, and makes stale any decision that has not seen it. */
+export async function recordAuthorChange(
+  trx: Db,
+  { id, authorId, version }: ReviewRow,
+  action: string,
+  createdAt: Date,
+) {
+  await trx
+    .updateTable('reviews')
+    .set({ version: version + 1 })
+    .where('id', '=', id)
+    .execute();
+  await logEvent(trx, { action, actorId: authorId, reviewId: id, createdAt });
 }

@@ -4,8 +4,9 @@ import { REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
+import type { PhotoLinks } from '../../infra/photo-links';
 import { ADDRESS_COLUMNS, survivorOf } from '../places/place-queries';
-import { REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
+import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
 
 const ownReviews = (db: Db) =>
   db
@@ -20,6 +21,8 @@ const ownReviews = (db: Db) =>
       'superseded',
       'createdAt',
       'editedAt',
+      PHOTOS,
+      PROOF_STATE,
     ])
     .select((eb) =>
       jsonObjectFrom(
@@ -32,13 +35,16 @@ const ownReviews = (db: Db) =>
         .as('place'),
     );
 
-export const readOwnReview = async (db: Db, id: string): Promise<OwnReview> =>
-  withTenancyMonths(await ownReviews(db).where('id', '=', id).executeTakeFirstOrThrow());
+export const readOwnReview = async (db: Db, id: string, links: PhotoLinks): Promise<OwnReview> =>
+  links.review(
+    withTenancyMonths(await ownReviews(db).where('id', '=', id).executeTakeFirstOrThrow()),
+    'insider',
+  );
 
 export const listMyReviews: Handler<'listMyReviews'> = async (
   { db },
   { placeId, cursor },
-  { user },
+  { user, links },
 ) => {
   const last = readCursor(cursor);
   let query = ownReviews(db).select(timeRank('createdAt')).where('authorId', '=', user.id);
@@ -53,5 +59,8 @@ export const listMyReviews: Handler<'listMyReviews'> = async (
     .orderBy('id', 'desc')
     .limit(pageLimit(REVIEWS_PER_PAGE))
     .execute();
-  return toPage(rows.map(withTenancyMonths), REVIEWS_PER_PAGE);
+  return toPage(
+    rows.map((row) => links.review(withTenancyMonths(row), 'insider')),
+    REVIEWS_PER_PAGE,
+  );
 };

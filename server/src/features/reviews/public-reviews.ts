@@ -5,8 +5,9 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
+import type { PhotoLinks } from '../../infra/photo-links';
 import { CARD_COLUMNS, readablePlace } from '../places/place-queries';
-import { REVIEW_COLUMNS } from './review-columns';
+import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
 
 const publicReviews = (db: Db) =>
   db
@@ -14,6 +15,7 @@ const publicReviews = (db: Db) =>
     .innerJoin('users', 'users.id', 'reviews.authorId')
     .select(REVIEW_COLUMNS)
     .select([
+      PHOTOS,
       'users.displayName',
       sql<number>`date_part('year', tenancy_start)`.as('tenancyStartYear'),
       sql<number | null>`date_part('year', tenancy_end)`.as('tenancyEndYear'),
@@ -38,7 +40,7 @@ const findPlaceWithReviews = prepare(
   },
 );
 
-async function readPlace(db: Db, placeId: string, cursor?: string) {
+async function readPlace(db: Db, links: PhotoLinks, placeId: string, cursor?: string) {
   const last = readCursor(cursor);
   const [place] = await findPlaceWithReviews(db, {
     placeId,
@@ -46,10 +48,15 @@ async function readPlace(db: Db, placeId: string, cursor?: string) {
     lastId: last?.id,
   });
   if (!place) throw notFound();
-  return { ...place, reviews: toPage(place.reviews, REVIEWS_PER_PAGE) };
+  const reviews = place.reviews.map((review) => links.review(review, 'reader'));
+  return { ...links.card(place), reviews: toPage(reviews, REVIEWS_PER_PAGE) };
 }
 
-export const getPlace: Handler<'getPlace'> = ({ db }, { id }) => readPlace(db, id);
+export const getPlace: Handler<'getPlace'> = ({ db }, { id }, { links }) =>
+  readPlace(db, links, id);
 
-export const listPlaceReviews: Handler<'listPlaceReviews'> = async ({ db }, { id, cursor }) =>
-  (await readPlace(db, id, cursor)).reviews;
+export const listPlaceReviews: Handler<'listPlaceReviews'> = async (
+  { db },
+  { id, cursor },
+  { links },
+) => (await readPlace(db, links, id, cursor)).reviews;

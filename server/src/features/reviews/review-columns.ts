@@ -1,4 +1,7 @@
+import { expressionBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { RATING_NAMES } from '@rental/domain';
+import type { Tables } from '../../infra/database/tables';
 
 /** The columns that every view of a review shows as they are stored. */
 export const REVIEW_COLUMNS = (
@@ -15,6 +18,24 @@ export const REVIEW_COLUMNS = (
     'helpfulCount',
   ] as const
 ).map((column) => `reviews.${column}` as const);
+
+const ofReview = expressionBuilder<Tables, 'reviews'>();
+
+/** Pass the row through `links.review`, which adds the URLs. */
+export const PHOTOS = jsonArrayFrom(
+  ofReview
+    .selectFrom('photos')
+    .select(['photos.id', 'width', 'height'])
+    .whereRef('photos.reviewId', '=', 'reviews.id')
+    .orderBy('order'),
+).as('photos');
+
+export const PROOF_STATE = jsonObjectFrom(
+  ofReview
+    .selectFrom('proofDocuments as proof')
+    .select(['proof.id', 'proof.status', 'reason', 'sizeBytes', 'submittedAt', 'decidedAt'])
+    .whereRef('proof.reviewId', '=', 'reviews.id'),
+).as('proof');
 
 interface Tenancy {
   tenancyStart: string;

@@ -40,7 +40,7 @@ const SEARCHES = {
   most_reviewed: sortedBy('reviewCount'),
 };
 
-export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input) => {
+export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { links }) => {
   const { city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
   const box = bbox && parseBox(bbox);
   const rows = await SEARCHES[sort](db, {
@@ -54,5 +54,5 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input) => {
     box: box ? boxText(box) : undefined,
     ...readCursor(cursor),
   });
-  return toPage(rows, PLACES_PER_PAGE);
+  return toPage(rows.map(links.card), PLACES_PER_PAGE);
 };

@@ -1,0 +1,5 @@
+import type { OwnReview } from '@rental/domain';
+
+export function ProofStatus(_props: { review: OwnReview }) {
+  return null;
+}

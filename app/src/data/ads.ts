@@ -1,0 +1,3 @@
+import type { AdSource } from '../ports';
+
+export const backendAdSource: AdSource = { load: () => Promise.resolve([]) };

@@ -1,0 +1,5 @@
+import type { PlaceCard } from '@rental/domain';
+
+export function PlaceMenu(_props: { place: PlaceCard }) {
+  return null;
+}

@@ -1,0 +1,25 @@
+import { PLACE_SORTS } from '../place';
+import type { Endpoints } from './endpoint';
+import { choice, cursor, fields } from './fields';
+import { placeCard } from './place-views';
+import { bbox, districtName, placeFilters } from './places';
+import { pageOf } from './replies';
+
+export const searchEndpoints = {
+  searchPlaces: {
+    method: 'GET',
+    path: '/places',
+    summary: 'List places by district or bounding box',
+    access: 'public',
+    input: fields({
+      city: districtName,
+      county: districtName,
+      neighbourhood: districtName,
+      bbox,
+      ...placeFilters,
+      sort: choice(PLACE_SORTS),
+      cursor,
+    }),
+    output: pageOf(placeCard),
+  },
+} as const satisfies Endpoints;

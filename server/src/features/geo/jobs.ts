@@ -1,0 +1,3 @@
+import type { Job } from '../../infra/job-loop';
+
+export const geoJobs: Job[] = [];

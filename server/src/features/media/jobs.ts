@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { DAY, HOUR, SECOND, type ProofStatus } from '@rental/domain';
+import { unfinishedFolder } from '../../infra/files/disk';
+import type { Job } from '../../infra/job-loop';
+import type { Services } from '../../infra/services';
+import { before } from '../../infra/time';
+import { removeLooseFiles } from './loose-files';
+
+const PROOF_FILE_DAYS: [ProofStatus, number][] = [
+  ['accepted', 30],
+  ['rejected', 7],
+  ['submitted', 60],
+];
+
+async function expireProofs({ db, now }: Services) {
+  for (const [status, days] of PROOF_FILE_DAYS) {
+    await db
+      .updateTable('proofDocuments')
+      .set({ storageKey: null, status: status === 'submitted' ? 'expired' : status })
+      .where('storageKey', 'is not', null)
+      .where('status', '=', status)
+      .where(sql<boolean>`coalesce(decided_at, submitted_at) <= ${before(now(), days * DAY)}`)
+      .execute();
+  }
+}
+
+async function dropAbandonedUploads({ db, now, settings }: Services) {
+  await db
+    .deleteFrom('uploads')
+    .where(sql<boolean>`not completed and requested_at < ${before(now(), DAY)}`)
+    .execute();
+
+  const folder = unfinishedFolder(settings.DATA_DIR);
+  for (const name of existsSync(folder) ? await readdir(folder) : []) {
+    const file = await stat(join(folder, name)).catch(() => undefined);
+    if (file && file.mtime < before(now(), HOUR)) await rm(join(folder, name), { force: true });
+  }
+}
+
+export const mediaJobs: Job[] = [
+  { name: 'expire-proofs', every: HOUR, run: expireProofs },
+  { name: 'drop-abandoned-uploads', every: HOUR, run: dropAbandonedUploads },
+  { name: 'remove-loose-files', every: 5 * SECOND, run: removeLooseFiles },
+];

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { notFound, PHOTO } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { wholeList } from '../../infra/database/paging';
+import type { Db } from '../../infra/database/tables';
+import { photoGrant } from '../../infra/photo-links';
+import { verify } from '../../infra/signed-links';
+import { recalcPlace } from '../places/recalc-place';
+import { recordAuthorChange } from '../reviews/events';
+import { lockOwnReview } from '../reviews/lock-review';
+import type { ReviewRow } from '../reviews/tables';
+
+export async function recordPhotoChange(trx: Db, review: ReviewRow, action: string, at: Date) {
+  await recordAuthorChange(trx, review, action, at);
+  await recalcPlace(trx, review.placeId);
+}
+
+export const getPhoto: Handler<'getPhoto'> = async (services, { id, size, signature }) => {
+  const anyStatus = photoGrant(id, 'insider');
+  const granted = verify(services, signature, photoGrant(id, 'reader'), anyStatus);
+  const photo = await services.db
+    .selectFrom('photos')
+    .innerJoin('reviews', 'reviews.id', 'photos.reviewId')
+    .innerJoin('places', 'places.id', 'reviews.placeId')
+    .select(['storageKey', 'thumbnailKey', 'counted', 'listed'])
+    .where('photos.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const visible = granted === anyStatus || (photo.counted && photo.listed);
+  const file =
+    visible && (await services.files.get(size === 'full' ? photo.storageKey : photo.thumbnailKey));
+  if (!file) throw notFound();
+  return file;
+};
+
+export const orderPhotos: Handler<'orderPhotos'> = ({ db }, { id, order }, { user, links }) =>
+  db.transaction().execute(async (trx) => {
+    const review = await lockOwnReview(trx, id, user.id);
+    const photos = await trx
+      .updateTable('photos')
+      .set({
+        order: sql`coalesce(array_position(${order}::uuid[], id) - 1, "order" + ${PHOTO.perReview})`,
+      })
+      .where('reviewId', '=', id)
+      .returningAll()
+      .execute();
+    await recalcPlace(trx, review.placeId);
+    return wholeList(
+      photos.sort((a, b) => a.order - b.order).map((photo) => links.photo(photo, 'insider')),
+    );
+  });
+
+export const deletePhoto: Handler<'deletePhoto'> = ({ db, now }, { id, photoId }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    const review = await lockOwnReview(trx, id, user.id);
+    const deleted = await trx
+      .deleteFrom('photos')
+      .where((eb) => eb.and({ reviewId: id, id: photoId }))
+      .returning('id')
+      .executeTakeFirst();
+    if (deleted) await recordPhotoChange(trx, review, 'delete_photo', now());
+  });

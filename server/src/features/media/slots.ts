@@ -1,0 +1,78 @@
+import type { FastifyRequest } from 'fastify';
+import { DAY, MINUTE, notFound, Refusal, type User } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { spend } from '../../infra/rate-limits';
+import type { Services } from '../../infra/services';
+import { apiUrlOf, sign, verify } from '../../infra/signed-links';
+import { lockOwnReview } from '../reviews/lock-review';
+import type { UploadKind } from './tables';
+
+const UPLOAD_URL_LIFETIME = 15 * MINUTE;
+
+/** Room for every file of a day's reviews, and as many replacements. */
+const UPLOADS_PER_DAY = { name: 'uploads', max: 300, window: DAY };
+
+const grantOf = (kind: UploadKind, id: string) => `upload ${kind} ${id}`;
+
+/** Builds the handler that issues upload URLs. `refuseIfFull` spares a doomed upload its bytes. */
+export const slotIssuer =
+  (kind: UploadKind, refuseIfFull: (trx: Db, reviewId: string) => Promise<unknown>) =>
+  (
+    services: Services,
+    { id: reviewId, idempotencyKey }: { id: string; idempotencyKey: string },
+    { user, request }: { user: User; request: FastifyRequest },
+  ) =>
+    services.db.transaction().execute(async (trx) => {
+      await lockOwnReview(trx, reviewId, user.id);
+      const requestedAt = services.now();
+      const key = { reviewId, kind, idempotencyKey };
+      let slot = await trx
+        .updateTable('uploads')
+        .set({ requestedAt })
+        .where((eb) => eb.and(key))
+        .returningAll()
+        .executeTakeFirst();
+      if (!slot?.completed) await refuseIfFull(trx, reviewId);
+      if (!slot) {
+        await spend(trx, UPLOADS_PER_DAY, user.id, requestedAt);
+        slot = await trx
+          .insertInto('uploads')
+          .values({ ...key, requestedAt })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+      }
+      const signature = sign(
+        services,
+        grantOf(kind, slot.id),
+        requestedAt.getTime() + UPLOAD_URL_LIFETIME,
+      );
+      const uploadUrl = `${apiUrlOf(services, request)}/uploads/${kind}s/${slot.id}?signature=${signature}`;
+      return { id: slot.id, uploadUrl, uploaded: slot.completed };
+    });
+
+/** A slot, for as long as its author may still write. */
+export async function readSlot(db: Db, id: string) {
+  const slot = await db
+    .selectFrom('uploads')
+    .innerJoin('reviews', 'reviews.id', 'uploads.reviewId')
+    .innerJoin('users', 'users.id', 'reviews.authorId')
+    .select(['reviewId', 'completed', 'suspendedAt'])
+    .where('uploads.id', '=', id)
+    .where('users.deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(notFound);
+  if (slot.suspendedAt) throw new Refusal('account_suspended');
+  return slot;
+}
+
+export function openSlot(
+  services: Services,
+  kind: UploadKind,
+  { id, signature }: { id: string; signature: string },
+) {
+  verify(services, signature, grantOf(kind, id));
+  return readSlot(services.db, id);
+}
+
+export async function completeSlot(trx: Db, id: string) {
+  await trx.updateTable('uploads').set({ completed: true }).where('id', '=', id).execute();
+}

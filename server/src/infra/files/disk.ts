@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, open, rename, rm, rmdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { syncFolder } from '../sync-folder';
+import type { FileStore } from './file-store';
+
+const ignoring =
+  (...codes: string[]) =>
+  (error: NodeJS.ErrnoException) => {
+    if (!codes.includes(error.code ?? '')) throw error;
+    return null;
+  };
+
+/** Files that are still being written. A job sweeps up what a crash leaves here. */
+export const unfinishedFolder = (dataDir: string) => join(dataDir, 'unfinished');
+
+/** Lends a path to write to, and removes whatever is left there afterwards. */
+export async function withUnfinishedFile<Result>(
+  dataDir: string,
+  work: (path: string) => Promise<Result>,
+) {
+  await mkdir(unfinishedFolder(dataDir), { recursive: true, mode: 0o700 });
+  const path = join(unfinishedFolder(dataDir), randomUUID());
+  try {
+    return await work(path);
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
+export function diskStore(dataDir: string): FileStore {
+  const pathOf = (key: string) => join(dataDir, 'files', key);
+  return {
+    put: (key, source) =>
+      withUnfinishedFile(dataDir, async (unfinished) => {
+        const bytes = Buffer.isBuffer(source) ? source : createReadStream(source.path);
+        await writeFile(unfinished, bytes, { mode: 0o600, flush: true });
+        await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 });
+        await rename(unfinished, pathOf(key));
+        syncFolder(dirname(pathOf(key)));
+      }),
+
+    get: (key) => open(pathOf(key)).then((file) => file.createReadStream(), ignoring('ENOENT')),
+
+    async remove(key) {
+      await rm(pathOf(key), { force: true });
+      // A review's folder bears its id, so it goes with its last photo.
+      if (dirname(key).includes('/'))
+        await rmdir(dirname(pathOf(key))).catch(ignoring('ENOENT', 'ENOTEMPTY'));
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { FastifyRequest } from 'fastify';
+import { HOUR, type Photo, type Thumbnail } from '@rental/domain';
+import type { Services } from './services';
+import { apiUrlOf, sign } from './signed-links';
+
+/** A `reader`'s link works only while the review is published; an author's or moderator's always. */
+export type Audience = 'reader' | 'insider';
+
+export type StoredPhoto = Pick<Photo, 'id' | 'width' | 'height'>;
+
+export const photoGrant = (id: string, audience: Audience) => `photo ${id} ${audience}`;
+
+/** Turns the photo ids in query results into the signed URLs of replies. */
+export function photoLinks(services: Services, request: FastifyRequest) {
+  const base = `${apiUrlOf(services, request)}/photos`;
+  const until = services.now().getTime() + HOUR;
+
+  function urlsOf(id: string, audience: Audience) {
+    const query = `?signature=${sign(services, photoGrant(id, audience), until)}`;
+    return {
+      id,
+      url: `${base}/${id}/full${query}`,
+      thumbnailUrl: `${base}/${id}/thumbnail${query}`,
+    };
+  }
+  const photo = (stored: StoredPhoto, audience: Audience): Photo => ({
+    ...stored,
+    ...urlsOf(stored.id, audience),
+  });
+
+  return {
+    photo,
+    review: <Review extends { photos: StoredPhoto[] }>(review: Review, audience: Audience) =>
+      Object.assign(review as Omit<Review, 'photos'>, {
+        photos: review.photos.map((each) => photo(each, audience)),
+      }),
+    card: <Place extends { photoId: string | null }>(
+      place: Place,
+    ): Place & { photo: Thumbnail | null } =>
+      Object.assign(place, {
+        photo: place.photoId === null ? null : urlsOf(place.photoId, 'reader'),
+      }),
+  };
+}
+
+export type PhotoLinks = ReturnType<typeof photoLinks>;
