@@ -5,6 +5,9 @@ import type { District, PlaceType } from '@rental/domain';
 
 // Features reach each other by these names, and never by import.
 
+export const INFO_PAGES = ['rules', 'privacy', 'scores', 'contact', 'licences'] as const;
+export type InfoPage = (typeof INFO_PAGES)[number];
+
 export type TabParams = {
   Search: undefined;
   Map: undefined;
@@ -17,6 +20,7 @@ export type StackParams = {
   Place: { id: string };
   WriteReview: { placeId: string };
   SignIn: undefined;
+  Info: { page: InfoPage };
   NotFound: undefined;
 };
 

@@ -4,6 +4,7 @@ export * from './ads';
 export * from './common';
 export * from './drafts';
 export * from './errors';
+export * from './info';
 export * from './insights';
 export * from './map';
 export * from './photos';

@@ -38,5 +38,6 @@ export const SCREENS: {
     component: later('WriteReviewScreen'),
   },
   SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen') },
+  Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen') },
   NotFound: { path: '*', title: 'common.appName', component: NotFoundScreen },
 };

@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { InfoMenu } from '../../components/info-menu';
 import { SignInPrompt } from '../../components/sign-in-prompt';
 import { signOut } from '../../data/call';
 import { session } from '../../data/session';
@@ -24,6 +25,7 @@ export const ProfileScreen = observer(function ProfileScreen() {
         {user && <DisplayNameSetting user={user} />}
         <LanguageSetting />
       </Card>
+      <InfoMenu />
       {user && (
         <Button kind="secondary" icon={LogOut} label={t('profile.signOut')} onPress={signOut} />
       )}

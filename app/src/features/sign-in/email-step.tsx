@@ -7,6 +7,7 @@ import { usePorts } from '../../data/ports-context';
 import { currentLocale } from '../../i18n';
 import { Button } from '../../ui/button';
 import { PageTitle } from '../../ui/screen';
+import { Consent } from './consent';
 
 export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
         onSubmitEditing={() => send.run()}
       />
       <Button label={t('signIn.sendCode')} busy={send.busy} onPress={send.run} />
+      <Consent />
     </>
   );
 }

@@ -1,0 +1,75 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { InfoMenu } from '../../components/info-menu';
+import { Loaded } from '../../components/loaded';
+import { NotFoundScreen } from '../../components/not-found-screen';
+import { useAction } from '../../components/use-action';
+import { useApi } from '../../data/queries';
+import { currentLocale } from '../../i18n';
+import * as pages from '../../i18n/pages';
+import { INFO_PAGES, type ScreenProps } from '../../routes';
+import { Card } from '../../ui/card';
+import { Icon, type Glyph } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { PageTitle, ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Touch } from '../../ui/touch';
+
+function OutsideLink({ url, label, icon }: { url: string; label: string; icon: Glyph }) {
+  const open = useAction(() => Linking.openURL(url));
+  return (
+    <Touch role="link" label={label} onPress={open.run}>
+      <Row>
+        <Icon glyph={icon} color="accent" size={18} />
+        <Text variant="label" color="accent">
+          {label}
+        </Text>
+      </Row>
+    </Touch>
+  );
+}
+
+function ContactAddress() {
+  const { t } = useTranslation();
+  const config = useApi('getConfig', {});
+  return (
+    <Loaded query={config}>
+      {({ contactEmail }) => (
+        <Card title={t('info.writeToUs')}>
+          {contactEmail ? (
+            <OutsideLink url={`mailto:${contactEmail}`} label={contactEmail} icon={Mail} />
+          ) : (
+            <Text color="muted">{t('info.noAddress')}</Text>
+          )}
+        </Card>
+      )}
+    </Loaded>
+  );
+}
+
+export function InfoScreen({ route }: ScreenProps<'Info'>) {
+  const { t } = useTranslation();
+  const { page } = route.params;
+  if (!INFO_PAGES.includes(page)) return <NotFoundScreen />;
+
+  const { lead, sections } = pages[page][currentLocale()];
+  return (
+    <ScrollScreen key={page}>
+      <PageTitle title={t(`info.pages.${page}`)} lead={lead} />
+      {sections.map(({ heading, points, link }) => (
+        <Card key={heading} title={heading}>
+          {points.map((point) => (
+            <Text key={point}>{point}</Text>
+          ))}
+          {link !== undefined && (
+            <OutsideLink url={link} label={new URL(link).hostname} icon={ExternalLink} />
+          )}
+        </Card>
+      ))}
+      {page === 'contact' && <ContactAddress />}
+      <InfoMenu except={page} />
+    </ScrollScreen>
+  );
+}

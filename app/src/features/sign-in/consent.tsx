@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+/** Worded to cover every way of signing in. */
+export function Consent() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Stack gap="none">
+      <Text variant="detail" color="muted" center>
+        {t('info.consent')}
+      </Text>
+      <Row wrap style={{ justifyContent: 'center' }}>
+        {(['rules', 'privacy'] as const).map((page) => (
+          <Button
+            key={page}
+            kind="plain"
+            label={t(`info.pages.${page}`)}
+            onPress={() => navigation.navigate('Info', { page })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './contact';
+export * from './licences';
+export * from './privacy';
+export * from './rules';
+export * from './scores';

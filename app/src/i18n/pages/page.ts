@@ -1,0 +1,4 @@
+export interface Page {
+  lead: string;
+  sections: { heading: string; points: string[]; link?: string }[];
+}

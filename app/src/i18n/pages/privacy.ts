@@ -1,0 +1,99 @@
+import { texts } from '../texts';
+import type { Page } from './page';
+
+export const privacy = texts<Page>(
+  {
+    lead: 'A review says where someone lives, so we keep little and show less.',
+    sections: [
+      {
+        heading: 'What readers see',
+        points: [
+          'Your ratings, text, photos, rent, quick facts, the years of your tenancy, the day you published, and your display name. That name is “Tenant” until you change it.',
+          'There are no public profiles. Only a name that you choose can link two of your reviews.',
+          'An owner may still guess who wrote a review. With “Publish later”, nobody sees it before the month that you pick.',
+        ],
+      },
+      {
+        heading: 'What we keep, and why',
+        points: [
+          'Your e-mail address or Apple identifier, to sign you in. Readers, owners and moderators never see it.',
+          'Your reviews with their earlier versions, the places that you add or save, and your votes, reports and appeals, to run and moderate the service.',
+          'Your language, inbox and notification settings, and a device token if you allow notifications.',
+          'Your network address, for a short time, to limit abuse. If you send a notice, what you write in it.',
+        ],
+      },
+      {
+        heading: 'Photos, proofs and your position',
+        points: [
+          'Location and camera details are removed from photos on your device, and again on the server. File names are dropped.',
+          'Only moderators can open a tenancy proof, and each view is logged. The file is deleted 30 days after it is accepted, 7 days after it is rejected, or after 60 days without a decision. It is never backed up.',
+          'We ask for your position only when you tap the locate button on the map. It moves the map, and is not saved to your account.',
+        ],
+      },
+      {
+        heading: 'Who else is involved',
+        points: [
+          'Moderators see a review with its tenancy months, reports and history, and the age and moderation record of the accounts involved.',
+          'Ads come from our own server, chosen by language and city. Nobody is tracked.',
+          'Our hosting and mail providers handle data for us. A map provider, which on phones is Apple or Google, sees which area you look at. Apple or Google also issues the device token, and Apple knows if you sign in with it.',
+        ],
+      },
+      {
+        heading: 'Your choices',
+        points: [
+          'In Profile you can edit or delete a review, download your data and delete your account.',
+          'A deleted account is signed out and renamed at once, and erased after 24 hours. It leaves the backups within 30 days. The moderation log keeps what was decided, without your text or account.',
+          'Your device keeps your drafts, and for 7 days the pages that you opened.',
+          'For your other rights under Turkey’s data protection law (KVKK, no. 6698), use the address on the Contact page.',
+        ],
+      },
+    ],
+  },
+  {
+    lead: 'Bir yorum, yazanın nerede yaşadığını da söyler. Bu yüzden az veri tutar, daha da azını gösteririz.',
+    sections: [
+      {
+        heading: 'Okuyanlar neleri görür?',
+        points: [
+          'Puanlarınızı, metninizi, fotoğraflarınızı, kirayı, kısa bilgileri, kiracı olduğunuz yılları, yayın gününü ve görünen adınızı. Siz değiştirmedikçe bu ad “Kiracı”dır.',
+          'Herkese açık profil yoktur. İki yorumunuzu yalnızca kendi seçtiğiniz ad birbirine bağlayabilir.',
+          'Mülk sahibi yine de yorumu kimin yazdığını tahmin edebilir. “Daha sonra yayımla” ile yorumunuzu seçtiğiniz aya kadar kimse görmez.',
+        ],
+      },
+      {
+        heading: 'Neleri, neden saklarız?',
+        points: [
+          'Giriş yapabilmeniz için e-posta adresinizi ya da Apple kimliğinizi. Okuyanlar, mülk sahipleri ve moderatörler bunu göremez.',
+          'Hizmeti sunmak ve denetlemek için yorumlarınızı ve önceki hâllerini, eklediğiniz ve kaydettiğiniz yerleri, oylarınızı, şikâyetlerinizi ve itirazlarınızı.',
+          'Dilinizi, bildirimlerinizi ve bildirim ayarlarınızı; bildirimlere izin verirseniz cihaz belirtecinizi.',
+          'Kötüye kullanımı sınırlamak için kısa süreliğine IP adresinizi. Başvuru gönderirseniz başvuruda yazdıklarınızı.',
+        ],
+      },
+      {
+        heading: 'Fotoğraflar, belgeler ve konumunuz',
+        points: [
+          'Fotoğraflardaki konum ve kamera bilgileri önce cihazınızda, sonra sunucuda silinir. Dosya adları tutulmaz.',
+          'Kiracılık belgesini yalnızca moderatörler açabilir ve her görüntüleme kaydedilir. Dosya kabulden 30 gün, retten 7 gün sonra, karar verilmezse 60 gün sonra silinir. Hiçbir zaman yedeklenmez.',
+          'Konumunuzu yalnızca haritadaki konum düğmesine dokunduğunuzda isteriz. Haritayı oraya götürmek için kullanılır, hesabınıza kaydedilmez.',
+        ],
+      },
+      {
+        heading: 'Başka kimler erişir?',
+        points: [
+          'Moderatörler yorumu, kiracılık aylarını, şikâyetleri ve işlem geçmişini, ilgili hesapların da yaşını ve moderasyon geçmişini görür.',
+          'Reklamlar kendi sunucumuzdan gelir, dile ve ile göre seçilir. Kimse izlenmez.',
+          'Barındırma ve e-posta sağlayıcılarımız verileri bizim adımıza işler. Harita sağlayıcısı (telefonlarda Apple ya da Google) baktığınız bölgeyi görür. Cihaz belirtecini de Apple ya da Google verir; Apple ile giriş yaparsanız Apple bunu bilir.',
+        ],
+      },
+      {
+        heading: 'Haklarınız',
+        points: [
+          'Profil’den yorumlarınızı düzenleyebilir ya da silebilir, verilerinizi indirebilir, hesabınızı silebilirsiniz.',
+          'Silinen hesabın oturumları hemen kapanır ve adı değişir; verileri 24 saat sonra silinir, 30 gün içinde yedeklerden de çıkar. Moderasyon kaydında metniniz ve hesabınız olmadan yalnızca kararlar kalır.',
+          'Taslaklarınız cihazınızda durur. Açtığınız sayfalar da 7 gün boyunca cihazınızda saklanır.',
+          '6698 sayılı KVKK kapsamındaki diğer haklarınız için İletişim sayfasındaki adrese yazabilirsiniz.',
+        ],
+      },
+    ],
+  },
+);
