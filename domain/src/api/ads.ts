@@ -1,8 +1,55 @@
 import type { InferType } from 'yup';
+import { LOCALES } from '../account';
 import type { Endpoints } from './endpoint';
-import { reply } from './replies';
+import { byId, choice, fields, uuid } from './fields';
+import { districtName } from './places';
+import { pageOf, reply } from './replies';
 
-const ad = reply.object({ id: reply.id });
+export const AD_REPORT_REASONS = ['misleading', 'inappropriate', 'irrelevant'] as const;
+export type AdReportReason = (typeof AD_REPORT_REASONS)[number];
+
+const RESULTS_PER_AD = 8;
+
+const ad = reply.object({
+  id: reply.id,
+  title: reply.text,
+  text: reply.text.nullable(),
+  /** An https URL, or in the product's own ads the path of one of its screens. */
+  link: reply.text,
+  imageUrl: reply.text.nullable(),
+});
 export type Ad = InferType<typeof ad>;
 
-export const adEndpoints = {} as const satisfies Endpoints;
+/** The ad that follows a list's result at `index`, if any does. The ads take turns. */
+export function adAfter(index: number, ads: Ad[]): Ad | undefined {
+  const slot = (index + 1) / RESULTS_PER_AD;
+  return Number.isInteger(slot) ? ads[(slot - 1) % ads.length] : undefined;
+}
+
+export const adEndpoints = {
+  listAds: {
+    method: 'GET',
+    path: '/ads',
+    summary: "List the running ads in a language (Turkish unless given), the city's own first",
+    access: 'public',
+    input: fields({ city: districtName, locale: choice(LOCALES) }),
+    output: pageOf(ad),
+  },
+  getAdImage: {
+    method: 'GET',
+    path: '/ads/{id}/image',
+    summary: "Fetch an ad's image",
+    access: 'public',
+    input: byId,
+    produces: 'image/jpeg',
+    errors: ['not_found'],
+  },
+  reportAd: {
+    method: 'POST',
+    path: '/ads/{id}/reports',
+    summary: 'Report an ad. Only a count for each reason is kept',
+    access: 'public',
+    input: fields({ id: uuid, reason: choice(AD_REPORT_REASONS).required() }),
+    errors: ['not_found'],
+  },
+} as const satisfies Endpoints;

@@ -1,1 +1,1 @@
-export {};
+export { getAdImage, listAds, reportAd } from './show-ads';
