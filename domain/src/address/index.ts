@@ -1,1 +1,4 @@
-export {};
+export * from './names';
+export * from './parse';
+export * from './results';
+export * from './words';

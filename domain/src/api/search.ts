@@ -1,6 +1,7 @@
+import { LENGTHS } from '../limits';
 import { PLACE_SORTS } from '../place';
 import type { Endpoints } from './endpoint';
-import { choice, cursor, fields } from './fields';
+import { choice, cursor, fields, line } from './fields';
 import { placeCard } from './place-views';
 import { bbox, districtName, placeFilters } from './places';
 import { pageOf } from './replies';
@@ -9,9 +10,10 @@ export const searchEndpoints = {
   searchPlaces: {
     method: 'GET',
     path: '/places',
-    summary: 'List places by district or bounding box',
+    summary: 'List places by address, district or bounding box',
     access: 'public',
     input: fields({
+      q: line(LENGTHS.query),
       city: districtName,
       county: districtName,
       neighbourhood: districtName,

@@ -1,1 +1,1 @@
-export {};
+export { getMap } from './get-map';

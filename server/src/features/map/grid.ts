@@ -1,0 +1,49 @@
+import { MAX_MAP_MARKERS, TURKEY, type Box } from '@rental/domain';
+
+/** `map_cells` holds the zooms from `widest` to `lastStored`. Closer ones are counted on request. */
+export const ZOOMS = { widest: 3, lastStored: 14, closest: 20 };
+
+export interface Cell {
+  zoom: number;
+  x: number;
+  y: number;
+}
+
+/** A rectangle of cells, edges included. */
+export interface CellRange extends Box {
+  zoom: number;
+}
+
+/**
+ * In degrees: about 90 points square on a screen, at Turkey's latitudes. Binary fractions, so
+ * that Postgres and Node agree exactly on which side of an edge a place lies.
+ */
+export const cellSize = (zoom: number) => ({ width: 128 / 2 ** zoom, height: 96 / 2 ** zoom });
+
+const clamp = (value: number, low: number, high: number) => Math.min(Math.max(value, low), high);
+
+/** The cells that a box touches: at the zoom asked for, or wider if they would be too many. */
+export function cellsCovering(box: Box, wantedZoom = ZOOMS.closest): CellRange {
+  const zoom = clamp(Math.round(wantedZoom), ZOOMS.widest, ZOOMS.closest);
+  const { width, height } = cellSize(zoom);
+  const column = (lon: number) => Math.floor(clamp(lon, TURKEY.west, TURKEY.east) / width);
+  const row = (lat: number) => Math.floor(clamp(lat, TURKEY.south, TURKEY.north) / height);
+  const [west, east] = [column(box.west), column(box.east)];
+  const [south, north] = [row(box.south), row(box.north)];
+  return (east - west + 1) * (north - south + 1) > MAX_MAP_MARKERS
+    ? cellsCovering(box, zoom - 1)
+    : { zoom, west, south, east, north };
+}
+
+/** A box includes its edges, while a cell's far edges belong to its neighbours. */
+const justBelow = (edge: number) => edge * (1 - Number.EPSILON / 2);
+
+export function boxOfCells({ zoom, west, south, east, north }: CellRange): Box {
+  const { width, height } = cellSize(zoom);
+  return {
+    west: west * width,
+    south: south * height,
+    east: justBelow((east + 1) * width),
+    north: justBelow((north + 1) * height),
+  };
+}

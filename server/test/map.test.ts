@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatBox, PLACE_TYPES, TURKEY } from '@rental/domain';
+import { seededRandom } from '../../dev/random';
+import { CAFERAGA } from '../../test/support/samples';
+import { boxOfCells, cellsCovering } from '../src/features/map/grid';
+import { invalid, testServer } from './support/test-server';
+
+const server = await testServer();
+const { db, visitor } = server;
+const random = seededRandom(1);
+
+const around = ({ lat, lon }, degrees) => ({
+  west: lon - degrees,
+  south: lat - degrees,
+  east: lon + degrees,
+  north: lat + degrees,
+});
+const view = (box, zoom, filters = {}) =>
+  visitor.call('getMap', { bbox: formatBox(box), zoom, ...filters });
+const total = ({ clusters, places }) =>
+  clusters.reduce((sum, { count }) => sum + count, places.length);
+
+async function insert(count, fields) {
+  const common = { ...CAFERAGA, type: 'home', addressText: 'Örnek Sk.', createdAt: new Date() };
+  const places = Array.from({ length: count }, () => ({ ...common, ...fields() }));
+  await db.insertInto('places').values(places).execute();
+  await server.runJobs();
+}
+
+async function listed(query) {
+  const ids = [];
+  let cursor;
+  do {
+    const page = await visitor.call('searchPlaces', { ...query, cursor });
+    ids.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return new Set(ids).size;
+}
+
+test('a lone place is a pin at every zoom, and follows its reviews', async () => {
+  const van = { lat: 38.5, lon: 43.4 };
+  const { id } = await server.addPlace(van);
+  await server.addReview(id, { overall: 4 });
+  await server.addReview(id, { overall: 3 });
+  await server.runJobs();
+  for (const zoom of [0, 6, 14, 15, 22]) {
+    expect(await view(around(van, 0.001), zoom, { minRating: 3.5 })).toEqual({
+      clusters: [],
+      places: [{ id, type: 'home', ...van, avgOverall: 3.5, reviewCount: 2 }],
+    });
+    expect(total(await view(around(van, 0.001), zoom, { minRating: 3.51 }))).toBe(0);
+  }
+});
+
+test('250 flats on one spot are one cluster, which leads to a list of them all', async () => {
+  const spot = { lat: 37.5, lon: 35 };
+  await insert(250, () => spot);
+  let cluster = { ...spot, expandZoom: 5 };
+  while (cluster.expandZoom) {
+    const map = await view(around(cluster, 0.001), cluster.expandZoom);
+    expect(map).toMatchObject({ clusters: [{ ...spot, count: 250 }], places: [] });
+    [cluster] = map.clusters;
+  }
+  expect(await listed({ bbox: cluster.bbox })).toBe(250);
+});
+
+test('markers add up to the places in the cells shown, after every kind of change', async () => {
+  const centre = { lat: 40.5, lon: 29 };
+  // Half of them lie on the very edges of cells.
+  const offset = () =>
+    random.chance(0.5) ? random.spread() ** 5 : (random.between(-4, 4) * 3) / 128;
+  const anywhere = () => ({
+    lat: centre.lat + offset(),
+    lon: centre.lon + offset(),
+    type: random.pick(PLACE_TYPES),
+    avgOverall: random.chance(0.2) ? null : random.between(10, 50) / 10,
+  });
+  await insert(1500, anywhere);
+  const ids = await db.selectFrom('places').select('id').where('lon', '<', 31).limit(120).execute();
+  for (const [index, { id }] of ids.slice(1).entries()) {
+    const change = [anywhere(), { withdrawnAt: new Date() }, { mergedInto: ids[0].id }][index % 4];
+    const query = change ? db.updateTable('places').set(change) : db.deleteFrom('places');
+    await query.where('id', '=', id).execute();
+  }
+  await Promise.all([server.runJobs(), server.runJobs()]);
+
+  const places = await db.selectFrom('places').selectAll().where('listed', '=', true).execute();
+  const anyView = fc.record({
+    zoom: fc.integer({ min: 0, max: 21 }),
+    degrees: fc.constantFrom(0.0005, 0.01, 0.1, 2, 45),
+    type: fc.constantFrom(undefined, ...PLACE_TYPES),
+    minRating: fc.option(
+      fc.nat(100).map((step) => step / 20),
+      { nil: undefined },
+    ),
+  });
+  await fc.assert(
+    fc.asyncProperty(anyView, async ({ zoom, degrees, ...filters }) => {
+      const map = await view(around(centre, degrees), zoom, filters);
+      const { west, south, east, north } = boxOfCells(cellsCovering(around(centre, degrees), zoom));
+      const shown = places
+        .filter(({ lat, lon }) => lon >= west && lon <= east && lat >= south && lat <= north)
+        .filter(({ type }) => type === (filters.type ?? type))
+        .filter(({ avgOverall }) => (avgOverall ?? 0) >= (filters.minRating ?? 0));
+      expect(total(map)).toBe(shown.length);
+      expect(map.clusters.length + map.places.length).toBeLessThanOrEqual(200);
+      expect(new Set(map.places.map(({ id }) => id)).size).toBe(map.places.length);
+      for (const { bbox, count } of map.clusters.filter((each) => each.count < 40).slice(0, 2))
+        expect(await listed({ bbox, ...filters })).toBe(count);
+    }),
+  );
+  expect(total(await view(TURKEY, 20))).toBe(places.length);
+});
+
+test('panning keeps the markers that stay in view', async () => {
+  await insert(200, () => ({ lat: 39 + random.spread() / 20, lon: 33 + random.spread() / 20 }));
+  const { clusters } = await view(around({ lat: 39, lon: 33 }, 0.1), 12);
+  expect(clusters.length).toBeGreaterThan(3);
+  expect((await view(around({ lat: 39.02, lon: 33.03 }, 0.1), 12.2)).clusters).toEqual(clusters);
+});
+
+test.each([
+  [{ bbox: '1,2,3', zoom: 5 }, 'bbox', 'invalid'],
+  [{ bbox: '26,36,45,42' }, 'zoom', 'required'],
+  [{ bbox: '26,36,45,42', zoom: -1 }, 'zoom', 'too_small'],
+])('%j is refused', async (query, field, code) => {
+  expect(await visitor.send('getMap', query)).toMatchObject(invalid(field, code));
+});
