@@ -1,3 +1,4 @@
+import { drain } from './http/connections';
 import { createServer } from './http/server';
 import { startJobLoop } from './infra/job-loop';
 import { OperatorError } from './infra/operator-error';
@@ -15,7 +16,7 @@ export async function startServer(services: Services, jobs = JOBS): Promise<Runn
   const server = await createServer(services);
   const stopJobs = await startJobLoop(services, jobs);
   const stop = async () => {
-    await Promise.all([server.close(), stopJobs()]);
+    await Promise.all([drain(server), stopJobs()]);
     await services.db.destroy();
   };
   try {

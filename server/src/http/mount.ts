@@ -14,10 +14,12 @@ import {
 import { authenticate } from '../features/accounts/authenticate';
 import { photoLinks } from '../infra/photo-links';
 import type { Services } from '../infra/services';
+import { limitSendingTime } from './connections';
 import type { Exchange } from './handler';
 import { handlers } from './handlers';
 import { toJsonSchema } from './json-schema';
 import { successStatus } from './openapi';
+import { DATA_HEADERS } from './security-headers';
 
 type AnyHandler = (
   services: Services,
@@ -48,10 +50,11 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
     url: API_PREFIX + path.replace(PATH_FIELD, ':$1'),
     // The serializer writes only the fields that `output` names.
     schema: { operationId: name, response: output && { [status]: toJsonSchema(output) } },
+    onRequest: hasJsonBody(endpoint) ? [limitSendingTime] : [],
     async handler(request, reply) {
       const user = access === 'public' ? undefined : await admit(services, request, access);
       const valid: unknown = validate(input, gatherInput(endpoint, request), services.now());
-      reply.code(status).header('cache-control', 'no-store');
+      reply.code(status).headers(DATA_HEADERS).header('x-request-id', request.id);
       if (produces) reply.type(produces);
       const caller = { request, reply, user, links: photoLinks(services, request) };
       return reply.send(await handle(services, valid, caller));

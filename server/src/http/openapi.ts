@@ -32,6 +32,7 @@ function refusals({ access, errors = [] }: Endpoint) {
   const codes: ErrorCode[] = [
     'invalid_input',
     'rate_limited',
+    'unavailable',
     ...REFUSALS_BY_ACCESS[access],
     ...errors,
   ];

@@ -1,6 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_STATUS, Refusal, type ErrorCode, type Problem } from '@rental/domain';
+import { isOutage } from '../infra/outage';
+import { DATA_HEADERS } from './security-headers';
 
 export const PROBLEM_TYPE = 'application/problem+json';
 
@@ -13,9 +15,8 @@ const FASTIFY_REFUSALS: Record<number, ErrorCode> = {
 function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
-  return new Refusal(
-    FASTIFY_REFUSALS[statusCode] ?? (statusCode < 500 ? 'malformed_request' : 'server_error'),
-  );
+  if (statusCode < 500) return new Refusal(FASTIFY_REFUSALS[statusCode] ?? 'malformed_request');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');
 }
 
 export function sendProblem(
@@ -24,8 +25,9 @@ export function sendProblem(
   reply: FastifyReply,
 ) {
   const { code, details } = toRefusal(error);
-  if (code === 'server_error') request.log.error({ err: error }, 'request failed');
   const status = ERROR_STATUS[code];
+  if (status >= 500 && !(error instanceof Refusal))
+    request.log.error({ err: error }, 'request failed');
   const problem: Problem = {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? code,
@@ -39,6 +41,7 @@ export function sendProblem(
   reply
     .code(status)
     .type(PROBLEM_TYPE)
-    .header('cache-control', 'no-store')
+    .headers(DATA_HEADERS)
+    .header('x-request-id', request.id)
     .send(JSON.stringify(problem));
 }

@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { api, MAX_BODY_BYTES } from '@rental/domain';
 import type { Services } from '../infra/services';
+import { vouchForApps } from './app-links';
 import { limitByAddress } from './backstop';
+import { CONNECTION_LIMITS } from './connections';
 import { mountEndpoints } from './mount';
 import { serveOpenApi } from './openapi';
+import { shedOverload } from './overload';
 import { sendProblem } from './problems';
 import { serveWebApp } from './web-app';
 
@@ -25,6 +29,10 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     loggerInstance,
     // Fastify's own request lines hold the URL, and so what people searched for.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    ...CONNECTION_LIMITS,
+    // A request that was already on its way at shutdown is still served.
+    return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: services.settings.TRUST_PROXY,
     frameworkErrors: sendProblem,
@@ -46,9 +54,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   // Any origin may call: a Bearer token, unlike a cookie, is never sent on another site's behalf.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   limitByAddress(server);
+  shedOverload(server, services.engine);
 
   await serveOpenApi(server, api);
   mountEndpoints(server, services, api);
-  await serveWebApp(server);
+  vouchForApps(server, services.settings);
+  serveWebApp(server, services);
   return server;
 }

@@ -1,11 +1,8 @@
 import { sql } from 'kysely';
-import { Refusal } from '@rental/domain';
 import type { Handler } from './handler';
 
 export const getHealth: Handler<'getHealth'> = async ({ db }) => {
-  await sql`select 1`.execute(db).catch(() => {
-    throw new Refusal('unavailable');
-  });
+  await sql`select 1`.execute(db);
   return { status: 'ok' as const };
 };
 

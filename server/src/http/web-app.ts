@@ -1,15 +1,33 @@
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '@rental/domain';
+import type { Services } from '../infra/services';
 import { WEB_APP_FOLDER } from '../paths';
+import { pageHeaders } from './security-headers';
 
-/** The API and files with an extension. Every other path is one of the app's screens. */
-const NOT_A_SCREEN = /^\/api\/|^[^?]*\.\w+(?:\?|$)/;
+/** The API and files. Every other path is one of the app's screens. */
+const NOT_A_SCREEN = /^\/(?:api|\.well-known)\/|^[^?]*\.\w+(?:\?|$)/;
 
-export async function serveWebApp(server: FastifyInstance) {
-  await server.register(staticFiles, { root: WEB_APP_FOLDER });
-  server.setNotFoundHandler(({ method, url }, reply) => {
-    if ((method !== 'GET' && method !== 'HEAD') || NOT_A_SCREEN.test(url)) throw notFound();
-    return reply.sendFile('index.html');
+const NAMED_BY_CONTENT = /[-.][\da-f]{32}[.@][^/\\]+$/;
+
+export function serveWebApp(server: FastifyInstance, services: Services, root = WEB_APP_FOLDER) {
+  // A scope of its own, so that the API does not pay for a page's headers.
+  server.register(async (scope) => {
+    await scope.register(helmet, pageHeaders(services.settings));
+    await scope.register(staticFiles, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, path) {
+        const lasting = NAMED_BY_CONTENT.test(path);
+        response.setHeader('cache-control', lasting ? 'max-age=31536000, immutable' : 'no-cache');
+        response.setHeader('vary', 'accept-encoding');
+      },
+    });
+    scope.setNotFoundHandler(({ method, url }, reply) => {
+      if ((method !== 'GET' && method !== 'HEAD') || NOT_A_SCREEN.test(url)) throw notFound();
+      return reply.sendFile('index.html');
+    });
   });
 }

@@ -1,4 +1,5 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
+import { MB, SECOND } from '@rental/domain';
 
 /** Database and mail errors quote the values that they refused, so a log keeps no such message. */
 function describeError(error: Error & { code?: string; severity?: string; response?: string }) {
@@ -14,5 +15,9 @@ function describeError(error: Error & { code?: string; severity?: string; respon
   };
 }
 
-export const createLog = (level: string, destination?: DestinationStream): Logger =>
+/** Writes many lines at a time. If nothing reads them, it drops lines rather than fill the memory. */
+const bufferedOutput = (): DestinationStream =>
+  pino.destination({ sync: false, minLength: 8192, periodicFlush: SECOND / 2, maxLength: 16 * MB });
+
+export const createLog = (level: string, destination = bufferedOutput()): Logger =>
   pino({ level, base: undefined, serializers: { err: describeError } }, destination);

@@ -1,9 +1,11 @@
 import type { Logger } from 'pino';
 import { accessTokens, type AccessTokens } from './access-tokens';
+import type { Engine } from './database/engine';
+import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
 import type { Db } from './database/tables';
-import { diskStore } from './files/disk';
 import type { FileStore } from './files/file-store';
+import { openFileStore } from './files/open';
 import { createLog } from './log';
 import { smtpMailer, terminalMailer, type Mailer } from './mail';
 import { generatedSecret } from './secret';
@@ -13,6 +15,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   db: Db;
+  engine: Engine;
   files: FileStore;
   sendMail: Mailer;
   secret: string;
@@ -23,15 +26,22 @@ export interface Services {
 
 export async function openServices(
   settings: Settings,
-  { now = () => new Date(), log = createLog(settings.LOG_LEVEL) } = {},
+  { now = () => new Date(), log = createLog(settings.LOG_LEVEL), statementTimeout = 0 } = {},
 ): Promise<Services> {
-  const db = await openDatabase(settings, log);
+  const { db, engine } = await openDatabase(settings, log, statementTimeout);
+  try {
+    await db.transaction().execute(migrate);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
   const secret = settings.JWT_SECRET ?? generatedSecret(settings.DATA_DIR);
   const { SMTP_URL, MAIL_FROM } = settings;
   return {
     settings,
     db,
-    files: diskStore(settings.DATA_DIR),
+    engine,
+    files: openFileStore(settings),
     sendMail: SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : terminalMailer,
     secret,
     tokens: await accessTokens(secret, now),

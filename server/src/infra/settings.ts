@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as yup from 'yup';
 import { OperatorError } from './operator-error';
@@ -10,8 +11,16 @@ const url = (...protocols: string[]) =>
       (URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))),
   });
 
+const port = yup.number().typeError('${path} must be a number').integer().min(0).max(65_535);
+
+const addresses = yup.string().test({
+  message: '${path} must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+  test: (value) =>
+    !value || value.split(',').every((each) => isIP(each.trim().replace(/\/\d+$/, ''))),
+});
+
 const schema = yup.object({
-  PORT: yup.number().typeError('PORT must be a number').integer().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   HOST: yup.string().default('127.0.0.1'),
   PUBLIC_URL: url('https', 'http'),
   DATA_DIR: yup.string().default('.data'),
@@ -22,28 +31,69 @@ const schema = yup.object({
   MAIL_FROM: yup.string().default('Rental Review Community <no-reply@localhost>'),
   JWT_SECRET: yup.string().min(32),
   CONTACT_EMAIL: yup.string().email(),
-  TRUST_PROXY: yup.string(),
+  TRUST_PROXY: addresses,
   MAP_STYLE_URL: url('https', 'http'),
+  MAP_ORIGINS: yup
+    .string()
+    .matches(
+      /^https?:\/\/[\w.*:-]+([\s,]+https?:\/\/[\w.*:-]+)*$/,
+      '${path} must list origins, such as https://tiles.example.com',
+    ),
+  S3_ENDPOINT: url('https', 'http'),
+  S3_BUCKET: yup.string(),
+  S3_REGION: yup.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: yup.string(),
+  S3_SECRET_ACCESS_KEY: yup.string(),
   APPLE_CLIENT_ID: yup.string(),
   APPLE_TEAM_ID: yup.string(),
   APPLE_KEY_ID: yup.string(),
   APPLE_PRIVATE_KEY: yup.string(),
   APPLE_URL: url('https', 'http').default('https://appleid.apple.com'),
+  ANDROID_PACKAGE: yup.string(),
+  ANDROID_CERT_SHA256: yup.string(),
+  METRICS_PORT: port,
+  METRICS_HOST: yup.string().default('127.0.0.1'),
   LOG_LEVEL: yup.string().oneOf(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
 export type Settings = yup.InferType<typeof schema>;
 export type Environment = Record<string, string | undefined>;
 
-export function readSettings(environment: Environment): Settings {
-  const given = Object.keys(schema.fields).map((name) => [
-    name,
-    environment[name]?.trim() || undefined,
-  ]);
+type Name = keyof Settings;
+
+export const SETTING_NAMES = Object.keys(schema.fields) as Name[];
+
+export const PRODUCTION_SETTINGS: Name[] = [
+  'DATABASE_URL',
+  'SMTP_URL',
+  'MAIL_FROM',
+  'JWT_SECRET',
+  'PUBLIC_URL',
+  'CONTACT_EMAIL',
+];
+
+/** Each group is given whole or not at all. */
+const GROUPS: Name[][] = [
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['ANDROID_PACKAGE', 'ANDROID_CERT_SHA256'],
+];
+
+/** Gives the settings, or refuses with everything that is wrong with them. */
+export function readSettings(environment: Environment, required: Name[] = []): Settings {
+  const given = Object.fromEntries(
+    SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]),
+  );
+  const begun = GROUPS.filter((group) => group.some((name) => given[name]));
+  const missing = [...required, ...begun.flat()].filter((name) => !given[name]);
+  const faults =
+    missing.length > 0 ? [`Set ${missing.join(', ')} in the environment or in .env.`] : [];
   try {
-    const settings = schema.validateSync(Object.fromEntries(given), { abortEarly: false });
-    return { ...settings, DATA_DIR: resolve(settings.DATA_DIR) };
+    const settings = schema.validateSync(given, { abortEarly: false });
+    if (faults.length === 0) return { ...settings, DATA_DIR: resolve(settings.DATA_DIR) };
   } catch (error) {
-    throw yup.ValidationError.isError(error) ? new OperatorError(error.errors.join('\n')) : error;
+    if (!yup.ValidationError.isError(error)) throw error;
+    faults.push(...error.errors);
   }
+  throw new OperatorError(faults.join('\n'));
 }

@@ -56,6 +56,9 @@ export async function embeddedEngine(dataDir: string): Promise<Engine> {
       new Promise((connected) => {
         void inTurn(() => new Promise<void>((release) => connected({ run, release })));
       }),
+    waiting: () => inTurn.pendingCount,
+    dump: async (options, file) =>
+      (await import('./embedded-dump')).dumpEmbedded(postgres, options, file),
     end: () => inTurn(() => postgres.close()).finally(unlock),
   };
 }

@@ -13,6 +13,10 @@ export interface Engine {
     run(sql: string, parameters: unknown[]): Promise<RawResult>;
     release: () => void;
   }>;
+  /** How many callers are queued for a connection. */
+  waiting: () => number;
+  /** Runs pg_dump. */
+  dump: (options: string[], file: string) => Promise<void>;
   end: () => Promise<void>;
 }
 

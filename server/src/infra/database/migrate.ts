@@ -5,26 +5,35 @@ import { MIGRATIONS_FOLDER } from '../../paths';
 import { OperatorError } from '../operator-error';
 import { lockName } from './locks';
 import type { Db } from './tables';
+import { liftTimeouts } from './timeouts';
 
-/** Applies the missing migrations, all or none. Instances that start together take turns. */
-export async function migrate(db: Db) {
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const { rows } = await sql`select where to_regclass('migrations') is not null`.execute(db);
+  if (rows.length === 0) return [];
+  const applied = await db.selectFrom('migrations').select('name').orderBy('name').execute();
+  return applied.map(({ name }) => name);
+}
+
+/** This program's migrations that are not among `applied`. Refuses data from a later version. */
+export async function missingMigrations(applied: string[]): Promise<string[]> {
   const known = (await readdir(MIGRATIONS_FOLDER)).filter((name) => name.endsWith('.sql')).sort();
+  const unknown = applied.find((name) => !known.includes(name));
+  if (unknown) {
+    throw new OperatorError(
+      `The database is newer than this program: it has the migration ${unknown}. Upgrade rental-reviews.`,
+    );
+  }
+  return known.filter((name) => !applied.includes(name));
+}
 
-  await db.transaction().execute(async (trx) => {
-    await lockName(trx, 'migrations');
-    await sql`create table if not exists migrations (name text primary key)`.execute(trx);
-    const rows = await trx.selectFrom('migrations').select('name').execute();
-    const applied = rows.map(({ name }) => name);
-
-    const unknown = applied.find((name) => !known.includes(name));
-    if (unknown) {
-      throw new OperatorError(
-        `The database is newer than this program: it has the migration ${unknown}. Upgrade rental-reviews.`,
-      );
-    }
-    for (const name of known.filter((each) => !applied.includes(each))) {
-      await sql.raw(await readFile(join(MIGRATIONS_FOLDER, name), 'utf8')).execute(trx);
-      await trx.insertInto('migrations').values({ name }).execute();
-    }
-  });
+/** Applies the missing migrations, less any `postponed`. Instances that start together take turns. */
+export async function migrate(trx: Db, postponed: string[] = []) {
+  await liftTimeouts(trx);
+  await lockName(trx, 'migrations');
+  await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+  for (const name of await missingMigrations(await appliedMigrations(trx))) {
+    if (postponed.includes(name)) continue;
+    await sql.raw(await readFile(join(MIGRATIONS_FOLDER, name), 'utf8')).execute(trx);
+    await trx.insertInto('migrations').values({ name }).execute();
+  }
 }

@@ -1,8 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PluginTransformResultArgs } from 'kysely';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
-import { toKyselyPool } from './engine';
-import { migrate } from './migrate';
+import { toKyselyPool, type Engine } from './engine';
 import { postgresEngine } from './postgres';
 import type { Db, Tables } from './tables';
 
@@ -13,19 +12,18 @@ class SnakeCaseSql extends CamelCasePlugin {
   }
 }
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Logger): Promise<Db> {
+/** The database as it is, not yet migrated. */
+export async function openDatabase(
+  { DATABASE_URL, DATA_DIR }: Settings,
+  log: Logger,
+  statementTimeout?: number,
+): Promise<{ db: Db; engine: Engine }> {
   const engine = DATABASE_URL
-    ? postgresEngine(DATABASE_URL, log)
+    ? postgresEngine(DATABASE_URL, log, statementTimeout)
     : await (await import('./embedded')).embeddedEngine(DATA_DIR);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: toKyselyPool(engine) }),
     plugins: [new SnakeCaseSql()],
   });
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  return { db, engine };
 }
