@@ -11,6 +11,7 @@ export * from './photos';
 export * from './place';
 export * from './profile';
 export * from './ratings';
+export * from './reasons';
 export * from './search';
 export * from './sign-in';
 export * from './write';
