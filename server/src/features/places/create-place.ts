@@ -1,34 +1,51 @@
 import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
 import { requireDistrict } from './districts';
 import { CARD_COLUMNS, survivorOf } from './place-queries';
 
 const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
 
-export const createPlace: Handler<'createPlace'> = ({ db, now }, input, { user, links }) =>
+/** In any status. */
+export const hasReviews = async (db: Db, placeId: string) =>
+  (await db.selectFrom('reviews').select('id').where('placeId', '=', placeId).limit(1).execute())
+    .length > 0;
+
+export const createPlace: Handler<'createPlace'> = (
+  { db, now },
+  { idempotencyKey, ...input },
+  { user, links },
+) =>
   db.transaction().execute(async (trx) => {
+    const key = { createdBy: user.id, idempotencyKey };
+    const fields = { ...input, ...requireDistrict(input) };
     const created = await trx
       .insertInto('places')
-      .values({ ...input, ...requireDistrict(input), createdBy: user.id, createdAt: now() })
+      .values({ ...fields, ...key, createdAt: now() })
       .onConflict((conflict) => conflict.doNothing())
-      .returning(CARD_COLUMNS)
+      .returning('id')
       .executeTakeFirst();
+    const { id } =
+      created ??
+      (await trx
+        .selectFrom('places')
+        .select('id')
+        .where((eb) => eb.and(key))
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow());
+
     if (created) {
       await spend(trx, PLACES_PER_DAY, user.id, now());
-      return links.card(created);
+    } else if (!(await hasReviews(trx, id))) {
+      // After a lost reply its author may have moved the pin before trying again.
+      await trx.updateTable('places').set(fields).where('id', '=', id).execute();
     }
-
-    const earlier = await trx
-      .selectFrom('places')
-      .select('id')
-      .where('createdBy', '=', user.id)
-      .where('idempotencyKey', '=', input.idempotencyKey)
-      .executeTakeFirstOrThrow();
-    return trx
-      .selectFrom('places')
-      .select(CARD_COLUMNS)
-      .where('id', '=', survivorOf(trx, earlier.id))
-      .executeTakeFirstOrThrow()
-      .then(links.card);
+    return links.card(
+      await trx
+        .selectFrom('places')
+        .select(CARD_COLUMNS)
+        .where('id', '=', survivorOf(trx, id))
+        .executeTakeFirstOrThrow(),
+    );
   });
