@@ -3,6 +3,7 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
 import { requireDistrict } from './districts';
+import { indexPlace } from './index-place';
 import { CARD_COLUMNS, survivorOf } from './place-queries';
 
 const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
@@ -37,9 +38,11 @@ export const createPlace: Handler<'createPlace'> = (
 
     if (created) {
       await spend(trx, PLACES_PER_DAY, user.id, now());
+      await indexPlace(trx, { ...fields, id });
     } else if (!(await hasReviews(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.
       await trx.updateTable('places').set(fields).where('id', '=', id).execute();
+      await indexPlace(trx, { ...fields, id });
     }
     return links.card(
       await trx
