@@ -2,7 +2,7 @@ import android from 'jest-expo/android/jest-preset.js';
 import ios from 'jest-expo/ios/jest-preset.js';
 
 const UNCOMPILED =
-  '(jest-)?expo|@expo|(lucide-)?react-native|@react-native|@react-navigation|standard-navigation|@shopify|ofetch|destr|ufo|mobx|react-error-boundary';
+  '(jest-)?expo|@expo|(lucide-)?react-native|@react-native|@react-navigation|standard-navigation|@shopify|ofetch|destr|ufo|image-dimensions|mobx|react-error-boundary';
 
 const project = (platform, preset) => ({
   displayName: platform,

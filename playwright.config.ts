@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     locale: 'en-GB',
+    // A worker would hide requests from `page.route`. The tests of the worker allow it.
+    serviceWorkers: 'block',
     viewport: { width: 360, height: 740 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

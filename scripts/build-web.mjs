@@ -1,6 +1,12 @@
-import { cpSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { createHash } from 'node:crypto';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join, sep } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import sharp from 'sharp';
 import { runExpo } from './run.mjs';
+
+const DIST = 'app/dist';
 
 /** Files that the map fetches by URL, which Metro therefore does not see. */
 const MAP_FILES = [
@@ -9,15 +15,71 @@ const MAP_FILES = [
   'data/outline.json',
 ];
 
+/** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
+const KEPT_ON_FIRST_USE = /\/(map-canvas-|neighbourhoods-|vendor\/)/;
+
+// Brotli's highest quality would take many times as long as the rest of this step.
+const ENCODINGS = {
+  br: (bytes) =>
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+};
+
+/** The URL paths of the built files that match. */
+const built = (pattern) =>
+  readdirSync(DIST, { recursive: true })
+    .map((path) => `/${path.replaceAll(sep, '/')}`)
+    .filter((path) => pattern.test(path))
+    .sort();
+
 export function copyMapFiles() {
   for (const file of MAP_FILES) cpSync(file, join('app/public/vendor', basename(file)));
 }
 
-export function buildWeb() {
+async function drawIcons() {
+  const icon = (size) => sharp('app/public/icon.svg').resize(size);
+  const background = '#0B6660';
+  await Promise.all([
+    icon(192).toFile(`${DIST}/icon-192.png`),
+    icon(512).toFile(`${DIST}/icon-512.png`),
+    // Home screens cut their own shape out of this one.
+    icon(448)
+      .flatten({ background })
+      .extend({ top: 32, right: 32, bottom: 32, left: 32, background })
+      .toFile(`${DIST}/icon-square.png`),
+  ]);
+}
+
+/** Tells the worker this build's files. Its text so changes with each release, which makes browsers renew it. */
+function completeServiceWorker() {
+  const files = built(/^\/(_expo|vendor)\/.*\.\w+$|^\/icon\.svg$/);
+  const hash = createHash('sha256');
+  for (const path of ['/index.html', ...files]) hash.update(readFileSync(DIST + path));
+  const build = {
+    version: hash.digest('hex').slice(0, 16),
+    needed: files.filter((path) => !KEPT_ON_FIRST_USE.test(path)),
+    optional: files.filter((path) => KEPT_ON_FIRST_USE.test(path)),
+  };
+  const worker = `${DIST}/service-worker.js`;
+  writeFileSync(worker, `const BUILD = ${JSON.stringify(build)};\n${readFileSync(worker, 'utf8')}`);
+}
+
+const precompress = () =>
+  Promise.all(
+    built(/\.(html|m?js|css|json|svg|webmanifest)$/).flatMap((path) =>
+      Object.entries(ENCODINGS).map(async ([extension, encode]) =>
+        writeFileSync(`${DIST}${path}.${extension}`, await encode(readFileSync(DIST + path))),
+      ),
+    ),
+  );
+
+export async function buildWeb() {
   copyMapFiles();
   // The web app asks the server that served it, whatever address phone builds are given.
   runExpo(['export', '--platform', 'web'], {
     env: { EXPO_PUBLIC_API_URL: '' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  completeServiceWorker();
+  await Promise.all([drawIcons(), precompress()]);
 }

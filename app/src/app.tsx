@@ -1,6 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { WithOfflineBanner } from './components/offline-banner';
+import { sweepDeviceCache } from './data/device-cache';
 import { PortsContext } from './data/ports-context';
 import { queryClient } from './data/query-client';
 import './i18n';
@@ -10,12 +13,15 @@ import { ConfirmHost } from './ui/confirm';
 import { ToastHost } from './ui/toast';
 
 export function App({ ports }: { ports: Ports }) {
+  useEffect(() => void sweepDeviceCache().catch(() => undefined), []);
   return (
     <PortsContext value={ports}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <Navigation />
+          <WithOfflineBanner>
+            <Navigation />
+          </WithOfflineBanner>
           <ConfirmHost />
           <ToastHost />
         </SafeAreaProvider>

@@ -10,6 +10,7 @@ import { ScoreBadge } from '../ui/score';
 import { Text } from '../ui/text';
 import { RADIUS } from '../ui/tokens';
 import { Touch, type TouchProps } from '../ui/touch';
+import { PhotoFrame, thumbnailOf } from './photo-frame';
 import { TypeDrawing } from './type-drawing';
 
 const PICTURE_SIZE = 72;
@@ -24,6 +25,7 @@ export function PlaceCard({
     place.avgOverall === null
       ? t('common.unrated')
       : t('common.outOfFive', { score: formatScore(place.avgOverall) });
+  const drawing = <TypeDrawing type={place.type} size={PICTURE_SIZE} />;
   return (
     <Touch
       label={[placeTitle(place), districtLabel(place), facts, score].join('. ')}
@@ -32,7 +34,15 @@ export function PlaceCard({
     >
       <Card>
         <Row top gap="m">
-          <TypeDrawing type={place.type} size={PICTURE_SIZE} />
+          {place.photo ? (
+            <PhotoFrame
+              picture={thumbnailOf(place.photo)}
+              size={PICTURE_SIZE}
+              placeholder={drawing}
+            />
+          ) : (
+            drawing
+          )}
           <Stack fill gap="xs">
             <Text variant="cardTitle" numberOfLines={3}>
               {placeTitle(place)}

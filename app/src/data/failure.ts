@@ -15,3 +15,7 @@ export class Failure extends Error {
 
 export const failedWith = (error: unknown, ...codes: FailureCode[]): error is Failure =>
   error instanceof Failure && codes.includes(error.code);
+
+/** The server gave no verdict, so the same request may well work later. */
+export const isUnreachable = (error: unknown): boolean =>
+  failedWith(error, 'offline', 'unavailable');

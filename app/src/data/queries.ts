@@ -1,21 +1,45 @@
-import { useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type keepPreviousData,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import type { EndpointName, Page } from '@rental/domain';
 import { call } from './call';
-import { keyOf } from './query-client';
+import { KEPT_ON_DEVICE, withDeviceCopy } from './device-cache';
+import { isUnreachable } from './failure';
+import { keyOf, queryClient } from './query-client';
 import type { Input, Output } from './request';
 
 type Options<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
+
+const persisterOf = (name: EndpointName) =>
+  KEPT_ON_DEVICE.includes(name) ? withDeviceCopy : undefined;
+
+const queryOf = <Name extends EndpointName>(name: Name, input: Input<Name>) => ({
+  queryKey: keyOf(name, input),
+  queryFn: () => call(name, input),
+  persister: persisterOf(name),
+});
+
+/** Asks the server once, and settles for an earlier reply if it cannot be reached. */
+export async function readApi<Name extends EndpointName>(name: Name, input: Input<Name>) {
+  const query = queryOf(name, input);
+  try {
+    return await queryClient.fetchQuery<Output<Name>>({ ...query, staleTime: 0 });
+  } catch (error) {
+    const earlier = queryClient.getQueryData<Output<Name>>(query.queryKey);
+    if (earlier === undefined || !isUnreachable(error)) throw error;
+    return earlier;
+  }
+}
 
 export const useApi = <Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
   options?: Options<Output<Name>>,
-) =>
-  useQuery<Output<Name>>({
-    queryKey: keyOf(name, input),
-    queryFn: () => call(name, input),
-    ...options,
-  });
+) => useQuery<Output<Name>>({ ...queryOf(name, input), ...options });
 
 type ListName = {
   [Name in EndpointName]: Output<Name> extends Page<unknown> ? Name : never;
@@ -32,12 +56,13 @@ export function itemsOf<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export const useApiPages = <Name extends ListName>(
   name: Name,
   input: Input<Name>,
-  options?: { enabled?: boolean; staleTime?: number },
+  options?: { enabled?: boolean; staleTime?: number; placeholderData?: typeof keepPreviousData },
 ) =>
-  useInfiniteQuery({
+  useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>({
     queryKey: [...keyOf(name, input), 'pages'],
     queryFn: ({ pageParam }) =>
       call(name, { ...input, ...pageParam }) as Promise<Page<ItemOf<Name>>>,
+    persister: persisterOf(name),
     initialPageParam: {},
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
     select: itemsOf<ItemOf<Name>>,

@@ -1,11 +1,19 @@
 import { QueryClient } from '@tanstack/react-query';
 import { reaction } from 'mobx';
-import { api, MINUTE, type EndpointName } from '@rental/domain';
+import { api, MINUTE, SECOND, type EndpointName } from '@rental/domain';
+import { isUnreachable } from './failure';
 import { session } from './session';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always', staleTime: MINUTE },
+    queries: {
+      retry: false,
+      networkMode: 'always',
+      staleTime: MINUTE,
+      refetchOnReconnect: true,
+      // No event tells that a weak signal or a restarting server is back.
+      refetchInterval: ({ state }) => isUnreachable(state.error) && 15 * SECOND,
+    },
     mutations: { networkMode: 'always' },
   },
 });

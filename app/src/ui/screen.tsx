@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Stack } from './layout';
@@ -13,6 +13,9 @@ interface Props {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+/** What every screen shows above its content. */
+export const ScreenBanner = createContext<ReactNode>(null);
 
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
@@ -46,6 +49,7 @@ export function Screen({ footer, children }: Props) {
         keyboardVerticalOffset={isTab ? 0 : headerHeight}
         style={styles.screen}
       >
+        {use(ScreenBanner)}
         <Stack fill gap="none">
           {children}
         </Stack>

@@ -1,4 +1,10 @@
-import { network } from './network';
+import { NativeModules } from 'react-native';
+import { nativeNetInfo, network } from './network';
+
+Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
+
+// A native addon loads once per process, so it comes from outside Jest's sandbox.
+jest.mock('sharp', () => globalThis.sharp);
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapsKey: true } } }));
 jest.mock('expo-crypto', () => ({
