@@ -1,4 +1,4 @@
-import type { Ad, GeoResult, Locale, SignedIn } from '@rental/domain';
+import type { Ad, AdReportReason, GeoResult, Locale, SignedIn } from '@rental/domain';
 
 export interface Geocoder {
   search(text: string): Promise<GeoResult[]>;
@@ -11,6 +11,7 @@ export interface Accounts {
 
 export interface AdSource {
   load(audience: { city?: string; locale: Locale }): Promise<Ad[]>;
+  report(id: string, reason: AdReportReason): Promise<unknown>;
 }
 
 export interface Ports {

@@ -15,13 +15,26 @@ import { serverUrl } from '../platform/server-url';
 import { Failure } from './failure';
 
 export type Input<Name extends EndpointName> = RequestOf<Api[Name]>;
-export type Output<Name extends EndpointName> = OutputOf<Api[Name]>;
+export type Output<Name extends EndpointName> = Api[Name] extends { produces: string }
+  ? ArrayBuffer
+  : OutputOf<Api[Name]>;
 
 const TIMEOUT = 10 * SECOND;
+export const FILE_TIMEOUT = 60 * SECOND;
 
-function toFailure({ status, data }: FetchError<Partial<Problem>>): Failure {
+/** Reads an error reply's body. One that is not ours comes from a proxy that found no server. */
+export function refusalOf(body: string): Failure {
+  try {
+    const problem = JSON.parse(body) as Partial<Problem>;
+    return new Failure(problem.code ?? 'unavailable', problem);
+  } catch {
+    return new Failure('unavailable');
+  }
+}
+
+function toFailure({ status, data }: FetchError<string | ArrayBuffer>): Failure {
   if (status === undefined) return new Failure('offline');
-  return data?.code ? new Failure(data.code, data) : new Failure('unavailable');
+  return refusalOf(typeof data === 'string' ? data : new TextDecoder().decode(data));
 }
 
 /** One HTTP exchange. Features use `call`, which adds the sign-in. */
@@ -32,23 +45,25 @@ export async function request<Name extends EndpointName>(
 ): Promise<Output<Name>> {
   const endpoint = api[name];
   const { path, rest } = splitInput(endpoint, input);
+  const isFile = 'produces' in endpoint;
 
   // ofetch's own timeout ends with the headers, and would wait for ever on a stalled body.
   const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT);
+  const timer = setTimeout(() => timeout.abort(), isFile ? FILE_TIMEOUT : TIMEOUT);
   try {
-    return await ofetch<Output<Name>, 'json'>(API_PREFIX + path, {
+    const body = await ofetch(API_PREFIX + path, {
       baseURL: serverUrl(),
       method: endpoint.method,
       [hasJsonBody(endpoint) ? 'body' : 'query']: rest,
       headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
       signal: timeout.signal,
       retry: 0,
-      // Strict, so that a captive portal's page counts as no connection rather than as a reply.
-      parseResponse: JSON.parse,
+      responseType: isFile ? 'arrayBuffer' : 'text',
     });
+    // Strict, so that a captive portal's page counts as no connection rather than as a reply.
+    return (typeof body === 'string' ? JSON.parse(body) : body) as Output<Name>;
   } catch (error) {
-    throw toFailure(error as FetchError<Partial<Problem>>);
+    throw toFailure(error as FetchError<string | ArrayBuffer>);
   } finally {
     clearTimeout(timer);
   }
