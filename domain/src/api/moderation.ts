@@ -1,3 +1,114 @@
+import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
+import { byId, choice, cursor, fields, nothing, strictNumber, uuid } from './fields';
+import { note, reason, reasonForAction } from './moderation-fields';
+import { placeModerationEndpoints } from './moderation-places';
+import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
+import { pageOf } from './replies';
 
-export const moderationEndpoints = {} as const satisfies Endpoints;
+export type * from './moderation-views';
+
+/** The review's version as the moderator saw it. */
+const version = strictNumber().integer().required();
+
+const queue = {
+  method: 'GET',
+  access: 'moderator',
+  input: fields({ cursor }),
+  output: pageOf(queueItem),
+} as const;
+
+export const moderationEndpoints = {
+  getQueues: {
+    method: 'GET',
+    path: '/moderation/queues',
+    summary: 'Tell how many items each queue holds, and since when its oldest has waited',
+    access: 'moderator',
+    input: nothing,
+    output: queueStates,
+  },
+  listReportQueue: {
+    ...queue,
+    path: '/moderation/reports',
+    summary: 'List what was reported: hidden reviews first, then the oldest',
+  },
+  listAppealQueue: {
+    ...queue,
+    path: '/moderation/appeals',
+    summary: 'List the reviews with an open appeal, oldest first',
+  },
+  listProofQueue: {
+    ...queue,
+    path: '/moderation/proofs',
+    summary: 'List the reviews with a waiting proof, oldest first',
+  },
+  getReviewCase: {
+    method: 'GET',
+    path: '/moderation/reviews/{id}',
+    summary: 'Read a review with its version, reports, appeals and history',
+    access: 'moderator',
+    input: byId,
+    output: reviewCase,
+    errors: ['not_found'],
+  },
+  getProof: {
+    method: 'GET',
+    path: '/moderation/reviews/{id}/proof',
+    summary: "Fetch a review's proof. Each view is logged",
+    access: 'moderator',
+    input: byId,
+    produces: 'application/pdf',
+    errors: ['not_found'],
+  },
+  decideReview: {
+    method: 'POST',
+    path: '/moderation/reviews/{id}/decisions',
+    summary: 'Decide on a review, its appeal or its proof',
+    access: 'moderator',
+    input: fields({
+      id: uuid,
+      action: choice(REVIEW_DECISIONS).required(),
+      version,
+      reason: reasonForAction,
+      note,
+    }),
+    output: reviewCase,
+    errors: ['not_found', 'own_review', 'stale_version', 'wrong_status'],
+  },
+  takeDownPhoto: {
+    method: 'POST',
+    path: '/moderation/reviews/{id}/photos/{photoId}/take-down',
+    summary: 'Erase one photo of a review',
+    access: 'moderator',
+    input: fields({ id: uuid, photoId: uuid, version, reason, note }),
+    output: reviewCase,
+    errors: ['not_found', 'own_review', 'stale_version'],
+  },
+  suspendAccount: {
+    method: 'POST',
+    path: '/moderation/suspensions',
+    summary: "Suspend a review's author from writing, or with reportId one of its reporters",
+    access: 'moderator',
+    input: fields({ reviewId: uuid, reportId: uuid.optional(), reason, note }),
+    output: suspension,
+    creates: true,
+    errors: ['not_found', 'own_review', 'stale_version'],
+  },
+  listSuspensions: {
+    method: 'GET',
+    path: '/moderation/suspensions',
+    summary: 'List the suspended accounts, newest first',
+    access: 'moderator',
+    input: fields({ cursor }),
+    output: pageOf(suspension),
+  },
+  reinstateAccount: {
+    method: 'DELETE',
+    path: '/moderation/suspensions/{id}',
+    summary: 'End a suspension',
+    access: 'moderator',
+    input: byId,
+    errors: ['not_found', 'account_suspended'],
+  },
+  ...placeModerationEndpoints,
+} as const satisfies Endpoints;

@@ -1,3 +1,69 @@
+import { array, type InferType } from 'yup';
+import { LOGGED_ACTIONS, NOTIFICATION_TYPES } from '../moderation';
 import type { Endpoints } from './endpoint';
+import { choice, cursor, fields, line, nothing, uuid } from './fields';
+import { pageOf, reply } from './replies';
 
-export const notificationEndpoints = {} as const satisfies Endpoints;
+const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
+
+/** Ids and codes only: the words are the app's. */
+export const inboxItem = reply.object({
+  id: reply.id,
+  type: reply.oneOf(NOTIFICATION_TYPES),
+  /** The moderator's decision, if it tells of one. */
+  action: reply.oneOf(LOGGED_ACTIONS).nullable(),
+  reviewId: reply.id,
+  placeId: reply.id,
+  read: reply.flag,
+  /** Its type is switched off: it is listed, but not announced. */
+  muted: reply.flag,
+  createdAt: reply.timestamp,
+});
+export type InboxItem = InferType<typeof inboxItem>;
+
+export const notificationSettings = reply.object({
+  muted: reply.list(reply.oneOf(NOTIFICATION_TYPES)),
+});
+
+export const notificationEndpoints = {
+  listNotifications: {
+    method: 'GET',
+    path: '/me/notifications',
+    summary: 'List my notifications, newest first',
+    access: 'user',
+    input: fields({ cursor }),
+    output: pageOf(inboxItem),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/me/notifications/read',
+    summary: 'Mark a notification and all older ones as read',
+    access: 'user',
+    input: fields({ upTo: uuid }),
+  },
+  getNotificationSettings: {
+    method: 'GET',
+    path: '/me/notification-settings',
+    summary: 'Read which types of notification I switched off',
+    access: 'user',
+    input: nothing,
+    output: notificationSettings,
+  },
+  setNotificationSettings: {
+    method: 'PUT',
+    path: '/me/notification-settings',
+    summary: 'Choose which types of notification are switched off',
+    access: 'user',
+    input: fields({
+      muted: array(choice(NOTIFICATION_TYPES).required()).max(NOTIFICATION_TYPES.length).required(),
+    }),
+    output: notificationSettings,
+  },
+  setPushToken: {
+    method: 'PUT',
+    path: '/me/push-token',
+    summary: "Store my device's push token, taking it from any other account. Null clears it",
+    access: 'user',
+    input: fields({ pushToken: line(PUSH_TOKEN_LENGTH).nullable().defined() }),
+  },
+} as const satisfies Endpoints;

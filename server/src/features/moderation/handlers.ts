@@ -1,1 +1,10 @@
-export {};
+export { correctPlace, decidePlace } from './decide-place';
+export { decideReview, takeDownPhoto } from './decide-review';
+export { mergePlace } from './merge-place';
+export { previewMerge } from './merge-plan';
+export { listReviewsToModerate } from './moderator-reviews';
+export { getPlaceCase } from './place-case';
+export { getProof } from './proofs';
+export { getQueues, listAppealQueue, listProofQueue, listReportQueue } from './queues';
+export { getReviewCase } from './review-case';
+export { listSuspensions, reinstateAccount, suspendAccount } from './suspensions';

@@ -1,1 +1,2 @@
-export {};
+export { listNotifications, markNotificationsRead } from './inbox';
+export { getNotificationSettings, setNotificationSettings, setPushToken } from './settings';

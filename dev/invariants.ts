@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import { PHOTO, RATING_NAMES, REPORTS_TO_HIDE } from '@rental/domain';
+import type { Db } from '../server/src/infra/database/tables';
+
+const ofReview = (table: string, condition = 'true') =>
+  `(select count(*) from ${table} where review_id = reviews.id and ${condition})`;
+
+const queued = (queue: string, table = 'reviews') =>
+  `exists (select from queue_items where id = ${table}.id and queue = '${queue}')`;
+
+/** What always holds, each with the query for the rows that break it. */
+const INVARIANTS = {
+  "a place's count and averages are those of its published reviews": `select id from places
+    where (review_count, ${RATING_NAMES.map((name) => `avg_${name}`).join()}) is distinct from (
+      select row(count(*)::int, ${RATING_NAMES.map((name) => `round(avg(${name}), 1)::float8`).join()})
+      from reviews where place_id = places.id and status = 'published' and not superseded)`,
+  "a place's photo belongs to one of its published reviews": `select id from places
+    where photo_id is not null and not exists (select from photos join reviews on reviews.id = review_id
+      where photos.id = photo_id and place_id = places.id and counted)`,
+  'helpfulCount is the number of votes': `select id from reviews
+    where helpful_count <> ${ofReview('helpful_votes')}`,
+  'nobody votes on or reports their own review': `select id from reviews
+    where ${ofReview('helpful_votes', 'user_id = author_id')} + ${ofReview('reports', 'reporter_id = author_id')} > 0`,
+  'an author has one review that counts per place': `select place_id as id from reviews
+    where not superseded group by place_id, author_id having count(*) > 1`,
+  'a published review has too few open reports to be hidden': `select id from reviews
+    where status = 'published' and ${ofReview('reports', `status = 'open' and source = 'user'`)} >= ${REPORTS_TO_HIDE}`,
+  'a review is appealed exactly when it has an open appeal': `select id from reviews
+    where (status = 'appealed')::int <> ${ofReview('appeals', `status = 'open'`)}`,
+  'a removal has a reason, and only a removal is final': `select id from reviews
+    where (status in ('removed', 'appealed') and removal_reason is null) or (final and status <> 'removed')`,
+  'Reports holds exactly the hidden and the reported reviews': `select id from reviews
+    where ${queued('reports')} <> (status = 'hidden' or status = 'published' and ${ofReview('reports', `status = 'open'`)} > 0)`,
+  'Reports holds exactly the places with an open notice': `select id from places
+    where ${queued('reports', 'places')} <> exists (select from reports where place_id = places.id and status = 'open')`,
+  'Appeals holds exactly the appealed reviews': `select id from reviews
+    where ${queued('appeals')} <> (status = 'appealed')`,
+  'Proofs holds exactly the waiting proofs, less those of pending reviews': `select id from reviews
+    where ${queued('proofs')} <> (status <> 'pending' and ${ofReview('proof_documents', `status = 'submitted'`)} > 0)`,
+  'nothing deleted is in a queue': `select id from queue_items item
+    where not exists (select from reviews where id = item.id) and not exists (select from places where id = item.id)`,
+  "a queue's count is the number of its items": `select queue as id
+    from (table queue_tallies union all select queue, -1 from queue_items) changes
+    group by queue having sum(change) <> 0`,
+  'a merged place is empty and points at one that is not merged': `select merged.id
+    from places merged join places target on target.id = merged.merged_into
+    where target.merged_into is not null
+      or exists (select from reviews where place_id = merged.id)
+      or exists (select from reports where place_id = merged.id)
+      or exists (select from review_blocks where place_id = merged.id)`,
+  'a review keeps to the photo limit': `select id from reviews
+    where ${ofReview('photos')} > ${PHOTO.perReview}`,
+  'a badge stands for an accepted proof': `select id from reviews
+    where verified and ${ofReview('proof_documents', `status = 'accepted'`)} = 0`,
+};
+
+/** One line for each row that breaks an invariant, so an empty list for a sound database. */
+export async function brokenInvariants(db: Db): Promise<string[]> {
+  const checks = Object.entries(INVARIANTS).map(
+    ([name, query]) => sql`select ${`${name}: `} || id as line from (${sql.raw(query)}) broken`,
+  );
+  const { rows } = await sql<{ line: string }>`${sql.join(checks, sql` union all `)}`.execute(db);
+  return rows.map(({ line }) => line);
+}

@@ -1,0 +1,68 @@
+import { PLACE_DECISIONS } from '../moderation';
+import type { Endpoints } from './endpoint';
+import { byId, changesTo, choice, cursor, fields, uuid } from './fields';
+import { note, reasonForAction } from './moderation-fields';
+import { mergePreview, moderatorReview, placeCase } from './moderation-views';
+import { placeFields } from './places';
+import { pageOf } from './replies';
+
+export const placeModerationEndpoints = {
+  getPlaceCase: {
+    method: 'GET',
+    path: '/moderation/places/{id}',
+    summary: 'Read a place, withdrawn or not, with its notices, history and likely duplicates',
+    access: 'moderator',
+    input: byId,
+    output: placeCase,
+    errors: ['not_found'],
+  },
+  listReviewsToModerate: {
+    method: 'GET',
+    path: '/moderation/places/{id}/reviews',
+    summary: "List a place's published, hidden, removed and appealed reviews, newest first",
+    access: 'moderator',
+    input: fields({ id: uuid, cursor }),
+    output: pageOf(moderatorReview),
+  },
+  correctPlace: {
+    method: 'PATCH',
+    path: '/moderation/places/{id}',
+    summary: "Correct a place's address or pin. A place without a unit cannot be given one",
+    access: 'moderator',
+    input: fields({ id: uuid, ...changesTo(placeFields), note }),
+    output: placeCase,
+    errors: ['not_found', 'merge_reveals_unit'],
+  },
+  decidePlace: {
+    method: 'POST',
+    path: '/moderation/places/{id}/decisions',
+    summary: 'Withdraw a place, bring it back, or close the notices about it',
+    access: 'moderator',
+    input: fields({
+      id: uuid,
+      action: choice(PLACE_DECISIONS).required(),
+      reason: reasonForAction,
+      note,
+    }),
+    output: placeCase,
+    errors: ['not_found', 'stale_version'],
+  },
+  previewMerge: {
+    method: 'GET',
+    path: '/moderation/places/{id}/merge',
+    summary: 'See what merging a place into another would do',
+    access: 'moderator',
+    input: fields({ id: uuid, into: uuid }),
+    output: mergePreview,
+    errors: ['not_found'],
+  },
+  mergePlace: {
+    method: 'POST',
+    path: '/moderation/places/{id}/merge',
+    summary: 'Merge a place into another for good, and get the place that remains',
+    access: 'moderator',
+    input: fields({ id: uuid, into: uuid, note }),
+    output: placeCase,
+    errors: ['not_found', 'cannot_merge', 'merge_reveals_unit'],
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,137 @@
+import type { InferType } from 'yup';
+import {
+  LOGGED_ACTIONS,
+  PLACE_DECISIONS,
+  REPORT_SOURCES,
+  REPORT_REASONS,
+  REPORT_STATUSES,
+  REVIEW_DECISIONS,
+} from '../moderation';
+import { REVIEW_STATUSES } from '../review';
+import { ownAppeal } from './community';
+import { proofState } from './media-views';
+import { placeAddress, placeCard } from './place-views';
+import { reply } from './replies';
+import { reviewBase } from './review-views';
+
+const queueState = reply.object({ count: reply.count, waitingSince: reply.timestamp.nullable() });
+
+export const queueStates = reply.object({
+  reports: queueState,
+  appeals: queueState,
+  proofs: queueState,
+});
+export type QueueStates = InferType<typeof queueStates>;
+
+/** A review that waits. In Reports it may be a place with notices: the review's fields are then null. */
+export const queueItem = reply.object({
+  id: reply.id,
+  place: placeAddress,
+  reviewId: reply.id.nullable(),
+  title: reply.text.nullable(),
+  status: reply.oneOf(REVIEW_STATUSES).nullable(),
+  version: reply.count.nullable(),
+  /** I wrote it, so a colleague must decide. */
+  own: reply.flag,
+  openReports: reply.count,
+  waitingSince: reply.timestamp,
+});
+export type QueueItem = InferType<typeof queueItem>;
+
+const moderatorReport = reply.object({
+  id: reply.id,
+  source: reply.oneOf(REPORT_SOURCES),
+  reason: reply.oneOf(REPORT_REASONS),
+  note: reply.text.nullable(),
+  status: reply.oneOf(REPORT_STATUSES),
+  /** The revision of the text that was reported. Null for a place. */
+  revision: reply.count.nullable(),
+  createdAt: reply.timestamp,
+  reporter: reply
+    .object({
+      accountAgeDays: reply.count,
+      upheld: reply.count,
+      dismissed: reply.count,
+      suspensionId: reply.id.nullable(),
+    })
+    .nullable(),
+});
+export type ModeratorReport = InferType<typeof moderatorReport>;
+
+const historyEntry = reply.object({
+  /** Rises with time. */
+  id: reply.count,
+  action: reply.oneOf(LOGGED_ACTIONS),
+  /** Null for what the author or the server did. */
+  moderatorName: reply.text.nullable(),
+  mine: reply.flag,
+  reason: reply.text.nullable(),
+  note: reply.text.nullable(),
+  createdAt: reply.timestamp,
+});
+export type HistoryEntry = InferType<typeof historyEntry>;
+
+export const moderatorReview = reviewBase.shape({
+  displayName: reply.text,
+  tenancyStart: reply.text,
+  tenancyEnd: reply.text.nullable(),
+  status: reply.oneOf(REVIEW_STATUSES),
+  removalReason: reply.text.nullable(),
+  final: reply.flag,
+  superseded: reply.flag,
+  proof: proofState.nullable(),
+  revision: reply.count,
+  version: reply.count,
+  /** I wrote it, so I get no actions, reports or history. */
+  own: reply.flag,
+  openReports: reply.count,
+  actions: reply.list(reply.oneOf(REVIEW_DECISIONS)),
+});
+export type ModeratorReview = InferType<typeof moderatorReview>;
+
+/** All that a decision needs. Every list runs newest first, with open reports before the others. */
+export const reviewCase = moderatorReview.shape({
+  place: placeAddress,
+  author: reply.object({ accountAgeDays: reply.count, suspensionId: reply.id.nullable() }),
+  reports: reply.list(moderatorReport),
+  appeals: reply.list(ownAppeal),
+  history: reply.list(historyEntry),
+  /** The text as it was removed, or else as first reported, if the author has changed it since. */
+  earlierText: reply.object({ title: reply.text, body: reply.text }).nullable(),
+});
+export type ReviewCase = InferType<typeof reviewCase>;
+
+export const placeCase = placeCard.shape({
+  withdrawn: reply.flag,
+  actions: reply.list(reply.oneOf(PLACE_DECISIONS)),
+  notices: reply.list(moderatorReport),
+  history: reply.list(historyEntry),
+  /** Places at the same spot or address, those of the same type and unit first. */
+  duplicates: reply.list(placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag })),
+});
+export type PlaceCase = InferType<typeof placeCase>;
+
+export const mergePreview = reply.object({
+  from: placeCard,
+  into: placeCard,
+  distanceMetres: reply.count,
+  /** Why the merge would be refused. */
+  refusal: reply.oneOf(['cannot_merge', 'merge_reveals_unit']).nullable(),
+  movedReviews: reply.count,
+  /** Reviews that stop counting, because their author reviewed both places. */
+  supersededReviews: reply.count,
+  /** Of the merged place. */
+  reviewCount: reply.count,
+  avgOverall: reply.number.nullable(),
+});
+export type MergePreview = InferType<typeof mergePreview>;
+
+export const suspension = reply.object({
+  id: reply.id,
+  displayName: reply.text,
+  /** The review that led to it, unless that has been deleted. */
+  reviewId: reply.id.nullable(),
+  reason: reply.text,
+  createdAt: reply.timestamp,
+});
+export type Suspension = InferType<typeof suspension>;

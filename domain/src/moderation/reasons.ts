@@ -1,0 +1,53 @@
+import type { LoggedAction } from './actions';
+
+const BROKEN_RULES = [
+  'personal_data',
+  'abusive',
+  'spam',
+  'not_a_tenant',
+  'unfounded_accusation',
+  'off_topic',
+] as const;
+
+const PROOF_FAULTS = [
+  'address_mismatch',
+  'period_mismatch',
+  'not_a_tenancy_document',
+  'altered_document',
+] as const;
+
+const READY_REASONS = {
+  hide: ['being_checked', ...BROKEN_RULES],
+  uphold: BROKEN_RULES,
+  deny: ['still_breaks_rules', ...BROKEN_RULES],
+  reject_proof: ['unreadable', ...PROOF_FAULTS],
+  revoke_badge: PROOF_FAULTS,
+  take_down_photo: ['shows_people', 'personal_data', 'abusive', 'off_topic'],
+  suspend_author: ['repeated_violations', 'abusive', 'spam', 'not_a_tenant'],
+  suspend_reporter: ['false_reports', 'abusive'],
+  withdraw_place: ['no_such_place', 'personal_data', 'spam'],
+} as const satisfies Partial<Record<LoggedAction, readonly string[]>>;
+
+/** A reason stored as a code, so that whoever reads it gets it in their own language. */
+export type ReasonCode = (typeof READY_REASONS)[keyof typeof READY_REASONS][number];
+
+const reasonsByAction: Partial<Record<LoggedAction, readonly ReasonCode[]>> = READY_REASONS;
+
+export const readyReasonsFor = (action: LoggedAction): readonly ReasonCode[] =>
+  reasonsByAction[action] ?? [];
+
+/** Any other reason is a moderator's own words. */
+export const isReasonCode = (reason: string): reason is ReasonCode =>
+  Object.values<readonly string[]>(READY_REASONS).some((codes) => codes.includes(reason));
+
+const NEED_A_REASON: unknown[] = [
+  'uphold',
+  'deny',
+  'revoke_badge',
+  'take_down_photo',
+  'suspend_author',
+  'suspend_reporter',
+  'withdraw_place',
+] satisfies LoggedAction[];
+
+export const needsReason = (action: unknown): boolean => NEED_A_REASON.includes(action);

@@ -1,0 +1,22 @@
+export const REPORT_REASONS = ['false', 'personal_data', 'abusive', 'spam', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/**
+ * A signed-in user's report, a notice sent without an account, the server's own flag for personal
+ * data, or a reader's "Hide this reviewer". Only the first counts toward hiding a review.
+ */
+export const REPORT_SOURCES = ['user', 'notice', 'flag', 'hidden_reviewer'] as const;
+export type ReportSource = (typeof REPORT_SOURCES)[number];
+
+export const REPORTS_TO_HIDE = 3;
+
+export const REPORT_STATUSES = ['open', 'upheld', 'dismissed'] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+export const APPEAL_STATUSES = ['open', 'granted', 'denied'] as const;
+export type AppealStatus = (typeof APPEAL_STATUSES)[number];
+
+export const NOTICE_LENGTH = { min: 20, max: 3000 } as const;
+
+export const QUEUES = ['reports', 'appeals', 'proofs'] as const;
+export type QueueName = (typeof QUEUES)[number];

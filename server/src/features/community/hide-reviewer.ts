@@ -1,0 +1,41 @@
+import { DAY } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { spend } from '../../infra/rate-limits';
+import { lockOthersReview } from './lock-public-review';
+import { fileReport } from './report-review';
+
+const HIDES_PER_DAY = { name: 'hides', max: 30, window: DAY };
+
+export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    const review = await lockOthersReview(trx, id, user.id);
+    await trx
+      .insertInto('hiddenReviews')
+      .values({ reviewId: id, userId: user.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    // A suspended account may shield itself, but not fill the queue.
+    if (user.suspended) return;
+    const filed = await fileReport(trx, review, {
+      source: 'hidden_reviewer',
+      reporterId: user.id,
+      reason: 'other',
+      createdAt: now(),
+    });
+    if (filed) await spend(trx, HIDES_PER_DAY, user.id, now());
+  });
+
+export const unhideReviewer: Handler<'unhideReviewer'> = ({ db }, { id: reviewId }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    await lockOthersReview(trx, reviewId, user.id);
+    await trx
+      .deleteFrom('hiddenReviews')
+      .where((eb) => eb.and({ reviewId, userId: user.id }))
+      .execute();
+    await trx
+      .deleteFrom('reports')
+      .where((eb) =>
+        eb.and({ reviewId, reporterId: user.id, source: 'hidden_reviewer', status: 'open' }),
+      )
+      .execute();
+  });

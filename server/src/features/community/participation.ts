@@ -1,0 +1,55 @@
+import type { Participation } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { inboxOf } from '../notifications/inbox';
+import { notificationSettingsOf } from '../notifications/settings';
+import { lockReview } from '../reviews/lock-review';
+import { APPEAL_COLUMNS } from './appeal-review';
+import { OWN_REPORT_COLUMNS } from './report-review';
+import { standingOf } from './standing';
+import { deleteVote } from './votes';
+
+const marksOf = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userId: string) =>
+  db.selectFrom(table).select('reviewId').where('userId', '=', userId);
+
+const reportsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('reports')
+    .select('reviewId')
+    .where('reporterId', '=', userId)
+    .$narrowType<{ reviewId: string }>();
+
+/** The community's part of an account's export. */
+export const exportParticipation = async (db: Db, userId: string): Promise<Participation> => ({
+  votes: await marksOf(db, 'helpfulVotes', userId).execute(),
+  hiddenReviews: await marksOf(db, 'hiddenReviews', userId).execute(),
+  reports: await reportsOf(db, userId)
+    .select(OWN_REPORT_COLUMNS)
+    .where('source', '=', 'user')
+    .execute(),
+  appeals: await db
+    .selectFrom('appeals')
+    .select(APPEAL_COLUMNS)
+    .where('reviewId', 'in', db.selectFrom('reviews').select('id').where('authorId', '=', userId))
+    .execute(),
+  notifications: await inboxOf(db, userId).execute(),
+  notificationSettings: await notificationSettingsOf(db, userId),
+  standing: await standingOf(db, userId),
+});
+
+/**
+ * Takes back a user's votes and reports, each review in a transaction of its own, so that a run
+ * cut short can be run again. A review that they helped to hide still waits for a moderator.
+ */
+export async function withdrawParticipation(db: Db, userId: string) {
+  const touched = await marksOf(db, 'helpfulVotes', userId).union(reportsOf(db, userId)).execute();
+  for (const { reviewId } of touched) {
+    await db.transaction().execute(async (trx) => {
+      await lockReview(trx, reviewId);
+      await deleteVote(trx, reviewId, userId);
+      await trx
+        .deleteFrom('reports')
+        .where((eb) => eb.and({ reviewId, reporterId: userId }))
+        .execute();
+    });
+  }
+}

@@ -1,0 +1,35 @@
+import type { NotNull } from 'kysely';
+import type { Standing } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
+
+export async function standingOf(db: Db, userId: string): Promise<Standing> {
+  const mine = db.selectFrom('reviews').where('authorId', '=', userId);
+  const columns = ['reviews.id as reviewId', 'events.reason', 'events.createdAt'] as const;
+  const [suspension, photosTakenDown, placesWithdrawn] = await Promise.all([
+    db
+      .selectFrom('suspensions')
+      .select(['reason', 'createdAt'])
+      .where('userId', '=', userId)
+      .executeTakeFirst(),
+    mine
+      .innerJoin('events', 'events.reviewId', 'reviews.id')
+      .select(columns)
+      .where('action', '=', 'take_down_photo')
+      .orderBy('events.createdAt', 'desc')
+      .$narrowType<{ reason: NotNull }>()
+      .execute(),
+    mine
+      .innerJoin('places', 'places.id', 'reviews.placeId')
+      .innerJoin('events', 'events.placeId', 'places.id')
+      .select(columns)
+      .where('action', '=', 'withdraw_place')
+      .whereRef('events.createdAt', '=', 'places.withdrawnAt')
+      .$narrowType<{ reason: NotNull }>()
+      .execute(),
+  ]);
+  return { suspension: suspension ?? null, photosTakenDown, placesWithdrawn };
+}
+
+export const getMyStanding: Handler<'getMyStanding'> = ({ db }, _input, { user }) =>
+  standingOf(db, user.id);

@@ -1,0 +1,44 @@
+import { DAY } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
+import { spend } from '../../infra/rate-limits';
+import { lockOthersReview } from './lock-public-review';
+
+const VOTES_PER_DAY = { name: 'votes', max: 300, window: DAY };
+
+const addToCount = (trx: Db, reviewId: string, change: number) =>
+  trx
+    .updateTable('reviews')
+    .set((eb) => ({ helpfulCount: eb('helpfulCount', '+', change) }))
+    .where('id', '=', reviewId)
+    .returning('helpfulCount')
+    .executeTakeFirstOrThrow();
+
+/** Takes a user's vote, if there is one, off a locked review. */
+export async function deleteVote(trx: Db, reviewId: string, userId: string) {
+  const deleted = await trx
+    .deleteFrom('helpfulVotes')
+    .where((eb) => eb.and({ reviewId, userId }))
+    .returning('userId')
+    .execute();
+  return addToCount(trx, reviewId, -deleted.length);
+}
+
+export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    await lockOthersReview(trx, id, user.id);
+    const added = await trx
+      .insertInto('helpfulVotes')
+      .values({ reviewId: id, userId: user.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('userId')
+      .execute();
+    if (added.length > 0) await spend(trx, VOTES_PER_DAY, user.id, now());
+    return { ...(await addToCount(trx, id, added.length)), voted: true };
+  });
+
+export const removeVote: Handler<'removeVote'> = ({ db }, { id }, { user }) =>
+  db.transaction().execute(async (trx) => {
+    await lockOthersReview(trx, id, user.id);
+    return { ...(await deleteVote(trx, id, user.id)), voted: false };
+  });

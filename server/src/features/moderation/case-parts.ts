@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { LoggedAction, ReportStatus } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import type { PhotoLinks } from '../../infra/photo-links';
+
+/** The moderator who is looking, and when. */
+export interface Viewer {
+  user: { id: string };
+  links: PhotoLinks;
+  now: Date;
+}
+
+type Subject = { reviewId: string } | { placeId: string };
+
+/** Keeps a case readable when a review is flooded with notices or edited without end. */
+const LONGEST_LIST = sql.lit(200);
+
+/** All that moderators learn of an account. */
+export const accountFacts = (now: Date) =>
+  [
+    sql<number>`greatest(0, date_part('day', ${now}::timestamptz - users.created_at))`.as(
+      'accountAgeDays',
+    ),
+    sql<string | null>`(select id from suspensions where user_id = users.id)`.as('suspensionId'),
+  ] as const;
+
+const pastReports = <Status extends ReportStatus>(status: Status) =>
+  sql<number>`(select count(*) from reports
+    where reporter_id = users.id and source = 'user' and status = ${sql.lit(status)})`.as(status);
+
+export const reportsOn = (db: Db, subject: Subject, { now }: Viewer) =>
+  jsonArrayFrom(
+    db
+      .selectFrom('reports as report')
+      .select(['id', 'source', 'reason', 'note', 'status', 'revision', 'createdAt'])
+      .select((eb) =>
+        jsonObjectFrom(
+          eb
+            .selectFrom('users')
+            .select([...accountFacts(now), pastReports('upheld'), pastReports('dismissed')])
+            .whereRef('users.id', '=', 'report.reporterId'),
+        ).as('reporter'),
+      )
+      .where((eb) => eb.and(subject))
+      .orderBy(sql`status = 'open'`, 'desc')
+      .orderBy('createdAt', 'desc')
+      .limit(LONGEST_LIST),
+  );
+
+export const historyOf = (db: Db, subject: Subject, { user }: Viewer) =>
+  jsonArrayFrom(
+    db
+      .selectFrom('events')
+      .select(['id', 'action', 'reason', 'note', 'createdAt'])
+      .select([
+        sql<boolean>`actor_id is not distinct from ${user.id}`.as('mine'),
+        sql<string | null>`(select display_name from users where id = actor_id
+          and id is distinct from (select author_id from reviews where id = review_id))`.as(
+          'moderatorName',
+        ),
+      ])
+      .where((eb) => eb.and(subject))
+      .orderBy('id', 'desc')
+      .limit(LONGEST_LIST)
+      .$narrowType<{ action: LoggedAction }>(),
+  );

@@ -1,0 +1,53 @@
+import { isProofDecision, notFound, Refusal, reviewDecisionsFor } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
+import { recalcPlace } from '../places/recalc-place';
+import { changeStatus } from '../reviews/change-status';
+import { recordAction } from '../reviews/record-action';
+import { lockReviewToModerate, moderatorReviews } from './moderator-reviews';
+import { decideProof } from './proofs';
+import { readReviewCase } from './review-case';
+
+async function lockAsSeen(trx: Db, seen: { id: string; version: number }, moderatorId: string) {
+  const review = await lockReviewToModerate(trx, seen.id, moderatorId);
+  if (review.version !== seen.version) throw new Refusal('stale_version');
+  return review;
+}
+
+export const decideReview: Handler<'decideReview'> = (
+  { db, now },
+  { action, reason, note, ...seen },
+  caller,
+) =>
+  db.transaction().execute(async (trx) => {
+    const actorId = caller.user.id;
+    const review = await lockAsSeen(trx, seen, actorId);
+    const state = await moderatorReviews(trx, actorId)
+      .where('reviews.id', '=', review.id)
+      .executeTakeFirstOrThrow();
+    if (!reviewDecisionsFor(state).includes(action)) throw new Refusal('wrong_status');
+
+    const deed = { actorId, reason, note, createdAt: now() };
+    if (isProofDecision(action)) await decideProof(trx, review, { ...deed, action });
+    else await changeStatus(trx, review, { ...deed, action });
+    return readReviewCase(trx, review.id, { ...caller, now: now() });
+  });
+
+export const takeDownPhoto: Handler<'takeDownPhoto'> = (
+  { db, now },
+  { photoId, reason, note, ...seen },
+  caller,
+) =>
+  db.transaction().execute(async (trx) => {
+    const actorId = caller.user.id;
+    const review = await lockAsSeen(trx, seen, actorId);
+    await trx
+      .deleteFrom('photos')
+      .where((eb) => eb.and({ reviewId: review.id, id: photoId }))
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    const deed = { actorId, reason, note, createdAt: now() };
+    await recordAction(trx, review, { ...deed, action: 'take_down_photo' });
+    await recalcPlace(trx, review.placeId);
+    return readReviewCase(trx, review.id, { ...caller, now: now() });
+  });

@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { notFound, Refusal, reviewDecisionsFor, REVIEWS_PER_PAGE } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import type { Db } from '../../infra/database/tables';
+import type { PhotoLinks } from '../../infra/photo-links';
+import { survivorOf } from '../places/place-queries';
+import { lockReview } from '../reviews/lock-review';
+import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from '../reviews/review-columns';
+
+/** The reviews that exist for moderators: a pending one is its author's secret. */
+export const moderatorReviews = (db: Db, moderatorId: string) =>
+  db
+    .selectFrom('reviews')
+    .innerJoin('users', 'users.id', 'reviews.authorId')
+    .select(REVIEW_COLUMNS)
+    .select([
+      'users.displayName',
+      'tenancyStart',
+      'tenancyEnd',
+      'status',
+      'removalReason',
+      'final',
+      'superseded',
+      'revision',
+      'version',
+      'reviews.createdAt',
+      'editedAt',
+      PHOTOS,
+      PROOF_STATE,
+      sql<boolean>`author_id = ${moderatorId}`.as('own'),
+      sql<number>`(select count(*) from reports where review_id = reviews.id and status = 'open')`.as(
+        'openReports',
+      ),
+    ])
+    .where(sql<boolean>`reviews.status <> 'pending'`);
+
+type Row = Awaited<ReturnType<ReturnType<typeof moderatorReviews>['execute']>>[number];
+
+export const toModeratorReview = <Review extends Row>(review: Review, links: PhotoLinks) => ({
+  ...links.review(withTenancyMonths(review), 'insider'),
+  actions: reviewDecisionsFor(review),
+});
+
+export async function lockReviewToModerate(trx: Db, id: string, moderatorId: string) {
+  const review = await lockReview(trx, id);
+  if (review.status === 'pending') throw notFound();
+  if (review.authorId === moderatorId) throw new Refusal('own_review');
+  return review;
+}
+
+export const listReviewsToModerate: Handler<'listReviewsToModerate'> = async (
+  { db },
+  { id, cursor },
+  { user, links },
+) => {
+  const last = readCursor(cursor);
+  let query = moderatorReviews(db, user.id)
+    .select(timeRank('publishedAt'))
+    .where('placeId', '=', survivorOf(db, id))
+    .where(sql<boolean>`not superseded`);
+  if (last)
+    query = query.where(
+      sql<boolean>`(published_at, reviews.id) < (${new Date(last.rank)}, ${last.id})`,
+    );
+  const rows = await query
+    .orderBy('publishedAt', 'desc')
+    .orderBy('reviews.id', 'desc')
+    .limit(pageLimit(REVIEWS_PER_PAGE))
+    .execute();
+  return toPage(
+    rows.map((row) => toModeratorReview(row, links)),
+    REVIEWS_PER_PAGE,
+  );
+};

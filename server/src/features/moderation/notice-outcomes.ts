@@ -1,0 +1,31 @@
+import type { Locale } from '@rental/domain';
+import type { Mail } from '../../infra/mail';
+import type { Services } from '../../infra/services';
+
+// Nobody confirmed the address, so the mail repeats nothing that was typed.
+const OUTCOME_MAIL: Record<Locale, (id: string, upheld: boolean) => Omit<Mail, 'to'>> = {
+  tr: (id, upheld) => ({
+    subject: 'Kiracı Yorumları başvurunuz sonuçlandı',
+    text: `Bir moderatör başvurunuzu inceledi ve ${upheld ? 'haklı bularak gereğini yaptı' : 'topluluk kurallarına aykırı bir durum görmedi'}.\n\nBaşvuru numarası: ${id}\n\nE-posta adresiniz bu başvurudan silindi.`,
+  }),
+  en: (id, upheld) => ({
+    subject: 'The outcome of your notice to Rental Reviews',
+    text: `A moderator has read your notice and ${upheld ? 'acted on it' : 'found nothing against the community rules'}.\n\nReference: ${id}\n\nYour e-mail address has been erased from the notice.`,
+  }),
+};
+
+/** Tells those who sent a notice what was decided. A delivery that fails is only logged. */
+export async function mailNoticeOutcomes({ db, sendMail, log }: Services) {
+  const decided = await db
+    .deleteFrom('noticeContacts')
+    .using('reports')
+    .whereRef('reports.id', '=', 'reportId')
+    .where('status', '!=', 'open')
+    .returning(['reportId', 'email', 'locale', 'status'])
+    .execute();
+  for (const { reportId, email, locale, status } of decided) {
+    await sendMail({ to: email, ...OUTCOME_MAIL[locale](reportId, status === 'upheld') }).catch(
+      (err: unknown) => log.warn({ err, reportId }, 'the outcome of a notice could not be mailed'),
+    );
+  }
+}

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { notFound, type ReviewCase } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
+import { APPEAL_COLUMNS } from '../community/appeal-review';
+import { ADDRESS_COLUMNS } from '../places/place-queries';
+import { accountFacts, historyOf, reportsOn, type Viewer } from './case-parts';
+import { moderatorReviews, toModeratorReview } from './moderator-reviews';
+
+/** When the review was removed, or else when it came into Reports. */
+const IN_QUESTION_SINCE = sql<string>`case when reviews.status in ('removed', 'appealed')
+  then (select max(created_at) from events where review_id = reviews.id and action = 'uphold')
+  else (select waiting_since from queue_items where id = reviews.id and queue = 'reports') end`;
+
+export async function readReviewCase(
+  db: Db,
+  reviewId: string,
+  viewer: Viewer,
+): Promise<ReviewCase> {
+  const row = await moderatorReviews(db, viewer.user.id)
+    .select((eb) => [
+      jsonObjectFrom(
+        eb
+          .selectFrom('places')
+          .select(ADDRESS_COLUMNS)
+          .whereRef('places.id', '=', 'reviews.placeId'),
+      )
+        .$notNull()
+        .as('place'),
+      jsonObjectFrom(db.selectNoFrom(accountFacts(viewer.now)))
+        .$notNull()
+        .as('author'),
+      reportsOn(db, { reviewId }, viewer).as('reports'),
+      historyOf(db, { reviewId }, viewer).as('history'),
+      jsonArrayFrom(
+        db
+          .selectFrom('appeals')
+          .select(APPEAL_COLUMNS)
+          .where('reviewId', '=', reviewId)
+          .orderBy('createdAt', 'desc'),
+      ).as('appeals'),
+      jsonObjectFrom(
+        db
+          .selectFrom('reviewRevisions')
+          .select(['title', 'body'])
+          .where('reviewId', '=', reviewId)
+          .where('replacedAt', '>=', IN_QUESTION_SINCE)
+          .orderBy('revision')
+          .limit(sql.lit(1)),
+      ).as('earlierText'),
+    ])
+    .where('reviews.id', '=', reviewId)
+    .executeTakeFirstOrThrow(notFound);
+
+  const review = toModeratorReview(row, viewer.links);
+  // An author never sees reporters or notes, not even one who moderates.
+  return review.own ? { ...review, reports: [], history: [] } : review;
+}
+
+export const getReviewCase: Handler<'getReviewCase'> = ({ db, now }, { id }, caller) =>
+  readReviewCase(db, id, { ...caller, now: now() });

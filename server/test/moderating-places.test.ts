@@ -1,0 +1,142 @@
+import { afterEach, describe, expect, test } from 'vitest';
+import { brokenInvariants } from '../../dev/invariants';
+import { aReview } from '../../test/support/samples';
+import { attach, moderatedServer, NOTICE } from './support/moderating';
+import { invalid, refused } from './support/test-server';
+
+const server = await moderatedServer();
+const { moderator, visitor, addPlace, addReview, decide, ownView } = server;
+afterEach(async () => expect(await brokenInvariants(server.db)).toEqual([]));
+
+const merge = (from, into) => moderator.send('mergePlace', { id: from.id, into: into.id });
+const preview = (from, into) => moderator.call('previewMerge', { id: from.id, into: into.id });
+
+test('a correction keeps to the District list and never adds a unit', async () => {
+  const { id } = await addPlace();
+  const correct = (changes) => moderator.send('correctPlace', { id, ...changes });
+  expect(
+    (await correct({ neighbourhood: 'goztepe', lat: 40.98, note: 'Typo' })).body,
+  ).toMatchObject({
+    addressText: 'Örnek Sk. No:12',
+    neighbourhood: 'Göztepe',
+    lat: 40.98,
+    history: [{ action: 'correct_place', note: 'Typo' }],
+  });
+  expect(await correct({ city: 'Ankara' })).toMatchObject(invalid('county', 'unknown_district'));
+  expect(await correct({ unit: '3' })).toMatchObject(refused(409, 'merge_reveals_unit'));
+});
+
+test('withdrawing a place answers its notices, tells its reviewers why, and can be undone', async () => {
+  const review = await server.newReview();
+  const id = review.placeId;
+  const decidePlace = (action, reason) => moderator.send('decidePlace', { id, action, reason });
+  await visitor.call('sendNotice', { ...NOTICE, placeId: id });
+  expect((await decidePlace('withdraw_place', 'no_such_place')).body).toMatchObject({
+    actions: ['restore_place'],
+    notices: [{ note: NOTICE.text, status: 'upheld' }],
+  });
+  expect(await decidePlace('dismiss_notices')).toMatchObject(refused(409, 'stale_version'));
+  expect((await visitor.send('getPlace', { id })).status).toBe(404);
+  expect((await moderator.send('addVote', { id: review.id })).status).toBe(404);
+  expect((await review.author.call('getMyStanding')).placesWithdrawn).toMatchObject([
+    { reviewId: review.id, reason: 'no_such_place' },
+  ]);
+
+  await decidePlace('restore_place');
+  expect(await server.placeOf(review)).toMatchObject({ reviewCount: 1 });
+  expect((await review.author.call('getMyStanding')).placesWithdrawn).toEqual([]);
+});
+
+test('duplicates are suggested by spot and by address, the same unit first', async () => {
+  const at = (metresNorth, fields) =>
+    addPlace({ lat: 40.99 + metresNorth / 111_195, lon: 29.05, unit: '3', ...fields });
+  const place = await at(0);
+  const neighbour = await at(5, { unit: '4' });
+  const strayPin = await at(120, { addressText: 'ornek sk no 12', unit: 'Daire 3' });
+  await at(60, { addressText: 'Örnek Sk. No:20' });
+  expect((await moderator.call('getPlaceCase', { id: place.id })).duplicates).toMatchObject([
+    { id: strayPin.id, likelySame: true, distanceMetres: 120 },
+    { id: neighbour.id, likelySame: false },
+  ]);
+});
+
+describe('a merge', () => {
+  test('does what its preview said, loses nothing, and redirects', async () => {
+    const [oldest, from, into] = [await addPlace(), await addPlace(), await addPlace()];
+    await merge(oldest, from);
+    const moved = await addReview(from.id, { overall: 5 });
+    await attach(moved.author, 'Photo', moved);
+    await server.report(moved);
+    await visitor.call('sendNotice', { ...NOTICE, placeId: from.id });
+    const older = await addReview(into.id, { overall: 1 });
+    await older.author.call('createReview', aReview(from.id, { overall: 2 }));
+
+    const result = { reviewCount: 2, avgOverall: 3.5 };
+    expect(await preview(from, into)).toMatchObject({
+      ...result,
+      refusal: null,
+      movedReviews: 2,
+      supersededReviews: 1,
+    });
+    expect((await merge(from, into)).body).toMatchObject({
+      ...result,
+      notices: [{ status: 'open' }],
+    });
+    expect(await visitor.call('getPlace', { id: oldest.id })).toMatchObject({ id: into.id });
+    expect(await server.caseOf(moved)).toMatchObject({
+      placeId: into.id,
+      photos: [{}],
+      reports: [{}],
+    });
+    expect(await ownView(older)).toMatchObject({ superseded: true });
+    expect(await merge(into, oldest)).toMatchObject(refused(409, 'cannot_merge'));
+    expect(await merge(from, await addPlace())).toMatchObject(refused(409, 'cannot_merge'));
+  });
+
+  test('undoes neither a removal nor the bar on posting again', async () => {
+    const [from, into] = [await addPlace(), await addPlace()];
+    const [removed, deleted] = [await addReview(from.id), await addReview(from.id)];
+    for (const review of [removed, deleted]) await decide(review, 'uphold');
+    await removed.author.call('createReview', aReview(into.id));
+    const hidden = await deleted.author.call('createReview', aReview(into.id));
+    await decide(hidden, 'hide');
+    for (const { id } of [deleted, hidden]) await deleted.author.call('deleteReview', { id });
+
+    expect((await merge(from, into)).body).toMatchObject({ reviewCount: 0 });
+    expect(
+      await server.db
+        .selectFrom('reviewBlocks')
+        .selectAll()
+        .where('placeId', '=', into.id)
+        .execute(),
+    ).toMatchObject([{ authorId: deleted.author.user.id, expiresAt: null }]);
+  });
+
+  test('never puts reviews under a unit that their authors left out', async () => {
+    const [building, empty, flat] = [
+      await addPlace(),
+      await addPlace(),
+      await addPlace({ unit: '3' }),
+    ];
+    await addReview(building.id);
+    expect((await preview(building, flat)).refusal).toBe('merge_reveals_unit');
+    expect(await merge(building, flat)).toMatchObject(refused(409, 'merge_reveals_unit'));
+    expect((await merge(empty, flat)).status).toBe(200);
+    expect((await merge(flat, building)).status).toBe(200);
+  });
+
+  test('neither betrays a pending review nor gives it a unit', async () => {
+    const [building, flat, twin] = [
+      await addPlace(),
+      await addPlace({ unit: '3' }),
+      await addPlace({ unit: '3' }),
+    ];
+    const withoutUnit = await server.addPendingReview(building.id);
+    const published = await addReview(flat.id);
+    const newer = await server.addPendingReview(twin.id, published.author);
+    for (const from of [building, twin])
+      expect((await merge(from, flat)).body).toMatchObject({ reviewCount: 1 });
+    for (const review of [withoutUnit, newer])
+      expect(await ownView(review)).toMatchObject({ status: 'pending', superseded: true });
+  });
+});

@@ -1,0 +1,82 @@
+import sharp from 'sharp';
+import { samplePdf } from '../../../dev/sample-pdf';
+import { aReview } from '../../../test/support/samples';
+import { recalcPlace } from '../../src/features/places/recalc-place';
+import { changeStatus } from '../../src/features/reviews/change-status';
+import { lockReview } from '../../src/features/reviews/lock-review';
+import { testServer } from './test-server';
+
+export const APPEAL = 'Every word of it is true, and I can show it.';
+export const NOTICE = { reason: 'false', text: 'I own this flat, and nobody has ever rented it.' };
+export const PDF = samplePdf(['Tenancy agreement']);
+const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .jpeg()
+  .toBuffer();
+
+/** Gives the reply to the request for an upload URL if that refuses, else to the upload. */
+export async function attach(author, kind, { id }) {
+  const slot = await author.send(`request${kind}Upload`, {
+    id,
+    idempotencyKey: crypto.randomUUID(),
+  });
+  if (slot.status >= 400) return slot;
+  const body = kind === 'Photo' ? JPEG : PDF;
+  const reply = await fetch(slot.body.uploadUrl, { method: 'PUT', body });
+  return { status: reply.status, body: await reply.json() };
+}
+
+/** A test server with a moderator, and shortcuts for bringing a review into each state. */
+export async function moderatedServer(settings) {
+  const server = await testServer(settings);
+  const moderator = await server.member({ role: 'moderator' });
+  const caseOf = ({ id }) => moderator.call('getReviewCase', { id });
+
+  return {
+    ...server,
+    moderator,
+    caseOf,
+    newReview: async (fields) => server.addReview((await server.addPlace()).id, fields),
+    ownView: async ({ id, author }) =>
+      (await author.call('listMyReviews')).items.find((review) => review.id === id),
+    inboxOf: async ({ author }) => (await author.call('listNotifications')).items,
+    placeOf: ({ placeId }) => server.visitor.call('getPlace', { id: placeId }),
+
+    async decide(review, action, fields = { reason: 'spam' }) {
+      const { id, version } = await caseOf(review);
+      return moderator.send('decideReview', { id, version, action, ...fields });
+    },
+    /** Gives the reporters. */
+    async report({ id }, times = 1) {
+      const reporters = await Promise.all(Array.from({ length: times }, () => server.member()));
+      for (const reporter of reporters)
+        await reporter.call('reportReview', { id, reason: 'false' });
+      return reporters;
+    },
+    async queued(name = 'listReportQueue') {
+      const items = [];
+      let cursor;
+      do {
+        const page = await moderator.call(name, { cursor });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return items.map(({ id }) => id);
+    },
+    async addPendingReview(placeId, author) {
+      author ??= await server.member();
+      const review = await author.call('createReview', aReview(placeId));
+      await server.db
+        .updateTable('reviews')
+        .set({ status: 'pending', publishedAt: null })
+        .where('id', '=', review.id)
+        .execute();
+      await recalcPlace(server.db, review.placeId);
+      return { ...review, author };
+    },
+    publish: ({ id }) =>
+      server.db.transaction().execute(async (trx) => {
+        const deed = { action: 'publish', createdAt: server.services.now() };
+        await changeStatus(trx, await lockReview(trx, id), deed);
+      }),
+  };
+}
