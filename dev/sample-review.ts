@@ -1,4 +1,12 @@
-import { RATING_NAMES, toMonth, type PlaceType, type RatingName } from '@rental/domain';
+import {
+  factOf,
+  factsFor,
+  RATING_NAMES,
+  toMonth,
+  type Facts,
+  type PlaceType,
+  type RatingName,
+} from '@rental/domain';
 import type { Random } from './random';
 import { PHRASES, type Mood } from './sample-phrases';
 
@@ -6,6 +14,30 @@ const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, 
 const YEARLY_RISE = 1.4;
 
 const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good');
+
+function sampleFacts(random: Random, type: PlaceType, overall: number, rent: number): Facts {
+  const answered = factsFor(type).filter(() => random.chance(0.6));
+  return Object.fromEntries(
+    answered.map((name) => {
+      const { answers, headline, problem = false, likeRent } = factOf(name);
+      if (!answers)
+        return [
+          name,
+          { amount: Math.round((rent * (likeRent ? 0.45 : 0.06)) / 50) * 50, currency: 'TRY' },
+        ];
+      const wentWell = random.chance(overall / 5 - 0.05);
+      return [
+        name,
+        headline && wentWell !== problem
+          ? headline
+          : random.pick(
+              answers.filter((answer) => answer !== headline),
+              3,
+            ),
+      ];
+    }),
+  );
+}
 
 /** An invented review whose words agree with its stars. `quality` is the place's, from 1 to 5. */
 export function sampleReview(random: Random, type: PlaceType, quality: number, writtenAt: Date) {
@@ -27,6 +59,7 @@ export function sampleReview(random: Random, type: PlaceType, quality: number, w
     tenancyStart: toMonth(lastYear - random.between(1, 4), random.between(1, 12)),
     tenancyEnd: yearsAgo === 0 ? null : toMonth(lastYear, random.between(1, 12)),
     rent: givesRent ? Math.round(rent / 250) * 250 : null,
+    facts: random.chance(0.7) ? sampleFacts(random, type, overall, rent) : {},
     currency: givesRent ? ('TRY' as const) : null,
   };
 }

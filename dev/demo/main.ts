@@ -3,6 +3,8 @@ import { rename, rm } from 'node:fs/promises';
 import { runServer } from '../../server/src/cli/run-server';
 import { openServices } from '../../server/src/infra/services';
 import { readSettings } from '../../server/src/infra/settings';
+import { addAds } from './ads';
+import { addPhotos, addRenter, DEMO_RENTER } from './extras';
 import { addPlacesAndReviews } from './places';
 import { openStage } from './stage';
 
@@ -22,6 +24,9 @@ if (!existsSync(settings.DATA_DIR)) {
   await rm(unfinished, { recursive: true, force: true });
   const stage = await openStage({ ...settings, DATA_DIR: unfinished });
   const samples = await addPlacesAndReviews(stage);
+  await addPhotos(stage, samples);
+  await addRenter(stage, samples);
+  await addAds(stage);
   await stage.stop();
   await rename(unfinished, settings.DATA_DIR);
   console.log(`${samples.length} sample reviews written.`);
@@ -29,3 +34,4 @@ if (!existsSync(settings.DATA_DIR)) {
 
 await runServer(await openServices(settings));
 console.log('This is the demo: every street, tenant and review in it is invented.');
+console.log(`Sign in as ${DEMO_RENTER} to see a shortlist and a review that waits for its month.`);

@@ -1,36 +1,18 @@
 import type { OwnReview, PlaceType } from '@rental/domain';
+import { SAMPLE_STREETS } from '../geocoder';
 import type { Random } from '../random';
 import { sampleReview } from '../sample-review';
 import type { Stage } from './stage';
 
-const AREAS = [
-  { city: 'İstanbul', county: 'Kadıköy', neighbourhood: 'Caferağa', lat: 40.985, lon: 29.026 },
-  { city: 'İstanbul', county: 'Kadıköy', neighbourhood: 'Göztepe', lat: 40.979, lon: 29.063 },
-  { city: 'İstanbul', county: 'Kadıköy', neighbourhood: 'Acıbadem', lat: 41.002, lon: 29.044 },
-  { city: 'İstanbul', county: 'Şişli', neighbourhood: 'Teşvikiye', lat: 41.051, lon: 28.995 },
-  { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kavaklıdere', lat: 39.909, lon: 32.857 },
-  { city: 'İzmir', county: 'Karşıyaka', neighbourhood: 'Bostanlı', lat: 38.459, lon: 27.098 },
-  { city: 'Eskişehir', county: 'Tepebaşı', neighbourhood: 'Eskibağlar', lat: 39.782, lon: 30.512 },
-  { city: 'Antalya', county: 'Muratpaşa', neighbourhood: 'Fener', lat: 36.853, lon: 30.755 },
-];
-
-const STREETS = [
-  'Örnek',
-  'Örnek Ihlamur',
-  'Örnek Martı',
-  'Örnek Erguvan',
-  'Örnek Çınaraltı',
-  'Örnek Papatya',
-];
 const TYPES: PlaceType[] = ['home', 'home', 'home', 'home', 'business', 'office'];
 const BUILDINGS = 56;
 
 function sampleBuilding(random: Random) {
-  const { lat, lon, ...district } = random.pick(AREAS, 2);
+  const { name, lat, lon, ...district } = random.pick(SAMPLE_STREETS, 2);
   const building = {
     ...district,
-    addressText: `${random.pick(STREETS)} Sk. No:${random.between(1, 90)}`,
-    lat: lat + random.spread() * 0.003,
+    addressText: `${name} No:${random.between(1, 90)}`,
+    lat,
     lon: lon + random.spread() * 0.003,
   };
   return Array.from({ length: random.between(1, 3) }, (_, index) => {
@@ -75,5 +57,6 @@ export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
       }
     }
   }
+  stage.setDaysAgo(0);
   return samples;
 }

@@ -6,3 +6,6 @@ export type Locale = (typeof LOCALES)[number];
 
 /** Shared by everyone who has not chosen a name, so that it links no two reviews. */
 export const DEFAULT_DISPLAY_NAME = 'Kiracı';
+
+/** Stands on a deleted account's reviews until they are purged. */
+export const FORMER_USER_NAME = 'Former user';

@@ -16,3 +16,8 @@ export const yearOf = (month: Month): number => Number(month.slice(0, 4));
 
 export const toMonth = (year: number, monthOfYear: number): Month =>
   `${year}-${String(monthOfYear).padStart(2, '0')}`;
+
+export function addMonths(month: Month, count: number): Month {
+  const months = yearOf(month) * 12 + Number(month.slice(5)) - 1 + count;
+  return toMonth(Math.floor(months / 12), (months % 12) + 1);
+}

@@ -1,7 +1,10 @@
-import { currentMonth, yearOf, type Month } from './months';
+import { addMonths, currentMonth, yearOf, type Month } from './months';
 
 export const REVIEW_STATUSES = ['pending', 'published', 'hidden', 'appealed', 'removed'] as const;
 export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
+
+export const REVIEW_SORTS = ['newest', 'helpful'] as const;
+export type ReviewSort = (typeof REVIEW_SORTS)[number];
 
 /** A rent belongs to the tenancy's last year, or for a current tenant to the year it is entered. */
 export const rentYear = (
@@ -17,3 +20,9 @@ export const BLOCK_DAYS_AFTER_DELETING: Record<ReviewStatus, number> = {
   appealed: Infinity,
   removed: Infinity,
 };
+
+/** The months that an author can choose for publishing later. */
+export const publishMonths = (now: Date) => ({
+  from: addMonths(currentMonth(now), 1),
+  to: addMonths(currentMonth(now), 36),
+});

@@ -15,6 +15,8 @@ create table places (
   created_at timestamptz not null,
   merged_into uuid references places constraint places_not_merged_into_itself check (merged_into <> id),
   withdrawn_at timestamptz,
+  -- Added for a review that is not published yet. The first published one ends this.
+  concealed boolean not null default false,
 
   -- Kept by recalcPlace.
   avg_overall double precision,
@@ -27,7 +29,7 @@ create table places (
   photo_id uuid,
 
   -- Whether lists, the map and the geocoder may know of the place.
-  listed boolean not null generated always as (merged_into is null and withdrawn_at is null) stored,
+  listed boolean not null generated always as (merged_into is null and withdrawn_at is null and not concealed) stored,
 
   -- Each sort is one number, so that one kind of cursor serves all three.
   newest_rank bigint not null generated always as (

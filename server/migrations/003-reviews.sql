@@ -32,11 +32,12 @@ create table reviews (
 
   -- Whether readers see the review and averages include it.
   counted boolean not null generated always as (status = 'published' and not superseded) stored,
+  newest_rank bigint generated always as (extract(epoch from published_at at time zone 'UTC') * 1000) stored,
 
   constraint reviews_key_unique unique (author_id, idempotency_key)
 );
 create unique index reviews_one_per_place on reviews (author_id, place_id) where not superseded;
-create index reviews_by_place on reviews (place_id, published_at, id);
+create index reviews_by_place on reviews (place_id, newest_rank, id);
 
 -- The texts that edits replaced.
 create table review_revisions (

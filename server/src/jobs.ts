@@ -1,11 +1,19 @@
+import { accountJobs } from './features/accounts/jobs';
 import { geoJobs } from './features/geo/jobs';
+import { foldDistrictChanges } from './features/insights/district-tallies';
 import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';
+import { purgeAccounts } from './features/my-data/purge';
+import { publishDueReviews } from './features/reviews/publish-review';
 import { vacuumEmbedded } from './infra/database/vacuum';
 import type { Job } from './infra/job-loop';
 
 export const JOBS: Job[] = [
+  ...accountJobs,
+  purgeAccounts,
+  publishDueReviews,
+  foldDistrictChanges,
   ...mediaJobs,
   ...moderationJobs,
   ...mapJobs,

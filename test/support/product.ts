@@ -41,9 +41,14 @@ export async function startProduct(settings = {}) {
     codeFor,
     member,
     ...seeding(member),
-    async restart(signal) {
+    async restart(signal, changed = {}) {
       await running.stop(signal);
-      running = await launch([CLI, 'local'], { DATA_DIR, ...settings, PORT: new URL(url).port });
+      running = await launch([CLI, 'local'], {
+        DATA_DIR,
+        ...settings,
+        ...changed,
+        PORT: new URL(url).port,
+      });
     },
     async stop() {
       await running.stop('SIGKILL');

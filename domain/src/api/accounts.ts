@@ -55,6 +55,20 @@ export const accountEndpoints = {
     output: signedIn,
     errors: ['wrong_code'],
   },
+  signInWithApple: {
+    method: 'POST',
+    path: '/auth/apple',
+    summary: "Sign in with Apple's identity token, which must carry the SHA-256 of `nonce` in hex",
+    access: 'public',
+    input: fields({
+      identityToken: line({ min: 1, max: 8000 }).required(),
+      authorizationCode: line(LENGTHS.token).required(),
+      nonce: line(LENGTHS.token).required(),
+      locale: choice(LOCALES),
+    }),
+    output: signedIn,
+    errors: ['apple_refused', 'unavailable'],
+  },
   refreshSession: {
     method: 'POST',
     path: '/auth/refresh',

@@ -59,6 +59,7 @@ export type FieldErrorCode =
   | 'not_positive'
   | 'month_in_future'
   | 'end_before_start'
+  | 'not_a_later_month'
   | 'currency_required'
   | 'unknown_district'
   | 'outside_turkey';

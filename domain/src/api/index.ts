@@ -1,5 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { geoEndpoints } from './geo';
+import { insightEndpoints } from './insights';
+import { myDataEndpoints } from './my-data';
 import { placeEndpoints } from './places';
 import { reviewEndpoints } from './reviews';
 import { searchEndpoints } from './search';
@@ -23,6 +25,8 @@ export const api = {
   ...communityEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
+  ...insightEndpoints,
+  ...myDataEndpoints,
 };
 
 export type Api = typeof api;

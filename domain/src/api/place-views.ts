@@ -16,17 +16,21 @@ export const placeAddress = reply.object({
 });
 export type PlaceAddress = InferType<typeof placeAddress>;
 
-/** A place in a list. It holds all of Place detail's header, which can so be drawn at once. */
-export const placeCard = placeAddress.shape({
-  lat: reply.number,
-  lon: reply.number,
-  approximate: reply.flag,
+export const scores = {
   avgOverall: reply.number.nullable(),
   avgOwner: reply.number.nullable(),
   avgBuilding: reply.number.nullable(),
   avgLocation: reply.number.nullable(),
   avgFees: reply.number.nullable(),
   reviewCount: reply.count,
+};
+
+/** A place in a list. It holds all of Place detail's header, which can so be drawn at once. */
+export const placeCard = placeAddress.shape({
+  lat: reply.number,
+  lon: reply.number,
+  approximate: reply.flag,
+  ...scores,
   photo: thumbnail.nullable(),
 });
 export type PlaceCard = InferType<typeof placeCard>;

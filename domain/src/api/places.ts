@@ -68,7 +68,12 @@ export const placeEndpoints = {
     path: '/places',
     summary: 'Add a place. A retry with the same key gives the same place',
     access: 'writer',
-    input: fields({ idempotencyKey, ...placeFields }),
+    input: fields({
+      idempotencyKey,
+      ...placeFields,
+      /** Keeps the place out of every list until it has a published review. */
+      concealed: strictBoolean(),
+    }),
     output: placeCard,
     creates: true,
   },

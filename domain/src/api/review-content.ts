@@ -2,6 +2,8 @@ import type { InferType, TestContext } from 'yup';
 import { CURRENCIES } from '../amount';
 import { LENGTHS, MAX_RENT } from '../limits';
 import { currentMonth, type Month } from '../months';
+import { publishMonths } from '../review';
+import { facts } from './fact-fields';
 import { choice, fields, line, money, month, paragraphs, rule, strictNumber } from './fields';
 
 const sibling = ({ parent }: TestContext, name: string) =>
@@ -43,7 +45,17 @@ export const reviewContentFields = {
       'currency_required',
       (currency, context) => currency !== null || typeof sibling(context, 'rent') !== 'number',
     ),
+  facts,
 };
+
+export const publishMonth = month
+  .test(
+    rule<Month>('not_a_later_month', (value, context) => {
+      const { from, to } = publishMonths(nowOf(context));
+      return value >= from && value <= to;
+    }),
+  )
+  .nullable();
 
 /** What an author writes. The form and the server hold it to the same rules. */
 export const reviewContent = fields(reviewContentFields);

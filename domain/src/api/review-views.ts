@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
 import { REVIEW_STATUSES } from '../review';
+import { facts } from './fact-fields';
 import { photo, proofState } from './media-views';
 import { placeAddress } from './place-views';
 import { reply } from './replies';
@@ -19,6 +20,7 @@ export const reviewBase = reply.object({
   rent: reply.number.nullable(),
   currency: reply.oneOf(CURRENCIES).nullable(),
   rentYear: reply.count.nullable(),
+  facts,
   photos: reply.list(photo),
   verified: reply.flag,
   helpfulCount: reply.count,
@@ -38,6 +40,8 @@ export const ownReview = reviewBase.shape({
   tenancyStart: reply.text,
   tenancyEnd: reply.text.nullable(),
   status: reply.oneOf(REVIEW_STATUSES),
+  /** While it is pending: when it will appear. */
+  publishMonth: reply.text.nullable(),
   removalReason: reply.text.nullable(),
   /** An appeal was denied, so the removal stands for good. */
   final: reply.flag,

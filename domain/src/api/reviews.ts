@@ -1,16 +1,20 @@
+import type { Schema } from 'yup';
+import type { Facts } from '../facts';
+import { REVIEW_SORTS } from '../review';
 import type { Endpoints } from './endpoint';
-import { byId, changesTo, cursor, fields, idempotencyKey, uuid } from './fields';
+import { facts } from './fact-fields';
+import { byId, changesTo, choice, cursor, fields, idempotencyKey, uuid } from './fields';
 import { pageOf } from './replies';
-import { reviewContentFields } from './review-content';
+import { publishMonth, reviewContentFields } from './review-content';
 import { ownReview, publicReview } from './review-views';
 
 export const reviewEndpoints = {
   listPlaceReviews: {
     method: 'GET',
     path: '/places/{id}/reviews',
-    summary: "List a place's published reviews, newest first",
+    summary: "List a place's published reviews, newest or most helpful first",
     access: 'public',
-    input: fields({ id: uuid, cursor }),
+    input: fields({ id: uuid, sort: choice(REVIEW_SORTS), verified: choice(['true']), cursor }),
     output: pageOf(publicReview),
     errors: ['not_found'],
   },
@@ -25,9 +29,16 @@ export const reviewEndpoints = {
   createReview: {
     method: 'POST',
     path: '/reviews',
-    summary: 'Publish a review. A retry with the same key gives the same review',
+    summary:
+      'Publish a review, now or in `publishMonth`. A retry with the same key gives the same review',
     access: 'writer',
-    input: fields({ idempotencyKey, placeId: uuid, ...reviewContentFields }),
+    input: fields({
+      idempotencyKey,
+      placeId: uuid,
+      ...reviewContentFields,
+      facts: facts.optional() as Schema<Facts | undefined>,
+      publishMonth,
+    }),
     output: ownReview,
     creates: true,
     errors: ['not_found', 'already_reviewed', 'key_reused', 'review_blocked', 'review_deleted'],
@@ -37,9 +48,18 @@ export const reviewEndpoints = {
     path: '/reviews/{id}',
     summary: 'Edit my review. A field left out stays as it is, and null clears an optional one',
     access: 'writer',
-    input: fields({ id: uuid, ...changesTo(reviewContentFields) }),
+    input: fields({ id: uuid, ...changesTo(reviewContentFields), publishMonth }),
     output: ownReview,
     errors: ['not_found'],
+  },
+  publishReview: {
+    method: 'POST',
+    path: '/reviews/{id}/publish',
+    summary: 'Publish my pending review before its month',
+    access: 'writer',
+    input: byId,
+    output: ownReview,
+    errors: ['not_found', 'wrong_status'],
   },
   deleteReview: {
     method: 'DELETE',

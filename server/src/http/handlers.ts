@@ -1,5 +1,7 @@
 import * as accounts from '../features/accounts/handlers';
 import * as geo from '../features/geo/handlers';
+import * as insights from '../features/insights/handlers';
+import * as myData from '../features/my-data/handlers';
 import * as places from '../features/places/handlers';
 import * as reviews from '../features/reviews/handlers';
 import * as search from '../features/search/handlers';
@@ -25,4 +27,6 @@ export const handlers: Handlers = {
   ...community,
   ...moderation,
   ...notifications,
+  ...insights,
+  ...myData,
 };

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { samplePdf } from '../../../dev/sample-pdf';
 import { aReview } from '../../../test/support/samples';
-import { recalcPlace } from '../../src/features/places/recalc-place';
 import { changeStatus } from '../../src/features/reviews/change-status';
 import { lockReview } from '../../src/features/reviews/lock-review';
 import { testServer } from './test-server';
@@ -64,13 +63,10 @@ export async function moderatedServer(settings) {
     },
     async addPendingReview(placeId, author) {
       author ??= await server.member();
-      const review = await author.call('createReview', aReview(placeId));
-      await server.db
-        .updateTable('reviews')
-        .set({ status: 'pending', publishedAt: null })
-        .where('id', '=', review.id)
-        .execute();
-      await recalcPlace(server.db, review.placeId);
+      const review = await author.call(
+        'createReview',
+        aReview(placeId, { publishMonth: '2029-01' }),
+      );
       return { ...review, author };
     },
     publish: ({ id }) =>

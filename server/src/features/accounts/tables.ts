@@ -15,6 +15,8 @@ declare module '../../infra/database/tables' {
       suspendedAt: Timestamp | null;
       deletedAt: Timestamp | null;
     };
+    appleAccounts: { subject: string; userId: string; refreshToken: string };
+    appleRevocations: { refreshToken: string };
     signInCodes: {
       id: Generated<string>;
       emailHash: string;

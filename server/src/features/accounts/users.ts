@@ -21,7 +21,12 @@ export async function setUpLocalModerator({ db, settings, now }: Services) {
   await db.updateTable('users').set({ role }).where('email', '=', LOCAL_MODERATOR).execute();
 }
 
-export const findOrCreateUser = (db: Db, email: string, locale: Locale, now: Date): Promise<User> =>
+export const findOrCreateUser = (
+  db: Db,
+  email: string | null,
+  locale: Locale,
+  now: Date,
+): Promise<User> =>
   db
     .insertInto('users')
     .values({ email, locale, displayName: DEFAULT_DISPLAY_NAME, createdAt: now })

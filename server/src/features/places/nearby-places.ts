@@ -17,6 +17,8 @@ export async function placesAround(db: Db, centre: Point, metres: number) {
     .select(CARD_COLUMNS)
     .where(IS_LISTED)
     .where(isInBox(boxText(boxAround(centre, metres))))
+    // Storage order would shift with writes that readers must not notice.
+    .orderBy('id')
     .execute();
   return inBox
     .filter((place) => distanceMetres(place, centre) <= metres)

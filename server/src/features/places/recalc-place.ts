@@ -10,8 +10,8 @@ const MEANS = sql.join(RATING_NAMES.map((name) => sql`round(avg(${sql.ref(name)}
 /** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
 export async function recalcPlace(trx: Db, placeId: string) {
   await sql`
-    update places set (${AVERAGE_COLUMNS}, review_count, last_reviewed_at) = (
-      select ${MEANS}, count(*), max(published_at)
+    update places set (${AVERAGE_COLUMNS}, review_count, last_reviewed_at, concealed) = (
+      select ${MEANS}, count(*), max(published_at), concealed and count(*) = 0
       from reviews where place_id = places.id and counted
     ), photo_id = (
       select photos.id from reviews join photos on review_id = reviews.id

@@ -21,6 +21,7 @@ declare module '../../infra/database/tables' {
       createdAt: Timestamp;
       mergedInto: string | null;
       withdrawnAt: Timestamp | null;
+      concealed: Generated<boolean>;
       avgOverall: number | null;
       avgOwner: number | null;
       avgBuilding: number | null;

@@ -9,6 +9,7 @@ import { recalcPlace } from '../places/recalc-place';
 import { logEvent } from './events';
 import { readOwnReview } from './own-reviews';
 import { flagPersonalData } from './personal-data-flag';
+import { alertShortlists } from './publish-review';
 import { withTenancyDates } from './review-columns';
 
 const REVIEWS_PER_DAY = { name: 'reviews', max: 20, window: DAY };
@@ -58,6 +59,15 @@ async function findEarlierResult(
   return null;
 }
 
+/** An empty place would tell its owner that a review is on the way. */
+async function concealIfAddedForReview(trx: Db, { placeId, authorId }: Attempt) {
+  await trx
+    .updateTable('places')
+    .set({ concealed: true })
+    .where((eb) => eb.and({ id: placeId, createdBy: authorId, reviewCount: 0 }))
+    .execute();
+}
+
 export const createReview: Handler<'createReview'> = ({ db, now }, input, { user, links }) =>
   db.transaction().execute(async (trx) => {
     const place = await lockPlace(trx, input.placeId);
@@ -74,15 +84,20 @@ export const createReview: Handler<'createReview'> = ({ db, now }, input, { user
       .values({
         ...review,
         rentYear: rentYear(input, createdAt),
-        status: 'published',
+        status: input.publishMonth ? 'pending' : 'published',
         createdAt,
-        publishedAt: createdAt,
+        publishedAt: input.publishMonth ? null : createdAt,
       })
       .onConflict((conflict) => conflict.constraint('reviews_key_unique').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
     await logEvent(trx, { action: 'create', actorId: user.id, reviewId: id, createdAt });
     await flagPersonalData(trx, { ...review, id }, createdAt);
-    await recalcPlace(trx, place.id);
+    if (input.publishMonth) {
+      await concealIfAddedForReview(trx, review);
+    } else {
+      await recalcPlace(trx, place.id);
+      await alertShortlists(trx, { ...review, id }, createdAt);
+    }
     return readOwnReview(trx, id, links);
   });

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
+import { Refusal, rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { recalcPlace } from '../places/recalc-place';
 import { recordAuthorChange } from './events';
@@ -10,12 +10,18 @@ import { withTenancyDates, withTenancyMonths } from './review-columns';
 
 export const editReview: Handler<'editReview'> = (
   { db, now },
-  { id, ...changes },
+  { id, publishMonth, ...changes },
   { user, links },
 ) =>
   db.transaction().execute(async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
     const editedAt = now();
+    const pending = stored.status === 'pending';
+    if (publishMonth) {
+      if (!pending) throw new Refusal('wrong_status');
+      await trx.updateTable('reviews').set({ publishMonth }).where('id', '=', id).execute();
+    }
+
     // Rules that span two fields can only be checked on the whole.
     const content = validate(reviewContent, { ...stored, ...changes }, editedAt);
     const changed = (...fields: (keyof ReviewContent)[]) =>
@@ -41,7 +47,8 @@ export const editReview: Handler<'editReview'> = (
         // The proof vouched for the old start.
         verified: stored.verified && !changed('tenancyStart'),
         revision: stored.revision + Number(reworded),
-        editedAt,
+        // Readers must not learn that a review was waiting.
+        editedAt: pending ? null : editedAt,
       })
       .where('id', '=', id)
       .execute();

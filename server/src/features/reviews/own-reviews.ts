@@ -8,7 +8,7 @@ import type { PhotoLinks } from '../../infra/photo-links';
 import { ADDRESS_COLUMNS, survivorOf } from '../places/place-queries';
 import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
 
-const ownReviews = (db: Db) =>
+export const ownReviews = (db: Db) =>
   db
     .selectFrom('reviews')
     .select(REVIEW_COLUMNS)
@@ -16,6 +16,7 @@ const ownReviews = (db: Db) =>
       'tenancyStart',
       'tenancyEnd',
       'status',
+      sql<string | null>`case when status = 'pending' then publish_month end`.as('publishMonth'),
       'removalReason',
       'final',
       'superseded',

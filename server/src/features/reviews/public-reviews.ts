@@ -1,13 +1,17 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { notFound, REVIEWS_PER_PAGE } from '@rental/domain';
+import { DAY, notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { pageLimit, readCursor, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { CARD_COLUMNS, readablePlace } from '../places/place-queries';
 import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
+
+/** A moment's date in İstanbul, without its time. */
+const dayOf = <Day>(column: string) =>
+  sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
 
 const publicReviews = (db: Db) =>
   db
@@ -19,44 +23,51 @@ const publicReviews = (db: Db) =>
       'users.displayName',
       sql<number>`date_part('year', tenancy_start)`.as('tenancyStartYear'),
       sql<number | null>`date_part('year', tenancy_end)`.as('tenancyEndYear'),
-      sql<string>`date_trunc('day', published_at)`.as('createdAt'),
-      sql<string | null>`date_trunc('day', edited_at)`.as('editedAt'),
+      dayOf<string>('publishedAt').as('createdAt'),
+      dayOf<string | null>('editedAt').as('editedAt'),
     ])
     .where(sql<boolean>`counted`);
 
-const findPlaceWithReviews = prepare(
-  (db, { placeId, lastAt, lastId }: Slots<{ placeId: string; lastAt?: Date; lastId?: string }>) => {
+type Criteria = { placeId: string; verified?: string } & Partial<Position>;
+
+/** A place with one page of its reviews, in one round trip. */
+const placeWithReviewsBy = (rank: Expression<number>) =>
+  prepare((db, given: Slots<Criteria>) => {
     let page = publicReviews(db)
-      .select(timeRank('publishedAt'))
+      .select(sql<number>`${rank}`.as('rank'))
       .where('reviews.placeId', '=', sql.ref<string>('places.id'))
-      .orderBy('publishedAt', 'desc')
+      .orderBy('rank', 'desc')
       .orderBy('reviews.id', 'desc')
       .limit(pageLimit(REVIEWS_PER_PAGE));
-    if (lastId)
-      page = page.where(sql<boolean>`(published_at, reviews.id) < (${lastAt}, ${lastId})`);
-    return readablePlace(db, placeId)
+    if (given.verified) page = page.where(sql<boolean>`verified`);
+    if (given.id)
+      page = page.where(sql<boolean>`(${rank}, reviews.id) < (${given.rank}::bigint, ${given.id})`);
+    return readablePlace(db, given.placeId)
       .select(CARD_COLUMNS)
       .select(jsonArrayFrom(page).as('reviews'));
-  },
-);
-
-async function readPlace(db: Db, links: PhotoLinks, placeId: string, cursor?: string) {
-  const last = readCursor(cursor);
-  const [place] = await findPlaceWithReviews(db, {
-    placeId,
-    lastAt: last && new Date(last.rank),
-    lastId: last?.id,
   });
+
+const SORTS = {
+  newest: placeWithReviewsBy(sql.ref('reviews.newestRank')),
+  // Votes first, then the day.
+  helpful: placeWithReviewsBy(
+    sql`helpful_count * 100000::bigint + reviews.newest_rank / ${sql.lit(DAY)}`,
+  ),
+};
+
+async function readPlace(
+  db: Db,
+  links: PhotoLinks,
+  { id, sort = 'newest', verified, cursor }: InputOf<Api['listPlaceReviews']>,
+) {
+  const [place] = await SORTS[sort](db, { placeId: id, verified, ...readCursor(cursor) });
   if (!place) throw notFound();
   const reviews = place.reviews.map((review) => links.review(review, 'reader'));
   return { ...links.card(place), reviews: toPage(reviews, REVIEWS_PER_PAGE) };
 }
 
-export const getPlace: Handler<'getPlace'> = ({ db }, { id }, { links }) =>
-  readPlace(db, links, id);
+export const getPlace: Handler<'getPlace'> = ({ db }, input, { links }) =>
+  readPlace(db, links, input);
 
-export const listPlaceReviews: Handler<'listPlaceReviews'> = async (
-  { db },
-  { id, cursor },
-  { links },
-) => (await readPlace(db, links, id, cursor)).reviews;
+export const listPlaceReviews: Handler<'listPlaceReviews'> = async ({ db }, input, { links }) =>
+  (await readPlace(db, links, input)).reviews;

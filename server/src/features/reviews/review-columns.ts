@@ -14,6 +14,7 @@ export const REVIEW_COLUMNS = (
     'rent',
     'currency',
     'rentYear',
+    'facts',
     'verified',
     'helpfulCount',
   ] as const

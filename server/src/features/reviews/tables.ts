@@ -1,5 +1,5 @@
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
-import type { Currency, RatingName, ReviewStatus } from '@rental/domain';
+import type { Currency, Facts, RatingName, ReviewStatus } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
 interface ReviewsTable extends Record<RatingName, number> {
@@ -14,6 +14,8 @@ interface ReviewsTable extends Record<RatingName, number> {
   rent: number | null;
   currency: Currency | null;
   rentYear: number | null;
+  facts: Generated<Facts>;
+  publishMonth: string | null;
   verified: Generated<boolean>;
   status: ReviewStatus;
   removalReason: string | null;

@@ -1,0 +1,20 @@
+import type { AnySchema, Schema } from 'yup';
+import { CURRENCIES } from '../amount';
+import { FACT_NAMES, factOf, type Facts } from '../facts';
+import { MAX_RENT } from '../limits';
+import { choice, fields, money } from './fields';
+
+const amount = fields({
+  amount: money(MAX_RENT).required(),
+  currency: choice(CURRENCIES).required('currency_required'),
+}).default(undefined);
+
+/** Every fact is optional. One schema serves as input and as part of a reply. */
+export const facts = fields(
+  Object.fromEntries<AnySchema>(
+    FACT_NAMES.map((name) => {
+      const { answers } = factOf(name);
+      return [name, answers ? choice(answers) : amount];
+    }),
+  ),
+).default(() => ({})) as unknown as Schema<Facts>;

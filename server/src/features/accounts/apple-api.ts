@@ -1,0 +1,87 @@
+import { hash } from 'node:crypto';
+import { createRemoteJWKSet, errors, importPKCS8, jwtVerify, SignJWT } from 'jose';
+import { Refusal, SECOND } from '@rental/domain';
+import type { Services } from '../../infra/services';
+
+const TIMEOUT = 4 * SECOND;
+
+/** The faults of Apple's key server, as opposed to those of a token. */
+const OUTAGES = ['ERR_JOSE_GENERIC', 'ERR_JWKS_TIMEOUT', 'ERR_JWKS_INVALID'];
+
+interface IdentityClaims {
+  sub: string;
+  nonce: string;
+  email?: string;
+  email_verified?: boolean | string;
+}
+
+function connect({ settings, now }: Services) {
+  const {
+    APPLE_URL: issuer,
+    APPLE_CLIENT_ID: clientId,
+    APPLE_TEAM_ID: teamId,
+    APPLE_KEY_ID: kid,
+    APPLE_PRIVATE_KEY: privateKey,
+  } = settings;
+  if (!clientId || !teamId || !kid || !privateKey) return null;
+  // A token signed with a key that we have not seen makes jose fetch the set again.
+  const keys = createRemoteJWKSet(new URL('/auth/keys', issuer), {
+    timeoutDuration: TIMEOUT,
+    cooldownDuration: SECOND,
+  });
+
+  const post = async (path: string, fields: Record<string, string>) => {
+    const secret = await new SignJWT({ iss: teamId, sub: clientId, aud: issuer })
+      .setProtectedHeader({ alg: 'ES256', kid })
+      .setIssuedAt()
+      .setExpirationTime('5 minutes')
+      .sign(await importPKCS8(privateKey.replaceAll('\\n', '\n'), 'ES256'));
+    const body = new URLSearchParams({ client_id: clientId, client_secret: secret, ...fields });
+    const response = await fetch(new URL(path, issuer), {
+      method: 'POST',
+      body,
+      signal: AbortSignal.timeout(TIMEOUT),
+    }).catch(() => undefined);
+    if (!response?.ok)
+      throw new Refusal(response?.status === 400 ? 'apple_refused' : 'unavailable');
+    return response;
+  };
+
+  return {
+    async verify(identityToken: string, nonce: string) {
+      const checks = {
+        issuer,
+        audience: clientId,
+        algorithms: ['RS256'],
+        requiredClaims: ['sub', 'exp'],
+        currentDate: now(),
+      };
+      const { payload } = await jwtVerify<IdentityClaims>(identityToken, keys, checks).catch(
+        (error: unknown) => {
+          const tokenIsBad = error instanceof errors.JOSEError && !OUTAGES.includes(error.code);
+          throw new Refusal(tokenIsBad ? 'apple_refused' : 'unavailable');
+        },
+      );
+      // The app gave Apple only the hash, so someone who has seen the token still lacks the nonce.
+      if (payload.nonce !== hash('sha256', nonce)) throw new Refusal('apple_refused');
+      const email =
+        String(payload.email_verified) === 'true' ? payload.email?.toLowerCase() : undefined;
+      return { subject: payload.sub, email: email ?? null };
+    },
+
+    async refreshTokenFor(code: string) {
+      const response = await post('/auth/token', { grant_type: 'authorization_code', code });
+      return ((await response.json()) as { refresh_token: string }).refresh_token;
+    },
+
+    revoke: (token: string) => post('/auth/revoke', { token, token_type_hint: 'refresh_token' }),
+  };
+}
+
+const connections = new WeakMap<Services, ReturnType<typeof connect>>();
+
+/** Apple's servers, or null where Sign in with Apple is not set up. */
+export function appleApi(services: Services) {
+  if (!connections.has(services)) connections.set(services, connect(services));
+  return connections.get(services) ?? null;
+}

@@ -1,0 +1,23 @@
+import { HOUR, MINUTE } from '@rental/domain';
+import type { Job } from '../../infra/job-loop';
+import type { Services } from '../../infra/services';
+import { before } from '../../infra/time';
+import { revokeAppleTokens } from './apple-sign-in';
+import { SESSION_IDLE_LIMIT } from './sessions';
+import { UNUSED_CODES } from './sign-in-codes';
+
+async function dropExpiredSignIns({ db, now }: Services) {
+  const ago = (age: number) => before(now(), age).toISOString();
+  await db.deleteFrom('signInCodes').where('createdAt', '<', ago(UNUSED_CODES.window)).execute();
+  await db.deleteFrom('sessions').where('lastUsedAt', '<', ago(SESSION_IDLE_LIMIT)).execute();
+  await db
+    .deleteFrom('refreshTokens')
+    .where('createdAt', '<', ago(2 * SESSION_IDLE_LIMIT))
+    .execute();
+  await db.deleteFrom('rateLimits').where('resetsAt', '<', ago(0)).execute();
+}
+
+export const accountJobs: Job[] = [
+  { name: 'drop-expired-sign-ins', every: HOUR, run: dropExpiredSignIns },
+  { name: 'revoke-apple-tokens', every: MINUTE, run: revokeAppleTokens },
+];

@@ -1,0 +1,3 @@
+export { getDistrictSummary, rankNeighbourhoods } from './district-summary';
+export { getPlaceSummary } from './place-summary';
+export { listSavedPlaces, savePlace, unsavePlace } from './shortlist';

@@ -1,0 +1,2 @@
+export { deleteMe } from './delete-account';
+export { exportMyData } from './export';

@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { medianOf } from '@rental/domain';
+import { aReview, CAFERAGA } from '../../test/support/samples';
+import { withLinkPreview } from '../src/features/places/link-preview';
+import { aPdf, upload } from './support/files';
+import { invalid, testServer } from './support/test-server';
+
+const server = await testServer();
+const { visitor } = server;
+const lira = (amount) => ({ amount, currency: 'TRY' });
+
+async function decide({ id }, action) {
+  const moderator = await server.member({ role: 'moderator' });
+  const { version } = await moderator.call('getReviewCase', { id });
+  await moderator.call('decideReview', { id, version, action, reason: 'Because' });
+}
+
+async function summaryOf(district) {
+  await server.runJobs();
+  return (await visitor.call('getDistrictSummary', district)).items;
+}
+
+test('facts are checked, counted per place and per building, and can be taken back', async () => {
+  const flat = await server.addPlace({ addressText: 'Defne Sk. No:4', unit: '1' });
+  const neighbour = await server.addPlace({ addressText: 'DEFNE SOKAĞI 4', unit: '2' });
+  await server.addReview((await server.addPlace({ addressText: 'Defne Sk. No:40' })).id, {
+    facts: { damp: 'no' },
+  });
+  await server.addReview(flat.id, {
+    building: 2,
+    tenancyEnd: '2025-01',
+    facts: { deposit: 'all', dues: lira(900) },
+  });
+  const second = await server.addReview(flat.id, {
+    overall: 1,
+    building: 2,
+    tenancyEnd: '2023-01',
+    facts: { deposit: 'part', dues: lira(300) },
+  });
+  await server.addReview(neighbour.id, { building: 5, facts: { damp: 'yes' } });
+
+  const deposit = { fact: 'deposit', answer: 'all', count: 1, total: 2 };
+  expect(await visitor.call('getPlaceSummary', { id: flat.id })).toMatchObject({
+    histogram: [1, 0, 0, 1, 0],
+    facts: [deposit],
+    amounts: [{ fact: 'dues', amount: 900, year: 2025 }],
+    building: {
+      otherUnits: [{ id: neighbour.id }],
+      reviewCount: 3,
+      avgBuilding: 3,
+      facts: [deposit, { fact: 'damp', count: 1, total: 1 }],
+    },
+  });
+  expect((await visitor.call('getPlace', { id: flat.id })).avgBuilding).toBe(2);
+
+  const edit = (changes) => second.author.send('editReview', { id: second.id, ...changes });
+  expect((await edit({ overall: 2 })).body.facts).toEqual({ deposit: 'part', dues: lira(300) });
+  expect(await edit({ facts: { damp: 'maybe' } })).toMatchObject(invalid('facts.damp', 'invalid'));
+  expect(await edit({ facts: { dues: lira(0) } })).toMatchObject(
+    invalid('facts.dues.amount', 'not_positive'),
+  );
+  expect((await edit({ facts: {} })).body.facts).toEqual({});
+});
+
+test('a district keeps types and currencies apart, needs five rents for a median, and follows removals and merges', async () => {
+  const county = { city: 'İzmir', county: 'Karşıyaka' };
+  const district = { ...county, neighbourhood: 'Bostanlı' };
+  const home = await server.addPlace(district);
+  const elsewhere = await server.addPlace({ ...county, neighbourhood: 'Alaybey' });
+  const reviews = [];
+  for (const rent of [10_000, 30_000, 20_000, 90_000, 15_000])
+    reviews.push(
+      await server.addReview(home.id, {
+        rent,
+        currency: 'TRY',
+        facts: { damp: 'yes', noise: 'no' },
+      }),
+    );
+  await server.addReview(elsewhere.id, { overall: 5, rent: 500, currency: 'EUR' });
+  await server.addReview((await server.addPlace({ ...district, type: 'office' })).id, {
+    rent: 70_000,
+    currency: 'TRY',
+  });
+
+  expect(await summaryOf(county)).toMatchObject([
+    {
+      type: 'home',
+      placeCount: 2,
+      reviewCount: 6,
+      avgOverall: 4.2,
+      early: false,
+      problems: [{ fact: 'damp', count: 5, total: 5 }],
+      rents: [{ currency: 'TRY', year: 2026, median: 20_000, count: 5 }],
+    },
+    { type: 'office', reviewCount: 1, early: true, rents: [] },
+  ]);
+  expect((await visitor.call('rankNeighbourhoods', county)).items).toMatchObject([
+    { neighbourhood: 'Bostanlı', avgOverall: 4 },
+    { neighbourhood: 'Alaybey', early: true },
+  ]);
+
+  await decide(reviews[0], 'uphold');
+  await reviews[1].author.call('editReview', { id: reviews[1].id, overall: 1 });
+  expect((await summaryOf(district))[0]).toMatchObject({
+    reviewCount: 4,
+    avgOverall: 3.3,
+    rents: [],
+  });
+  await (
+    await server.member({ role: 'moderator' })
+  ).call('mergePlace', { id: elsewhere.id, into: home.id });
+  expect((await summaryOf(district))[0]).toMatchObject({
+    placeCount: 1,
+    reviewCount: 5,
+    avgOverall: 3.6,
+  });
+  expect(await summaryOf({ city: 'izmir' })).toEqual(await summaryOf(district));
+});
+
+test('a tallied median is the median of the amounts', () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 5 }), (amounts) => {
+      const tally = {};
+      for (const amount of amounts) tally[amount] = (tally[amount] ?? 0) + 1;
+      const sorted = amounts.toSorted((a, b) => a - b);
+      expect(medianOf(tally).median).toBe(
+        (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2,
+      );
+    }),
+  );
+});
+
+test('reviews can be read most helpful first, or verified only', async () => {
+  const { id } = await server.addPlace();
+  const [helpful, verified, newest] = [
+    await server.addReview(id),
+    await server.addReview(id),
+    await server.addReview(id),
+  ];
+  await newest.author.call('addVote', { id: helpful.id });
+  await upload(verified, 'Proof', aPdf());
+  await decide(verified, 'accept_proof');
+  const ids = async (view) =>
+    (await visitor.call('listPlaceReviews', { id, ...view })).items.map((review) => review.id);
+  expect((await ids({ sort: 'helpful' }))[0]).toBe(helpful.id);
+  expect(await ids({ verified: 'true' })).toEqual([verified.id]);
+});
+
+test("a shortlist follows merges and alerts to others' new reviews", async () => {
+  const [saved, survivor] = [await server.addPlace(), await server.addPlace()];
+  const reader = await server.member();
+  await Promise.all([1, 2].map(() => reader.call('savePlace', { id: saved.id })));
+  await (
+    await server.member({ role: 'moderator' })
+  ).call('mergePlace', { id: saved.id, into: survivor.id });
+  expect((await reader.call('listSavedPlaces')).items).toMatchObject([{ id: survivor.id }]);
+
+  await reader.call('createReview', aReview(survivor.id));
+  const review = await server.addReview(survivor.id);
+  await reader.call('unsavePlace', { id: saved.id });
+  await server.addReview(survivor.id);
+  expect((await reader.call('listNotifications')).items).toMatchObject([
+    { type: 'saved_place_reviewed', reviewId: review.id },
+  ]);
+});
+
+test("a link preview has the place's title and score, as text", async () => {
+  const place = await server.addPlace({ addressText: '"><script>$& Sk. 1' });
+  await server.addReview(place.id);
+  const page = await withLinkPreview(server.services, '<head></head>', place.id);
+  expect(page).toContain('og:title" content="&quot;&gt;&lt;script&gt;$&amp; Sk. 1"');
+  expect(page).toContain('4,0 / 5');
+});
