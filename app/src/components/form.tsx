@@ -44,7 +44,7 @@ export function FormText<Form extends FieldValues, Value>({
   ...props
 }: Props<Form, Value>) {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value = '', onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   return (

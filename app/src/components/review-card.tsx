@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RATING_NAMES, type PublicReview, type RatingName } from '@rental/domain';
+import { RATING_NAMES, type Facts, type PublicReview, type RatingName } from '@rental/domain';
 import { formatMoney, formatMonth, formatName } from '../i18n/format';
 import { Card } from '../ui/card';
 import { Row, Stack } from '../ui/layout';
@@ -9,6 +9,7 @@ import { Tag } from '../ui/notice';
 import { StarRow } from '../ui/stars';
 import { Heading, Text } from '../ui/text';
 import { Touch } from '../ui/touch';
+import { factsText } from './facts';
 
 export type ShownReview = Pick<
   PublicReview,
@@ -24,7 +25,7 @@ export type ShownReview = Pick<
   | 'rentYear'
   | 'createdAt'
   | 'editedAt'
->;
+> & { facts?: Facts };
 
 const FOLDED = { lines: 5, overCharacters: 420 };
 
@@ -74,6 +75,7 @@ function Tenancy({ review }: { review: ShownReview }) {
 /** A review as readers see it. `children` follow the text: its photos, and what can be done with it. */
 export function ReviewCard({ review, children }: { review: ShownReview; children?: ReactNode }) {
   const { t } = useTranslation();
+  const facts = factsText(review.facts ?? {});
   const date = formatMonth(review.createdAt);
   return (
     <Card role="article">
@@ -103,6 +105,11 @@ export function ReviewCard({ review, children }: { review: ShownReview; children
           <Tag key={name}>{`${t(`ratings.${name}.name`)} ${review[name]}/5`}</Tag>
         ))}
       </Row>
+      {facts !== '' && (
+        <Text variant="detail" color="muted">
+          {facts}
+        </Text>
+      )}
       {children}
     </Card>
   );

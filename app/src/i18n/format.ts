@@ -1,4 +1,10 @@
-import { DEFAULT_DISPLAY_NAME, yearOf, type Currency, type Month } from '@rental/domain';
+import {
+  DEFAULT_DISPLAY_NAME,
+  FORMER_USER_NAME,
+  yearOf,
+  type Currency,
+  type Month,
+} from '@rental/domain';
 import { i18n } from '.';
 
 // These follow the current language. A component that uses them re-renders through useTranslation.
@@ -20,5 +26,7 @@ export const formatMonth = (month: Month): string =>
   `${monthNames()[Number(month.slice(5, 7)) - 1]} ${yearOf(month)}`;
 
 /** The names that nobody chose are shown in the reader's language. */
-export const formatName = (displayName: string): string =>
-  displayName === DEFAULT_DISPLAY_NAME ? i18n.t('common.tenant') : displayName;
+export function formatName(displayName: string): string {
+  if (displayName === FORMER_USER_NAME) return i18n.t('account.formerUser');
+  return displayName === DEFAULT_DISPLAY_NAME ? i18n.t('common.tenant') : displayName;
+}

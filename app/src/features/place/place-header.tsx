@@ -5,20 +5,20 @@ import {
   districtLabel,
   placeTitle,
   RATING_NAMES,
-  type Photo,
   type PlaceCard,
 } from '@rental/domain';
 import { Map, Pin } from '../../components/map';
-import { PhotoStrip } from '../../components/photo-strip';
+import { SaveButton } from '../../components/save-button';
 import { formatScore } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/notice';
 import { ScoreBadge, ScoreBar } from '../../ui/score';
 import { PageTitle } from '../../ui/screen';
-import { Heading, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
 import { PlaceMenu } from './place-menu';
+import { ShareButton } from './share-button';
 
 function SmallMap({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
@@ -83,7 +83,7 @@ function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
   );
 }
 
-export function PlaceHeader({ place, photos }: { place: PlaceCard; photos: Photo[] }) {
+export function PlaceHeader({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   return (
     <>
@@ -93,17 +93,15 @@ export function PlaceHeader({ place, photos }: { place: PlaceCard; photos: Photo
           <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
           {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
           <Stack fill />
-          <PlaceMenu place={place} />
+          <Row gap="none">
+            <SaveButton placeId={place.id} />
+            <ShareButton place={place} />
+            <PlaceMenu place={place} />
+          </Row>
         </Row>
       </Stack>
       <SmallMap place={place} />
-      {place.avgOverall !== null && (
-        <>
-          <Scores place={place} overall={place.avgOverall} />
-          <PhotoStrip photos={photos} />
-          <Heading>{t('place.reviews')}</Heading>
-        </>
-      )}
+      {place.avgOverall !== null && <Scores place={place} overall={place.avgOverall} />}
     </>
   );
 }

@@ -1,26 +1,33 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EndlessList } from '../../components/endless-list';
 import { LoadFailure } from '../../components/loaded';
+import { PhotoStrip } from '../../components/photo-strip';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
 import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
 import { Screen, ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { Heading } from '../../ui/text';
+import { Building, PlaceFacts } from './place-facts';
 import { PlaceHeader } from './place-header';
 import { PlaceReview } from './place-review';
+import { Histogram, ReviewControls, type ReviewView } from './review-controls';
 import { usePlaceReviews } from './use-place-reviews';
 
 export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const { id } = route.params;
   const detail = useApi('getPlace', { id }, { staleTime: 0 });
-  const reviews = usePlaceReviews(id, detail);
+  const { data: summary } = useApi('getPlaceSummary', { id }, { staleTime: 0 });
+  const [view, setView] = useState<ReviewView>({ sort: 'newest' });
+  const reviews = usePlaceReviews(id, detail, view);
   const place = detail.data ?? rememberedCard(id);
 
   // A merged place answers as the one it joined.
@@ -36,6 +43,18 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
     );
   }
 
+  const header = place && (
+    <>
+      <PlaceHeader place={place} />
+      <PhotoStrip photos={detail.data?.reviews.items.flatMap(({ photos }) => photos) ?? []} />
+      {summary && <PlaceFacts summary={summary} />}
+      {summary?.building && <Building building={summary.building} />}
+      {place.reviewCount > 0 && <Heading>{t('place.reviews')}</Heading>}
+      {place.reviewCount > 1 && summary && <Histogram counts={summary.histogram} />}
+      {place.reviewCount > 1 && <ReviewControls view={view} onChange={setView} />}
+    </>
+  );
+
   const writeReview = () =>
     session.whenSignedIn(() => navigation.navigate('WriteReview', { placeId: id }));
   return (
@@ -44,20 +63,17 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
     >
       <EndlessList
         pages={reviews}
-        header={
-          place && (
-            <PlaceHeader
-              place={place}
-              photos={detail.data?.reviews.items.flatMap(({ photos }) => photos) ?? []}
+        header={header}
+        empty={
+          view.verified ? (
+            <Notice>{t('insights.noVerified')}</Notice>
+          ) : (
+            <EmptyState
+              icon={MessageSquareText}
+              title={t('place.noReviews')}
+              body={t('place.noReviewsBody')}
             />
           )
-        }
-        empty={
-          <EmptyState
-            icon={MessageSquareText}
-            title={t('place.noReviews')}
-            body={t('place.noReviewsBody')}
-          />
         }
         renderItem={(review) => <PlaceReview review={review} />}
       />

@@ -3,19 +3,23 @@ import { useState } from 'react';
 import type { PlaceDetail, PublicReview } from '@rental/domain';
 import type { Pages } from '../../components/endless-list';
 import { useApiPages } from '../../data/queries';
+import type { ReviewView } from './review-controls';
 
-/** The first page came with the place. The rest load once the reader scrolls that far. */
+/** The newest reviews came with the place. Others load once the reader scrolls or asks for them. */
 export function usePlaceReviews(
   id: string,
   detail: UseQueryResult<PlaceDetail>,
+  view: ReviewView,
 ): Pages<PublicReview> {
   const [wantsMore, setWantsMore] = useState(false);
-  const first = detail.data?.reviews;
+  const isUsualView = view.sort === 'newest' && !view.verified;
+  const first = isUsualView ? detail.data?.reviews : undefined;
   const cursor = first?.nextCursor ?? undefined;
-  const enabled = wantsMore && cursor !== undefined;
-  const later = useApiPages('listPlaceReviews', { id, cursor }, { enabled, staleTime: 0 });
-  const laterItems = enabled ? later.data : undefined;
+  const enabled = !isUsualView || (wantsMore && cursor !== undefined);
+  const later = useApiPages('listPlaceReviews', { id, ...view, cursor }, { enabled, staleTime: 0 });
+  if (!isUsualView) return later;
 
+  const laterItems = enabled ? later.data : undefined;
   return {
     data: first && [...first.items, ...(laterItems ?? [])],
     error: first ? later.error : detail.error,

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { OwnReview } from '@rental/domain';
+import { useAction } from '../../components/use-action';
+import { call } from '../../data/call';
+import { refetch } from '../../data/query-client';
+import { formatMonth } from '../../i18n/format';
+import { Button } from '../../ui/button';
+import { confirm } from '../../ui/confirm';
+import { Notice } from '../../ui/notice';
+
+/** For a pending review: when it will appear, and the way to bring that forward. */
+export function PublishEarly({ review: { id, publishMonth } }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  const label = t('insights.form.publishNow');
+  const publish = useAction(async () => {
+    if (!(await confirm({ title: label, body: t('insights.form.publishNowBody'), yes: label })))
+      return;
+    await call('publishReview', { id });
+    await refetch();
+  });
+
+  if (!publishMonth) return null;
+  return (
+    <>
+      <Notice tone="neutral">
+        {t('insights.form.scheduled', { month: formatMonth(publishMonth) })}
+      </Notice>
+      <Button kind="secondary" label={label} busy={publish.busy} onPress={publish.run} />
+    </>
+  );
+}
