@@ -1,4 +1,5 @@
 import {
+  set,
   useController,
   type Control,
   type FieldErrors,
@@ -20,11 +21,15 @@ export const resolverOf =
   (form) => {
     const checked = checkForm(form);
     if (!checked.errors) return { values: checked.value, errors: {} };
-    const errors = checked.errors.map((error) => [
-      error.field,
-      { type: error.code, message: fieldMessage(error) },
-    ]);
-    return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Form> };
+    const errors: FieldErrors<Form> = {};
+    for (const error of checked.errors) {
+      // An amount is one field in a form, though its value has parts.
+      set(errors, error.field.replace(/\.amount$/, ''), {
+        type: error.code,
+        message: fieldMessage(error),
+      });
+    }
+    return { values: {}, errors };
   };
 
 export const schemaResolver = <Form extends FieldValues, S extends Schema>(schema: S) =>

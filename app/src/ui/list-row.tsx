@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Icon, type Glyph } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -18,6 +20,21 @@ export function OptionRow({ label, selected, onPress }: Props & { selected: bool
           {label}
         </Text>
         {selected && <Icon glyph={Check} color="accent" />}
+      </Row>
+    </Touch>
+  );
+}
+
+export function CheckRow({ label, checked, onPress }: Props & { checked: boolean }) {
+  return (
+    <Touch role="checkbox" aria-checked={checked} label={label} onPress={onPress}>
+      <Row gap="m">
+        <Icon
+          glyph={checked ? SquareCheck : Square}
+          size={24}
+          color={checked ? 'accent' : 'border'}
+        />
+        <Text variant="detail">{label}</Text>
       </Row>
     </Touch>
   );
