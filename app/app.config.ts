@@ -1,26 +1,116 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'community.rentalreviews.app';
-const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const {
+  APP_ID = 'community.rentalreviews.app',
+  EAS_BUILD_PROFILE = 'development',
+  EAS_PROJECT_ID,
+  GOOGLE_MAPS_ANDROID_KEY,
+} = process.env as Record<string, string | undefined>;
+
+/** Phones hand a site's links to an app only over HTTPS. */
+const linkHost = /^https:\/\/([^/:]+)/.exec(String(process.env.EXPO_PUBLIC_API_URL))?.[1];
+
+if (EAS_BUILD_PROFILE !== 'development' && !linkHost)
+  throw new Error("Set EXPO_PUBLIC_API_URL to your server's https:// address.");
+
+const TEAL = '#0B6660';
+
+/** What the system shows on the app's behalf. Android words its permission questions itself. */
+const TEXTS = {
+  tr: {
+    name: 'Kiracı Yorumları',
+    location: 'Konumunuz yalnızca haritayı bulunduğunuz yere getirmek için kullanılır.',
+    photos: 'Yorumunuza eklemek istediğiniz fotoğrafları seçebilmeniz için kullanılır.',
+  },
+  en: {
+    name: 'Rental Reviews',
+    location: 'Your location is used only to centre the map on where you are.',
+    photos: 'This lets you choose the photos that you add to your review.',
+  },
+};
+
+const localized = ({ name, location, photos }: typeof TEXTS.tr) => ({
+  android: { app_name: name },
+  ios: {
+    CFBundleDisplayName: name,
+    NSLocationWhenInUseUsageDescription: location,
+    NSPhotoLibraryUsageDescription: photos,
+  },
+});
 
 export default {
-  name: 'Kiracı Yorumları',
+  name: TEXTS.tr.name,
   slug: 'rental-reviews',
   scheme: 'rental-reviews',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: { tr: localized(TEXTS.tr), en: localized(TEXTS.en) },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/launcher-foreground.png',
+      monochromeImage: './assets/launcher-monochrome.png',
+      backgroundColor: TEAL,
+    },
     // Drafts say where someone lives, so they stay out of cloud backups.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The system's pickers need no access to storage.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost }],
+          },
+        ]
+      : undefined,
   },
   web: { output: 'single', lang: 'tr' },
   plugins: [
-    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    'expo-apple-authentication',
+    [
+      'expo-image-picker',
+      { photosPermission: TEXTS.tr.photos, cameraPermission: false, microphonePermission: false },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(TEXTS) }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: TEXTS.tr.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: TEAL }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F7F5F1',
+        dark: { image: './assets/splash.png', backgroundColor: '#121415' },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
   ],
-  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+  extra: {
+    hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+    eas: { projectId: EAS_PROJECT_ID },
+  },
 } satisfies ExpoConfig;
