@@ -1,13 +1,8 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findProgram } from './find-program';
 
 function findChromium(): string {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
-    );
-  const path = process.env.CHROMIUM ?? onPath.find((each) => existsSync(each));
+  const path =
+    process.env.CHROMIUM ?? findProgram(['chromium', 'chromium-browser', 'google-chrome']);
   if (!path) throw new Error('Chromium is needed: put it on PATH, or set CHROMIUM to it.');
   return path;
 }

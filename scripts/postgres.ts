@@ -4,9 +4,10 @@ import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import { findProgram } from './find-program';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -14,12 +15,9 @@ function program(name: string): string {
   const debian = existsSync(DEBIAN_VERSIONS)
     ? readdirSync(DEBIAN_VERSIONS).map((version) => join(DEBIAN_VERSIONS, version, 'bin'))
     : [];
-  const folder = [...(process.env.PATH ?? '').split(delimiter), ...debian.reverse()].find((each) =>
-    existsSync(join(each, name)),
-  );
-  if (!folder)
-    throw new Error('Postgres 15 or later is needed: install it, and put initdb on PATH.');
-  return join(folder, name);
+  const path = findProgram([name], debian.reverse());
+  if (!path) throw new Error('Postgres 15 or later is needed: install it, and put initdb on PATH.');
+  return path;
 }
 
 /** Postgres refuses to run as root. */
@@ -72,8 +70,8 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   }
 
   let running = await launch();
-  async function halt() {
-    running.child.kill('SIGINT');
+  async function halt(signal: NodeJS.Signals = 'SIGINT') {
+    running.child.kill(signal);
     await running.exited;
   }
   return {

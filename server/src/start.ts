@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { drain } from './http/connections';
 import { createServer } from './http/server';
 import { startJobLoop } from './infra/job-loop';
@@ -10,22 +11,31 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+const listen = (server: FastifyInstance, setting: string, host: string, port?: number) =>
+  server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(
+      `Port ${port} is in use. Stop what is using it, or set ${setting} to another.`,
+    );
+  });
+
 /** Serves the API and the web app, and runs the jobs. Stopping also closes the services. */
 export async function startServer(services: Services, jobs = JOBS): Promise<RunningServer> {
-  const { PORT: port, HOST: host } = services.settings;
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.settings;
   const server = await createServer(services);
+  const metrics =
+    METRICS_PORT !== undefined &&
+    (await import('./http/metrics')).createMetricsServer(server, services);
   const stopJobs = await startJobLoop(services, jobs);
   const stop = async () => {
-    await Promise.all([drain(server), stopJobs()]);
+    await Promise.all([drain(server), metrics && drain(metrics), stopJobs()]);
     await services.db.destroy();
   };
   try {
-    return { url: await server.listen({ port, host }), stop };
+    if (metrics) await listen(metrics, 'METRICS_PORT', METRICS_HOST, METRICS_PORT);
+    return { url: await listen(server, 'PORT', HOST, PORT), stop };
   } catch (error) {
     await stop();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(
-      `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
-    );
+    throw error;
   }
 }

@@ -1,31 +1,33 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import { version } from '../../../package.json';
 import { OperatorError } from '../infra/operator-error';
-import { openServices } from '../infra/services';
-import { readSettings } from '../infra/settings';
-import { moderatorCommand } from './moderator';
+import { isOutage } from '../infra/outage';
 import { adsCommand } from './ads';
+import { backupCommand, restoreCommand } from './backup';
+import { checkCommand } from './check';
 import { importMapCommand } from './import-map';
-import { runServer } from './run-server';
+import { moderatorCommand } from './moderator';
+import { localCommand, serveCommand } from './serve';
 
 if (existsSync('.env')) process.loadEnvFile();
 
-program.name('rental-reviews').description('Runs and manages a Rental Review Community server.');
-
 program
-  .command('local')
-  .description('serve the API and web app on this computer; needs no settings')
-  // Request lines would bury the sign-in codes.
-  .action(async () =>
-    runServer(await openServices(readSettings({ LOG_LEVEL: 'warn', ...process.env }))),
-  );
+  .name('rental-reviews')
+  .description('Runs and manages a Rental Review Community server.')
+  .version(version)
+  .addHelpText('after', '\nSettings come from the environment, then from .env in this folder.')
+  .addCommand(localCommand)
+  .addCommand(serveCommand)
+  .addCommand(checkCommand)
+  .addCommand(moderatorCommand)
+  .addCommand(adsCommand)
+  .addCommand(importMapCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
-program.addCommand(moderatorCommand).addCommand(adsCommand).addCommand(importMapCommand);
-
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
+await program.parseAsync().catch((error: Error) => {
+  if (!(error instanceof OperatorError || isOutage(error))) throw error;
   program.error(error.message);
-}
+});

@@ -11,8 +11,10 @@ const BUSY = new Refusal('unavailable', { retryAfter: 5 });
  * reached by a few callers on a slow machine.
  */
 export function shedOverload(server: FastifyInstance, { waiting }: Engine) {
-  server.addHook('onRequest', (_request, _reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
     if (waiting() < MAX_WAITING) done();
+    // Sent before the last one was answered: one such caller could queue requests without end.
+    else if (!reply.raw.socket) request.socket.destroy();
     // Held back, or callers that retry at once would take the processor from those being served.
     else setTimeout(done, SECOND, BUSY);
   });

@@ -12,14 +12,17 @@ export type Mailer = (mail: Mail) => Promise<void>;
 /** Short enough for the app, which waits 10 s, to hear why no mail is coming. */
 const SMTP_TIMEOUT = 7 * SECOND;
 
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
+export const smtpTransport = (url: string) =>
+  createTransport({
     url,
     dnsTimeout: SMTP_TIMEOUT,
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
     socketTimeout: SMTP_TIMEOUT,
   });
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = smtpTransport(url);
   return async (mail) => {
     await transport.sendMail({ from, ...mail });
   };

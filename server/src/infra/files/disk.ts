@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, rmdir, writeFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm, rmdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { syncFolder } from '../sync-folder';
 import type { FileStore } from './file-store';
 
@@ -34,8 +35,10 @@ export function diskStore(dataDir: string): FileStore {
   return {
     put: (key, source) =>
       withUnfinishedFile(dataDir, async (unfinished) => {
-        const bytes = Buffer.isBuffer(source) ? source : createReadStream(source.path);
-        await writeFile(unfinished, bytes, { mode: 0o600, flush: true });
+        await pipeline(
+          Buffer.isBuffer(source) ? [source] : createReadStream(source.path),
+          createWriteStream(unfinished, { mode: 0o600, flush: true }),
+        );
         await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 });
         await rename(unfinished, pathOf(key));
         syncFolder(dirname(pathOf(key)));

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
+import { Command } from 'commander';
+import { sql } from 'kysely';
+import { appliedMigrations, missingMigrations } from '../infra/database/migrate';
+import { withUnfinishedFile } from '../infra/files/disk';
+import { openFileStore } from '../infra/files/open';
+import { smtpTransport } from '../infra/mail';
+import { PRODUCTION_SETTINGS, readSettings, type Settings } from '../infra/settings';
+import { withDatabase } from './with-services';
+
+function checkSettings({ PUBLIC_URL, TRUST_PROXY }: Settings) {
+  const missing = PRODUCTION_SETTINGS.filter((name) => !process.env[name]?.trim());
+  if (missing.length > 0) return `enough for "local"; "serve" also needs ${missing.join(', ')}`;
+  if (PUBLIC_URL?.startsWith('https:') && !TRUST_PROXY)
+    return 'but without TRUST_PROXY, everyone behind your proxy shares one rate limit';
+  return 'enough for "serve"';
+}
+
+const checkDatabase = (settings: Settings) =>
+  withDatabase(settings, async ({ db }) => {
+    const { version, encoding, mayCreate } = await db
+      .selectNoFrom([
+        sql<number>`current_setting('server_version_num')::int / 10000`.as('version'),
+        sql<string>`current_setting('server_encoding')`.as('encoding'),
+        sql<boolean>`has_schema_privilege(current_schema(), 'create')`.as('mayCreate'),
+      ])
+      .executeTakeFirstOrThrow();
+    if (version < 15) throw new Error(`Postgres ${version} is too old: 15 or later is needed`);
+    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8`);
+    if (!mayCreate) throw new Error('this user cannot create tables: make it the owner');
+    const pending = await missingMigrations(await appliedMigrations(db));
+    const name = settings.DATABASE_URL ? `Postgres ${version}` : `embedded in ${settings.DATA_DIR}`;
+    return `${name}, ${pending.length > 0 ? 'to be migrated at the next start' : 'up to date'}`;
+  });
+
+/** Goes the way of an upload: through the data folder, into the store, and out again. */
+const checkFiles = (settings: Settings) =>
+  withUnfinishedFile(settings.DATA_DIR, async (path) => {
+    const files = openFileStore(settings);
+    const key = `check-${randomUUID()}`;
+    await writeFile(path, key);
+    await files.put(key, { path });
+    const stored = await files.get(key);
+    const intact = stored && (await text(stored)) === key;
+    await files.remove(key);
+    if (!intact) throw new Error('a test file did not come back as it was stored');
+    return settings.S3_BUCKET ? `bucket ${settings.S3_BUCKET}` : `on disk in ${settings.DATA_DIR}`;
+  });
+
+async function checkMail({ SMTP_URL }: Settings) {
+  if (!SMTP_URL) return 'printed to the terminal';
+  await smtpTransport(SMTP_URL).verify();
+  return `${new URL(SMTP_URL).host} lets us in`;
+}
+
+const CHECKS = {
+  Settings: checkSettings,
+  Database: checkDatabase,
+  Files: checkFiles,
+  Mail: checkMail,
+};
+
+export const checkCommand = new Command('check')
+  .description('try the settings, database, file store and mail server')
+  .action(async () => {
+    const settings = readSettings(process.env);
+    for (const [name, check] of Object.entries(CHECKS)) {
+      try {
+        console.log(`${name.padEnd(9)} ok      ${await check(settings)}`);
+      } catch (error) {
+        console.log(`${name.padEnd(9)} FAILED  ${(error as Error).message}`);
+        process.exitCode = 1;
+      }
+    }
+  });

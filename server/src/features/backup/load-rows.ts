@@ -1,0 +1,46 @@
+import { createReadStream } from 'node:fs';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/database/tables';
+import { dataStatements } from './statements';
+
+/** Every table's name as SQL quotes it, less the list of migrations. */
+async function dataTables(db: Db) {
+  const { rows } = await sql<{ name: string }>`
+    select quote_ident(tablename) as name from pg_tables
+    where schemaname = 'public' and tablename <> 'migrations'`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Whether there is an account, or any row beyond the job timetable that no migration wrote. */
+export async function holdsData(db: Db): Promise<boolean> {
+  for (const table of (await dataTables(db)).filter((name) => name !== 'jobs')) {
+    const written = table === 'users' ? '' : 'where xmin not in (select xmin from migrations)';
+    const { rows } = await sql.raw(`select from ${table} ${written} limit 1`).execute(db);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
+
+/** Replaces every table's rows by a dump's. It takes the tables' owner, and no superuser. */
+export async function loadRows(trx: Db, dumpFile: string) {
+  const run = (statement: string) => sql.raw(statement).execute(trx);
+  const tables = await dataTables(trx);
+  const { rows: foreignKeys } = await sql<{ table: string; name: string; definition: string }>`
+    select conrelid::regclass::text as table, quote_ident(conname) as name,
+      pg_get_constraintdef(oid) as definition
+    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`.execute(trx);
+
+  // A row may come before the one it refers to, and the dump already holds what triggers wrote.
+  for (const { table, name } of foreignKeys)
+    await run(`alter table ${table} drop constraint ${name}`);
+  for (const table of tables)
+    await run(`alter table ${table} disable trigger user; truncate ${table}`);
+
+  for await (const statement of dataStatements(createReadStream(dumpFile, 'utf8')))
+    await run(statement);
+
+  for (const table of tables)
+    await run(`alter table ${table} enable trigger user; analyze ${table}`);
+  for (const { table, name, definition } of foreignKeys)
+    await run(`alter table ${table} add constraint ${name} ${definition}`);
+}
