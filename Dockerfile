@@ -1,0 +1,18 @@
+# Installs the tarball that `npm pack` writes.
+FROM node:24-trixie-slim
+
+# pg_dump, for `rental-reviews backup`. Debian 13's reads Postgres 17 and earlier.
+RUN apt-get update \
+  && apt-get install -y --no-install-recommends postgresql-client \
+  && rm -rf /var/lib/apt/lists/* \
+  && install -d -o node /data
+
+COPY rental-reviews-*.tgz /tmp/rental-reviews.tgz
+RUN npm install --global /tmp/rental-reviews.tgz && npm cache clean --force
+
+USER node
+WORKDIR /data
+ENV HOST=0.0.0.0 DATA_DIR=/data
+EXPOSE 3000
+HEALTHCHECK CMD node -e "fetch('http://127.0.0.1:3000/api/v1/health').then(({ ok }) => process.exit(ok ? 0 : 1))"
+CMD ["rental-reviews", "serve"]

@@ -1,0 +1,46 @@
+// Builds everything that ships, and fails if any of it comes from dev/, test/ or bench/.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildServer } from './build-server.mjs';
+import { ROOT, runExpo } from './run.mjs';
+
+const OUTPUT = join(ROOT, 'app/.cache/bundles');
+const NEVER_SHIPPED = /(^|\/)(dev|test|bench)\//;
+
+// A new address on every run, which a stale cache would fail to put in the bundles.
+const EXPO_PUBLIC_API_URL = `https://run-${Date.now()}.rental.test`;
+
+// Hermes' compiler has no build for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+function exportApp(platform) {
+  const folder = join(OUTPUT, platform);
+  runExpo(['export', '-p', platform, '--source-maps', '--output-dir', folder, ...bytecode], {
+    env: { EXPO_PUBLIC_API_URL },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const read = (pattern) =>
+    readdirSync(folder, { recursive: true })
+      .filter((name) => pattern.test(name))
+      .map((name) => readFileSync(join(folder, name)));
+  assert(
+    read(/\.(js|hbc)$/).some((code) => code.includes(EXPO_PUBLIC_API_URL)),
+    `The ${platform} bundle lacks the server's address.`,
+  );
+  return read(/\.map$/).flatMap((map) => JSON.parse(map).sources);
+}
+
+for (const bundle of ['server', 'web', 'ios', 'android']) {
+  const sources = bundle === 'server' ? await buildServer(join(OUTPUT, bundle)) : exportApp(bundle);
+  const own = sources.filter((path) => !path.includes('node_modules'));
+  assert(
+    own.some((path) => path.includes('domain/src/')),
+    `No sources found for ${bundle}.`,
+  );
+  assert.deepEqual(
+    own.filter((path) => NEVER_SHIPPED.test(path)),
+    [],
+  );
+  console.log(`${bundle}: ${own.length} of our files, none from dev/, test/ or bench/`);
+}
