@@ -1,9 +1,10 @@
 import cities from '@rental/data/cities.json';
 import neighbourhoods from '@rental/data/neighbourhoods.json';
 import {
-  districtFinder,
   districtLabel,
   districtResult,
+  districtsAmong,
+  indexDistricts,
   parseAddress,
   streetResult,
   toTerm,
@@ -35,13 +36,13 @@ export const SAMPLE_STREETS = SAMPLE_AREAS.flatMap((area) =>
   SAMPLE_STREET_NAMES.map((name, index) => ({ ...area, name, lat: area.lat + index * 0.0005 })),
 );
 
-const findDistricts = districtFinder(cities, neighbourhoods);
+const index = indexDistricts(cities, neighbourhoods);
 const streetTerm = (text: string) => toTerm(parseAddress(text).street?.words ?? []);
 
 /** The app's `Geocoder` without a server: the sample streets, then the District list. */
 export const localGeocoder = {
   search(text: string): Promise<GeoResult[]> {
-    const districts = findDistricts(text);
+    const districts = districtsAmong(index, parseAddress(text).parts);
     const streets = SAMPLE_STREETS.filter(
       (street) =>
         streetTerm(street.name) === streetTerm(text) &&

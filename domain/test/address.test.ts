@@ -56,6 +56,7 @@ test('an address is found by any run of words in its street or building', () => 
     esat: 'cadde',
     isik: 'cadde',
     gul: 'other',
+    'isik+gul': 'other',
   });
 });
 
@@ -63,7 +64,7 @@ test('any text gives plain terms', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), fc.string(), (wide, ascii) => {
       const { door, terms } = addressTerms(wide + ascii);
-      expect([door, ...terms.keys()].join('')).toMatch(/^[a-z\d/]*$/);
+      expect([door, ...terms.keys()].join('')).toMatch(/^[a-z\d/+]*$/);
     }),
   );
 });

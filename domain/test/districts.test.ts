@@ -5,11 +5,13 @@ import {
   DISTRICT_ALIASES,
   distanceMetres,
   districtFilter,
-  districtFinder,
   districtLabel,
+  findDistricts,
+  indexDistricts,
 } from '../src';
 
-const find = districtFinder(cities, neighbourhoods);
+const index = indexDistricts(cities, neighbourhoods);
+const find = (text) => findDistricts(index, text);
 
 test('the list has every city and county, each near its city and with neighbourhoods', () => {
   const counties = cities.flatMap((city) => city.counties.map((county) => ({ city, county })));

@@ -77,7 +77,7 @@ test('markers add up to the places in the cells shown, after every kind of chang
     type: random.pick(PLACE_TYPES),
     avgOverall: random.chance(0.2) ? null : random.between(10, 50) / 10,
   });
-  await insert(1500, anywhere);
+  await insert(3200, anywhere);
   const ids = await db.selectFrom('places').select('id').where('lon', '<', 31).limit(120).execute();
   for (const [index, { id }] of ids.slice(1).entries()) {
     const change = [anywhere(), { withdrawnAt: new Date() }, { mergedInto: ids[0].id }][index % 4];
@@ -112,6 +112,9 @@ test('markers add up to the places in the cells shown, after every kind of chang
     }),
   );
   expect(total(await view(TURKEY, 20))).toBe(places.length);
+  const best = { minRating: 5 };
+  const [crowd] = (await view(around(centre, 1), 3, best)).clusters;
+  expect(await listed({ bbox: crowd.bbox, ...best })).toBe(crowd.count);
 });
 
 test('panning keeps the markers that stay in view', async () => {
@@ -119,6 +122,13 @@ test('panning keeps the markers that stay in view', async () => {
   const { clusters } = await view(around({ lat: 39, lon: 33 }, 0.1), 12);
   expect(clusters.length).toBeGreaterThan(3);
   expect((await view(around({ lat: 39.02, lon: 33.03 }, 0.1), 12.2)).clusters).toEqual(clusters);
+});
+
+test('panning a large screen never changes the size of the cells', () => {
+  const zooms = Array.from({ length: 50 }, (_, step) => {
+    return cellsCovering(around({ lat: 39 + step / 1000, lon: 33 + step / 700 }, 0.178), 12).zoom;
+  });
+  expect(new Set(zooms).size).toBe(1);
 });
 
 test.each([

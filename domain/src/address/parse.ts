@@ -13,14 +13,14 @@ export interface ParsedAddress {
   door?: string;
   /** A block, or the letter of a door: both "No:12 A Blok" and "No:12/A" have "a". */
   block?: string;
+  /** The text ends in a name, which may still be being typed. */
+  unfinished?: boolean;
 }
 
 const TITLES = new Map([
   ['dr', 'doktor'],
   ['prof', 'profesor'],
   ['sht', 'sehit'],
-  ['gen', 'general'],
-  ['org', 'orgeneral'],
 ]);
 
 const DOOR_WORD = /^(?:no|nu|numara|n)$/;
@@ -96,7 +96,10 @@ export function parseAddress(text: string): ParsedAddress {
       (label !== 'building' || !isStreetKind(labelAt(index + 1)))
     ) {
       endPart(label);
-    } else words.push(TITLES.get(token) ?? token);
+    } else {
+      address.unfinished = next === undefined;
+      words.push(TITLES.get(token) ?? token);
+    }
   }
   endPart();
   return address;

@@ -1,19 +1,52 @@
-import { districtLabel, type FoundDistrict, type GeoResult } from '@rental/domain';
+import {
+  broadestFirst,
+  districtsAmong,
+  findDistricts,
+  parseAddress,
+  readAddress,
+  streetKind,
+  toTerm,
+  withoutBuildings,
+  type ParsedAddress,
+  type Reading,
+} from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
-import { findDistricts } from '../places/districts';
+import { districtIndex } from '../places/districts';
+import { locateDistricts } from './locate-districts';
+import { locateStreets } from './locate-streets';
 
 const MAX_RESULTS = 10;
 
-const toResult = (district: FoundDistrict): GeoResult => ({
-  formatted: districtLabel(district),
-  lat: district.lat,
-  lon: district.lon,
-  city: district.city,
-  county: district.county ?? null,
-  suburb: district.neighbourhood ?? null,
-  precision: district.county ? 'county' : 'city',
-});
+function streetReadings({ parts, street, door }: ParsedAddress, readings: Reading[]): Reading[] {
+  const exact = readings.filter(
+    ({ term, kind, begun }) => term && begun !== 'term' && (kind ?? !street?.label),
+  );
+  if (exact.length > 0 || !street) return exact;
 
-export const geocode: Handler<'geocode'> = (_services, { q }) =>
-  wholeList(findDistricts(q).slice(0, MAX_RESULTS).map(toResult));
+  // Words that name nothing known, such as directions, do not hide the street.
+  const others = parts.filter((part) => part !== street);
+  const districts = districtsAmong(districtIndex(), others);
+  const where = districts.length > 0 && { districts };
+  return [{ term: toTerm(street.words), kind: streetKind(street), door, ...where }];
+}
+
+function districtsMeant(text: string, { parts }: ParsedAddress, readings: Reading[]) {
+  const named = readings.flatMap(({ term, districts = [] }) => (term ? [] : districts));
+  if (named.length > 0) return [...new Set(named)].sort(broadestFirst);
+  const beside = districtsAmong(districtIndex(), parts);
+  // A district among the street's own words, as in "Şişli Lale Sk.", is the last resort.
+  return beside.length > 0 ? beside : findDistricts(districtIndex(), text);
+}
+
+export const geocode: Handler<'geocode'> = async ({ db }, { q }) => {
+  const address = withoutBuildings(parseAddress(q));
+  const readings = readAddress(districtIndex(), address);
+  const streets = await locateStreets(db, streetReadings(address, readings), MAX_RESULTS);
+  const meant = districtsMeant(q, address, readings).slice(0, MAX_RESULTS);
+  const districts = await locateDistricts(db, meant);
+
+  const isDistrictAlone = readings.some(({ term, begun }) => !term && !begun);
+  const results = isDistrictAlone ? [...districts, ...streets] : [...streets, ...districts];
+  return wholeList(results.slice(0, MAX_RESULTS));
+};

@@ -26,13 +26,20 @@ const clamp = (value: number, low: number, high: number) => Math.min(Math.max(va
 export function cellsCovering(box: Box, wantedZoom = ZOOMS.closest): CellRange {
   const zoom = clamp(Math.round(wantedZoom), ZOOMS.widest, ZOOMS.closest);
   const { width, height } = cellSize(zoom);
+  // Judged by the box's size alone, so that panning never flips between two zooms.
+  const columns = Math.ceil(Math.min(box.east - box.west, TURKEY.east - TURKEY.west) / width) + 1;
+  const rows = Math.ceil(Math.min(box.north - box.south, TURKEY.north - TURKEY.south) / height) + 1;
+  if (columns * rows > MAX_MAP_MARKERS) return cellsCovering(box, zoom - 1);
+
   const column = (lon: number) => Math.floor(clamp(lon, TURKEY.west, TURKEY.east) / width);
   const row = (lat: number) => Math.floor(clamp(lat, TURKEY.south, TURKEY.north) / height);
-  const [west, east] = [column(box.west), column(box.east)];
-  const [south, north] = [row(box.south), row(box.north)];
-  return (east - west + 1) * (north - south + 1) > MAX_MAP_MARKERS
-    ? cellsCovering(box, zoom - 1)
-    : { zoom, west, south, east, north };
+  return {
+    zoom,
+    west: column(box.west),
+    south: row(box.south),
+    east: column(box.east),
+    north: row(box.north),
+  };
 }
 
 /** A box includes its edges, while a cell's far edges belong to its neighbours. */

@@ -7,6 +7,7 @@ import { boxOfCells, cellsCovering, cellSize, ZOOMS, type CellRange } from './gr
 
 export interface PlaceFilters {
   type?: PlaceType;
+  /** Above 0, since any minimum leaves out the unrated places. */
   minRating?: number;
 }
 

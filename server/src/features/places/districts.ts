@@ -1,14 +1,15 @@
 import cityList from '@rental/data/cities.json';
 import neighbourhoodList from '@rental/data/neighbourhoods.json';
 import {
-  districtFinder,
   districtLabel,
   DISTRICT_LEVELS,
+  indexDistricts,
   invalidField,
   officialName,
   type City,
   type District,
   type DistrictChoice,
+  type DistrictIndex,
   type Neighbourhoods,
 } from '@rental/domain';
 
@@ -43,8 +44,7 @@ export function requireDistrict(typed: District): District {
   return resolved as District;
 }
 
-let finder: ReturnType<typeof districtFinder> | undefined;
+let index: DistrictIndex | undefined;
 
-/** The index is built on first use, to keep it out of start-up. */
-export const findDistricts = (text: string) =>
-  (finder ??= districtFinder(cities, neighbourhoods))(text);
+/** Built on first use, to keep it out of start-up. */
+export const districtIndex = () => (index ??= indexDistricts(cities, neighbourhoods));

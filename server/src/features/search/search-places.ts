@@ -1,49 +1,13 @@
-import { sql } from 'kysely';
-import {
-  DISTRICT_LEVELS,
-  parseBox,
-  PLACES_PER_PAGE,
-  type District,
-  type PlaceType,
-} from '@rental/domain';
+import { parseBox, PLACES_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, toPage, type Position } from '../../infra/database/paging';
-import { prepare, type Slots } from '../../infra/database/prepare';
+import { readCursor, toPage } from '../../infra/database/paging';
 import { resolveDistrict } from '../places/districts';
-import { boxText, CARD_COLUMNS, IS_LISTED, isInBox } from '../places/place-queries';
-
-type Criteria = Partial<District & Position & { type: PlaceType; minRating: number; box: string }>;
-
-const sortedBy = (rank: 'newestRank' | 'highestRank' | 'reviewCount') =>
-  prepare((db, given: Slots<Criteria>) => {
-    let query = db
-      .selectFrom('places')
-      .select(CARD_COLUMNS)
-      .select(`${rank} as rank`)
-      .where(IS_LISTED);
-    for (const column of [...DISTRICT_LEVELS, 'type'] as const) {
-      if (given[column]) query = query.where(column, '=', given[column]);
-    }
-    if (given.minRating) query = query.where('avgOverall', '>=', given.minRating);
-    if (given.box) query = query.where(isInBox(given.box));
-    if (given.id) {
-      query = query.where(
-        sql<boolean>`(${sql.ref(rank)}, id) < (${given.rank}::bigint, ${given.id})`,
-      );
-    }
-    return query.orderBy(rank, 'desc').orderBy('id', 'desc').limit(pageLimit(PLACES_PER_PAGE));
-  });
-
-const SEARCHES = {
-  newest: sortedBy('newestRank'),
-  highest: sortedBy('highestRank'),
-  most_reviewed: sortedBy('reviewCount'),
-};
+import { listPlaces, type Criteria } from './list-places';
+import { searchByAddress } from './search-by-address';
 
 export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { links }) => {
-  const { city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
-  const box = bbox && parseBox(bbox);
-  const rows = await SEARCHES[sort](db, {
+  const { q, city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
+  const criteria: Criteria = {
     city,
     county,
     neighbourhood,
@@ -51,8 +15,11 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { lin
     type,
     // A minimum of 0 is no minimum, so it keeps the unrated places.
     minRating: minRating || undefined,
-    box: box ? boxText(box) : undefined,
-    ...readCursor(cursor),
-  });
-  return toPage(rows.map(links.card), PLACES_PER_PAGE);
+    box: (bbox && parseBox(bbox)) || undefined,
+    sort,
+  };
+  const { items, nextCursor } = q
+    ? await searchByAddress(db, q, criteria, cursor)
+    : toPage(await listPlaces(db, criteria, readCursor(cursor)), PLACES_PER_PAGE);
+  return { items: items.map(links.card), nextCursor };
 };

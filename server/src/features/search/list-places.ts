@@ -1,0 +1,72 @@
+import { sql, type RawBuilder } from 'kysely';
+import {
+  DISTRICT_LEVELS,
+  PLACE_SORTS,
+  PLACES_PER_PAGE,
+  type Box,
+  type District,
+  type PlaceSort,
+} from '@rental/domain';
+import { pageLimit, type Position } from '../../infra/database/paging';
+import { prepare, type Slots } from '../../infra/database/prepare';
+import type { Db } from '../../infra/database/tables';
+import { estimatePlacesIn, passesFilters, type PlaceFilters } from '../map/read-cells';
+import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
+
+/** A search, less its text. */
+export interface Criteria extends Partial<District>, PlaceFilters {
+  box?: Box;
+  sort: PlaceSort;
+}
+
+const RANKS = { newest: 'newestRank', highest: 'highestRank', most_reviewed: 'reviewCount' };
+
+export const forEachSort = <Query>(build: (rank: RawBuilder<number>) => Query) =>
+  Object.fromEntries(PLACE_SORTS.map((sort) => [sort, build(sql.ref(RANKS[sort]))])) as Record<
+    PlaceSort,
+    Query
+  >;
+
+export const isAfter = (rank: RawBuilder<number>, position: Slots<Partial<Position>>) =>
+  position.id
+    ? sql<boolean>`(${rank}, id) < (${position.rank}::bigint, ${position.id})`
+    : sql.lit(true);
+
+type Values = Partial<District & Position & Record<'sparseBox' | 'crowdedBox', string>> &
+  PlaceFilters;
+
+// Plans are made without the box, so each kind of box is written to rule out the other's index.
+const LISTS = forEachSort((rank) =>
+  prepare((db, given: Slots<Values>) => {
+    const { sparseBox, crowdedBox } = given;
+    let query = db
+      .selectFrom('places')
+      .select([...CARD_COLUMNS, rank.as('rank')])
+      .where(passesFilters(given))
+      .where(isAfter(rank, given));
+    for (const level of DISTRICT_LEVELS) {
+      if (given[level]) query = query.where(level, '=', given[level]);
+    }
+    if (sparseBox) query = query.where(isInBox(sparseBox));
+    if (crowdedBox) query = query.where(sql<boolean>`coalesce(${isInBox(crowdedBox)}, false)`);
+    return query
+      .orderBy(sparseBox ? sql`${rank} + 0` : rank, 'desc')
+      .orderBy('id', 'desc')
+      .limit(pageLimit(PLACES_PER_PAGE));
+  }),
+);
+
+/** From here on, walking the sorted list until a page lies in the box beats sorting the box. */
+const CROWDED = 3000;
+
+/** One page of places, and one more if there is one. */
+export async function listPlaces(db: Db, { sort, box, ...filters }: Criteria, after?: Position) {
+  const values: Values = { ...filters, ...after };
+  if (box) {
+    const crowded = (await estimatePlacesIn(db, box)) > CROWDED;
+    values[crowded ? 'crowdedBox' : 'sparseBox'] = boxText(box);
+  }
+  return LISTS[sort](db, values);
+}
+
+export type ListedPlace = Awaited<ReturnType<typeof listPlaces>>[number];

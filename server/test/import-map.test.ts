@@ -1,0 +1,141 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { importMap } from '../src/features/geo/import/import-map';
+import { testServer } from './support/test-server';
+
+const server = await testServer();
+const { db } = server;
+
+const feature = (type, coordinates, properties) => ({
+  type: 'Feature',
+  geometry: { type, coordinates },
+  properties,
+});
+const ring = (west, south, east, north) => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+  [west, south],
+];
+const boundary = (admin_level, name, ...rings) =>
+  feature('MultiPolygon', [rings], { boundary: 'administrative', admin_level, name });
+const road = (name, ...line) => feature('LineString', line, { highway: 'residential', name });
+const house = (number, street) => ({ 'addr:housenumber': number, 'addr:street': street });
+
+const BOUNDARIES = [
+  boundary(
+    '8',
+    'Caferağa Mahallesi',
+    ring(29.02, 40.98, 29.03, 40.99),
+    ring(29.021, 40.988, 29.023, 40.989),
+  ),
+  boundary(8, 'Osmanağa Mahallesi', ring(29.03, 40.98, 29.04, 40.99)),
+  boundary('8', 'Uydurma Mahallesi', ring(29.04, 40.98, 29.05, 40.99)),
+  boundary('6', 'Kadıköy', ring(29, 40.95, 29.1, 41)),
+];
+const FEATURES = [
+  feature('Point', [29.0241, 40.9851], house('12/A', 'Örnek Sokak')),
+  feature('Polygon', [ring(29.025, 40.985, 29.026, 40.986)], house('14;16', 'Örnek Sk.')),
+  feature('Point', [29.0241, 40.9851], house('3')),
+  feature('Point', [29.025, 40.985], { highway: 'bus_stop', name: 'Durak' }),
+  { type: 'Feature', geometry: null, properties: null },
+  road('Örnek Caddesi', [29.022, 40.982], [29.038, 40.982]),
+  road('Örnek Sokağı', [29.024, 40.985], [29.026, 40.985]),
+  road('Dr. Sınır Bey Sokağı', [29.03, 40.984], [29.03, 40.986]),
+  road('Ada Sokağı', [29.0215, 40.9885], [29.0225, 40.9885]),
+  road('Uzak Sokak', [32, 39], [32.001, 39]),
+  ...BOUNDARIES,
+];
+
+const asCollection = (features) => JSON.stringify({ features, type: 'FeatureCollection' }, null, 1);
+const asLines = (features, start = '\x1E') =>
+  features.map((each) => `${start}${JSON.stringify(each)}\n`).join('');
+
+function load(content, say = () => undefined) {
+  const path = join(server.services.settings.DATA_DIR, 'map.geojson');
+  writeFileSync(path, content);
+  return importMap(db, path, say);
+}
+const gazetteer = async () =>
+  (await db.selectFrom('gazetteer').selectAll().execute()).map((row) => JSON.stringify(row)).sort();
+const best = async (q) => (await server.visitor.call('geocode', { q })).items[0];
+
+test('an import shows progress, and reports what it could not match', async () => {
+  const progress = [];
+  expect(await load(asLines(FEATURES), (line) => progress.push(line))).toEqual([
+    { what: 'county', total: 1, unmatched: 0, examples: [] },
+    { what: 'neighbourhood', total: 3, unmatched: 1, examples: ['Uydurma Mahallesi'] },
+    { what: 'road', total: 5, unmatched: 1, examples: ['Uzak Sokak'] },
+    { what: 'house number', total: 4, unmatched: 1, examples: [] },
+  ]);
+  expect(progress).toContain('Reading the file: 100%');
+});
+
+test.each([
+  ['ornek sk no:12/3', 'Örnek Sokak 12, Caferağa', { precision: 'address', lon: 29.0241 }],
+  [
+    'ornek sk 16 moda',
+    'Örnek Sk. 16, Caferağa',
+    { precision: 'address', lat: 40.9855, lon: 29.0255 },
+  ],
+  ['ornek sk 120', 'Örnek Sokağı, Caferağa', { precision: 'street', lat: 40.985, lon: 29.025 }],
+  ['osmanaga mh ornek cd', 'Örnek Caddesi, Osmanağa', { lon: expect.closeTo(29.034, 3) }],
+  ['dr sinir bey sk caferaga', 'Dr. Sınır Bey Sokağı, Caferağa', { lon: 29.03 }],
+  ['sinirbey sk osmanaga', 'Dr. Sınır Bey Sokağı, Osmanağa', { lon: 29.03 }],
+  ['ada sk kadikoy', 'Ada Sokağı', { precision: 'street', suburb: null }],
+  ['ada sk, erenkoy, kadikoy', 'Ada Sokağı', { precision: 'street', suburb: null }],
+  [
+    'bilinmeyen sk osmanaga kadikoy',
+    'Osmanağa',
+    { precision: 'neighbourhood', lon: expect.closeTo(29.035, 5) },
+  ],
+])('%s is then %s', async (q, start, fields) => {
+  expect(await best(q)).toMatchObject({ formatted: `${start}, Kadıköy, İstanbul`, ...fields });
+});
+
+test('the imported map is trusted over a pin', async () => {
+  await server.addPlace({ addressText: 'Örnek Sk. No:12', lon: 29.09 });
+  expect(await best('Örnek Sk. 12')).toMatchObject({ lon: 29.0241 });
+});
+
+test.each([
+  ['a FeatureCollection', asCollection(FEATURES)],
+  ['plain lines from Windows', `\uFEFF${asLines(FEATURES, '').replaceAll('\n', '\r\n').trim()}`],
+])('the same map as %s changes nothing', async (_form, content) => {
+  const before = await gazetteer();
+  await load(content);
+  expect(await gazetteer()).toEqual(before);
+});
+
+test.each([
+  ['cut short', asCollection(BOUNDARIES).slice(0, -2), /Could not read/],
+  ['with half a line', asLines(BOUNDARIES).slice(0, -9), /near feature 4/],
+  [
+    'in metres',
+    asLines([...BOUNDARIES, road('A Sk.', [3e6, 5e6], [3e6, 6e6])]),
+    /longitude and latitude/,
+  ],
+  ['in another encoding', Buffer.from(asLines(BOUNDARIES), 'latin1'), /UTF-8/],
+  ['of other JSON', '{"elements":[]}', /not a GeoJSON feature/],
+  ['that is empty', '', /no boundary/],
+])('a file %s is refused and changes nothing', async (_fault, content, message) => {
+  const before = await gazetteer();
+  await expect(load(content)).rejects.toThrow(message);
+  expect(await gazetteer()).toEqual(before);
+});
+
+test('a later map replaces the districts that it covers, and no others', async () => {
+  const bolu = [
+    boundary('6', 'Bolu Merkez', ring(31.5, 40.6, 31.7, 40.8)),
+    road('Çam Sokağı', [31.6, 40.7], [31.601, 40.7]),
+  ];
+  await load(
+    asLines([...bolu, BOUNDARIES[1], road('Yeni Sokak', [29.034, 40.985], [29.036, 40.985])]),
+  );
+  expect(await best('cam sk')).toMatchObject({ city: 'Bolu', county: 'Merkez' });
+  expect(await best('yeni sk')).toMatchObject({ suburb: 'Osmanağa', precision: 'street' });
+  expect(await best('ornek cd osmanaga kadikoy')).toMatchObject({ precision: 'neighbourhood' });
+  expect(await best('ornek cd caferaga')).toMatchObject({ precision: 'street', lat: 40.982 });
+});
