@@ -5,8 +5,10 @@ import { openServices } from '../../server/src/infra/services';
 import { readSettings } from '../../server/src/infra/settings';
 import { addAds } from './ads';
 import { addPhotos, addRenter, DEMO_RENTER } from './extras';
+import { fillQueue } from './moderation';
 import { addPlacesAndReviews } from './places';
 import { openStage } from './stage';
+import { addStreets } from './streets';
 
 // No setting that names a store is passed on, so samples can never reach real data.
 const { PORT, HOST, MAP_STYLE_URL } = process.env;
@@ -26,6 +28,8 @@ if (!existsSync(settings.DATA_DIR)) {
   const samples = await addPlacesAndReviews(stage);
   await addPhotos(stage, samples);
   await addRenter(stage, samples);
+  await addStreets(stage);
+  await fillQueue(stage, samples);
   await addAds(stage);
   await stage.stop();
   await rename(unfinished, settings.DATA_DIR);

@@ -31,7 +31,7 @@ create table reviews (
   edited_at timestamptz,
 
   -- Whether readers see the review and averages include it.
-  counted boolean not null generated always as (status = 'published' and not superseded) stored,
+  counted boolean generated always as (status = 'published' and not superseded) stored,
   newest_rank bigint generated always as (extract(epoch from published_at at time zone 'UTC') * 1000) stored,
 
   constraint reviews_key_unique unique (author_id, idempotency_key)

@@ -1,5 +1,4 @@
 import { accountJobs } from './features/accounts/jobs';
-import { geoJobs } from './features/geo/jobs';
 import { foldDistrictChanges } from './features/insights/district-tallies';
 import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
@@ -17,6 +16,6 @@ export const JOBS: Job[] = [
   ...mediaJobs,
   ...moderationJobs,
   ...mapJobs,
-  ...geoJobs,
+
   vacuumEmbedded,
 ];

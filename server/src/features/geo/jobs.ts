@@ -1,3 +1,0 @@
-import type { Job } from '../../infra/job-loop';
-
-export const geoJobs: Job[] = [];
