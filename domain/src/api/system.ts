@@ -18,7 +18,7 @@ export const systemEndpoints = {
     access: 'public',
     input: nothing,
     output: reply.object({
-      publicUrl: reply.text.nullable(),
+      appleSignIn: reply.flag,
       mapStyleUrl: reply.text.nullable(),
       contactEmail: reply.text.nullable(),
     }),

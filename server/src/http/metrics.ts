@@ -2,11 +2,12 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { HOUR, SECOND } from '@rental/domain';
 import { readQueueStates } from '../features/moderation/queues';
+import { PURGE_AFTER } from '../features/my-data/purge';
 import type { Services } from '../infra/services';
 import { before } from '../infra/time';
 
-/** A day until the purge is due, and two hours for its job to get there. */
-const PURGE_OVERDUE = 26 * HOUR;
+/** Allows the job two hours to get there. */
+const PURGE_OVERDUE = PURGE_AFTER + 2 * HOUR;
 
 function timeRequests(server: FastifyInstance, registry: Registry) {
   const durations = new Histogram({

@@ -7,7 +7,7 @@ export const getHealth: Handler<'getHealth'> = async ({ db }) => {
 };
 
 export const getConfig: Handler<'getConfig'> = ({ settings }) => ({
-  publicUrl: settings.PUBLIC_URL ?? null,
+  appleSignIn: settings.APPLE_CLIENT_ID !== undefined,
   mapStyleUrl: settings.MAP_STYLE_URL ?? null,
   contactEmail: settings.CONTACT_EMAIL ?? null,
 });

@@ -1,7 +1,10 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '@rental/domain';
+import { withLinkPreview } from '../features/places/link-preview';
 import type { Services } from '../infra/services';
 import { WEB_APP_FOLDER } from '../paths';
 import { pageHeaders } from './security-headers';
@@ -24,6 +27,15 @@ export function serveWebApp(server: FastifyInstance, services: Services, root = 
         response.setHeader('cache-control', lasting ? 'max-age=31536000, immutable' : 'no-cache');
         response.setHeader('vary', 'accept-encoding');
       },
+    });
+    scope.get<{ Params: { id: string } }>('/places/:id', async ({ params, log }, reply) => {
+      const page = await readFile(join(root, 'index.html'), 'utf8');
+      reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+      // With the database down, the app can still explain itself and show what it has kept.
+      return withLinkPreview(services, page, params.id).catch((err: unknown) => {
+        log.error({ err }, 'link preview failed');
+        return page;
+      });
     });
     scope.setNotFoundHandler(({ method, url }, reply) => {
       if ((method !== 'GET' && method !== 'HEAD') || NOT_A_SCREEN.test(url)) throw notFound();
