@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { District, PlaceType } from '@rental/domain';
+import type { District, PlaceType, QueueName } from '@rental/domain';
 
 // Features reach each other by these names, and never by import.
 
@@ -13,6 +13,7 @@ export type TabParams = {
   Map: undefined;
   Add: Partial<District & { type: PlaceType; addressText: string }> | undefined;
   Profile: undefined;
+  Queue: { tab?: QueueName } | undefined;
 };
 
 export type StackParams = {
@@ -21,6 +22,18 @@ export type StackParams = {
   WriteReview: { placeId: string };
   SignIn: undefined;
   Info: { page: InfoPage };
+  Ranking: { city: string; county: string; type?: PlaceType };
+  Shortlist: undefined;
+  Compare: { ids: string };
+  Report: { id: string };
+  Notice: { reviewId?: string; placeId?: string } | undefined;
+  MyReview: { placeId: string };
+  Appeal: { placeId: string };
+  Inbox: undefined;
+  ModerateReview: { id: string };
+  ModeratePlace: { id: string };
+  CorrectPlace: { id: string };
+  Suspensions: undefined;
   NotFound: undefined;
 };
 

@@ -8,15 +8,18 @@ import type { ReviewStatus } from '@rental/domain';
 import type { Glyph } from '../ui/icon';
 import { Tag, type Tone } from '../ui/notice';
 
-const LOOKS: Record<ReviewStatus, { icon: Glyph; tone: Tone }> = {
+type Status = ReviewStatus | 'superseded';
+
+const LOOKS: Record<Status, { icon: Glyph; tone: Tone }> = {
   pending: { icon: Clock, tone: 'neutral' },
   published: { icon: CircleCheck, tone: 'accent' },
   hidden: { icon: EyeOff, tone: 'warning' },
   appealed: { icon: Scale, tone: 'warning' },
   removed: { icon: Ban, tone: 'danger' },
+  superseded: { icon: EyeOff, tone: 'neutral' },
 };
 
-export function StatusTag({ status }: { status: ReviewStatus }) {
+export function StatusTag({ status }: { status: Status }) {
   const { t } = useTranslation();
   return <Tag {...LOOKS[status]}>{t(`profile.statuses.${status}`)}</Tag>;
 }

@@ -13,7 +13,28 @@ export const profile = texts(
       hidden: 'Hidden',
       appealed: 'Appealed',
       removed: 'Removed',
+      superseded: 'Not counted',
     },
+    myReview: 'My review',
+    standsNow: 'Where it stands now',
+    gone: 'No review of yours here',
+    goneBody: 'It may have been deleted. Profile lists all of your reviews.',
+    reason: 'Reason: {{reason}}',
+    situations: {
+      hidden: 'Readers cannot see it until a moderator has checked it. You can edit it meanwhile.',
+      removed: 'A moderator removed it. You can appeal, and correct it first if you wish.',
+      appealed: 'Your appeal is waiting for a moderator. We will tell you the decision.',
+      final: 'Your appeal was denied, so the removal is final.',
+      superseded:
+        'Two places that you reviewed were merged, and your other review counts. Only you can see this one.',
+    },
+    placeWithdrawn:
+      'A moderator withdrew the place, so readers cannot see this review. Reason: {{reason}}',
+    photoTakenDown: 'A moderator took down a photo. Reason: {{reason}}',
+    suspended:
+      'Your account is suspended from writing. You can still read, appeal and delete; to object, see Contact. Reason: {{reason}}',
+    blockedForGood: 'You will never be able to review this place again.',
+    blockedForDays: 'You will not be able to review this place for {{days}} days.',
     deleteTitle: 'Delete this review?',
     deleteBody: 'Its text, files and votes are erased for good.',
     deleteAction: 'Delete review',
@@ -39,7 +60,28 @@ export const profile = texts(
       hidden: 'Gizlendi',
       appealed: 'İtiraz edildi',
       removed: 'Kaldırıldı',
+      superseded: 'Sayılmıyor',
     },
+    myReview: 'Yorumum',
+    standsNow: 'Son durum',
+    gone: 'Burada bir yorumunuz yok',
+    goneBody: 'Silinmiş olabilir. Tüm yorumlarınızı Profil’de bulabilirsiniz.',
+    reason: 'Gerekçe: {{reason}}',
+    situations: {
+      hidden:
+        'Bir moderatör inceleyene kadar okuyanlara gösterilmez. Bu sırada düzenleyebilirsiniz.',
+      removed: 'Bir moderatör kaldırdı. İtiraz edebilir, isterseniz önce yorumu düzeltebilirsiniz.',
+      appealed: 'İtirazınız incelenmeyi bekliyor. Sonucu size bildireceğiz.',
+      final: 'İtirazınız reddedildi; kaldırma kararı kesinleşti.',
+      superseded:
+        'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bunu yalnızca siz görüyorsunuz.',
+    },
+    placeWithdrawn: 'Bu yer yayından kaldırıldığı için yorumunuz görünmüyor. Gerekçe: {{reason}}',
+    photoTakenDown: 'Bir fotoğraf moderatör tarafından kaldırıldı. Gerekçe: {{reason}}',
+    suspended:
+      'Hesabınızın yazma yetkisi askıya alındı. Yorumları okuyabilir, itiraz edebilir, yorumlarınızı silebilirsiniz. Bize İletişim sayfasından ulaşabilirsiniz. Gerekçe: {{reason}}',
+    blockedForGood: 'Bu yere bir daha yorum yazamazsınız.',
+    blockedForDays: 'Bu yere {{days}} gün boyunca yorum yazamazsınız.',
     deleteTitle: 'Yorum silinsin mi?',
     deleteBody: 'Yorumun metni, dosyaları ve oyları kalıcı olarak silinir.',
     deleteAction: 'Yorumu sil',
@@ -52,5 +94,24 @@ export const profile = texts(
     language: 'Dil',
     deviceLanguage: 'Cihaz dili',
     signOut: 'Çıkış yap',
+  },
+);
+
+export const appeal = texts(
+  {
+    title: 'Appeal',
+    editFirst: 'Edit the review first',
+    text: 'Why should it be published again?',
+    hint: 'At least {{min}} characters. If the appeal is denied, the removal is final.',
+    send: 'Send appeal',
+    sent: 'Your appeal is sent. We will tell you the decision.',
+  },
+  {
+    title: 'İtiraz et',
+    editFirst: 'Önce yorumu düzenle',
+    text: 'Yorum neden yeniden yayımlanmalı?',
+    hint: 'En az {{min}} karakter yazın. İtiraz reddedilirse karar kesinleşir.',
+    send: 'İtirazı gönder',
+    sent: 'İtirazınız iletildi. Sonucu size bildireceğiz.',
   },
 );

@@ -1,6 +1,7 @@
+import type { ReasonCode } from '@rental/domain';
 import { texts } from './texts';
 
-export const reasons = texts(
+export const reasons = texts<Record<ReasonCode, string>>(
   {
     being_checked: 'A moderator is checking it.',
     personal_data: 'It reveals someone’s personal data.',

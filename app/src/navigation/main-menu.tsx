@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnread } from '../data/inbox';
 import { session } from '../data/session';
 import type { TabParams } from '../routes';
 import { Icon } from '../ui/icon';
@@ -33,9 +34,24 @@ const useStyles = themed((colors) => ({
   },
   icon: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   current: { backgroundColor: colors.softAccent },
+  dot: {
+    position: 'absolute',
+    top: SPACE.xs,
+    right: SPACE.m,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.danger,
+  },
 }));
 
-function MenuItem({ name, current, rail }: { name: TabName; current: boolean; rail?: boolean }) {
+interface ItemProps {
+  name: TabName;
+  current: boolean;
+  hasNews: boolean;
+  rail?: boolean;
+}
+
+function MenuItem({ name, current, hasNews, rail }: ItemProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const link = useLinkProps({
@@ -49,11 +65,13 @@ function MenuItem({ name, current, rail }: { name: TabName; current: boolean; ra
       {...link}
       label={label}
       aria-current={current ? 'page' : undefined}
+      accessibilityHint={hasNews ? t('inbox.unread') : undefined}
       accessibilityState={{ selected: current }}
       style={rail ? [styles.railItem, current && styles.current] : styles.barItem}
     >
       <View style={[styles.icon, current && styles.current]}>
         <Icon glyph={TABS[name].icon} size={22} color={color} />
+        {hasNews && <View style={styles.dot} />}
       </View>
       <Text variant={rail ? 'cardTitle' : 'caption'} color={color} maxFontSizeMultiplier={1.5}>
         {label}
@@ -73,6 +91,7 @@ export const MainMenu = observer(function MainMenu({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const unread = useUnread();
   return (
     <View
       role="navigation"
@@ -88,7 +107,13 @@ export const MainMenu = observer(function MainMenu({
         </Text>
       )}
       {visibleTabs().map((name) => (
-        <MenuItem key={name} name={name} current={name === current} rail={rail} />
+        <MenuItem
+          key={name}
+          name={name}
+          current={name === current}
+          hasNews={name === 'Profile' && unread.length > 0}
+          rail={rail}
+        />
       ))}
     </View>
   );

@@ -13,6 +13,7 @@ import { session } from '../data/session';
 import type { StackParams } from '../routes';
 import { useIsDark, useIsWide } from '../ui/theme';
 import { DARK, LIGHT, type Colors } from '../ui/tokens';
+import { AccountWatcher } from './account-watcher';
 import { Header } from './header';
 import { links } from './links';
 import { MainMenu } from './main-menu';
@@ -81,6 +82,7 @@ export function Navigation() {
           ))}
         </Stack.Navigator>
       </View>
+      <AccountWatcher />
     </NavigationContainer>
   );
 }

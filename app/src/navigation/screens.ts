@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { lazy, type ComponentType } from 'react';
 import { NotFoundScreen } from '../components/not-found-screen';
@@ -10,9 +11,13 @@ import { SearchScreen } from '../features/search/search-screen';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '../routes';
 import type { Glyph } from '../ui/icon';
 import type * as Later from './later-screens';
+import type * as ForModerators from './moderator-screens';
 
 const later = <Name extends keyof typeof Later>(name: Name) =>
   lazy(async () => ({ default: (await import('./later-screens'))[name] }));
+
+const forModerators = <Name extends keyof typeof ForModerators>(name: Name) =>
+  lazy(async () => ({ default: (await import('./moderator-screens'))[name] }));
 
 interface Entry<Props> {
   path: string;
@@ -26,6 +31,12 @@ export const TABS: {
   Map: { path: 'map', icon: MapIcon, component: later('MapScreen') },
   Add: { path: 'add', icon: CirclePlus, component: later('AddPlaceScreen') },
   Profile: { path: 'profile', icon: UserRound, component: later('ProfileScreen') },
+  Queue: {
+    path: 'queue',
+    icon: ShieldCheck,
+    component: forModerators('QueueScreen'),
+    moderatorsOnly: true,
+  },
 };
 
 export const SCREENS: {
@@ -39,5 +50,53 @@ export const SCREENS: {
   },
   SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen') },
   Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen') },
+  Ranking: {
+    path: 'districts/:city/:county',
+    title: 'insights.district.ranking',
+    component: later('RankingScreen'),
+  },
+  Shortlist: {
+    path: 'shortlist',
+    title: 'insights.shortlist.title',
+    component: later('ShortlistScreen'),
+  },
+  Compare: {
+    path: 'compare/:ids',
+    title: 'insights.shortlist.compare',
+    component: later('CompareScreen'),
+  },
+  Report: { path: 'reviews/:id/report', title: 'report.title', component: later('ReportScreen') },
+  Notice: { path: 'notice', title: 'community.notice', component: later('NoticeScreen') },
+  MyReview: {
+    path: 'places/:placeId/my-review',
+    title: 'profile.myReview',
+    component: later('MyReviewScreen'),
+  },
+  Appeal: {
+    path: 'places/:placeId/appeal',
+    title: 'appeal.title',
+    component: later('AppealScreen'),
+  },
+  Inbox: { path: 'notifications', title: 'inbox.title', component: later('InboxScreen') },
+  ModerateReview: {
+    path: 'moderation/reviews/:id',
+    title: 'community.moderateReview',
+    component: forModerators('ModerateReviewScreen'),
+  },
+  ModeratePlace: {
+    path: 'moderation/places/:id',
+    title: 'community.moderatePlace',
+    component: forModerators('ModeratePlaceScreen'),
+  },
+  CorrectPlace: {
+    path: 'moderation/places/:id/correct',
+    title: 'community.correctPlace',
+    component: forModerators('CorrectPlaceScreen'),
+  },
+  Suspensions: {
+    path: 'moderation/suspensions',
+    title: 'community.suspensions',
+    component: forModerators('SuspensionsScreen'),
+  },
   NotFound: { path: '*', title: 'common.appName', component: NotFoundScreen },
 };

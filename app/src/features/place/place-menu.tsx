@@ -1,5 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
 import type { PlaceCard } from '@rental/domain';
+import { session } from '../../data/session';
+import { MoreMenu } from './more-menu';
 
-export function PlaceMenu(_props: { place: PlaceCard }) {
-  return null;
-}
+export const PlaceMenu = observer(function PlaceMenu({ place: { id } }: { place: PlaceCard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MoreMenu
+      label={t('community.placeMenu')}
+      entries={[
+        {
+          icon: Info,
+          label: t('info.pages.scores'),
+          onPress: () => navigation.navigate('Info', { page: 'scores' }),
+        },
+        {
+          icon: Scale,
+          label: t('community.notice'),
+          value: t('community.noticeAbout'),
+          onPress: () => navigation.navigate('Notice', { placeId: id }),
+        },
+        session.user?.role === 'moderator' && {
+          icon: ShieldCheck,
+          label: t('community.moderatePlace'),
+          onPress: () => navigation.navigate('ModeratePlace', { id }),
+        },
+      ]}
+    />
+  );
+});

@@ -1,11 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '@rental/domain';
 import { PhotoStrip } from '../../components/photo-strip';
 import { ReviewCard } from '../../components/review-card';
+import { useAction } from '../../components/use-action';
+import { call } from '../../data/call';
+import { useApi } from '../../data/queries';
+import { refetch } from '../../data/query-client';
+import { session } from '../../data/session';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { HelpfulButton } from './helpful-button';
+import { ReviewMenu } from './review-menu';
 
-export function PlaceReview({ review }: { review: PublicReview }) {
+function HiddenReview({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const show = useAction(async () => {
+    await call('unhideReviewer', { id });
+    await refetch('getMyMarks');
+  });
+  return (
+    <Card>
+      <Row wrap spread>
+        <Text color="muted">{t('community.hidden')}</Text>
+        <Button kind="plain" label={t('community.unhide')} busy={show.busy} onPress={show.run} />
+      </Row>
+    </Card>
+  );
+}
+
+export const PlaceReview = observer(function PlaceReview({ review }: { review: PublicReview }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, placeId } = review;
+  const marks = useApi('getMyMarks', { id: placeId }, { enabled: session.user !== null }).data;
+  if (marks?.hidden.includes(id)) return <HiddenReview id={id} />;
+
+  const own = marks?.ownReviewId === id;
+  const reported = marks?.reported.includes(id);
   return (
     <ReviewCard review={review}>
       <PhotoStrip photos={review.photos} />
+      {/* Keyed, because a list reuses this card for other reviews. */}
+      <Row key={id} top gap="none">
+        <Row fill wrap style={{ rowGap: 0 }}>
+          <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} own={own} />
+          {own ? (
+            <Text variant="label" color="accent">
+              {t('community.yours')}
+            </Text>
+          ) : (
+            <Button
+              kind="quiet"
+              icon={Flag}
+              label={t(reported ? 'community.reported' : 'community.report')}
+              disabled={reported}
+              onPress={() => session.whenSignedIn(() => navigation.navigate('Report', { id }))}
+            />
+          )}
+        </Row>
+        {!own && <ReviewMenu id={id} />}
+      </Row>
     </ReviewCard>
   );
-}
+});

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { districtLabel, placeTitle, type OwnReview } from '@rental/domain';
+import {
+  BLOCK_DAYS_AFTER_DELETING,
+  canAppeal,
+  districtLabel,
+  placeTitle,
+  type OwnReview,
+} from '@rental/domain';
 import { ProofStatus } from '../../components/proof-status';
 import { StatusTag } from '../../components/status-tag';
 import { useAction } from '../../components/use-action';
@@ -17,16 +24,26 @@ import { MenuRow } from '../../ui/list-row';
 import { StarRow } from '../../ui/stars';
 import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toast';
+import { PublishEarly } from './publish-early';
+import { ReviewStanding } from './review-standing';
 
 export function OwnReviewCard({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, place } = review;
 
+  function deletionWarning() {
+    const days = BLOCK_DAYS_AFTER_DELETING[review.status];
+    if (days === 0) return t('profile.deleteBody');
+    const block =
+      days === Infinity ? t('profile.blockedForGood') : t('profile.blockedForDays', { days });
+    return `${t('profile.deleteBody')} ${block}`;
+  }
+
   const remove = useAction(async () => {
     const question = {
       title: t('profile.deleteTitle'),
-      body: t('profile.deleteBody'),
+      body: deletionWarning(),
       yes: t('profile.deleteAction'),
     };
     if (!(await confirm({ ...question, risky: true }))) return;
@@ -38,7 +55,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
   return (
     <Card role="article" gap="s">
       <Row wrap spread>
-        <StatusTag status={review.status} />
+        <StatusTag status={review.superseded ? 'superseded' : review.status} />
         <StarRow label={t('ratings.overall.name')} value={review.overall} />
       </Row>
       <Heading level={3}>{review.title}</Heading>
@@ -48,14 +65,26 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         value={districtLabel(place)}
         onPress={() => navigation.navigate('Place', { id: place.id })}
       />
+      <ReviewStanding review={review} />
+      {review.status === 'pending' && <PublishEarly review={review} />}
       <ProofStatus review={review} />
       <Row wrap>
-        <Button
-          kind="plain"
-          icon={Pencil}
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('WriteReview', { placeId: place.id })}
-        />
+        {canAppeal(review) && (
+          <Button
+            kind="plain"
+            icon={Scale}
+            label={t('appeal.title')}
+            onPress={() => navigation.navigate('Appeal', { placeId: place.id })}
+          />
+        )}
+        {!review.superseded && (
+          <Button
+            kind="plain"
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('WriteReview', { placeId: place.id })}
+          />
+        )}
         <Button
           kind="quiet"
           icon={Trash}

@@ -1,3 +1,5 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -5,24 +7,51 @@ import { InfoMenu } from '../../components/info-menu';
 import { SignInPrompt } from '../../components/sign-in-prompt';
 import { signOut } from '../../data/call';
 import { session } from '../../data/session';
-import { Button } from '../../ui/button';
+import type { TabProps } from '../../routes';
+import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { MenuRow } from '../../ui/list-row';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { DisplayNameSetting } from './display-name-setting';
 import { DraftList } from './draft-list';
 import { LanguageSetting } from './language-setting';
 import { MyReviews } from './my-reviews';
+import { NotificationSetting } from './notification-setting';
+import { SuspensionNotice } from './review-standing';
+import { UnreadNews } from './unread-news';
 
-export const ProfileScreen = observer(function ProfileScreen() {
+export const ProfileScreen = observer(function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const { t } = useTranslation();
   const { user } = session;
   return (
     <ScrollScreen>
-      <PageTitle title={t('common.tabs.Profile')} />
+      <Row spread>
+        <PageTitle title={t('common.tabs.Profile')} />
+        {user && (
+          <IconButton
+            label={t('inbox.title')}
+            icon={Bell}
+            onPress={() => navigation.navigate('Inbox')}
+          />
+        )}
+      </Row>
+      {user?.suspended && <SuspensionNotice />}
+      {user && <UnreadNews />}
+      {user && (
+        <Card>
+          <MenuRow
+            icon={Bookmark}
+            label={t('insights.shortlist.title')}
+            onPress={() => navigation.navigate('Shortlist')}
+          />
+        </Card>
+      )}
       {user && <DraftList />}
       {user ? <MyReviews key={user.id} /> : <SignInPrompt reason={t('profile.signIn')} />}
       <Card title={t('profile.settings')} gap="s">
         {user && <DisplayNameSetting user={user} />}
+        {user && <NotificationSetting />}
         <LanguageSetting />
       </Card>
       <InfoMenu />

@@ -10,7 +10,7 @@ export const privacy = texts<Page>(
         points: [
           'Your ratings, text, photos, rent, quick facts, the years of your tenancy, the day you published, and your display name. That name is “Tenant” until you change it.',
           'There are no public profiles. Only a name that you choose can link two of your reviews.',
-          'An owner may still guess who wrote a review. With “Publish later”, nobody sees it before the month that you pick.',
+          'An owner may still guess who wrote a review. If you choose to publish later, nobody sees it before the month that you pick.',
         ],
       },
       {
@@ -57,7 +57,7 @@ export const privacy = texts<Page>(
         points: [
           'Puanlarınızı, metninizi, fotoğraflarınızı, kirayı, kısa bilgileri, kiracı olduğunuz yılları, yayın gününü ve görünen adınızı. Siz değiştirmedikçe bu ad “Kiracı”dır.',
           'Herkese açık profil yoktur. İki yorumunuzu yalnızca kendi seçtiğiniz ad birbirine bağlayabilir.',
-          'Mülk sahibi yine de yorumu kimin yazdığını tahmin edebilir. “Daha sonra yayımla” ile yorumunuzu seçtiğiniz aya kadar kimse görmez.',
+          'Mülk sahibi yine de yorumu kimin yazdığını tahmin edebilir. Yayını ertelerseniz yorumunuzu seçtiğiniz aya kadar kimse görmez.',
         ],
       },
       {

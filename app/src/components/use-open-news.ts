@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { InboxItem } from '@rental/domain';
+
+export type NewsTarget = Pick<InboxItem, 'type' | 'placeId'>;
+
+/** Goes to what a notification is about. */
+export function useOpenNews() {
+  const navigation = useNavigation();
+  return useCallback(
+    ({ type, placeId }: NewsTarget) => {
+      if (type === 'saved_place_reviewed') navigation.navigate('Place', { id: placeId });
+      else navigation.navigate('MyReview', { placeId });
+    },
+    [navigation],
+  );
+}

@@ -1,0 +1,85 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Loaded } from '../../../components/loaded';
+import { failedWith } from '../../../data/failure';
+import { Button } from '../../../ui/button';
+import { Column, Stack } from '../../../ui/layout';
+import { EmptyState } from '../../../ui/states';
+import { themed, useIsWide } from '../../../ui/theme';
+import { SPACE } from '../../../ui/tokens';
+import { useTexts } from '../use-texts';
+import { DecisionBar } from './decision-bar';
+import { NoteField } from './note-field';
+import { ReasonSheet } from './reason-sheet';
+import type { Decision, Desk } from './use-desk';
+
+export interface CaseProps {
+  id: string;
+  /** Scrolls with the case. */
+  header?: ReactNode;
+  /** Brings up a queue's next item. */
+  onNext?: () => void;
+}
+
+interface Props<Case> extends Omit<CaseProps, 'id'> {
+  query: UseQueryResult<Case>;
+  desk: Desk;
+  decisionsOn: (loaded: Case) => Decision[];
+  children: (loaded: Case) => ReactNode;
+}
+
+const useStyles = themed((colors) => ({
+  content: { paddingVertical: SPACE.l },
+  column: { maxWidth: 1100 },
+  bar: {
+    paddingVertical: SPACE.s,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));
+
+/** A review's or place's case, scrolling above the buttons that decide it. */
+export function CaseFrame<Case>({
+  query,
+  desk,
+  decisionsOn,
+  header,
+  onNext,
+  children,
+}: Props<Case>) {
+  const t = useTexts();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const gone = failedWith(query.error, 'not_found');
+  const loaded = gone ? undefined : query.data;
+  const decisions = loaded ? decisionsOn(loaded) : [];
+
+  return (
+    <Stack fill gap="none">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Column style={styles.column}>
+          {header}
+          {gone ? (
+            <EmptyState icon={Trash} title={t('review.gone')} body={t('review.goneBody')}>
+              {onNext && <Button label={t('queue.next')} onPress={onNext} />}
+            </EmptyState>
+          ) : (
+            <Loaded query={query}>{children}</Loaded>
+          )}
+          {!wide && decisions.length > 0 && <NoteField {...desk} />}
+        </Column>
+      </ScrollView>
+      {loaded && (decisions.length > 0 || onNext || desk.meanwhile) && (
+        <View style={styles.bar}>
+          <Column gap="s" style={styles.column}>
+            <DecisionBar desk={desk} decisions={decisions} onNext={onNext} />
+          </Column>
+        </View>
+      )}
+      {desk.asking && <ReasonSheet desk={desk} decision={desk.asking} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import type { HistoryEntry } from '@rental/domain';
+import type { ModeratorAction } from '../../../i18n/moderation/actions';
+import { Button } from '../../../ui/button';
+import { Cell, Row, Stack } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { useIsWide } from '../../../ui/theme';
+import { useTexts } from '../use-texts';
+import { NoteField } from './note-field';
+import type { Decision, Desk } from './use-desk';
+
+const KINDS: Partial<Record<ModeratorAction, 'secondary' | 'danger'>> = {
+  hide: 'secondary',
+  dismiss_notices: 'secondary',
+  uphold: 'danger',
+  deny: 'danger',
+  reject_proof: 'danger',
+};
+
+const DOUBLE_TAP_MS = 400;
+
+/** False at first, so that the second half of a double tap cannot decide the next item. */
+function useSettled() {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
+
+function Meanwhile({ entries }: { entries: HistoryEntry[] }) {
+  const t = useTexts();
+  const events = entries.map(({ action }) => t(`log.${action}`)).reverse();
+  // A new report is the one change that the history does not hold.
+  return (
+    <Stack role="alert">
+      <Notice tone="warning">
+        {t('desk.stale', { events: events.join(', ') || t('desk.changed') })}
+      </Notice>
+    </Stack>
+  );
+}
+
+interface Props {
+  desk: Desk;
+  decisions: Decision[];
+  onNext?: () => void;
+}
+
+export function DecisionBar({ desk, decisions, onNext }: Props) {
+  const t = useTexts();
+  const wide = useIsWide();
+  const settled = useSettled();
+  return (
+    <>
+      {desk.meanwhile && <Meanwhile entries={desk.meanwhile} />}
+      <Row wrap style={{ alignItems: 'flex-end' }}>
+        {wide && decisions.length > 0 && (
+          <Cell min={260}>
+            <NoteField {...desk} />
+          </Cell>
+        )}
+        {decisions.map((decision) => (
+          <Stack key={decision.action} style={{ flexGrow: 1 }}>
+            <Button
+              kind={KINDS[decision.action]}
+              label={t(`actions.${decision.action}`)}
+              disabled={!settled || desk.busy}
+              onPress={() => desk.begin({ ...decision, afterwards: onNext })}
+            />
+          </Stack>
+        ))}
+        {onNext && decisions.length === 0 && (
+          <Stack fill>
+            <Button label={t('queue.next')} disabled={desk.busy} onPress={onNext} />
+          </Stack>
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { TextField } from '../../../ui/field';
+import { useTexts } from '../use-texts';
+
+export function NoteField({ note, setNote }: { note: string; setNote: (note: string) => void }) {
+  const t = useTexts();
+  return <TextField label={t('desk.note')} value={note} onChangeText={setNote} />;
+}

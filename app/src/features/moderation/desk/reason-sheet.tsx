@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { readyReasonsFor, type ReasonCode } from '@rental/domain';
+import { PhotoFrame, thumbnailOf } from '../../../components/photo-frame';
+import { reasonText } from '../../../components/reason-text';
+import { Button } from '../../../ui/button';
+import { Field, TextField } from '../../../ui/field';
+import { Stack } from '../../../ui/layout';
+import { OptionRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
+import { Sheet } from '../../../ui/sheet';
+import { useTexts } from '../use-texts';
+import { NoteField } from './note-field';
+import type { Decision, Desk } from './use-desk';
+
+export function ReasonSheet({ desk, decision }: { desk: Desk; decision: Decision }) {
+  const t = useTexts();
+  const { action, likelyReason, photo } = decision;
+  const codes = readyReasonsFor(action);
+  const [chosen, setChosen] = useState<ReasonCode | 'own' | undefined>(
+    codes.find((code) => code === likelyReason),
+  );
+  const [ownWords, setOwnWords] = useState('');
+  const reason = chosen === 'own' ? ownWords.trim() : (chosen ?? '');
+
+  return (
+    <Sheet title={t(`actions.${action}`)} onClose={desk.cancel}>
+      {photo && <PhotoFrame picture={thumbnailOf(photo)} size={120} />}
+      <Field label={t('desk.reason')} hint={t('desk.reasonHint')}>
+        <Stack role="radiogroup" aria-label={t('desk.reason')} gap="none">
+          {[...codes, 'own' as const].map((code) => (
+            <OptionRow
+              key={code}
+              label={code === 'own' ? t('desk.ownWords') : reasonText(code)}
+              selected={code === chosen}
+              onPress={() => setChosen(code)}
+            />
+          ))}
+        </Stack>
+      </Field>
+      {chosen === 'own' && (
+        <TextField
+          label={t('desk.yourReason')}
+          value={ownWords}
+          onChangeText={setOwnWords}
+          multiline
+          autoFocus
+        />
+      )}
+      <NoteField {...desk} />
+      {(action === 'deny' || action === 'take_down_photo') && (
+        <Notice tone="warning">{t('desk.forGood')}</Notice>
+      )}
+      <Button
+        label={t(`actions.${action}`)}
+        disabled={!reason}
+        busy={desk.busy}
+        onPress={() => desk.confirm(decision, reason)}
+      />
+    </Sheet>
+  );
+}

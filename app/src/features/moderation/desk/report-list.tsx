@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import type { ModeratorReport } from '@rental/domain';
+import { formatAgo } from '../../../i18n/format-time';
+import { Card } from '../../../ui/card';
+import { Row, Stack } from '../../../ui/layout';
+import { Tag } from '../../../ui/notice';
+import { Text } from '../../../ui/text';
+import { themed } from '../../../ui/theme';
+import { SPACE } from '../../../ui/tokens';
+import { useTexts } from '../use-texts';
+
+interface Props {
+  title: string;
+  reports: ModeratorReport[];
+  /** Of the text as it now reads. */
+  revision?: number;
+  /** What can be done about a report's sender. */
+  actionOn?: (report: ModeratorReport) => ReactNode;
+}
+
+const useStyles = themed((colors) => ({
+  report: { paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
+}));
+
+function Sender({ report: { source, reporter } }: { report: ModeratorReport }) {
+  const t = useTexts();
+  const lines = [
+    source !== 'user' && t(`review.sources.${source}`),
+    reporter && t('review.accountAge', { count: reporter.accountAgeDays }),
+    reporter && t('review.record', reporter),
+    reporter?.suspensionId && t('review.suspended'),
+  ];
+  return (
+    <Text variant="detail" color="muted">
+      {lines.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+export function ReportList({ title, reports, revision, actionOn }: Props) {
+  const t = useTexts();
+  const styles = useStyles();
+  if (reports.length === 0) return null;
+  return (
+    <Card title={title} gap="s">
+      {reports.map((report) => (
+        <Stack key={report.id} gap="xs" style={styles.report}>
+          <Row wrap>
+            <Tag tone={report.status === 'open' ? 'warning' : 'neutral'}>
+              {t(`translation:report.reasons.${report.reason}`)}
+            </Tag>
+            {report.status !== 'open' && <Tag>{t(`review.outcomes.${report.status}`)}</Tag>}
+            {report.revision !== null && report.revision !== revision && (
+              <Tag>{t('review.earlierText')}</Tag>
+            )}
+            <Text variant="caption" color="muted">
+              {formatAgo(report.createdAt)}
+            </Text>
+          </Row>
+          {report.note !== null && <Text selectable>{report.note}</Text>}
+          <Row spread>
+            <Sender report={report} />
+            {actionOn?.(report)}
+          </Row>
+        </Stack>
+      ))}
+    </Card>
+  );
+}

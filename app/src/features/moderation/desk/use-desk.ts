@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { readyReasonsFor, type HistoryEntry, type Photo } from '@rental/domain';
+import { useAction } from '../../../components/use-action';
+import { failedWith } from '../../../data/failure';
+import { refetch } from '../../../data/query-client';
+import type { ModeratorAction } from '../../../i18n/moderation/actions';
+import { toast } from '../../../ui/toast';
+import { useTexts } from '../use-texts';
+
+/** A case is read afresh when it opens, and then never changes unnoticed under a moderator's eyes. */
+export const AS_SEEN = {
+  staleTime: 0,
+  gcTime: 0,
+  refetchOnWindowFocus: false,
+  refetchOnReconnect: false,
+};
+
+export interface Decision {
+  action: ModeratorAction;
+  /** Chosen in advance, if it is one of the action's ready-made reasons. */
+  likelyReason?: string;
+  /** Shown with the question, if the decision is about one. */
+  photo?: Photo;
+  send: (words: { reason: string; note: string }) => Promise<unknown>;
+  afterwards?: () => void;
+}
+
+/** A moderator's work on one case: the note, the decision that awaits its reason, and its fate. */
+export function useDesk(history: HistoryEntry[] = []) {
+  const t = useTexts();
+  const [note, setNote] = useState('');
+  const [asking, setAsking] = useState<Decision>();
+  const [overtakenAfter, setOvertakenAfter] = useState<number>();
+
+  const perform = useAction(async ({ action, send, afterwards }: Decision, reason: string) => {
+    try {
+      await send({ reason, note });
+    } catch (error) {
+      if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
+      setAsking(undefined);
+      await refetch();
+      return setOvertakenAfter(history[0]?.id ?? 0);
+    }
+    setAsking(undefined);
+    setOvertakenAfter(undefined);
+    setNote('');
+    toast(t(`log.${action}`));
+    await refetch();
+    afterwards?.();
+  });
+
+  return {
+    note,
+    setNote,
+    asking,
+    busy: perform.busy,
+    /** What others did first, after a decision that came too late. */
+    meanwhile:
+      overtakenAfter === undefined
+        ? undefined
+        : history.filter(({ id, action }) => id > overtakenAfter && action !== 'view_proof'),
+    begin(decision: Decision) {
+      if (readyReasonsFor(decision.action).length > 0) setAsking(decision);
+      else perform.run(decision, '');
+    },
+    confirm: perform.run,
+    cancel: () => setAsking(undefined),
+  };
+}
+
+export type Desk = ReturnType<typeof useDesk>;

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import {
+  api,
+  check,
+  DISTRICT_LEVELS,
+  PLACE_TYPES,
+  type PlaceCase,
+  type Point,
+} from '@rental/domain';
+import { DistrictPickers } from '../../../components/district-pickers';
+import { Loaded } from '../../../components/loaded';
+import { Map, Pin } from '../../../components/map';
+import { fieldMessage } from '../../../components/messages';
+import { useAction } from '../../../components/use-action';
+import { useUnsentText } from '../../../components/use-unsent-text';
+import { call } from '../../../data/call';
+import { useApi } from '../../../data/queries';
+import { refetch } from '../../../data/query-client';
+import type { ScreenProps } from '../../../routes';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { ChipChoice } from '../../../ui/chip';
+import { Field, TextField } from '../../../ui/field';
+import { ScrollScreen } from '../../../ui/screen';
+import { toast } from '../../../ui/toast';
+import { RADIUS } from '../../../ui/tokens';
+import { NoteField } from '../desk/note-field';
+import { AS_SEEN } from '../desk/use-desk';
+import { useTexts } from '../use-texts';
+
+const TEXT_LABELS = { addressText: 'address', floor: 'floor', unit: 'unit' } as const;
+
+function Correction({ place }: { place: PlaceCase }) {
+  const t = useTexts();
+  // Only what was changed is sent, so that a colleague's correction of another field stands.
+  const [changes, setChanges] = useState<Partial<PlaceCase>>({});
+  const [note, setNote] = useState('');
+  const [camera] = useState({ lat: place.lat, lon: place.lon, zoom: 16 });
+  const changed = Object.keys(changes).length > 0;
+  const leave = useUnsentText(changed);
+
+  const shown = { ...place, ...changes };
+  const change = (more: Partial<PlaceCase>) => setChanges((before) => ({ ...before, ...more }));
+  const movePin = ({ lat, lon }: Point) => change({ lat, lon, approximate: false });
+
+  const input = { ...changes, id: place.id, note };
+  const { errors = [] } = check(api.correctPlace.input, input, new Date());
+  const messages = Object.fromEntries(errors.map((error) => [error.field, fieldMessage(error)]));
+  const save = useAction(async () => {
+    await call('correctPlace', input);
+    void refetch();
+    toast(t('log.correct_place'));
+    leave();
+  });
+
+  const textField = (name: keyof typeof TEXT_LABELS) => (
+    <TextField
+      label={t(`translation:addPlace.${TEXT_LABELS[name]}`)}
+      value={shown[name] ?? ''}
+      onChangeText={(text) => change({ [name]: text })}
+      error={messages[name]}
+      autoCorrect={false}
+    />
+  );
+  const pin = { key: 'pin', label: t('translation:addPlace.pin'), view: <Pin />, onMove: movePin };
+
+  return (
+    <ScrollScreen
+      footer={
+        <Button
+          label={t('translation:common.save')}
+          disabled={!changed}
+          busy={save.busy}
+          onPress={save.run}
+        />
+      }
+    >
+      <Card>
+        <ChipChoice
+          label={t('translation:common.placeType')}
+          options={PLACE_TYPES.map((value) => ({
+            value,
+            label: t(`translation:common.types.${value}`),
+          }))}
+          value={shown.type}
+          onChange={(type) => change({ type })}
+        />
+        {textField('addressText')}
+        <DistrictPickers
+          value={shown}
+          onChange={(district) =>
+            change(
+              Object.fromEntries(DISTRICT_LEVELS.map((level) => [level, district[level] ?? ''])),
+            )
+          }
+          errors={messages}
+        />
+        {textField('floor')}
+        {/* A unit that the reviewers left out is never added. */}
+        {place.unit !== null && textField('unit')}
+      </Card>
+      <Field label={pin.label} hint={t('place.pinHelp')} error={messages.lat ?? messages.lon}>
+        <Map
+          label={t('translation:place.map')}
+          camera={camera}
+          markers={[{ ...pin, lat: shown.lat, lon: shown.lon }]}
+          onPress={movePin}
+          style={{ height: 320, borderRadius: RADIUS.card }}
+        />
+      </Field>
+      <NoteField note={note} setNote={setNote} />
+    </ScrollScreen>
+  );
+}
+
+export function CorrectPlaceScreen({ route }: ScreenProps<'CorrectPlace'>) {
+  const query = useApi('getPlaceCase', { id: route.params.id }, AS_SEEN);
+  if (query.data) return <Correction place={query.data} />;
+  return (
+    <ScrollScreen>
+      <Loaded query={query}>{() => null}</Loaded>
+    </ScrollScreen>
+  );
+}

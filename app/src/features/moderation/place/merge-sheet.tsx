@@ -1,0 +1,113 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useState } from 'react';
+import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
+import { Loaded } from '../../../components/loaded';
+import { useAction } from '../../../components/use-action';
+import { call } from '../../../data/call';
+import { useApi } from '../../../data/queries';
+import { refetch } from '../../../data/query-client';
+import { i18n } from '../../../i18n';
+import { formatScore } from '../../../i18n/format';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Row, Stack } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { toast } from '../../../ui/toast';
+import { NoteField } from '../desk/note-field';
+import { AS_SEEN } from '../desk/use-desk';
+import { useTexts } from '../use-texts';
+
+const standingOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
+  [
+    i18n.t('common.reviewCount', { count: reviewCount }),
+    avgOverall !== null && i18n.t('common.outOfFive', { score: formatScore(avgOverall) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+function Side({ fate, place }: { fate: 'goes' | 'stays'; place: PlaceCard }) {
+  const t = useTexts();
+  return (
+    <Card gap="xs">
+      <Text variant="label" color={fate === 'goes' ? 'danger' : 'accent'}>
+        {t(`place.${fate}`)}
+      </Text>
+      <Text variant="cardTitle">{placeTitle(place)}</Text>
+      <Text variant="detail" color="muted">
+        {[
+          districtLabel(place),
+          t(`translation:common.types.${place.type}`),
+          standingOf(place),
+        ].join(' · ')}
+      </Text>
+    </Card>
+  );
+}
+
+export function MergeSheet({
+  onClose,
+  ...first
+}: {
+  id: string;
+  into: string;
+  onClose: () => void;
+}) {
+  const t = useTexts();
+  const [pair, setPair] = useState(first);
+  const [note, setNote] = useState('');
+  const query = useApi('previewMerge', pair, AS_SEEN);
+  const merge = useAction(async () => {
+    await call('mergePlace', { ...pair, note });
+    onClose();
+    toast(t('log.merge_place'));
+    await refetch();
+  });
+
+  return (
+    <Sheet title={t('place.preview')} onClose={onClose}>
+      <Loaded query={query}>
+        {(preview) => (
+          <>
+            <Stack gap="none">
+              <Side fate="goes" place={preview.from} />
+              <Row spread>
+                <Text variant="detail" color="muted">
+                  {t('place.away', { metres: preview.distanceMetres })}
+                </Text>
+                <Button
+                  kind="plain"
+                  icon={ArrowDownUp}
+                  label={t('place.swap')}
+                  onPress={() => setPair({ id: pair.into, into: pair.id })}
+                />
+              </Row>
+              <Side fate="stays" place={preview.into} />
+            </Stack>
+            {preview.refusal ? (
+              <Notice tone="danger">{t(`translation:errors.${preview.refusal}`)}</Notice>
+            ) : (
+              <>
+                <Stack gap="xs">
+                  <Text variant="label">{t('place.result', { result: standingOf(preview) })}</Text>
+                  <Text variant="detail">
+                    {t('place.moved', { reviews: preview.movedReviews })}
+                  </Text>
+                  {preview.supersededReviews > 0 && (
+                    <Text variant="detail">
+                      {t('place.superseded', { reviews: preview.supersededReviews })}
+                    </Text>
+                  )}
+                </Stack>
+                <NoteField note={note} setNote={setNote} />
+                <Notice tone="warning">{t('desk.forGood')}</Notice>
+                <Button label={t('place.merge')} busy={merge.busy} onPress={merge.run} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { placeTitle, type QueueItem } from '@rental/domain';
+import { EndlessList } from '../../../components/endless-list';
+import { StatusTag } from '../../../components/status-tag';
+import { formatTimeSince } from '../../../i18n/format-time';
+import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { themed } from '../../../ui/theme';
+import { RADIUS, SPACE } from '../../../ui/tokens';
+import { Touch } from '../../../ui/touch';
+import { useTexts } from '../use-texts';
+import type { Queue } from './use-queue';
+
+interface Props {
+  queue: Queue;
+  header?: ReactNode;
+  onChoose: (item: QueueItem) => void;
+}
+
+const useStyles = themed((colors) => ({
+  target: { borderRadius: RADIUS.card },
+  row: { padding: SPACE.m },
+  current: { borderColor: colors.accent, backgroundColor: colors.softAccent },
+}));
+
+export function QueueList({ queue, header, onChoose }: Props) {
+  const t = useTexts();
+  const styles = useStyles();
+
+  function row(item: QueueItem) {
+    const current = item.id === queue.current?.id;
+    const hidden = item.status === 'hidden';
+    const title = item.title ?? t('queue.aboutPlace');
+    const facts = [
+      formatTimeSince(item.waitingSince),
+      item.openReports > 0 && t('queue.reports', { count: item.openReports }),
+      item.own && t('translation:community.yours'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+    return (
+      <Touch
+        label={[
+          title,
+          hidden && t('translation:profile.statuses.hidden'),
+          placeTitle(item.place),
+          facts,
+        ]
+          .filter(Boolean)
+          .join('. ')}
+        aria-current={current}
+        accessibilityState={{ selected: current }}
+        onPress={() => onChoose(item)}
+        style={styles.target}
+      >
+        <Card gap="xs" style={[styles.row, current && styles.current]}>
+          <Row top spread>
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
+            {hidden && <StatusTag status="hidden" />}
+          </Row>
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {placeTitle(item.place)}
+          </Text>
+          <Text variant="caption">{facts}</Text>
+        </Card>
+      </Touch>
+    );
+  }
+
+  return <EndlessList pages={queue.pages} header={header} empty={null} renderItem={row} />;
+}

@@ -1,0 +1,106 @@
+import { useFocusEffect } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { QUEUES, SECOND, type QueueName } from '@rental/domain';
+import { Loaded } from '../../../components/loaded';
+import { refetch } from '../../../data/query-client';
+import type { TabProps } from '../../../routes';
+import { Button } from '../../../ui/button';
+import { Column } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { EmptyState, Skeleton } from '../../../ui/states';
+import { themed, useIsWide } from '../../../ui/theme';
+import { SPACE } from '../../../ui/tokens';
+import { PlaceCaseView } from '../place/place-case';
+import { ProofsOpen } from '../review/proof-card';
+import { ReviewCaseView } from '../review/review-case';
+import { useTexts } from '../use-texts';
+import { QueueHeader } from './queue-header';
+import { QueueList } from './queue-list';
+import { QueueTabs } from './queue-tabs';
+import { LISTS, useQueue, type Queue } from './use-queue';
+
+const useStyles = themed((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: 344, borderRightWidth: 1, borderColor: colors.divider },
+  idle: { paddingVertical: SPACE.l },
+}));
+
+const refreshQueues = () => void refetch('getQueues', ...Object.values(LISTS));
+
+/** Colleagues decide too, and new items arrive. */
+function keepQueuesFresh() {
+  refreshQueues();
+  const timer = setInterval(refreshQueues, 30 * SECOND);
+  return () => clearInterval(timer);
+}
+
+function NothingInHand({ pages }: Pick<Queue, 'pages'>) {
+  const t = useTexts();
+  return (
+    <Loaded query={pages}>
+      {(items) =>
+        items.every(({ own }) => own) ? (
+          <EmptyState icon={CircleCheck} title={t('queue.empty')} body={t('queue.emptyBody')}>
+            <Button kind="secondary" label={t('queue.checkAgain')} onPress={refreshQueues} />
+          </EmptyState>
+        ) : (
+          <Skeleton />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function Workbench({ name, tabs }: { name: QueueName; tabs: ReactNode }) {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const queue = useQueue(name);
+  const header = (
+    <>
+      <QueueHeader queue={queue} />
+      {tabs}
+    </>
+  );
+
+  function inHand() {
+    const frame = { header: !wide && header, onNext: queue.next };
+    const { id, reviewId, place } = queue.current ?? {};
+    if (reviewId) return <ReviewCaseView key={id} id={reviewId} queue={name} {...frame} />;
+    if (place) return <PlaceCaseView key={id} id={place.id} {...frame} />;
+    return (
+      <ScrollView contentContainerStyle={styles.idle}>
+        <Column>
+          {frame.header}
+          <NothingInHand pages={queue.pages} />
+        </Column>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <View style={styles.panes}>
+      {wide && (
+        <View style={styles.list}>
+          <QueueList queue={queue} header={header} onChoose={queue.choose} />
+        </View>
+      )}
+      {inHand()}
+    </View>
+  );
+}
+
+export function QueueScreen({ route, navigation }: TabProps<'Queue'>) {
+  const name = QUEUES.find((each) => each === route.params?.tab) ?? 'reports';
+  const proofsOpen = useState(false);
+  useFocusEffect(keepQueuesFresh);
+  const tabs = <QueueTabs value={name} onChange={(tab) => navigation.setParams({ tab })} />;
+  return (
+    <Screen>
+      <ProofsOpen value={proofsOpen}>
+        <Workbench key={name} name={name} tabs={tabs} />
+      </ProofsOpen>
+    </Screen>
+  );
+}

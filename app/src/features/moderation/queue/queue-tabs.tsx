@@ -1,0 +1,65 @@
+import { QUEUES, type QueueName } from '@rental/domain';
+import { useApi } from '../../../data/queries';
+import { formatNumber } from '../../../i18n/format';
+import { formatTimeSince } from '../../../i18n/format-time';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { themed } from '../../../ui/theme';
+import { RADIUS, SPACE } from '../../../ui/tokens';
+import { Touch } from '../../../ui/touch';
+import { useTexts } from '../use-texts';
+
+const useStyles = themed((colors) => ({
+  tabs: {
+    alignItems: 'stretch',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.sunken,
+  },
+  tab: {
+    flex: 1,
+    justifyContent: 'flex-start',
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.card - SPACE.xs,
+  },
+  selected: { backgroundColor: colors.accent },
+}));
+
+export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName) => void }) {
+  const t = useTexts();
+  const styles = useStyles();
+  const queues = useApi('getQueues', {}).data;
+
+  return (
+    <Row role="tablist" gap="none" style={styles.tabs}>
+      {QUEUES.map((name) => {
+        const { count, waitingSince } = queues?.[name] ?? {};
+        const title = t(`queue.names.${name}`);
+        const oldest = waitingSince && t('queue.oldest', { time: formatTimeSince(waitingSince) });
+        const waiting = count === undefined ? '–' : formatNumber(count);
+        const selected = name === props.value;
+        const color = selected ? 'onAccent' : 'text';
+        return (
+          <Touch
+            key={name}
+            role="tab"
+            label={[`${title}: ${waiting}`, oldest].filter(Boolean).join('. ')}
+            aria-selected={selected}
+            onPress={() => props.onChange(name)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text variant="label" color={color} center>
+              {title}
+            </Text>
+            <Text variant="heading" color={color} center>
+              {waiting}
+            </Text>
+            <Text variant="caption" color={selected ? 'onAccent' : 'muted'} center>
+              {oldest}
+            </Text>
+          </Touch>
+        );
+      })}
+    </Row>
+  );
+}

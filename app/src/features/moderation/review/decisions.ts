@@ -1,0 +1,53 @@
+import {
+  QUEUES,
+  type Photo,
+  type QueueName,
+  type ReviewCase,
+  type ReviewDecision,
+} from '@rental/domain';
+import { call } from '../../../data/call';
+import type { Decision } from '../desk/use-desk';
+
+const OFFERED: Record<QueueName, ReviewDecision[]> = {
+  reports: ['dismiss', 'restore', 'hide', 'uphold'],
+  appeals: ['grant', 'deny'],
+  proofs: ['accept_proof', 'reject_proof'],
+};
+
+export const decisionOn = (review: ReviewCase, action: ReviewDecision): Decision => ({
+  action,
+  likelyReason: review.removalReason ?? review.reports[0]?.reason,
+  send: (words) =>
+    call('decideReview', { id: review.id, version: review.version, action, ...words }),
+});
+
+/** The buttons of one queue, or with none named, of them all. */
+export function mainDecisions(review: ReviewCase, queue?: QueueName): Decision[] {
+  // On a hidden review, restoring also dismisses the reports.
+  const possible = review.actions.filter(
+    (action) => action !== 'dismiss' || !review.actions.includes('restore'),
+  );
+  return (queue ? [queue] : QUEUES)
+    .flatMap((name) => OFFERED[name])
+    .filter((action) => possible.includes(action))
+    .map((action) => decisionOn(review, action));
+}
+
+/** Suspends a review's author or, given a report, its sender. For a suspended one, the reverse. */
+export function toggleSuspension(
+  { suspensionId }: { suspensionId: string | null },
+  target: { reviewId: string; reportId?: string },
+): Decision {
+  if (suspensionId)
+    return { action: 'reinstate', send: () => call('reinstateAccount', { id: suspensionId }) };
+  return {
+    action: target.reportId ? 'suspend_reporter' : 'suspend_author',
+    send: (words) => call('suspendAccount', { ...target, ...words }),
+  };
+}
+
+export const takeDown = ({ id, version }: ReviewCase, photo: Photo): Decision => ({
+  action: 'take_down_photo',
+  photo,
+  send: (words) => call('takeDownPhoto', { id, version, photoId: photo.id, ...words }),
+});

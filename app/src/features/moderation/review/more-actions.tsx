@@ -1,0 +1,39 @@
+import BadgeX from 'lucide-react-native/icons/badge-x';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReviewCase } from '@rental/domain';
+import { Card } from '../../../ui/card';
+import { MenuRow } from '../../../ui/list-row';
+import type { Desk } from '../desk/use-desk';
+import { useTexts } from '../use-texts';
+import { decisionOn, takeDown, toggleSuspension } from './decisions';
+
+export function MoreActions({ review, desk }: { review: ReviewCase; desk: Desk }) {
+  const t = useTexts();
+  const suspension = toggleSuspension(review.author, { reviewId: review.id });
+  return (
+    <Card title={t('review.more')} gap="none">
+      {review.photos.map((photo, index) => (
+        <MenuRow
+          key={photo.id}
+          icon={ImageOff}
+          label={t('review.takeDown', { number: index + 1 })}
+          onPress={() => desk.begin(takeDown(review, photo))}
+        />
+      ))}
+      {review.actions.includes('revoke_badge') && (
+        <MenuRow
+          icon={BadgeX}
+          label={t('actions.revoke_badge')}
+          onPress={() => desk.begin(decisionOn(review, 'revoke_badge'))}
+        />
+      )}
+      <MenuRow
+        icon={review.author.suspensionId ? UserCheck : UserX}
+        label={t(`actions.${suspension.action}`)}
+        onPress={() => desk.begin(suspension)}
+      />
+    </Card>
+  );
+}

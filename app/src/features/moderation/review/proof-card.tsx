@@ -1,0 +1,61 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { createContext, use, useState } from 'react';
+import { districtLabel, placeTitle, type ReviewCase } from '@rental/domain';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Cell, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useTexts } from '../use-texts';
+import { ProofViewer } from './proof-viewer';
+import { tenancyPeriod } from './review-text';
+
+/**
+ * In the Proofs queue, the first proof takes a tap and the following ones open by themselves.
+ * Were the first automatic too, a file that hangs the viewer could never be rejected.
+ */
+export const ProofsOpen = createContext<[boolean, (open: boolean) => void] | null>(null);
+
+function Fact({ label, value, min }: { label: string; value: string; min: number }) {
+  return (
+    <Cell min={min}>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="cardTitle">{value}</Text>
+    </Cell>
+  );
+}
+
+export function ProofCard({ review, inQueue }: { review: ReviewCase; inQueue: boolean }) {
+  const t = useTexts();
+  const alone = useState(false);
+  const [open, setOpen] = (inQueue && use(ProofsOpen)) || alone;
+  const { place } = review;
+  return (
+    <Card title={t('proof.title')}>
+      <Row wrap top>
+        <Fact
+          min={280}
+          label={t('proof.address')}
+          value={`${placeTitle(place)}, ${districtLabel(place)}`}
+        />
+        <Fact min={180} label={t('proof.period')} value={tenancyPeriod(review)} />
+      </Row>
+      {open ? (
+        <ProofViewer reviewId={review.id} proofId={review.proof?.id} />
+      ) : (
+        <>
+          <Button
+            kind="secondary"
+            icon={FileText}
+            label={t('proof.open')}
+            onPress={() => setOpen(true)}
+          />
+          <Text variant="detail" color="muted">
+            {t('proof.private')}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,108 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ModeratorReport, QueueName, ReviewCase } from '@rental/domain';
+import { useApi } from '../../../data/queries';
+import { formatAgo } from '../../../i18n/format-time';
+import type { ScreenProps } from '../../../routes';
+import { IconButton } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { CaseFrame, type CaseProps } from '../desk/case-frame';
+import { History } from '../desk/history';
+import { ReportList } from '../desk/report-list';
+import { TwoColumns } from '../desk/two-columns';
+import { AS_SEEN, useDesk, type Desk } from '../desk/use-desk';
+import { useTexts } from '../use-texts';
+import { Changes } from './changes';
+import { mainDecisions, toggleSuspension } from './decisions';
+import { MoreActions } from './more-actions';
+import { ProofCard } from './proof-card';
+import { ReviewText } from './review-text';
+
+function Complaints({ review, desk }: { review: ReviewCase; desk: Desk }) {
+  const t = useTexts();
+
+  function suspensionButton({ id, reporter }: ModeratorReport) {
+    if (!reporter) return null;
+    const decision = toggleSuspension(reporter, { reviewId: review.id, reportId: id });
+    return (
+      <IconButton
+        label={t(`actions.${decision.action}`)}
+        icon={reporter.suspensionId ? UserCheck : UserX}
+        onPress={() => desk.begin(decision)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {review.appeals.map(({ id, text, createdAt }) => (
+        <Card key={id} title={t('review.appeal')} gap="s">
+          <Text selectable>{text}</Text>
+          <Text variant="caption" color="muted">
+            {formatAgo(createdAt)}
+          </Text>
+        </Card>
+      ))}
+      <ReportList
+        title={t('review.reports')}
+        reports={review.reports}
+        revision={review.revision}
+        actionOn={suspensionButton}
+      />
+    </>
+  );
+}
+
+/** Everything needed to decide on one review. */
+export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: QueueName }) {
+  const t = useTexts();
+  const query = useApi('getReviewCase', { id }, AS_SEEN);
+  const desk = useDesk(query.data?.history);
+  return (
+    <CaseFrame
+      {...frame}
+      query={query}
+      desk={desk}
+      decisionsOn={(review) => mainDecisions(review, queue)}
+    >
+      {(review) => {
+        const proof = review.proof && !review.own && (
+          <ProofCard key={review.proof.id} review={review} inQueue={queue === 'proofs'} />
+        );
+        return (
+          <>
+            {review.own && <Notice>{t('queue.own')}</Notice>}
+            {queue === 'proofs' && proof}
+            <TwoColumns
+              first={
+                <>
+                  <ReviewText review={review} />
+                  {review.earlierText && <Changes before={review.earlierText} after={review} />}
+                </>
+              }
+              second={
+                <>
+                  <Complaints review={review} desk={desk} />
+                  <History entries={review.history} />
+                  {!review.own && <MoreActions review={review} desk={desk} />}
+                </>
+              }
+            />
+            {queue !== 'proofs' && proof}
+          </>
+        );
+      }}
+    </CaseFrame>
+  );
+}
+
+export function ModerateReviewScreen({ route: { params } }: ScreenProps<'ModerateReview'>) {
+  return (
+    <Screen>
+      <ReviewCaseView key={params.id} id={params.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { districtLabel, placeTitle, RATING_NAMES, type ReviewCase } from '@rental/domain';
+import { factsText } from '../../../components/facts';
+import { PhotoStrip } from '../../../components/photo-strip';
+import { reasonText } from '../../../components/reason-text';
+import { StatusTag } from '../../../components/status-tag';
+import { i18n } from '../../../i18n';
+import { formatMoney, formatMonth, formatName } from '../../../i18n/format';
+import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/layout';
+import { MenuRow } from '../../../ui/list-row';
+import { Notice, Tag } from '../../../ui/notice';
+import { Heading, Text } from '../../../ui/text';
+import { useTexts } from '../use-texts';
+
+export const tenancyPeriod = ({ tenancyStart, tenancyEnd }: ReviewCase): string =>
+  `${formatMonth(tenancyStart)} – ${tenancyEnd ? formatMonth(tenancyEnd) : i18n.t('moderation:review.now')}`;
+
+/** The review in full: nothing that a reader could see is folded away. */
+export function ReviewText({ review }: { review: ReviewCase }) {
+  const t = useTexts();
+  const navigation = useNavigation();
+  const { place, author, rent, currency } = review;
+  const about = [
+    formatName(review.displayName),
+    t('review.accountAge', { count: author.accountAgeDays }),
+    author.suspensionId && t('review.suspended'),
+    tenancyPeriod(review),
+    rent !== null && currency && formatMoney(rent, currency),
+    factsText(review.facts),
+  ];
+
+  return (
+    <Card role="article">
+      <Row wrap>
+        <StatusTag status={review.status} />
+        {review.superseded && <StatusTag status="superseded" />}
+        {review.final && <Tag>{t('review.final')}</Tag>}
+        {review.verified && (
+          <Tag tone="accent" icon={BadgeCheck}>
+            {t('translation:place.verified')}
+          </Tag>
+        )}
+      </Row>
+      {review.removalReason !== null && (
+        <Notice tone="danger">
+          {t('translation:profile.reason', { reason: reasonText(review.removalReason) })}
+        </Notice>
+      )}
+      <Heading>{review.title}</Heading>
+      <Text selectable>{review.body}</Text>
+      <PhotoStrip photos={review.photos} />
+      <Row wrap gap="xs">
+        {RATING_NAMES.map((name) => (
+          <Tag key={name}>{`${t(`translation:ratings.${name}.name`)} ${review[name]}/5`}</Tag>
+        ))}
+      </Row>
+      <Text variant="detail" color="muted">
+        {about.filter(Boolean).join(' · ')}
+      </Text>
+      <MenuRow
+        icon={MapPin}
+        label={placeTitle(place)}
+        value={districtLabel(place)}
+        onPress={() => navigation.navigate('ModeratePlace', { id: place.id })}
+      />
+    </Card>
+  );
+}

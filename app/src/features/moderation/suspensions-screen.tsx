@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { Suspension } from '@rental/domain';
+import { EndlessList } from '../../components/endless-list';
+import { reasonText } from '../../components/reason-text';
+import { useAction } from '../../components/use-action';
+import { call } from '../../data/call';
+import { useApiPages } from '../../data/queries';
+import { refetch } from '../../data/query-client';
+import { formatName } from '../../i18n/format';
+import { formatAgo } from '../../i18n/format-time';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
+import { useTexts } from './use-texts';
+
+function SuspensionCard({ id, displayName, reviewId, reason, createdAt }: Suspension) {
+  const t = useTexts();
+  const navigation = useNavigation();
+  const reinstate = useAction(async () => {
+    await call('reinstateAccount', { id });
+    toast(t('log.reinstate'));
+    await refetch();
+  });
+  return (
+    <Card role="article" gap="s">
+      <Row wrap spread>
+        <Text variant="cardTitle">{formatName(displayName)}</Text>
+        <Text variant="caption" color="muted">
+          {formatAgo(createdAt)}
+        </Text>
+      </Row>
+      <Text>{reasonText(reason)}</Text>
+      <Row wrap>
+        <Button
+          kind="secondary"
+          label={t('actions.reinstate')}
+          busy={reinstate.busy}
+          onPress={reinstate.run}
+        />
+        {reviewId !== null && (
+          <Button
+            kind="plain"
+            label={t('queue.seeReview')}
+            onPress={() => navigation.navigate('ModerateReview', { id: reviewId })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+export function SuspensionsScreen() {
+  const t = useTexts();
+  const pages = useApiPages('listSuspensions', {}, { staleTime: 0 });
+  return (
+    <Screen>
+      <EndlessList
+        pages={pages}
+        header={null}
+        empty={
+          <EmptyState
+            icon={UserCheck}
+            title={t('queue.noSuspensions')}
+            body={t('queue.noSuspensionsBody')}
+          />
+        }
+        renderItem={(suspension) => <SuspensionCard {...suspension} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../components/use-action';
+import { call } from '../../data/call';
+import { refetch } from '../../data/query-client';
+import { session } from '../../data/session';
+import { MoreMenu } from './more-menu';
+
+export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hide = useAction(async () => {
+    await call('hideReviewer', { id });
+    await refetch('getMyMarks');
+  });
+  return (
+    <MoreMenu
+      label={t('community.reviewMenu')}
+      entries={[
+        {
+          icon: EyeOff,
+          label: t('community.hide'),
+          value: t('community.hideAbout'),
+          onPress: () => session.whenSignedIn(hide.run),
+        },
+        {
+          icon: Scale,
+          label: t('community.notice'),
+          value: t('community.noticeAbout'),
+          onPress: () => navigation.navigate('Notice', { reviewId: id }),
+        },
+        session.user?.role === 'moderator' && {
+          icon: ShieldCheck,
+          label: t('community.moderateReview'),
+          onPress: () => navigation.navigate('ModerateReview', { id }),
+        },
+      ]}
+    />
+  );
+});

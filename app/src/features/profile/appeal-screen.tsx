@@ -1,0 +1,82 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api, canAppeal, LENGTHS, placeTitle, type OwnReview } from '@rental/domain';
+import { FormText, schemaResolver } from '../../components/form';
+import { reasonText } from '../../components/reason-text';
+import { useAction } from '../../components/use-action';
+import { useUnsentText } from '../../components/use-unsent-text';
+import { call } from '../../data/call';
+import { refetch } from '../../data/query-client';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
+import { OwnReviewScreen, ReviewStatusScreen } from './my-review-screen';
+
+const appealSchema = api.appealReview.input.pick(['text']);
+
+export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
+  const { t } = useTranslation();
+  const { placeId } = route.params;
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { text: '' },
+    resolver: schemaResolver(appealSchema),
+  });
+  const leave = useUnsentText(formState.isDirty);
+  const send = useAction((id: string) =>
+    handleSubmit(async ({ text }) => {
+      await call('appealReview', { id, text });
+      toast(t('appeal.sent'));
+      leave();
+      void refetch();
+    })(),
+  );
+
+  const form = ({ id, title, body, place, removalReason }: OwnReview) => (
+    <ScrollScreen
+      footer={<Button label={t('appeal.send')} busy={send.busy} onPress={() => send.run(id)} />}
+    >
+      <Card title={title} gap="s">
+        <Text variant="detail" color="muted">
+          {placeTitle(place)}
+        </Text>
+        <Text numberOfLines={3}>{body}</Text>
+        {removalReason !== null && (
+          <Notice tone="danger">
+            {t('profile.reason', { reason: reasonText(removalReason) })}
+          </Notice>
+        )}
+        <Row wrap style={{ rowGap: 0 }}>
+          <Button
+            kind="plain"
+            label={t('appeal.editFirst')}
+            onPress={() => navigation.navigate('WriteReview', { placeId })}
+          />
+          <Button
+            kind="plain"
+            label={t('info.pages.rules')}
+            onPress={() => navigation.navigate('Info', { page: 'rules' })}
+          />
+        </Row>
+      </Card>
+      <FormText
+        control={control}
+        name="text"
+        label={t('appeal.text')}
+        hint={t('appeal.hint', LENGTHS.appeal)}
+        length={LENGTHS.appeal}
+        multiline
+      />
+    </ScrollScreen>
+  );
+
+  return (
+    <OwnReviewScreen placeId={placeId}>
+      {(review) => (canAppeal(review) ? form(review) : <ReviewStatusScreen review={review} />)}
+    </OwnReviewScreen>
+  );
+}

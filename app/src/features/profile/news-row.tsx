@@ -1,0 +1,30 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Scale from 'lucide-react-native/icons/scale';
+import { placeTitle, type InboxItem } from '@rental/domain';
+import { useOpenNews } from '../../components/use-open-news';
+import { newsText } from '../../data/inbox';
+import { useApi } from '../../data/queries';
+import { formatAgo } from '../../i18n/format-time';
+import { MenuRow } from '../../ui/list-row';
+
+const ICONS = {
+  report_outcome: Flag,
+  appeal_decided: Scale,
+  proof_decided: BadgeCheck,
+  saved_place_reviewed: MessageSquareText,
+};
+
+export function NewsRow({ item }: { item: InboxItem }) {
+  const openNews = useOpenNews();
+  const place = useApi('getPlace', { id: item.placeId }).data;
+  return (
+    <MenuRow
+      icon={ICONS[item.type]}
+      label={newsText(item)}
+      value={[formatAgo(item.createdAt), place && placeTitle(place)].filter(Boolean).join(' · ')}
+      onPress={() => openNews(item)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api, NOTICE_LENGTH } from '@rental/domain';
+import { FormText, schemaResolver } from '../../components/form';
+import { NotFoundScreen } from '../../components/not-found-screen';
+import { useAction } from '../../components/use-action';
+import { useUnsentText } from '../../components/use-unsent-text';
+import { call } from '../../data/call';
+import { currentLocale } from '../../i18n';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { ReasonField } from './reason-field';
+
+export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
+  const { t } = useTranslation();
+  const [reference, setReference] = useState<string>();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { ...route.params, reason: '', text: '', email: '' },
+    resolver: schemaResolver(api.sendNotice.input),
+  });
+  useUnsentText(formState.dirtyFields.text === true && !reference);
+  const send = useAction(() =>
+    handleSubmit(async (notice) => {
+      const { id } = await call('sendNotice', { ...notice, locale: currentLocale() });
+      setReference(id);
+    })(),
+  );
+
+  if (!route.params?.reviewId && !route.params?.placeId) return <NotFoundScreen />;
+  if (reference) {
+    return (
+      <ScrollScreen>
+        <EmptyState icon={CircleCheck} title={t('report.noticeSent')} body={t('report.reference')}>
+          <Text variant="label" center selectable>
+            {reference}
+          </Text>
+          <Button label={t('report.done')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      footer={<Button label={t('report.sendNotice')} busy={send.busy} onPress={send.run} />}
+    >
+      <Notice>{t('report.noticeLead')}</Notice>
+      <Card gap="l">
+        <ReasonField control={control} name="reason" />
+        <FormText
+          control={control}
+          name="text"
+          label={t('report.noticeText')}
+          hint={t('report.noticeHint')}
+          length={NOTICE_LENGTH}
+          multiline
+        />
+        <FormText
+          control={control}
+          name="email"
+          label={t('common.optional', { label: t('signIn.email') })}
+          hint={t('report.emailHint')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}

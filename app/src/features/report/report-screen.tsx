@@ -1,0 +1,48 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { api, LENGTHS } from '@rental/domain';
+import { FormText, schemaResolver } from '../../components/form';
+import { useAction } from '../../components/use-action';
+import { useUnsentText } from '../../components/use-unsent-text';
+import { call } from '../../data/call';
+import { refetch } from '../../data/query-client';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { toast } from '../../ui/toast';
+import { ReasonField } from './reason-field';
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { id: route.params.id, reason: '', note: '' },
+    resolver: schemaResolver(api.reportReview.input),
+  });
+  const leave = useUnsentText(formState.dirtyFields.note === true);
+  const send = useAction(() =>
+    handleSubmit(async (report) => {
+      await call('reportReview', report);
+      void refetch();
+      toast(t('report.sent'));
+      leave();
+    })(),
+  );
+
+  return (
+    <ScrollScreen footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}>
+      <Notice>{t('report.lead')}</Notice>
+      <Card gap="l">
+        <ReasonField control={control} name="reason" />
+        <FormText
+          control={control}
+          name="note"
+          label={t('common.optional', { label: t('report.note') })}
+          length={LENGTHS.note}
+          multiline
+        />
+      </Card>
+    </ScrollScreen>
+  );
+}

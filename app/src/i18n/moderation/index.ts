@@ -1,0 +1,19 @@
+import { LOCALES } from '@rental/domain';
+import { i18n } from '..';
+import { actions, log } from './actions';
+import { place } from './place';
+import { queue } from './queue';
+import { desk, proof, review } from './review';
+
+const areas = { actions, desk, log, place, proof, queue, review };
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap {
+    moderation: { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
+  }
+}
+
+// A namespace of their own, so that these words load with the moderators' screens.
+for (const [area, both] of Object.entries(areas))
+  for (const locale of LOCALES)
+    i18n.addResourceBundle(locale, 'moderation', { [area]: both[locale] });

@@ -1,0 +1,38 @@
+import { texts } from '../texts';
+
+export const queue = texts(
+  {
+    names: { reports: 'Reports', appeals: 'Appeals', proofs: 'Proofs' },
+    oldest: 'Oldest: {{time}}',
+    list: 'Waiting items',
+    skip: 'Skip',
+    next: 'Next item',
+    empty: 'All done',
+    emptyBody: 'Nothing here is waiting for you.',
+    checkAgain: 'Check again',
+    aboutPlace: 'Notice about a place',
+    reports_one: '1 report',
+    reports_other: '{{count, number}} reports',
+    own: 'You wrote this, so a colleague decides.',
+    noSuspensions: 'Nobody is suspended',
+    noSuspensionsBody: 'Accounts are suspended from a review or one of its reports.',
+    seeReview: 'See the review',
+  },
+  {
+    names: { reports: 'Şikâyetler', appeals: 'İtirazlar', proofs: 'Belgeler' },
+    oldest: 'En eski: {{time}}',
+    list: 'Bekleyenler',
+    skip: 'Atla',
+    next: 'Sıradaki',
+    empty: 'Hepsi tamam',
+    emptyBody: 'Burada sizi bekleyen bir iş yok.',
+    checkAgain: 'Yenile',
+    aboutPlace: 'Yerle ilgili başvuru',
+    reports_one: '1 şikâyet',
+    reports_other: '{{count, number}} şikâyet',
+    own: 'Bu yorum sizin; kararı başka bir moderatör verir.',
+    noSuspensions: 'Askıda hesap yok',
+    noSuspensionsBody: 'Hesaplar, ilgili yorumun ya da şikâyetin üzerinden askıya alınır.',
+    seeReview: 'Yorumu gör',
+  },
+);

@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useOpenNews, type NewsTarget } from '../components/use-open-news';
+import { watchAccount } from '../data/inbox';
+import { notifications } from '../platform/notifications';
+
+/** Mounted with the navigator, since a tapped notification and a refused poll both navigate. */
+export function AccountWatcher() {
+  const openNews = useOpenNews();
+  useEffect(() => watchAccount(), []);
+  useEffect(() => notifications.onTap((data) => openNews(data as NewsTarget)), [openNews]);
+  return null;
+}

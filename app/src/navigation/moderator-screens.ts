@@ -1,0 +1,8 @@
+// A chunk of the web app that only moderators load.
+import '../i18n/moderation';
+
+export { CorrectPlaceScreen } from '../features/moderation/place/correct-place-screen';
+export { ModeratePlaceScreen } from '../features/moderation/place/place-case';
+export { QueueScreen } from '../features/moderation/queue/queue-screen';
+export { ModerateReviewScreen } from '../features/moderation/review/review-case';
+export { SuspensionsScreen } from '../features/moderation/suspensions-screen';
