@@ -67,7 +67,7 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     wrong_status: 'Yorumun şu anki durumunda bu işlem yapılamaz.',
     stale_version: 'Siz incelerken bu kayıt değişti.',
     own_review: 'Bu işlemi kendi yorumunuza yapamazsınız.',
-    already_reported: 'Bu yorumu daha önce bildirdiniz.',
+    already_reported: 'Bu yorumu daha önce şikâyet ettiniz.',
     cannot_merge: 'Bu yerler birleştirilemez.',
     merge_reveals_unit: 'Bu işlem, yorum yazanların belirtmediği daire bilgisini açığa çıkarır.',
     too_many_saved: 'Listeniz doldu. Önce bir yeri çıkarın.',

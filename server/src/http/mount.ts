@@ -44,6 +44,8 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
   const { method, path, access, input, output, produces } = endpoint;
   const handle = handlers[name as EndpointName] as AnyHandler;
   const status = successStatus(endpoint);
+  const onlyReads = method === 'GET' && access === 'public';
+  const itsServices = onlyReads ? { ...services, db: services.reader } : services;
 
   server.route({
     method,
@@ -57,7 +59,7 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
       reply.code(status).headers(DATA_HEADERS).header('x-request-id', request.id);
       if (produces) reply.type(produces);
       const caller = { request, reply, user, links: photoLinks(services, request) };
-      return reply.send(await handle(services, valid, caller));
+      return reply.send(await handle(itsServices, valid, caller));
     },
   });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Refusal, SECOND } from '@rental/domain';
+import { prepare, type Slots } from './database/prepare';
 import type { Db } from './database/tables';
 import { after } from './time';
 
@@ -14,24 +15,29 @@ export const limitedUntil = (moment: Date | string, now: Date): Refusal =>
     retryAfter: Math.ceil((new Date(moment).getTime() - now.getTime()) / SECOND),
   });
 
+const countUse = prepare(
+  (db, { now, ...row }: Slots<{ name: string; subject: string; now: Date; resetsAt: Date }>) => {
+    const lapsed = sql`rate_limits.resets_at <= ${now}`;
+    return db
+      .insertInto('rateLimits')
+      .values({ ...row, used: 1 })
+      .onConflict((conflict) =>
+        conflict.columns(['subject', 'name']).doUpdateSet({
+          used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
+        }),
+      )
+      .returning(['used', 'resetsAt']);
+  },
+);
+
 /**
  * Counts one use, or refuses. Call it inside the action's transaction: a refused or failed action
  * then costs nothing, and the count holds across instances.
  */
 export async function spend(trx: Db, { name, max, window }: RateLimit, subject: string, now: Date) {
-  const lapsed = sql`rate_limits.resets_at <= ${now}`;
-  const { used, resetsAt } = await trx
-    .insertInto('rateLimits')
-    .values({ name, subject, used: 1, resetsAt: after(now, window) })
-    .onConflict((conflict) =>
-      conflict.columns(['subject', 'name']).doUpdateSet({
-        used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
-        resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
-      }),
-    )
-    .returning(['used', 'resetsAt'])
-    .executeTakeFirstOrThrow();
-  if (used > max) throw limitedUntil(resetsAt, now);
+  const [count] = await countUse(trx, { name, subject, now, resetsAt: after(now, window) });
+  if (count && count.used > max) throw limitedUntil(count.resetsAt, now);
 }
 
 /** Refuses when nothing is left, without counting a use. */

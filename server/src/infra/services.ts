@@ -1,9 +1,7 @@
 import type { Logger } from 'pino';
 import { accessTokens, type AccessTokens } from './access-tokens';
-import type { Engine } from './database/engine';
 import { migrate } from './database/migrate';
-import { openDatabase } from './database/open';
-import type { Db } from './database/tables';
+import { openDatabase, type Database } from './database/open';
 import type { FileStore } from './files/file-store';
 import { openFileStore } from './files/open';
 import { createLog } from './log';
@@ -12,10 +10,8 @@ import { generatedSecret } from './secret';
 import type { Settings } from './settings';
 
 /** Everything outside the process that a feature may use. */
-export interface Services {
+export interface Services extends Database {
   settings: Settings;
-  db: Db;
-  engine: Engine;
   files: FileStore;
   sendMail: Mailer;
   secret: string;
@@ -28,7 +24,7 @@ export async function openServices(
   settings: Settings,
   { now = () => new Date(), log = createLog(settings.LOG_LEVEL), statementTimeout = 0 } = {},
 ): Promise<Services> {
-  const { db, engine } = await openDatabase(settings, log, statementTimeout);
+  const { db, reader, engine } = await openDatabase(settings, log, statementTimeout);
   try {
     await db.transaction().execute(migrate);
   } catch (error) {
@@ -40,6 +36,7 @@ export async function openServices(
   return {
     settings,
     db,
+    reader,
     engine,
     files: openFileStore(settings),
     sendMail: SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : terminalMailer,

@@ -13,10 +13,10 @@ export const findSignedInUser = prepare((db, { sessionId }: Slots<{ sessionId: s
 );
 
 /** Reads the stored sign-in too, so that demotion, sign-out and deletion bite on the next request. */
-export async function authenticate({ db, tokens }: Services, authorization = '') {
+export async function authenticate({ reader, tokens }: Services, authorization = '') {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   const claims = token && (await tokens.verify(token));
-  const [user] = claims ? await findSignedInUser(db, { sessionId: claims.sid }) : [];
+  const [user] = claims ? await findSignedInUser(reader, { sessionId: claims.sid }) : [];
   if (!user) throw new Refusal('sign_in_required');
   return user;
 }

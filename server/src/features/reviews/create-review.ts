@@ -1,7 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { DAY, notFound, Refusal, rentYear } from '@rental/domain';
+import {
+  DAY,
+  findPersonalData,
+  notFound,
+  Refusal,
+  rentYear,
+  type Api,
+  type InputOf,
+} from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { pipelinedTransaction } from '../../infra/database/pipelining';
+import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
 import { lockPlace } from '../places/lock-place';
@@ -18,46 +28,41 @@ interface Attempt {
   authorId: string;
   placeId: string;
   idempotencyKey: string;
+  createdAt: Date;
 }
 
-/** Gives the review that a retry already made, and refuses an attempt that may not make one. */
-async function findEarlierResult(
-  trx: Db,
-  { authorId, placeId, idempotencyKey }: Attempt,
-  now: Date,
-) {
-  const own = trx.selectFrom('reviews').select('id').where('authorId', '=', authorId);
-  const { retried, existingId, deleted, blocked } = await trx
-    .selectNoFrom((eb) => [
-      jsonObjectFrom(own.select('placeId').where('idempotencyKey', '=', idempotencyKey)).as(
-        'retried',
-      ),
-      own
-        .where('placeId', '=', placeId)
-        .where(sql<boolean>`not superseded`)
-        .as('existingId'),
-      eb
-        .exists(
-          eb.selectFrom('deletedReviewKeys').where((key) => key.and({ authorId, idempotencyKey })),
-        )
-        .as('deleted'),
-      eb
-        .exists(
-          eb
-            .selectFrom('reviewBlocks')
-            .where((block) => block.and({ authorId, placeId }))
-            .where(sql<boolean>`coalesce(expires_at > ${now}, true)`),
-        )
-        .as('blocked'),
-    ])
-    .executeTakeFirstOrThrow();
+type Precedent = {
+  kind: 'retry' | 'key_reused' | 'review_deleted' | 'already_reviewed' | 'review_blocked';
+  id: string;
+};
 
-  if (retried?.placeId === placeId) return retried.id;
-  if (deleted) throw new Refusal('review_deleted');
-  if (existingId) throw new Refusal('already_reviewed', { reviewId: existingId });
-  if (blocked) throw new Refusal('review_blocked');
-  return null;
-}
+/** What stands in the way of an attempt, weightiest first. */
+const findPrecedents = prepareSql(
+  ({ authorId, placeId, idempotencyKey: key, createdAt }: Slots<Attempt>) => sql<Precedent>`
+    select 1 as weight, case place_id when ${placeId} then 'retry' else 'key_reused' end as kind, id
+    from reviews where author_id = ${authorId} and idempotency_key = ${key}
+    union all select 2, 'review_deleted', null
+    from deleted_review_keys where author_id = ${authorId} and idempotency_key = ${key}
+    union all select 3, 'already_reviewed', id
+    from reviews where author_id = ${authorId} and place_id = ${placeId} and not superseded
+    union all select 4, 'review_blocked', null
+    from review_blocks where author_id = ${authorId} and place_id = ${placeId}
+      and coalesce(expires_at > ${createdAt}, true)
+    order by weight`,
+);
+
+const toRow = (input: InputOf<Api['createReview']>, attempt: Attempt) => ({
+  ...withTenancyDates(input),
+  ...attempt,
+  id: randomUUID(),
+  rentYear: rentYear(input, attempt.createdAt),
+  status: input.publishMonth ? ('pending' as const) : ('published' as const),
+  publishedAt: input.publishMonth ? null : attempt.createdAt,
+});
+
+const insertReview = prepare((db, row: Slots<ReturnType<typeof toRow>>) =>
+  db.insertInto('reviews').values(row),
+);
 
 /** An empty place would tell its owner that a review is on the way. */
 async function concealIfAddedForReview(trx: Db, { placeId, authorId }: Attempt) {
@@ -68,36 +73,38 @@ async function concealIfAddedForReview(trx: Db, { placeId, authorId }: Attempt) 
     .execute();
 }
 
-export const createReview: Handler<'createReview'> = ({ db, now }, input, { user, links }) =>
-  db.transaction().execute(async (trx) => {
-    const place = await lockPlace(trx, input.placeId);
+export const createReview: Handler<'createReview'> = ({ engine, now }, input, { user, links }) => {
+  async function createAt(trx: Db, placeId: string) {
+    const attempt = {
+      authorId: user.id,
+      placeId,
+      idempotencyKey: input.idempotencyKey,
+      createdAt: now(),
+    };
+    const [place, [precedent]] = await Promise.all([
+      lockPlace(trx, placeId),
+      findPrecedents(trx, attempt),
+    ]);
+    if (place.id !== placeId) return createAt(trx, place.id);
     if (place.withdrawnAt) throw notFound();
-    const createdAt = now();
-    const review = { ...withTenancyDates(input), placeId: place.id, authorId: user.id };
+    if (precedent?.kind === 'retry') return readOwnReview(trx, precedent.id, links);
+    if (precedent) throw new Refusal(precedent.kind, { reviewId: precedent.id ?? undefined });
 
-    const earlierId = await findEarlierResult(trx, review, createdAt);
-    if (earlierId) return readOwnReview(trx, earlierId, links);
+    const review = toRow(input, attempt);
+    const { id, createdAt } = review;
+    const [, created] = await Promise.all([
+      insertReview(trx, review),
+      readOwnReview(trx, id, links),
+      spend(trx, REVIEWS_PER_DAY, user.id, createdAt),
+      logEvent(trx, { action: 'create', actorId: user.id, reviewId: id, createdAt }),
+      ...(review.publishMonth
+        ? [concealIfAddedForReview(trx, attempt)]
+        : [recalcPlace(trx, placeId), alertShortlists(trx, review, createdAt)]),
+    ]);
+    if (findPersonalData(`${review.title}\n${review.body}`).length > 0)
+      await flagPersonalData(trx, review, createdAt);
+    return created;
+  }
 
-    await spend(trx, REVIEWS_PER_DAY, user.id, createdAt);
-    const { id } = await trx
-      .insertInto('reviews')
-      .values({
-        ...review,
-        rentYear: rentYear(input, createdAt),
-        status: input.publishMonth ? 'pending' : 'published',
-        createdAt,
-        publishedAt: input.publishMonth ? null : createdAt,
-      })
-      .onConflict((conflict) => conflict.constraint('reviews_key_unique').doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
-    await logEvent(trx, { action: 'create', actorId: user.id, reviewId: id, createdAt });
-    await flagPersonalData(trx, { ...review, id }, createdAt);
-    if (input.publishMonth) {
-      await concealIfAddedForReview(trx, review);
-    } else {
-      await recalcPlace(trx, place.id);
-      await alertShortlists(trx, { ...review, id }, createdAt);
-    }
-    return readOwnReview(trx, id, links);
-  });
+  return pipelinedTransaction(engine, (trx) => createAt(trx, input.placeId));
+};

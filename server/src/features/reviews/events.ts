@@ -1,9 +1,14 @@
 import type { Insertable } from 'kysely';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db, Tables } from '../../infra/database/tables';
 import type { ReviewRow } from './tables';
 
-export async function logEvent(trx: Db, event: Insertable<Tables['events']>) {
-  await trx.insertInto('events').values(event).execute();
+type Event = Insertable<Tables['events']>;
+
+const insertEvent = prepare((db, event: Slots<Event>) => db.insertInto('events').values(event));
+
+export async function logEvent(trx: Db, event: Event) {
+  await insertEvent(trx, event);
 }
 
 /** Logs an author's change to a locked review, and makes stale any decision that has not seen it. */

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
+import { notFound, REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { ADDRESS_COLUMNS, survivorOf } from '../places/place-queries';
@@ -36,11 +37,15 @@ export const ownReviews = (db: Db) =>
         .as('place'),
     );
 
-export const readOwnReview = async (db: Db, id: string, links: PhotoLinks): Promise<OwnReview> =>
-  links.review(
-    withTenancyMonths(await ownReviews(db).where('id', '=', id).executeTakeFirstOrThrow()),
-    'insider',
-  );
+const findOwnReview = prepare((db, { id }: Slots<{ id: string }>) =>
+  ownReviews(db).where('id', '=', id),
+);
+
+export async function readOwnReview(db: Db, id: string, links: PhotoLinks): Promise<OwnReview> {
+  const [review] = await findOwnReview(db, { id });
+  if (!review) throw notFound();
+  return links.review(withTenancyMonths(review), 'insider');
+}
 
 export const listMyReviews: Handler<'listMyReviews'> = async (
   { db },

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { currentMonth, MINUTE, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { changeStatus } from './change-status';
@@ -8,16 +9,25 @@ import { lockOwnReview, lockReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
 
+const insertAlerts = prepareSql(
+  ({
+    id,
+    placeId,
+    authorId,
+    at,
+  }: Slots<Pick<ReviewRow, 'id' | 'placeId' | 'authorId'> & { at: Date }>) => sql`
+    insert into notifications (user_id, type, review_id, created_at)
+    select user_id, 'saved_place_reviewed', ${id}, ${at}
+    from saved_places where place_id = ${placeId} and user_id <> ${authorId}`,
+);
+
 /** Tells those who saved a place of a review that has just appeared there. */
 export async function alertShortlists(
   trx: Db,
   { id, placeId, authorId }: Pick<ReviewRow, 'id' | 'placeId' | 'authorId'>,
   at: Date,
 ) {
-  await sql`
-    insert into notifications (user_id, type, review_id, created_at)
-    select user_id, 'saved_place_reviewed', ${id}, ${at}
-    from saved_places where place_id = ${placeId} and user_id <> ${authorId}`.execute(trx);
+  await insertAlerts(trx, { id, placeId, authorId, at });
 }
 
 async function publish(trx: Db, review: ReviewRow, at: Date) {

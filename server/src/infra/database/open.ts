@@ -1,15 +1,15 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PluginTransformResultArgs } from 'kysely';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
-import { toKyselyPool, type Engine } from './engine';
+import { toDb, type Engine } from './engine';
+import { sharingConnections } from './pipelining';
 import { postgresEngine } from './postgres';
-import type { Db, Tables } from './tables';
+import type { Db } from './tables';
 
-/** The engine already names a result's columns in camel case, once instead of row by row. */
-class SnakeCaseSql extends CamelCasePlugin {
-  override transformResult({ result }: PluginTransformResultArgs) {
-    return Promise.resolve(result);
-  }
+export interface Database {
+  db: Db;
+  /** Cheaper than `db` under load, but it cannot hold a transaction. */
+  reader: Db;
+  engine: Engine;
 }
 
 /** The database as it is, not yet migrated. */
@@ -17,13 +17,10 @@ export async function openDatabase(
   { DATABASE_URL, DATA_DIR }: Settings,
   log: Logger,
   statementTimeout?: number,
-): Promise<{ db: Db; engine: Engine }> {
+): Promise<Database> {
   const engine = DATABASE_URL
     ? postgresEngine(DATABASE_URL, log, statementTimeout)
     : await (await import('./embedded')).embeddedEngine(DATA_DIR);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: toKyselyPool(engine) }),
-    plugins: [new SnakeCaseSql()],
-  });
-  return { db, engine };
+  const shared = sharingConnections(engine);
+  return { db: toDb(engine), reader: toDb(shared), engine: { ...engine, waiting: shared.waiting } };
 }

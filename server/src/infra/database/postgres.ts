@@ -28,6 +28,7 @@ export function postgresEngine(url: string, log: Logger, statementTimeout?: numb
     connectionString: url,
     types,
     max: POOL_SIZE,
+    pipeline: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 8 * SECOND,
     keepAlive: true,
@@ -59,6 +60,10 @@ export function postgresEngine(url: string, log: Logger, statementTimeout?: numb
       return {
         async run(text, values) {
           const name = values.length > 0 ? nameOf(text) : undefined;
+          // Statements that start together leave in one packet.
+          const { stream } = client.connection;
+          stream.cork();
+          process.nextTick(() => stream.uncork());
           try {
             const result = await client.query({ name, text, values, rowMode: 'array' });
             return Array.isArray(result) ? (result.at(-1) as typeof result) : result;

@@ -33,3 +33,7 @@ export function prepare<Values extends object, Row>(
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
+
+export const prepareSql = <Values extends object, Row>(
+  write: (slots: Slots<Values>) => RawBuilder<Row>,
+) => prepare((db, slots: Slots<Values>) => ({ compile: () => write(slots).compile(db) }));
