@@ -40,6 +40,36 @@ export function browserUser(page, product) {
       await page.mouse.move(x + 70, y + 60, { steps: 4 });
       await page.mouse.up();
     },
+    /** Taps a button that opens a picker, and chooses these files in it. */
+    async pick(name, files) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        control(name).click(),
+      ]);
+      await chooser.setFiles(files);
+    },
+    /** Gives a function that lists the bytes of each upload from now on, until the page reloads. */
+    async watchUploads() {
+      // Read in the page, because Chromium does not report a body that is a Blob.
+      const bodies = await page.evaluateHandle(() => {
+        const sent = [];
+        const { send } = XMLHttpRequest.prototype;
+        XMLHttpRequest.prototype.send = function (body) {
+          sent.push(body);
+          send.call(this, body);
+        };
+        return sent;
+      });
+      const read = (sent) =>
+        Promise.all(sent.map(async (body) => new Uint8Array(await body.arrayBuffer())));
+      return async () => (await bodies.evaluate(read)).map((bytes) => Buffer.from(bytes));
+    },
+    /** Waits for the service worker first, so the test must allow it. */
+    async goOffline() {
+      await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+      await page.context().setOffline(true);
+    },
+    goOnline: () => page.context().setOffline(false),
     slowNetwork: (delay) =>
       page.route('**/api/**', (route) => setTimeout(() => route.fallback().catch(() => {}), delay)),
 
@@ -47,6 +77,7 @@ export function browserUser(page, product) {
     seesNo: (content) => expect(text(content)).toHaveCount(0),
     seesLabel: (label) => expect(labelled(label)).toBeVisible(),
     seesNoLabel: (label) => expect(labelled(label)).toHaveCount(0),
+    findsEnabled: (name) => expect(control(name)).toBeEnabled(),
     findsDisabled: (name) => expect(control(name)).toBeDisabled(),
     findsValue: (name, value) => expect(field(name)).toHaveValue(value),
   };

@@ -1,4 +1,4 @@
-import { useLinkProps } from '@react-navigation/native';
+import { StackActions, useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
@@ -61,7 +61,10 @@ export function PlaceCard({
 
 /** A card that leads to Place detail, as a real link on the web. */
 export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
-  const { onPress, ...link } = useLinkProps({ screen: 'Place', params: { id: place.id } });
+  const params = { id: place.id };
+  // Pushed, so that Back also works between two places.
+  const action = StackActions.push('Place', params);
+  const { onPress, ...link } = useLinkProps({ screen: 'Place', params, action });
   function open(...event: Parameters<typeof onPress>) {
     rememberCard(place);
     onPress(...event);

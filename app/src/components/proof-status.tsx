@@ -1,5 +1,66 @@
-import type { OwnReview } from '@rental/domain';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canSendProof, type OwnReview } from '@rental/domain';
+import { call } from '../data/call';
+import { prepareProof } from '../data/files/prepare';
+import { upload } from '../data/files/upload';
+import { usePorts } from '../data/ports-context';
+import { refetch } from '../data/query-client';
+import { pickDocument } from '../platform/pickers';
+import { randomId } from '../platform/random-id';
+import { Button } from '../ui/button';
+import { Row } from '../ui/layout';
+import { toast } from '../ui/toast';
+import { PickButton } from './files/pick-button';
+import { ProofAdvice, ProofOutcome } from './files/proof-texts';
+import { UploadProgress } from './files/upload-progress';
 
-export function ProofStatus(_props: { review: OwnReview }) {
-  return null;
+function SendProof({ review }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  const { fileStore } = usePorts();
+  const [open, setOpen] = useState(false);
+  const [progress, setProgress] = useState<number>();
+
+  async function send(picked: Blob) {
+    const file = await prepareProof(picked);
+    try {
+      setProgress(0);
+      const slot = { id: review.id, idempotencyKey: randomId() };
+      const { uploadUrl } = await call('requestProofUpload', slot);
+      await upload(fileStore, { kind: 'proof', uploadUrl, file, onProgress: setProgress });
+      toast(t('proof.sent'));
+    } finally {
+      setProgress(undefined);
+      // Also after a failure, which may have been only a lost reply.
+      await refetch('listMyReviews');
+    }
+  }
+
+  if (!open) {
+    const label = t(review.proof ? 'proof.sendAnother' : 'proof.send');
+    return (
+      <Row>
+        <Button kind="plain" icon={FileUp} label={label} onPress={() => setOpen(true)} />
+      </Row>
+    );
+  }
+  return (
+    <>
+      <ProofAdvice />
+      {progress !== undefined && <UploadProgress name={t('proof.title')} share={progress} />}
+      <PickButton label={t('proof.chooseAndSend')} icon={FileUp} pick={pickDocument} take={send} />
+    </>
+  );
+}
+
+/** The state of an author's proof, and the way to send one after writing. */
+export function ProofStatus({ review }: { review: OwnReview }) {
+  const couldShowBadge = !review.final && !review.superseded;
+  return (
+    <>
+      <ProofOutcome review={review} />
+      {couldShowBadge && canSendProof(review) && <SendProof review={review} />}
+    </>
+  );
 }

@@ -16,7 +16,11 @@ export const KEPT_ON_DEVICE: EndpointName[] = [
   'searchPlaces',
   'getPlace',
   'listPlaceReviews',
+  'getPlaceSummary',
+  'getDistrictSummary',
+  'listSavedPlaces',
   'listMyReviews',
+  'getMyMarks',
   'getConfig',
 ];
 

@@ -36,6 +36,16 @@ export const drafts = texts(
         body: 'The review that this draft belongs to has been deleted.',
         yes: 'Post as new',
       },
+      publishNow: {
+        title: 'Publish it now?',
+        body: 'This review was set to appear later. If you cancel, it keeps its month.',
+        yes: 'Publish now',
+      },
+      cannotWait: {
+        title: 'Send it without waiting?',
+        body: 'Your review of this place has already appeared, so this text cannot wait for a later month.',
+        yes: 'Send now',
+      },
       loseBadge: {
         title: 'Give up your badge?',
         body: 'Changing the tenancy start clears your “Verified tenant” badge. You can send a new proof.',
@@ -78,6 +88,16 @@ export const drafts = texts(
         title: 'Yeni yorum olarak gönderilsin mi?',
         body: 'Bu taslağın ait olduğu yorum silinmiş.',
         yes: 'Yeni yorum olarak gönder',
+      },
+      publishNow: {
+        title: 'Şimdi yayımlansın mı?',
+        body: 'Bu yorum daha sonra yayımlanacaktı. Vazgeçerseniz seçtiğiniz ay geçerli kalır.',
+        yes: 'Şimdi yayımla',
+      },
+      cannotWait: {
+        title: 'Beklemeden gönderilsin mi?',
+        body: 'Bu yerdeki yorumunuz daha önce yayımlandığı için bu metin ileri bir aya bırakılamaz.',
+        yes: 'Şimdi gönder',
       },
       loseBadge: {
         title: 'Rozetiniz kaldırılsın mı?',

@@ -1,11 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-
-export interface UploadOptions {
-  contentType: string;
-  signal: AbortSignal;
-  /** From 0 to 1. */
-  onProgress: (share: number) => void;
-}
+import type { UploadOptions } from '../ports';
 
 /** Only names are stored, never whole paths: iOS moves the app's folder with each update. */
 export const fileNamed = (name: string) => new File(Paths.document, name);

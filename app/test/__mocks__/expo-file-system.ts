@@ -1,11 +1,14 @@
 import * as fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 class Entry {
   constructor(base, ...names) {
     this.path = join(fileURLToPath(base.uri ?? base), ...names);
     this.uri = pathToFileURL(this.path).href;
+  }
+  get name() {
+    return basename(this.path);
   }
   get exists() {
     return fs.existsSync(this.path);

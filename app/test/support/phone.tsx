@@ -1,12 +1,14 @@
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { runInAction } from 'mobx';
 import { Linking } from 'react-native';
 import { startProduct } from '../../../test/support/product';
 import '../../src/platform/start-up';
@@ -16,7 +18,11 @@ import { filters } from '../../src/data/filters';
 import { queryClient } from '../../src/data/query-client';
 import { session } from '../../src/data/session';
 import { store } from '../../src/platform/store';
+import { draftsInMemory } from '../../src/data/drafts/drafts';
+import { beingSent } from '../../src/data/drafts/send-draft';
+import { transfers } from '../../src/data/drafts/send-files';
 import { network } from './network';
+import { picker } from './picker';
 import { keychain } from 'expo-secure-store';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -27,12 +33,18 @@ const control = (name, state = { disabled: false }) =>
 const labelled = (label, options) => screen.findAllByLabelText(label, options).then(last);
 const count = (find) => waitFor(() => expect(find().length).toBe(0));
 
+/** Ends the app, which forgets all that it holds only in memory. */
+async function quit() {
+  await cleanupAsync();
+  queryClient.clear();
+  runInAction(() => [draftsInMemory, beingSent, transfers].forEach((held) => held.clear()));
+}
+
 /** What a person can do and see. The browser tests have a twin with the same verbs. */
 const user = {
   /** Starts the app at a link, signed in `as` a member if one is given. Storage outlasts a restart. */
   async open(path, { as, ports } = {}) {
-    cleanup();
-    queryClient.clear();
+    await quit();
     filters.set({ district: {}, type: undefined, minRating: undefined, sort: 'newest' });
     session.closePrompt();
     if (as) keychain.set('session', JSON.stringify(as));
@@ -68,12 +80,29 @@ const user = {
       nativeEvent: { coordinate: { latitude: latitude - 0.002, longitude } },
     });
   },
+  /** Taps a button that opens a picker, and chooses these files in it. */
+  async pick(name, files) {
+    picker.next = [...files];
+    await user.tap(name);
+  },
+  /** Gives a function that lists the bytes of each upload from now on. */
+  async watchUploads() {
+    const uploads = [];
+    network.intercept = ({ method, body }, send) => {
+      if (method === 'PUT') uploads.push(body);
+      return send();
+    };
+    return async () => uploads;
+  },
+  goOffline: () => act(async () => network.setConnected(false)),
+  goOnline: () => act(async () => network.setConnected(true)),
   slowNetwork: async (delay) => void (network.delay = delay),
 
   sees: (text) => screen.findAllByText(text),
   seesNo: (text) => count(() => screen.queryAllByText(text)),
   seesLabel: labelled,
   seesNoLabel: (label) => count(() => screen.queryAllByLabelText(label)),
+  findsEnabled: (name) => control(name),
   findsDisabled: (name) => control(name, { disabled: true }),
   findsValue: (name, value) =>
     waitFor(() => expect(last(screen.getAllByLabelText(name))).toHaveDisplayValue(value)),
@@ -86,9 +115,10 @@ export function phoneTest(name, steps) {
     process.env.EXPO_PUBLIC_API_URL = product.url;
     try {
       await steps({ user, product });
+      expect(network.thirdParties).toEqual([]);
     } finally {
-      cleanup();
-      queryClient.clear();
+      await quit();
+      for (const folder of [Paths.document, Paths.cache]) if (folder.exists) folder.delete();
       network.reset();
       keychain.clear();
       await store.remove('');

@@ -1,27 +1,86 @@
-import type { PlaceAddress } from '@rental/domain';
+import { action, observable } from 'mobx';
+import { files } from '../../platform/files';
+import { otherTabs } from '../../platform/other-tabs';
 import { store } from '../../platform/store';
-import type { ReviewForm } from './review-form';
+import { filesOf, type Draft } from './draft';
+import { BLANK_FORM } from './review-form';
 
-/** A review on its way to the server. An account has at most one per place. */
-export interface Draft {
-  /** Also the review's idempotency key. */
-  localId: string;
-  accountId: string;
-  place: PlaceAddress;
-  /** Set when the draft changes a review that the server already has. */
-  reviewId: string | null;
-  payload: ReviewForm;
-  updatedAt: string;
+/**
+ * Screens work on this copy and the device's database follows it, so a failed write loses no text.
+ * Null marks a draft that is gone.
+ */
+export const draftsInMemory = observable.map<string, Draft | null>({}, { deep: false });
+const failedWrites = observable.set<string>();
+
+const hold = action((key: string, draft: Draft | null) => void draftsInMemory.set(key, draft));
+const markWrite = action((key: string, failed: boolean) => {
+  if (failed) failedWrites.add(key);
+  else failedWrites.delete(key);
+});
+
+/** Where an account's drafts are in the database, and their files among the files. */
+export const draftFolder = (accountId: string) => `drafts/${accountId}`;
+
+/** An account has at most one draft per place. */
+export const draftKey = ({ accountId, place }: Draft) => `${draftFolder(accountId)}/${place.id}`;
+
+/** A field that the form gained after a draft was stored starts blank. */
+const upgrade = (draft: Draft): Draft => ({
+  ...draft,
+  payload: { ...BLANK_FORM, ...draft.payload },
+});
+
+async function write(key: string, draft: Draft | null) {
+  const before = draftsInMemory.get(key);
+  const wanted = draft ? filesOf(draft).map(({ name }) => name) : [];
+  const unwanted = before ? filesOf(before).filter(({ name }) => !wanted.includes(name)) : [];
+  hold(key, draft);
+  try {
+    await (draft ? store.set({ [key]: draft }) : store.remove(key));
+  } catch {
+    return markWrite(key, true);
+  }
+  markWrite(key, false);
+  otherTabs.tell(key);
+  await Promise.allSettled(unwanted.map(({ name }) => files.remove(name)));
 }
 
-const keyOf = (accountId: string, placeId: string) => `drafts/${accountId}/${placeId}`;
+otherTabs.listen((key) => {
+  void store.get<Draft>(key).then((stored) => hold(key, stored ? upgrade(stored) : null));
+});
 
-export const readDraft = (accountId: string, placeId: string) =>
-  store.get<Draft>(keyOf(accountId, placeId));
+/** Newest first. Complete once `loadDrafts` has run. */
+export const draftsOf = (accountId: string): Draft[] =>
+  [...draftsInMemory.values()]
+    .filter((draft): draft is Draft => draft?.accountId === accountId)
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 
-export const saveDraft = (draft: Draft) =>
-  store.set({
-    [keyOf(draft.accountId, draft.place.id)]: { ...draft, updatedAt: new Date().toISOString() },
-  });
+export async function loadDrafts(accountId: string): Promise<Draft[]> {
+  for (const stored of await store.list<Draft>(`${draftFolder(accountId)}/`))
+    if (!draftsInMemory.has(draftKey(stored))) hold(draftKey(stored), upgrade(stored));
+  return draftsOf(accountId);
+}
 
-export const discardDraft = (draft: Draft) => store.remove(keyOf(draft.accountId, draft.place.id));
+/** The draft as it is now: nothing if it was never changed, or has been sent or discarded. */
+export const savedVersionOf = (draft: Draft): Draft | undefined =>
+  draftsInMemory.get(draftKey(draft)) ?? undefined;
+
+export const latest = (draft: Draft): Draft => savedVersionOf(draft) ?? draft;
+
+/** True while the draft's last change would not outlast the app. */
+export const isOnlyInMemory = (draft: Draft): boolean =>
+  savedVersionOf(draft) !== undefined && failedWrites.has(draftKey(draft));
+
+/** Saves a change to the draft's latest version. It shows at once, and the promise never rejects. */
+export function changeDraft(draft: Draft, change: (current: Draft) => Partial<Draft>) {
+  const current = latest(draft);
+  const updatedAt = new Date().toISOString();
+  return write(draftKey(draft), { ...current, ...change(current), updatedAt });
+}
+
+export const discardDraft = (draft: Draft) => write(draftKey(draft), null);
+
+export async function discardAllDrafts(accountId: string) {
+  await Promise.all((await loadDrafts(accountId)).map(discardDraft));
+  await files.removeFolder(draftFolder(accountId));
+}

@@ -1,7 +1,10 @@
 import {
   check,
+  fields,
   parseAmount,
+  publishMonth,
   reviewContent,
+  reviewContentFields,
   type Checked,
   type Currency,
   type Month,
@@ -9,6 +12,12 @@ import {
   type RatingName,
   type ReviewContent,
 } from '@rental/domain';
+import { factFormOf, readFacts, type FactForm } from './fact-form';
+
+const submission = fields({ ...reviewContentFields, publishMonth: publishMonth.default(null) });
+
+/** What a valid form sends. */
+export type Submission = ReviewContent & { publishMonth: Month | null };
 
 /** A review as it stands in the form, finished or not. Drafts store this. */
 export interface ReviewForm extends Record<RatingName, number | null> {
@@ -19,6 +28,9 @@ export interface ReviewForm extends Record<RatingName, number | null> {
   /** As typed, such as "12,5 bin". */
   rent: string;
   currency: Currency;
+  facts: FactForm;
+  /** Null to publish at once. */
+  publishMonth: Month | null;
 }
 
 export const BLANK_FORM: ReviewForm = {
@@ -33,11 +45,19 @@ export const BLANK_FORM: ReviewForm = {
   tenancyEnd: null,
   rent: '',
   currency: 'TRY',
+  facts: factFormOf({}, 'TRY'),
+  publishMonth: null,
 };
 
 export function formOf(review: OwnReview): ReviewForm {
-  const { rent, currency, ...content } = reviewContent.cast(review);
-  return { ...content, rent: String(rent ?? ''), currency: currency ?? BLANK_FORM.currency };
+  const currency = review.currency ?? BLANK_FORM.currency;
+  return {
+    ...reviewContent.cast(review),
+    rent: String(review.rent ?? ''),
+    currency,
+    facts: factFormOf(review.facts, currency),
+    publishMonth: review.status === 'pending' ? review.publishMonth : null,
+  };
 }
 
 /** The rent as it will be sent. A currency typed with the amount wins over the chosen one. */
@@ -46,13 +66,14 @@ export function rentOf({ rent, currency }: Pick<ReviewForm, 'rent' | 'currency'>
   return parsed && { rent: parsed.amount, currency: parsed.currency ?? currency };
 }
 
-export function checkForm(form: ReviewForm): Checked<ReviewContent> {
+export function checkForm(form: ReviewForm): Checked<Submission> {
   const rent = rentOf(form);
+  const { facts, errors: unread } = readFacts(form.facts, form.currency);
+  if (!rent && form.rent.trim() !== '') unread.unshift({ field: 'rent', code: 'not_one_amount' });
   const checked = check(
-    reviewContent,
-    { ...form, rent: null, currency: null, ...rent },
+    submission,
+    { ...form, facts, rent: null, currency: null, ...rent },
     new Date(),
   );
-  if (rent || form.rent.trim() === '') return checked;
-  return { errors: [...(checked.errors ?? []), { field: 'rent', code: 'not_one_amount' }] };
+  return unread.length === 0 ? checked : { errors: [...(checked.errors ?? []), ...unread] };
 }

@@ -1,29 +1,58 @@
-import { compareStructural } from 'mobx';
-import { reviewContent, type OwnReview, type ReviewContent } from '@rental/domain';
+import { compareStructural, observable, runInAction } from 'mobx';
+import type { OwnReview } from '@rental/domain';
 import { call } from '../call';
 import { Failure } from '../failure';
-import { discardDraft, saveDraft, type Draft } from './drafts';
+import { refetch } from '../query-client';
+import { forReview, type Draft } from './draft';
+import { changeDraft, discardDraft, draftKey, latest, savedVersionOf } from './drafts';
 import { checkForm } from './review-form';
+import { sendFiles, type FileOptions } from './send-files';
+import { sendText, type Ask } from './send-text';
 
-async function sendContent({ localId, place, reviewId }: Draft, content: ReviewContent) {
-  if (reviewId) return call('editReview', { id: reviewId, ...content });
-  const stored = await call('createReview', {
-    idempotencyKey: localId,
-    placeId: place.id,
-    ...content,
-  });
-  // After a lost reply the server answers with the first try, which may have been changed since.
-  return compareStructural(reviewContent.cast(stored), content)
-    ? stored
-    : call('editReview', { id: stored.id, ...content });
+interface Sent {
+  review: OwnReview;
+  /** False if files failed. The draft then stays, with each failure in `transfers`. */
+  complete: boolean;
 }
 
-/** Stores the draft before sending and drops it only after, so a failure at any step loses nothing. */
-export async function sendDraft(draft: Draft): Promise<OwnReview> {
-  await saveDraft(draft);
-  const { value, errors } = checkForm(draft.payload);
+/** The keys of the drafts on their way. A send goes on when its screen is left. */
+export const beingSent = observable.set<string>();
+
+async function send(draft: Draft, ask: Ask, options: FileOptions): Promise<Sent | undefined> {
+  await changeDraft(draft, (unchanged) => unchanged);
+  const { payload } = latest(draft);
+  const { value, errors } = checkForm(payload);
   if (errors) throw new Failure('invalid_input', { errors });
-  const review = await sendContent(draft, value);
-  await discardDraft(draft);
-  return review;
+
+  const review = await sendText(latest(draft), value, ask);
+  if (!review) return;
+  try {
+    // Another tab may have finished first.
+    if (!savedVersionOf(draft)) return { review, complete: true };
+    await changeDraft(draft, (current) => forReview(current, review));
+    const complete = await sendFiles(latest(draft), review.id, options);
+    if (!complete) return { review, complete };
+
+    const noLongerWaits = review.status === 'pending' && value.publishMonth === null;
+    const published =
+      noLongerWaits &&
+      (await ask('publishNow')) &&
+      (await call('publishReview', { id: review.id }));
+    // What was typed meanwhile has not been sent, and stays as a draft.
+    if (compareStructural(latest(draft).payload, payload)) await discardDraft(draft);
+    return { review: published || review, complete };
+  } finally {
+    void refetch();
+  }
+}
+
+/**
+ * Stores the draft before sending and drops it only after, so a failure at any step loses nothing.
+ * Gives nothing if the author calls it off.
+ */
+export function sendDraft(draft: Draft, ask: Ask, options: FileOptions) {
+  runInAction(() => beingSent.add(draftKey(draft)));
+  return send(draft, ask, options).finally(() =>
+    runInAction(() => beingSent.delete(draftKey(draft))),
+  );
 }

@@ -1,29 +1,69 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { OwnReview, Page, PlaceAddress } from '@rental/domain';
 import { call } from '../../data/call';
-import { readDraft, type Draft } from '../../data/drafts/drafts';
-import { BLANK_FORM, formOf } from '../../data/drafts/review-form';
+import { asNewReview, forReview, newDraft, type Draft } from '../../data/drafts/draft';
+import {
+  changeDraft,
+  draftsOf,
+  latest,
+  loadDrafts,
+  savedVersionOf,
+} from '../../data/drafts/drafts';
+import { fetchOwnReview } from '../../data/drafts/send-text';
 import { rememberedCard } from '../../data/places';
-import { randomId } from '../../platform/random-id';
+import { itemsOf, readApi } from '../../data/queries';
+import { keyOf, queryClient } from '../../data/query-client';
 
-/** What the form starts from: an unsent draft, else the review already written, else nothing. */
-export async function openDraft(accountId: string, placeId: string): Promise<Draft> {
-  const [
-    saved,
-    place,
-    {
-      items: [review],
-    },
-  ] = await Promise.all([
-    readDraft(accountId, placeId),
-    rememberedCard(placeId) ?? call('getPlace', { id: placeId }),
-    call('listMyReviews', { placeId }),
+export interface Opened {
+  draft: Draft;
+  /** Differs from the draft's own after a merge, which the server follows when it is sent. */
+  place: PlaceAddress;
+  /** What the server has, as far as is known. */
+  review?: OwnReview;
+  resumed: boolean;
+}
+
+function reviewSeenInProfile(placeId: string) {
+  const key = [...keyOf('listMyReviews', {}), 'pages'];
+  const seen = queryClient.getQueryData<InfiniteData<Page<OwnReview>>>(key);
+  return seen && itemsOf(seen).find((review) => review.placeId === placeId && !review.superseded);
+}
+
+async function draftMergedInto(place: PlaceAddress, drafts: Draft[]) {
+  const nearby = drafts.filter((draft) => draft.place.city === place.city);
+  const places = await Promise.all(
+    nearby.map((draft) => call('getPlace', { id: draft.place.id }).catch(() => draft.place)),
+  );
+  return nearby.find((_draft, index) => places[index]?.id === place.id);
+}
+
+async function findPlaceAndDraft(accountId: string, placeId: string) {
+  const drafts = await loadDrafts(accountId).catch(() => draftsOf(accountId));
+  const saved = drafts.find((draft) => draft.place.id === placeId);
+  const place: PlaceAddress = await readApi('getPlace', { id: placeId }).catch((error: unknown) => {
+    const known = saved?.place ?? rememberedCard(placeId) ?? reviewSeenInProfile(placeId)?.place;
+    if (!known) throw error;
+    return known;
+  });
+  return { place, saved: saved ?? (await draftMergedInto(place, drafts)) };
+}
+
+/**
+ * What the form starts from: an unsent draft, else the review already written, else nothing.
+ * Offline it may not know of that review, so sending asks before it replaces one.
+ */
+export async function openDraft(accountId: string, placeId: string): Promise<Opened> {
+  const [{ place, saved }, { review, fresh }] = await Promise.all([
+    findPlaceAndDraft(accountId, placeId),
+    fetchOwnReview(placeId).then(
+      (review) => ({ review, fresh: true }),
+      () => ({ review: reviewSeenInProfile(placeId), fresh: false }),
+    ),
   ]);
-  return {
-    localId: randomId(),
-    accountId,
-    place,
-    payload: review ? formOf(review) : BLANK_FORM,
-    updatedAt: new Date().toISOString(),
-    ...saved,
-    reviewId: review?.id ?? null,
-  };
+  if (!saved || !savedVersionOf(saved))
+    return { draft: newDraft(accountId, place, review), place, review, resumed: false };
+
+  if (fresh && review) await changeDraft(saved, (draft) => forReview(draft, review));
+  else if (fresh && saved.reviewId) await changeDraft(saved, asNewReview);
+  return { draft: latest(saved), place, review, resumed: true };
 }

@@ -15,7 +15,9 @@ export function SubmitBar({
   const { t } = useTranslation();
   const { errors = [] } = useChecked(control);
   const nameOf = ({ field }: FieldError) =>
-    t([`write.fields.${field}`, `ratings.${field}.name`], { defaultValue: field });
+    t([`write.fields.${field}`, `ratings.${field}.name`, `facts.${field.split('.')[1]}.name`], {
+      defaultValue: field,
+    });
   const wrong = errors.find(({ code }) => code !== 'required');
 
   return (

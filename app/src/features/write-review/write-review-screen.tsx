@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { User } from '@rental/domain';
+import type { OwnReview, User } from '@rental/domain';
 import { LoadFailure } from '../../components/loaded';
 import { SignedInScreen } from '../../components/sign-in-prompt';
 import type { ScreenProps } from '../../routes';
@@ -13,34 +13,31 @@ import { openDraft } from './open-draft';
 function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & { user: User }) {
   const { t } = useTranslation();
   const { placeId } = route.params;
-  const {
-    data: draft,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: [user.id, 'openDraft', placeId],
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
+    queryKey: [user.id, 'openDraft', placeId, route.key],
     queryFn: () => openDraft(user.id, placeId),
     staleTime: 'static',
     gcTime: 0,
   });
 
-  useEffect(() => {
-    if (draft?.reviewId) navigation.setOptions({ title: t('write.editTitle') });
-  }, [draft, navigation, t]);
+  const editing = Boolean(data?.draft.reviewId);
+  useEffect(
+    () => navigation.setOptions({ title: t(editing ? 'write.editTitle' : 'write.title') }),
+    [editing, navigation, t],
+  );
 
-  if (!draft)
+  function showPlace(review: OwnReview) {
+    // Someone who went elsewhere during the uploads stays there.
+    if (navigation.isFocused()) navigation.popTo('Place', { id: review.placeId });
+  }
+
+  if (!data || error || isFetching)
     return (
       <ScrollScreen>
         {error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}
       </ScrollScreen>
     );
-  return (
-    <Composer
-      draft={draft}
-      user={user}
-      onSent={(review) => navigation.popTo('Place', { id: review.placeId })}
-    />
-  );
+  return <Composer key={dataUpdatedAt} {...data} user={user} onSent={showPlace} onGone={refetch} />;
 }
 
 export function WriteReviewScreen(props: ScreenProps<'WriteReview'>) {

@@ -1,7 +1,20 @@
 import { findPersonalData } from '@rental/domain';
+import type { Draft } from '../../data/drafts/draft';
+import { discardDraft } from '../../data/drafts/drafts';
 import type { ReviewForm } from '../../data/drafts/review-form';
 import { i18n } from '../../i18n';
+import type { drafts } from '../../i18n/drafts';
 import { confirm } from '../../ui/confirm';
+
+export const ask = (question: keyof typeof drafts.en.ask): Promise<boolean> =>
+  confirm({
+    ...i18n.t(`drafts.ask.${question}`, { returnObjects: true }),
+    risky: question !== 'repost',
+  });
+
+export async function askToDiscard(draft: Draft) {
+  if (await ask('discard')) await discardDraft(draft);
+}
 
 /** True if the text holds no personal data, or its author chooses to post it all the same. */
 export async function mayPost({ title, body }: ReviewForm): Promise<boolean> {

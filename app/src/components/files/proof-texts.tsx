@@ -1,0 +1,51 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FileX from 'lucide-react-native/icons/file-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import type { OwnReview } from '@rental/domain';
+import { Notice, Tag } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { reasonText } from '../reason-text';
+
+const LOOKS = {
+  submitted: { icon: FileClock, tone: 'neutral' },
+  rejected: { icon: FileX, tone: 'danger' },
+  expired: { icon: FileX, tone: 'warning' },
+} as const;
+
+/** What became of the last proof, if there was one. */
+export function ProofOutcome({ review: { verified, proof } }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  if (verified)
+    return (
+      <Tag tone="accent" icon={BadgeCheck}>
+        {t('place.verified')}
+      </Tag>
+    );
+  // An accepted proof whose badge has been cleared counts for nothing.
+  if (!proof || proof.status === 'accepted') return null;
+  return (
+    <>
+      <Tag {...LOOKS[proof.status]}>{t(`proof.${proof.status}`)}</Tag>
+      {proof.reason !== null && (
+        <Text variant="detail">{t('proof.reason', { reason: reasonText(proof.reason) })}</Text>
+      )}
+    </>
+  );
+}
+
+/** What to know before choosing a proof. */
+export function ProofAdvice() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="detail" color="muted">
+        {t('proof.hint')}
+      </Text>
+      <Notice tone="neutral" icon={ShieldCheck}>
+        {t('proof.advice')}
+      </Notice>
+    </>
+  );
+}

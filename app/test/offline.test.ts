@@ -1,0 +1,4 @@
+import { offlineChecks } from '../../test/acceptance/offline';
+import { phoneTest } from './support/phone';
+
+offlineChecks(phoneTest, expect);

@@ -1,0 +1,4 @@
+import { fileChecks } from '../acceptance/files';
+import { expect, test } from './fixtures';
+
+fileChecks(test, expect);
