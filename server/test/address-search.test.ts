@@ -42,7 +42,7 @@ test.each([
   [['İSTANBUL', 'ISTANBUL', 'ıstanbul', 'İstanbul'.normalize('NFD'), 'ist', 'istnbul'], ISTANBUL],
   [['KADIKÖY', 'kadikoy', "Kadıköy'de", 'Kadıköy/İstanbul'], 'doctor avenue longer long twelve'],
   [['sisli', 'cumhuriyet şişli', 'halit aga sk istanbul'], 'sisli'],
-  [['kagithane', 'kağıthane lale sk', 'lale kağıt'], 'kagithane'],
+  [['kagithane', 'kağıthane lale sk', 'lale kağıt', 'lale çağlayan mah'], 'kagithane'],
   [['igdir'], 'igdir'],
   [['Caferağa Mah.', 'caferaga mh', 'Caferağa Mahallesi', 'Moda'], 'avenue longer long twelve'],
   [['Mahmutbey', 'mahmutbey mah', 'Mahmutbey Mah. No:7'], 'mahmutbey'],

@@ -63,9 +63,12 @@ export function parseAddress(text: string): ParsedAddress {
 
   const labelAt = (index: number) => LABEL_WORDS.get(tokens[index] ?? '');
 
+  const isPastName = () =>
+    Boolean(address.door ?? address.street) || address.parts.at(-1)?.label === 'building';
+
   function isNumberInName(index: number) {
     if (labelAt(index + 1) || NUMBERED.test(tokens[index + 1] ?? '')) return true;
-    if (address.street || address.parts.at(-1)?.label === 'building') return false;
+    if (isPastName()) return false;
     const streetFollows = tokens.some((_, later) => later > index && isStreetKind(labelAt(later)));
     // Nothing before it could be its street, not even the D of D-100.
     return streetFollows || words.join('').length <= 1;
@@ -80,7 +83,7 @@ export function parseAddress(text: string): ParsedAddress {
     else if (DOOR_WORD.test(token) && leadsNumber) {
       if (next) takeDoor(next);
       index++;
-    } else if (FLAT_WORD.test(token) && leadsNumber && address.parts.length > 0) index++;
+    } else if (FLAT_WORD.test(token) && leadsNumber && isPastName()) index++;
     else if (isNumber(token) && !isNumberInName(index)) {
       const isPostcode = /^\d{5}$/.test(token);
       if (!isPostcode) takeDoor(token);

@@ -92,16 +92,16 @@ export function readCells(db: Db, cells: CellRange, { type, minRating }: PlaceFi
     : storedCells(db, { ...criteria, ...cells, offset: tallyOffset(minRating) });
 }
 
-const totalOfCells = prepare((db, { zoom, west, south, east, north }: Slots<CellRange>) =>
+const totalOfInnerCells = prepare((db, { zoom, west, south, east, north }: Slots<CellRange>) =>
   db
     .selectFrom('mapCells')
     .select((eb) => eb.fn.sum<number | null>('places').as('places'))
     .where('zoom', '=', zoom)
-    .where((eb) => eb.and([eb.between('x', west, east), eb.between('y', south, north)])),
+    .where(sql<boolean>`x > ${west} and x < ${east} and y > ${south} and y < ${north}`),
 );
 
-/** Roughly how many places a box holds. One too small for the stored cells counts as empty. */
+/** A low estimate of the places in a box: those in the stored cells that it surrounds. */
 export async function estimatePlacesIn(db: Db, box: Box): Promise<number> {
   const cells = cellsCovering(box);
-  return cells.zoom > ZOOMS.lastStored ? 0 : ((await totalOfCells(db, cells))[0]?.places ?? 0);
+  return cells.zoom > ZOOMS.lastStored ? 0 : ((await totalOfInnerCells(db, cells))[0]?.places ?? 0);
 }

@@ -57,7 +57,7 @@ const LISTS = forEachSort((rank) =>
 );
 
 /** From here on, walking the sorted list until a page lies in the box beats sorting the box. */
-const CROWDED = 3000;
+const CROWDED = 2000;
 
 /** One page of places, and one more if there is one. */
 export async function listPlaces(db: Db, { sort, box, ...filters }: Criteria, after?: Position) {
