@@ -11,8 +11,11 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+/** A burst of new connections beyond this is dropped by the system, and never hears a 503. */
+const BACKLOG = 4096;
+
 const listen = (server: FastifyInstance, setting: string, host: string, port?: number) =>
-  server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+  server.listen({ host, port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new OperatorError(
       `Port ${port} is in use. Stop what is using it, or set ${setting} to another.`,

@@ -7,25 +7,28 @@ import { sendProblem } from '../src/http/problems';
 import { serveWebApp } from '../src/http/web-app';
 import { readSettings } from '../src/infra/settings';
 import { scratchFolder } from './support/scratch-folder';
+import { testServer } from './support/test-server';
 
 const SCRIPT = `index-${'a1'.repeat(16)}.js`;
+const PAGE = '<head></head>';
 const root = scratchFolder();
 for (const name of ['index.html', 'service-worker.js', SCRIPT, `${SCRIPT}.br`, `${SCRIPT}.gz`])
-  writeFileSync(join(root, name), name);
+  writeFileSync(join(root, name), name === 'index.html' ? PAGE : name);
+const { db, addPlace } = await testServer();
 
 function get(url, { headers, ...given } = {}) {
   const settings = readSettings(given);
   const server = Fastify().setErrorHandler(sendProblem);
   vouchForApps(server, settings);
-  serveWebApp(server, { settings }, root);
+  serveWebApp(server, { settings, db }, root);
   return server.inject({ url, headers });
 }
 
-test.each(['/', '/profile', '/search?q=No.5'])(
+test.each(['/', '/profile', '/places/unknown', '/search?q=No.5'])(
   '%s is the app, under a strict policy',
   async (url) => {
     const { body, headers } = await get(url);
-    expect(body).toBe('index.html');
+    expect(body).toBe(PAGE);
     expect(headers).toMatchObject({
       'cache-control': 'no-cache',
       'x-content-type-options': 'nosniff',
@@ -51,6 +54,11 @@ test.each([
     body: SCRIPT + suffix,
     headers: { 'cache-control': 'max-age=31536000, immutable', vary: 'accept-encoding' },
   });
+});
+
+test("a place's page carries its preview", async () => {
+  const { id } = await addPlace();
+  expect((await get(`/places/${id}`)).body).toContain('property="og:title" content="Örnek Sk.');
 });
 
 test('a file that keeps its name across versions is checked every time', async () => {

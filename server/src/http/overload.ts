@@ -16,6 +16,6 @@ export function shedOverload(server: FastifyInstance, { waiting }: Engine) {
     // Sent before the last one was answered: one such caller could queue requests without end.
     else if (!reply.raw.socket) request.socket.destroy();
     // Held back, or callers that retry at once would take the processor from those being served.
-    else setTimeout(done, SECOND, BUSY);
+    else setTimeout(done, SECOND / 10, BUSY);
   });
 }
