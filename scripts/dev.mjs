@@ -1,9 +1,24 @@
+import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 import { copyMapFiles } from './build-web.mjs';
 
 copyMapFiles();
 
-const { PORT = '3000', EXPO_PUBLIC_API_URL = `http://127.0.0.1:${PORT}` } = process.env;
+if (existsSync('.env')) process.loadEnvFile();
+
+/** A phone reaches a server that listens on the network by this computer's address there. */
+function serverHost(host) {
+  if (host !== '0.0.0.0') return host;
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+}
+
+const {
+  HOST,
+  PORT,
+  EXPO_PUBLIC_API_URL = `http://${serverHost(HOST) || '127.0.0.1'}:${PORT || 3000}`,
+} = process.env;
 
 const { result } = concurrently(
   [
