@@ -1,6 +1,6 @@
 import { MB } from '@rental/domain';
-import { samplePdf } from '../../dev/sample-pdf';
-import { asItsAuthorSees, moderatorOf, reportedReview, upload } from './moderation-steps';
+import { pdf } from '../support/picked-files';
+import { asItsAuthorSees, moderatorOf, reportedReview } from './moderation-steps';
 
 /** `isNotified(user, text)` waits for a local notification on a phone, and for a toast on the web. */
 export function moderatingChecks(test, expect, isNotified) {
@@ -58,7 +58,10 @@ export function moderatingChecks(test, expect, isNotified) {
   test('9. Proof accepted', async ({ user, product }) => {
     const place = await product.addPlace();
     const review = await product.addReview(place.id);
-    await upload(review, 'requestProofUpload', samplePdf(['Lease', ' '.repeat(MB)]));
+    await user.open('/profile', { as: review.author });
+    await user.tap('Send a proof');
+    await user.pick('Choose a PDF and send it', [pdf(2)]);
+    await user.sees('Proof waiting for a moderator');
 
     await user.open('/queue?tab=proofs', { as: await moderatorOf(product) });
     await user.sees('March 2022 – now');
@@ -68,7 +71,7 @@ export function moderatingChecks(test, expect, isNotified) {
     const reader = await product.member();
     await user.open(`/places/${place.id}`, { as: reader });
     await user.sees('Verified tenant');
-    expect((await asItsAuthorSees(review)).proof.sizeBytes).toBeGreaterThanOrEqual(2 * MB);
+    expect((await asItsAuthorSees(review)).proof.sizeBytes).toBe(2 * MB);
     expect(JSON.stringify(await reader.call('getPlace', place))).not.toMatch(/proof|\.pdf/i);
     expect((await reader.send('getProof', { id: review.id })).status).toBe(403);
     expect((await product.visitor.send('getProof', { id: review.id })).status).toBe(401);

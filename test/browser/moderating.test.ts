@@ -8,6 +8,7 @@ import {
   reportedReview,
   upload,
 } from '../acceptance/moderation-steps';
+import { enterCode } from '../acceptance/steps';
 import { aReview, BODY } from '../support/samples';
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -185,7 +186,7 @@ test('a suggested duplicate is merged after a preview, and redirects', async ({
   await user.tap('Moderate this place');
   await user.tap(/^Örnek Sk\. No:12, D:7: Home/);
   await user.tap('Swap');
-  await user.sees(/^This merge would reveal a unit/);
+  await user.sees(/would reveal a unit/);
   await user.tap('Close');
   await expectAccessible(page);
 
@@ -209,7 +210,10 @@ test('a moderator corrects a place, withdraws it and brings it back', async ({
   page,
 }) => {
   const { id, lat } = await product.addPlace({ approximate: true });
-  await user.open(`/moderation/places/${id}`, { as: await moderatorOf(product) });
+  await user.open(`/moderation/places/${id}`);
+  await user.sees('Only moderators can do this.');
+  await user.tap('Sign in');
+  await enterCode(user, product, 'moderator@rental.test');
   await user.tap('Correct address or pin');
   await user.type('Address', 'Ö');
   await user.sees('Write at least 3 characters.');

@@ -17,6 +17,7 @@ import { AccountWatcher } from './account-watcher';
 import { Header } from './header';
 import { links } from './links';
 import { MainMenu } from './main-menu';
+import { ModeratorsOnly } from './moderators-only';
 import { ScreenBoundary } from './screen-boundary';
 import { SCREENS } from './screens';
 import { Tabs } from './tabs';
@@ -72,11 +73,12 @@ export function Navigation() {
           screenOptions={{ header: (props) => <Header {...props} /> }}
         >
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-          {Object.entries(SCREENS).map(([name, { component, title }]) => (
+          {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly }]) => (
             <Stack.Screen
               key={name}
               name={name}
               component={component as ComponentType}
+              layout={moderatorsOnly && ((props) => <ModeratorsOnly {...props} />)}
               options={{ title: t(title) }}
             />
           ))}

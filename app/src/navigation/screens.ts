@@ -22,10 +22,11 @@ const forModerators = <Name extends keyof typeof ForModerators>(name: Name) =>
 interface Entry<Props> {
   path: string;
   component: ComponentType<Props>;
+  moderatorsOnly?: true;
 }
 
 export const TABS: {
-  [Name in keyof TabParams]: Entry<TabProps<Name>> & { icon: Glyph; moderatorsOnly?: true };
+  [Name in keyof TabParams]: Entry<TabProps<Name>> & { icon: Glyph };
 } = {
   Search: { path: '', icon: Search, component: SearchScreen },
   Map: { path: 'map', icon: MapIcon, component: later('MapScreen') },
@@ -82,21 +83,25 @@ export const SCREENS: {
     path: 'moderation/reviews/:id',
     title: 'community.moderateReview',
     component: forModerators('ModerateReviewScreen'),
+    moderatorsOnly: true,
   },
   ModeratePlace: {
     path: 'moderation/places/:id',
     title: 'community.moderatePlace',
     component: forModerators('ModeratePlaceScreen'),
+    moderatorsOnly: true,
   },
   CorrectPlace: {
     path: 'moderation/places/:id/correct',
     title: 'community.correctPlace',
     component: forModerators('CorrectPlaceScreen'),
+    moderatorsOnly: true,
   },
   Suspensions: {
     path: 'moderation/suspensions',
     title: 'community.suspensions',
     component: forModerators('SuspensionsScreen'),
+    moderatorsOnly: true,
   },
   NotFound: { path: '*', title: 'common.appName', component: NotFoundScreen },
 };

@@ -16,6 +16,7 @@ import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { DisplayNameSetting } from './display-name-setting';
 import { DraftList } from './draft-list';
 import { LanguageSetting } from './language-setting';
+import { MyData } from './my-data';
 import { MyReviews } from './my-reviews';
 import { NotificationSetting } from './notification-setting';
 import { SuspensionNotice } from './review-standing';
@@ -55,6 +56,7 @@ export const ProfileScreen = observer(function ProfileScreen({ navigation }: Tab
         <LanguageSetting />
       </Card>
       <InfoMenu />
+      {user && <MyData user={user} />}
       {user && (
         <Button kind="secondary" icon={LogOut} label={t('profile.signOut')} onPress={signOut} />
       )}

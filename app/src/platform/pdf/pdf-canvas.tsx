@@ -42,7 +42,7 @@ export default function PdfCanvas({
       onFail();
     }
   });
-  useEffect(() => void draw({ page, turns }), [page, turns]);
+  useEffect(() => void draw({ page, turns }), [page, turns, zoom]);
 
   return (
     <div

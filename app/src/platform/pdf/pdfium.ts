@@ -3,7 +3,7 @@ import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium/browser/base6
 import { toByteArray } from 'base64-js';
 
 /** In pixels, whatever size a page claims to be. */
-const LONG_EDGE = 2400;
+const LONG_EDGE = { min: 800, max: 3000 };
 
 /** Each file gets an engine of its own, so that nothing of it outlasts its viewer. */
 export async function openPdf(base64: string): Promise<PDFiumDocument> {
@@ -19,8 +19,11 @@ export async function drawPage(
 ) {
   const page = pdf.getPage(view.page - 1);
   const { originalWidth, originalHeight } = page.getOriginalSize();
+  // Browsers shrink a much larger picture crudely, and thin strokes get lost.
+  const wanted = 2.5 * canvas.clientWidth * devicePixelRatio;
+  const longEdge = Math.min(Math.max(wanted, LONG_EDGE.min), LONG_EDGE.max);
   const { data, width, height } = await page.render({
-    scale: LONG_EDGE / Math.max(originalWidth, originalHeight),
+    scale: longEdge / Math.max(originalWidth, originalHeight),
     renderFormFields: true,
   });
 

@@ -98,7 +98,7 @@ export function QueueScreen({ route, navigation }: TabProps<'Queue'>) {
   const tabs = <QueueTabs value={name} onChange={(tab) => navigation.setParams({ tab })} />;
   return (
     <Screen>
-      <ProofsOpen value={proofsOpen}>
+      <ProofsOpen value={name === 'proofs' ? proofsOpen : null}>
         <Workbench key={name} name={name} tabs={tabs} />
       </ProofsOpen>
     </Screen>

@@ -23,6 +23,8 @@ export const decisionOn = (review: ReviewCase, action: ReviewDecision): Decision
 
 /** The buttons of one queue, or with none named, of them all. */
 export function mainDecisions(review: ReviewCase, queue?: QueueName): Decision[] {
+  // A colleague has just removed it, and the next tap must not undo that.
+  if (queue === 'reports' && review.status === 'removed') return [];
   // On a hidden review, restoring also dismisses the reports.
   const possible = review.actions.filter(
     (action) => action !== 'dismiss' || !review.actions.includes('restore'),

@@ -26,10 +26,10 @@ function Fact({ label, value, min }: { label: string; value: string; min: number
   );
 }
 
-export function ProofCard({ review, inQueue }: { review: ReviewCase; inQueue: boolean }) {
+export function ProofCard({ review, proofId }: { review: ReviewCase; proofId: string }) {
   const t = useTexts();
   const alone = useState(false);
-  const [open, setOpen] = (inQueue && use(ProofsOpen)) || alone;
+  const [open, setOpen] = use(ProofsOpen) ?? alone;
   const { place } = review;
   return (
     <Card title={t('proof.title')}>
@@ -42,7 +42,7 @@ export function ProofCard({ review, inQueue }: { review: ReviewCase; inQueue: bo
         <Fact min={180} label={t('proof.period')} value={tenancyPeriod(review)} />
       </Row>
       {open ? (
-        <ProofViewer reviewId={review.id} proofId={review.proof?.id} />
+        <ProofViewer reviewId={review.id} proofId={proofId} />
       ) : (
         <>
           <Button

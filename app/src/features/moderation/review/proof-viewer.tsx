@@ -82,7 +82,7 @@ function Pages({ file }: { file: ArrayBuffer }) {
   );
 }
 
-export function ProofViewer({ reviewId, proofId }: { reviewId: string; proofId?: string }) {
+export function ProofViewer({ reviewId, proofId }: { reviewId: string; proofId: string }) {
   // Fetched once, since each view is logged, and dropped from memory with the viewer.
   const proof = useQuery({
     queryKey: keyOf('getProof', { proofId }),

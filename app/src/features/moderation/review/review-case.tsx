@@ -21,7 +21,7 @@ import { MoreActions } from './more-actions';
 import { ProofCard } from './proof-card';
 import { ReviewText } from './review-text';
 
-function Complaints({ review, desk }: { review: ReviewCase; desk: Desk }) {
+function Reports({ review, desk }: { review: ReviewCase; desk: Desk }) {
   const t = useTexts();
 
   function suspensionButton({ id, reporter }: ModeratorReport) {
@@ -37,23 +37,25 @@ function Complaints({ review, desk }: { review: ReviewCase; desk: Desk }) {
   }
 
   return (
-    <>
-      {review.appeals.map(({ id, text, createdAt }) => (
-        <Card key={id} title={t('review.appeal')} gap="s">
-          <Text selectable>{text}</Text>
-          <Text variant="caption" color="muted">
-            {formatAgo(createdAt)}
-          </Text>
-        </Card>
-      ))}
-      <ReportList
-        title={t('review.reports')}
-        reports={review.reports}
-        revision={review.revision}
-        actionOn={suspensionButton}
-      />
-    </>
+    <ReportList
+      title={t('review.reports')}
+      reports={review.reports}
+      revision={review.revision}
+      actionOn={suspensionButton}
+    />
   );
+}
+
+function Appeals({ appeals }: Pick<ReviewCase, 'appeals'>) {
+  const t = useTexts();
+  return appeals.map(({ id, text, createdAt }) => (
+    <Card key={id} title={t('review.appeal')} gap="s">
+      <Text selectable>{text}</Text>
+      <Text variant="caption" color="muted">
+        {formatAgo(createdAt)}
+      </Text>
+    </Card>
+  ));
 }
 
 /** Everything needed to decide on one review. */
@@ -70,12 +72,13 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
     >
       {(review) => {
         const proof = review.proof && !review.own && (
-          <ProofCard key={review.proof.id} review={review} inQueue={queue === 'proofs'} />
+          <ProofCard key={review.proof.id} proofId={review.proof.id} review={review} />
         );
         return (
           <>
             {review.own && <Notice>{t('queue.own')}</Notice>}
             {queue === 'proofs' && proof}
+            <Appeals appeals={review.appeals.filter(({ status }) => status === 'open')} />
             <TwoColumns
               first={
                 <>
@@ -85,7 +88,8 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
               }
               second={
                 <>
-                  <Complaints review={review} desk={desk} />
+                  <Appeals appeals={review.appeals.filter(({ status }) => status !== 'open')} />
+                  <Reports review={review} desk={desk} />
                   <History entries={review.history} />
                   {!review.own && <MoreActions review={review} desk={desk} />}
                 </>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { districtLabel, placeTitle, RATING_NAMES, type ReviewCase } from '@rental/domain';
 import { factsText } from '../../../components/facts';
@@ -23,6 +24,9 @@ export function ReviewText({ review }: { review: ReviewCase }) {
   const t = useTexts();
   const navigation = useNavigation();
   const { place, author, rent, currency } = review;
+  const complaints = review.reports
+    .filter(({ status }) => status === 'open')
+    .map(({ reason }) => reason);
   const about = [
     formatName(review.displayName),
     t('review.accountAge', { count: author.accountAgeDays }),
@@ -34,8 +38,14 @@ export function ReviewText({ review }: { review: ReviewCase }) {
 
   return (
     <Card role="article">
-      <Row wrap>
+      <Row wrap gap="xs">
         <StatusTag status={review.status} />
+        {[...new Set(complaints)].map((reason) => (
+          <Tag key={reason} tone="warning" icon={Flag}>
+            {t(`translation:report.reasons.${reason}`)}
+          </Tag>
+        ))}
+        {review.earlierText && <Tag>{t('log.edit')}</Tag>}
         {review.superseded && <StatusTag status="superseded" />}
         {review.final && <Tag>{t('review.final')}</Tag>}
         {review.verified && (
