@@ -1,0 +1,116 @@
+import { fold, placeTitle, type ReportReason, type ReviewDecision } from '@rental/domain';
+import { LOCAL_MODERATOR } from '../../server/src/features/accounts/users';
+import { samplePdf } from '../sample-pdf';
+import { sampleReview } from '../sample-review';
+import type { Sample } from './places';
+import type { Stage } from './stage';
+
+type Step = (stage: Stage, sample: Sample) => Promise<unknown>;
+
+const reported =
+  (reason: ReportReason, note?: string): Step =>
+  async ({ member }, { review }) =>
+    // One reader for each reason, so that they build up a record.
+    (await member({ email: `reader-${reason}@rental.test` })).call('reportReview', { id: review.id, reason, note });
+
+const decided =
+  (action: ReviewDecision, reason?: string): Step =>
+  async ({ member }, { review: { id } }) => {
+    const moderator = await member({ email: LOCAL_MODERATOR, role: 'moderator' });
+    await moderator.call('updateMe', { displayName: 'Örnek moderatör (sample)' });
+    const { version } = await moderator.call('getReviewCase', { id });
+    return moderator.call('decideReview', { id, version, action, reason });
+  };
+
+const endsWith =
+  (sentence: string): Step =>
+  async ({ member }, { review: { id, body }, email }) =>
+    (await member({ email })).call('editReview', { id, body: `${body} ${sentence}` });
+
+const appealed =
+  (text: string): Step =>
+  async ({ member }, { review, email }) =>
+    (await member({ email })).call('appealReview', { id: review.id, text });
+
+const proofSent: Step = async ({ member, random }, { review, email }) => {
+  const author = await member({ email });
+  const { uploadUrl } = await author.call('requestProofUpload', { id: review.id, idempotencyKey: random.uuid() });
+  const body = samplePdf([
+    'ORNEK KIRA SOZLESMESI (SAMPLE TENANCY AGREEMENT)',
+    `Adres: ${fold(`${placeTitle(review.place)}, ${review.place.county}`).toUpperCase()}`,
+    `Baslangic: ${review.tenancyStart}`,
+  ]);
+  const { ok, status } = await fetch(uploadUrl, { method: 'PUT', body });
+  if (!ok) throw new Error(`A sample proof was answered with ${status}.`);
+};
+
+const objectedTo: Step = async ({ member }, { review }) =>
+  (await member()).call('sendNotice', {
+    reviewId: review.id,
+    reason: 'false',
+    text: 'Bu yerin sahibiyim. Yazılan tarihlerde burası boştu; yorumun incelenmesini istiyorum.',
+  });
+
+const placeAddedTwice: Step = async ({ member, random, services }, { review }) => {
+  const tenant = await member();
+  const place = await tenant.call('getPlace', { id: review.placeId });
+  const { id: placeId } = await tenant.call('createPlace', {
+    ...review.place,
+    addressText: place.addressText.replace('Sk. No:', 'Sokak '),
+    lat: place.lat + 0.0001,
+    lon: place.lon,
+    idempotencyKey: random.uuid(),
+  });
+  const content = sampleReview(random, place.type, 3, services.now());
+  await tenant.call('createReview', { ...content, placeId, idempotencyKey: random.uuid() });
+  const text = 'Bu adres iki kez eklenmiş, yorumlar iki kayda bölünüyor.';
+  await tenant.call('sendNotice', { placeId, reason: 'other', text });
+};
+
+const foundHelpful: Step = async ({ member, random }, { review }) => {
+  for (let reader = random.between(1, 6); reader > 0; reader--)
+    await (await member({ email: `reader${reader}@rental.test` })).call('addVote', { id: review.id });
+};
+
+/** What happens to each of a few sample reviews. */
+const STORIES: Step[][] = [
+  [reported('false'), decided('dismiss')],
+  [
+    endsWith('Ev sahibi düpedüz dolandırıcı.'),
+    reported('abusive', 'Kanıtsız suçlama var.'),
+    decided('uphold', 'unfounded_accusation'),
+    endsWith('Depozitomu hâlâ geri alamadım.'),
+    appealed('Suçlayıcı cümleyi çıkardım, yalnızca yaşadığımı yazdım.'),
+  ],
+  [
+    reported('false', 'Bu kişi burada hiç oturmadı.'),
+    decided('uphold', 'not_a_tenant'),
+    proofSent,
+    appealed('Burada kiracıydım. Kira sözleşmemi de yükledim.'),
+  ],
+  [
+    endsWith('Kiralık yer arayanlar emlak ofisimize bekleriz.'),
+    reported('spam', 'Emlakçı reklamı.'),
+    reported('false'),
+    reported('other'),
+  ],
+  [reported('false', 'Aidat bilgisi eski.'), endsWith('Aidat sonradan değişmiş olabilir.')],
+  [endsWith('Ev sahibine ornek@example.com adresinden ulaşılıyor.')],
+  [objectedTo],
+  [placeAddedTwice],
+  [proofSent],
+  [proofSent],
+  ...Array.from({ length: 20 }, () => [proofSent, decided('accept_proof'), foundHelpful]),
+  ...Array.from({ length: 20 }, () => [foundHelpful]),
+];
+
+/** Gives the demo votes, badges, and work in every queue, all from the last two days. */
+export async function fillQueue(stage: Stage, samples: Sample[]) {
+  const published = samples.filter(({ review }) => review.status === 'published');
+  for (const [index, story] of STORIES.entries()) {
+    const progress = index / STORIES.length;
+    const sample = published[Math.floor(progress * published.length)] as Sample;
+    stage.setDaysAgo(2 * (1 - progress) ** 8);
+    for (const step of story) await step(stage, sample);
+  }
+}

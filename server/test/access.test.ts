@@ -1,0 +1,105 @@
+import { describe, expect, test } from 'vitest';
+import { api, type Endpoint } from '@rental/domain';
+import { aPlace, aReview } from '../../test/support/samples';
+import { APPEAL, attach, moderatedServer } from './support/moderating';
+
+const server = await moderatedServer();
+
+const GATE_REFUSALS = ['sign_in_required', 'moderators_only', 'account_suspended'];
+
+/** Who is turned away at each access level, and how. */
+const TURNED_AWAY = {
+  user: { visitor: 'sign_in_required' },
+  writer: { visitor: 'sign_in_required', suspended: 'account_suspended' },
+  moderator: {
+    visitor: 'sign_in_required',
+    other: 'moderators_only',
+    suspended: 'moderators_only',
+    author: 'moderators_only',
+  },
+};
+
+/** One author's published, removed and pending review, and everyone who might come asking. */
+async function setScene() {
+  const published = await server.newReview();
+  const { author } = published;
+  const newPlaceId = async () => (await server.addPlace()).id;
+  const removed = await author.call('createReview', aReview(await newPlaceId(), { title: 'Removed words' }));
+  const pending = await server.addPendingReview(await newPlaceId(), author);
+  const photo = (await attach(author, 'Photo', published)).body;
+  const reporter = await server.member();
+  for (const { id } of [published, removed]) {
+    await attach(author, 'Proof', { id });
+    await reporter.call('reportReview', { id, reason: 'spam', note: 'Words of a reporter' });
+  }
+  await server.decide(removed, 'uphold', { reason: 'spam', note: 'Words of a moderator' });
+  await server.decide(published, 'dismiss');
+  const spam = await server.newReview();
+  await server.moderator.call('suspendAccount', { reviewId: spam.id, reason: 'spam' });
+
+  const notes = ['Words of a reporter', 'Words of a moderator', '%PDF'];
+  const ofReporter = [reporter.email, reporter.user.id];
+  const ofAuthor = [author.email, author.user.id, pending.id];
+  const all = [...notes, ...ofReporter, ...ofAuthor, 'Removed words'];
+  return {
+    reviews: [published, removed, pending],
+    photoId: photo.id,
+    callers: {
+      visitor: { client: server.visitor, secrets: all },
+      other: { client: await server.member(), secrets: all },
+      suspended: { client: spam.author, secrets: all },
+      moderator: { client: await server.member({ role: 'moderator' }), secrets: [...ofReporter, ...ofAuthor] },
+      author: { client: author, secrets: [...notes, ...ofReporter] },
+    },
+  };
+}
+
+/** A plausible value for each field by its name, aimed in turn at each review and at its place. */
+function inputsFor({ input }, { reviews, photoId }) {
+  const inputs = reviews.flatMap(({ id: reviewId, placeId }) =>
+    [reviewId, placeId].map((id) => ({
+      ...aPlace(),
+      ...aReview(placeId, { title: 'Words of an intruder' }),
+      ...{ id, reviewId, photoId, into: placeId, order: [photoId] },
+      ...{ reason: 'spam', text: APPEAL, action: 'uphold', version: 1 },
+    })),
+  );
+  return inputs.map((known) =>
+    Object.fromEntries(
+      Object.entries(input.describe().fields).map(([field, { optional }]) => [
+        field,
+        known[field] ?? (optional ? undefined : 'unknown'),
+      ]),
+    ),
+  );
+}
+
+describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
+  const { access, path } = endpoint;
+
+  test("admits only whom it should, keeps every secret, and spares others' reviews", async () => {
+    expect(access === 'moderator').toBe(path.startsWith('/moderation/'));
+    const scene = await setScene();
+    const authorsReviews = async () =>
+      (await scene.callers.author.client.call('listMyReviews')).items.map(
+        ({ helpfulCount, photos, ...review }) => ({ ...review, photos: photos.length }),
+      );
+    const before = await authorsReviews();
+
+    for (const [who, { client, secrets }] of Object.entries(scene.callers)) {
+      const replies = [];
+      for (const input of inputsFor(endpoint, scene)) replies.push(await client.send(name, input));
+
+      // Only the first, since a route may end the caller's sign-in.
+      const refusal = GATE_REFUSALS.find((code) => code === replies[0].body.code);
+      if (access !== 'public') expect(refusal, who).toBe(TURNED_AWAY[access][who]);
+      for (const { status, body } of replies) {
+        expect(status, who).not.toBe(500);
+        const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+        for (const secret of secrets) expect(text, who).not.toContain(secret);
+      }
+      const mayChangeThem = who === 'author' || (who === 'moderator' && access === 'moderator');
+      if (!mayChangeThem) expect(await authorsReviews(), who).toEqual(before);
+    }
+  });
+});

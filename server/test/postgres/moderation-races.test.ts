@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import { afterEach, describe, expect, test } from 'vitest';
+import { brokenInvariants } from '../../../dev/invariants';
+import { aReview } from '../../../test/support/samples';
+import { lockPlace } from '../../src/features/places/lock-place';
+import { APPEAL, moderatedServer } from '../support/moderating';
+import { refused } from '../support/test-server';
+
+const server = await moderatedServer();
+const { db, moderator, addPlace, caseOf } = server;
+const colleague = await server.member({ role: 'moderator' });
+afterEach(async () => expect(await brokenInvariants(db)).toEqual([]));
+
+const blocked = async () =>
+  (
+    await sql`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`.execute(db)
+  ).rows.length;
+
+/** Holds a place's lock until every request waits in mid-transaction, in order, then lets go. */
+async function race(placeId, requests) {
+  const replies = [];
+  await db.transaction().execute(async (trx) => {
+    await lockPlace(trx, placeId);
+    for (const send of requests) {
+      replies.push(send());
+      await expect.poll(blocked, { timeout: 30_000 }).toBe(replies.length);
+    }
+  });
+  return Promise.all(replies);
+}
+
+const merging = (from, into) => () => colleague.send('mergePlace', { id: from.id, into: into.id });
+const logged = async (review) => (await caseOf(review)).history.map(({ action }) => action);
+
+test('three reports at once hide a review once', async () => {
+  const review = await server.newReview();
+  const reporters = [await server.member(), await server.member(), await server.member()];
+  const replies = await race(
+    review.placeId,
+    reporters.map((each) => () => each.send('reportReview', { id: review.id, reason: 'spam' })),
+  );
+  expect(replies).toMatchObject(Array(3).fill({ status: 201 }));
+  expect(await caseOf(review)).toMatchObject({ status: 'hidden', openReports: 3 });
+  expect(await logged(review)).toEqual(['auto_hide', 'create']);
+});
+
+describe.each([
+  ['first', true],
+  ['second', false],
+])('with the %s named ahead', (_, inOrder) => {
+  const arranged = (pair) => (inOrder ? pair : pair.toReversed());
+  const duel = async (placeId, ...pair) => arranged(await race(placeId, arranged(pair)));
+
+  test('uphold against dismiss has one winner, one log entry and one notification', async () => {
+    const review = await server.newReview();
+    await server.report(review, 3);
+    const { id, version } = await caseOf(review);
+    const replies = await duel(
+      review.placeId,
+      () => moderator.send('decideReview', { id, version, action: 'uphold', reason: 'spam' }),
+      () => colleague.send('decideReview', { id, version, action: 'dismiss' }),
+    );
+    const [action, status] = inOrder ? ['uphold', 'removed'] : ['dismiss', 'published'];
+    expect(arranged(replies)).toMatchObject([{ body: { status } }, refused(409, 'stale_version')]);
+    expect(await logged(review)).toEqual([action, 'auto_hide', 'create']);
+    expect(await server.inboxOf(review)).toMatchObject([{ action }]);
+  });
+
+  test('edit against grant never grants a text that the moderator has not read', async () => {
+    const review = await server.newReview();
+    const { id, author } = review;
+    await server.decide(review, 'uphold');
+    await author.call('appealReview', { id, text: APPEAL });
+    const { version } = await caseOf(review);
+    const replies = await duel(
+      review.placeId,
+      () => author.send('editReview', { id, title: 'Changed at the last moment', overall: 1 }),
+      () => moderator.send('decideReview', { id, version, action: 'grant' }),
+    );
+    expect(replies).toMatchObject([{ status: 200 }, inOrder ? refused(409, 'stale_version') : { status: 200 }]);
+    expect(await server.placeOf(review)).toMatchObject({ avgOverall: inOrder ? null : 1 });
+  });
+
+  test.each(['the place', 'a place merged into it earlier'])(
+    'create against merge leaves the review at the surviving place, when sent to %s',
+    async (target) => {
+      const [earlier, from, into] = [await addPlace(), await addPlace(), await addPlace()];
+      await merging(earlier, from)();
+      const author = await server.member();
+      const replies = await duel(
+        from.id,
+        () => author.send('createReview', aReview((target === 'the place' ? from : earlier).id)),
+        merging(from, into),
+      );
+      expect(replies).toMatchObject([{ status: 201 }, { status: 200 }]);
+      expect(await server.placeOf(replies[0].body)).toMatchObject({ id: into.id, reviewCount: 1 });
+    },
+  );
+
+  test('two opposite merges make no cycle', async () => {
+    const [one, other] = [await addPlace(), await addPlace()];
+    for (const { id } of [one, other]) await server.addReview(id);
+    const replies = await duel(one.id, merging(one, other), merging(other, one));
+    expect(arranged(replies)).toMatchObject([
+      { body: { id: (inOrder ? other : one).id, reviewCount: 2 } },
+      refused(409, 'cannot_merge'),
+    ]);
+  });
+});

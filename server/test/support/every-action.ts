@@ -1,0 +1,93 @@
+import { REVIEW_DECISIONS } from '@rental/domain';
+import { aReview, BODY } from '../../../test/support/samples';
+import { APPEAL, attach, NOTICE } from './moderating';
+
+// Each action draws on the `world`: its users, places and reviews, and `pick` to choose among them.
+
+const asAuthor = (name, input = (_world) => ({})) => (world) => {
+  const { id, author } = world.pick(world.reviews);
+  return author.send(name, { id, ...input(world) });
+};
+
+const asAnyone = (name, input = {}) => ({ pick, users, reviews }) =>
+  pick(users).send(name, { id: pick(reviews).id, ...input });
+
+const onPlace = (name, input) => (world) =>
+  world.moderator.send(name, { id: world.pick(world.places).id, ...input(world) });
+
+const upload = (kind) => ({ pick, reviews }) => {
+  const review = pick(reviews);
+  return attach(review.author, kind, review);
+};
+
+/** Prefers a review that `suits`: by chance alone, the later steps of a dispute would be rare. */
+async function pickCase({ moderator, reviews, pick }, suits) {
+  const cases = await Promise.all(
+    reviews.map(async (review) => {
+      const { body } = await moderator.send('getReviewCase', { id: review.id });
+      return { ...review, version: 1, actions: [], ...body, author: review.author };
+    }),
+  );
+  return pick(cases.some(suits) ? cases.filter(suits) : cases);
+}
+
+const decision = (action) => async (world) => {
+  const { id, version } = await pickCase(world, ({ actions }) => actions.includes(action));
+  return world.moderator.send('decideReview', { id, version, action, reason: 'spam' });
+};
+
+/** Everything that people can do to reviews and places. Each gives the server's reply. */
+export const ACTIONS = {
+  async create({ pick, users, places, reviews }) {
+    const author = pick(users);
+    const content = aReview(pick(places).id, { overall: pick([1, 2, 4, 5]) });
+    const reply = await author.send('createReview', content);
+    if (reply.status === 201) reviews.push({ ...reply.body, author });
+    return reply;
+  },
+  edit: asAuthor('editReview', ({ pick }) =>
+    pick([{ fees: 4 }, { tenancyStart: '2021-01' }, { body: BODY }, { body: `${BODY} 0532 123 45 67` }]),
+  ),
+  delete: asAuthor('deleteReview'),
+  addPhoto: upload('Photo'),
+  sendProof: upload('Proof'),
+  async appeal(world) {
+    const { id, author } = await pickCase(world, ({ status }) => status === 'removed');
+    return author.send('appealReview', { id, text: APPEAL });
+  },
+
+  vote: asAnyone('addVote'),
+  unvote: asAnyone('removeVote'),
+  hideReviewer: asAnyone('hideReviewer'),
+  unhideReviewer: asAnyone('unhideReviewer'),
+  report: asAnyone('reportReview', { reason: 'false' }),
+  async reportTogether({ pick, users, reviews }) {
+    const report = { id: pick(reviews).id, reason: 'abusive' };
+    return pick(await Promise.all(users.map((user) => user.send('reportReview', report))));
+  },
+  notice: ({ pick, visitor, reviews, places }) =>
+    visitor.send('sendNotice', {
+      ...NOTICE,
+      ...pick([{ reviewId: pick(reviews).id }, { placeId: pick(places).id }]),
+    }),
+
+  ...Object.fromEntries(REVIEW_DECISIONS.map((action) => [action, decision(action)])),
+  async takeDownPhoto(world) {
+    const { id, version, photos } = await pickCase(world, ({ photos }) => photos.length > 0);
+    const photoId = photos[0]?.id ?? id;
+    return world.moderator.send('takeDownPhoto', { id, version, photoId, reason: 'abusive' });
+  },
+  async suspend({ pick, moderator, reviews, suspensions }) {
+    const reply = await moderator.send('suspendAccount', { reviewId: pick(reviews).id, reason: 'spam' });
+    if (reply.status === 201) suspensions.push(reply.body.id);
+    return reply;
+  },
+  reinstate: ({ moderator, suspensions }) =>
+    moderator.send('reinstateAccount', { id: suspensions.pop() ?? crypto.randomUUID() }),
+  correctPlace: onPlace('correctPlace', ({ pick }) => pick([{ lat: 41 }, { unit: null }])),
+  decidePlace: onPlace('decidePlace', ({ pick }) => ({
+    action: pick(['withdraw_place', 'restore_place', 'dismiss_notices', 'uphold_notices']),
+    reason: 'spam',
+  })),
+  merge: onPlace('mergePlace', ({ pick, places }) => ({ into: pick(places).id })),
+};
