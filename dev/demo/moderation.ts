@@ -9,14 +9,18 @@ type Step = (stage: Stage, sample: Sample) => Promise<unknown>;
 
 const reported =
   (reason: ReportReason, note?: string): Step =>
-  async ({ member }, { review }) =>
+  async (stage, { review }) =>
     // One reader for each reason, so that they build up a record.
-    (await member({ email: `reader-${reason}@rental.test` })).call('reportReview', { id: review.id, reason, note });
+    (await stage.member({ email: `reader-${reason}@rental.test` })).call('reportReview', {
+      id: review.id,
+      reason,
+      note,
+    });
 
 const decided =
   (action: ReviewDecision, reason?: string): Step =>
-  async ({ member }, { review: { id } }) => {
-    const moderator = await member({ email: LOCAL_MODERATOR, role: 'moderator' });
+  async (stage, { review: { id } }) => {
+    const moderator = await stage.member({ email: LOCAL_MODERATOR, role: 'moderator' });
     await moderator.call('updateMe', { displayName: 'Örnek moderatör (sample)' });
     const { version } = await moderator.call('getReviewCase', { id });
     return moderator.call('decideReview', { id, version, action, reason });
@@ -24,17 +28,20 @@ const decided =
 
 const endsWith =
   (sentence: string): Step =>
-  async ({ member }, { review: { id, body }, email }) =>
-    (await member({ email })).call('editReview', { id, body: `${body} ${sentence}` });
+  async (stage, { review: { id, body }, email }) =>
+    (await stage.member({ email })).call('editReview', { id, body: `${body} ${sentence}` });
 
 const appealed =
   (text: string): Step =>
-  async ({ member }, { review, email }) =>
-    (await member({ email })).call('appealReview', { id: review.id, text });
+  async (stage, { review, email }) =>
+    (await stage.member({ email })).call('appealReview', { id: review.id, text });
 
-const proofSent: Step = async ({ member, random }, { review, email }) => {
-  const author = await member({ email });
-  const { uploadUrl } = await author.call('requestProofUpload', { id: review.id, idempotencyKey: random.uuid() });
+const proofSent: Step = async (stage, { review, email }) => {
+  const author = await stage.member({ email });
+  const { uploadUrl } = await author.call('requestProofUpload', {
+    id: review.id,
+    idempotencyKey: stage.random.uuid(),
+  });
   const body = samplePdf([
     'ORNEK KIRA SOZLESMESI (SAMPLE TENANCY AGREEMENT)',
     `Adres: ${fold(`${placeTitle(review.place)}, ${review.place.county}`).toUpperCase()}`,
@@ -44,32 +51,34 @@ const proofSent: Step = async ({ member, random }, { review, email }) => {
   if (!ok) throw new Error(`A sample proof was answered with ${status}.`);
 };
 
-const objectedTo: Step = async ({ member }, { review }) =>
-  (await member()).call('sendNotice', {
+const objectedTo: Step = async (stage, { review }) =>
+  (await stage.member()).call('sendNotice', {
     reviewId: review.id,
     reason: 'false',
     text: 'Bu yerin sahibiyim. Yazılan tarihlerde burası boştu; yorumun incelenmesini istiyorum.',
   });
 
-const placeAddedTwice: Step = async ({ member, random, services }, { review }) => {
-  const tenant = await member();
+const placeAddedTwice: Step = async (stage, { review }) => {
+  const tenant = await stage.member();
   const place = await tenant.call('getPlace', { id: review.placeId });
   const { id: placeId } = await tenant.call('createPlace', {
     ...review.place,
     addressText: place.addressText.replace('Sk. No:', 'Sokak '),
     lat: place.lat + 0.0001,
     lon: place.lon,
-    idempotencyKey: random.uuid(),
+    idempotencyKey: stage.random.uuid(),
   });
-  const content = sampleReview(random, place.type, 3, services.now());
-  await tenant.call('createReview', { ...content, placeId, idempotencyKey: random.uuid() });
+  const content = sampleReview(stage.random, place.type, 3, stage.services.now());
+  await tenant.call('createReview', { ...content, placeId, idempotencyKey: stage.random.uuid() });
   const text = 'Bu adres iki kez eklenmiş, yorumlar iki kayda bölünüyor.';
   await tenant.call('sendNotice', { placeId, reason: 'other', text });
 };
 
-const foundHelpful: Step = async ({ member, random }, { review }) => {
-  for (let reader = random.between(1, 6); reader > 0; reader--)
-    await (await member({ email: `reader${reader}@rental.test` })).call('addVote', { id: review.id });
+const foundHelpful: Step = async (stage, { review }) => {
+  for (let reader = stage.random.between(1, 6); reader > 0; reader--)
+    await (
+      await stage.member({ email: `reader${reader}@rental.test` })
+    ).call('addVote', { id: review.id });
 };
 
 /** What happens to each of a few sample reviews. */
@@ -106,11 +115,11 @@ const STORIES: Step[][] = [
 
 /** Gives the demo votes, badges, and work in every queue, all from the last two days. */
 export async function fillQueue(stage: Stage, samples: Sample[]) {
-  const published = samples.filter(({ review }) => review.status === 'published');
   for (const [index, story] of STORIES.entries()) {
     const progress = index / STORIES.length;
-    const sample = published[Math.floor(progress * published.length)] as Sample;
+    const sample = samples[Math.floor(progress * samples.length)] as Sample;
     stage.setDaysAgo(2 * (1 - progress) ** 8);
     for (const step of story) await step(stage, sample);
   }
+  stage.setDaysAgo(0);
 }

@@ -24,7 +24,10 @@ async function setScene() {
   const published = await server.newReview();
   const { author } = published;
   const newPlaceId = async () => (await server.addPlace()).id;
-  const removed = await author.call('createReview', aReview(await newPlaceId(), { title: 'Removed words' }));
+  const removed = await author.call(
+    'createReview',
+    aReview(await newPlaceId(), { title: 'Removed words' }),
+  );
   const pending = await server.addPendingReview(await newPlaceId(), author);
   const photo = (await attach(author, 'Photo', published)).body;
   const reporter = await server.member();
@@ -48,7 +51,10 @@ async function setScene() {
       visitor: { client: server.visitor, secrets: all },
       other: { client: await server.member(), secrets: all },
       suspended: { client: spam.author, secrets: all },
-      moderator: { client: await server.member({ role: 'moderator' }), secrets: [...ofReporter, ...ofAuthor] },
+      moderator: {
+        client: await server.member({ role: 'moderator' }),
+        secrets: [...ofReporter, ...ofAuthor],
+      },
       author: { client: author, secrets: [...notes, ...ofReporter] },
     },
   };

@@ -2,7 +2,8 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { REVIEW_DECISIONS } from '@rental/domain';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview, BODY } from '../../test/support/samples';
-import { APPEAL, attach, moderatedServer, PDF } from './support/moderating';
+import { aPdf } from './support/files';
+import { APPEAL, attach, moderatedServer } from './support/moderating';
 import { invalid, refused } from './support/test-server';
 
 const server = await moderatedServer();
@@ -130,7 +131,7 @@ describe('a proof', () => {
   test('is served uncached, and each view is logged', async () => {
     const review = await reviewWithProof();
     const { body, headers } = await moderator.send('getProof', { id: review.id });
-    expect(body).toEqual(PDF);
+    expect(body.toString()).toBe(aPdf());
     expect(headers.get('cache-control')).toBe('no-store');
     expect((await caseOf(review)).history[0]).toMatchObject({ action: 'view_proof', mine: true });
   });

@@ -8,7 +8,11 @@ const DATA_DIR = blankDataDir();
 afterAll(() => rmSync(DATA_DIR, { recursive: true }));
 
 const moderator = (...words) =>
-  spawnSync(process.execPath, [CLI, 'moderator', ...words], { cwd: DATA_DIR, env: { DATA_DIR }, encoding: 'utf8' });
+  spawnSync(process.execPath, [CLI, 'moderator', ...words], {
+    cwd: DATA_DIR,
+    env: { DATA_DIR },
+    encoding: 'utf8',
+  });
 
 const failure = (message) => ({ status: 1, stderr: `${message}\n` });
 
@@ -18,5 +22,7 @@ test('the operator adds, lists and removes moderators', { timeout: 180_000 }, ()
   expect(moderator('list').stdout).toBe('new@example.com\n');
 
   expect(moderator('remove', 'new@example.com').status).toBe(0);
-  expect(moderator('remove', 'new@example.com')).toMatchObject(failure('new@example.com is not a moderator.'));
+  expect(moderator('remove', 'new@example.com')).toMatchObject(
+    failure('new@example.com is not a moderator.'),
+  );
 });

@@ -63,7 +63,7 @@ test('a pending review, its flag and its proof exist for nobody until it is publ
   }))
     expect(await moderator.send(name, input), name).toMatchObject(refused(404, 'not_found'));
 
-  await server.publish(review);
+  await author.call('publishReview', { id });
   expect(await queued()).toContain(id);
   expect(await queued('listProofQueue')).toEqual([id]);
   expect((await server.caseOf(review)).earlierText).toBeNull();

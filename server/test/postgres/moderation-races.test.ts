@@ -78,7 +78,10 @@ describe.each([
       () => author.send('editReview', { id, title: 'Changed at the last moment', overall: 1 }),
       () => moderator.send('decideReview', { id, version, action: 'grant' }),
     );
-    expect(replies).toMatchObject([{ status: 200 }, inOrder ? refused(409, 'stale_version') : { status: 200 }]);
+    expect(replies).toMatchObject([
+      { status: 200 },
+      inOrder ? refused(409, 'stale_version') : { status: 200 },
+    ]);
     expect(await server.placeOf(review)).toMatchObject({ avgOverall: inOrder ? null : 1 });
   });
 

@@ -4,28 +4,40 @@ import { APPEAL, attach, NOTICE } from './moderating';
 
 // Each action draws on the `world`: its users, places and reviews, and `pick` to choose among them.
 
-const asAuthor = (name, input = (_world) => ({})) => (world) => {
-  const { id, author } = world.pick(world.reviews);
-  return author.send(name, { id, ...input(world) });
-};
+const asAuthor =
+  (name, input = (_world) => ({})) =>
+  (world) => {
+    const { id, author } = world.pick(world.reviews);
+    return author.send(name, { id, ...input(world) });
+  };
 
-const asAnyone = (name, input = {}) => ({ pick, users, reviews }) =>
-  pick(users).send(name, { id: pick(reviews).id, ...input });
+const asAnyone =
+  (name, input = {}) =>
+  ({ pick, users, reviews }) =>
+    pick(users).send(name, { id: pick(reviews).id, ...input });
 
 const onPlace = (name, input) => (world) =>
   world.moderator.send(name, { id: world.pick(world.places).id, ...input(world) });
 
-const upload = (kind) => ({ pick, reviews }) => {
-  const review = pick(reviews);
-  return attach(review.author, kind, review);
-};
+const upload =
+  (kind) =>
+  ({ pick, reviews }) => {
+    const review = pick(reviews);
+    return attach(review.author, kind, review);
+  };
 
 /** Prefers a review that `suits`: by chance alone, the later steps of a dispute would be rare. */
 async function pickCase({ moderator, reviews, pick }, suits) {
   const cases = await Promise.all(
     reviews.map(async (review) => {
-      const { body } = await moderator.send('getReviewCase', { id: review.id });
-      return { ...review, version: 1, actions: [], ...body, author: review.author };
+      const { status, body } = await moderator.send('getReviewCase', { id: review.id });
+      return {
+        ...review,
+        version: 1,
+        actions: [],
+        ...(status === 200 && body),
+        author: review.author,
+      };
     }),
   );
   return pick(cases.some(suits) ? cases.filter(suits) : cases);
@@ -36,17 +48,36 @@ const decision = (action) => async (world) => {
   return world.moderator.send('decideReview', { id, version, action, reason: 'spam' });
 };
 
-/** Everything that people can do to reviews and places. Each gives the server's reply. */
-export const ACTIONS = {
-  async create({ pick, users, places, reviews }) {
+const create =
+  (fields) =>
+  async ({ pick, users, places, reviews }) => {
     const author = pick(users);
-    const content = aReview(pick(places).id, { overall: pick([1, 2, 4, 5]) });
+    const details = pick([{}, { rent: 20_000, currency: 'TRY', facts: { damp: 'yes' } }]);
+    const content = aReview(pick(places).id, {
+      overall: pick([1, 2, 4, 5]),
+      ...details,
+      ...fields,
+    });
     const reply = await author.send('createReview', content);
     if (reply.status === 201) reviews.push({ ...reply.body, author });
     return reply;
+  };
+
+/** Everything that people can do to reviews and places. Each gives the server's reply. */
+export const ACTIONS = {
+  create: create({}),
+  createForLater: create({ publishMonth: '2029-01' }),
+  async publish(world) {
+    const { id, author } = await pickCase(world, ({ status }) => status === 'pending');
+    return author.send('publishReview', { id });
   },
   edit: asAuthor('editReview', ({ pick }) =>
-    pick([{ fees: 4 }, { tenancyStart: '2021-01' }, { body: BODY }, { body: `${BODY} 0532 123 45 67` }]),
+    pick([
+      { fees: 4 },
+      { tenancyStart: '2021-01' },
+      { body: BODY },
+      { body: `${BODY} 0532 123 45 67` },
+    ]),
   ),
   delete: asAuthor('deleteReview'),
   addPhoto: upload('Photo'),
@@ -55,7 +86,16 @@ export const ACTIONS = {
     const { id, author } = await pickCase(world, ({ status }) => status === 'removed');
     return author.send('appealReview', { id, text: APPEAL });
   },
+  async leave({ pick, users, member, purge }) {
+    const newcomer = await member();
+    const [leaver] = users.splice(users.indexOf(pick(users)), 1, newcomer);
+    const reply = await leaver.send('deleteMe');
+    await purge();
+    return reply;
+  },
 
+  save: ({ pick, users, places }) => pick(users).send('savePlace', { id: pick(places).id }),
+  unsave: ({ pick, users, places }) => pick(users).send('unsavePlace', { id: pick(places).id }),
   vote: asAnyone('addVote'),
   unvote: asAnyone('removeVote'),
   hideReviewer: asAnyone('hideReviewer'),
@@ -78,13 +118,18 @@ export const ACTIONS = {
     return world.moderator.send('takeDownPhoto', { id, version, photoId, reason: 'abusive' });
   },
   async suspend({ pick, moderator, reviews, suspensions }) {
-    const reply = await moderator.send('suspendAccount', { reviewId: pick(reviews).id, reason: 'spam' });
+    const reply = await moderator.send('suspendAccount', {
+      reviewId: pick(reviews).id,
+      reason: 'spam',
+    });
     if (reply.status === 201) suspensions.push(reply.body.id);
     return reply;
   },
   reinstate: ({ moderator, suspensions }) =>
     moderator.send('reinstateAccount', { id: suspensions.pop() ?? crypto.randomUUID() }),
-  correctPlace: onPlace('correctPlace', ({ pick }) => pick([{ lat: 41 }, { unit: null }])),
+  correctPlace: onPlace('correctPlace', ({ pick }) =>
+    pick([{ lat: 41 }, { unit: null }, { type: 'office' }, { neighbourhood: 'Göztepe' }]),
+  ),
   decidePlace: onPlace('decidePlace', ({ pick }) => ({
     action: pick(['withdraw_place', 'restore_place', 'dismiss_notices', 'uphold_notices']),
     reason: 'spam',

@@ -1,16 +1,10 @@
-import sharp from 'sharp';
-import { samplePdf } from '../../../dev/sample-pdf';
 import { aReview } from '../../../test/support/samples';
-import { changeStatus } from '../../src/features/reviews/change-status';
-import { lockReview } from '../../src/features/reviews/lock-review';
+import { anImage, aPdf, putFile } from './files';
 import { testServer } from './test-server';
 
 export const APPEAL = 'Every word of it is true, and I can show it.';
 export const NOTICE = { reason: 'false', text: 'I own this flat, and nobody has ever rented it.' };
-export const PDF = samplePdf(['Tenancy agreement']);
-const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
+const JPEG = await anImage(8, 8).jpeg().toBuffer();
 
 /** Gives the reply to the request for an upload URL if that refuses, else to the upload. */
 export async function attach(author, kind, { id }) {
@@ -19,9 +13,7 @@ export async function attach(author, kind, { id }) {
     idempotencyKey: crypto.randomUUID(),
   });
   if (slot.status >= 400) return slot;
-  const body = kind === 'Photo' ? JPEG : PDF;
-  const reply = await fetch(slot.body.uploadUrl, { method: 'PUT', body });
-  return { status: reply.status, body: await reply.json() };
+  return putFile(slot.body.uploadUrl, kind === 'Photo' ? JPEG : aPdf());
 }
 
 /** A test server with a moderator, and shortcuts for bringing a review into each state. */
@@ -69,10 +61,5 @@ export async function moderatedServer(settings) {
       );
       return { ...review, author };
     },
-    publish: ({ id }) =>
-      server.db.transaction().execute(async (trx) => {
-        const deed = { action: 'publish', createdAt: server.services.now() };
-        await changeStatus(trx, await lockReview(trx, id), deed);
-      }),
   };
 }

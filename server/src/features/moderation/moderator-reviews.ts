@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { notFound, Refusal, reviewDecisionsFor, REVIEWS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { pageLimit, readCursor, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { survivorOf } from '../places/place-queries';
@@ -56,15 +56,13 @@ export const listReviewsToModerate: Handler<'listReviewsToModerate'> = async (
 ) => {
   const last = readCursor(cursor);
   let query = moderatorReviews(db, user.id)
-    .select(timeRank('publishedAt'))
+    .select(sql<number>`newest_rank`.as('rank'))
     .where('placeId', '=', survivorOf(db, id))
     .where(sql<boolean>`not superseded`);
   if (last)
-    query = query.where(
-      sql<boolean>`(published_at, reviews.id) < (${new Date(last.rank)}, ${last.id})`,
-    );
+    query = query.where(sql<boolean>`(newest_rank, reviews.id) < (${last.rank}, ${last.id})`);
   const rows = await query
-    .orderBy('publishedAt', 'desc')
+    .orderBy('rank', 'desc')
     .orderBy('reviews.id', 'desc')
     .limit(pageLimit(REVIEWS_PER_PAGE))
     .execute();
