@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { REVIEW_DECISIONS } from '@rental/domain';
 import { aReview, BODY } from '../../../test/support/samples';
 import { APPEAL, attach, NOTICE } from './moderating';
@@ -103,7 +104,9 @@ export const ACTIONS = {
   report: asAnyone('reportReview', { reason: 'false' }),
   async reportTogether({ pick, users, reviews }) {
     const report = { id: pick(reviews).id, reason: 'abusive' };
-    return pick(await Promise.all(users.map((user) => user.send('reportReview', report))));
+    const replies = await Promise.all(users.map((user) => user.send('reportReview', report)));
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    return replies.find(({ status }) => status === 201) ?? replies[0];
   },
   notice: ({ pick, visitor, reviews, places }) =>
     visitor.send('sendNotice', {
