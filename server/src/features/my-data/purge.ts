@@ -11,7 +11,10 @@ import { lockReview } from '../reviews/lock-review';
 export const PURGE_AFTER = DAY;
 
 async function dropIfUnreviewed(trx: Db, placeId: string) {
-  await trx.selectFrom('places').select('id').where('id', '=', placeId).forUpdate().execute();
+  // Merged places first, the order in which `lockPlace` follows an old link.
+  for (const column of ['mergedInto', 'id'] as const) {
+    await trx.selectFrom('places').select('id').where(column, '=', placeId).forUpdate().execute();
+  }
   if (await hasReviews(trx, placeId)) return;
   await trx
     .deleteFrom('places')

@@ -13,6 +13,9 @@ export const hasReviews = async (db: Db, placeId: string) =>
   (await db.selectFrom('reviews').select('id').where('placeId', '=', placeId).limit(1).execute())
     .length > 0;
 
+const wasModerated = async (db: Db, placeId: string) =>
+  (await db.selectFrom('events').select('id').where('placeId', '=', placeId).execute()).length > 0;
+
 export const createPlace: Handler<'createPlace'> = (
   { db, now },
   { idempotencyKey, ...input },
@@ -39,7 +42,7 @@ export const createPlace: Handler<'createPlace'> = (
     if (created) {
       await spend(trx, PLACES_PER_DAY, user.id, now());
       await indexPlace(trx, { ...fields, id });
-    } else if (!(await hasReviews(trx, id))) {
+    } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.
       await trx.updateTable('places').set(fields).where('id', '=', id).execute();
       await indexPlace(trx, { ...fields, id });
