@@ -1,5 +1,6 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EndlessList } from '../../components/endless-list';
@@ -21,11 +22,15 @@ import { PlaceReview } from './place-review';
 import { Histogram, ReviewControls, type ReviewView } from './review-controls';
 import { usePlaceReviews } from './use-place-reviews';
 
-export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
+export const PlaceScreen = observer(function PlaceScreen({
+  route,
+  navigation,
+}: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const { id } = route.params;
   const detail = useApi('getPlace', { id }, { staleTime: 0 });
   const { data: summary } = useApi('getPlaceSummary', { id }, { staleTime: 0 });
+  const { data: marks } = useApi('getMyMarks', { id }, { enabled: session.user !== null });
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
   const reviews = usePlaceReviews(id, detail, view);
   const place = detail.data ?? rememberedCard(id);
@@ -43,10 +48,11 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
     );
   }
 
+  const shown = detail.data?.reviews.items.filter((review) => !marks?.hidden.includes(review.id));
   const header = place && (
     <>
       <PlaceHeader place={place} />
-      <PhotoStrip photos={detail.data?.reviews.items.flatMap(({ photos }) => photos) ?? []} />
+      <PhotoStrip photos={shown?.flatMap(({ photos }) => photos) ?? []} />
       {summary && <PlaceFacts summary={summary} />}
       {summary?.building && <Building building={summary.building} />}
       {place.reviewCount > 0 && <Heading>{t('place.reviews')}</Heading>}
@@ -79,4 +85,4 @@ export function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
       />
     </Screen>
   );
-}
+});

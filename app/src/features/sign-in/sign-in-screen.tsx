@@ -3,6 +3,7 @@ import type { SignedIn } from '@rental/domain';
 import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
 import { ScrollScreen } from '../../ui/screen';
+import { AppleOption } from './apple-option';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
@@ -27,7 +28,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       {codeSent ? (
         <CodeStep email={email} onSignedIn={finish} onOtherAddress={() => setCodeSent(false)} />
       ) : (
-        <EmailStep email={email} onSent={awaitCode} />
+        <>
+          <EmailStep email={email} onSent={awaitCode} />
+          <AppleOption onSignedIn={finish} />
+        </>
       )}
     </ScrollScreen>
   );
