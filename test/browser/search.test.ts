@@ -58,3 +58,38 @@ test('a failed search offers Retry, and never says that there are no places', as
   await user.tap('Retry');
   await user.sees('No places yet');
 });
+
+test('reload and Back keep the search, which never shows in a URL', async ({
+  user,
+  product,
+  page,
+}) => {
+  await product.addPlace({ addressText: 'Ihlamur Sk. 12' });
+  const visited = [];
+  page.on('framenavigated', (frame) => visited.push(frame.url()));
+  await user.open('/');
+  await pickDistrict(user);
+  await user.tap('Home');
+  await user.type('Search by address', 'cumhuriyet mah');
+  await user.seesLabel('Suggestions');
+  await expectAccessible(page);
+  await user.type('Search by address', 'ihlamur');
+  await page.keyboard.press('Enter');
+  await user.seesNoLabel('Suggestions');
+  await user.tap(/^Ihlamur Sk\. 12/);
+  await user.sees('Be the first to review');
+  await page.goBack();
+  await page.reload();
+
+  await user.findsValue('Search by address', 'ihlamur');
+  await user.seesLabel('Neighbourhood: Caferağa');
+  await expect(page.getByRole('checkbox', { name: 'Home' })).toBeChecked();
+  await expect(page.getByRole('link', { name: /^Ihlamur/ })).toBeInViewport({ ratio: 1 });
+
+  await user.type('Search by address', 'manolya sk 3');
+  await user.tap('Search all of Turkey');
+  await user.seesLabel('City: All');
+  await user.tap('Add this place');
+  await expect(page).toHaveURL(/\/add/);
+  expect(visited.join()).not.toMatch(/ihlamur|manolya/);
+});

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
@@ -16,8 +16,7 @@ interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
 
 /** A map, loaded when first shown. One that cannot load takes no room. */
 export function Map({ style, onFail, ...props }: Props) {
-  const { sunken, water, muted } = useColors();
-  const colors = useMemo(() => ({ land: sunken, water, label: muted }), [sunken, water, muted]);
+  const colors = useColors();
   const config = useApi('getConfig', {}, { staleTime: 'static' });
   const [failed, setFailed] = useState(false);
 
@@ -28,12 +27,12 @@ export function Map({ style, onFail, ...props }: Props) {
 
   if (failed) return null;
   return (
-    <View style={[{ overflow: 'hidden', backgroundColor: sunken }, style]}>
+    <View style={[{ overflow: 'hidden', backgroundColor: colors.sunken }, style]}>
       <ErrorBoundary fallback={null} onError={fail}>
         <Suspense>
           <MapCanvas
             {...props}
-            styleUrl={config.data?.mapStyleUrl ?? null}
+            styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
             colors={colors}
             onFail={fail}
           />

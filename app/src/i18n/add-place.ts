@@ -13,6 +13,9 @@ export const addPlace = texts(
     next: 'Continue to the map',
     pinTitle: 'Is the pin in the right place?',
     pinHelp: 'Drag the pin, or tap the map, to put it on the building.',
+    pinStreet: 'We found the street. Drag the pin, or tap the map, to put it on the building.',
+    pinFar:
+      'The pin is {{kilometres, number}} km from the centre of {{county}}. Check the pin and the county.',
     pinCoarse: 'We only know the area. Move the pin to the building, or confirm it as approximate.',
     noMap: 'The map is not available here, so the place will be marked as approximate.',
     map: 'Map for placing the pin',
@@ -36,6 +39,10 @@ export const addPlace = texts(
     next: 'Haritaya geç',
     pinTitle: 'İşaret doğru yerde mi?',
     pinHelp: 'İşareti sürükleyerek ya da haritaya dokunarak binanın üzerine getirin.',
+    pinStreet:
+      'Sokağı bulduk. İşareti sürükleyerek ya da haritaya dokunarak binanın üzerine getirin.',
+    pinFar:
+      'İşaret, {{county}} ilçesinin merkezine {{kilometres, number}} km uzakta. İşareti ve ilçeyi kontrol edin.',
     pinCoarse:
       'Yalnızca bölgeyi bulabildik. İşareti binaya taşıyın ya da yaklaşık konum olarak onaylayın.',
     noMap: 'Harita burada açılamıyor; konum yaklaşık olarak kaydedilecek.',

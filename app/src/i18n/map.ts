@@ -1,3 +1,36 @@
 import { texts } from './texts';
 
-export const map = texts({}, {});
+export const map = texts(
+  {
+    label: 'Map of places',
+    inView: 'In this area',
+    cluster: '{{count, number}} places',
+    spot: '{{count, number}} places here',
+    thousands: '{{value}}k',
+    closePreview: 'Close preview',
+    locate: 'Locate me',
+    you: 'You are here',
+    noPosition: 'Your position could not be found. Check that location services are on.',
+    abroad: 'You seem to be outside Turkey, and the map has no places there.',
+    empty: 'No places in this area yet',
+    emptyFiltered: 'Nothing here matches these filters',
+    unavailable: 'The map could not be loaded, so the places are listed instead.',
+    tryAgain: 'Try the map again',
+  },
+  {
+    label: 'Yerlerin haritası',
+    inView: 'Bu bölgede',
+    cluster: '{{count, number}} yer',
+    spot: 'Bu noktada {{count, number}} yer',
+    thousands: '{{value}} B',
+    closePreview: 'Önizlemeyi kapat',
+    locate: 'Konumumu bul',
+    you: 'Buradasınız',
+    noPosition: 'Konumunuz bulunamadı. Konum servislerinin açık olduğundan emin olun.',
+    abroad: 'Türkiye dışında görünüyorsunuz; haritada yalnızca Türkiye’deki yerler var.',
+    empty: 'Bu bölgede henüz yer yok',
+    emptyFiltered: 'Burada filtrelere uyan bir yer yok',
+    unavailable: 'Harita yüklenemedi; yerleri liste olarak gösteriyoruz.',
+    tryAgain: 'Haritayı tekrar dene',
+  },
+);

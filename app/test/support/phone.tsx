@@ -14,7 +14,7 @@ import { startProduct } from '../../../test/support/product';
 import '../../src/platform/start-up';
 import { App } from '../../src/app';
 import { backendPorts } from '../../src/data/backend-ports';
-import { filters } from '../../src/data/filters';
+import { filters, NO_FILTERS } from '../../src/data/filters';
 import { queryClient } from '../../src/data/query-client';
 import { session } from '../../src/data/session';
 import { store } from '../../src/platform/store';
@@ -45,7 +45,7 @@ const user = {
   /** Starts the app at a link, signed in `as` a member if one is given. Storage outlasts a restart. */
   async open(path, { as, ports } = {}) {
     await quit();
-    filters.set({ district: {}, type: undefined, minRating: undefined, sort: 'newest' });
+    filters.set(NO_FILTERS);
     session.closePrompt();
     if (as) keychain.set('session', JSON.stringify(as));
     session.reload();

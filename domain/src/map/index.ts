@@ -1,1 +1,3 @@
-export {};
+export * from './markers';
+export * from './stray-pin';
+export * from './viewport';

@@ -1,15 +1,21 @@
+import { runInAction } from 'mobx';
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PlaceCard } from '@rental/domain';
+import { districtLabel, type PlaceCard, type Point } from '@rental/domain';
 import { SignedInScreen } from '../../components/sign-in-prompt';
+import { missingAddress } from '../../data/filters';
 import { rememberCard } from '../../data/places';
 import type { TabProps } from '../../routes';
 import { PageTitle } from '../../ui/screen';
 import type { Address } from './address';
 import { AddressStep } from './address-step';
 import { PinStep } from './pin-step';
+import { placeSaver } from './place-saver';
 
-/** Holds the address above the sign-in gate, so that it outlasts a lapsed sign-in. */
+const buildingOf = (address: Address) => `${address.addressText}, ${districtLabel(address)}`;
+
+/** Holds the address and pin above the sign-in gate, so that they outlast a lapsed sign-in. */
 function Steps({
   suggested,
   onDone,
@@ -18,11 +24,13 @@ function Steps({
   onDone: (place: PlaceCard) => void;
 }) {
   const { t } = useTranslation();
-  const [entered, setEntered] = useState<{ address: Address; by: string }>();
+  const [saver] = useState(placeSaver);
+  const [entered, setEntered] = useState<{ by: string; address: Address; moved?: Point }>();
   const [pinning, setPinning] = useState(false);
 
   function pin(address: Address, by: string) {
-    setEntered({ address, by });
+    const same = entered?.by === by && buildingOf(entered.address) === buildingOf(address);
+    setEntered({ by, address, moved: same ? entered.moved : undefined });
     setPinning(true);
   }
 
@@ -32,33 +40,42 @@ function Steps({
       header={<PageTitle title={t('addPlace.title')} />}
     >
       {(user) => {
-        const address = entered?.by === user.id ? entered.address : undefined;
-        return pinning && address ? (
-          <PinStep address={address} onBack={() => setPinning(false)} onDone={onDone} />
+        const own = entered?.by === user.id ? entered : undefined;
+        return pinning && own ? (
+          <PinStep
+            address={own.address}
+            moved={own.moved}
+            saver={saver}
+            onMove={(moved) => setEntered({ ...own, moved })}
+            onBack={() => setPinning(false)}
+            onDone={onDone}
+          />
         ) : (
-          <AddressStep initial={address ?? suggested} onDone={(valid) => pin(valid, user.id)} />
+          <AddressStep
+            initial={own?.address ?? suggested}
+            onDone={(valid) => pin(valid, user.id)}
+          />
         );
       }}
     </SignedInScreen>
   );
 }
 
-export function AddPlaceScreen({ route, navigation }: TabProps<'Add'>) {
+export const AddPlaceScreen = observer(function AddPlaceScreen({
+  route,
+  navigation,
+}: TabProps<'Add'>) {
   const [added, setAdded] = useState(0);
+  const suggested = { ...route.params, addressText: missingAddress.get() };
 
   function review(place: PlaceCard) {
     rememberCard(place);
     setAdded(added + 1);
+    runInAction(() => missingAddress.set(''));
     navigation.replaceParams({});
     navigation.navigate('WriteReview', { placeId: place.id });
   }
 
   // A new key gives a fresh form after each place, and for each suggestion from Search.
-  return (
-    <Steps
-      key={JSON.stringify([added, route.params])}
-      suggested={route.params ?? {}}
-      onDone={review}
-    />
-  );
-}
+  return <Steps key={JSON.stringify([added, suggested])} suggested={suggested} onDone={review} />;
+});

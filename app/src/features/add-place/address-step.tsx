@@ -3,14 +3,22 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DISTRICT_LEVELS, PLACE_TYPES, type District } from '@rental/domain';
+import {
+  DISTRICT_LEVELS,
+  isCoarse,
+  PLACE_TYPES,
+  type District,
+  type GeoResult,
+} from '@rental/domain';
 import { DistrictPickers } from '../../components/district-pickers';
 import { FormText, schemaResolver } from '../../components/form';
+import { districtOf, Suggestions, useSuggestions } from '../../components/suggestions';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChipChoice } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { Cell, Row, Stack } from '../../ui/layout';
+import { CheckRow } from '../../ui/list-row';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { addressSchema, type Address } from './address';
@@ -40,14 +48,26 @@ export function AddressStep({
     },
     resolver: schemaResolver(addressSchema),
   });
-  const [type, city, county, neighbourhood] = useWatch({
+  const [type, addressText, concealed, city, county, neighbourhood] = useWatch({
     control,
-    name: ['type', ...DISTRICT_LEVELS],
+    name: ['type', 'addressText', 'concealed', ...DISTRICT_LEVELS],
   });
+  const suggestions = useSuggestions(addressText, { open: !initial.neighbourhood });
 
+  function setAddress(text: string) {
+    setValue('addressText', text, { shouldValidate: isSubmitted });
+    suggestions.follow();
+  }
   function setDistrict(district: Partial<District>) {
+    suggestions.close();
     for (const level of DISTRICT_LEVELS)
       setValue(level, district[level] ?? '', { shouldValidate: isSubmitted });
+  }
+  function accept(result: GeoResult) {
+    // A street's name completes the text, unless that would cost a door number.
+    if (!isCoarse(result.precision) && !/\d/.test(addressText))
+      setAddress(`${result.formatted.split(', ')[0]} `);
+    setDistrict(districtOf(result));
   }
 
   return (
@@ -72,7 +92,14 @@ export function AddressStep({
           label={t('addPlace.address')}
           hint={t('addPlace.addressHint')}
           autoCorrect={false}
+          onChangeText={setAddress}
+          onBlur={suggestions.hold}
         />
+        {suggestions.results.length > 0 && (
+          <Card style={{ padding: 0 }}>
+            <Suggestions results={suggestions.results} onChoose={accept} />
+          </Card>
+        )}
         <DistrictPickers
           value={{ city, county, neighbourhood }}
           onChange={setDistrict}
@@ -96,6 +123,11 @@ export function AddressStep({
             {t('addPlace.unitHint')}
           </Text>
         </Stack>
+        <CheckRow
+          label={t('insights.form.conceal')}
+          checked={concealed === true}
+          onPress={() => setValue('concealed', !concealed)}
+        />
       </Card>
     </ScrollScreen>
   );

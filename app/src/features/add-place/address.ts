@@ -1,7 +1,12 @@
 import type { InferType } from 'yup';
-import { fields, placeFields } from '@rental/domain';
+import { api } from '@rental/domain';
 
-export const addressSchema = fields(placeFields).omit(['lat', 'lon', 'approximate']);
+export const addressSchema = api.createPlace.input.omit([
+  'idempotencyKey',
+  'lat',
+  'lon',
+  'approximate',
+]);
 
 /** A place before it has a pin. */
 export type Address = InferType<typeof addressSchema>;

@@ -1,48 +1,27 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { DistrictPickers } from '../../components/district-pickers';
-import { EndlessList } from '../../components/endless-list';
-import { PlaceLink } from '../../components/place-card';
+import { PlaceResults } from '../../components/results/place-results';
 import { filters } from '../../data/filters';
-import { useApiPages } from '../../data/queries';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { PageTitle, Screen } from '../../ui/screen';
-import { Heading } from '../../ui/text';
-import { FilterChips, SortChip } from './filter-chips';
-import { NoPlaces } from './no-places';
+import { useIsWide } from '../../ui/theme';
+import { DistrictSummary } from './district-summary';
+import { SearchBox } from './search-box';
 
 export const SearchScreen = observer(function SearchScreen() {
   const { t } = useTranslation();
-  const { district, type, minRating, sort } = filters;
-  const places = useApiPages('searchPlaces', { ...district, type, minRating, sort });
-
-  const header = (
-    <>
-      <PageTitle title={t('search.title')} lead={t('search.lead')} />
-      <Stack gap="s">
-        <DistrictPickers
-          optional
-          value={district}
-          onChange={(chosen) => filters.set({ district: chosen })}
-        />
-        <FilterChips />
-        <Row spread wrap>
-          <Heading>
-            {district.neighbourhood ?? district.county ?? district.city ?? t('search.everywhere')}
-          </Heading>
-          <SortChip />
-        </Row>
-      </Stack>
-    </>
-  );
-
+  const wide = useIsWide();
   return (
     <Screen>
-      <EndlessList
-        pages={places}
-        header={header}
-        empty={<NoPlaces />}
-        renderItem={(place) => <PlaceLink place={place} />}
+      <PlaceResults
+        typed={filters.query}
+        summary={filters.query === '' && <DistrictSummary />}
+        header={
+          <Stack>
+            <PageTitle title={t('search.title')} lead={wide ? t('search.lead') : undefined} />
+            <SearchBox />
+          </Stack>
+        }
       />
     </Screen>
   );

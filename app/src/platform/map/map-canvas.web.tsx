@@ -1,14 +1,17 @@
 import {
+  LngLatBounds,
   Map,
   NavigationControl,
   ScaleControl,
   setWorkerUrl,
   type MapMouseEvent,
 } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { outlineStyle } from './outline-style';
-import type { MapCanvasProps } from './types';
+import { MAP_EXTENT, type Box } from '@rental/domain';
+import { controlsCss } from './controls-css';
+import { boxWithNames, keepNamesClear, showOutline } from './outline-map';
+import type { Camera, MapCanvasProps } from './types';
 import { WebMarker } from './web-marker';
 
 // Metro does not emit MapLibre's worker, so the build copies it there.
@@ -17,19 +20,20 @@ setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 /** MapLibre's tiles are twice the usual width, so its zooms are one lower. */
 const ZOOM_OFFSET = 1;
 
-/** Closer than this, a picture of the outline shows neither coast nor names. */
-const CLOSEST_OUTLINE_PICTURE = 11.5;
+const toBounds = ({ west, south, east, north }: Box) =>
+  new LngLatBounds([west, south, east, north]);
+
+function move(map: Map, camera: Camera, duration = 0) {
+  if ('west' in camera) map.fitBounds(toBounds(camera), { linear: true, duration });
+  else map.easeTo({ center: [camera.lon, camera.lat], zoom: camera.zoom - ZOOM_OFFSET, duration });
+}
 
 export default function MapCanvas(props: MapCanvasProps) {
   const { label, camera, markers, still, styleUrl, colors } = props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-
-  const view = useMemo(() => {
-    const zoom = still && !styleUrl ? Math.min(camera.zoom, CLOSEST_OUTLINE_PICTURE) : camera.zoom;
-    return { center: { lat: camera.lat, lng: camera.lon }, zoom: zoom - ZOOM_OFFSET };
-  }, [camera, still, styleUrl]);
+  const outlinePicture = still === true && styleUrl === null;
 
   const fail = useEffectEvent(props.onFail);
   const reportPress = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
@@ -38,19 +42,19 @@ export default function MapCanvas(props: MapCanvasProps) {
   });
   const reportView = useEffectEvent((moved: Map) => {
     const [[west, south], [east, north]] = moved.getBounds().toArray();
-    props.onViewChange?.({
-      box: { west, south, east, north },
-      zoom: moved.getZoom() + ZOOM_OFFSET,
-    });
+    const zoom = moved.getZoom() + ZOOM_OFFSET;
+    // Behind another screen the map has no size, and MapLibre makes one up.
+    if (container.current?.clientWidth)
+      props.onViewChange?.({ box: { west, south, east, north }, zoom });
   });
   const open = useEffectEvent((element: HTMLElement) => {
     const opened = new Map({
       container: element,
-      ...view,
       interactive: !still,
       dragRotate: false,
       touchPitch: false,
       renderWorldCopies: false,
+      maxBounds: toBounds(MAP_EXTENT),
       maxZoom: 19,
       attributionControl: { compact: false },
       locale: {
@@ -60,20 +64,22 @@ export default function MapCanvas(props: MapCanvasProps) {
       },
     });
     opened.touchZoomRotate.disableRotation();
-    if (!still)
-      opened
-        .addControl(new NavigationControl({ showCompass: false }))
-        .addControl(new ScaleControl());
+    opened.keyboard.disableRotation();
+    opened.addControl(new ScaleControl({ maxWidth: 72 }));
+    if (!still) opened.addControl(new NavigationControl({ showCompass: false }), 'bottom-left');
     opened.on('click', (event) => reportPress(event));
     opened.on('moveend', () => reportView(opened));
-    // One missing tile leaves a usable map; a missing style or WebGL does not.
+    // A missing tile or icon leaves a usable map; a missing style or source does not.
     opened.on('error', (event) => {
-      if (!('sourceId' in event)) fail();
+      const styled = opened.getLayersOrder().length > 0;
+      if (!styled || ('sourceId' in event && !('tile' in event))) fail();
     });
+    move(opened, camera);
     setMap(opened);
     return opened;
   });
 
+  // MapLibre takes its words only when it opens.
   useEffect(() => {
     try {
       const opened = container.current && open(container.current);
@@ -81,20 +87,27 @@ export default function MapCanvas(props: MapCanvasProps) {
     } catch {
       return fail();
     }
-  }, []);
-  useEffect(
-    () => void map?.setStyle(styleUrl ?? outlineStyle(colors), { diff: false }),
-    [map, styleUrl, colors],
-  );
-  useEffect(() => void map?.easeTo({ ...view, duration: 300 }), [map, view]);
+  }, [i18n.language]);
+  useEffect(() => {
+    if (map && styleUrl === null) showOutline(map, colors);
+    else if (styleUrl) map?.setStyle(styleUrl, { diff: false });
+  }, [map, styleUrl, colors]);
+  useEffect(() => {
+    if (!map) return;
+    if (outlinePicture && 'lat' in camera)
+      void boxWithNames(camera).then(
+        (box) => move(map, box),
+        () => fail(),
+      );
+    else move(map.resize(), camera, 400);
+  }, [map, camera, outlinePicture]);
+  useEffect(() => map && keepNamesClear(map, markers), [map, markers]);
 
   return (
     <>
       <link rel="stylesheet" href="/vendor/maplibre-gl.css" precedence="default" />
-      <div
-        ref={container}
-        style={{ position: 'absolute', inset: 0, colorScheme: 'light', color: 'black' }}
-      />
+      <style>{controlsCss(colors)}</style>
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
       {map && markers.map((marker) => <WebMarker key={marker.key} map={map} marker={marker} />)}
     </>
   );

@@ -1,26 +1,21 @@
 import type { ReactElement } from 'react';
-import type { Box, Point } from '@rental/domain';
+import type { Box, Point, Viewport } from '@rental/domain';
 
-/** Zoom is on the usual web map scale: the world is 256 × 2^zoom points wide. */
-export interface Camera extends Point {
-  zoom: number;
-}
+/** A middle and a zoom as in `Viewport`, or a box to show whole. */
+export type Camera = (Point & { zoom: number }) | Box;
 
 export interface MapMarker extends Point {
   key: string;
   label: string;
-  /** Drawn with its middle on the point. */
+  /** Drawn with its middle on the point. It may change only with `label` or `selected`. */
   view: ReactElement;
+  selected?: boolean;
   onPress?: () => void;
   /** Makes the marker draggable. */
   onMove?: (to: Point) => void;
 }
 
-export interface MapColors {
-  land: string;
-  water: string;
-  label: string;
-}
+export type MapColors = Record<'sunken' | 'water' | 'surface' | 'muted' | 'border', string>;
 
 export interface MapCanvasProps {
   label: string;
@@ -30,9 +25,10 @@ export interface MapCanvasProps {
   /** A picture that cannot be panned. */
   still?: boolean;
   onPress?: (point: Point) => void;
-  onViewChange?: (view: { box: Box; zoom: number }) => void;
+  /** Called once the map is there, and after every move. */
+  onViewChange?: (viewport: Viewport) => void;
   onFail: () => void;
-  /** The web's street map. Without one it draws the bundled outline in `colors`. */
-  styleUrl: string | null;
+  /** The web's street map: undefined until known, and null for the bundled outline in `colors`. */
+  styleUrl: string | null | undefined;
   colors: MapColors;
 }

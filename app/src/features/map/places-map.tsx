@@ -1,0 +1,106 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ZOOM_FOR, type Marker, type Viewport } from '@rental/domain';
+import { Map } from '../../components/map';
+import { useAction } from '../../components/use-action';
+import { filters } from '../../data/filters';
+import type { MapMarker } from '../../platform/map/types';
+import { Row, Stack } from '../../ui/layout';
+import { SPACE } from '../../ui/tokens';
+import { MapButton, MapFailure, MapNote } from './map-controls';
+import { describeMarker, MarkerView, YouAreHere } from './marker-view';
+import { Preview, SpotSheet } from './preview';
+import { useCamera } from './use-camera';
+import { useLocateMe } from './use-locate-me';
+import { cameraInto, useMarkers } from './use-markers';
+
+interface Props {
+  viewport: Viewport | undefined;
+  onViewChange: (viewport: Viewport) => void;
+  onFail: () => void;
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  // High enough to leave the map maker's credit in view.
+  corner: {
+    position: 'absolute',
+    right: 0,
+    bottom: SPACE.xxl,
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  buttons: { alignSelf: 'flex-end' },
+});
+
+export const PlacesMap = observer(function PlacesMap({ viewport, onViewChange, onFail }: Props) {
+  const { t } = useTranslation();
+  const { district, type, minRating, narrowed } = filters;
+  const { camera, moveTo, showDistrict } = useCamera(district);
+  const me = useLocateMe({
+    onFound: (position) => moveTo({ ...position, zoom: ZOOM_FOR.neighbourhood }),
+    onDenied: showDistrict,
+  });
+  const found = useMarkers(viewport, { type, minRating });
+  const [chosen, setChosen] = useState<Marker>();
+  const close = () => setChosen(undefined);
+  // A preview goes when its pin does.
+  const previewed = found.markers.find((each) => 'id' in each && each.key === chosen?.key)?.key;
+
+  const press = useAction(async (marker: Marker) => {
+    const closer = 'bbox' in marker ? await cameraInto(marker, { type, minRating }) : null;
+    setChosen(closer ? undefined : marker);
+    if (closer) moveTo(closer);
+  });
+
+  const markers = found.markers.map((marker): MapMarker => {
+    const { key, lat, lon } = marker;
+    const selected = key === previewed;
+    const view = <MarkerView marker={marker} selected={selected} />;
+    return {
+      key,
+      lat,
+      lon,
+      selected,
+      view,
+      label: describeMarker(marker),
+      onPress: () => press.run(marker),
+    };
+  });
+  if (me.position)
+    markers.unshift({ ...me.position, key: 'me', label: t('map.you'), view: <YouAreHere /> });
+
+  return (
+    <Stack fill gap="none">
+      {camera && (
+        <Map
+          label={t('map.label')}
+          camera={camera}
+          markers={markers}
+          onPress={close}
+          onViewChange={onViewChange}
+          onFail={onFail}
+          style={styles.map}
+        />
+      )}
+      <Stack gap="s" style={styles.corner}>
+        <Row style={styles.buttons}>
+          {previewed && <MapButton label={t('map.closePreview')} icon={X} onPress={close} />}
+          {me.offered && (
+            <MapButton label={t('map.locate')} icon={LocateFixed} busy={me.busy} onPress={me.run} />
+          )}
+        </Row>
+        {found.error && <MapFailure error={found.error} refetch={found.refetch} />}
+        {found.none && <MapNote>{t(narrowed ? 'map.emptyFiltered' : 'map.empty')}</MapNote>}
+        {previewed && <Preview id={previewed} />}
+      </Stack>
+      {chosen && 'bbox' in chosen && <SpotSheet cluster={chosen} onClose={close} />}
+    </Stack>
+  );
+});

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { TURKEY, type Point } from '@rental/domain';
+import { useAction } from '../../components/use-action';
+import { askPosition, isLocationDenied } from '../../platform/location';
+import { toast } from '../../ui/toast';
+
+const isAbroad = ({ lat, lon }: Point) =>
+  lat < TURKEY.south || lat > TURKEY.north || lon < TURKEY.west || lon > TURKEY.east;
+
+interface Outcomes {
+  onFound: (position: Point) => void;
+  onDenied: () => void;
+}
+
+/** The locate button. It is not offered while permission is denied. */
+export function useLocateMe({ onFound, onDenied }: Outcomes) {
+  const { t } = useTranslation();
+  const [offered, setOffered] = useState(false);
+  const [position, setPosition] = useState<Point>();
+
+  useEffect(() => {
+    const check = () => void isLocationDenied().then((denied) => setOffered(!denied));
+    check();
+    // People come back from the device's settings with the permission changed.
+    const changes = AppState.addEventListener('change', check);
+    return () => changes.remove();
+  }, []);
+
+  const action = useAction(async () => {
+    const answer = await askPosition().catch(() => null);
+    if (answer === 'denied') {
+      setOffered(false);
+      onDenied();
+    } else if (answer === null) toast(t('map.noPosition'));
+    else if (isAbroad(answer)) toast(t('map.abroad'));
+    else {
+      setPosition(answer);
+      onFound(answer);
+    }
+  });
+
+  return { ...action, offered, position };
+}

@@ -1,0 +1,102 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { gps } from 'expo-location';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { localGeocoder } from '../../dev/geocoder';
+import { houseAds } from '../../dev/house-ads';
+import { addStreet, findingChecks, reachPin } from '../../test/acceptance/finding';
+import { phoneTest } from './support/phone';
+
+const mapView = () => screen.getByLabelText('Map of places');
+
+const map = {
+  denyLocation: () => Object.assign(gps, { answer: 'denied' }),
+  allowLocation: (coords) => Object.assign(gps, { answer: 'granted', coords }),
+  pan() {
+    const { region } = mapView().props;
+    fireEvent(mapView(), 'pan', {
+      ...region,
+      longitude: region.longitude + region.longitudeDelta / 4,
+    });
+  },
+  findsCentred: (label, centred = true) =>
+    waitFor(() => {
+      const { latitude, longitude } = screen.getByLabelText(label).props.coordinate;
+      const { region } = mapView().props;
+      expect(region.latitude === latitude && region.longitude === longitude).toBe(centred);
+    }),
+};
+
+beforeEach(() => void Object.assign(gps, { status: 'undetermined', coords: null }));
+
+findingChecks((name, steps) => phoneTest(name, (given) => steps({ ...given, map })), expect);
+
+phoneTest('Locate me explains a missing position, and one abroad', async ({ user }) => {
+  map.allowLocation(null);
+  await user.open('/map');
+  await user.tap('Locate me');
+  await user.sees(/^Your position could not be found/);
+  map.allowLocation({ latitude: 52.5, longitude: 13.4 });
+  await user.tap('Locate me');
+  await user.sees(/^You seem to be outside Turkey/);
+});
+
+phoneTest('ads come from whichever AdSource the app is given', async ({ user, product }) => {
+  await addStreet(product, 8);
+  const adSource = houseAds();
+  await user.open('/', { ports: { adSource } });
+  await user.sees('Tell the next tenant');
+  await user.tap('Report this ad');
+  await user.tap('Inappropriate');
+  await user.sees('Earn the verified badge');
+  expect(adSource.reports).toEqual([{ id: '/add', reason: 'inappropriate' }]);
+});
+
+phoneTest(
+  'a known street fills in the pickers and starts the pin close up',
+  async ({ user, product }) => {
+    await user.open('/add', { as: await product.member(), ports: { geocoder: localGeocoder } });
+    await user.type('Address', 'ornek sk 12');
+    await user.tap('Örnek Sk., Caferağa, Kadıköy, İstanbul');
+    await user.tap('Continue to the map');
+    await user.sees(/^We found the street/);
+    const { region } = (await user.seesLabel('Map for placing the pin')).props;
+    expect(region).toMatchObject({ latitude: 40.985, longitude: 29.026 });
+    expect(region.longitudeDelta).toBeLessThan(0.01);
+  },
+);
+
+phoneTest('without a geocoder the pin is placed by hand', async ({ user, product }) => {
+  const geocoder = { search: () => Promise.reject(new Error('Down')) };
+  await reachPin(user, product, { geocoder });
+  await user.dragPin();
+  await user.tap('Confirm pin');
+  await user.sees('Your ratings');
+});
+
+phoneTest(
+  "without Google's key Android lists the places, and iOS keeps its map",
+  async ({ user, product }) => {
+    await product.addPlace();
+    const key = jest.replaceProperty(Constants.expoConfig.extra, 'hasAndroidMapsKey', false);
+    try {
+      await user.open('/map');
+      if (Platform.OS === 'android') await user.sees('Örnek Sk. No:12');
+      else await user.seesLabel('Map of places');
+    } finally {
+      key.restore();
+    }
+  },
+);
+
+phoneTest('going back from the pin keeps the address and the pin', async ({ user, product }) => {
+  await reachPin(user, product);
+  await user.dragPin();
+  const { coordinate } = (await user.seesLabel('The pin')).props;
+  if (Platform.OS === 'android')
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await user.tap('Back');
+  await user.findsValue('Address', 'Bilinmeyen Sk. 4');
+  await user.tap('Continue to the map');
+  expect((await user.seesLabel('The pin')).props.coordinate).toEqual(coordinate);
+});

@@ -1,0 +1,80 @@
+import { reachPin } from '../acceptance/finding';
+import { pickDistrict } from '../acceptance/steps';
+import { expect, expectAccessible, test } from './fixtures';
+
+test('a pin far from the county gets a warning', async ({ user, product, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await reachPin(user, product);
+  await user.dragPin();
+  await user.sees('Confirm pin');
+  await user.seesNo(/^The pin is/);
+  for (let step = 0; step < 4; step++) await user.tap('Zoom out');
+  await page.getByLabel('Map for placing the pin').click({ position: { x: 100, y: 150 } });
+  await user.sees(/^The pin is \d+ km from the centre of Kadıköy/);
+  await expectAccessible(page);
+});
+
+test('a street that others pinned is suggested, and completes the address', async ({
+  user,
+  product,
+  page,
+}) => {
+  await product.addPlace({ addressText: 'Ihlamur Sokağı No:12' });
+  await expect
+    .poll(
+      async () => (await product.visitor.call('geocode', { q: 'ihlamur sk' })).items[0]?.precision,
+    )
+    .toBe('street');
+  await user.open('/add', { as: await product.member() });
+  await user.type('Address', 'ihlamur sk');
+  await user.seesLabel('Suggestions');
+  await expectAccessible(page);
+  await user.tap(/^Ihlamur S.*, Caferağa/);
+  await user.findsValue('Address', /^Ihlamur S/);
+  await user.seesLabel('Neighbourhood: Caferağa');
+});
+
+test('a place can stay unlisted until its review is published', async ({ user, product }) => {
+  await user.open('/add', { as: await product.member() });
+  await user.type('Address', 'Bilinmeyen Sk. 4');
+  await pickDistrict(user);
+  await user.tap(/keep this place unlisted/);
+  await user.tap('Continue to the map');
+  await user.tap('Confirm as approximate');
+  await user.sees('Your ratings');
+  expect((await product.visitor.call('searchPlaces')).items).toEqual([]);
+});
+
+test('a retry after a lost reply leaves one place, at the last pin', async ({
+  user,
+  product,
+  page,
+}) => {
+  const sent = [];
+  await page.route('**/api/v1/places', async (route) => {
+    sent.push(route.request().postDataJSON());
+    const response = await route.fetch();
+    await (sent.length < 3
+      ? route.fulfill({ status: 500, json: { code: 'server_error' } })
+      : route.fulfill({ response }));
+  });
+  const confirm = () =>
+    Promise.all([page.waitForResponse('**/api/v1/places'), user.tap(/^Confirm/)]);
+
+  await reachPin(user, product);
+  await confirm();
+  await user.tap('Back');
+  await user.type('Unit (optional)', '5');
+  await user.tap('Continue to the map');
+  // The first try's place is on this very spot, and must not be offered as someone else's.
+  await confirm();
+  await user.dragPin();
+  await confirm();
+  await user.sees('Your ratings');
+
+  const { items } = await product.visitor.call('searchPlaces');
+  expect(sent[2].lat).not.toBe(sent[0].lat);
+  expect(items).toMatchObject([
+    { lat: sent[2].lat, lon: sent[2].lon, unit: '5', approximate: false },
+  ]);
+});

@@ -1,0 +1,135 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { findingChecks, mapCounts } from '../acceptance/finding';
+import { test as base, expect, expectAccessible } from './fixtures';
+
+const middleOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+const test = base.extend({
+  map: ({ page, context }, use) => {
+    const canvas = page.getByLabel('Map of places');
+    return use({
+      // Granting nothing denies everything.
+      denyLocation: () => context.grantPermissions([]),
+      async allowLocation(position) {
+        await context.grantPermissions(['geolocation']);
+        await context.setGeolocation(position);
+      },
+      pan: () => canvas.press('ArrowRight'),
+      findsCentred: (label, centred = true) =>
+        expect(async () => {
+          const [a, b] = [await middleOf(canvas), await middleOf(page.getByLabel(label))];
+          expect(Math.hypot(a.x - b.x, a.y - b.y) < 3).toBe(centred);
+        }).toPass({ timeout: 30_000 }),
+    });
+  },
+});
+
+findingChecks(test, expect);
+
+test('a marker stays on the page while the map pans, and through a failed request', async ({
+  user,
+  product,
+  page,
+  map,
+}) => {
+  await product.addPlace({
+    city: 'Sivas',
+    county: 'Merkez',
+    neighbourhood: 'Yenişehir',
+    lat: 39.74,
+    lon: 37.02,
+  });
+  await mapCounts(product, 1);
+  await user.open('/map');
+  await user.tap('Home, New');
+  await user.sees('Örnek Sk. No:12');
+  await expectAccessible(page);
+  await user.tap('Close preview');
+
+  const marker = await page.getByLabel('Home, New').elementHandle();
+  await Promise.all([page.waitForResponse('**/api/v1/map?*'), map.pan()]);
+  await page.route('**/api/v1/map?*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'server_error' } }),
+  );
+  await user.tap('Home');
+  await user.sees(/^Something went wrong/);
+  await user.seesNo('Nothing here matches these filters');
+  await page.unroute('**/api/v1/map?*');
+  await user.tap('Retry');
+  await user.seesNo(/^Something went wrong/);
+  expect(await marker.evaluate((element) => element.isConnected)).toBe(true);
+
+  await user.tap('Office');
+  await user.sees('Nothing here matches these filters');
+});
+
+test('a wide screen lists the places in view beside the map', async ({ user, product, page }) => {
+  await product.addPlace();
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await mapCounts(product, 1);
+  await user.open('/map');
+  await user.seesLabel('Home, New');
+  await user.sees('Örnek Sk. No:12');
+  await expectAccessible(page);
+  await user.tap(/^City: /);
+  await user.tap('Adana');
+  await user.sees('No places yet');
+});
+
+test('without WebGL the Map tab is a list', async ({ user, product, page }) => {
+  await product.addPlace();
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await user.open('/map');
+  await user.sees(/^The map could not be loaded/);
+  await user.sees('Örnek Sk. No:12');
+  await expectAccessible(page);
+  await user.tap(/^Örnek Sk\. No:12/);
+  await user.sees('Be the first to review');
+});
+
+const STYLE = {
+  version: 8,
+  sources: {
+    streets: {
+      type: 'geojson',
+      attribution: 'Sample streets',
+      data: {
+        type: 'LineString',
+        coordinates: [
+          [29, 41],
+          [33, 40],
+        ],
+      },
+    },
+  },
+  layers: [{ id: 'streets', type: 'line', source: 'streets' }],
+};
+
+const styled = test.extend({
+  async settings({ browserName: _ }, use) {
+    const server = createServer((_request, reply) =>
+      reply.setHeader('access-control-allow-origin', '*').end(JSON.stringify(STYLE)),
+    ).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    await use({ MAP_STYLE_URL: `http://127.0.0.1:${server.address().port}/style.json` });
+    server.close().closeAllConnections();
+  },
+});
+
+styled(
+  'MAP_STYLE_URL replaces the outline, and the list stands in while it is down',
+  async ({ user, page }) => {
+    const asked = [];
+    page.on('request', (request) => asked.push(request.url()));
+    await page.route('**/style.json', (route) => route.abort(), { times: 1 });
+    await user.open('/map');
+    await user.sees(/^The map could not be loaded/);
+    await user.tap('Try the map again');
+    await user.sees('Sample streets');
+    expect(asked.filter((url) => url.endsWith('outline.json'))).toEqual([]);
+  },
+);
