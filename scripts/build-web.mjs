@@ -15,8 +15,8 @@ const MAP_FILES = [
   'data/outline.json',
 ];
 
-/** Large, and not needed to read or write offline, so a browser keeps it only once it has used it. */
-const KEPT_ON_FIRST_USE = /\/(neighbourhoods-|[^/]*pdf)/;
+/** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
+const KEPT_ON_FIRST_USE = /\/(neighbourhoods|moderator-screens|pdf)/;
 
 // Brotli's highest quality would take many times as long as the rest of this step.
 const ENCODINGS = {

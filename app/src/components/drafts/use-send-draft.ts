@@ -22,8 +22,7 @@ export function useSendDraft(draft: Draft, onSent?: (review: OwnReview) => void)
   }
 
   const { run, busy } = useAction(async (only?: string) => {
-    // A retry's text has been through this question.
-    if (!only && !(await mayPost(latest(draft).payload))) return;
+    if (!(await mayPost(latest(draft).payload))) return;
     try {
       const sent = await sendDraft(draft, ask, { fileStore, only });
       if (!sent) return;
