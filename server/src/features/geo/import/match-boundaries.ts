@@ -10,8 +10,10 @@ const REACH_METRES = { county: 80_000, neighbourhood: 25_000 };
 
 /** The map says "Bolu" for the list's Merkez, and "Yenice" or "Yenice Mahallesi" for Yenice Köyü. */
 function namesakes({ is, name }: Boundary): FoundDistrict[] {
-  const words = foldedWords(name.replace(/\(.*\)/, ''));
-  const bare = words.filter((word) => !['merkez', 'ilcesi', 'mahallesi', 'koyu'].includes(word));
+  const words = foldedWords(name);
+  const bare = foldedWords(name.replace(/\(.*\)/, '')).filter(
+    (word) => !['merkez', 'ilcesi', 'mahallesi', 'koyu'].includes(word),
+  );
   return [words, bare, [...bare, is === 'county' ? 'merkez' : 'koyu']]
     .flatMap((spelling) => districtsNamedBy(districtIndex(), spelling))
     .filter(({ level }) => level === is);

@@ -70,7 +70,8 @@ export async function stageMap(trx: Db, items: AsyncIterable<MapItem>): Promise<
       const [outline, ...holes] = rings.map(shapeText).filter(Boolean);
       await shapes.add({ boundary: boundaries.length, level: item.is, outline, holes });
     }
-    boundaries.push(boundary);
+    // A copy, because a parsed name may be a view that keeps its whole chunk of the file in memory.
+    boundaries.push(structuredClone(boundary));
   }
   await shapes.flush();
   await streets.flush();
