@@ -60,9 +60,17 @@ export const useApiPages = <Name extends ListName>(
 ) =>
   useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>({
     queryKey: [...keyOf(name, input), 'pages'],
-    queryFn: ({ pageParam }) =>
-      call(name, { ...input, ...pageParam }) as Promise<Page<ItemOf<Name>>>,
-    persister: persisterOf(name),
+    async queryFn({ pageParam }) {
+      const pageAt = (from: object) =>
+        call(name, { ...input, ...from }) as Promise<Page<ItemOf<Name>>>;
+      let page = await pageAt(pageParam);
+      // A search may run out of candidates before it has found anything.
+      while (page.items.length === 0 && page.nextCursor)
+        page = await pageAt({ cursor: page.nextCursor });
+      return page;
+    },
+    // A map's area tells where someone is.
+    persister: 'bbox' in input ? undefined : persisterOf(name),
     initialPageParam: {},
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
     select: itemsOf<ItemOf<Name>>,
