@@ -1,0 +1,7 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- the app's folder is CommonJS
+const config = require('expo/metro-config').getDefaultConfig(__dirname);
+
+// The server's address is compiled in, and Metro's cache would otherwise keep an earlier one.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
+module.exports = config;
