@@ -5,12 +5,16 @@ import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { list } from 'tar';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { brokenInvariants } from '../../dev/invariants';
 import { runSql, scratchDatabase } from '../../scripts/postgres';
 import { blankDataDir } from '../../test/support/data-dir';
+import { withDatabase } from '../src/cli/with-services';
+import { findOrCreateUser } from '../src/features/accounts/users';
 import { backUp } from '../src/features/backup/back-up';
 import { dataStatements } from '../src/features/backup/statements';
+import { appliedMigrations, migrate, missingMigrations } from '../src/infra/database/migrate';
+import { readSettings } from '../src/infra/settings';
 import { runCommand } from './support/command';
 import { addCommunity, AWKWARD_BODY } from './support/community';
 import { aPdf, upload } from './support/files';
@@ -135,4 +139,28 @@ test('a dump splits into its statements whatever text they hold, and wherever ch
       expect(found).toEqual(statements);
     }),
   );
+});
+
+test('a backup from an earlier version is loaded first and migrated afterwards', async () => {
+  const earlier = { DATA_DIR: blankDataDir() };
+  const later = { DATA_DIR: blankDataDir() };
+  onTestFinished(() =>
+    [earlier, later].forEach(({ DATA_DIR }) => rmSync(DATA_DIR, { recursive: true })),
+  );
+  const all = await missingMigrations([]);
+  await withDatabase(readSettings(earlier), ({ db }) =>
+    db.transaction().execute(async (trx) => {
+      await migrate(trx, all.slice(-1));
+      await findOrCreateUser(trx, 'early@rental.test', 'tr', new Date());
+    }),
+  );
+
+  await runCommand(['backup', 'earlier'], earlier, folder);
+  await runCommand(['restore', 'earlier'], later, folder);
+  await withDatabase(readSettings(later), async ({ db }) => {
+    expect((await appliedMigrations(db)).sort()).toEqual(all);
+    expect(await db.selectFrom('users').select('email').execute()).toEqual([
+      { email: 'early@rental.test' },
+    ]);
+  });
 });
