@@ -103,6 +103,11 @@ test('a proof is drawn beside what it should match, and is not stored', async ({
   const moderator = await moderatorOf(product);
   await user.open('/queue?tab=proofs', { as: moderator });
   await user.sees(/^Örnek Sk\. No:12, Caferağa/);
+  // The PDF engine alone is more than this.
+  const bytesSoFar = await page.evaluate(() =>
+    performance.getEntriesByType('resource').reduce((sum, file) => sum + file.decodedBodySize, 0),
+  );
+  expect(bytesSoFar).toBeLessThan(5_000_000);
   const reply = page.waitForResponse('**/proof');
   await user.tap('Open proof');
   await user.sees('Page 1 of 1');

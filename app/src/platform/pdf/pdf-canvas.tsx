@@ -1,7 +1,4 @@
-'use dom';
-
 import type { PDFiumDocument } from '@hyzyla/pdfium/browser/base64';
-import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { drawPage, openPdf } from './pdfium';
 
@@ -17,18 +14,9 @@ export interface PdfProps {
   onFail: () => void;
 }
 
-type Props = PdfProps & { readBase64: () => Promise<string>; dom?: DOMProps };
+type Props = PdfProps & { readBase64: () => Promise<string> };
 
-/** An Expo DOM component: part of the page on the web, and a web view of its own on a phone. */
-export default function PdfCanvas({
-  label,
-  page,
-  zoom,
-  turns,
-  readBase64,
-  onDrawn,
-  onFail,
-}: Props) {
+export function PdfCanvas({ label, page, zoom, turns, readBase64, onDrawn, onFail }: Props) {
   const canvas = useRef<HTMLCanvasElement>(null);
   const opened = useRef<Promise<PDFiumDocument>>(null);
 

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readyReasonsFor, type HistoryEntry, type Photo } from '@rental/domain';
 import { useAction } from '../../../components/use-action';
@@ -26,8 +27,9 @@ export interface Decision {
 }
 
 /** A moderator's work on one case: the note, the decision that awaits its reason, and its fate. */
-export function useDesk(history: HistoryEntry[] = []) {
+export function useDesk(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
   const t = useTexts();
+  const history = inHand.data?.history ?? [];
   const [note, setNote] = useState('');
   const [asking, setAsking] = useState<Decision>();
   const [overtakenAfter, setOvertakenAfter] = useState<number>();
@@ -45,8 +47,9 @@ export function useDesk(history: HistoryEntry[] = []) {
     setOvertakenAfter(undefined);
     setNote('');
     toast(t(`log.${action}`));
-    await refetch();
-    afterwards?.();
+    const everything = refetch();
+    // The next item needs a fresh queue. Staying here needs only the case, already on its way.
+    await (afterwards ? everything.then(afterwards) : inHand.refetch({ cancelRefetch: false }));
   });
 
   return {

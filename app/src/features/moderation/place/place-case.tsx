@@ -71,7 +71,7 @@ function Address({ place, desk }: { place: PlaceCase; desk: Desk }) {
 export function PlaceCaseView({ id, ...frame }: CaseProps) {
   const t = useTexts();
   const query = useApi('getPlaceCase', { id }, AS_SEEN);
-  const desk = useDesk(query.data?.history);
+  const desk = useDesk(query);
   return (
     <CaseFrame {...frame} query={query} desk={desk} decisionsOn={noticeDecisions}>
       {(place) => (

@@ -62,7 +62,7 @@ function Appeals({ appeals }: Pick<ReviewCase, 'appeals'>) {
 export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: QueueName }) {
   const t = useTexts();
   const query = useApi('getReviewCase', { id }, AS_SEEN);
-  const desk = useDesk(query.data?.history);
+  const desk = useDesk(query);
   return (
     <CaseFrame
       {...frame}
