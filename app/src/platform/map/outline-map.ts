@@ -4,6 +4,8 @@ import { COVERED_NAMES, GRID, MARKERS, NAMES, namesWhere, outlineStyle } from '.
 import type { MapColors } from './types';
 
 const MARKER_REACH_PIXELS = 40;
+/** Any wider, and the map would name only cities. */
+const WIDEST_PICTURE_METRES = 32_000;
 const GRID_SIZE = 64;
 const GREY = [128, 128, 128, 255];
 
@@ -45,5 +47,5 @@ export async function boxWithNames(place: Point): Promise<Box> {
   const [, second = 0] = cities
     .flatMap(({ counties }) => counties.map((county) => distanceMetres(place, county)))
     .sort((a, b) => a - b);
-  return boxAround(place, second * 1.3);
+  return boxAround(place, Math.min(second * 1.3, WIDEST_PICTURE_METRES));
 }

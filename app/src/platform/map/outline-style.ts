@@ -65,13 +65,13 @@ export function outlineStyle({ sunken, water, muted, border }: MapColors): Style
         },
       },
       { id: 'land', type: 'fill', ...ofKind('land'), paint: { 'fill-color': sunken } },
-      // Close up there is nothing else to show that the map moves.
+      // Inland there is nothing else to show that the map moves.
       {
         id: GRID,
         type: 'fill',
         ...ofKind('land'),
-        minzoom: 11,
-        paint: { 'fill-pattern': GRID, 'fill-opacity': 0.16 },
+        minzoom: COUNTIES_FROM,
+        paint: { 'fill-pattern': GRID, 'fill-opacity': 0.13 },
       },
       { id: 'lake', type: 'fill', ...ofKind('lake'), paint: { 'fill-color': water } },
       {
