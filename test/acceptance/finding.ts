@@ -98,16 +98,20 @@ export function findingChecks(test, expect) {
 
   test('the address box finds places and suggests districts', async ({ user, product }) => {
     await product.addPlace({ addressText: 'Ihlamur Sokağı No:12' });
-    await product.addPlace({ addressText: 'Uzak Sk. 3', neighbourhood: 'Göztepe' });
+    await product.addPlace({
+      addressText: 'Uzak Sk. 3',
+      county: 'Şişli',
+      neighbourhood: 'Teşvikiye',
+    });
     await user.open('/');
     await user.sees('Uzak Sk. 3');
     await user.type('Search by address', 'ihlamur sk 12');
     await user.seesNo('Uzak Sk. 3');
     await user.sees('Ihlamur Sokağı No:12');
 
-    await user.type('Search by address', 'goztepe kadikoy');
-    await user.tap('Göztepe, Kadıköy, İstanbul');
-    await user.seesLabel('Neighbourhood: Göztepe');
+    await user.type('Search by address', 'sisli');
+    await user.tap('Şişli, İstanbul');
+    await user.seesLabel('County: Şişli');
     await user.findsValue('Search by address', '');
     await user.sees('Uzak Sk. 3');
     await user.seesNo('Ihlamur Sokağı No:12');
