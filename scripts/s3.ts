@@ -68,10 +68,12 @@ export async function startS3() {
   const keys = { accessKeyId: accessKey, secretAccessKey: secretKey };
   const client = new AwsClient({ ...keys, service: 's3', retries: 0 });
   const put = (path: string, body?: string) =>
-    client.fetch(`${url}/${path}`, { method: 'PUT', body }).then(
-      ({ ok }) => ok,
-      () => false,
-    );
+    client
+      .fetch(`${url}/${path}`, { method: 'PUT', body, signal: AbortSignal.timeout(20_000) })
+      .then(
+        ({ ok }) => ok,
+        () => false,
+      );
 
   async function launch() {
     const env = { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
