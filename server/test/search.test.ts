@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { PLACE_SORTS } from '@rental/domain';
 import { CAFERAGA } from '../../test/support/samples';
+import { anImage, upload } from './support/files';
 import { invalid, testServer } from './support/test-server';
 
 const server = await testServer();
@@ -60,4 +61,18 @@ test.each([
   expect(await server.visitor.send('searchPlaces', { [field]: value })).toMatchObject(
     invalid(field, 'invalid'),
   );
+});
+
+test('a stored card has exactly the fields and values of its place', async () => {
+  const { id } = await server.addPlace({
+    ...ANKARA,
+    addressText: 'A "quoted" \\ street}',
+    floor: '0',
+    unit: '3',
+  });
+  await upload(await server.addReview(id), 'Photo', await anImage().jpeg().toBuffer());
+  const { reviews, photo, ...place } = await server.visitor.call('getPlace', { id });
+  const [card] = (await server.visitor.call('searchPlaces')).items;
+  expect(card).toEqual({ ...place, photo: { ...photo, thumbnailUrl: expect.any(String) } });
+  expect((await fetch(card.photo.thumbnailUrl)).status).toBe(200);
 });

@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api, EndpointName, InputOf, OutputOf, User } from '@rental/domain';
 import type { PhotoLinks } from '../infra/photo-links';
 import type { Services } from '../infra/services';
+import type { Serialized } from './serialized';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -16,7 +17,7 @@ type Caller<Name extends EndpointName> = Api[Name]['access'] extends 'public'
 
 type Answer<Name extends EndpointName> = Api[Name] extends { produces: string }
   ? Readable | Buffer
-  : OutputOf<Api[Name]>;
+  : OutputOf<Api[Name]> | Serialized;
 
 /** Answers one endpoint. Access and input are already checked; a `Refusal` is its way to say no. */
 export type Handler<Name extends EndpointName> = (

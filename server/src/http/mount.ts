@@ -20,6 +20,7 @@ import { handlers } from './handlers';
 import { toJsonSchema } from './json-schema';
 import { successStatus } from './openapi';
 import { DATA_HEADERS } from './security-headers';
+import { Serialized } from './serialized';
 
 type AnyHandler = (
   services: Services,
@@ -59,7 +60,10 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
       reply.code(status).headers(DATA_HEADERS).header('x-request-id', request.id);
       if (produces) reply.type(produces);
       const caller = { request, reply, user, links: photoLinks(services, request) };
-      return reply.send(await handle(itsServices, valid, caller));
+      const answer = await handle(itsServices, valid, caller);
+      return answer instanceof Serialized
+        ? reply.type('application/json; charset=utf-8').send(answer.json)
+        : reply.send(answer);
     },
   });
 }

@@ -27,9 +27,14 @@ export function photoLinks(services: Services, request: FastifyRequest) {
     ...stored,
     ...urlsOf(stored.id, audience),
   });
+  const thumbnail = (id: string): Thumbnail => ({
+    id,
+    thumbnailUrl: urlsOf(id, 'reader').thumbnailUrl,
+  });
 
   return {
     photo,
+    thumbnail,
     review: <Review extends { photos: StoredPhoto[] }>(review: Review, audience: Audience) =>
       Object.assign(review as Omit<Review, 'photos'>, {
         photos: review.photos.map((each) => photo(each, audience)),
@@ -38,7 +43,7 @@ export function photoLinks(services: Services, request: FastifyRequest) {
       place: Place,
     ): Place & { photo: Thumbnail | null } =>
       Object.assign(place, {
-        photo: place.photoId === null ? null : urlsOf(place.photoId, 'reader'),
+        photo: place.photoId === null ? null : thumbnail(place.photoId),
       }),
   };
 }

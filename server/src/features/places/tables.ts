@@ -30,6 +30,7 @@ declare module '../../infra/database/tables' {
       reviewCount: Generated<number>;
       lastReviewedAt: Timestamp | null;
       photoId: string | null;
+      card: GeneratedAlways<string>;
       listed: GeneratedAlways<boolean>;
       newestRank: GeneratedAlways<number>;
       highestRank: GeneratedAlways<number>;

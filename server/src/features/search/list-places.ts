@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Compilable, type RawBuilder } from 'kysely';
 import {
   DISTRICT_LEVELS,
   PLACE_SORTS,
@@ -36,37 +36,43 @@ type Values = Partial<District & Position & Record<'sparseBox' | 'crowdedBox', s
   PlaceFilters;
 
 // Plans are made without the box, so each kind of box is written to rule out the other's index.
-const LISTS = forEachSort((rank) =>
-  prepare((db, given: Slots<Values>) => {
-    const { sparseBox, crowdedBox } = given;
-    let query = db
-      .selectFrom('places')
-      .select([...CARD_COLUMNS, rank.as('rank')])
-      .where(passesFilters(given))
-      .where(isAfter(rank, given));
-    for (const level of DISTRICT_LEVELS) {
-      if (given[level]) query = query.where(level, '=', given[level]);
-    }
-    if (sparseBox) query = query.where(isInBox(sparseBox));
-    if (crowdedBox) query = query.where(sql<boolean>`coalesce(${isInBox(crowdedBox)}, false)`);
-    return query
-      .orderBy(sparseBox ? sql`${rank} + 0` : rank, 'desc')
-      .orderBy('id', 'desc')
-      .limit(pageLimit(PLACES_PER_PAGE));
-  }),
-);
+function pageQuery(db: Db, rank: RawBuilder<number>, given: Slots<Values>) {
+  const { sparseBox, crowdedBox } = given;
+  let query = db
+    .selectFrom('places')
+    .select(rank.as('rank'))
+    .where(passesFilters(given))
+    .where(isAfter(rank, given));
+  for (const level of DISTRICT_LEVELS) {
+    if (given[level]) query = query.where(level, '=', given[level]);
+  }
+  if (sparseBox) query = query.where(isInBox(sparseBox));
+  if (crowdedBox) query = query.where(sql<boolean>`coalesce(${isInBox(crowdedBox)}, false)`);
+  return query
+    .orderBy(sparseBox ? sql`${rank} + 0` : rank, 'desc')
+    .orderBy('id', 'desc')
+    .limit(pageLimit(PLACES_PER_PAGE));
+}
 
 /** From here on, walking the sorted list until a page lies in the box beats sorting the box. */
 const CROWDED = 2000;
 
-/** One page of places, and one more if there is one. */
-export async function listPlaces(db: Db, { sort, box, ...filters }: Criteria, after?: Position) {
-  const values: Values = { ...filters, ...after };
-  if (box) {
-    const crowded = (await estimatePlacesIn(db, box)) > CROWDED;
-    values[crowded ? 'crowdedBox' : 'sparseBox'] = boxText(box);
-  }
-  return LISTS[sort](db, values);
+/** Builds a reader of one page of places, and one more if there is one. */
+function pageReader<Row>(select: (query: ReturnType<typeof pageQuery>) => Compilable<Row>) {
+  const queries = forEachSort((rank) =>
+    prepare((db, given: Slots<Values>) => select(pageQuery(db, rank, given))),
+  );
+  return async (db: Db, { sort, box, ...filters }: Criteria, after?: Position) => {
+    const values: Values = Object.assign(filters, after);
+    if (box) {
+      const crowded = (await estimatePlacesIn(db, box)) > CROWDED;
+      values[crowded ? 'crowdedBox' : 'sparseBox'] = boxText(box);
+    }
+    return queries[sort](db, values);
+  };
 }
+
+export const listPlaces = pageReader((query) => query.select(CARD_COLUMNS));
+export const listStoredCards = pageReader((query) => query.select(['id', 'card', 'photoId']));
 
 export type ListedPlace = Awaited<ReturnType<typeof listPlaces>>[number];

@@ -1,8 +1,9 @@
 import { parseBox, PLACES_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { Serialized } from '../../http/serialized';
 import { readCursor, toPage } from '../../infra/database/paging';
 import { resolveDistrict } from '../places/districts';
-import { listPlaces, type Criteria } from './list-places';
+import { listStoredCards, type Criteria } from './list-places';
 import { searchByAddress } from './search-by-address';
 
 export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { links }) => {
@@ -18,8 +19,18 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { lin
     box: (bbox && parseBox(bbox)) || undefined,
     sort,
   };
-  const { items, nextCursor } = q
-    ? await searchByAddress(db, q, criteria, cursor)
-    : toPage(await listPlaces(db, criteria, readCursor(cursor)), PLACES_PER_PAGE);
-  return { items: items.map(links.card), nextCursor };
+  if (q) {
+    const { items, nextCursor } = await searchByAddress(db, q, criteria, cursor);
+    return { items: items.map(links.card), nextCursor };
+  }
+
+  const { items, nextCursor } = toPage(
+    await listStoredCards(db, criteria, readCursor(cursor)),
+    PLACES_PER_PAGE,
+  );
+  const cards = items.map(
+    ({ card, photoId }) =>
+      `${card.slice(0, -1)},"photo":${photoId && JSON.stringify(links.thumbnail(photoId))}}`,
+  );
+  return new Serialized(`{"items":[${cards.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 };
