@@ -1,9 +1,6 @@
 import { FlatList, type FlatListProps } from 'react-native';
 
-/**
- * Not FlashList, whose recycled rows leave the page out of order for keyboards and screen readers.
- * Rows stay on the page, so that Back finds the list where it was.
- */
+/** Not FlashList, whose recycled rows leave the page out of order for keyboards and screen readers. */
 export function LongList<Item>(props: FlatListProps<Item>) {
-  return <FlatList disableVirtualization {...props} />;
+  return <FlatList windowSize={7} {...props} />;
 }

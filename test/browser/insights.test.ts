@@ -1,0 +1,162 @@
+import { fillReview, pickDistrict, pickMonth, startWriting } from '../acceptance/steps';
+import { expect, expectAccessible, test } from './fixtures';
+
+test('quick facts are answered in the form and counted on the place', async ({
+  user,
+  product,
+  page,
+}) => {
+  const { place } = await startWriting(user, product);
+  await product.addReview(place.id, { facts: { deposit: 'none' } });
+  await fillReview(user);
+  await user.tap(/^Quick facts/);
+  await user.seesNo('Foot traffic');
+  await user.type('Monthly dues', '1-2 bin');
+  await user.sees(/^Monthly dues: Enter one figure/);
+  await user.type('Monthly dues', '1,5 bin');
+  await user.tap('All');
+  await expectAccessible(page);
+  await user.tap('Submit');
+  await user.sees('1 of 2 tenants got their deposit back');
+  await user.sees('Monthly dues: ₺1,500 · Deposit returned: All');
+});
+
+test("a flat without reviews shows what its building's other tenants know", async ({
+  user,
+  product,
+  page,
+}) => {
+  const flat = await product.addPlace({ unit: '1' });
+  await product.addReview((await product.addPlace({ addressText: 'ornek sok 12', unit: '2' })).id, {
+    facts: { damp: 'yes' },
+  });
+  await user.open(`/places/${flat.id}`);
+  await user.tap('This building. 1 other unit · Building 3.0');
+  await user.sees('1 of 1 tenant had damp');
+  await user.sees('Early score');
+  await expectAccessible(page);
+  await user.tap(/^ornek sok 12, D:2/);
+  await user.sees('A fair deal');
+  await user.tap('Back');
+  await user.sees('Be the first to review');
+});
+
+test("results open with the district's summary, which leads to the county's ranking", async ({
+  user,
+  product,
+  page,
+}) => {
+  const place = await product.addPlace();
+  for (const rent of [10, 11, 12, 13, 50])
+    await product.addReview(place.id, {
+      rent: rent * 1000,
+      currency: 'TRY',
+      tenancyEnd: '2024-01',
+      facts: { noise: 'yes' },
+    });
+  await product.addReview((await product.addPlace({ neighbourhood: 'Göztepe' })).id, {
+    overall: 5,
+  });
+  await expect
+    .poll(
+      async () =>
+        (await product.visitor.call('getDistrictSummary', { city: 'İstanbul' })).items[0]
+          ?.reviewCount,
+    )
+    .toBe(6);
+
+  await user.open('/');
+  await pickDistrict(user);
+  await user.sees('1 place · 5 reviews');
+  await user.tap(/^Homes here/);
+  await user.sees('Noise (5 of 5)');
+  await user.seesLabel('2024: ₺12,000');
+  await expectAccessible(page);
+  await user.tap('Compare neighbourhoods');
+  await user.sees('1. Caferağa');
+  await expectAccessible(page);
+  await user.tap(/^2\. Göztepe/);
+  await user.sees('1 place · 1 review');
+});
+
+test('a current tenant publishes later, and then early', async ({ user, product }) => {
+  const { place } = await startWriting(user, product);
+  const reviewCount = async () =>
+    (await product.visitor.call('getPlace', { id: place.id })).reviewCount;
+  await fillReview(user);
+  await user.sees(/^You still rent here/);
+  const year = new Date().getFullYear() + 1;
+  await pickMonth(user, 'Publish', year, 'June');
+  await user.sees(/an owner may still guess/);
+  await user.tap('Submit');
+  await user.sees(`Your review will be published in June ${year}.`);
+  expect(await reviewCount()).toBe(0);
+
+  await user.open('/profile');
+  await user.tap('Publish now');
+  await user.sees(/^Everyone will be able to read it/);
+  await user.tap('Publish now');
+  await user.sees('Published');
+  expect(await reviewCount()).toBe(1);
+});
+
+test('many reviews have a histogram, a second order and a verified filter', async ({
+  user,
+  product,
+  page,
+}) => {
+  const place = await product.addPlace();
+  const older = await product.addReview(place.id, { title: 'Older but helpful', overall: 2 });
+  const newer = await product.addReview(place.id, { title: 'Newer words' });
+  await newer.author.call('addVote', { id: older.id });
+  await user.open(`/places/${place.id}`);
+  await user.seesLabel('2 stars: 1');
+  await expect(page.getByRole('article').first()).toContainText('Newer words');
+  await user.tap('Most helpful');
+  await expect(page.getByRole('article').first()).toContainText('Older but helpful');
+  await user.tap('Verified only');
+  await user.sees(/^No verified tenant/);
+});
+
+test('saved places can be compared, and their new reviews reach the inbox', async ({
+  user,
+  product,
+  page,
+}) => {
+  const reader = await product.member();
+  const places = [
+    await product.addPlace({ addressText: 'Bir Sk. 1' }),
+    await product.addPlace({ addressText: 'İki Sk. 2' }),
+  ];
+  for (const { id } of places) {
+    await user.open(`/places/${id}`, { as: reader });
+    await user.tap('Save to shortlist');
+    await user.seesLabel('Remove from shortlist');
+  }
+  await product.addReview(places[0].id, { facts: { damp: 'yes' } });
+  await user.open('/profile');
+  await user.sees(/new review/i);
+  await user.tap('Shortlist');
+  for (const { addressText } of places) await user.tap(`Add to comparison: ${addressText}`);
+  await expectAccessible(page);
+  await user.tap('Compare');
+  await user.sees('Yes (1 of 1)');
+  await expectAccessible(page);
+});
+
+test("a place's link is shared, has a preview and opens signed out", async ({
+  user,
+  product,
+  page,
+  context,
+}) => {
+  const place = await product.addPlace();
+  await product.addReview(place.id);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await user.open(`/places/${place.id}`);
+  await user.tap('Share');
+  await user.sees('The link is copied.');
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+  expect(link).toBe(page.url());
+  expect(await (await fetch(link)).text()).toMatch(/og:title" content="Örnek Sk. No:12".*4,0 \/ 5/);
+});
