@@ -1,13 +1,18 @@
 import { Command } from 'commander';
-import { backUp } from '../features/backup/back-up';
-import { restore } from '../features/backup/restore';
 import { openFileStore } from '../infra/files/open';
 import { readSettings } from '../infra/settings';
 import { withDatabase } from './with-services';
 
-function fileCommand(name: string, work: typeof backUp, done: string) {
+/** Loaded on first use, so that a server does not carry the archive library. */
+const WORK = {
+  backup: async () => (await import('../features/backup/back-up')).backUp,
+  restore: async () => (await import('../features/backup/restore')).restore,
+};
+
+function fileCommand(name: keyof typeof WORK, done: string) {
   return new Command(name).argument('<FILE>', 'a .tar.gz archive').action(async (file: string) => {
     const settings = readSettings(process.env);
+    const work = await WORK[name]();
     const { copied, missing } = await withDatabase(settings, (database) =>
       work({ ...database, settings, files: openFileStore(settings) }, file),
     );
@@ -16,10 +21,10 @@ function fileCommand(name: string, work: typeof backUp, done: string) {
   });
 }
 
-export const backupCommand = fileCommand('backup', backUp, 'Wrote').description(
+export const backupCommand = fileCommand('backup', 'Wrote').description(
   'save the database and photos, but no tenancy proofs',
 );
 
-export const restoreCommand = fileCommand('restore', restore, 'Restored').description(
+export const restoreCommand = fileCommand('restore', 'Restored').description(
   'load a backup into an empty database',
 );

@@ -11,11 +11,14 @@ export async function openMailbox() {
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
       done(mailbox.refusing ? new Error(`No mail for ${address}`) : null),
-    async onData(stream, _session, done) {
-      mailbox.mails.push(await PostalMime.parse(await buffer(stream)));
-      done();
-    },
+    onData: (stream, _session, done) =>
+      buffer(stream).then(async (message) => {
+        mailbox.mails.push(await PostalMime.parse(message));
+        done();
+      }, done),
   });
+  // A sender may be killed in the middle of a mail.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   const lastTo = (email) => mailbox.mails.findLast(({ to }) => to[0].address === email);

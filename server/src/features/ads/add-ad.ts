@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { check, choice, fields, line, LOCALES, rule } from '@rental/domain';
 import { OperatorError } from '../../infra/operator-error';
 import type { Services } from '../../infra/services';
@@ -46,6 +45,8 @@ const complaint = (option: string) =>
   `--${option} must be ${AD_OPTIONS[option as keyof typeof AD_OPTIONS]}.`;
 
 async function squareJpeg(image: string | Buffer) {
+  // Loaded on first use, since every command, the server included, imports this file.
+  const { default: sharp } = await import('sharp');
   try {
     return await sharp(image, { autoOrient: true })
       .resize(IMAGE_EDGE, IMAGE_EDGE)
