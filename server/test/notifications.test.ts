@@ -56,4 +56,7 @@ test('a device token belongs to the account that stored it last', async () => {
   expect(await holders()).toEqual([{ id: second.user.id }]);
   await second.call('setPushToken', { pushToken: null });
   expect(await holders()).toEqual([]);
+  await first.call('setPushToken', { pushToken: 'device-1' });
+  await first.call('signOut', {});
+  expect(await holders()).toEqual([]);
 });

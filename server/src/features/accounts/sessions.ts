@@ -77,5 +77,11 @@ export const signOut: Handler<'signOut'> = async (services, { refreshToken }, { 
   const session = refreshToken
     ? sessionOf(db, hashOf(refreshToken))
     : (await authenticate(services, request.headers.authorization)).sessionId;
+  // A phone that is still signed in stores its device token again at its next launch.
+  await db
+    .updateTable('users')
+    .set({ pushToken: null })
+    .where('id', '=', db.selectFrom('sessions').select('userId').where('id', '=', session))
+    .execute();
   await db.deleteFrom('sessions').where('id', '=', session).execute();
 };
