@@ -47,6 +47,32 @@ test('withdrawing a place answers its notices, tells its reviewers why, and can 
   expect((await review.author.call('getMyStanding')).placesWithdrawn).toEqual([]);
 });
 
+test('a notice that arrives while the case is open is not closed unread', async () => {
+  const { id } = await addPlace();
+  const open = () => moderator.call('getPlaceCase', { id });
+  const dismiss = ({ version }) =>
+    moderator.send('decidePlace', { id, version, action: 'dismiss_notices' });
+  await visitor.call('sendNotice', { ...NOTICE, placeId: id });
+  const seen = await open();
+  await visitor.call('sendNotice', { ...NOTICE, placeId: id });
+  expect(await dismiss(seen)).toMatchObject(refused(409, 'stale_version'));
+  expect((await dismiss(await open())).status).toBe(200);
+});
+
+test('what was meant for a place that has since been merged spares the one it joined', async () => {
+  const [from, into] = [await addPlace(), await addPlace()];
+  const { id, version } = await moderator.call('correctPlace', { id: from.id, floor: '2' });
+  expect((await merge(from, into)).body).toMatchObject({ version });
+  for (const [name, input] of [
+    ['decidePlace', { action: 'withdraw_place', reason: 'spam' }],
+    ['correctPlace', { addressText: 'Başka Sk. No:1' }],
+  ]) {
+    expect(await moderator.send(name, { id, version, ...input })).toMatchObject(
+      refused(409, 'stale_version'),
+    );
+  }
+});
+
 test('duplicates are suggested by spot and by address, the same unit first', async () => {
   const at = (metresNorth, fields) =>
     addPlace({ lat: 40.99 + metresNorth / 111_195, lon: 29.05, unit: '3', ...fields });

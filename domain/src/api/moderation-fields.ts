@@ -1,6 +1,9 @@
 import { LENGTHS } from '../limits';
 import { needsReason } from '../moderation';
-import { paragraphs } from './fields';
+import { paragraphs, strictNumber } from './fields';
+
+/** Of the review or place, as the moderator saw it. */
+export const version = strictNumber().integer().required();
 
 /** Only moderators see it. */
 export const note = paragraphs(LENGTHS.note).nullable().default(null);

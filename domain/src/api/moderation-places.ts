@@ -1,7 +1,7 @@
 import { PLACE_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, changesTo, choice, cursor, fields, uuid } from './fields';
-import { note, reasonForAction } from './moderation-fields';
+import { note, reasonForAction, version } from './moderation-fields';
 import { mergePreview, moderatorReview, placeCase } from './moderation-views';
 import { placeFields } from './places';
 import { pageOf } from './replies';
@@ -29,9 +29,9 @@ export const placeModerationEndpoints = {
     path: '/moderation/places/{id}',
     summary: "Correct a place's address or pin. A place without a unit cannot be given one",
     access: 'moderator',
-    input: fields({ id: uuid, ...changesTo(placeFields), note }),
+    input: fields({ id: uuid, ...changesTo(placeFields), version: version.optional(), note }),
     output: placeCase,
-    errors: ['not_found', 'merge_reveals_unit'],
+    errors: ['not_found', 'stale_version', 'merge_reveals_unit'],
   },
   decidePlace: {
     method: 'POST',
@@ -41,6 +41,7 @@ export const placeModerationEndpoints = {
     input: fields({
       id: uuid,
       action: choice(PLACE_DECISIONS).required(),
+      version: version.optional(),
       reason: reasonForAction,
       note,
     }),

@@ -103,6 +103,8 @@ export type ReviewCase = InferType<typeof reviewCase>;
 
 export const placeCase = placeCard.shape({
   withdrawn: reply.flag,
+  /** Goes up with every notice, decision, correction and merge. */
+  version: reply.count,
   actions: reply.list(reply.oneOf(PLACE_DECISIONS)),
   notices: reply.list(moderatorReport),
   history: reply.list(historyEntry),

@@ -1,15 +1,12 @@
 import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
-import { byId, choice, cursor, fields, nothing, strictNumber, uuid } from './fields';
-import { note, reason, reasonForAction } from './moderation-fields';
+import { byId, choice, cursor, fields, nothing, uuid } from './fields';
+import { note, reason, reasonForAction, version } from './moderation-fields';
 import { placeModerationEndpoints } from './moderation-places';
 import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
 import { pageOf } from './replies';
 
 export type * from './moderation-views';
-
-/** The review's version as the moderator saw it. */
-const version = strictNumber().integer().required();
 
 const queue = {
   method: 'GET',

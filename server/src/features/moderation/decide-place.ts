@@ -1,10 +1,11 @@
 import { Refusal, revealsUnit, type PlaceDecision, type ReportStatus } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import type { Db } from '../../infra/database/tables';
 import { requireDistrict } from '../places/districts';
 import { indexPlace } from '../places/index-place';
 import { lockPlace } from '../places/lock-place';
-import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { logEvent } from '../reviews/events';
+import type { Viewer } from './case-parts';
 import { readPlaceCase } from './place-case';
 
 const NOTICES_BECOME: Partial<Record<PlaceDecision, ReportStatus>> = {
@@ -13,13 +14,29 @@ const NOTICES_BECOME: Partial<Record<PlaceDecision, ReportStatus>> = {
   withdraw_place: 'upheld',
 };
 
-export const decidePlace: Handler<'decidePlace'> = ({ db, now }, { id, ...decision }, caller) =>
+async function lockAsSeen(
+  trx: Db,
+  { id, version }: { id: string; version?: number },
+  viewer: Viewer,
+) {
+  await lockPlace(trx, id);
+  const place = await readPlaceCase(trx, id, viewer);
+  // After a merge the id leads to another place, which the moderator has not seen.
+  if (version !== undefined && (place.id !== id || place.version !== version))
+    throw new Refusal('stale_version');
+  return place;
+}
+
+export const decidePlace: Handler<'decidePlace'> = (
+  { db, now },
+  { id, version, ...decision },
+  caller,
+) =>
   db.transaction().execute(async (trx) => {
-    const { id: placeId } = await lockPlace(trx, id);
     const { action } = decision;
     const createdAt = now();
     const viewer = { ...caller, now: createdAt };
-    const { actions } = await readPlaceCase(trx, placeId, viewer);
+    const { id: placeId, actions } = await lockAsSeen(trx, { id, version }, viewer);
     if (!actions.includes(action)) throw new Refusal('stale_version');
 
     if (action === 'withdraw_place' || action === 'restore_place') {
@@ -39,16 +56,13 @@ export const decidePlace: Handler<'decidePlace'> = ({ db, now }, { id, ...decisi
 
 export const correctPlace: Handler<'correctPlace'> = (
   { db, now },
-  { id, note, ...changes },
+  { id, version, note, ...changes },
   caller,
 ) =>
   db.transaction().execute(async (trx) => {
-    const { id: placeId } = await lockPlace(trx, id);
-    const stored = await trx
-      .selectFrom('places')
-      .select(ADDRESS_COLUMNS)
-      .where('id', '=', placeId)
-      .executeTakeFirstOrThrow();
+    const viewer = { ...caller, now: now() };
+    const stored = await lockAsSeen(trx, { id, version }, viewer);
+    const placeId = stored.id;
     const corrected = { ...stored, ...changes };
     // With or without reviews: a refusal that depended on them would betray a pending one.
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
@@ -61,5 +75,5 @@ export const correctPlace: Handler<'correctPlace'> = (
     await indexPlace(trx, { ...corrected, ...district });
     const deed = { actorId: caller.user.id, placeId, note, createdAt: now() };
     await logEvent(trx, { ...deed, action: 'correct_place' });
-    return readPlaceCase(trx, placeId, { ...caller, now: now() });
+    return readPlaceCase(trx, placeId, viewer);
   });

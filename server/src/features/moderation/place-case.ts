@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   buildingKey,
   DUPLICATE_RADIUS_METRES,
@@ -37,6 +38,8 @@ export async function readPlaceCase(db: Db, id: string, viewer: Viewer): Promise
     .select(CARD_COLUMNS)
     .select([
       'withdrawnAt',
+      sql<number>`(select count(*) from reports where place_id = places.id)
+        + (select count(*) from events where place_id = places.id)`.as('version'),
       reportsOn(db, { placeId }, viewer).as('notices'),
       historyOf(db, { placeId }, viewer).as('history'),
     ])
