@@ -92,6 +92,28 @@ test('a deleted account is cut off at once, and a day later no table or file has
   });
 });
 
+test("a purge keeps what others' reviews need, and betrays no pending one", async () => {
+  const leaver = await server.member();
+  const add = (idempotencyKey) =>
+    leaver.call('createPlace', aPlace({ idempotencyKey, addressText: 'Bekleyen Sk. No:1' }));
+  const [merged, awaited] = [await add('leaver-key-1'), await add('leaver-key-2')];
+  const into = await server.addPlace();
+  await server.addReview(merged.id);
+  const pending = await server.addReview(awaited.id, { publishMonth: '2028-01' });
+  const moderator = await server.member({ role: 'moderator' });
+  await moderator.call('mergePlace', { id: merged.id, into: into.id });
+
+  await leaver.call('deleteMe');
+  server.advanceClock(DAY);
+  await server.runJobs();
+  expect((await everyRow()).join()).not.toMatch(new RegExp(`leaver-key|${leaver.user.id}`));
+  expect(await visitor.call('getPlace', { id: merged.id })).toMatchObject({ id: into.id });
+  const listed = async () => (await visitor.call('searchPlaces', { q: 'bekleyen' })).items;
+  expect(await listed()).toEqual([]);
+  await (await server.member(pending.author)).call('publishReview', { id: pending.id });
+  expect(await listed()).toMatchObject([{ id: awaited.id, reviewCount: 1 }]);
+});
+
 test("the export holds all of a person's data and nobody else's", async () => {
   const { author, shared } = await busyMember();
   const exported = await author.call('exportMyData');

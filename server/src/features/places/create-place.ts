@@ -4,14 +4,9 @@ import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
 import { requireDistrict } from './districts';
 import { indexPlace } from './index-place';
-import { CARD_COLUMNS, survivorOf } from './place-queries';
+import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
 
 const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
-
-/** In any status. */
-export const hasReviews = async (db: Db, placeId: string) =>
-  (await db.selectFrom('reviews').select('id').where('placeId', '=', placeId).limit(1).execute())
-    .length > 0;
 
 const wasModerated = async (db: Db, placeId: string) =>
   (await db.selectFrom('events').select('id').where('placeId', '=', placeId).execute()).length > 0;

@@ -50,3 +50,8 @@ export const readablePlace = (db: Db, id: string | Expression<string>) =>
     .selectFrom('places')
     .where('places.id', '=', survivorOf(db, id))
     .where('places.withdrawnAt', 'is', null);
+
+/** In any status. */
+export const hasReviews = async (db: Db, placeId: string) =>
+  (await db.selectFrom('reviews').select('id').where('placeId', '=', placeId).limit(1).execute())
+    .length > 0;
