@@ -28,6 +28,10 @@ test('nobody else can see or infer a pending review, or the place added for it, 
       ['getDistrictSummary', CAFERAGA],
       ['listNotifications'],
       ['listProofQueue'],
+      ['listReportQueue'],
+      ['getQueues'],
+      ['getPlaceCase', { id: known.id }],
+      ['listReviewsToModerate', { id: known.id }],
     ];
     return Promise.all(reads.map((read) => watcher.call(...read)));
   }
@@ -49,7 +53,9 @@ test('nobody else can see or infer a pending review, or the place added for it, 
     expect(review).toMatchObject({ status: 'pending', publishMonth: '2026-08' });
     await upload(review, 'Photo', await anImage().jpeg().toBuffer());
     await upload(review, 'Proof', aPdf());
-    await author.call('editReview', { id: review.id, title: 'Edited while waiting' });
+    await author.call('editReview', { id: review.id, title: 'Call 0532 000 00 00' });
+    for (const name of ['getReviewCase', 'getProof', 'addVote', 'hideReviewer'])
+      expect(await watcher.send(name, { id: review.id })).toMatchObject(refused(404, 'not_found'));
   }
   expect(await everythingVisible()).toEqual(before);
 
@@ -87,4 +93,27 @@ test('its author can move the month or publish early, but not unpublish', async 
   expect(await author.send('editReview', { id, publishMonth: '2027-05' })).toMatchObject(
     refused(409, 'wrong_status'),
   );
+});
+
+test('its month publishes no review whose author left or was suspended, or that a merge set aside', async () => {
+  server.setClock('2026-12-31T20:55Z');
+  const [flat, building] = [await server.addPlace({ unit: '3' }), await server.addPlace()];
+  const facts = { dues: { amount: 900, currency: 'TRY' } };
+  const add = ({ id }) => server.addReview(id, { publishMonth: '2027-01', facts });
+  const [due, left, suspended, setAside] = await Promise.all([flat, flat, flat, building].map(add));
+  const moderator = await server.member({ role: 'moderator' });
+  await left.author.call('deleteMe');
+  const spam = await suspended.author.call('createReview', aReview((await server.addPlace()).id));
+  await moderator.call('suspendAccount', { reviewId: spam.id, reason: 'spam' });
+  await moderator.call('mergePlace', { id: building.id, into: flat.id });
+
+  server.setClock('2026-12-31T21:00Z');
+  await server.runJobs();
+  expect((await moderator.call('listPlaceReviews', { id: flat.id })).items).toMatchObject([
+    { id: due.id },
+  ]);
+  expect((await moderator.send('getReviewCase', { id: setAside.id })).status).toBe(404);
+  expect((await moderator.call('getPlaceSummary', { id: flat.id })).amounts).toMatchObject([
+    { year: 2027 },
+  ]);
 });

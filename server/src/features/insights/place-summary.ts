@@ -50,7 +50,8 @@ const findReviews = prepare((db, { placeIds }: Slots<{ placeIds: string[] }>) =>
     ])
     .select([
       sql<number>`date_part('year', tenancy_start)`.as('firstYear'),
-      sql<number>`coalesce(rent_year, date_part('year', coalesce(tenancy_end, published_at)))`.as(
+      sql<number>`coalesce(rent_year,
+        date_part('year', coalesce(tenancy_end, published_at + interval '3 hours')))`.as(
         'lastYear',
       ),
     ])

@@ -41,31 +41,34 @@ export const publishReview: Handler<'publishReview'> = ({ db, now }, { id }, { u
     return readOwnReview(trx, id, links);
   });
 
+const dueReviews = (db: Db, now: Date) =>
+  db
+    .selectFrom('reviews')
+    .innerJoin('users', 'users.id', 'reviews.authorId')
+    .select('reviews.id')
+    // One that a merge set aside would reach no reader, only the moderators.
+    .where(sql<boolean>`status = 'pending' and not superseded`)
+    .where(sql<boolean>`suspended_at is null and deleted_at is null`)
+    .where('publishMonth', '<=', currentMonth(now));
+
 export const publishDueReviews: Job = {
   name: 'publish-due-reviews',
   every: 10 * MINUTE,
   async run({ db, now }) {
-    const month = currentMonth(now());
-    const due = await db
-      .selectFrom('reviews')
-      .innerJoin('users', 'users.id', 'reviews.authorId')
-      .select('reviews.id')
-      .where(sql<boolean>`status = 'pending' and deleted_at is null and suspended_at is null`)
-      .where('publishMonth', '<=', month)
-      // Ids are random, so the order of publication tells nothing of the order of writing.
-      .orderBy('reviews.id')
-      .execute();
+    // Ids are random, so the order of publication tells nothing of the order of writing.
+    const due = await dueReviews(db, now()).orderBy('reviews.id').execute();
 
     for (const { id } of due) {
       await db
         .transaction()
         .execute(async (trx) => {
           const review = await lockReview(trx, id);
-          if (review.publishMonth && review.publishMonth <= month)
+          // Its author may have put it off, or left, since the list was made.
+          if (await dueReviews(trx, now()).where('reviews.id', '=', id).executeTakeFirst())
             await publish(trx, review, now());
         })
         .catch((error: unknown) => {
-          // Its author published or deleted it meanwhile.
+          // Its author deleted it meanwhile.
           if (!(error instanceof Refusal)) throw error;
         });
     }
