@@ -207,6 +207,17 @@ test('a suspended author learns why, cannot write, and can be reinstated without
   expect((await write()).status).toBe(201);
 });
 
+test('a suspended author can take their name off their reviews, but not write a new one', async () => {
+  const { id: reviewId, author } = await newReview();
+  await author.call('updateMe', { displayName: 'Old name' });
+  await moderator.call('suspendAccount', { reviewId, reason: 'abusive' });
+  expect(await author.send('updateMe', { displayName: 'The owner is a thief' })).toMatchObject(
+    refused(409, 'account_suspended'),
+  );
+  const allowed = { displayName: 'Kiracı', locale: 'en' };
+  expect(await author.call('updateMe', allowed)).toMatchObject(allowed);
+});
+
 test('a reporter can be suspended, and cannot lift that even as a moderator', async () => {
   const { id: reviewId, author } = await newReview();
   const reporter = await server.member({ role: 'moderator' });

@@ -106,5 +106,6 @@ export const accountEndpoints = {
       }),
     ),
     output: user,
+    errors: ['account_suspended'],
   },
 } as const satisfies Endpoints;
