@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR, MB, MINUTE } from '@rental/domain';
+import { unfinishedFolder } from '../src/infra/files/disk';
 import { aPdf, anImage, putFile, upload } from './support/files';
 import { refused, testServer } from './support/test-server';
 
@@ -110,6 +111,30 @@ describe('photos', () => {
     );
     server.advanceClock(15 * MINUTE);
     expect(await putFile(second.uploadUrl, JPEG)).toMatchObject(refused(410, 'link_expired'));
+  });
+
+  test('a slower upload to the same URL does not replace the photo on show', async () => {
+    const { id, author } = await newReview();
+    const { uploadUrl } = await author.call('requestPhotoUpload', { id, idempotencyKey: 'slot' });
+    const other = await anImage(50, 50).jpeg().toBuffer();
+    const slow = new PassThrough();
+    slow.write(other.subarray(0, 10));
+    const late = putFile(uploadUrl, slow);
+    const arriving = () => readdirSync(unfinishedFolder(server.services.settings.DATA_DIR));
+    await expect.poll(arriving, { timeout: MINUTE }).toHaveLength(1);
+
+    const { body: photo } = await putFile(uploadUrl, JPEG);
+    const shown = await download(photo.url);
+    slow.end(other.subarray(10));
+    expect(await late).toMatchObject({ status: 200, body: { id: photo.id } });
+    expect((await download(photo.url)).equals(shown)).toBe(true);
+  });
+
+  test('an upload URL ends with its account', async () => {
+    const { id, author } = await newReview();
+    const { uploadUrl } = await author.call('requestPhotoUpload', { id, idempotencyKey: 'slot' });
+    await author.call('deleteMe');
+    expect(await putFile(uploadUrl, JPEG)).toMatchObject(refused(404, 'not_found'));
   });
 
   test("reordering and removing change the place's thumbnail, and files go with their review", async () => {

@@ -26,6 +26,8 @@ async function storePhoto(services: Services, id: string, reviewId: string, path
   // Loaded on first use: the image library is large, and most requests never need it.
   const { encodePhoto } = await import('./encode-photo');
   const { full, thumbnail, ...size } = await encodePhoto(path);
+  // A slower upload to the same slot must not replace a photo that is already on show.
+  if ((await readSlot(db, id)).completed) return;
 
   const storageKey = `photos/${reviewId}/${id}.jpg`;
   const thumbnailKey = `thumbnails/${id}.jpg`;
