@@ -132,6 +132,15 @@ test('an edit changes only what it names, and only for the author', async () => 
     expect((await other.send(name, { id })).status).toBe(404);
 });
 
+test('the log does not tell who wrote a deleted review', async () => {
+  const { id, author } = await server.addReview((await server.addPlace()).id);
+  const logged = () =>
+    server.db.selectFrom('events').selectAll().where('actorId', '=', author.user.id).execute();
+  expect(await logged()).toHaveLength(1);
+  await author.call('deleteReview', { id });
+  expect(await logged()).toEqual([]);
+});
+
 test('an account writes 20 reviews a day', async () => {
   const author = await server.member();
   const write = async () => author.send('createReview', aReview((await server.addPlace()).id));
