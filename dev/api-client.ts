@@ -56,5 +56,3 @@ export const signedInClient = (url: string, signedIn: SignedIn) => ({
   ...apiClient(url, signedIn.accessToken),
   ...signedIn,
 });
-
-export type Member = ReturnType<typeof signedInClient>;

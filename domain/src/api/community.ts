@@ -34,7 +34,6 @@ const marks = reply.object({
   hidden: reply.list(reply.id),
   ownReviewId: reply.id.nullable(),
 });
-export type Marks = InferType<typeof marks>;
 
 const sanction = reply.object({ reason: reply.text, createdAt: reply.timestamp });
 

@@ -51,7 +51,6 @@ const districtSummary = districtScores.shape({
 export type DistrictSummary = InferType<typeof districtSummary>;
 
 const rankedNeighbourhood = districtScores.shape({ neighbourhood: reply.text });
-export type RankedNeighbourhood = InferType<typeof rankedNeighbourhood>;
 
 export const insightEndpoints = {
   getPlaceSummary: {

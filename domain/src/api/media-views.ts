@@ -18,4 +18,3 @@ export const proofState = reply.object({
   submittedAt: reply.timestamp,
   decidedAt: reply.timestamp.nullable(),
 });
-export type ProofState = InferType<typeof proofState>;

@@ -12,7 +12,7 @@ import {
   type Point,
   type Reading,
 } from '@rental/domain';
-import { prepare, type Slots } from '../../infra/database/prepare';
+import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import { matchesOf, scansOf, type Scan } from '../search/scans';
 import { IS_PINNED, PINS_SAMPLED } from './pins';
@@ -38,14 +38,13 @@ const importedStreets = prepare((db, given: Slots<Scan>) => {
   return query.orderBy('whole', 'desc').orderBy('door', 'desc').limit(sql.lit(20));
 });
 
-const pinnedPlaces = prepare((db, given: Slots<Scan>) => {
-  const places = sql<District & Point & { addressText: string }>`
+const pinnedPlaces = prepareSql(
+  (given: Slots<Scan>) => sql<District & Point & { addressText: string }>`
     select place.* from ${matchesOf(given)} cross join lateral (
       select address_text, city, county, neighbourhood, lat, lon
       from places where id = place_id and ${IS_PINNED} limit 1
-    ) as place limit ${PINS_SAMPLED}`;
-  return { compile: () => places.compile(db) };
-});
+    ) as place limit ${PINS_SAMPLED}`,
+);
 
 /** The streets of the places that a scan finds, each at the middle one of its pins. */
 async function pinnedStreets(db: Db, scan: Scan): Promise<Street[]> {

@@ -6,12 +6,17 @@ import type { Db } from '../../infra/database/tables';
 import { photoGrant } from '../../infra/photo-links';
 import { verify } from '../../infra/signed-links';
 import { recalcPlace } from '../places/recalc-place';
-import { recordAuthorChange } from '../reviews/events';
 import { lockOwnReview } from '../reviews/lock-review';
+import { recordAction } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
 
-export async function recordPhotoChange(trx: Db, review: ReviewRow, action: string, at: Date) {
-  await recordAuthorChange(trx, review, action, at);
+export async function recordPhotoChange(
+  trx: Db,
+  review: ReviewRow,
+  action: 'add_photo' | 'delete_photo',
+  createdAt: Date,
+) {
+  await recordAction(trx, review, { action, actorId: review.authorId, createdAt });
   await recalcPlace(trx, review.placeId);
 }
 

@@ -13,8 +13,8 @@ import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
-import { recordAuthorChange } from '../reviews/events';
 import { lockReview } from '../reviews/lock-review';
+import { recordAction } from '../reviews/record-action';
 import { PROOF_STATE } from '../reviews/review-columns';
 import { expectFiles } from './loose-files';
 import { receiveFile } from './receive';
@@ -71,7 +71,11 @@ async function storeProof(
       })
       .execute();
     await completeSlot(trx, id);
-    await recordAuthorChange(trx, review, 'submit_proof', now());
+    await recordAction(trx, review, {
+      action: 'submit_proof',
+      actorId: review.authorId,
+      createdAt: now(),
+    });
   });
 }
 

@@ -4,7 +4,7 @@ import { notFound, type ReviewCase } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { APPEAL_COLUMNS } from '../community/appeal-review';
-import { ADDRESS_COLUMNS } from '../places/place-queries';
+import { PLACE } from '../reviews/review-columns';
 import { accountFacts, historyOf, reportsOn, type Viewer } from './case-parts';
 import { moderatorReviews, toModeratorReview } from './moderator-reviews';
 
@@ -19,15 +19,8 @@ export async function readReviewCase(
   viewer: Viewer,
 ): Promise<ReviewCase> {
   const row = await moderatorReviews(db, viewer.user.id)
-    .select((eb) => [
-      jsonObjectFrom(
-        eb
-          .selectFrom('places')
-          .select(ADDRESS_COLUMNS)
-          .whereRef('places.id', '=', 'reviews.placeId'),
-      )
-        .$notNull()
-        .as('place'),
+    .select([
+      PLACE,
       jsonObjectFrom(db.selectNoFrom(accountFacts(viewer.now)))
         .$notNull()
         .as('author'),

@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal, rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { recalcPlace } from '../places/recalc-place';
-import { recordAuthorChange } from './events';
 import { lockOwnReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import { flagPersonalData } from './personal-data-flag';
+import { recordAction } from './record-action';
 import { withTenancyDates, withTenancyMonths } from './review-columns';
 
 export const editReview: Handler<'editReview'> = (
@@ -52,7 +52,7 @@ export const editReview: Handler<'editReview'> = (
       })
       .where('id', '=', id)
       .execute();
-    await recordAuthorChange(trx, stored, 'edit', editedAt);
+    await recordAction(trx, stored, { action: 'edit', actorId: user.id, createdAt: editedAt });
     if (reworded) await flagPersonalData(trx, { ...stored, ...content }, editedAt);
     await recalcPlace(trx, stored.placeId);
     return readOwnReview(trx, id, links);

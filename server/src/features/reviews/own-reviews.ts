@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { notFound, REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
-import { ADDRESS_COLUMNS, survivorOf } from '../places/place-queries';
-import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
+import { survivorOf } from '../places/place-queries';
+import { PHOTOS, PLACE, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
 
 export const ownReviews = (db: Db) =>
   db
@@ -25,17 +24,8 @@ export const ownReviews = (db: Db) =>
       'editedAt',
       PHOTOS,
       PROOF_STATE,
-    ])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('places')
-          .select(ADDRESS_COLUMNS)
-          .whereRef('places.id', '=', 'reviews.placeId'),
-      )
-        .$notNull()
-        .as('place'),
-    );
+      PLACE,
+    ]);
 
 const findOwnReview = prepare((db, { id }: Slots<{ id: string }>) =>
   ownReviews(db).where('id', '=', id),

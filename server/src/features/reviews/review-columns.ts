@@ -2,6 +2,7 @@ import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { RATING_NAMES } from '@rental/domain';
 import type { Tables } from '../../infra/database/tables';
+import { ADDRESS_COLUMNS } from '../places/place-queries';
 
 /** The columns that every view of a review shows as they are stored. */
 export const REVIEW_COLUMNS = (
@@ -30,6 +31,15 @@ export const PHOTOS = jsonArrayFrom(
     .whereRef('photos.reviewId', '=', 'reviews.id')
     .orderBy('order'),
 ).as('photos');
+
+export const PLACE = jsonObjectFrom(
+  ofReview
+    .selectFrom('places')
+    .select(ADDRESS_COLUMNS)
+    .whereRef('places.id', '=', 'reviews.placeId'),
+)
+  .$notNull()
+  .as('place');
 
 export const PROOF_STATE = jsonObjectFrom(
   ofReview

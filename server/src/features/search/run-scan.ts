@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { PLACES_PER_PAGE } from '@rental/domain';
 import { pageLimit, type Position } from '../../infra/database/paging';
-import { prepare, type Slots } from '../../infra/database/prepare';
+import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import { passesFilters, type PlaceFilters } from '../map/read-cells';
 import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
@@ -23,8 +23,8 @@ export interface ScanPosition {
 type Values = Scan & PlaceFilters & Partial<Position> & { box?: string; skip: number };
 
 const BLOCKS = forEachSort((rank) =>
-  prepare((db, given: Slots<Values>) => {
-    const page = sql<ListedPlace & { blockSize: number }>`
+  prepareSql(
+    (given: Slots<Values>) => sql<ListedPlace & { blockSize: number }>`
       select * from (
         select *, count(*) over () as block_size from (
           select place.* from ${matchesOf(given)} cross join lateral (
@@ -37,9 +37,8 @@ const BLOCKS = forEachSort((rank) =>
         ) as block
       ) as counted
       where ${isAfter(sql.ref('rank'), given)}
-      order by rank desc, id desc limit ${pageLimit(PLACES_PER_PAGE)}`;
-    return { compile: () => page.compile(db) };
-  }),
+      order by rank desc, id desc limit ${pageLimit(PLACES_PER_PAGE)}`,
+  ),
 );
 
 function readPage(
