@@ -18,10 +18,14 @@ const MAP_FILES = [
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
 const KEPT_ON_FIRST_USE = /\/(neighbourhoods|moderator-screens|pdf)/;
 
-// Brotli's highest quality would take many times as long as the rest of this step.
+/** Brotli's highest quality is slow, and worth it only for the script that every visitor waits for. */
+const qualityFor = (path) => (/\/index-\w+\.js$/.test(path) ? 11 : 9);
+
 const ENCODINGS = {
-  br: (bytes) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  br: (bytes, path) =>
+    promisify(brotliCompress)(bytes, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: qualityFor(path) },
+    }),
   gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
 };
 
@@ -68,7 +72,7 @@ const precompress = () =>
   Promise.all(
     built(/\.(html|m?js|css|json|svg|webmanifest)$/).flatMap((path) =>
       Object.entries(ENCODINGS).map(async ([extension, encode]) =>
-        writeFileSync(`${DIST}${path}.${extension}`, await encode(readFileSync(DIST + path))),
+        writeFileSync(`${DIST}${path}.${extension}`, await encode(readFileSync(DIST + path), path)),
       ),
     ),
   );

@@ -6,6 +6,7 @@ import { buildServer } from './build-server.mjs';
 import { ROOT, runExpo } from './run.mjs';
 
 const OUTPUT = join(ROOT, 'app/.cache/bundles');
+const MAX_BYTECODE = 6_000_000;
 const NEVER_SHIPPED = /(^|\/)(dev|test|bench)\//;
 
 // The web app has been built without one, so a stale cache would keep it out of that bundle.
@@ -28,6 +29,10 @@ function exportApp(platform) {
     read(/\.(js|hbc)$/).some((code) => code.includes(EXPO_PUBLIC_API_URL)),
     `The ${platform} bundle lacks the server's address.`,
   );
+  for (const { length } of read(/\.hbc$/)) {
+    console.log(`${platform}: ${length} bytes of bytecode`);
+    assert(length <= MAX_BYTECODE, `That is over the limit of ${MAX_BYTECODE}.`);
+  }
   return read(/\.map$/).flatMap((map) => JSON.parse(map).sources);
 }
 

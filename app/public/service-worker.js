@@ -12,7 +12,8 @@ const NOT_A_SCREEN = /^\/api\/|\.\w+$/;
 const stored = (path) => caches.match(path, { cacheName: CACHE, ignoreVary: true });
 
 async function install() {
-  await (await caches.open(CACHE)).addAll([PAGE, ...BUILD.needed]);
+  const requests = [PAGE, ...BUILD.needed].map((path) => new Request(path, { priority: 'low' }));
+  await (await caches.open(CACHE)).addAll(requests);
   await self.skipWaiting();
 }
 
