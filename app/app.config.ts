@@ -5,6 +5,7 @@ const {
   EAS_BUILD_PROFILE = 'development',
   EAS_PROJECT_ID,
   GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_SERVICES_JSON,
 } = process.env as Record<string, string | undefined>;
 
 /** Phones hand a site's links to an app only over HTTPS. */
@@ -52,9 +53,14 @@ export default {
     usesAppleSignIn: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    // Plain http is only for a development server on the same network.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/launcher-foreground.png',
       monochromeImage: './assets/launcher-monochrome.png',
@@ -81,6 +87,7 @@ export default {
   },
   web: { output: 'single', lang: 'tr' },
   plugins: [
+    './plugins/no-icloud-backup',
     'expo-apple-authentication',
     [
       'expo-image-picker',
@@ -111,6 +118,7 @@ export default {
   ],
   extra: {
     hasAndroidMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+    hasFirebase: Boolean(GOOGLE_SERVICES_JSON),
     eas: { projectId: EAS_PROJECT_ID },
   },
 } satisfies ExpoConfig;

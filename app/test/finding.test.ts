@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { localGeocoder } from '../../dev/geocoder';
 import { houseAds } from '../../dev/house-ads';
 import { addStreet, findingChecks, reachPin } from '../../test/acceptance/finding';
+import { store } from '../src/platform/store';
 import { phoneTest } from './support/phone';
 
 const mapView = () => screen.getByLabelText('Map of places');
@@ -39,6 +40,13 @@ phoneTest('Locate me explains a missing position, and one abroad', async ({ user
   map.allowLocation({ latitude: 52.5, longitude: 13.4 });
   await user.tap('Locate me');
   await user.sees(/^You seem to be outside Turkey/);
+});
+
+phoneTest("the district pickers work without the device's database", async ({ user, product }) => {
+  const broken = ['get', 'list', 'set', 'remove'].map((verb) =>
+    jest.spyOn(store, verb).mockRejectedValue(new Error('database disk image is malformed')),
+  );
+  await reachPin(user, product).finally(() => broken.forEach((spy) => spy.mockRestore()));
 });
 
 phoneTest('ads come from whichever AdSource the app is given', async ({ user, product }) => {

@@ -60,6 +60,10 @@ phoneTest('each new item is announced once, and leads to its review', async ({ u
     expect.objectContaining({ body: '{"pushToken":"device-token"}' }),
   );
   requests.mockRestore();
+
+  await user.open('/profile');
+  await user.tap('Sign out');
+  await waitFor(() => expect(shown()).toEqual([]));
 });
 
 phoneTest('with notifications refused, news shows inside the app', async ({ user, product }) => {

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import withNoICloudBackup from '../plugins/no-icloud-backup';
 
 const introspect = (settings) =>
   execFileSync(process.execPath, ['scripts/expo.mjs', 'config', '--type', 'introspect', '--json'], {
@@ -60,6 +61,30 @@ test("the app signs in with Apple and opens the server's links", () => {
   expect(verified.data).toEqual([
     { $: { 'android:scheme': 'https', 'android:host': 'reviews.rental.test' } },
   ]);
+});
+
+test("iOS keeps the app's documents out of backups", async () => {
+  const patch = async (contents) => {
+    const { appDelegate } = withNoICloudBackup({}).mods.ios;
+    return (await appDelegate({ mods: {}, modRequest: {}, modResults: { contents } })).modResults
+      .contents;
+  };
+  const template = execFileSync('tar', [
+    '-xzOf',
+    'node_modules/expo/template.tgz',
+    'package/ios/HelloWorld/AppDelegate.swift',
+  ]);
+  const patched = await patch(String(template));
+  expect(config.plugins).toContain('./plugins/no-icloud-backup');
+  expect(patched).toMatch(
+    /didFinishLaunching[^}]+isExcludedFromBackup = true[^}]+startReactNative/,
+  );
+  expect(await patch(patched)).toBe(patched);
+});
+
+test('iOS allows plain http only on the local network, where a development server is', () => {
+  const { NSAllowsArbitraryLoads, NSAllowsLocalNetworking } = ios.infoPlist.NSAppTransportSecurity;
+  expect([NSAllowsArbitraryLoads, NSAllowsLocalNetworking]).toEqual([false, true]);
 });
 
 test('a store build refuses to go without a server', () => {

@@ -11,7 +11,9 @@ async function refresh({ refreshToken }: SignedIn) {
     if (failedWith(error, 'sign_in_required')) return null;
     throw error;
   });
-  if (session.current?.refreshToken === refreshToken) session.set(renewed);
+  if (session.current?.refreshToken !== refreshToken) return;
+  session.set(renewed);
+  if (!renewed) session.askToSignIn();
 }
 
 async function requestWithRefresh<Name extends EndpointName>(name: Name, input: Input<Name>) {
@@ -34,10 +36,13 @@ export async function call<Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
 ): Promise<Output<Name>> {
+  const callerId = session.user?.id;
   try {
     return await requestWithRefresh(name, input);
   } catch (error) {
-    if (failedWith(error, 'sign_in_required', 'moderators_only')) session.askToSignIn();
+    // Not if the caller has signed out meanwhile.
+    if (failedWith(error, 'sign_in_required', 'moderators_only') && session.user?.id === callerId)
+      session.askToSignIn();
     throw error;
   }
 }

@@ -1,6 +1,7 @@
 import type { Query } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { DAY, type EndpointName } from '@rental/domain';
+import { files } from '../platform/files';
 import { clearPictureCache } from '../platform/picture';
 import { store } from '../platform/store';
 import { failedWith, isUnreachable } from './failure';
@@ -85,8 +86,9 @@ async function forgetPictures() {
   await store.set({ [PICTURES_SINCE]: Date.now() });
 }
 
-/** Deletes what is too old, and the oldest of too many. */
+/** Deletes what the last run left behind, what is too old, and the oldest of too many. */
 export async function sweepDeviceCache() {
+  files.releaseAll();
   const stamps = await store.list<Stamp>('reply-stamps/');
   stamps.sort((a, b) => b.savedAt - a.savedAt);
   for (const [rank, { path, savedAt }] of stamps.entries())
@@ -98,10 +100,15 @@ export async function sweepDeviceCache() {
   else if (isExpired(since)) await forgetPictures();
 }
 
-// Pictures go too: authors and moderators see some that are not published.
+/** Pictures go too: authors and moderators see some that are not published. */
+async function forgetAccount(id: string) {
+  await Promise.allSettled([forget(`${id}/`), forgetPictures()]);
+  files.releaseAll();
+}
+
 reaction(
   () => session.user?.id,
   (_id, previousId) => {
-    if (previousId) void Promise.allSettled([forget(`${previousId}/`), forgetPictures()]);
+    if (previousId) forgetAccount(previousId).catch(ignore);
   },
 );

@@ -7,15 +7,20 @@ import { PUBLIC } from './query-client';
 const ALL_EDITIONS = 'districts/';
 const PREFIX = `${ALL_EDITIONS}${edition}/`;
 
-/** Unpacks the bundled list into the device's database once, so that later only one city is in memory. */
-async function neighbourhoodsOf(city: string) {
-  const stored = await store.get<Neighbourhoods[string]>(PREFIX + city);
-  if (stored) return stored;
-  const all: Neighbourhoods = (await import('@rental/data/neighbourhoods.json')).default;
+/** Puts the bundled list into the device's database, so that later only one city is in memory. */
+async function unpack(all: Neighbourhoods) {
   await store.remove(ALL_EDITIONS);
   await store.set(
     Object.fromEntries(Object.entries(all).map(([name, counties]) => [PREFIX + name, counties])),
   );
+}
+
+/** A full or broken store costs only that saving. */
+async function neighbourhoodsOf(city: string) {
+  const stored = await store.get<Neighbourhoods[string]>(PREFIX + city).catch(() => undefined);
+  if (stored) return stored;
+  const all: Neighbourhoods = (await import('@rental/data/neighbourhoods.json')).default;
+  await unpack(all).catch(() => undefined);
   return all[city] ?? {};
 }
 

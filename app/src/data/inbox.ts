@@ -21,8 +21,9 @@ function logFailure(error: unknown) {
 }
 
 async function storeDeviceToken() {
-  if ((await notifications.permission()) === 'granted')
-    await call('setPushToken', { pushToken: await notifications.deviceToken() });
+  if ((await notifications.permission()) !== 'granted') return;
+  const pushToken = await notifications.deviceToken();
+  if (pushToken && session.user) await call('setPushToken', { pushToken });
 }
 
 export async function allowNotifications(): Promise<boolean> {
@@ -42,12 +43,14 @@ async function announce(news: InboxItem[]) {
 
 async function pollInbox(userId: string) {
   const page = await call('listNotifications', {});
-  const key = `inbox/${userId}`;
-  const known = (await store.get<string[]>(key)) ?? [];
   if (session.user?.id !== userId) return;
   queryClient.setQueryData(keyOf('listNotifications', {}), page);
 
-  const news = page.items.filter(({ id, read }) => !read && !known.includes(id));
+  const unread = page.items.filter(({ read }) => !read);
+  if (unread.length === 0) return;
+  const key = `inbox/${userId}`;
+  const known = (await store.get<string[]>(key)) ?? [];
+  const news = unread.filter(({ id }) => !known.includes(id));
   if (news.length === 0) return;
   await store.set({ [key]: page.items.map(({ id }) => id) });
   void refetch();
@@ -76,7 +79,9 @@ export function watchAccount(): () => void {
   const stopOnFocus = focusManager.subscribe((focused) => focused && poll());
   const stopOnSignIn = reaction(
     () => session.user?.id,
-    (userId) => {
+    (userId, previousId) => {
+      // A tap on one would show the next person which place it was about.
+      if (previousId) notifications.dismissAll().catch(logFailure);
       poll();
       if (userId) storeDeviceToken().catch(logFailure);
     },

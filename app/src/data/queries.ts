@@ -9,7 +9,7 @@ import type { EndpointName, Page } from '@rental/domain';
 import { call } from './call';
 import { KEPT_ON_DEVICE, withDeviceCopy } from './device-cache';
 import { isUnreachable } from './failure';
-import { keyOf, queryClient } from './query-client';
+import { keyOf, queryClient, useAccountKeys } from './query-client';
 import type { Input, Output } from './request';
 
 type Options<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
@@ -35,11 +35,14 @@ export async function readApi<Name extends EndpointName>(name: Name, input: Inpu
   }
 }
 
-export const useApi = <Name extends EndpointName>(
+export function useApi<Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
   options?: Options<Output<Name>>,
-) => useQuery<Output<Name>>({ ...queryOf(name, input), ...options });
+) {
+  useAccountKeys();
+  return useQuery<Output<Name>>({ ...queryOf(name, input), ...options });
+}
 
 type ListName = {
   [Name in EndpointName]: Output<Name> extends Page<unknown> ? Name : never;
@@ -53,26 +56,30 @@ export function itemsOf<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 }
 
 /** An endless list. `data` is the items of all the pages so far, from `input.cursor` on. */
-export const useApiPages = <Name extends ListName>(
+export function useApiPages<Name extends ListName>(
   name: Name,
   input: Input<Name>,
   options?: { enabled?: boolean; staleTime?: number; placeholderData?: typeof keepPreviousData },
-) =>
-  useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>({
-    queryKey: [...keyOf(name, input), 'pages'],
-    async queryFn({ pageParam }) {
-      const pageAt = (from: object) =>
-        call(name, { ...input, ...from }) as Promise<Page<ItemOf<Name>>>;
-      let page = await pageAt(pageParam);
-      // A search may run out of candidates before it has found anything.
-      while (page.items.length === 0 && page.nextCursor)
-        page = await pageAt({ cursor: page.nextCursor });
-      return page;
+) {
+  useAccountKeys();
+  return useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>(
+    {
+      queryKey: [...keyOf(name, input), 'pages'],
+      async queryFn({ pageParam }) {
+        const pageAt = (from: object) =>
+          call(name, { ...input, ...from }) as Promise<Page<ItemOf<Name>>>;
+        let page = await pageAt(pageParam);
+        // A search may run out of candidates before it has found anything.
+        while (page.items.length === 0 && page.nextCursor)
+          page = await pageAt({ cursor: page.nextCursor });
+        return page;
+      },
+      // A map's area tells where someone is.
+      persister: 'bbox' in input ? undefined : persisterOf(name),
+      initialPageParam: {},
+      getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
+      select: itemsOf<ItemOf<Name>>,
+      ...options,
     },
-    // A map's area tells where someone is.
-    persister: 'bbox' in input ? undefined : persisterOf(name),
-    initialPageParam: {},
-    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
-    select: itemsOf<ItemOf<Name>>,
-    ...options,
-  });
+  );
+}

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { reaction } from 'mobx';
+import { useSyncExternalStore } from 'react';
 import { api, MINUTE, SECOND, type EndpointName } from '@rental/domain';
 import { isUnreachable } from './failure';
 import { session } from './session';
@@ -24,15 +25,18 @@ export const PUBLIC = 'public';
 export const keyOf = (name: EndpointName, input: object) =>
   [api[name].access === 'public' ? PUBLIC : session.user?.id, name, input] as const;
 
+const accountId = () => session.user?.id;
+const onAccountChange = (notify: () => void) => reaction(accountId, notify);
+
+/** Renders again for another account, or a screen would keep the last one's keys, and so its data. */
+export const useAccountKeys = () => void useSyncExternalStore(onAccountChange, accountId);
+
 /** Fetches again what these endpoints gave, or everything if none is named. */
 export const refetch = (...names: EndpointName[]) =>
   queryClient.invalidateQueries({
     predicate: ({ queryKey }) => names.length === 0 || names.includes(queryKey[1] as EndpointName),
   });
 
-reaction(
-  () => session.user?.id,
-  (_id, previousId) => {
-    if (previousId) queryClient.removeQueries({ queryKey: [previousId] });
-  },
-);
+reaction(accountId, (_id, previousId) => {
+  if (previousId) queryClient.removeQueries({ queryKey: [previousId] });
+});

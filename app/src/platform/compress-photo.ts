@@ -1,11 +1,13 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
 import { PHOTO } from '@rental/domain';
 import { sizeToSend } from './photo-size';
+import { hasTransparency, onWhite } from './transparency';
 
 /** Draws the picture anew, which turns it upright and leaves all metadata behind. */
-async function redraw(uri: string) {
+async function redraw(uri: string): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   const inUse: { release(): void }[] = [context];
   try {
@@ -13,6 +15,11 @@ async function redraw(uri: string) {
     inUse.push(original);
     const resized = await context.resize(sizeToSend(original)).renderAsync();
     inUse.push(resized);
+    // In a JPEG, Android turns what is transparent black.
+    if (Platform.OS === 'android' && (await hasTransparency(resized))) {
+      const opaque = await onWhite(resized);
+      return await redraw(opaque.uri).finally(() => opaque.delete());
+    }
     return await resized.saveAsync({ format: SaveFormat.JPEG, compress: 1 });
   } finally {
     // Bitmaps are too large to wait for the garbage collector.

@@ -4,6 +4,16 @@ import type { UploadOptions } from '../ports';
 /** Only names are stored, never whole paths: iOS moves the app's folder with each update. */
 export const fileNamed = (name: string) => new File(Paths.document, name);
 
+/** Where in the cache a file waits for the app that it is shared with. */
+export const SHARED_FOLDER = 'Shared';
+
+/** With the folders in which Expo's modules make their copies. */
+const COPY_FOLDERS = [SHARED_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator'];
+
+function deleteIfThere(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
 /** Lasting files, under names such as `drafts/{account}/{key}.jpg`. On a phone each Blob is a `File`. */
 export const files = {
   async keep(name: string, file: Blob): Promise<void> {
@@ -22,14 +32,18 @@ export const files = {
   },
 
   removeFolder(name: string): Promise<void> {
-    const folder = new Directory(Paths.document, name);
-    if (folder.exists) folder.delete();
+    deleteIfThere(new Directory(Paths.document, name));
     return Promise.resolve();
   },
 
   /** Deletes a copy that a picker or an encoder made for the app. */
   release(file: Blob): void {
-    if ((file as File).exists) (file as File).delete();
+    deleteIfThere(file as File);
+  },
+
+  /** Deletes the copies that are still there, as when the app ended in the middle of a pick. */
+  releaseAll(): void {
+    for (const name of COPY_FOLDERS) deleteIfThere(new Directory(Paths.cache, name));
   },
 
   /** PUTs a file. It rejects only if no reply comes. */

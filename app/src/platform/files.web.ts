@@ -16,6 +16,7 @@ export const files: typeof Phone.files = {
   remove: (name) => store.remove(keyOf(name)),
   removeFolder: (name) => store.remove(`${keyOf(name)}/`),
   release() {},
+  releaseAll() {},
 
   // Not fetch, which reports no progress.
   upload: (url, file, { contentType, signal, onProgress }) =>

@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
@@ -42,7 +44,12 @@ export const notifications = {
     });
   },
 
+  /** Takes the app's notifications out of the phone's tray. */
+  dismissAll: (): Promise<void> => Notifications.dismissAllNotificationsAsync(),
+
+  /** Android gives one only to a build with a Firebase project. Notifications show without it. */
   async deviceToken(): Promise<string | null> {
+    if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasFirebase) return null;
     return (await Notifications.getDevicePushTokenAsync()).data as string;
   },
 

@@ -5,6 +5,7 @@ export const notifications: typeof Phone.notifications = {
   permission: () => Promise.resolve('unsupported'),
   allow: () => Promise.resolve(false),
   show: () => Promise.resolve(),
+  dismissAll: () => Promise.resolve(),
   deviceToken: () => Promise.resolve(null),
   onTap: () => () => {},
 };

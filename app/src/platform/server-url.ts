@@ -4,4 +4,4 @@ import Constants from 'expo-constants';
 const developerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 
 export const serverUrl = (): string =>
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${developerHost}:3000`;
+  process.env.EXPO_PUBLIC_API_URL || `http://${developerHost}:3000`;

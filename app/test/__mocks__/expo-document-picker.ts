@@ -1,4 +1,4 @@
 import { picker } from '../support/picker';
 
 export const getDocumentAsync = async ({ multiple }) =>
-  picker.open(multiple ? Infinity : 1, (uri, name) => ({ uri, name }));
+  picker.open('DocumentPicker', multiple ? Infinity : 1, (uri, name) => ({ uri, name }));

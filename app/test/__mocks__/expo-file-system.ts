@@ -33,6 +33,13 @@ export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
+  create({ intermediates, overwrite } = {}) {
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  write(content) {
+    fs.writeFileSync(this.path, content);
+  }
   async arrayBuffer() {
     return new Uint8Array(fs.readFileSync(this.path)).buffer;
   }

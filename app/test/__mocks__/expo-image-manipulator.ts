@@ -1,11 +1,15 @@
 import { fileURLToPath } from 'node:url';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { cacheFile } from '../support/picker';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 
+/** What each system's JPEG encoder puts behind transparent pixels. */
+const background = Platform.select({ ios: 'white', android: 'black' });
+
 /** Like the real one it works on an upright bitmap, so nothing but pixels reaches the saved file. */
-function manipulate(uri) {
+function manipulate(source) {
   let size;
   const context = {
     release() {},
@@ -14,17 +18,23 @@ function manipulate(uri) {
       return context;
     },
     async renderAsync() {
-      const { data, info } = await sharp(fileURLToPath(uri), { autoOrient: true })
+      const input = source.bitmap?.() ?? sharp(fileURLToPath(source), { autoOrient: true });
+      const { data, info } = await input
         .resize(size?.width, size?.height, { fit: 'fill' })
         .raw()
         .toBuffer({ resolveWithObject: true });
       const { width, height, channels } = info;
+      const bitmap = () => sharp(data, { raw: { width, height, channels } });
       async function saveAsync({ format, compress }) {
-        const bitmap = sharp(data, { raw: { width, height, channels } });
-        const bytes = await bitmap.toFormat(format, { quality: compress * 100 }).toBuffer();
-        return { uri: cacheFile(bytes), width, height };
+        const encoded =
+          format === SaveFormat.PNG
+            ? bitmap().png()
+            : bitmap()
+                .flatten({ background })
+                .jpeg({ quality: compress * 100 });
+        return { uri: cacheFile(await encoded.toBuffer(), 'ImageManipulator'), width, height };
       }
-      return { width, height, saveAsync, release() {} };
+      return { width, height, bitmap, saveAsync, release() {} };
     },
   };
   return context;

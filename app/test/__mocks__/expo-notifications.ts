@@ -1,6 +1,12 @@
 import { Platform } from 'react-native';
 
-const fresh = () => ({ answer: undefined, willAllow: true, shown: [], lastTap: null });
+const fresh = () => ({
+  answer: undefined,
+  willAllow: true,
+  channels: [],
+  shown: [],
+  lastTap: null,
+});
 const listeners = new Set();
 let handler;
 
@@ -22,13 +28,16 @@ export const getPermissionsAsync = async () => ({
   canAskAgain: tray.answer !== 'denied',
 });
 
+/** Android asks nothing of an app that has no channel. */
 export async function requestPermissionsAsync() {
-  tray.answer ??= tray.willAllow ? 'granted' : 'denied';
+  if (Platform.OS === 'ios' || tray.channels.length > 0)
+    tray.answer ??= tray.willAllow ? 'granted' : 'denied';
   return getPermissionsAsync();
 }
 
 export const setNotificationHandler = (given) => void (handler = given);
-export const setNotificationChannelAsync = async () => null;
+export const setNotificationChannelAsync = async (id) => void tray.channels.push(id);
+export const dismissAllNotificationsAsync = async () => void (tray.shown = []);
 export const getDevicePushTokenAsync = async () => ({ type: Platform.OS, data: 'device-token' });
 
 /** Like the real one, it drops a notification silently without permission or a handler's consent. */

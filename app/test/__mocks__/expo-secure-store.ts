@@ -1,4 +1,19 @@
-export const keychain = new Map();
+/** Outside the module, because a keychain outlasts the app. */
+export const keychain = (globalThis.keychain ??= new Map());
 
-export const getItem = (key) => keychain.get(key) ?? null;
-export const setItem = (key, value) => void keychain.set(key, value);
+function checked(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key');
+  return key;
+}
+
+/** A test stores an Error for a value that can no longer be decrypted. */
+export function getItem(key) {
+  const value = keychain.get(checked(key)) ?? null;
+  if (value instanceof Error) throw value;
+  return value;
+}
+
+export function setItem(key, value) {
+  if (typeof value !== 'string') throw new Error('Values must be strings');
+  keychain.set(checked(key), value);
+}

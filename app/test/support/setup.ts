@@ -6,7 +6,9 @@ Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
 // A native addon loads once per process, so it comes from outside Jest's sandbox.
 jest.mock('sharp', () => globalThis.sharp);
 
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasAndroidMapsKey: true } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { hasAndroidMapsKey: true, hasFirebase: true } },
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },

@@ -1,4 +1,4 @@
-import { action, observable } from 'mobx';
+import { action, computed, observable } from 'mobx';
 import { files } from '../../platform/files';
 import { otherTabs } from '../../platform/other-tabs';
 import { store } from '../../platform/store';
@@ -46,7 +46,10 @@ async function write(key: string, draft: Draft | null) {
 }
 
 otherTabs.listen((key) => {
-  void store.get<Draft>(key).then((stored) => hold(key, stored ? upgrade(stored) : null));
+  store.get<Draft>(key).then(
+    (stored) => hold(key, stored ? upgrade(stored) : null),
+    () => undefined,
+  );
 });
 
 /** Newest first. Complete once `loadDrafts` has run. */
@@ -67,9 +70,13 @@ export const savedVersionOf = (draft: Draft): Draft | undefined =>
 
 export const latest = (draft: Draft): Draft => savedVersionOf(draft) ?? draft;
 
+/** One part of it, so that whatever shows that part is not drawn again for each letter typed. */
+export const latestPart = <Part extends keyof Draft>(draft: Draft, part: Part): Draft[Part] =>
+  computed(() => latest(draft)[part]).get();
+
 /** True while the draft's last change would not outlast the app. */
 export const isOnlyInMemory = (draft: Draft): boolean =>
-  savedVersionOf(draft) !== undefined && failedWrites.has(draftKey(draft));
+  failedWrites.has(draftKey(draft)) && savedVersionOf(draft) !== undefined;
 
 /** Saves a change to the draft's latest version. It shows at once, and the promise never rejects. */
 export function changeDraft(draft: Draft, change: (current: Draft) => Partial<Draft>) {
@@ -80,7 +87,9 @@ export function changeDraft(draft: Draft, change: (current: Draft) => Partial<Dr
 
 export const discardDraft = (draft: Draft) => write(draftKey(draft), null);
 
+/** Files first, so that a broken database cannot keep a lease on a phone. */
 export async function discardAllDrafts(accountId: string) {
-  await Promise.all((await loadDrafts(accountId)).map(discardDraft));
+  await Promise.all(draftsOf(accountId).map(discardDraft));
   await files.removeFolder(draftFolder(accountId));
+  await store.remove(`${draftFolder(accountId)}/`);
 }

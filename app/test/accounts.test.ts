@@ -1,0 +1,31 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createElement } from 'react';
+import { call, signOut } from '../src/data/call';
+import { useApi } from '../src/data/queries';
+import { queryClient } from '../src/data/query-client';
+import { session } from '../src/data/session';
+import { network } from './support/network';
+import { phoneTest } from './support/phone';
+
+const wrapper = (props) => createElement(QueryClientProvider, { client: queryClient, ...props });
+
+phoneTest('a screen that stays open follows whoever is signed in', async ({ product }) => {
+  const [first, second] = [await product.member(), await product.member()];
+  session.set(first);
+  const { result } = renderHook(() => useApi('getMe', {}).data?.id, { wrapper });
+  await waitFor(() => expect(result.current).toBe(first.user.id));
+  act(() => session.set(second));
+  expect(result.current).toBeUndefined();
+  await waitFor(() => expect(result.current).toBe(second.user.id));
+});
+
+phoneTest('a request that a sign-out overtakes does not ask to sign in', async ({ product }) => {
+  session.set(await product.member());
+  network.intercept = async ({ method }, send) => {
+    if (method === 'GET') await signOut();
+    return send();
+  };
+  await expect(call('getMe', {})).rejects.toMatchObject({ code: 'sign_in_required' });
+  expect(session.prompt).toBeNull();
+});
