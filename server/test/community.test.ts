@@ -63,6 +63,21 @@ test('a user reports each text once, and has one open report at a time', async (
   expect(await again()).toMatchObject(refused(409, 'already_reported'));
 });
 
+test("a day's 301st vote is refused, and a retry is free", async () => {
+  const [first, second] = [await newReview(), await newReview()];
+  const voter = await server.member();
+  await voter.call('addVote', { id: first.id });
+  await server.db
+    .updateTable('rateLimits')
+    .set({ used: 299 })
+    .where('subject', '=', voter.user.id)
+    .execute();
+  for (const { id } of [second, first]) await voter.call('addVote', { id });
+  expect(await voter.send('addVote', { id: (await newReview()).id })).toMatchObject(
+    refused(429, 'rate_limited'),
+  );
+});
+
 test("a day's 31st report is refused", async () => {
   const [place, reporter] = [await server.addPlace(), await member()];
   const statuses = [];
