@@ -45,6 +45,7 @@ const FEATURES = [
   road('Örnek Sokağı', [29.024, 40.985], [29.026, 40.985]),
   road('Dr. Sınır Bey Sokağı', [29.03, 40.984], [29.03, 40.986]),
   road('Ada Sokağı', [29.0215, 40.9885], [29.0225, 40.9885]),
+  road('Bo\0zuk Sokak', [29.024, 40.983], [29.026, 40.983]),
   road('Uzak Sokak', [32, 39], [32.001, 39]),
   ...BOUNDARIES,
 ];
@@ -67,7 +68,7 @@ test('an import shows progress, and reports what it could not match', async () =
   expect(await load(asLines(FEATURES), (line) => progress.push(line))).toEqual([
     { what: 'county', total: 1, unmatched: 0, examples: [] },
     { what: 'neighbourhood', total: 3, unmatched: 1, examples: ['Uydurma Mahallesi'] },
-    { what: 'road', total: 5, unmatched: 1, examples: ['Uzak Sokak'] },
+    { what: 'road', total: 6, unmatched: 2, examples: ['Uzak Sokak', '\uFFFD'] },
     { what: 'house number', total: 4, unmatched: 1, examples: [] },
   ]);
   expect(progress).toContain('Reading the file: 100%');

@@ -104,6 +104,24 @@ test('one key makes one review, and never brings it back once deleted', async ()
   expect((await author.send('createReview', aReview(review.placeId))).status).toBe(201);
 });
 
+test('one key sent to several places at once makes one review, and the rest are told why', async () => {
+  const author = await server.member();
+  const places = await Promise.all(Array.from({ length: 8 }, () => server.addPlace()));
+  const replies = await Promise.all(
+    places.map(({ id }) => author.send('createReview', aReview(id, { idempotencyKey: 'one' }))),
+  );
+  expect(replies.flatMap(({ body }) => body.code ?? [])).toEqual(Array(7).fill('key_reused'));
+});
+
+test('a retry finds its review although the place has been withdrawn', async () => {
+  const place = await server.addPlace();
+  const { id, author } = await server.addReview(place.id, { idempotencyKey: 'one' });
+  const moderator = await server.member({ role: 'moderator' });
+  await moderator.call('decidePlace', { id: place.id, action: 'withdraw_place', reason: 'spam' });
+  const again = aReview(place.id, { idempotencyKey: 'one' });
+  expect(await author.call('createReview', again)).toMatchObject({ id });
+});
+
 test('an edit changes only what it names, and only for the author', async () => {
   const { id, author } = await server.addReview((await server.addPlace()).id, {
     rent: 9000,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { PLACE_TYPES, type Box, type MapPin, type PlaceType, type Point } from '@rental/domain';
-import { prepare, type Slots } from '../../infra/database/prepare';
+import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import { boxText, IS_LISTED, isInBox } from '../places/place-queries';
 import { boxOfCells, cellsCovering, cellSize, ZOOMS, type CellRange } from './grid';
@@ -38,7 +38,7 @@ export const passesFilters = ({ type, minRating }: Slots<PlaceFilters>) =>
   sql<boolean>`${IS_LISTED} ${type ? sql`and places.type = ${type}` : sql``}
     ${minRating ? sql`and places.avg_overall >= ${minRating}` : sql``}`;
 
-const storedCells = prepare((db, given: Slots<Criteria & CellRange & { offset: number }>) => {
+const storedCells = prepareSql((given: Slots<Criteria & CellRange & { offset: number }>) => {
   const { width, height, type } = given;
   const tallies = PLACE_TYPES.map((each) => sql.ref(each));
   const choices = PLACE_TYPES.map((each) => sql`when ${sql.lit(each)} then ${sql.ref(each)}`);
@@ -46,7 +46,7 @@ const storedCells = prepare((db, given: Slots<Criteria & CellRange & { offset: n
     ? sql`case ${type}::text ${sql.join(choices, sql` `)} end`
     : sql.join(tallies, sql` + `);
   // "offset 0" keeps Postgres from reading the tally anew for each use of the count.
-  const cells = sql<Crowd | MapPin>`
+  return sql<Crowd | MapPin>`
     select x, y, count, id, type, avg_overall, review_count,
       coalesce(pin.lat, (lat_sum / places)::float8 / 1e6) as lat,
       coalesce(pin.lon, (lon_sum / places)::float8 / 1e6) as lon
@@ -68,21 +68,19 @@ const storedCells = prepare((db, given: Slots<Criteria & CellRange & { offset: n
       limit 1
     ) as pin on true
     where count > 0`;
-  return { compile: () => cells.compile(db) };
 });
 
 // The least of one value is that value, so a lone place's columns come through as they are.
-const countedCells = prepare((db, given: Slots<Criteria & { box: string }>) => {
-  const cells = sql<Crowd | MapPin>`
+const countedCells = prepareSql(
+  (given: Slots<Criteria & { box: string }>) => sql<Crowd | MapPin>`
     select floor(lon / ${given.width})::int as x, floor(lat / ${given.height})::int as y,
       count(*), avg(lat) as lat, avg(lon) as lon,
       greatest(max(lat) - min(lat), max(lon) - min(lon)) < ${sql.lit(ONE_SPOT_DEGREES)} as one_spot,
       case count(*) when 1 then min(id::text collate "C") end as id,
       min(type) as type, min(avg_overall) as avg_overall, min(review_count) as review_count
     from places where ${isInBox(given.box)} and ${passesFilters(given)}
-    group by 1, 2`;
-  return { compile: () => cells.compile(db) };
-});
+    group by 1, 2`,
+);
 
 /** One row for each cell that holds a match: the place itself if it is alone, else a crowd. */
 export function readCells(db: Db, cells: CellRange, { type, minRating }: PlaceFilters) {

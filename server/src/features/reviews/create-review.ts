@@ -86,8 +86,8 @@ export const createReview: Handler<'createReview'> = ({ engine, now }, input, { 
       findPrecedents(trx, attempt),
     ]);
     if (place.id !== placeId) return createAt(trx, place.id);
-    if (place.withdrawnAt) throw notFound();
     if (precedent?.kind === 'retry') return readOwnReview(trx, precedent.id, links);
+    if (place.withdrawnAt) throw notFound();
     if (precedent) throw new Refusal(precedent.kind, { reviewId: precedent.id ?? undefined });
 
     const review = toRow(input, attempt);
@@ -106,5 +106,10 @@ export const createReview: Handler<'createReview'> = ({ engine, now }, input, { 
     return created;
   }
 
-  return pipelinedTransaction(engine, (trx) => createAt(trx, input.placeId));
+  return pipelinedTransaction(engine, (trx) => createAt(trx, input.placeId)).catch(
+    (error: Error & { constraint?: string }) => {
+      // One key sent to two places at once: each request holds only its own place's lock.
+      throw error.constraint === 'reviews_key_unique' ? new Refusal('key_reused') : error;
+    },
+  );
 };

@@ -56,7 +56,8 @@ function toItems(value: unknown): MapItem[] {
   if (type !== 'Feature') throw new Error('it is not a GeoJSON feature');
   function tag(key: string) {
     const text = cleanLine(String(properties?.[key] ?? ''));
-    return isStorable(text) ? text : '';
+    // A name that matches nothing, so that its feature is counted among the unmatched.
+    return isStorable(text) ? text : '\uFFFD';
   }
   return geometry ? [...itemsOf(tag, geometry)] : [];
 }
