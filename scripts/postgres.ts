@@ -96,9 +96,12 @@ export const withDatabase = (serverUrl: string, name: string): string =>
   Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
 
 /** A new database beside the one in `serverUrl`, whose own tables are never touched. */
-export async function scratchDatabase(serverUrl: string) {
+export async function scratchDatabase(serverUrl: string, copyOf?: string) {
   const name = `rental_scratch_${randomUUID().slice(0, 8)}`;
-  await runSql(serverUrl, `create database ${name}`);
+  await runSql(
+    serverUrl,
+    `create database ${name} ${copyOf ? `template ${copyOf} strategy file_copy` : ''}`,
+  );
   return {
     name,
     url: withDatabase(serverUrl, name),
