@@ -102,6 +102,8 @@ test("a purge keeps what others' reviews need, and betrays no pending one", asyn
   const pending = await server.addReview(awaited.id, { publishMonth: '2028-01' });
   const moderator = await server.member({ role: 'moderator' });
   await moderator.call('mergePlace', { id: merged.id, into: into.id });
+  const [empty, itsTwin] = [await add('leaver-key-3'), await add('leaver-key-4')];
+  await moderator.call('mergePlace', { id: itsTwin.id, into: empty.id });
 
   await leaver.call('deleteMe');
   server.advanceClock(DAY);

@@ -4,8 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
 import { withdrawParticipation } from '../community/participation';
-import { lockPlace } from '../places/lock-place';
-import { hasReviews } from '../places/place-queries';
+import { hasReviews, survivorOf } from '../places/place-queries';
 import { eraseReview } from '../reviews/delete-review';
 import { lockReview } from '../reviews/lock-review';
 
@@ -19,8 +18,8 @@ async function releasePlace(trx: Db, placeId: string) {
     await trx.selectFrom('places').select('id').where(column, '=', placeId).forUpdate().execute();
   }
   // A merged place's reviews have moved, and others' links and drafts still lead through it.
-  const survivor = await lockPlace(trx, placeId);
-  if (await hasReviews(trx, survivor.id)) {
+  const survivor = await survivorOf(trx, placeId).executeTakeFirst();
+  if (survivor && (await hasReviews(trx, survivor.id))) {
     // A listed place that stayed although it looks empty would betray a pending review.
     const concealed = sql<boolean>`concealed
       or not exists (select from reviews where place_id = places.id and status <> 'pending')`;
