@@ -12,13 +12,15 @@ import { testServer } from './support/test-server';
 const server = await testServer();
 
 /** Backdates the deletions, because moving the clock would sign everyone out. */
-async function purge() {
-  await sql`update users set deleted_at = 'epoch' where deleted_at > 'epoch'`.execute(server.db);
-  await server.runJobs();
+async function makePurgesDue() {
+  const { rows } = await sql`update users set deleted_at = 'epoch'
+    where deleted_at is not null returning id`.execute(server.db);
+  return rows.length > 0;
 }
 
 async function expectJobsToCatchUp() {
-  await purge();
+  await makePurgesDue();
+  await server.runJobs();
   const select = async (query) => (await query.execute(server.db)).rows;
   expect(await select(sql`select id from users where deleted_at is not null`)).toEqual([]);
   expect((await server.visitor.call('getDistrictSummary', CAFERAGA)).items).toMatchObject(
@@ -48,7 +50,6 @@ async function newWorld() {
     moderator,
     visitor: server.visitor,
     member: server.member,
-    purge,
   };
 }
 
@@ -63,7 +64,9 @@ async function play(steps) {
     else expect([401, 404, 409], `${name}: ${body.code}`).toContain(status);
   }
   for (const step of steps) {
-    await Promise.all(step.map(perform));
+    // A purge races with the step after the deletion: no request of the leaver lasts a day.
+    const purging = (await makePurgesDue()) && server.runJobs();
+    await Promise.all([purging, ...step.map(perform)]);
     expect(await brokenInvariants(server.db)).toEqual([]);
   }
   await expectJobsToCatchUp();
