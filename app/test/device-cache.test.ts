@@ -43,16 +43,16 @@ phoneTest("the device's copy lasts seven days", async ({ user, product }) => {
   daysLater(7.1);
   await user.open(path);
   await user.sees(/^No connection to the server/);
-  expect(await allStored()).not.toContain(BODY);
+  await waitFor(async () => expect(await allStored()).not.toContain(BODY));
 });
 
 phoneTest('a place that the server calls gone leaves the device', async ({ user, product }) => {
   const { path } = await readPlace(user, product);
-  expect(await allStored()).toContain(BODY);
+  await waitFor(async () => expect(await allStored()).toContain(BODY));
   network.intercept = async () => Response.json({ code: 'not_found' }, { status: 404 });
   await user.open(path);
   await user.sees(/^This does not exist/);
-  expect(await allStored()).not.toContain(BODY);
+  await waitFor(async () => expect(await allStored()).not.toContain(BODY));
 });
 
 phoneTest(

@@ -13,7 +13,9 @@ const STORED = join(__dirname, 'stored-drafts');
 /** Without the app's own code, which would follow any change to where drafts are kept. */
 async function putOnPhone(draft) {
   const key = `drafts/${draft.accountId}/${draft.place.id}`;
-  open().executeSync('insert into entries values (?, ?)', [key, JSON.stringify(draft)]);
+  const db = open();
+  db.executeSync('create table if not exists entries (key text primary key, value text not null)');
+  db.executeSync('insert into entries values (?, ?)', [key, JSON.stringify(draft)]);
   for (const [{ name }, { buffer }] of [
     [draft.photos[0], await photo()],
     [draft.proof, pdf()],

@@ -1,6 +1,9 @@
+import { browserStorage } from './browser-storage';
 import type * as Phone from './tab-memory';
 
+const storage = browserStorage('sessionStorage');
+
 export const tabMemory: typeof Phone.tabMemory = {
-  get: (key) => JSON.parse(sessionStorage.getItem(key) ?? 'null') as object | null,
-  set: (key, value) => sessionStorage.setItem(key, JSON.stringify(value)),
+  get: (key) => JSON.parse(storage.getItem(key) ?? 'null') as object | null,
+  set: (key, value) => storage.setItem(key, JSON.stringify(value)),
 };

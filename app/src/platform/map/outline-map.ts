@@ -21,6 +21,10 @@ export function showOutline(map: Map, colors: MapColors) {
     if (!map.hasImage(GRID)) map.addImage(GRID, gridSquare());
   });
   map.setStyle(outlineStyle(colors), { diff: false });
+  // Until the land has loaded, every pin would stand in the sea.
+  const { style } = map.getCanvas();
+  style.opacity = '0';
+  void map.once('idle', () => style.removeProperty('opacity'));
 }
 
 /** Moves the outline's names out from under the markers, until the function that this gives is called. */
