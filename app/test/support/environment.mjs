@@ -7,8 +7,18 @@ import sharp from 'sharp';
 
 /** Keeps Node's own network classes, which the preset stubs, so that screens reach a real server. */
 export default class Environment extends ReactNativeEnvironment {
+  /** They end with the file, as an app's do with the app. A toast's or a cache's would keep Jest waiting. */
+  timers = [];
+
   async setup() {
     await super.setup();
+    for (const start of [setTimeout, setInterval]) {
+      this.global[start.name] = (...given) => {
+        const timer = start(...given);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
     this.global.nodeGlobals = {
       fetch,
       Headers,
@@ -25,6 +35,7 @@ export default class Environment extends ReactNativeEnvironment {
   }
 
   async teardown() {
+    for (const timer of this.timers) clearTimeout(timer);
     rmSync(this.global.phoneFolder, { recursive: true, force: true });
     await super.teardown();
   }
