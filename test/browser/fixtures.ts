@@ -18,6 +18,8 @@ export function browserUser(page, product) {
   const labelled = (label) => shown(page.getByLabel(label, { exact: true }));
 
   return {
+    control,
+    field,
     /** Starts the app at a path, signed in `as` a member if one is given. */
     async open(path, { as } = {}) {
       if (as) {
