@@ -11,7 +11,7 @@ export type InfoPage = (typeof INFO_PAGES)[number];
 export type TabParams = {
   Search: undefined;
   Map: undefined;
-  Add: Partial<District & { type: PlaceType; addressText: string }> | undefined;
+  Add: Partial<District & { type: PlaceType }> | undefined;
   Profile: undefined;
   Queue: { tab?: QueueName } | undefined;
 };

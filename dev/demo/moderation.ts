@@ -81,6 +81,14 @@ const foundHelpful: Step = async (stage, { review }) => {
     ).call('addVote', { id: review.id });
 };
 
+const VERIFIED = [proofSent, decided('accept_proof'), foundHelpful];
+
+/** Makes every third of these reviews verified and helpful, so that there is something to filter. */
+export async function addBadgesAndVotes(stage: Stage, samples: Sample[]) {
+  for (const sample of samples.filter((_, index) => index % 3 === 2))
+    for (const step of VERIFIED) await step(stage, sample);
+}
+
 /** What happens to each of a few sample reviews. */
 const STORIES: Step[][] = [
   [reported('false'), decided('dismiss')],
@@ -109,7 +117,7 @@ const STORIES: Step[][] = [
   [placeAddedTwice],
   [proofSent],
   [proofSent],
-  ...Array.from({ length: 20 }, () => [proofSent, decided('accept_proof'), foundHelpful]),
+  ...Array.from({ length: 20 }, () => VERIFIED),
   ...Array.from({ length: 20 }, () => [foundHelpful]),
 ];
 

@@ -7,6 +7,9 @@ import type { Stage } from './stage';
 const TYPES: PlaceType[] = ['home', 'home', 'home', 'home', 'business', 'office'];
 const BUILDINGS = 56;
 
+/** Added to a building's quality, so that Kadıköy's neighbourhoods are worth comparing. */
+const LEANINGS: Record<string, number> = { Caferağa: 0.4, Göztepe: 0.1, Acıbadem: -0.2 };
+
 function sampleBuilding(random: Random) {
   const { name, lat, lon, ...district } = random.pick(SAMPLE_STREETS, 2);
   const building = {
@@ -35,8 +38,9 @@ export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
   const { random, services } = stage;
   const samples: Sample[] = [];
   for (let building = 0; building < BUILDINGS; building++) {
-    const quality = 1.4 + random.next() * 3.6;
+    const quality = 1.6 + random.next() * 2.7;
     for (const place of sampleBuilding(random)) {
+      const leaning = LEANINGS[place.neighbourhood] ?? 0;
       let placeId: string | undefined;
       const count = random.pick([1, 2, 3, 4, 6, 12], 1.8);
       const ages = Array.from({ length: count }, () => 3 + random.next() * 300).sort(
@@ -47,7 +51,7 @@ export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
         const email = `tenant${samples.length + 1}@rental.test`;
         const author = await stage.member({ email });
         placeId ??= (await author.call('createPlace', place)).id;
-        const content = sampleReview(random, place.type, quality, services.now());
+        const content = sampleReview(random, place.type, quality + leaning, services.now());
         const review = await author.call('createReview', {
           ...content,
           placeId,

@@ -18,7 +18,10 @@ test('quick facts are answered in the form and counted on the place', async ({
   await expectAccessible(page);
   await user.tap('Submit');
   await user.sees('1 of 2 tenants got their deposit back');
-  await user.sees('Monthly dues: ₺1,500 · Deposit returned: All');
+  await user.tap('Quick facts (2)');
+  await expect(page.getByRole('article').first()).toContainText(
+    'Monthly dues₺1,500Deposit returnedAll',
+  );
 });
 
 test("a flat without reviews shows what its building's other tenants know", async ({
@@ -28,11 +31,12 @@ test("a flat without reviews shows what its building's other tenants know", asyn
 }) => {
   const flat = await product.addPlace({ unit: '1' });
   await product.addReview((await product.addPlace({ addressText: 'ornek sok 12', unit: '2' })).id, {
-    facts: { damp: 'yes' },
+    facts: { damp: 'yes', pests: 'no' },
   });
   await user.open(`/places/${flat.id}`);
   await user.tap('This building. 1 other unit · Building 3.0');
-  await user.sees('1 of 1 tenant had damp');
+  await user.sees('1 tenant had damp');
+  await user.sees('No pests reported (1 answer)');
   await user.sees('Early score');
   await expectAccessible(page);
   await user.tap(/^ornek sok 12, D:2/);
@@ -69,14 +73,14 @@ test("results open with the district's summary, which leads to the county's rank
   await pickDistrict(user);
   await user.sees('1 place · 5 reviews');
   await user.tap(/^Homes here/);
-  await user.sees('Noise (5 of 5)');
+  await user.sees('Noise5 of 5 tenants');
   await user.seesLabel('2024: ₺12,000');
   await expectAccessible(page);
   await user.tap('Compare neighbourhoods');
   await user.sees('1. Caferağa');
   await expectAccessible(page);
   await user.tap(/^2\. Göztepe/);
-  await user.sees('1 place · 1 review');
+  await user.sees('1 place · 1 review · Early score');
 });
 
 test('a current tenant publishes later, and then early', async ({ user, product }) => {
@@ -88,6 +92,7 @@ test('a current tenant publishes later, and then early', async ({ user, product 
   const year = new Date().getFullYear() + 1;
   await pickMonth(user, 'Publish', year, 'June');
   await user.sees(/an owner may still guess/);
+  await user.sees(/^Send your proof from Profile once the review is published/);
   await user.tap('Submit');
   await user.sees(`Your review will be published in June ${year}.`);
   expect(await reviewCount()).toBe(0);
@@ -136,11 +141,11 @@ test('saved places can be compared, and their new reviews reach the inbox', asyn
   await product.addReview(places[0].id, { facts: { damp: 'yes' } });
   await user.open('/profile');
   await user.sees(/new review/i);
-  await user.tap('Shortlist');
+  await user.tap(/^Shortlist/);
   for (const { addressText } of places) await user.tap(`Add to comparison: ${addressText}`);
   await expectAccessible(page);
   await user.tap('Compare');
-  await user.sees('Yes (1 of 1)');
+  await user.sees('Damp100%1 answerNot given');
   await expectAccessible(page);
 });
 
@@ -159,4 +164,14 @@ test("a place's link is shared, has a preview and opens signed out", async ({
   const link = await page.evaluate(() => navigator.clipboard.readText());
   expect(link).toBe(page.url());
   expect(await (await fetch(link)).text()).toMatch(/og:title" content="Örnek Sk. No:12".*4,0 \/ 5/);
+});
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr' });
+  test('a count takes the ending of its spoken number', async ({ user, product }) => {
+    const place = await product.addPlace();
+    for (const damp of ['yes', 'yes', 'no']) await product.addReview(place.id, { facts: { damp } });
+    await user.open(`/places/${place.id}`);
+    await user.sees('3 kiracıdan 2’si rutubet sorunu yaşadı');
+  });
 });

@@ -11,11 +11,13 @@ const MapCanvas = lazy(() => import('../platform/map/map-canvas'));
 
 interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
   style: StyleProp<ViewStyle>;
+  /** Shows only the frame for now, so that the map's large engine delays nothing more urgent. */
+  waits?: boolean;
   onFail?: () => void;
 }
 
 /** A map, loaded when first shown. One that cannot load takes no room. */
-export function Map({ style, onFail, ...props }: Props) {
+export function Map({ style, waits, onFail, ...props }: Props) {
   const colors = useColors();
   const config = useApi('getConfig', {}, { staleTime: 'static' });
   const [failed, setFailed] = useState(false);
@@ -30,12 +32,14 @@ export function Map({ style, onFail, ...props }: Props) {
     <View style={[{ overflow: 'hidden', backgroundColor: colors.sunken }, style]}>
       <ErrorBoundary fallback={null} onError={fail}>
         <Suspense>
-          <MapCanvas
-            {...props}
-            styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
-            colors={colors}
-            onFail={fail}
-          />
+          {!waits && (
+            <MapCanvas
+              {...props}
+              styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
+              colors={colors}
+              onFail={fail}
+            />
+          )}
         </Suspense>
       </ErrorBoundary>
     </View>

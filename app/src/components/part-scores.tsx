@@ -1,22 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { AVERAGE_OF, RATING_NAMES, type Averages } from '@rental/domain';
+import { AVERAGE_OF, RATING_NAMES, type Averages, type RatingName } from '@rental/domain';
 import { formatScore } from '../i18n/format';
-import { Figure } from '../ui/figure';
-import { Row } from '../ui/layout';
+import { Figures } from '../ui/figure';
 
-/** The four averages beside the overall one, in a row. */
+/** The four ratings that go beside the overall one. */
+const PARTS = RATING_NAMES.slice(1);
+
 export function PartScores({ averages }: { averages: Averages }) {
   const { t } = useTranslation();
-  return (
-    <Row wrap top gap="xs">
-      {RATING_NAMES.slice(1).map((name) => {
-        const score = averages[AVERAGE_OF[name]];
-        return (
-          score !== null && (
-            <Figure key={name} label={t(`ratings.${name}.name`)} value={formatScore(score)} />
-          )
-        );
-      })}
-    </Row>
-  );
+  const figures = PARTS.flatMap((name) => {
+    const score = averages[AVERAGE_OF[name]];
+    return score === null ? [] : { label: t(`ratings.${name}.name`), value: formatScore(score) };
+  });
+  return <Figures figures={figures} />;
+}
+
+export function PartRatings({ review }: { review: Record<RatingName, number> }) {
+  const { t } = useTranslation();
+  const figures = PARTS.map((name) => ({
+    label: t(`ratings.${name}.name`),
+    value: `${review[name]}/5`,
+  }));
+  return <Figures small figures={figures} />;
 }

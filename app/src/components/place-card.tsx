@@ -3,11 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
 import { rememberCard } from '../data/places';
-import { formatScore } from '../i18n/format';
+import { i18n } from '../i18n';
 import { Card } from '../ui/card';
 import { Row, Stack } from '../ui/layout';
-import { ScoreBadge } from '../ui/score';
+import { ScoreRow } from '../ui/list-row';
+import { ScoreBadge, spokenScore } from '../ui/score';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/theme';
 import { RADIUS } from '../ui/tokens';
 import { Touch, type TouchProps } from '../ui/touch';
 import { PhotoFrame, thumbnailOf } from './photo-frame';
@@ -15,34 +17,34 @@ import { TypeDrawing } from './type-drawing';
 
 const PICTURE_SIZE = 72;
 
+export const typeAndCount = ({ type, reviewCount }: Place): string =>
+  `${i18n.t(`common.types.${type}`)} · ${i18n.t('common.reviewCount', { count: reviewCount })}`;
+
 export function PlaceCard({
   place,
   ...touch
 }: { place: Place } & Pick<TouchProps, 'onPress' | 'role'>) {
-  const { t } = useTranslation();
-  const facts = `${t(`common.types.${place.type}`)} · ${t('common.reviewCount', { count: place.reviewCount })}`;
-  const score =
-    place.avgOverall === null
-      ? t('common.unrated')
-      : t('common.outOfFive', { score: formatScore(place.avgOverall) });
+  // A remembered card must still follow a change of language.
+  useTranslation();
+  const largeText = useHasLargeText();
+  const facts = typeAndCount(place);
   const drawing = <TypeDrawing type={place.type} size={PICTURE_SIZE} />;
+  const picture = place.photo ? (
+    <PhotoFrame picture={thumbnailOf(place.photo)} size={PICTURE_SIZE} placeholder={drawing} />
+  ) : (
+    drawing
+  );
   return (
     <Touch
-      label={[placeTitle(place), districtLabel(place), facts, score].join('. ')}
+      label={[placeTitle(place), districtLabel(place), facts, spokenScore(place.avgOverall)].join(
+        '. ',
+      )}
       style={{ borderRadius: RADIUS.card }}
       {...touch}
     >
       <Card>
         <Row top gap="m">
-          {place.photo ? (
-            <PhotoFrame
-              picture={thumbnailOf(place.photo)}
-              size={PICTURE_SIZE}
-              placeholder={drawing}
-            />
-          ) : (
-            drawing
-          )}
+          {!largeText && picture}
           <Stack fill gap="xs">
             <Text variant="cardTitle" numberOfLines={3}>
               {placeTitle(place)}
@@ -59,8 +61,8 @@ export function PlaceCard({
   );
 }
 
-/** A card that leads to Place detail, as a real link on the web. */
-export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
+/** Leads to Place detail, as a real link on the web. */
+function usePlaceLink(place: Place) {
   const params = { id: place.id };
   // Pushed, so that Back also works between two places.
   const action = StackActions.push('Place', params);
@@ -69,5 +71,23 @@ export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
     rememberCard(place);
     onPress(...event);
   }
-  return <PlaceCard place={place} {...link} onPress={open} />;
+  return { ...link, onPress: open };
+}
+
+export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
+  return <PlaceCard place={place} {...usePlaceLink(place)} />;
 });
+
+/** A place as one line of another card. */
+export function PlaceRow({ place, withDistrict }: { place: Place; withDistrict?: boolean }) {
+  return (
+    <ScoreRow
+      label={placeTitle(place)}
+      detail={
+        withDistrict ? `${districtLabel(place)}\n${typeAndCount(place)}` : typeAndCount(place)
+      }
+      score={place.avgOverall}
+      {...usePlaceLink(place)}
+    />
+  );
+}

@@ -13,7 +13,7 @@ import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { toast } from '../ui/toast';
 import { PickButton } from './files/pick-button';
-import { ProofAdvice, ProofOutcome } from './files/proof-texts';
+import { EarlyProofWarning, ProofAdvice, ProofOutcome } from './files/proof-texts';
 import { UploadProgress } from './files/upload-progress';
 
 function SendProof({ review }: { review: OwnReview }) {
@@ -48,6 +48,7 @@ function SendProof({ review }: { review: OwnReview }) {
   return (
     <>
       <ProofAdvice />
+      {review.status === 'pending' && <EarlyProofWarning />}
       {progress !== undefined && <UploadProgress name={t('proof.title')} share={progress} />}
       <PickButton label={t('proof.chooseAndSend')} icon={FileUp} pick={pickDocument} take={send} />
     </>

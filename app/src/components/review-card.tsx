@@ -1,15 +1,16 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RATING_NAMES, type Facts, type PublicReview, type RatingName } from '@rental/domain';
+import type { PublicReview, RatingName } from '@rental/domain';
 import { formatMoney, formatMonth, formatName } from '../i18n/format';
 import { Card } from '../ui/card';
+import { FoldToggle } from '../ui/fold';
 import { Row, Stack } from '../ui/layout';
 import { Tag } from '../ui/notice';
 import { StarRow } from '../ui/stars';
 import { Heading, Text } from '../ui/text';
-import { Touch } from '../ui/touch';
-import { factsText } from './facts';
+import { FactAnswers } from './facts';
+import { PartRatings } from './part-scores';
 
 export type ShownReview = Pick<
   PublicReview,
@@ -25,7 +26,8 @@ export type ShownReview = Pick<
   | 'rentYear'
   | 'createdAt'
   | 'editedAt'
-> & { facts?: Facts };
+  | 'facts'
+>;
 
 const FOLDED = { lines: 5, overCharacters: 420 };
 
@@ -40,15 +42,11 @@ function FoldedText({ text }: { text: string }) {
     <Stack gap="none">
       <Text numberOfLines={folded ? FOLDED.lines : undefined}>{text}</Text>
       {long && (
-        <Touch
+        <FoldToggle
           label={label}
-          aria-expanded={!folded}
-          onPress={() => setOpenText(folded ? text : undefined)}
-        >
-          <Text variant="label" color="accent">
-            {label}
-          </Text>
-        </Touch>
+          open={!folded}
+          onChange={(open) => setOpenText(open ? text : undefined)}
+        />
       )}
     </Stack>
   );
@@ -75,7 +73,6 @@ function Tenancy({ review }: { review: ShownReview }) {
 /** A review as readers see it. `children` follow the text: its photos, and what can be done with it. */
 export function ReviewCard({ review, children }: { review: ShownReview; children?: ReactNode }) {
   const { t } = useTranslation();
-  const facts = factsText(review.facts ?? {});
   const date = formatMonth(review.createdAt);
   return (
     <Card role="article">
@@ -100,16 +97,10 @@ export function ReviewCard({ review, children }: { review: ShownReview; children
         <Heading level={3}>{review.title}</Heading>
         <FoldedText text={review.body} />
       </Stack>
-      <Row wrap gap="xs">
-        {RATING_NAMES.slice(1).map((name) => (
-          <Tag key={name}>{`${t(`ratings.${name}.name`)} ${review[name]}/5`}</Tag>
-        ))}
-      </Row>
-      {facts !== '' && (
-        <Text variant="detail" color="muted">
-          {facts}
-        </Text>
-      )}
+      <Stack gap="none">
+        <PartRatings review={review} />
+        <FactAnswers key={review.body} facts={review.facts} />
+      </Stack>
       {children}
     </Card>
   );

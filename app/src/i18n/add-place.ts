@@ -35,7 +35,8 @@ export const addPlace = texts(
     addressHint: 'Sokak, kapı numarası ve bina adı',
     floor: 'Kat',
     unit: 'Daire',
-    unitHint: 'Kat ve daireyi herkes görür. Sizi ele vereceğini düşünüyorsanız boş bırakın.',
+    unitHint:
+      'Kat ve daireyi herkes görür. Kim olduğunuzun anlaşılmasını istemiyorsanız boş bırakın.',
     next: 'Haritaya geç',
     pinTitle: 'İşaret doğru yerde mi?',
     pinHelp: 'İşareti sürükleyerek ya da haritaya dokunarak binanın üzerine getirin.',

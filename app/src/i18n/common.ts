@@ -62,7 +62,7 @@ export const common = texts(
       Map: 'Harita',
       Add: 'Ekle',
       Profile: 'Profil',
-      Queue: 'Kuyruk',
+      Queue: 'İnceleme',
     },
     back: 'Geri',
     cancel: 'Vazgeç',
@@ -81,7 +81,7 @@ export const common = texts(
     year: 'Yıl',
     tenant: 'Kiracı',
     unrated: 'Yeni',
-    outOfFive: '5 üzerinden {{score}}',
+    outOfFive: '{{score}} yıldız',
     stars: {
       of0: 'Puan verilmedi',
       of1: 'Çok kötü',

@@ -98,7 +98,7 @@ export const report = texts(
     emailHint: 'Sonucu e-postayla bildirir, sonra adresi sileriz. Moderatörler adresi görmez.',
     sendNotice: 'Başvuruyu gönder',
     noticeSent: 'Başvurunuz moderatörlere iletildi',
-    reference: 'Bize yazmanız gerekirse diye başvuru numaranızı saklayın:',
+    reference: 'Başvuru numaranızı saklayın; bize yazarken gerekebilir:',
     done: 'Tamam',
   },
 );

@@ -59,7 +59,7 @@ export const inbox = texts(
       take_down_photo: 'Fotoğraflarınızdan biri kaldırıldı.',
       grant: 'İtirazınız kabul edildi. Yorumunuz yeniden yayında.',
       deny: 'İtirazınız reddedildi.',
-      accept_proof: 'Belgeniz onaylandı. Yorumunuz rozetini aldı.',
+      accept_proof: 'Belgeniz onaylandı. Yorumunuza rozet eklendi.',
       reject_proof: 'Belgeniz onaylanmadı.',
       revoke_badge: 'Yorumunuzun rozeti geri alındı.',
       saved_place_reviewed: 'Kaydettiğiniz bir yere yeni yorum yazıldı.',

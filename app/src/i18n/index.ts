@@ -4,6 +4,7 @@ import { LOCALES, type Locale } from '@rental/domain';
 import { declareLanguage, deviceLanguages } from '../platform/language';
 import { vault } from '../platform/vault';
 import * as areas from './areas';
+import { turkishEnding } from './turkish-ending';
 
 type Texts = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
 
@@ -39,6 +40,7 @@ void i18n.init({
   // React shows every string as text.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add('ending', turkishEnding);
 
 export async function chooseLocale(locale: Locale | null) {
   vault.set(KEY, locale ?? 'device');

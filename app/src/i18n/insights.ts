@@ -1,43 +1,89 @@
 import type { CountedFact, FactAnswer, FactName } from '@rental/domain';
 import { texts } from './texts';
 
-/** `did` ends the sentence "3 of 4 tenants…". */
+/** `did` ends the sentence "3 of 4 tenants…", and `nobody` replaces it when none did. */
 type FactTexts = {
-  [Name in FactName]: Name extends CountedFact ? { name: string; did: string } : { name: string };
+  [Name in FactName]: Name extends CountedFact
+    ? { name: string; did: string; nobody: string }
+    : { name: string };
 };
 
 export const facts = texts<FactTexts>(
   {
     dues: { name: 'Monthly dues' },
     firstRent: { name: 'First rent' },
-    deposit: { name: 'Deposit returned', did: 'got their deposit back' },
-    repairs: { name: 'Repairs handled', did: 'had repairs handled' },
-    pressure: { name: 'Pressure to leave', did: 'felt pressure to leave' },
-    damp: { name: 'Damp', did: 'had damp' },
-    noise: { name: 'Noise', did: 'had trouble with noise' },
-    pests: { name: 'Pests', did: 'had pests' },
+    deposit: {
+      name: 'Deposit returned',
+      did: 'got their deposit back',
+      nobody: 'Nobody got all of their deposit back',
+    },
+    repairs: {
+      name: 'Repairs handled',
+      did: 'had repairs handled',
+      nobody: 'Repairs were not handled',
+    },
+    pressure: {
+      name: 'Pressure to leave',
+      did: 'felt pressure to leave',
+      nobody: 'No pressure to leave reported',
+    },
+    damp: { name: 'Damp', did: 'had damp', nobody: 'No damp reported' },
+    noise: {
+      name: 'Noise',
+      did: 'had trouble with noise',
+      nobody: 'No trouble with noise reported',
+    },
+    pests: { name: 'Pests', did: 'had pests', nobody: 'No pests reported' },
     heating: { name: 'Heating' },
     withholding: { name: 'Rent and withholding tax' },
-    keyMoney: { name: 'Key money', did: 'had to pay key money' },
+    keyMoney: { name: 'Key money', did: 'had to pay key money', nobody: 'No key money reported' },
     footTraffic: { name: 'Foot traffic' },
-    parking: { name: 'Easy parking', did: 'found parking easy' },
-    rentAgain: { name: 'Would rent again', did: 'would rent again' },
+    parking: {
+      name: 'Easy parking',
+      did: 'found parking easy',
+      nobody: 'Nobody found parking easy',
+    },
+    rentAgain: {
+      name: 'Would rent again',
+      did: 'would rent again',
+      nobody: 'Nobody would rent again',
+    },
   },
   {
     dues: { name: 'Aylık aidat' },
     firstRent: { name: 'İlk kira' },
-    deposit: { name: 'Depozito iadesi', did: 'depozitosunun tamamını geri aldı' },
-    repairs: { name: 'Tamiratlar yapıldı', did: 'tamiratların yapıldığını söylüyor' },
-    pressure: { name: 'Tahliye baskısı', did: 'tahliye baskısı gördü' },
-    damp: { name: 'Rutubet', did: 'rutubet sorunu yaşadı' },
-    noise: { name: 'Gürültü', did: 'gürültüden rahatsız oldu' },
-    pests: { name: 'Haşere', did: 'haşere sorunu yaşadı' },
+    deposit: {
+      name: 'Depozito iadesi',
+      did: 'depozitosunu tam aldı',
+      nobody: 'Depozitosunu tam alan yok',
+    },
+    repairs: {
+      name: 'Tamiratlar yapıldı',
+      did: '“tamiratlar yapıldı” diyor',
+      nobody: 'Tamiratlar yapılmamış',
+    },
+    pressure: {
+      name: 'Tahliye baskısı',
+      did: 'tahliye baskısı gördü',
+      nobody: 'Tahliye baskısı gören yok',
+    },
+    damp: { name: 'Rutubet', did: 'rutubet sorunu yaşadı', nobody: 'Rutubet şikâyeti yok' },
+    noise: { name: 'Gürültü', did: 'gürültüden rahatsız oldu', nobody: 'Gürültü şikâyeti yok' },
+    pests: { name: 'Haşere', did: 'haşere sorunu yaşadı', nobody: 'Haşere şikâyeti yok' },
     heating: { name: 'Isınma' },
     withholding: { name: 'Kira ve stopaj' },
-    keyMoney: { name: 'Hava parası', did: 'hava parası ödedi' },
+    keyMoney: { name: 'Hava parası', did: 'hava parası ödedi', nobody: 'Hava parası ödeyen yok' },
     footTraffic: { name: 'Yaya trafiği' },
-    parking: { name: 'Park yeri bulunuyor', did: 'kolayca park yeri buldu' },
-    rentAgain: { name: 'Yine kiralarım', did: 'yine kiralayacağını söylüyor' },
+    parking: {
+      name: 'Park etmek kolay',
+      did: 'kolayca park yeri buldu',
+      nobody: 'Park yeri bulmak zor',
+    },
+    rentAgain: {
+      name: 'Yine kiralarım',
+      did: '“yine kiralarım” diyor',
+      nobody: '“Yine kiralarım” diyen yok',
+    },
   },
 );
 
@@ -63,7 +109,7 @@ export const answers = texts<Record<FactAnswer, string>>(
     no: 'Hayır',
     all: 'Tamamı',
     part: 'Bir kısmı',
-    none: 'Hiç',
+    none: 'Alamadım',
     combi: 'Kombi',
     central: 'Merkezî',
     stove: 'Soba',
@@ -78,17 +124,22 @@ export const answers = texts<Record<FactAnswer, string>>(
 
 export const insights = texts(
   {
-    tenants_one: '{{given, number}} of 1 tenant {{did}}',
-    tenants_other: '{{given, number}} of {{count, number}} tenants {{did}}',
-    share: '{{text}} ({{given, number}} of {{total, number}})',
+    someTenants: '{{given, number}} of {{total, number}} tenants',
+    allTenants_one: '1 tenant',
+    allTenants_other: '{{count, number}} of {{count, number}} tenants',
+    answerCount_one: '1 answer',
+    answerCount_other: '{{count, number}} answers',
+    percent: '{{value}}%',
     inShort: 'In short',
     lastRent: 'Last rent',
     building: 'This building',
-    buildingScore: 'Building score across all units',
+    buildingScore_one: 'Building score, from 1 review',
+    buildingScore_other: 'Building score, from {{count, number}} reviews',
     otherUnits_one: '1 other unit',
     otherUnits_other: '{{count, number}} other units',
     early: 'Early score',
-    starCount: '{{stars}} stars: {{reviews}}',
+    starCount_one: '1 star: {{reviews}}',
+    starCount_other: '{{count}} stars: {{reviews}}',
     sorts: { newest: 'Newest', helpful: 'Most helpful' },
     verifiedOnly: 'Verified only',
     noVerified: 'No verified tenant has reviewed this place yet.',
@@ -104,11 +155,13 @@ export const insights = texts(
       problems: 'Common problems',
       rents: 'Median reported rent',
       ranking: 'Compare neighbourhoods',
+      rankingLead: 'Its neighbourhoods, ranked by their tenants’ overall score.',
       noRanking: 'Nothing to compare yet',
       noRankingBody: 'No place of this type has a review in this county.',
     },
     shortlist: {
       title: 'Shortlist',
+      about: 'Compare the places you saved',
       signIn: 'Sign in to save places and compare them.',
       empty: 'No saved places',
       emptyBody: 'Save a place from its page to compare it and hear of its new reviews.',
@@ -135,17 +188,22 @@ export const insights = texts(
     },
   },
   {
-    tenants_one: '1 kiracıdan {{given, number}} tanesi {{did}}',
-    tenants_other: '{{count, number}} kiracıdan {{given, number}} tanesi {{did}}',
-    share: '{{text}} ({{total, number}} yanıtta {{given, number}})',
+    someTenants: '{{total, number}} kiracıdan {{given, number}}’{{given, ending}}',
+    allTenants_one: '1 kiracı',
+    allTenants_other: '{{count, number}} kiracının hepsi',
+    answerCount_one: '1 yanıt',
+    answerCount_other: '{{count, number}} yanıt',
+    percent: '%{{value}}',
     inShort: 'Kısaca',
     lastRent: 'Son kira',
     building: 'Bu bina',
-    buildingScore: 'Tüm dairelerin bina puanı',
-    otherUnits_one: '1 daire daha',
-    otherUnits_other: '{{count, number}} daire daha',
+    buildingScore_one: '1 yoruma göre bina puanı',
+    buildingScore_other: '{{count, number}} yoruma göre bina puanı',
+    otherUnits_one: '1 yer daha',
+    otherUnits_other: '{{count, number}} yer daha',
     early: 'Henüz az yorum var',
-    starCount: '{{stars}} yıldız: {{reviews}}',
+    starCount_one: '1 yıldız: {{reviews}}',
+    starCount_other: '{{count}} yıldız: {{reviews}}',
     sorts: { newest: 'En yeni', helpful: 'En faydalı' },
     verifiedOnly: 'Doğrulanmış',
     noVerified: 'Bu yer için henüz doğrulanmış kiracı yorumu yok.',
@@ -163,13 +221,15 @@ export const insights = texts(
       places_one: '1 yer',
       places_other: '{{count, number}} yer',
       problems: 'Sık yaşanan sorunlar',
-      rents: 'Bildirilen ortanca kira',
+      rents: 'Yıllara göre bildirilen kira (medyan)',
       ranking: 'Mahalleleri karşılaştır',
+      rankingLead: 'Kiracıların verdiği genel puana göre mahalleler.',
       noRanking: 'Henüz karşılaştırılacak mahalle yok',
       noRankingBody: 'Bu ilçede bu türden bir yere henüz yorum yazılmamış.',
     },
     shortlist: {
       title: 'Listem',
+      about: 'Kaydettiğiniz yerleri karşılaştırın',
       signIn: 'Yerleri kaydedip karşılaştırmak için giriş yapın.',
       empty: 'Listeniz boş',
       emptyBody:
@@ -178,7 +238,7 @@ export const insights = texts(
       compare: 'Karşılaştır',
       hint: 'Karşılaştırmak için iki ya da üç yer seçin.',
       full: 'En fazla üç yeri karşılaştırabilirsiniz.',
-      unknown: 'Belirtilmemiş',
+      unknown: 'Bilgi yok',
     },
     form: {
       facts: 'Kısa bilgiler',

@@ -36,6 +36,8 @@ export const proof = texts(
     title: 'Tenancy proof',
     hint: 'A lease or a bill in your name, as a PDF of up to 10 MB, earns the “Verified tenant” badge. Only moderators see it.',
     advice: 'Cover id numbers and IBANs first. The address and the dates are enough.',
+    afterPublishing:
+      'Send your proof from Profile once the review is published. Moderators cannot see it before then, and a proof that waits 60 days is deleted.',
     attach: 'Attach a PDF',
     attached: 'PDF, {{size}} MB',
     remove: 'Remove the proof',
@@ -53,6 +55,8 @@ export const proof = texts(
     title: 'Kiracılık belgesi',
     hint: 'Kira sözleşmenizi ya da adınıza bir faturayı (PDF, en fazla 10 MB) ekleyerek “Doğrulanmış kiracı” rozeti alabilirsiniz. Belgeyi yalnızca moderatörler görür.',
     advice: 'Önce kimlik numaralarını ve IBAN’ları kapatın. Adres ve tarihler yeterli.',
+    afterPublishing:
+      'Belgenizi yorum yayımlandıktan sonra Profil’den gönderin. Moderatörler o zamana kadar belgeyi göremez; 60 gün bekleyen belge de silinir.',
     attach: 'PDF ekle',
     attached: 'PDF, {{size}} MB',
     remove: 'Belgeyi kaldır',

@@ -26,7 +26,7 @@ export const profile = texts(
       appealed: 'Your appeal is waiting for a moderator. We will tell you the decision.',
       final: 'Your appeal was denied, so the removal is final.',
       superseded:
-        'Two places that you reviewed were merged, and your other review counts. Only you can see this one.',
+        'Two places that you wrote about were merged, and your other review is the one that counts. Readers will not see this one.',
     },
     placeWithdrawn:
       'A moderator withdrew the place, so readers cannot see this review. Reason: {{reason}}',
@@ -60,7 +60,7 @@ export const profile = texts(
       hidden: 'Gizlendi',
       appealed: 'İtiraz edildi',
       removed: 'Kaldırıldı',
-      superseded: 'Sayılmıyor',
+      superseded: 'Yayın dışı',
     },
     myReview: 'Yorumum',
     standsNow: 'Son durum',
@@ -74,7 +74,7 @@ export const profile = texts(
       appealed: 'İtirazınız incelenmeyi bekliyor. Sonucu size bildireceğiz.',
       final: 'İtirazınız reddedildi; kaldırma kararı kesinleşti.',
       superseded:
-        'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bunu yalnızca siz görüyorsunuz.',
+        'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bu yorum okuyanlara gösterilmeyecek.',
     },
     placeWithdrawn: 'Bu yer yayından kaldırıldığı için yorumunuz görünmüyor. Gerekçe: {{reason}}',
     photoTakenDown: 'Bir fotoğraf moderatör tarafından kaldırıldı. Gerekçe: {{reason}}',

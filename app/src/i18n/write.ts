@@ -54,7 +54,7 @@ export const write = texts(
       tenancyEnd: 'Kira bitişi',
       rent: 'Aylık kira',
       currency: 'Para birimi',
-      publishMonth: 'Yayım ayı',
+      publishMonth: 'Yayın zamanı',
     },
     bodyHint: 'En az {{min}} karakter. Yaşadıklarınızı isim vermeden anlatın.',
     stillRenting: 'Hâlâ kiracıyım',

@@ -11,6 +11,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  section: { paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
 }));
 
 export function Card({ title, style, children, ...props }: StackProps & { title?: string }) {
@@ -18,6 +19,16 @@ export function Card({ title, style, children, ...props }: StackProps & { title?
   return (
     <Stack style={[styles.card, style]} {...props}>
       {title !== undefined && <Heading>{title}</Heading>}
+      {children}
+    </Stack>
+  );
+}
+
+/** A named part of a card or table, ruled off from the one above. */
+export function Section({ title, children }: Pick<StackProps, 'children'> & { title: string }) {
+  return (
+    <Stack gap="s" style={useStyles().section}>
+      <Heading variant="label">{title}</Heading>
       {children}
     </Stack>
   );

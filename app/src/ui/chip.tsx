@@ -18,7 +18,7 @@ interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'aria-label'> {
 }
 
 const useStyles = themed((colors) => ({
-  target: { maxWidth: '100%', borderRadius: RADIUS.pill },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   chip: {
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
@@ -61,7 +61,7 @@ export interface ChoiceProps<Value> {
 /** One of a few options, all in view. */
 export function ChipChoice<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={{ rowGap: 0 }}>
+    <Row role="radiogroup" aria-label={label} wrap style={{ rowGap: 0, maxWidth: '100%' }}>
       {options.map((option) => (
         <Chip
           key={option.label}

@@ -10,33 +10,59 @@ import { Touch } from './touch';
 interface Props {
   title: string;
   summary: string;
+  /** Goes before the title, which is then smaller. */
+  badge?: ReactNode;
   /** Opens it whatever the person chose, as when it holds an error. */
   forceOpen?: boolean;
   children: ReactNode;
 }
 
 /** A card that shows its contents when asked. */
-export function Fold({ title, summary, forceOpen = false, children }: Props) {
+export function Fold({ title, summary, badge, forceOpen = false, children }: Props) {
   const [opened, setOpened] = useState(forceOpen);
   if (forceOpen && !opened) setOpened(true);
   return (
     <Card>
-      <Touch
-        label={`${title}. ${summary}`}
-        aria-expanded={opened}
-        onPress={() => setOpened(!opened)}
-      >
-        <Row>
-          <Stack fill gap="none">
-            <Text variant="heading">{title}</Text>
-            <Text variant="detail" color="muted">
-              {summary}
-            </Text>
-          </Stack>
-          <Icon glyph={opened ? ChevronUp : ChevronDown} />
-        </Row>
-      </Touch>
+      <Row gap="m">
+        {badge}
+        <Touch
+          label={`${title}. ${summary}`}
+          aria-expanded={opened}
+          onPress={() => setOpened(!opened)}
+          style={{ flex: 1 }}
+        >
+          <Row>
+            <Stack fill gap="none">
+              <Text variant={badge ? 'cardTitle' : 'heading'}>{title}</Text>
+              <Text variant="detail" color="muted">
+                {summary}
+              </Text>
+            </Stack>
+            <Icon glyph={opened ? ChevronUp : ChevronDown} />
+          </Row>
+        </Touch>
+      </Row>
       {opened && children}
     </Card>
+  );
+}
+
+interface ToggleProps {
+  label: string;
+  open: boolean;
+  onChange: (open: boolean) => void;
+}
+
+/** A line that opens or closes one part of a card. */
+export function FoldToggle({ label, open, onChange }: ToggleProps) {
+  return (
+    <Touch label={label} aria-expanded={open} onPress={() => onChange(!open)}>
+      <Row gap="xs">
+        <Text variant="label" color="accent">
+          {label}
+        </Text>
+        <Icon glyph={open ? ChevronUp : ChevronDown} size={16} color="accent" />
+      </Row>
+    </Touch>
   );
 }

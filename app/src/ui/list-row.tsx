@@ -1,40 +1,42 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Icon, type Glyph } from './icon';
 import { Row, Stack } from './layout';
+import { ScoreBadge, spokenScore } from './score';
 import { Text } from './text';
-import { Touch } from './touch';
+import { Touch, type TouchProps } from './touch';
 
-interface Props {
-  label: string;
-  onPress: () => void;
-}
+type Props = Pick<TouchProps, 'label' | 'onPress'>;
 
 export function OptionRow({ label, selected, onPress }: Props & { selected: boolean }) {
   return (
     <Touch role="radio" aria-checked={selected} label={label} onPress={onPress}>
-      <Row spread>
+      <Row gap="m">
+        <Icon glyph={selected ? CircleCheck : Circle} color={selected ? 'accent' : 'border'} />
         <Text variant={selected ? 'cardTitle' : 'body'} color={selected ? 'accent' : 'text'}>
           {label}
         </Text>
-        {selected && <Icon glyph={Check} color="accent" />}
       </Row>
     </Touch>
   );
 }
 
-export function CheckRow({ label, checked, onPress }: Props & { checked: boolean }) {
+export function CheckRow({
+  checked,
+  ...touch
+}: Props & { checked: boolean; 'aria-label'?: string }) {
   return (
-    <Touch role="checkbox" aria-checked={checked} label={label} onPress={onPress}>
+    <Touch role="checkbox" aria-checked={checked} {...touch}>
       <Row gap="m">
         <Icon
           glyph={checked ? SquareCheck : Square}
           size={24}
           color={checked ? 'accent' : 'border'}
         />
-        <Text variant="detail">{label}</Text>
+        <Text variant="detail">{touch.label}</Text>
       </Row>
     </Touch>
   );
@@ -54,6 +56,29 @@ export function MenuRow({ label, value, icon, onPress }: Props & { value?: strin
             </Text>
           )}
         </Stack>
+        <Icon glyph={ChevronRight} size={18} />
+      </Row>
+    </Touch>
+  );
+}
+
+/** A line that leads to something with a score: a place, or a neighbourhood. */
+export function ScoreRow({
+  label,
+  detail,
+  score,
+  ...touch
+}: Props & { detail: string; score: number | null }) {
+  return (
+    <Touch label={[label, detail, spokenScore(score)].join('. ')} {...touch}>
+      <Row>
+        <Stack fill gap="none">
+          <Text variant="cardTitle">{label}</Text>
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        </Stack>
+        <ScoreBadge score={score} />
         <Icon glyph={ChevronRight} size={18} />
       </Row>
     </Touch>

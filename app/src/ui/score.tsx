@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Stars } from '@rental/domain';
+import { i18n } from '../i18n';
 import { formatScore } from '../i18n/format';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -27,6 +28,11 @@ const useStyles = themed((colors) => ({
   track: { height: SPACE.s, borderRadius: RADIUS.pill, backgroundColor: colors.sunken },
   filled: { backgroundColor: colors.accent },
 }));
+
+export const spokenScore = (score: number | null): string =>
+  score === null
+    ? i18n.t('common.unrated')
+    : i18n.t('common.outOfFive', { score: formatScore(score) });
 
 export function ScoreBadge({
   score,
@@ -62,17 +68,13 @@ export function Bar({ share }: { share: number }) {
 }
 
 export function ScoreBar({ label, score }: { label: string; score: number }) {
-  const { t } = useTranslation();
   return (
-    <Stack
-      gap="xs"
-      accessible
-      role="img"
-      aria-label={`${label}: ${t('common.outOfFive', { score: formatScore(score) })}`}
-    >
+    <Stack gap="xs" accessible role="img" aria-label={`${label}: ${spokenScore(score)}`}>
       <Row spread>
         <Text variant="detail">{label}</Text>
-        <Text variant="label">{formatScore(score)}</Text>
+        <Text variant="label" style={{ flexShrink: 0 }}>
+          {formatScore(score)}
+        </Text>
       </Row>
       <Bar share={score / 5} />
     </Stack>

@@ -49,6 +49,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -21,6 +21,8 @@ export const useColors = (): Colors => (useIsDark() ? DARK : LIGHT);
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
+export const useHasLargeText = (): boolean => useWindowDimensions().fontScale >= 1.5;
+
 /** Builds a style sheet for each theme, and gives the hook that picks the current one. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,

@@ -49,3 +49,9 @@ export function ProofAdvice() {
     </>
   );
 }
+
+/** For a review that waits for its month, whose proof may be deleted before a moderator sees it. */
+export function EarlyProofWarning() {
+  const { t } = useTranslation();
+  return <Notice tone="warning">{t('proof.afterPublishing')}</Notice>;
+}

@@ -7,7 +7,7 @@ import { filters } from '../../data/filters';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { themed } from '../../ui/theme';
+import { themed, useHasLargeText } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
 import { LevelPicker } from '../level-picker';
@@ -34,7 +34,7 @@ export const DistrictBar = observer(function DistrictBar() {
   const styles = useStyles();
   const { district } = filters;
   return (
-    <Row gap="none">
+    <Row gap="none" wrap={useHasLargeText()}>
       {DISTRICT_LEVELS.map((level) => (
         <LevelPicker
           key={level}

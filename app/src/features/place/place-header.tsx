@@ -9,18 +9,17 @@ import {
 } from '@rental/domain';
 import { Map, Pin } from '../../components/map';
 import { SaveButton } from '../../components/save-button';
-import { formatScore } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/notice';
-import { ScoreBadge, ScoreBar } from '../../ui/score';
+import { ScoreBadge, ScoreBar, spokenScore } from '../../ui/score';
 import { PageTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
 import { PlaceMenu } from './place-menu';
 import { ShareButton } from './share-button';
 
-function SmallMap({ place }: { place: PlaceCard }) {
+function SmallMap({ place, waits }: { place: PlaceCard; waits?: boolean }) {
   const { t } = useTranslation();
   const { lat, lon, approximate } = place;
   const camera = useMemo(
@@ -31,6 +30,7 @@ function SmallMap({ place }: { place: PlaceCard }) {
     <Stack gap="xs">
       <Map
         still
+        waits={waits}
         label={t('place.map')}
         camera={camera}
         markers={[{ key: 'place', lat, lon, label: placeTitle(place), view: <Pin /> }]}
@@ -54,7 +54,7 @@ function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
           <Stack
             accessible
             role="img"
-            aria-label={`${t('ratings.overall.name')}: ${t('common.outOfFive', { score: formatScore(overall) })}`}
+            aria-label={`${t('ratings.overall.name')}: ${spokenScore(overall)}`}
             gap="s"
           >
             <Text variant="label" center>
@@ -83,16 +83,18 @@ function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
   );
 }
 
-export function PlaceHeader({ place }: { place: PlaceCard }) {
+export function PlaceHeader({ place, mapWaits }: { place: PlaceCard; mapWaits?: boolean }) {
   const { t } = useTranslation();
   return (
     <>
-      <Stack gap="s">
+      <Stack gap="none">
         <PageTitle title={placeTitle(place)} lead={districtLabel(place)} />
-        <Row wrap>
-          <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
-          {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
-          <Stack fill />
+        <Row wrap spread>
+          <Row wrap style={{ maxWidth: '100%' }}>
+            {' '}
+            <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
+            {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
+          </Row>
           <Row gap="none">
             <SaveButton placeId={place.id} />
             <ShareButton place={place} />
@@ -100,7 +102,7 @@ export function PlaceHeader({ place }: { place: PlaceCard }) {
           </Row>
         </Row>
       </Stack>
-      <SmallMap place={place} />
+      <SmallMap place={place} waits={mapWaits} />
       {place.avgOverall !== null && <Scores place={place} overall={place.avgOverall} />}
     </>
   );

@@ -51,7 +51,7 @@ export const PlaceScreen = observer(function PlaceScreen({
   const shown = detail.data?.reviews.items.filter((review) => !marks?.hidden.includes(review.id));
   const header = place && (
     <>
-      <PlaceHeader place={place} />
+      <PlaceHeader place={place} mapWaits={!detail.isFetched} />
       <PhotoStrip photos={shown?.flatMap(({ photos }) => photos) ?? []} />
       {summary && <PlaceFacts summary={summary} />}
       {summary?.building && <Building building={summary.building} />}

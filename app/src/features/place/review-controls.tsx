@@ -3,12 +3,10 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { REVIEW_SORTS, type ReviewSort } from '@rental/domain';
 import { formatNumber } from '../../i18n/format';
+import { BarChart } from '../../ui/bar-chart';
 import { Chip, ChipChoice } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
-import { Bar } from '../../ui/score';
-import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/tokens';
+import { Row } from '../../ui/layout';
 
 export interface ReviewView {
   sort: ReviewSort;
@@ -19,24 +17,15 @@ export interface ReviewView {
 export function Histogram({ counts }: { counts: number[] }) {
   const { t } = useTranslation();
   const total = counts.reduce((sum, count) => sum + count, 0);
-  const rows = counts.map((count, index) => (
-    <Row
-      key={index}
-      accessible
-      role="img"
-      aria-label={t('insights.starCount', { stars: index + 1, reviews: count })}
-    >
-      <Text variant="caption">{index + 1}</Text>
-      <Icon glyph={Star} size={12} color="star" filled />
-      <Stack fill>
-        <Bar share={count && count / total} />
-      </Stack>
-      <Text variant="caption" color="muted" style={{ minWidth: SPACE.xl }}>
-        {formatNumber(count)}
-      </Text>
-    </Row>
-  ));
-  return <Stack gap="xs">{rows.reverse()}</Stack>;
+  const bars = counts.map((count, index) => ({
+    name: index + 1,
+    value: formatNumber(count),
+    share: count && count / total,
+    spoken: t('insights.starCount', { count: index + 1, reviews: count }),
+  }));
+  return (
+    <BarChart bars={bars.reverse()} unit={<Icon glyph={Star} size={12} color="star" filled />} />
+  );
 }
 
 export function ReviewControls({

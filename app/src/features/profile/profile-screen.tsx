@@ -44,6 +44,7 @@ export const ProfileScreen = observer(function ProfileScreen({ navigation }: Tab
           <MenuRow
             icon={Bookmark}
             label={t('insights.shortlist.title')}
+            value={t('insights.shortlist.about')}
             onPress={() => navigation.navigate('Shortlist')}
           />
         </Card>

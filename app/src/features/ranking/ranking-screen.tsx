@@ -8,10 +8,8 @@ import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
 import { Card } from '../../ui/card';
 import { ChipChoice } from '../../ui/chip';
-import { Row, Stack } from '../../ui/layout';
-import { MenuRow } from '../../ui/list-row';
+import { ScoreRow } from '../../ui/list-row';
 import { Tag } from '../../ui/notice';
-import { ScoreBadge } from '../../ui/score';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 
@@ -27,7 +25,10 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
 
   return (
     <ScrollScreen>
-      <PageTitle title={districtLabel({ city, county })} />
+      <PageTitle
+        title={districtLabel({ city, county })}
+        lead={t('insights.district.rankingLead')}
+      />
       <ChipChoice
         label={t('common.placeType')}
         options={PLACE_TYPES.map((value) => ({ value, label: t(`common.types.${value}`) }))}
@@ -45,17 +46,12 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
           ) : (
             items.map((item, index) => (
               <Card key={item.neighbourhood} gap="s">
-                <Row>
-                  <Stack fill>
-                    <MenuRow
-                      icon={MapPin}
-                      label={`${index + 1}. ${item.neighbourhood}`}
-                      value={t('common.reviewCount', { count: item.reviewCount })}
-                      onPress={() => search(item.neighbourhood)}
-                    />
-                  </Stack>
-                  <ScoreBadge score={item.avgOverall} />
-                </Row>
+                <ScoreRow
+                  label={`${index + 1}. ${item.neighbourhood}`}
+                  detail={t('common.reviewCount', { count: item.reviewCount })}
+                  score={item.avgOverall}
+                  onPress={() => search(item.neighbourhood)}
+                />
                 {item.early && <Tag tone="warning">{t('insights.early')}</Tag>}
                 <PartScores averages={item} />
               </Card>

@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { factName, withShare } from '../../components/facts';
+import { factName, tenantsText } from '../../components/facts';
 import { PartScores } from '../../components/part-scores';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
+import { Section } from '../../ui/card';
+import { Fold } from '../../ui/fold';
 import { Row, Stack } from '../../ui/layout';
-import { Tag } from '../../ui/notice';
 import { ScoreBadge } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
-import { Touch } from '../../ui/touch';
 import { RentChart } from './rent-chart';
 
 const PROBLEMS_SHOWN = 3;
@@ -25,8 +20,6 @@ const PROBLEMS_SHOWN = 3;
 export const DistrictSummary = observer(function DistrictSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Folded at first, so that the first results stay in view.
-  const [open, setOpen] = useState(false);
   const { city = '', county, neighbourhood } = filters.district;
   const { data } = useApi(
     'getDistrictSummary',
@@ -38,48 +31,42 @@ export const DistrictSummary = observer(function DistrictSummary() {
   );
   if (!summary) return null;
   const { type, placeCount, reviewCount, problems } = summary;
-  const title = t(`insights.district.title.${type}`);
-  const counts = `${t('insights.district.places', { count: placeCount })} · ${t('common.reviewCount', { count: reviewCount })}`;
+  const counts = [
+    t('insights.district.places', { count: placeCount }),
+    t('common.reviewCount', { count: reviewCount }),
+    summary.early && t('insights.early'),
+  ];
 
+  // Folded, so that the first results stay in view.
   return (
-    <Card style={{ paddingVertical: SPACE.m, marginBottom: SPACE.m }}>
-      <Touch label={`${title}. ${counts}`} aria-expanded={open} onPress={() => setOpen(!open)}>
-        <Row gap="m">
-          <ScoreBadge score={summary.avgOverall} />
-          <Stack fill gap="none">
-            <Text variant="cardTitle">{title}</Text>
-            <Text variant="detail" color="muted">
-              {counts}
-            </Text>
-          </Stack>
-          <Icon glyph={open ? ChevronUp : ChevronDown} />
-        </Row>
-      </Touch>
-      {summary.early && <Tag tone="warning">{t('insights.early')}</Tag>}
-      {open && (
-        <>
-          <PartScores averages={summary} />
-          {problems.length > 0 && (
-            <Stack gap="none">
-              <Text variant="label">{t('insights.district.problems')}</Text>
-              <Text variant="detail">
-                {problems
-                  .slice(0, PROBLEMS_SHOWN)
-                  .map((problem) => withShare(factName(problem.fact), problem))
-                  .join(' · ')}
-              </Text>
-            </Stack>
-          )}
-          <RentChart rents={summary.rents} />
-          {county !== undefined && (
-            <Button
-              kind="secondary"
-              label={t('insights.district.ranking')}
-              onPress={() => navigation.navigate('Ranking', { city, county, type })}
-            />
-          )}
-        </>
-      )}
-    </Card>
+    <Stack style={{ marginBottom: SPACE.m }}>
+      <Fold
+        badge={<ScoreBadge score={summary.avgOverall} />}
+        title={t(`insights.district.title.${type}`)}
+        summary={counts.filter(Boolean).join(' · ')}
+      >
+        <PartScores averages={summary} />
+        <RentChart rents={summary.rents} />
+        {problems.length > 0 && (
+          <Section title={t('insights.district.problems')}>
+            {problems.slice(0, PROBLEMS_SHOWN).map((problem) => (
+              <Row key={problem.fact} accessible wrap spread>
+                <Text variant="detail">{factName(problem.fact)}</Text>
+                <Text variant="detail" color="muted">
+                  {tenantsText(problem)}
+                </Text>
+              </Row>
+            ))}
+          </Section>
+        )}
+        {county !== undefined && (
+          <Button
+            kind="secondary"
+            label={t('insights.district.ranking')}
+            onPress={() => navigation.navigate('Ranking', { city, county, type })}
+          />
+        )}
+      </Fold>
+    </Stack>
   );
 });

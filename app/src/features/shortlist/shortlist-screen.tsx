@@ -4,18 +4,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED_PLACES, placeTitle } from '@rental/domain';
 import { Loaded } from '../../components/loaded';
-import { PlaceLink } from '../../components/place-card';
+import { PlaceRow } from '../../components/place-card';
 import { SaveButton } from '../../components/save-button';
 import { SignedInScreen } from '../../components/sign-in-prompt';
 import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
+import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
+import { CheckRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
+import { SPACE } from '../../ui/tokens';
 
 function Shortlist() {
   const { t } = useTranslation();
@@ -58,19 +60,20 @@ function Shortlist() {
     </EmptyState>
   );
   const cards = places.map((place) => (
-    <Stack key={place.id} gap="none">
-      <PlaceLink place={place} />
-      <Row spread>
-        <Chip
-          role="checkbox"
-          label={t('insights.shortlist.select')}
-          aria-label={`${t('insights.shortlist.select')}: ${placeTitle(place)}`}
-          selected={chosen.includes(place.id)}
-          onPress={() => toggle(place.id)}
-        />
+    <Card key={place.id} gap="xs" style={{ paddingBottom: SPACE.xs }}>
+      <PlaceRow place={place} withDistrict />
+      <Row>
+        <Stack fill>
+          <CheckRow
+            label={t('insights.shortlist.select')}
+            aria-label={`${t('insights.shortlist.select')}: ${placeTitle(place)}`}
+            checked={chosen.includes(place.id)}
+            onPress={() => toggle(place.id)}
+          />
+        </Stack>
         <SaveButton placeId={place.id} />
       </Row>
-    </Stack>
+    </Card>
   ));
 
   return (

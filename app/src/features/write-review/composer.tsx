@@ -80,8 +80,8 @@ export const Composer = observer(function Composer(props: Props) {
       <BadgeWarning control={control} review={review} />
       <FactsSection control={control} type={place.type} />
       <PhotosSection {...files} />
-      <ProofSection control={control} review={review} {...files} />
       {canWait && <PublishSection control={control} />}
+      <ProofSection control={control} review={review} {...files} />
       <Preview control={control} displayName={user.displayName} />
     </ScrollScreen>
   );

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { canSendProof, MB, type OwnReview } from '@rental/domain';
 import { PickButton } from '../../components/files/pick-button';
-import { ProofAdvice, ProofOutcome } from '../../components/files/proof-texts';
+import { EarlyProofWarning, ProofAdvice, ProofOutcome } from '../../components/files/proof-texts';
 import { attachProof } from '../../data/drafts/attach';
 import type { DraftFile } from '../../data/drafts/draft';
 import { changeDraft, latest } from '../../data/drafts/drafts';
@@ -51,13 +51,17 @@ export const ProofSection = observer(function ProofSection({
 }: SectionProps & FileSectionProps & { review?: OwnReview }) {
   const { t } = useTranslation();
   const { proof } = latest(props.draft);
-  const tenancyStart = useWatch({ control, name: 'tenancyStart' });
+  const [tenancyStart, publishMonth] = useWatch({
+    control,
+    name: ['tenancyStart', 'publishMonth'],
+  });
   // With a new start the old proof no longer counts, and another may go with this edit.
   const standing = clearsBadge(review, tenancyStart) ? undefined : review;
 
   return (
     <Card title={t('common.optional', { label: t('proof.title') })}>
       {standing && <ProofOutcome review={standing} />}
+      {publishMonth ? <EarlyProofWarning /> : null}
       {proof && <AttachedProof proof={proof} {...props} />}
       {!proof && (!standing || canSendProof(standing)) && (
         <>

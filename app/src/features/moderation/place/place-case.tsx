@@ -22,9 +22,9 @@ import { useTexts } from '../use-texts';
 import { Duplicates } from './duplicates';
 import { PlaceReviews } from './place-reviews';
 
-const decisionOn = ({ id }: PlaceCase, action: PlaceDecision): Decision => ({
+const decisionOn = ({ id, version }: PlaceCase, action: PlaceDecision): Decision => ({
   action,
-  send: (words) => call('decidePlace', { id, action, ...words }),
+  send: (words) => call('decidePlace', { id, version, action, ...words }),
 });
 
 const noticeDecisions = (place: PlaceCase) =>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { districtLabel, placeTitle, RATING_NAMES, type ReviewCase } from '@rental/domain';
-import { factsText } from '../../../components/facts';
+import { districtLabel, placeTitle, type ReviewCase } from '@rental/domain';
+import { FactAnswers } from '../../../components/facts';
+import { PartRatings } from '../../../components/part-scores';
 import { PhotoStrip } from '../../../components/photo-strip';
 import { reasonText } from '../../../components/reason-text';
 import { StatusTag } from '../../../components/status-tag';
@@ -13,6 +14,7 @@ import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/list-row';
 import { Notice, Tag } from '../../../ui/notice';
+import { StarRow } from '../../../ui/stars';
 import { Heading, Text } from '../../../ui/text';
 import { useTexts } from '../use-texts';
 
@@ -33,7 +35,6 @@ export function ReviewText({ review }: { review: ReviewCase }) {
     author.suspensionId && t('review.suspended'),
     tenancyPeriod(review),
     rent !== null && currency && formatMoney(rent, currency),
-    factsText(review.facts),
   ];
 
   return (
@@ -62,11 +63,9 @@ export function ReviewText({ review }: { review: ReviewCase }) {
       <Heading>{review.title}</Heading>
       <Text selectable>{review.body}</Text>
       <PhotoStrip photos={review.photos} />
-      <Row wrap gap="xs">
-        {RATING_NAMES.map((name) => (
-          <Tag key={name}>{`${t(`translation:ratings.${name}.name`)} ${review[name]}/5`}</Tag>
-        ))}
-      </Row>
+      <StarRow label={t('translation:ratings.overall.name')} value={review.overall} />
+      <PartRatings review={review} />
+      <FactAnswers facts={review.facts} />
       <Text variant="detail" color="muted">
         {about.filter(Boolean).join(' · ')}
       </Text>
