@@ -5,7 +5,7 @@ import { PHOTO } from '@rental/domain';
 import { PickButton } from '../../components/files/pick-button';
 import { attachPhoto } from '../../data/drafts/attach';
 import { photoKey } from '../../data/drafts/draft';
-import { latest } from '../../data/drafts/drafts';
+import { latestPart } from '../../data/drafts/drafts';
 import { pickPhotos } from '../../platform/pickers';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -18,7 +18,7 @@ export const PhotosSection = observer(function PhotosSection({
   ...props
 }: FileSectionProps) {
   const { t } = useTranslation();
-  const { photos } = latest(props.draft);
+  const photos = latestPart(props.draft, 'photos');
   return (
     <Card title={t('common.optional', { label: t('photos.title') })}>
       <Text variant="detail" color="muted">

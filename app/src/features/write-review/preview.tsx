@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currentMonth, rentYear, yearOf } from '@rental/domain';
+import { currentMonth, rentYear, yearOf, type ReviewContent } from '@rental/domain';
 import { ReviewCard } from '../../components/review-card';
 import { Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
@@ -7,9 +8,19 @@ import type { SectionProps } from './form-control';
 import { useChecked } from './use-checked';
 
 export function Preview({ control, displayName }: SectionProps & { displayName: string }) {
-  const { t } = useTranslation();
   const content = useChecked(control).value;
-  if (!content) return null;
+  return content && <PreviewCard content={content} displayName={displayName} />;
+}
+
+/** Memoised, so that it is drawn after a keystroke and not during it. */
+const PreviewCard = memo(function PreviewCard({
+  content,
+  displayName,
+}: {
+  content: ReviewContent;
+  displayName: string;
+}) {
+  const { t } = useTranslation();
   const now = new Date();
   return (
     <Stack>
@@ -28,4 +39,4 @@ export function Preview({ control, displayName }: SectionProps & { displayName: 
       />
     </Stack>
   );
-}
+});

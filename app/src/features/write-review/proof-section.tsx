@@ -9,7 +9,7 @@ import { PickButton } from '../../components/files/pick-button';
 import { EarlyProofWarning, ProofAdvice, ProofOutcome } from '../../components/files/proof-texts';
 import { attachProof } from '../../data/drafts/attach';
 import type { DraftFile } from '../../data/drafts/draft';
-import { changeDraft, latest } from '../../data/drafts/drafts';
+import { changeDraft, latestPart } from '../../data/drafts/drafts';
 import { clearsBadge } from '../../data/drafts/send-text';
 import { formatNumber } from '../../i18n/format';
 import { pickDocument } from '../../platform/pickers';
@@ -50,7 +50,7 @@ export const ProofSection = observer(function ProofSection({
   ...props
 }: SectionProps & FileSectionProps & { review?: OwnReview }) {
   const { t } = useTranslation();
-  const { proof } = latest(props.draft);
+  const proof = latestPart(props.draft, 'proof');
   const [tenancyStart, publishMonth] = useWatch({
     control,
     name: ['tenancyStart', 'publishMonth'],
