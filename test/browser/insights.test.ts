@@ -99,6 +99,9 @@ test('a current tenant publishes later, and then early', async ({ user, product 
   await user.sees(`Your review will be published in June ${year}.`);
   expect(await reviewCount()).toBe(0);
 
+  await user.sees('No published reviews');
+  await user.tap('My review');
+  await user.sees('Scheduled');
   await user.open('/profile');
   await user.tap('Publish now');
   await user.sees(/^Everyone will be able to read it/);

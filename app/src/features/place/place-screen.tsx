@@ -1,4 +1,3 @@
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
@@ -14,8 +13,8 @@ import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen, ScrollScreen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
 import { Heading } from '../../ui/text';
+import { NoReviews } from './no-reviews';
 import { Building, PlaceFacts } from './place-facts';
 import { PlaceHeader } from './place-header';
 import { PlaceReview } from './place-review';
@@ -74,11 +73,7 @@ export const PlaceScreen = observer(function PlaceScreen({
           view.verified ? (
             <Notice>{t('insights.noVerified')}</Notice>
           ) : (
-            <EmptyState
-              icon={MessageSquareText}
-              title={t('place.noReviews')}
-              body={t('place.noReviewsBody')}
-            />
+            <NoReviews placeId={id} wroteOne={Boolean(marks?.ownReviewId)} />
           )
         }
         renderItem={(review) => <PlaceReview review={review} />}
