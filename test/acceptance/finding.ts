@@ -127,6 +127,8 @@ export function findingChecks(test, expect) {
     await user.sees(/^We only know the area/);
     await user.tap('Confirm as approximate');
     await user.sees('Your ratings');
+    await user.open('/');
+    await user.sees('New');
     const { items } = await product.visitor.call('searchPlaces');
     expect(items).toMatchObject([{ ...CAFERAGA, approximate: true }]);
   });

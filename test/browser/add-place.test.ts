@@ -1,5 +1,5 @@
 import { reachPin } from '../acceptance/finding';
-import { pickDistrict } from '../acceptance/steps';
+import { fillReview, pickMonth } from '../acceptance/steps';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('a pin far from the county gets a warning', async ({ user, product, page }) => {
@@ -34,15 +34,40 @@ test('a street that others pinned is suggested, and completes the address', asyn
   await user.seesLabel('Neighbourhood: Caferağa');
 });
 
-test('a place can stay unlisted until its review is published', async ({ user, product }) => {
-  await user.open('/add', { as: await product.member() });
-  await user.type('Address', 'Bilinmeyen Sk. 4');
-  await pickDistrict(user);
-  await user.tap(/keep this place unlisted/);
-  await user.tap('Continue to the map');
-  await user.tap('Confirm as approximate');
+const listed = async (product) => (await product.visitor.call('searchPlaces')).items;
+
+async function reachForm(user, product) {
+  await reachPin(user, product);
+  await user.tap(/^Confirm/);
   await user.sees('Your ratings');
-  expect((await product.visitor.call('searchPlaces')).items).toEqual([]);
+}
+
+test('a new place is listed only once its form is left unwritten', async ({ user, product }) => {
+  await reachForm(user, product);
+  expect(await listed(product)).toEqual([]);
+  await user.tap('Back');
+  await user.tap('Search');
+  await user.sees('New');
+  expect(await listed(product)).toHaveLength(1);
+});
+
+test('a new place stays unlisted for a draft, and for a review that waits', async ({
+  user,
+  product,
+}) => {
+  await reachForm(user, product);
+  await fillReview(user);
+  await user.tap('Back');
+  await user.tap('Profile');
+  await user.tap('Edit draft');
+  await pickMonth(user, 'Publish', new Date().getFullYear() + 1, 'June');
+  expect(await listed(product)).toEqual([]);
+
+  await user.tap('Submit');
+  await user.sees('No published reviews');
+  await user.tap('Back');
+  await user.sees('Scheduled');
+  expect(await listed(product)).toEqual([]);
 });
 
 test('a retry after a lost reply leaves one place, at the last pin', async ({
@@ -71,10 +96,10 @@ test('a retry after a lost reply leaves one place, at the last pin', async ({
   await user.dragPin();
   await confirm();
   await user.sees('Your ratings');
+  await user.tap('Back');
 
-  const { items } = await product.visitor.call('searchPlaces');
   expect(sent[2].lat).not.toBe(sent[0].lat);
-  expect(items).toMatchObject([
-    { lat: sent[2].lat, lon: sent[2].lon, unit: '5', approximate: false },
-  ]);
+  await expect
+    .poll(() => listed(product))
+    .toMatchObject([{ lat: sent[2].lat, lon: sent[2].lon, unit: '5', approximate: false }]);
 });

@@ -184,7 +184,6 @@ export const insights = texts(
       scheduled: 'Your review will be published in {{month}}.',
       publishNow: 'Publish now',
       publishNowBody: 'Everyone will be able to read it. An owner may still guess who wrote it.',
-      conceal: 'I may publish later: keep this place unlisted until then',
     },
   },
   {
@@ -254,7 +253,6 @@ export const insights = texts(
       publishNow: 'Şimdi yayımla',
       publishNowBody:
         'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',
-      conceal: 'Yorumumu sonra yayımlayabilirim; o zamana kadar bu yer listelenmesin',
     },
   },
 );

@@ -1,4 +1,5 @@
 // One chunk of the web app, which loads after the first screen.
+export { listAddedPlaces } from '../data/added-places';
 export { AddPlaceScreen } from '../features/add-place/add-place-screen';
 export { InfoScreen } from '../features/info/info-screen';
 export { MapScreen } from '../features/map/map-screen';

@@ -13,7 +13,7 @@ import type { Glyph } from '../ui/icon';
 import type * as Later from './later-screens';
 import type * as ForModerators from './moderator-screens';
 
-const later = <Name extends keyof typeof Later>(name: Name) =>
+const later = <Name extends Extract<keyof typeof Later, `${string}Screen`>>(name: Name) =>
   lazy(async () => ({ default: (await import('./later-screens'))[name] }));
 
 const forModerators = <Name extends keyof typeof ForModerators>(name: Name) =>

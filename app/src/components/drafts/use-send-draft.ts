@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
+import { forgetAddedPlaces } from '../../data/added-places';
 import type { Draft } from '../../data/drafts/draft';
 import { draftKey, isOnlyInMemory, latest } from '../../data/drafts/drafts';
 import { beingSent, sendDraft } from '../../data/drafts/send-draft';
@@ -26,6 +27,8 @@ export function useSendDraft(draft: Draft, onSent?: (review: OwnReview) => void)
     try {
       const sent = await sendDraft(draft, ask, { fileStore, only });
       if (!sent) return;
+      // Or deleting a scheduled review would list its place.
+      await forgetAddedPlaces(draft.accountId, draft.place.id);
       if (!sent.complete) return toast(t('drafts.filesLeft'));
       toast(closingWords(sent.review));
       onSent?.(sent.review);

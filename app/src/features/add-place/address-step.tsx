@@ -18,7 +18,6 @@ import { Card } from '../../ui/card';
 import { ChipChoice } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { Cell, Row, Stack } from '../../ui/layout';
-import { CheckRow } from '../../ui/list-row';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { addressSchema, type Address } from './address';
@@ -48,9 +47,9 @@ export function AddressStep({
     },
     resolver: schemaResolver(addressSchema),
   });
-  const [type, addressText, concealed, city, county, neighbourhood] = useWatch({
+  const [type, addressText, city, county, neighbourhood] = useWatch({
     control,
-    name: ['type', 'addressText', 'concealed', ...DISTRICT_LEVELS],
+    name: ['type', 'addressText', ...DISTRICT_LEVELS],
   });
   const suggestions = useSuggestions(addressText, { open: !initial.neighbourhood });
 
@@ -123,11 +122,6 @@ export function AddressStep({
             {t('addPlace.unitHint')}
           </Text>
         </Stack>
-        <CheckRow
-          label={t('insights.form.conceal')}
-          checked={concealed === true}
-          onPress={() => setValue('concealed', !concealed)}
-        />
       </Card>
     </ScrollScreen>
   );

@@ -6,6 +6,7 @@ export const addressSchema = api.createPlace.input.omit([
   'lat',
   'lon',
   'approximate',
+  'concealed',
 ]);
 
 /** A place before it has a pin. */

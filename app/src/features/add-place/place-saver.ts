@@ -1,4 +1,5 @@
 import type { Point } from '@rental/domain';
+import { addPlace } from '../../data/added-places';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import { randomId } from '../../platform/random-id';
@@ -24,7 +25,7 @@ export function placeSaver() {
     },
     async save(place: PinnedAddress) {
       tried.add(traitsOf(place));
-      const saved = await call('createPlace', { ...place, idempotencyKey });
+      const saved = await addPlace({ ...place, idempotencyKey });
       void refetch();
       return saved;
     },
