@@ -42,7 +42,8 @@ create table places (
 
 create unique index places_by_creator on places (created_by, idempotency_key) where created_by is not null;
 create index places_by_merge_target on places (merged_into) where merged_into is not null;
-create index places_by_position on places using gist (point(lon, lat)) where listed;
+create index places_by_position on places using gist (point(lon, lat))
+  include (lat, lon, avg_overall, id, review_count, type) where listed;
 
 -- One index per district level and sort. The filters trail the key, so a page reads only its own rows.
 create index places_newest on places (newest_rank, id, type, avg_overall) where listed;

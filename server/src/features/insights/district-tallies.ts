@@ -15,6 +15,9 @@ import type { DistrictChange } from './tables';
 
 const BATCH = 5000;
 
+/** Few enough that their tallies are garbage before they reach the long-lived heap. */
+const ROWS_AT_ONCE = 100;
+
 /** The part that holds scores and facts. Every other part holds the rents of a currency and year. */
 export const SCORES = '';
 
@@ -58,6 +61,19 @@ export const toRow = ({ tally, ...key }: Key & { tally: Tally }) => ({
 const asRows = (rows: object[]) =>
   sql`json_populate_recordset(null::district_tallies, ${JSON.stringify(rows)}::text::json)`;
 
+async function applyDeltas(trx: Db, deltas: Deltas) {
+  const keys = [...deltas.values()].map(({ tally, ...key }) => key);
+  const stored = await sql<Key & { tally: string }>`
+    select district_tallies.* from ${asRows(keys)} as touched
+    join district_tallies using (district, type, part)`.execute(trx);
+  for (const row of stored.rows) addTally(deltas.get(idOf(row))?.tally ?? {}, readTally(row));
+
+  await sql`
+    insert into district_tallies select * from ${asRows([...deltas.values()].map(toRow))}
+    on conflict (district, type, part) do update
+    set (tally, total, median) = (excluded.tally, excluded.total, excluded.median)`.execute(trx);
+}
+
 async function foldBatch(trx: Db): Promise<number> {
   await lockName(trx, 'district-tallies');
   const changes = await trx
@@ -71,16 +87,8 @@ async function foldBatch(trx: Db): Promise<number> {
 
   const deltas: Deltas = new Map();
   for (const change of changes) addChange(deltas, change);
-  const keys = [...deltas.values()].map(({ tally, ...key }) => key);
-  const stored = await sql<Key & { tally: string }>`
-    select district_tallies.* from ${asRows(keys)} as touched
-    join district_tallies using (district, type, part)`.execute(trx);
-  for (const row of stored.rows) addTally(deltas.get(idOf(row))?.tally ?? {}, readTally(row));
-
-  await sql`
-    insert into district_tallies select * from ${asRows([...deltas.values()].map(toRow))}
-    on conflict (district, type, part) do update
-    set (tally, total, median) = (excluded.tally, excluded.total, excluded.median)`.execute(trx);
+  const touched = [...deltas];
+  while (touched.length > 0) await applyDeltas(trx, new Map(touched.splice(0, ROWS_AT_ONCE)));
   return changes.length;
 }
 
