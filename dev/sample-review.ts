@@ -18,7 +18,7 @@ const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mix
 function sampleFacts(random: Random, type: PlaceType, overall: number, rent: number): Facts {
   const answered = factsFor(type).filter(() => random.chance(0.6));
   return Object.fromEntries(
-    answered.map((name) => {
+    answered.map((name): [string, unknown] => {
       const { answers, headline, problem = false, likeRent } = factOf(name);
       if (!answers)
         return [

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { medianOf } from '@rental/domain';
-import { aReview, CAFERAGA } from '../../test/support/samples';
+import { aReview } from '../../test/support/samples';
 import { withLinkPreview } from '../src/features/places/link-preview';
 import { aPdf, upload } from './support/files';
 import { invalid, testServer } from './support/test-server';
