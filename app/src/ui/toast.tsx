@@ -7,7 +7,7 @@ import { SECOND } from '@rental/domain';
 import { announce } from '../platform/accessibility';
 import { Text } from './text';
 import { themed } from './theme';
-import { RADIUS, SPACE } from './tokens';
+import { RADIUS, SPACE, TOUCH_SIZE } from './tokens';
 
 const SHOWN_FOR = 5 * SECOND;
 
@@ -55,9 +55,13 @@ export const ToastHost = observer(function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  // At the top, where neither the keyboard nor a fixed button is.
+  // Below the header, where neither the keyboard nor a fixed button is.
   return (
-    <View role="status" aria-live="polite" style={[styles.area, { top: top + SPACE.s }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.area, { top: top + TOUCH_SIZE + SPACE.l }]}
+    >
       {shown && (
         <View style={styles.toast}>
           <Text color="canvas">{shown.message}</Text>
