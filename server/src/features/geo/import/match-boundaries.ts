@@ -29,9 +29,12 @@ async function countiesAround(trx: Db, boundaries: Boundary[]) {
   const points = JSON.stringify(
     boundaries.map(({ lat, lon }, id) => ({ id, spot: `${lon},${lat}` })),
   );
+  // "offset 0" keeps Postgres from unpacking every county's outline for every point.
   const { rows } = await sql<{ id: number; boundary: number }>`
     select id, boundary from json_to_recordset(${points}::text::json) as asked (id int, spot point)
-    join staged_polygons on level = 'county' and extent && box(spot)
+    cross join lateral (
+      select * from staged_polygons where level = 'county' and extent && box(spot) offset 0
+    ) as nearby
     where spot <@ outline and not spot <@ any(holes)`.execute(trx);
   return new Map(rows.map(({ id, boundary }) => [id, boundary]));
 }
