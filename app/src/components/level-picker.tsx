@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DISTRICT_LEVELS, districtFilter, type District, type DistrictLevel } from '@rental/domain';
 import { useDistrictNames } from '../data/districts';
@@ -35,12 +35,40 @@ interface ListProps {
   onChoose: (name: string | undefined) => void;
 }
 
+type MatchesProps = Omit<ListProps, 'names' | 'parent'> & {
+  typed: string;
+  filter: (typed: string) => string[];
+};
+
+/** Memoised, so that a key press draws only the field at once, and the rows after it. */
+const Matches = memo(function Matches({ typed, filter, chosen, optional, onChoose }: MatchesProps) {
+  return (
+    <LongList
+      data={filter(typed)}
+      keyExtractor={(name) => name}
+      renderItem={({ item }) => (
+        <OptionRow label={item} selected={item === chosen} onPress={() => onChoose(item)} />
+      )}
+      ListHeaderComponent={
+        optional && !typed ? (
+          <OptionRow
+            label={t('common.all')}
+            selected={!chosen}
+            onPress={() => onChoose(undefined)}
+          />
+        ) : null
+      }
+      ListEmptyComponent={<Text color="muted">{t('common.noNames')}</Text>}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+});
+
 function NameList({ names, parent: { city, county }, chosen, optional, onChoose }: ListProps) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const filter = useMemo(() => districtFilter(names, { city, county }), [names, city, county]);
-  const wanted = useDeferredValue(typed);
-  const matches = useMemo(() => filter(wanted), [filter, wanted]);
+  const settled = useDeferredValue(typed);
 
   function chooseBest() {
     const [best] = typed ? filter(typed) : [];
@@ -57,24 +85,7 @@ function NameList({ names, parent: { city, county }, chosen, optional, onChoose 
         autoCorrect={false}
         autoCapitalize="none"
       />
-      <LongList
-        data={matches}
-        keyExtractor={(name) => name}
-        renderItem={({ item }) => (
-          <OptionRow label={item} selected={item === chosen} onPress={() => onChoose(item)} />
-        )}
-        ListHeaderComponent={
-          optional && !typed ? (
-            <OptionRow
-              label={t('common.all')}
-              selected={!chosen}
-              onPress={() => onChoose(undefined)}
-            />
-          ) : null
-        }
-        ListEmptyComponent={<Text color="muted">{t('common.noNames')}</Text>}
-        keyboardShouldPersistTaps="handled"
-      />
+      <Matches typed={settled} {...{ filter, chosen, optional, onChoose }} />
     </Stack>
   );
 }
