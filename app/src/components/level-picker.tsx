@@ -42,6 +42,7 @@ type MatchesProps = Omit<ListProps, 'names' | 'parent'> & {
 
 /** Memoised, so that a key press draws only the field at once, and the rows after it. */
 const Matches = memo(function Matches({ typed, filter, chosen, optional, onChoose }: MatchesProps) {
+  const { t } = useTranslation();
   return (
     <LongList
       data={filter(typed)}
