@@ -19,7 +19,7 @@ export interface Criteria extends Partial<District>, PlaceFilters {
   sort: PlaceSort;
 }
 
-const RANKS = { newest: 'newestRank', highest: 'highestRank', most_reviewed: 'reviewCount' };
+export const RANKS = { newest: 'newestRank', highest: 'highestRank', most_reviewed: 'reviewCount' };
 
 export const forEachSort = <Query>(build: (rank: RawBuilder<number>) => Query) =>
   Object.fromEntries(PLACE_SORTS.map((sort) => [sort, build(sql.ref(RANKS[sort]))])) as Record<
