@@ -30,13 +30,13 @@ const INVARIANTS = {
   'a removal has a reason, and only a removal is final': `select id from reviews
     where (status in ('removed', 'appealed') and removal_reason is null) or (final and status <> 'removed')`,
   'Reports holds exactly the hidden and the reported reviews': `select id from reviews
-    where ${queued('reports')} <> (status = 'hidden' or status = 'published' and ${ofReview('reports', `status = 'open'`)} > 0)`,
+    where ${queued('reports')} <> (status = 'hidden' or counted and ${ofReview('reports', `status = 'open'`)} > 0)`,
   'Reports holds exactly the places with an open notice': `select id from places
     where ${queued('reports', 'places')} <> exists (select from reports where place_id = places.id and status = 'open')`,
   'Appeals holds exactly the appealed reviews': `select id from reviews
     where ${queued('appeals')} <> (status = 'appealed')`,
-  'Proofs holds exactly the waiting proofs, less those of pending reviews': `select id from reviews
-    where ${queued('proofs')} <> (status <> 'pending' and ${ofReview('proof_documents', `status = 'submitted'`)} > 0)`,
+  'Proofs holds exactly the waiting proofs, less those of pending and superseded reviews': `select id from reviews
+    where ${queued('proofs')} <> (status <> 'pending' and not superseded and ${ofReview('proof_documents', `status = 'submitted'`)} > 0)`,
   'nothing deleted is in a queue': `select id from queue_items item
     where not exists (select from reviews where id = item.id) and not exists (select from places where id = item.id)`,
   "a queue's count is the number of its items": `select queue as id

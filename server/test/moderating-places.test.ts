@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview } from '../../test/support/samples';
-import { attach, moderatedServer, NOTICE } from './support/moderating';
+import { APPEAL, attach, moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';
 
 const server = await moderatedServer();
@@ -119,6 +119,75 @@ describe('a merge', () => {
     expect(await merge(from, await addPlace())).toMatchObject(refused(409, 'cannot_merge'));
   });
 
+  async function reviewedTwice() {
+    const [from, into] = [await addPlace(), await addPlace()];
+    const older = await addReview(from.id);
+    const newer = await older.author.call('createReview', aReview(into.id));
+    return { from, into, older, newer };
+  }
+
+  test('leaves the review that it sets aside to its author alone', async () => {
+    const { from, into, older, newer } = await reviewedTwice();
+    const { id, author } = older;
+    const { id: photoId } = (await attach(author, 'Photo', older)).body;
+    await attach(author, 'Proof', older);
+    const [photo] = (await server.placeOf(older)).reviews.items[0].photos;
+    const suspension = await moderator.call('suspendAccount', { reviewId: id, reason: 'spam' });
+    const { version } = await server.caseOf(older);
+    await merge(from, into);
+
+    const input = { id, reviewId: id, photoId, version, action: 'uphold', reason: 'spam' };
+    for (const name of [
+      'getReviewCase',
+      'getProof',
+      'decideReview',
+      'takeDownPhoto',
+      'suspendAccount',
+    ])
+      expect(await moderator.send(name, input), name).toMatchObject(refused(404, 'not_found'));
+    expect((await moderator.call('listReviewsToModerate', { id: into.id })).items).toMatchObject([
+      { id: newer.id },
+    ]);
+    expect((await moderator.call('listSuspensions')).items).toMatchObject([{ reviewId: null }]);
+    expect((await fetch(photo.url)).status).toBe(404);
+
+    await moderator.call('reinstateAccount', { id: suspension.id });
+    await author.call('editReview', { id, title: 'Call 0532 000 00 00' });
+    for (const queue of ['listReportQueue', 'listProofQueue'])
+      expect(await server.queued(queue)).not.toContain(id);
+    expect(await ownView(older)).toMatchObject({ photos: [{}], proof: { status: 'submitted' } });
+  });
+
+  test.each([
+    ['reported', ({ older }) => server.report(older), 'dismiss', 1],
+    ['hidden', ({ older }) => decide(older, 'hide'), 'uphold', 0],
+    [
+      'appealed',
+      async ({ older, newer }) => {
+        for (const review of [older, newer]) await decide(review, 'uphold');
+        await older.author.call('appealReview', { id: older.id, text: APPEAL });
+      },
+      'deny',
+      0,
+    ],
+  ])(
+    'waits for the decision on a review that is %s and would be set aside',
+    async (_, dispute, action, reviewCount) => {
+      const both = await reviewedTwice();
+      const { from, into, older } = both;
+      await dispute(both);
+      expect((await preview(from, into)).decideFirst).toEqual([
+        { id: older.id, title: older.title },
+      ]);
+      expect(await merge(from, into)).toMatchObject({
+        status: 409,
+        body: { code: 'cannot_merge', reviewId: older.id },
+      });
+      await decide(older, action);
+      expect((await merge(from, into)).body).toMatchObject({ id: into.id, reviewCount });
+    },
+  );
+
   test('undoes neither a removal nor the bar on posting again', async () => {
     const [from, into] = [await addPlace(), await addPlace()];
     const [removed, deleted] = [await addReview(from.id), await addReview(from.id)];
@@ -162,7 +231,11 @@ describe('a merge', () => {
     const newer = await server.addPendingReview(twin.id, published.author);
     for (const from of [building, twin])
       expect((await merge(from, flat)).body).toMatchObject({ reviewCount: 1 });
-    for (const review of [withoutUnit, newer])
+    for (const review of [withoutUnit, newer]) {
+      expect(await review.author.send('publishReview', { id: review.id })).toMatchObject(
+        refused(409, 'wrong_status'),
+      );
       expect(await ownView(review)).toMatchObject({ status: 'pending', superseded: true });
+    }
   });
 });

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { publishMonths } from '@rental/domain';
 import { samplePdf } from '../../dev/sample-pdf';
 import { moderatingChecks } from '../acceptance/moderating';
 import {
@@ -182,7 +183,8 @@ test('a suggested duplicate is merged after a preview, and redirects', async ({
   const twin = await product.addPlace({ addressText: 'Örnek Sokağı 12' });
   const place = await product.addPlace();
   await product.addPlace({ unit: '7' });
-  const { author } = await product.addReview(twin.id, { overall: 1 });
+  const { id, author } = await product.addReview(twin.id, { overall: 1, title: 'The older one' });
+  await (await product.member()).call('reportReview', { id, reason: 'false' });
   await author.call('createReview', aReview(place.id, { overall: 5 }));
   await product.addReview(twin.id, { overall: 2 });
 
@@ -196,6 +198,12 @@ test('a suggested duplicate is merged after a preview, and redirects', async ({
   await expectAccessible(page);
 
   await user.tap(/^Örnek Sokağı 12: Likely the same/);
+  await user.sees(/Decide on it first\.$/);
+  await user.tap('The older one');
+  await user.tap('Dismiss');
+  await user.seesNo('Dismiss');
+  await user.tap('Back');
+  await user.tap(/^Örnek Sokağı 12: Likely the same/);
   await user.sees('Afterwards: 2 reviews · 3.5 out of 5');
   await user.sees(/reviewed both: 1$/);
   await expectAccessible(page);
@@ -206,7 +214,22 @@ test('a suggested duplicate is merged after a preview, and redirects', async ({
   await user.seesLabel('Overall: 3.5 out of 5');
   await expect(page).toHaveURL(new RegExp(place.id));
   await user.open('/profile');
-  await user.sees('Not counted');
+  await user.sees(/your other review was kept/);
+  await user.sees(BODY);
+});
+
+test('a scheduled review that a merge set aside says why', async ({ user, product, page }) => {
+  const { placeId, author } = await reportedReview(
+    product,
+    { publishMonth: publishMonths(new Date()).to },
+    0,
+  );
+  const flat = await product.addPlace({ unit: '3' });
+  await (await moderatorOf(product)).call('mergePlace', { id: placeId, into: flat.id });
+  await user.open('/profile', { as: author });
+  await user.sees(/shows a unit, which you had left out/);
+  await user.seesNo('Publish now');
+  await expectAccessible(page);
 });
 
 test('a moderator corrects a place, withdraws it and brings it back', async ({

@@ -25,8 +25,11 @@ export const profile = texts(
       removed: 'A moderator removed it. You can appeal, and correct it first if you wish.',
       appealed: 'Your appeal is waiting for a moderator. We will tell you the decision.',
       final: 'Your appeal was denied, so the removal is final.',
-      superseded:
-        'Two places that you wrote about were merged, and your other review is the one that counts. Readers will not see this one.',
+    },
+    setAside: {
+      twoReviews:
+        'Two places that you reviewed were merged, and your other review was kept as the one that counts. Only you can see this one.',
+      unit: 'The place was merged into one that shows a unit, which you had left out. So this review will not be published, and only you can see it. You can write a new one.',
     },
     placeWithdrawn:
       'A moderator withdrew the place, so readers cannot see this review. Reason: {{reason}}',
@@ -73,8 +76,11 @@ export const profile = texts(
       removed: 'Bir moderatör kaldırdı. İtiraz edebilir, isterseniz önce yorumu düzeltebilirsiniz.',
       appealed: 'İtirazınız incelenmeyi bekliyor. Sonucu size bildireceğiz.',
       final: 'İtirazınız reddedildi; kaldırma kararı kesinleşti.',
-      superseded:
-        'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bu yorum okuyanlara gösterilmeyecek.',
+    },
+    setAside: {
+      twoReviews:
+        'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bu yorumu yalnızca siz görebilirsiniz.',
+      unit: 'Bu yer, daire bilgisi olan bir kayıtla birleştirildi. Siz daire belirtmediğiniz için yorumunuz yayımlanmayacak; onu yalnızca siz görebilirsiniz. İsterseniz yeni bir yorum yazabilirsiniz.',
     },
     placeWithdrawn: 'Bu yer yayından kaldırıldığı için yorumunuz görünmüyor. Gerekçe: {{reason}}',
     photoTakenDown: 'Bir fotoğraf moderatör tarafından kaldırıldı. Gerekçe: {{reason}}',

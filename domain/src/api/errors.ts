@@ -76,7 +76,7 @@ export interface ProblemDetails {
   errors?: FieldError[];
   /** Seconds until a limit lifts. */
   retryAfter?: number;
-  /** With `already_reviewed`: the review to edit instead. */
+  /** With `already_reviewed`: the review to edit instead. With `cannot_merge`: one to decide first. */
   reviewId?: string;
 }
 

@@ -78,7 +78,6 @@ export const moderatorReview = reviewBase.shape({
   status: reply.oneOf(REVIEW_STATUSES),
   removalReason: reply.text.nullable(),
   final: reply.flag,
-  superseded: reply.flag,
   proof: proofState.nullable(),
   revision: reply.count,
   version: reply.count,
@@ -119,6 +118,8 @@ export const mergePreview = reply.object({
   distanceMetres: reply.count,
   /** Why the merge would be refused. */
   refusal: reply.oneOf(['cannot_merge', 'merge_reveals_unit']).nullable(),
+  /** Reviews in Reports or Appeals that the merge would set aside. It waits for them. */
+  decideFirst: reply.list(reply.object({ id: reply.id, title: reply.text })),
   movedReviews: reply.count,
   /** Reviews that stop counting, because their author reviewed both places. */
   supersededReviews: reply.count,
@@ -131,7 +132,7 @@ export type MergePreview = InferType<typeof mergePreview>;
 export const suspension = reply.object({
   id: reply.id,
   displayName: reply.text,
-  /** The review that led to it, unless that has been deleted. */
+  /** The review that led to it, if I can still open it. */
   reviewId: reply.id.nullable(),
   reason: reply.text,
   createdAt: reply.timestamp,

@@ -45,7 +45,7 @@ export const ownReview = reviewBase.shape({
   removalReason: reply.text.nullable(),
   /** An appeal was denied, so the removal stands for good. */
   final: reply.flag,
-  /** After a merge another review by this author counts for the place. */
+  /** A merge set it aside: only its author sees it, and it counts nowhere. */
   superseded: reply.flag,
   proof: proofState.nullable(),
   place: placeAddress,

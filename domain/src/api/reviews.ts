@@ -50,7 +50,7 @@ export const reviewEndpoints = {
     access: 'writer',
     input: fields({ id: uuid, ...changesTo(reviewContentFields), publishMonth }),
     output: ownReview,
-    errors: ['not_found'],
+    errors: ['not_found', 'wrong_status'],
   },
   publishReview: {
     method: 'POST',

@@ -19,14 +19,15 @@ export interface ReviewState {
   status: ReviewStatus;
   /** An appeal was denied, and nothing changes the status again. */
   final: boolean;
+  /** A merge set it aside, and no status would show it again. */
+  superseded?: boolean;
 }
 
 /** Null where the action is not possible. */
 export function statusAfter(review: ReviewState, action: StatusAction): ReviewStatus | null {
+  if (review.final || review.superseded) return null;
   const { from, to } = TRANSITIONS[action];
-  return !review.final && from.some((status) => status === review.status) ? to : null;
+  return from.some((status) => status === review.status) ? to : null;
 }
 
-/** A superseded review would not be shown even if its appeal were granted. */
-export const canAppeal = (review: ReviewState & { superseded: boolean }): boolean =>
-  !review.superseded && statusAfter(review, 'appeal') !== null;
+export const canAppeal = (review: ReviewState): boolean => statusAfter(review, 'appeal') !== null;

@@ -26,6 +26,7 @@ import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toast';
 import { PublishEarly } from './publish-early';
 import { ReviewStanding } from './review-standing';
+import { SetAside } from './set-aside';
 
 export function OwnReviewCard({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
@@ -65,9 +66,15 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         value={districtLabel(place)}
         onPress={() => navigation.navigate('Place', { id: place.id })}
       />
-      <ReviewStanding review={review} />
-      {review.status === 'pending' && <PublishEarly review={review} />}
-      <ProofStatus review={review} />
+      {review.superseded ? (
+        <SetAside review={review} />
+      ) : (
+        <>
+          <ReviewStanding review={review} />
+          {review.status === 'pending' && <PublishEarly review={review} />}
+          <ProofStatus review={review} />
+        </>
+      )}
       <Row wrap>
         {canAppeal(review) && (
           <Button

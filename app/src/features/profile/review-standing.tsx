@@ -5,8 +5,7 @@ import { useApi } from '../../data/queries';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 
-function situationOf({ status, final, superseded }: OwnReview) {
-  if (superseded) return 'superseded';
+function situationOf({ status, final }: OwnReview) {
   if (final) return 'final';
   return status === 'published' || status === 'pending' ? null : status;
 }

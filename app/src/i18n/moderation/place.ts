@@ -18,6 +18,8 @@ export const place = texts(
     swap: 'Swap',
     moved: 'Reviews that move: {{reviews, number}}',
     superseded: 'Reviews that stop counting, as their author reviewed both: {{reviews, number}}',
+    decideFirst:
+      'The merge would set aside a review that waits for a decision. Decide on it first.',
     result: 'Afterwards: {{result}}',
     merge: 'Merge places',
     pinHelp: 'Drag the pin, or tap where it belongs.',
@@ -39,6 +41,8 @@ export const place = texts(
     swap: 'Yer değiştir',
     moved: 'Taşınacak yorum: {{reviews, number}}',
     superseded: 'Yazarı iki yeri de yorumladığı için sayılmayacak yorum: {{reviews, number}}',
+    decideFirst:
+      'Birleştirirseniz karar bekleyen bir yorum yayın dışı kalır. Önce o yorumu karara bağlayın.',
     result: 'Sonuç: {{result}}',
     merge: 'Yerleri birleştir',
     pinHelp: 'İşareti sürükleyin ya da doğru noktaya dokunun.',

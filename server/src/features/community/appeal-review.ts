@@ -1,4 +1,3 @@
-import { canAppeal, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { changeStatus } from '../reviews/change-status';
 import { lockOwnReview } from '../reviews/lock-review';
@@ -9,7 +8,6 @@ export const APPEAL_COLUMNS = ['id', 'reviewId', 'text', 'status', 'createdAt'] 
 export const appealReview: Handler<'appealReview'> = ({ db, now }, { id, text }, { user }) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOwnReview(trx, id, user.id);
-    if (!canAppeal(review)) throw new Refusal('wrong_status');
     const createdAt = now();
     await changeStatus(trx, review, { action: 'appeal', actorId: user.id, createdAt });
     return trx

@@ -1,10 +1,10 @@
-import { isProofDecision, notFound, Refusal, reviewDecisionsFor } from '@rental/domain';
+import { isProofDecision, notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { recalcPlace } from '../places/recalc-place';
 import { changeStatus } from '../reviews/change-status';
 import { recordAction } from '../reviews/record-action';
-import { lockReviewToModerate, moderatorReviews } from './moderator-reviews';
+import { lockReviewToModerate } from './moderator-reviews';
 import { decideProof } from './proofs';
 import { readReviewCase } from './review-case';
 
@@ -22,10 +22,7 @@ export const decideReview: Handler<'decideReview'> = (
   db.transaction().execute(async (trx) => {
     const actorId = caller.user.id;
     const review = await lockAsSeen(trx, seen, actorId);
-    const state = await moderatorReviews(trx, actorId)
-      .where('reviews.id', '=', review.id)
-      .executeTakeFirstOrThrow();
-    if (!reviewDecisionsFor(state).includes(action)) throw new Refusal('wrong_status');
+    if (!review.actions.includes(action)) throw new Refusal('wrong_status');
 
     const deed = { actorId, reason, note, createdAt: now() };
     if (isProofDecision(action)) await decideProof(trx, review, { ...deed, action });

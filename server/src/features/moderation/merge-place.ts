@@ -39,12 +39,13 @@ async function moveBlocks(trx: Db, fromId: string, intoId: string) {
 export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
   db.transaction().execute(async (trx) => {
     await lockForMerge(trx, input.id, input.into);
-    const { from, into, refusal, supersededIds } = await planMerge(trx, input.id, input.into);
-    if (refusal) throw new Refusal(refusal);
+    const plan = await planMerge(trx, input.id, input.into);
+    const { from, into, refusal, decideFirst, supersededIds } = plan;
+    if (refusal) throw new Refusal(refusal, { reviewId: decideFirst[0]?.id });
 
     await trx
       .updateTable('reviews')
-      .set((eb) => ({ superseded: true, version: eb('version', '+', 1) }))
+      .set({ superseded: true })
       .where(sql<boolean>`id = any(${supersededIds}::uuid[])`)
       .execute();
     for (const table of ['reviews', 'reports'] as const)

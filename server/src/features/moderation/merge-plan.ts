@@ -10,6 +10,9 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
 
+const IN_DISPUTE = sql<boolean>`(select count(*) from queue_items
+  where id = reviews.id and queue in ('reports', 'appeals')) > 0`;
+
 /** What a merge would do. Only `supersededIds` depends on pending reviews. */
 export async function planMerge(db: Db, fromId: string, intoId: string) {
   const places = db.selectFrom('places').select([...CARD_COLUMNS, 'mergedInto', 'withdrawnAt']);
@@ -19,7 +22,8 @@ export async function planMerge(db: Db, fromId: string, intoId: string) {
     .executeTakeFirstOrThrow(notFound);
   const reviews = await db
     .selectFrom('reviews')
-    .select(['id', 'placeId', 'authorId', 'status', 'createdAt'])
+    .select(['id', 'placeId', 'authorId', 'status', 'title', 'createdAt'])
+    .select(IN_DISPUTE.as('inDispute'))
     .where('placeId', 'in', [from.id, into.id])
     .where(sql<boolean>`not superseded`)
     .execute();
@@ -33,11 +37,15 @@ export async function planMerge(db: Db, fromId: string, intoId: string) {
   if (from.id === into.id || from.mergedInto || from.withdrawnAt || into.withdrawnAt)
     refusal = 'cannot_merge';
   else if (known(exposed).length > 0) refusal = 'merge_reveals_unit';
+  // No moderator could decide on these afterwards, and a removal changes which review counts.
+  const decideFirst = refusal ? [] : displaced.filter(({ inDispute }) => inDispute);
+  if (decideFirst.length > 0) refusal = 'cannot_merge';
 
   return {
     from,
     into,
     refusal,
+    decideFirst,
     movedReviews: known(moved).length,
     supersededReviews: known(displaced).length,
     // Refusing for a pending review's sake would betray it, so it is set aside instead.

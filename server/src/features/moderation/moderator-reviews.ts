@@ -8,7 +8,9 @@ import { survivorOf } from '../places/place-queries';
 import { lockReview } from '../reviews/lock-review';
 import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from '../reviews/review-columns';
 
-/** The reviews that exist for moderators: a pending one is its author's secret. */
+/** A review that is pending, or that a merge set aside, is its author's secret. */
+export const OPEN_TO_MODERATORS = sql<boolean>`(reviews.status <> 'pending' and not superseded)`;
+
 export const moderatorReviews = (db: Db, moderatorId: string) =>
   db
     .selectFrom('reviews')
@@ -21,7 +23,6 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
       'status',
       'removalReason',
       'final',
-      'superseded',
       'revision',
       'version',
       'reviews.createdAt',
@@ -33,7 +34,7 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
         'openReports',
       ),
     ])
-    .where(sql<boolean>`reviews.status <> 'pending'`);
+    .where(OPEN_TO_MODERATORS);
 
 type Row = Awaited<ReturnType<ReturnType<typeof moderatorReviews>['execute']>>[number];
 
@@ -44,9 +45,11 @@ export const toModeratorReview = <Review extends Row>(review: Review, links: Pho
 
 export async function lockReviewToModerate(trx: Db, id: string, moderatorId: string) {
   const review = await lockReview(trx, id);
-  if (review.status === 'pending') throw notFound();
-  if (review.authorId === moderatorId) throw new Refusal('own_review');
-  return review;
+  const seen = await moderatorReviews(trx, moderatorId)
+    .where('reviews.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  if (seen.own) throw new Refusal('own_review');
+  return { ...review, actions: reviewDecisionsFor(seen) };
 }
 
 export const listReviewsToModerate: Handler<'listReviewsToModerate'> = async (
@@ -57,8 +60,7 @@ export const listReviewsToModerate: Handler<'listReviewsToModerate'> = async (
   const last = readCursor(cursor);
   let query = moderatorReviews(db, user.id)
     .select(sql<number>`newest_rank`.as('rank'))
-    .where('placeId', '=', survivorOf(db, id))
-    .where(sql<boolean>`not superseded`);
+    .where('placeId', '=', survivorOf(db, id));
   if (last)
     query = query.where(sql<boolean>`(newest_rank, reviews.id) < (${last.rank}, ${last.id})`);
   const rows = await query

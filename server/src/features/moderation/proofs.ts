@@ -4,6 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../reviews/events';
 import { recordAction, type Deed } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
+import { OPEN_TO_MODERATORS } from './moderator-reviews';
 
 export const getProof: Handler<'getProof'> = async ({ db, files, now }, { id }, { user }) => {
   const { storageKey } = await db
@@ -11,7 +12,7 @@ export const getProof: Handler<'getProof'> = async ({ db, files, now }, { id }, 
     .innerJoin('reviews', 'reviews.id', 'reviewId')
     .select('storageKey')
     .where('reviewId', '=', id)
-    .where('reviews.status', '!=', 'pending')
+    .where(OPEN_TO_MODERATORS)
     .executeTakeFirstOrThrow(notFound);
   if (!storageKey) throw notFound();
   await logEvent(db, { action: 'view_proof', actorId: user.id, reviewId: id, createdAt: now() });

@@ -4,7 +4,7 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../reviews/events';
-import { lockReviewToModerate } from './moderator-reviews';
+import { lockReviewToModerate, OPEN_TO_MODERATORS } from './moderator-reviews';
 
 const SUSPENSIONS_PER_PAGE = 20;
 
@@ -65,7 +65,10 @@ export const listSuspensions: Handler<'listSuspensions'> = async ({ db }, { curs
     .innerJoin('users', 'users.id', 'userId')
     // A link to a moderator's own review would tell them who reported it.
     .leftJoin('reviews', (join) =>
-      join.onRef('reviews.id', '=', 'reviewId').on('authorId', '!=', user.id),
+      join
+        .onRef('reviews.id', '=', 'reviewId')
+        .on('authorId', '!=', user.id)
+        .on(OPEN_TO_MODERATORS),
     )
     .select(['suspensions.id', 'displayName', 'reviews.id as reviewId', 'reason'])
     .select(['suspensions.createdAt', timeRank('suspensions.createdAt')]);

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
-import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
+import { districtLabel, placeTitle, type MergePreview, type PlaceCard } from '@rental/domain';
 import { Loaded } from '../../../components/loaded';
 import { useAction } from '../../../components/use-action';
 import { call } from '../../../data/call';
@@ -11,6 +13,7 @@ import { formatScore } from '../../../i18n/format';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
+import { MenuRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
@@ -43,6 +46,30 @@ function Side({ fate, place }: { fate: 'goes' | 'stays'; place: PlaceCard }) {
         ].join(' · ')}
       </Text>
     </Card>
+  );
+}
+
+function Obstacle({ preview, onLeave }: { preview: MergePreview; onLeave: () => void }) {
+  const t = useTexts();
+  const navigation = useNavigation();
+  const { refusal, decideFirst } = preview;
+  if (refusal && decideFirst.length === 0)
+    return <Notice tone="danger">{t(`translation:errors.${refusal}`)}</Notice>;
+  return (
+    <>
+      <Notice tone="warning">{t('place.decideFirst')}</Notice>
+      {decideFirst.map(({ id, title }) => (
+        <MenuRow
+          key={id}
+          icon={MessageSquareText}
+          label={title}
+          onPress={() => {
+            onLeave();
+            navigation.navigate('ModerateReview', { id });
+          }}
+        />
+      ))}
+    </>
   );
 }
 
@@ -86,7 +113,7 @@ export function MergeSheet({
               <Side fate="stays" place={preview.into} />
             </Stack>
             {preview.refusal ? (
-              <Notice tone="danger">{t(`translation:errors.${preview.refusal}`)}</Notice>
+              <Obstacle preview={preview} onLeave={onClose} />
             ) : (
               <>
                 <Stack gap="xs">

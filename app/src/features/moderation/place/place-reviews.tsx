@@ -20,7 +20,7 @@ export function PlaceReviews({ id }: { id: string }) {
 
   function row(review: ModeratorReview) {
     const facts = [
-      t(`translation:profile.statuses.${review.superseded ? 'superseded' : review.status}`),
+      t(`translation:profile.statuses.${review.status}`),
       review.openReports > 0 && t('queue.reports', { count: review.openReports }),
       formatMonth(review.createdAt),
     ];

@@ -47,7 +47,6 @@ export function ReviewText({ review }: { review: ReviewCase }) {
           </Tag>
         ))}
         {review.earlierText && <Tag>{t('log.edit')}</Tag>}
-        {review.superseded && <StatusTag status="superseded" />}
         {review.final && <Tag>{t('review.final')}</Tag>}
         {review.verified && (
           <Tag tone="accent" icon={BadgeCheck}>

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { OwnReview } from '@rental/domain';
+import { useApi } from '../../data/queries';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+
+/** Why a merge set a review aside, and its text, which shows nowhere else. */
+export function SetAside({ review: { placeId, place, status, body } }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  const isOnlyOne = useApi('listMyReviews', { placeId }).data?.items.length === 0;
+  const cause = isOnlyOne && status === 'pending' && place.unit !== null ? 'unit' : 'twoReviews';
+  return (
+    <>
+      <Notice tone="neutral">{t(`profile.setAside.${cause}`)}</Notice>
+      <Text selectable>{body}</Text>
+    </>
+  );
+}
