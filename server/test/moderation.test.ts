@@ -60,6 +60,21 @@ test('an author learns each outcome and its reason, but no note', async () => {
   expect(JSON.stringify([inbox, await ownView(review)])).not.toContain('between us');
 });
 
+test("every decision's reason stays in the author's inbox", async () => {
+  const review = await newReview();
+  await report(review);
+  const path =
+    'dismiss hide restore uphold grant reject_proof accept_proof revoke_badge uphold deny';
+  const decisions = path.split(' ').map((action) => ({ action, reason: `Why we ${action}.` }));
+  for (const { action, reason } of decisions) {
+    if (action === 'grant' || action === 'deny') await appeal(review);
+    if (action.endsWith('_proof')) await attach(review.author, 'Proof', review);
+    await decide(review, action, { reason });
+  }
+  expect(await inboxOf(review)).toMatchObject(decisions.toReversed());
+  expect(new Set(path.split(' '))).toEqual(new Set(REVIEW_DECISIONS));
+});
+
 test.each([
   ["a colleague's decision", (review) => decide(review, 'hide')],
   ['an edit', ({ id, author }) => author.call('editReview', { id, overall: 1 })],

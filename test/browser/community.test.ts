@@ -161,6 +161,22 @@ test('an author learns what was decided and why, in their language', async ({
   await user.sees('Gerekçe: Topluluk kurallarına hâlâ aykırı.');
 });
 
+test('a decision that takes one tap gives its author a reason too', async ({
+  user,
+  product,
+  page,
+}) => {
+  const review = await reportedReview(product);
+  await user.open('/queue', { as: await moderatorOf(product) });
+  await user.tap('Dismiss');
+  await user.sees('All done');
+  await user.open('/profile', { as: review.author });
+  await user.tap(/were dismissed\.: Reason: It keeps to the community rules\./);
+  await user.sees('Where it stands now');
+  await user.sees(/were dismissed\. Reason: It keeps to the community rules\.$/);
+  await expectAccessible(page);
+});
+
 test('news that is switched off is listed, but not announced', async ({ user, product, page }) => {
   const review = await reportedReview(product);
   await user.open('/profile', { as: review.author });

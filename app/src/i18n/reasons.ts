@@ -3,6 +3,8 @@ import { texts } from './texts';
 
 export const reasons = texts<Record<ReasonCode, string>>(
   {
+    within_rules: 'It keeps to the community rules.',
+    proof_matches: 'The document shows this tenancy.',
     being_checked: 'A moderator is checking it.',
     personal_data: 'It reveals someone’s personal data.',
     abusive: 'Insults, threats or hatred.',
@@ -22,6 +24,8 @@ export const reasons = texts<Record<ReasonCode, string>>(
     no_such_place: 'There is no such place.',
   },
   {
+    within_rules: 'Topluluk kurallarına uygun.',
+    proof_matches: 'Belge kiracılığı doğruluyor.',
     being_checked: 'Bir moderatör inceliyor.',
     personal_data: 'Başkasının kişisel verilerini içeriyor.',
     abusive: 'Hakaret, tehdit ya da nefret söylemi.',

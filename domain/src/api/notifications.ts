@@ -6,12 +6,14 @@ import { pageOf, reply } from './replies';
 
 const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
 
-/** Ids and codes only: the words are the app's. */
+/** The words that announce it are the app's. */
 export const inboxItem = reply.object({
   id: reply.id,
   type: reply.oneOf(NOTIFICATION_TYPES),
   /** The moderator's decision, if it tells of one. */
   action: reply.oneOf(LOGGED_ACTIONS).nullable(),
+  /** A `ReasonCode`, or the moderator's own words. */
+  reason: reply.text.nullable(),
   reviewId: reply.id,
   placeId: reply.id,
   read: reply.flag,

@@ -17,6 +17,10 @@ const PROOF_FAULTS = [
 ] as const;
 
 const READY_REASONS = {
+  dismiss: ['within_rules'],
+  restore: ['within_rules'],
+  grant: ['within_rules'],
+  accept_proof: ['proof_matches'],
   hide: ['being_checked', ...BROKEN_RULES],
   uphold: BROKEN_RULES,
   deny: ['still_breaks_rules', ...BROKEN_RULES],

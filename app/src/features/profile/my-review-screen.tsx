@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Heading } from '../../ui/text';
+import { GoodNews } from './good-news';
 import { OwnReviewCard } from './own-review-card';
 
 interface Props {
@@ -56,6 +57,7 @@ export function ReviewStatusScreen({ review }: { review: OwnReview }) {
   return (
     <ScrollScreen>
       <Heading>{t('profile.standsNow')}</Heading>
+      {review.status === 'published' && <GoodNews reviewId={review.id} />}
       <OwnReviewCard review={review} />
     </ScrollScreen>
   );

@@ -2,7 +2,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
 import { placeTitle, type InboxItem } from '@rental/domain';
+import { reasonText } from '../../components/reason-text';
 import { useOpenNews } from '../../components/use-open-news';
 import { newsText } from '../../data/inbox';
 import { useApi } from '../../data/queries';
@@ -17,13 +19,18 @@ const ICONS = {
 };
 
 export function NewsRow({ item }: { item: InboxItem }) {
+  const { t } = useTranslation();
   const openNews = useOpenNews();
   const place = useApi('getPlace', { id: item.placeId }).data;
+  const lines = [
+    item.reason && t('profile.reason', { reason: reasonText(item.reason) }),
+    [formatAgo(item.createdAt), place && placeTitle(place)].filter(Boolean).join(' · '),
+  ];
   return (
     <MenuRow
       icon={ICONS[item.type]}
       label={newsText(item)}
-      value={[formatAgo(item.createdAt), place && placeTitle(place)].filter(Boolean).join(' · ')}
+      value={lines.filter(Boolean).join('\n')}
       onPress={() => openNews(item)}
     />
   );

@@ -10,7 +10,8 @@ export const inboxOf = (db: Db, userId: string) =>
   db
     .selectFrom('notifications as item')
     .innerJoin('reviews', 'reviews.id', 'item.reviewId')
-    .select(['item.id', 'type', 'action', 'reviewId', 'placeId', 'read', 'item.createdAt'])
+    .select(['item.id', 'type', 'action', 'reason', 'read', 'item.createdAt'])
+    .select(['reviewId', 'placeId'])
     .where('item.userId', '=', userId)
     .where(sql<boolean>`(type <> 'saved_place_reviewed' or reviews.counted)`)
     .orderBy('item.createdAt', 'desc')

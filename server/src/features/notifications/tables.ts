@@ -9,6 +9,7 @@ declare module '../../infra/database/tables' {
       userId: string;
       type: NotificationType;
       action: LoggedAction | null;
+      reason: string | null;
       reviewId: string;
       read: Generated<boolean>;
       createdAt: Timestamp;

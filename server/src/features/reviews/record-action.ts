@@ -25,11 +25,11 @@ export async function raiseVersion(trx: Db, reviewId: string) {
 export async function recordAction(trx: Db, { id: reviewId, authorId }: ReviewRow, deed: Deed) {
   await raiseVersion(trx, reviewId);
   await logEvent(trx, { ...deed, reviewId });
-  const { action, createdAt } = deed;
+  const { action, reason, createdAt } = deed;
   const type = NOTIFICATION_FOR[action];
   if (!type) return;
   await trx
     .insertInto('notifications')
-    .values({ userId: authorId, type, action, reviewId, createdAt })
+    .values({ userId: authorId, type, action, reason, reviewId, createdAt })
     .execute();
 }

@@ -63,8 +63,9 @@ export function useDesk(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
         ? undefined
         : history.filter(({ id, action }) => id > overtakenAfter && action !== 'view_proof'),
     begin(decision: Decision) {
-      if (readyReasonsFor(decision.action).length > 0) setAsking(decision);
-      else perform.run(decision, '');
+      const reasons = readyReasonsFor(decision.action);
+      if (reasons.length > 1) setAsking(decision);
+      else perform.run(decision, reasons[0] ?? '');
     },
     confirm: perform.run,
     cancel: () => setAsking(undefined),
