@@ -117,3 +117,27 @@ test('its month publishes no review whose author left or was suspended, or that 
     { year: 2027 },
   ]);
 });
+
+test('a proof that it outwaits is deleted on time, and asked for again at publication', async () => {
+  server.setClock('2027-02-01T09:00Z');
+  const review = await server.addReview((await server.addPlace()).id, { publishMonth: '2027-08' });
+  await upload(review, 'Proof', aPdf());
+  const news = { type: 'proof_decided', action: 'expire_proof', reviewId: review.id };
+  for (const [day, status, told] of [
+    ['2027-04-01', 'submitted', 0],
+    ['2027-04-03', 'expired', 1],
+    ['2027-07-31', 'expired', 1],
+    ['2027-08-01', 'expired', 2],
+    ['2027-08-02', 'expired', 2],
+  ]) {
+    server.setClock(`${day}T09:00Z`);
+    await server.runJobs();
+    review.author = await server.member(review.author);
+    const read = async (name) => (await review.author.call(name)).items;
+    expect(await read('listMyReviews'), day).toMatchObject([{ proof: { status } }]);
+    expect(await read('listNotifications'), day).toMatchObject(Array(told).fill(news));
+  }
+  await upload(review, 'Proof', aPdf());
+  const moderator = await server.member({ role: 'moderator' });
+  expect((await moderator.call('listProofQueue')).items).toMatchObject([{ id: review.id }]);
+});

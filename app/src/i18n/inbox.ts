@@ -28,6 +28,8 @@ export const inbox = texts(
       deny: 'Your appeal was denied.',
       accept_proof: 'Your proof was accepted. Your review has its badge.',
       reject_proof: 'Your proof was not accepted.',
+      expire_proof:
+        'Your proof was deleted before it was checked. You can send it again while your review is published.',
       revoke_badge: 'Your review’s badge was revoked.',
       saved_place_reviewed: 'A place that you saved has a new review.',
       other: 'There is news about your review.',
@@ -61,6 +63,8 @@ export const inbox = texts(
       deny: 'İtirazınız reddedildi.',
       accept_proof: 'Belgeniz onaylandı. Yorumunuza rozet eklendi.',
       reject_proof: 'Belgeniz onaylanmadı.',
+      expire_proof:
+        'Belgeniz incelenemeden silindi. Yorumunuz yayındayken yeniden gönderebilirsiniz.',
       revoke_badge: 'Yorumunuzun rozeti geri alındı.',
       saved_place_reviewed: 'Kaydettiğiniz bir yere yeni yorum yazıldı.',
       other: 'Yorumunuzla ilgili bir gelişme var.',

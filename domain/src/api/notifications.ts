@@ -1,5 +1,5 @@
 import { array, type InferType } from 'yup';
-import { LOGGED_ACTIONS, NOTIFICATION_TYPES } from '../moderation';
+import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { choice, cursor, fields, line, nothing, uuid } from './fields';
 import { pageOf, reply } from './replies';
@@ -10,8 +10,8 @@ const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
 export const inboxItem = reply.object({
   id: reply.id,
   type: reply.oneOf(NOTIFICATION_TYPES),
-  /** The moderator's decision, if it tells of one. */
-  action: reply.oneOf(LOGGED_ACTIONS).nullable(),
+  /** Null for news of someone else's review. */
+  action: reply.oneOf(NOTIFIED_ACTIONS).nullable(),
   /** A `ReasonCode`, or the moderator's own words. */
   reason: reply.text.nullable(),
   reviewId: reply.id,

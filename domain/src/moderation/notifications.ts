@@ -1,4 +1,4 @@
-import type { LoggedAction } from './actions';
+import { LOGGED_ACTIONS, type LoggedAction } from './actions';
 
 export const NOTIFICATION_TYPES = [
   'report_outcome',
@@ -7,6 +7,10 @@ export const NOTIFICATION_TYPES = [
   'saved_place_reviewed',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** What a notification can tell of: a decision, or that a proof was deleted without one. */
+export const NOTIFIED_ACTIONS = [...LOGGED_ACTIONS, 'expire_proof'] as const;
+export type NotifiedAction = (typeof NOTIFIED_ACTIONS)[number];
 
 /** The decisions that a review's author is told about. */
 export const NOTIFICATION_FOR: Partial<Record<LoggedAction, NotificationType>> = {

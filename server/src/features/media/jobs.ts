@@ -2,30 +2,13 @@ import { existsSync } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { DAY, HOUR, SECOND, type ProofStatus } from '@rental/domain';
+import { DAY, HOUR, SECOND } from '@rental/domain';
 import { unfinishedFolder } from '../../infra/files/disk';
 import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { before } from '../../infra/time';
+import { expireProofs } from './expire-proofs';
 import { removeLooseFiles } from './loose-files';
-
-const PROOF_FILE_DAYS: [ProofStatus, number][] = [
-  ['accepted', 30],
-  ['rejected', 7],
-  ['submitted', 60],
-];
-
-async function expireProofs({ db, now }: Services) {
-  for (const [status, days] of PROOF_FILE_DAYS) {
-    await db
-      .updateTable('proofDocuments')
-      .set({ storageKey: null, status: status === 'submitted' ? 'expired' : status })
-      .where('storageKey', 'is not', null)
-      .where('status', '=', status)
-      .where(sql<boolean>`coalesce(decided_at, submitted_at) <= ${before(now(), days * DAY)}`)
-      .execute();
-  }
-}
 
 async function dropAbandonedUploads({ db, now, settings }: Services) {
   await db

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { LoggedAction, NotificationType } from '@rental/domain';
+import type { NotificationType, NotifiedAction } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
@@ -8,7 +8,7 @@ declare module '../../infra/database/tables' {
       id: Generated<string>;
       userId: string;
       type: NotificationType;
-      action: LoggedAction | null;
+      action: NotifiedAction | null;
       reason: string | null;
       reviewId: string;
       read: Generated<boolean>;

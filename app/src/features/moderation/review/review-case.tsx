@@ -71,7 +71,7 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
       decisionsOn={(review) => mainDecisions(review, queue)}
     >
       {(review) => {
-        const proof = review.proof && !review.own && (
+        const proof = review.proof && review.proof.status !== 'expired' && !review.own && (
           <ProofCard key={review.proof.id} proofId={review.proof.id} review={review} />
         );
         return (
