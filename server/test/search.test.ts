@@ -31,6 +31,12 @@ test.each([
   [{ ...CAFERAGA, sort: 'most_reviewed' }, ['thrice low', 'twice five', 'once five', 'unrated']],
   [{ city: 'istanbul', county: 'KADIKÖY', neighbourhood: 'goztepe mah.' }, ['elsewhere']],
   [{ neighbourhood: 'Göztepe' }, ['elsewhere']],
+  [{ county: 'KADIKÖY', neighbourhood: 'goztepe mah.' }, ['elsewhere']],
+  [{ county: 'kadikoy', type: 'office' }, ['thrice low']],
+  [{ county: 'kadikoy', neighbourhood: 'moda', type: 'office' }, ['thrice low']],
+  [{ city: 'istanbul', neighbourhood: 'caferaga', type: 'office' }, ['thrice low']],
+  [{ city: 'ankara', neighbourhood: 'caferaga' }, []],
+  [{ county: '%' }, []],
   [{ type: 'office', minRating: 2.7 }, ['thrice low']],
   [{ minRating: 4.5, city: '' }, ['once five', 'twice five']],
   [{ bbox: '29.05,40.9,29.1,41' }, ['elsewhere']],
@@ -39,6 +45,15 @@ test.each([
 ])('%j finds %j', async (query, addresses) => {
   const { items } = await server.visitor.call('searchPlaces', query);
   expect(items.map(({ addressText }) => addressText)).toEqual(addresses);
+});
+
+test.each([
+  [{ county: 'merkez' }, 'city'],
+  [{ city: 'istanbul', neighbourhood: 'goztepe' }, 'county'],
+])('%j fits several districts, so its %s is asked for', async (query, field) => {
+  expect(await server.visitor.send('searchPlaces', query)).toMatchObject(
+    invalid(field, 'required'),
+  );
 });
 
 test.each(PLACE_SORTS)('paging by %s returns each place once', async (sort) => {

@@ -60,7 +60,7 @@ export function findDistricts(index: DistrictIndex, text: string): FoundDistrict
     .sort(broadestFirst);
 }
 
-function within(districts: FoundDistrict[], outer: FoundDistrict[]) {
+export function districtsWithin(districts: FoundDistrict[], outer: FoundDistrict[]) {
   const wanted = new Set<FoundDistrict | undefined>(outer);
   return districts.filter(
     (each) => wanted.has(each) || wanted.has(each.parent) || wanted.has(each.parent?.parent),
@@ -86,7 +86,7 @@ export function districtsNamedBy(
     );
     if (first.length === 0 || rest.length === 0) return first;
     const others = namesLeft > 1 ? districtsNamedBy(index, rest, unfinished, namesLeft - 1) : [];
-    return [...within(first, others), ...within(others, first)];
+    return [...districtsWithin(first, others), ...districtsWithin(others, first)];
   });
   return [...new Set(found)].sort(broadestFirst);
 }

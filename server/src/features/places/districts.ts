@@ -3,6 +3,9 @@ import neighbourhoodList from '@rental/data/neighbourhoods.json';
 import {
   districtLabel,
   DISTRICT_LEVELS,
+  districtsNamedBy,
+  districtsWithin,
+  foldedWords,
   indexDistricts,
   invalidField,
   officialName,
@@ -10,6 +13,7 @@ import {
   type District,
   type DistrictChoice,
   type DistrictIndex,
+  type DistrictLevel,
   type Neighbourhoods,
 } from '@rental/domain';
 
@@ -24,8 +28,35 @@ for (const [city, counties] of Object.entries(neighbourhoods)) {
     namesWithin.set(districtLabel({ city, county }), names);
 }
 
+let index: DistrictIndex | undefined;
+
+/** Built on first use, to keep it out of start-up. */
+export const districtIndex = () => (index ??= indexDistricts(cities, neighbourhoods));
+
+const districtsAt = (level: DistrictLevel, typed: DistrictChoice) =>
+  districtsNamedBy(districtIndex(), foldedWords(typed[level] ?? '')).filter(
+    (each) => each.level === level,
+  );
+
+/** Fills in the levels above a name that only one district has. */
+function withParents(typed: DistrictChoice): DistrictChoice {
+  const finest = DISTRICT_LEVELS.findLast((level) => typed[level]) ?? 'city';
+  const above = DISTRICT_LEVELS.slice(0, DISTRICT_LEVELS.indexOf(finest));
+  const missing = above.find((level) => !typed[level]);
+  if (!missing) return typed;
+
+  const given = above.find((level) => typed[level]);
+  const named = districtsAt(finest, typed);
+  const fitting = given ? districtsWithin(named, districtsAt(given, typed)) : named;
+  if (fitting.length <= 1) return fitting[0] ?? typed;
+  // In the list's own spelling it needs no resolving, and stands for all of its namesakes.
+  if (fitting.some((district) => district[finest] === typed[finest])) return typed;
+  throw invalidField(missing, 'required');
+}
+
 /** The list's own spelling of each level, from the city down to the first that is not on it. */
-export function resolveDistrict(typed: DistrictChoice): Partial<District> {
+export function resolveDistrict(choice: DistrictChoice): Partial<District> {
+  const typed = withParents(choice);
   const resolved: Partial<District> = {};
   for (const level of DISTRICT_LEVELS) {
     const text = typed[level];
@@ -43,8 +74,3 @@ export function requireDistrict(typed: District): District {
   if (unknown) throw invalidField(unknown, 'unknown_district');
   return resolved as District;
 }
-
-let index: DistrictIndex | undefined;
-
-/** Built on first use, to keep it out of start-up. */
-export const districtIndex = () => (index ??= indexDistricts(cities, neighbourhoods));
