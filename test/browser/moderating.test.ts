@@ -248,6 +248,10 @@ test('a moderator corrects a place, withdraws it and brings it back', async ({
   await user.type('Address', 'Örnek Sk. No:14');
   await user.dragPin();
   await expectAccessible(page);
+  await (await moderatorOf(product)).call('correctPlace', { id, floor: '2' });
+  await user.tap('Save');
+  await user.sees(/^Not saved: the place changed meanwhile/);
+  await user.findsValue('Floor', '2');
   await user.tap('Save');
   await user.sees('Örnek Sk. No:14');
   const corrected = await product.visitor.call('getPlace', { id });

@@ -22,6 +22,7 @@ export const place = texts(
       'The merge would set aside a review that waits for a decision. Decide on it first.',
     result: 'Afterwards: {{result}}',
     merge: 'Merge places',
+    changedMeanwhile: 'Not saved: the place changed meanwhile. Check the form, then save again.',
     pinHelp: 'Drag the pin, or tap where it belongs.',
   },
   {
@@ -45,6 +46,8 @@ export const place = texts(
       'Birleştirirseniz karar bekleyen bir yorum yayın dışı kalır. Önce o yorumu karara bağlayın.',
     result: 'Sonuç: {{result}}',
     merge: 'Yerleri birleştir',
+    changedMeanwhile:
+      'Bu arada kayıt değiştiği için düzeltmeniz kaydedilmedi. Kontrol edip yeniden kaydedin.',
     pinHelp: 'İşareti sürükleyin ya da doğru noktaya dokunun.',
   },
 );

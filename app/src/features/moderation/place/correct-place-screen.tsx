@@ -14,6 +14,7 @@ import { fieldMessage } from '../../../components/messages';
 import { useAction } from '../../../components/use-action';
 import { useUnsentText } from '../../../components/use-unsent-text';
 import { call } from '../../../data/call';
+import { failedWith } from '../../../data/failure';
 import { useApi } from '../../../data/queries';
 import { refetch } from '../../../data/query-client';
 import type { ScreenProps } from '../../../routes';
@@ -43,11 +44,17 @@ function Correction({ place }: { place: PlaceCase }) {
   const change = (more: Partial<PlaceCase>) => setChanges((before) => ({ ...before, ...more }));
   const movePin = ({ lat, lon }: Point) => change({ lat, lon, approximate: false });
 
-  const input = { ...changes, id: place.id, note };
+  const input = { ...changes, id: place.id, version: place.version, note };
   const { errors = [] } = check(api.correctPlace.input, input, new Date());
   const messages = Object.fromEntries(errors.map((error) => [error.field, fieldMessage(error)]));
   const save = useAction(async () => {
-    await call('correctPlace', input);
+    try {
+      await call('correctPlace', input);
+    } catch (error) {
+      if (!failedWith(error, 'stale_version')) throw error;
+      await refetch('getPlaceCase');
+      return toast(t('place.changedMeanwhile'));
+    }
     void refetch();
     toast(t('log.correct_place'));
     leave();
@@ -115,7 +122,8 @@ function Correction({ place }: { place: PlaceCase }) {
 
 export function CorrectPlaceScreen({ route }: ScreenProps<'CorrectPlace'>) {
   const query = useApi('getPlaceCase', { id: route.params.id }, AS_SEEN);
-  if (query.data) return <Correction place={query.data} />;
+  // After a merge this is another place, for which the changes were not meant.
+  if (query.data) return <Correction key={query.data.id} place={query.data} />;
   return (
     <ScrollScreen>
       <Loaded query={query}>{() => null}</Loaded>
