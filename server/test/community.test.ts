@@ -1,4 +1,5 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { noticeReference } from '@rental/domain';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview, BODY } from '../../test/support/samples';
 import {
@@ -141,7 +142,9 @@ test('a notice is answered by one mail, to an address that moderators never see'
   await server.runJobs();
   await server.runJobs();
   expect(mailbox.mails).toHaveLength(1);
-  expect(mailbox.lastTo(email).text).toMatch(new RegExp(`acted on it.*${notice.id}`, 's'));
+  expect(mailbox.lastTo(email).text).toMatch(
+    new RegExp(`acted on it.*${noticeReference(notice.id)}`, 's'),
+  );
   expect(await server.db.selectFrom('noticeContacts').selectAll().execute()).toEqual([]);
 });
 

@@ -82,6 +82,7 @@ test('an owner objects to a review and a place without an account', async ({
 }) => {
   const { placeId } = await reportedReview(product, {}, 0);
   await user.open(`/places/${placeId}`);
+  const references = {};
   for (const subject of ['review', 'place']) {
     await user.tap(`More about this ${subject}`);
     await user.tap(/^Send a notice/);
@@ -92,6 +93,7 @@ test('an owner objects to a review and a place without an account', async ({
     await expectAccessible(page);
     await user.type('Your objection', `I am the owner, and this ${subject} is wrong.`);
     await user.tap('Send notice');
+    references[subject] = await page.getByText(/^[\dA-F]{4}-[\dA-F]{4}$/).textContent();
     await user.tap('Done');
   }
   await user.sees(BODY);
@@ -99,6 +101,7 @@ test('an owner objects to a review and a place without an account', async ({
   await user.open('/queue', { as: await moderatorOf(product) });
   for (const subject of ['review', 'place']) {
     await user.sees(`I am the owner, and this ${subject} is wrong.`);
+    await user.sees(`Notice sent without an account · ${references[subject]}`);
     await user.tap('Dismiss');
   }
   await user.sees('All done');

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api, NOTICE_LENGTH } from '@rental/domain';
+import { api, NOTICE_LENGTH, noticeReference } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/form';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { useAction } from '../../components/use-action';
@@ -29,7 +29,7 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const send = useAction(() =>
     handleSubmit(async (notice) => {
       const { id } = await call('sendNotice', { ...notice, locale: currentLocale() });
-      setReference(id);
+      setReference(noticeReference(id));
     })(),
   );
 
@@ -38,7 +38,7 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
     return (
       <ScrollScreen>
         <EmptyState icon={CircleCheck} title={t('report.noticeSent')} body={t('report.reference')}>
-          <Text variant="label" center selectable>
+          <Text variant="heading" center selectable>
             {reference}
           </Text>
           <Button label={t('report.done')} onPress={() => navigation.goBack()} />

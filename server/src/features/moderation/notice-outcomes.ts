@@ -1,16 +1,16 @@
-import type { Locale } from '@rental/domain';
+import { noticeReference, type Locale } from '@rental/domain';
 import type { Mail } from '../../infra/mail';
 import type { Services } from '../../infra/services';
 
 // Nobody confirmed the address, so the mail repeats nothing that was typed.
-const OUTCOME_MAIL: Record<Locale, (id: string, upheld: boolean) => Omit<Mail, 'to'>> = {
-  tr: (id, upheld) => ({
+const OUTCOME_MAIL: Record<Locale, (reference: string, upheld: boolean) => Omit<Mail, 'to'>> = {
+  tr: (reference, upheld) => ({
     subject: 'Kiracı Yorumları başvurunuz sonuçlandı',
-    text: `Bir moderatör başvurunuzu inceledi ve ${upheld ? 'haklı bularak gereğini yaptı' : 'topluluk kurallarına aykırı bir durum görmedi'}.\n\nBaşvuru numarası: ${id}\n\nE-posta adresiniz bu başvurudan silindi.`,
+    text: `Bir moderatör başvurunuzu inceledi ve ${upheld ? 'haklı bularak gereğini yaptı' : 'topluluk kurallarına aykırı bir durum görmedi'}.\n\nBaşvuru numarası: ${reference}\n\nE-posta adresiniz bu başvurudan silindi.`,
   }),
-  en: (id, upheld) => ({
+  en: (reference, upheld) => ({
     subject: 'The outcome of your notice to Rental Reviews',
-    text: `A moderator has read your notice and ${upheld ? 'acted on it' : 'found nothing against the community rules'}.\n\nReference: ${id}\n\nYour e-mail address has been erased from the notice.`,
+    text: `A moderator has read your notice and ${upheld ? 'acted on it' : 'found nothing against the community rules'}.\n\nReference: ${reference}\n\nYour e-mail address has been erased from the notice.`,
   }),
 };
 
@@ -24,8 +24,9 @@ export async function mailNoticeOutcomes({ db, sendMail, log }: Services) {
     .returning(['reportId', 'email', 'locale', 'status'])
     .execute();
   for (const { reportId, email, locale, status } of decided) {
-    await sendMail({ to: email, ...OUTCOME_MAIL[locale](reportId, status === 'upheld') }).catch(
-      (err: unknown) => log.warn({ err, reportId }, 'the outcome of a notice could not be mailed'),
+    const mail = OUTCOME_MAIL[locale](noticeReference(reportId), status === 'upheld');
+    await sendMail({ to: email, ...mail }).catch((err: unknown) =>
+      log.warn({ err, reportId }, 'the outcome of a notice could not be mailed'),
     );
   }
 }

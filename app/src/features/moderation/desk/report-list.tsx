@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ModeratorReport } from '@rental/domain';
+import { noticeReference, type ModeratorReport } from '@rental/domain';
 import { formatAgo } from '../../../i18n/format-time';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
@@ -22,10 +22,11 @@ const useStyles = themed((colors) => ({
   report: { paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
 }));
 
-function Sender({ report: { source, reporter } }: { report: ModeratorReport }) {
+function Sender({ report: { id, source, reporter } }: { report: ModeratorReport }) {
   const t = useTexts();
   const lines = [
     source !== 'user' && t(`review.sources.${source}`),
+    source === 'notice' && noticeReference(id),
     reporter && t('review.accountAge', { count: reporter.accountAgeDays }),
     reporter && t('review.record', reporter),
     reporter?.suspensionId && t('review.suspended'),
