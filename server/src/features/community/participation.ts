@@ -31,7 +31,7 @@ export const exportParticipation = async (db: Db, userId: string): Promise<Parti
     .select(APPEAL_COLUMNS)
     .where('reviewId', 'in', db.selectFrom('reviews').select('id').where('authorId', '=', userId))
     .execute(),
-  notifications: await inboxOf(db, userId).execute(),
+  notifications: await inboxOf(db, userId).orderBy('item.createdAt', 'desc').execute(),
   notificationSettings: await notificationSettingsOf(db, userId),
   standing: await standingOf(db, userId),
 });

@@ -6,7 +6,7 @@ import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { survivorOf } from '../places/place-queries';
 import { lockReview } from '../reviews/lock-review';
-import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from '../reviews/review-columns';
+import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from '../reviews/review-columns';
 
 /** A review that is pending, or that a merge set aside, is its author's secret. */
 export const OPEN_TO_MODERATORS = sql<boolean>`(reviews.status <> 'pending' and not superseded)`;
@@ -39,7 +39,7 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
 type Row = Awaited<ReturnType<ReturnType<typeof moderatorReviews>['execute']>>[number];
 
 export const toModeratorReview = <Review extends Row>(review: Review, links: PhotoLinks) => ({
-  ...links.review(withTenancyMonths(review), 'insider'),
+  ...toInsiderView(review, links),
   actions: reviewDecisionsFor(review),
 });
 

@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
 import { notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../reviews/events';
 import { lockReviewToModerate, OPEN_TO_MODERATORS } from './moderator-reviews';
@@ -58,9 +57,8 @@ export const reinstateAccount: Handler<'reinstateAccount'> = ({ db, now }, { id 
     await logEvent(trx, { action: 'reinstate', actorId: user.id, reviewId, createdAt: now() });
   });
 
-export const listSuspensions: Handler<'listSuspensions'> = async ({ db }, { cursor }, { user }) => {
-  const last = readCursor(cursor);
-  let query = db
+export const listSuspensions: Handler<'listSuspensions'> = ({ db }, { cursor }, { user }) => {
+  const query = db
     .selectFrom('suspensions')
     .innerJoin('users', 'users.id', 'userId')
     // A link to a moderator's own review would tell them who reported it.
@@ -71,15 +69,6 @@ export const listSuspensions: Handler<'listSuspensions'> = async ({ db }, { curs
         .on(OPEN_TO_MODERATORS),
     )
     .select(['suspensions.id', 'displayName', 'reviews.id as reviewId', 'reason'])
-    .select(['suspensions.createdAt', timeRank('suspensions.createdAt')]);
-  if (last)
-    query = query.where(
-      sql<boolean>`(suspensions.created_at, suspensions.id) < (${new Date(last.rank)}, ${last.id})`,
-    );
-  const rows = await query
-    .orderBy('suspensions.createdAt', 'desc')
-    .orderBy('suspensions.id', 'desc')
-    .limit(pageLimit(SUSPENSIONS_PER_PAGE))
-    .execute();
-  return toPage(rows, SUSPENSIONS_PER_PAGE);
+    .select('suspensions.createdAt');
+  return newestFirst(query, { table: 'suspensions', size: SUSPENSIONS_PER_PAGE, cursor });
 };

@@ -4,7 +4,7 @@ import { exportParticipation } from '../community/participation';
 import { savedPlaces } from '../insights/shortlist';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
-import { withTenancyMonths } from '../reviews/review-columns';
+import { toInsiderView } from '../reviews/review-columns';
 
 export const exportMyData: Handler<'exportMyData'> = async (
   { db, now },
@@ -29,7 +29,7 @@ export const exportMyData: Handler<'exportMyData'> = async (
       .select('lastUsedAt')
       .where('userId', '=', id)
       .execute(),
-    reviews: reviews.map((review) => links.review(withTenancyMonths(review), 'insider')),
+    reviews: reviews.map((review) => toInsiderView(review, links)),
     earlierTexts: await db
       .selectFrom('reviewRevisions')
       .innerJoin('reviews', 'reviews.id', 'reviewId')

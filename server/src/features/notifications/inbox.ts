@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 
 const ITEMS_PER_PAGE = 30;
 
-/** A user's notifications, newest first. News of someone else's review lasts while it is public. */
+/** A user's notifications. News of someone else's review lasts while it is public. */
 export const inboxOf = (db: Db, userId: string) =>
   db
     .selectFrom('notifications as item')
@@ -13,27 +13,13 @@ export const inboxOf = (db: Db, userId: string) =>
     .select(['item.id', 'type', 'action', 'reason', 'read', 'item.createdAt'])
     .select(['reviewId', 'placeId'])
     .where('item.userId', '=', userId)
-    .where(sql<boolean>`(type <> 'saved_place_reviewed' or reviews.counted)`)
-    .orderBy('item.createdAt', 'desc')
-    .orderBy('item.id', 'desc');
+    .where(sql<boolean>`(type <> 'saved_place_reviewed' or reviews.counted)`);
 
-export const listNotifications: Handler<'listNotifications'> = async (
-  { db },
-  { cursor },
-  { user },
-) => {
-  const last = readCursor(cursor);
-  let query = inboxOf(db, user.id)
+export const listNotifications: Handler<'listNotifications'> = ({ db }, { cursor }, { user }) => {
+  const query = inboxOf(db, user.id)
     .leftJoin('notificationSettings as settings', 'settings.userId', 'item.userId')
-    .select([
-      timeRank('item.createdAt'),
-      sql<boolean>`coalesce(type = any(settings.muted), false)`.as('muted'),
-    ]);
-  if (last)
-    query = query.where(
-      sql<boolean>`(item.created_at, item.id) < (${new Date(last.rank)}, ${last.id})`,
-    );
-  return toPage(await query.limit(pageLimit(ITEMS_PER_PAGE)).execute(), ITEMS_PER_PAGE);
+    .select(sql<boolean>`coalesce(type = any(settings.muted), false)`.as('muted'));
+  return newestFirst(query, { table: 'item', size: ITEMS_PER_PAGE, cursor });
 };
 
 export const markNotificationsRead: Handler<'markNotificationsRead'> = async (

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { notFound, REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, timeRank, toPage } from '../../infra/database/paging';
+import { newestFirst } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { survivorOf } from '../places/place-queries';
-import { PHOTOS, PLACE, PROOF_STATE, REVIEW_COLUMNS, withTenancyMonths } from './review-columns';
+import { PHOTOS, PLACE, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from './review-columns';
 
 export const ownReviews = (db: Db) =>
   db
@@ -34,7 +34,7 @@ const findOwnReview = prepare((db, { id }: Slots<{ id: string }>) =>
 export async function readOwnReview(db: Db, id: string, links: PhotoLinks): Promise<OwnReview> {
   const [review] = await findOwnReview(db, { id });
   if (!review) throw notFound();
-  return links.review(withTenancyMonths(review), 'insider');
+  return toInsiderView(review, links);
 }
 
 export const listMyReviews: Handler<'listMyReviews'> = async (
@@ -42,21 +42,15 @@ export const listMyReviews: Handler<'listMyReviews'> = async (
   { placeId, cursor },
   { user, links },
 ) => {
-  const last = readCursor(cursor);
-  let query = ownReviews(db).select(timeRank('createdAt')).where('authorId', '=', user.id);
+  let query = ownReviews(db).where('authorId', '=', user.id);
   if (placeId)
     query = query
       .where('placeId', '=', survivorOf(db, placeId))
       .where(sql<boolean>`not superseded`);
-  if (last)
-    query = query.where(sql<boolean>`(created_at, id) < (${new Date(last.rank)}, ${last.id})`);
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(pageLimit(REVIEWS_PER_PAGE))
-    .execute();
-  return toPage(
-    rows.map((row) => links.review(withTenancyMonths(row), 'insider')),
-    REVIEWS_PER_PAGE,
-  );
+  const { items, nextCursor } = await newestFirst(query, {
+    table: 'reviews',
+    size: REVIEWS_PER_PAGE,
+    cursor,
+  });
+  return { items: items.map((row) => toInsiderView(row, links)), nextCursor };
 };

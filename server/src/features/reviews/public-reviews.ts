@@ -1,11 +1,13 @@
 import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { DAY, notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
+import { DAY, HOUR, notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, readCursor, toPage, type Position } from '../../infra/database/paging';
+import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
+import { sealedCursors } from '../../infra/database/sealed-cursors';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
+import type { Services } from '../../infra/services';
 import { CARD_COLUMNS, readablePlace } from '../places/place-queries';
 import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
 
@@ -49,25 +51,26 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
 
 const SORTS = {
   newest: placeWithReviewsBy(sql.ref('reviews.newestRank')),
-  // Votes first, then the day.
+  // Votes first, then the day that readers see.
   helpful: placeWithReviewsBy(
-    sql`helpful_count * 100000::bigint + reviews.newest_rank / ${sql.lit(DAY)}`,
+    sql`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(3 * HOUR)}) / ${sql.lit(DAY)}`,
   ),
 };
 
 async function readPlace(
-  db: Db,
+  { db, secret }: Services,
   links: PhotoLinks,
   { id, sort = 'newest', verified, cursor }: InputOf<Api['listPlaceReviews']>,
 ) {
-  const [place] = await SORTS[sort](db, { placeId: id, verified, ...readCursor(cursor) });
+  const cursors = sealedCursors(secret);
+  const [place] = await SORTS[sort](db, { placeId: id, verified, ...cursors.read(cursor) });
   if (!place) throw notFound();
   const reviews = place.reviews.map((review) => links.review(review, 'reader'));
-  return { ...links.card(place), reviews: toPage(reviews, REVIEWS_PER_PAGE) };
+  return { ...links.card(place), reviews: toPage(reviews, REVIEWS_PER_PAGE, cursors.write) };
 }
 
-export const getPlace: Handler<'getPlace'> = ({ db }, input, { links }) =>
-  readPlace(db, links, input);
+export const getPlace: Handler<'getPlace'> = (services, input, { links }) =>
+  readPlace(services, links, input);
 
-export const listPlaceReviews: Handler<'listPlaceReviews'> = async ({ db }, input, { links }) =>
-  (await readPlace(db, links, input)).reviews;
+export const listPlaceReviews: Handler<'listPlaceReviews'> = async (services, input, { links }) =>
+  (await readPlace(services, links, input)).reviews;

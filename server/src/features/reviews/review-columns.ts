@@ -2,6 +2,7 @@ import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { RATING_NAMES } from '@rental/domain';
 import type { Tables } from '../../infra/database/tables';
+import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 
 /** The columns that every view of a review shows as they are stored. */
@@ -64,3 +65,9 @@ const convertTenancy =
 /** A month is stored as its first day. */
 export const withTenancyDates = convertTenancy((month) => `${month}-01`);
 export const withTenancyMonths = convertTenancy((date) => date.slice(0, 7));
+
+/** For its author or a moderator: with months, and photo links that work in any status. */
+export const toInsiderView = <Review extends Tenancy & { photos: StoredPhoto[] }>(
+  review: Review,
+  links: PhotoLinks,
+) => links.review(withTenancyMonths(review), 'insider');

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { invalidField, type Page } from '@rental/domain';
 
 /** Where a page ended: the last row's sort value, and its id to break ties. */
@@ -8,6 +8,8 @@ export interface Position {
 }
 
 const CURSOR = /^(\d{1,14})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
+
+const writeCursor = ({ rank, id }: Position) => `${rank}_${id}`;
 
 export function readCursor(cursor: string | undefined): Position | undefined {
   if (cursor === undefined) return undefined;
@@ -19,13 +21,32 @@ export function readCursor(cursor: string | undefined): Position | undefined {
 /** One extra row shows whether more follow. A literal, because plans are made without the values. */
 export const pageLimit = (size: number) => sql.lit(size + 1);
 
-export function toPage<Row extends Position>(rows: Row[], size: number): Page<Row> {
+export function toPage<Row extends Position>(
+  rows: Row[],
+  size: number,
+  write = writeCursor,
+): Page<Row> {
   const last = rows.length > size ? rows[size - 1] : undefined;
-  return { items: rows.slice(0, size), nextCursor: last ? `${last.rank}_${last.id}` : null };
+  return { items: rows.slice(0, size), nextCursor: last ? write(last) : null };
 }
 
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
-/** A timestamp column as a `Position`'s rank. */
-export const timeRank = (column: string) =>
-  sql<number>`(extract(epoch from ${sql.ref(column)}) * 1000)::bigint`.as('rank');
+/** One page of a query, by the creation time of one of its tables. */
+export async function newestFirst<Schema, Table extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { table, size, cursor }: { table: NoInfer<Table> & string; size: number; cursor?: string },
+): Promise<Page<Row>> {
+  const last = readCursor(cursor);
+  const [createdAt, id] = [sql.ref(`${table}.createdAt`), sql.ref(`${table}.id`)];
+  const rest = last
+    ? query.where(sql<boolean>`(${createdAt}, ${id}) < (${new Date(last.rank)}, ${last.id})`)
+    : query;
+  const rows = await rest
+    .select(sql`(extract(epoch from ${createdAt}) * 1000)::bigint`.as('rank'))
+    .orderBy(createdAt, 'desc')
+    .orderBy(id, 'desc')
+    .limit(pageLimit(size))
+    .execute();
+  return toPage(rows as unknown as (Row & Position)[], size);
+}
