@@ -4,5 +4,6 @@ export * from './names';
 export * from './parse';
 export * from './readings';
 export * from './results';
+export * from './tidy';
 export * from './typos';
 export * from './words';
