@@ -1,6 +1,5 @@
 import { publishMonths } from '@rental/domain';
 import { samplePhoto } from '../sample-photo';
-import { sampleReview } from '../sample-review';
 import type { Sample } from './places';
 import type { Stage } from './stage';
 
@@ -47,13 +46,9 @@ export async function addUnreviewedFlat(stage: Stage, { review }: Sample) {
 }
 
 export async function addRenter(stage: Stage, homes: Sample[]) {
-  const { random, services } = stage;
+  const { services } = stage;
   const [rented = '', ...wanted] = new Set(homes.map(({ review }) => review.placeId));
-  const reviewOf = (placeId: string) => ({
-    ...sampleReview(random, 'home', 3, services.now()),
-    placeId,
-    idempotencyKey: random.uuid(),
-  });
+  const reviewOf = (id: string) => stage.reviewOf({ id, type: 'home' }, 3);
 
   const renter = await stage.member({ email: DEMO_RENTER });
   await renter.call('createReview', {

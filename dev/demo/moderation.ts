@@ -1,7 +1,6 @@
 import { fold, placeTitle, type ReportReason, type ReviewDecision } from '@rental/domain';
 import { LOCAL_MODERATOR } from '../../server/src/features/accounts/users';
 import { samplePdf } from '../sample-pdf';
-import { sampleReview } from '../sample-review';
 import type { Sample } from './places';
 import type { Stage } from './stage';
 
@@ -61,17 +60,16 @@ const objectedTo: Step = async (stage, { review }) =>
 const placeAddedTwice: Step = async (stage, { review }) => {
   const tenant = await stage.member();
   const place = await tenant.call('getPlace', { id: review.placeId });
-  const { id: placeId } = await tenant.call('createPlace', {
+  const twin = await tenant.call('createPlace', {
     ...review.place,
     addressText: place.addressText.replace('Sk. No:', 'Sokak '),
     lat: place.lat + 0.0001,
     lon: place.lon,
     idempotencyKey: stage.random.uuid(),
   });
-  const content = sampleReview(stage.random, place.type, 3, stage.services.now());
-  await tenant.call('createReview', { ...content, placeId, idempotencyKey: stage.random.uuid() });
+  await tenant.call('createReview', stage.reviewOf(twin, 3));
   const text = 'Bu adres iki kez eklenmiş, yorumlar iki kayda bölünüyor.';
-  await tenant.call('sendNotice', { placeId, reason: 'other', text });
+  await tenant.call('sendNotice', { placeId: twin.id, reason: 'other', text });
 };
 
 const foundHelpful: Step = async (stage, { review }) => {

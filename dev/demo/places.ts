@@ -1,7 +1,6 @@
 import type { OwnReview, PlaceType } from '@rental/domain';
 import { SAMPLE_STREETS } from '../geocoder';
 import type { Random } from '../random';
-import { sampleReview } from '../sample-review';
 import type { Stage } from './stage';
 
 const TYPES: PlaceType[] = ['home', 'home', 'home', 'home', 'business', 'office'];
@@ -35,14 +34,14 @@ export interface Sample {
 }
 
 export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
-  const { random, services } = stage;
+  const { random } = stage;
   const samples: Sample[] = [];
   for (let building = 0; building < BUILDINGS; building++) {
     const quality = 1.6 + random.next() * 2.7;
     for (const place of sampleBuilding(random)) {
       const leaning = LEANINGS[place.neighbourhood] ?? 0;
       let placeId: string | undefined;
-      const count = random.pick([1, 2, 3, 4, 6, 12], 1.8);
+      const count = random.pick([1, 2, 3, 4, 5, 6], 1.2);
       const ages = Array.from({ length: count }, () => 3 + random.next() * 300).sort(
         (a, b) => b - a,
       );
@@ -51,12 +50,8 @@ export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
         const email = `tenant${samples.length + 1}@rental.test`;
         const author = await stage.member({ email });
         placeId ??= (await author.call('createPlace', place)).id;
-        const content = sampleReview(random, place.type, quality + leaning, services.now());
-        const review = await author.call('createReview', {
-          ...content,
-          placeId,
-          idempotencyKey: random.uuid(),
-        });
+        const content = stage.reviewOf({ id: placeId, type: place.type }, quality + leaning);
+        const review = await author.call('createReview', content);
         samples.push({ review, email });
       }
     }

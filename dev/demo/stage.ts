@@ -5,6 +5,7 @@ import { startServer } from '../../server/src/start';
 import { signedInClient } from '../api-client';
 import { seededRandom } from '../random';
 import { signTestJwt } from '../test-jwt';
+import { freshReviews } from './fresh-reviews';
 
 /** A private server whose clock can be set back, so that the samples enter through the real API. */
 export async function openStage(settings: Settings) {
@@ -12,12 +13,14 @@ export async function openStage(settings: Settings) {
   const now = () => new Date(Date.now() - daysAgo * DAY);
   const services = await openServices({ ...settings, PORT: 0, HOST: '127.0.0.1' }, { now });
   const { url, stop } = await startServer(services, []);
+  const random = seededRandom(1);
 
   return {
     url,
     services,
     stop,
-    random: seededRandom(1),
+    random,
+    reviewOf: freshReviews(random, now),
     setDaysAgo: (days: number) => void (daysAgo = days),
     async member(who?: { email?: string; role?: Role }) {
       const member = signedInClient(url, await signTestJwt(services, who));
