@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import type { api } from '@rental/domain';
+import { otherTabs } from '../platform/other-tabs';
 import { store } from '../platform/store';
 import { call } from './call';
 import { loadDrafts } from './drafts/drafts';
@@ -27,9 +28,14 @@ export async function addPlace(request: AddedPlace['request']) {
 export const forgetAddedPlaces = (accountId: string, placeId?: string) =>
   store.remove(keyOf(accountId, placeId)).catch(() => undefined);
 
+/** For an open review form, which has no draft while it is blank. Gives the function that ends it. */
+export const keepUnlisted = (accountId: string, placeId: string) =>
+  otherTabs.hold(keyOf(accountId, placeId));
+
 /** Makes public the places that this person added and then left without writing. */
 export async function listAddedPlaces(accountId: string) {
   for (const { id, request } of await store.list<AddedPlace>(keyOf(accountId))) {
+    if (await otherTabs.isHeld(keyOf(accountId, id))) continue;
     const drafts = await loadDrafts(accountId);
     if (session.user?.id !== accountId || drafts.some(({ place }) => place.id === id)) continue;
     // The server applies a repeated request only while the place has no review of any kind.

@@ -11,7 +11,7 @@ import { TABS } from './screens';
 
 const Tab = createBottomTabNavigator();
 
-/** With the tabs in view no review form is open. After a failure, the next visit tries again. */
+/** People come back to the tabs when they leave a review form. After a failure, the next visit tries again. */
 const listLeftPlaces = (accountId: string) =>
   import('./later-screens')
     .then((later) => later.listAddedPlaces(accountId))

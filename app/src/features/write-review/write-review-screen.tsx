@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnReview, User } from '@rental/domain';
 import { LoadFailure } from '../../components/loaded';
 import { SignedInScreen } from '../../components/sign-in-prompt';
+import { keepUnlisted } from '../../data/added-places';
 import type { ScreenProps } from '../../routes';
 import { ScrollScreen } from '../../ui/screen';
 import { Skeleton } from '../../ui/states';
@@ -19,6 +20,7 @@ function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & {
     staleTime: 'static',
     gcTime: 0,
   });
+  useEffect(() => keepUnlisted(user.id, placeId), [user.id, placeId]);
 
   const editing = Boolean(data?.draft.reviewId);
   useEffect(
