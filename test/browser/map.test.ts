@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import sharp from 'sharp';
 import { findingChecks, mapCounts } from '../acceptance/finding';
 import { test as base, expect, expectAccessible } from './fixtures';
 
@@ -89,6 +90,26 @@ test('without WebGL the Map tab is a list', async ({ user, product, page }) => {
   await expectAccessible(page);
   await user.tap(/^Örnek Sk\. No:12/);
   await user.sees('Be the first to review');
+});
+
+test("a place's pin covers no name on its small map", async ({ user, product, page }) => {
+  // Inland, and a little south of where the county's name is written.
+  const [{ lat, lon }] = (await product.visitor.call('geocode', { q: 'Çankaya Ankara' })).items;
+  const district = { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kızılay' };
+  const place = await product.addPlace({ ...district, lat: lat - 0.022, lon });
+  await user.open(`/places/${place.id}`);
+  await page.addStyleTag({
+    content: '.maplibregl-marker svg, .maplibregl-ctrl { visibility: hidden }',
+  });
+  async function hasWriting(clip) {
+    const { channels } = await sharp(await page.screenshot({ clip })).stats();
+    return channels[0].min < 150;
+  }
+
+  const canvas = page.getByLabel('Where the place is');
+  await expect.poll(async () => hasWriting(await canvas.boundingBox())).toBe(true);
+  const tip = await middleOf(page.getByRole('img', { name: 'Örnek Sk. No:12' }));
+  expect(await hasWriting({ x: tip.x - 15, y: tip.y - 40, width: 30, height: 40 })).toBe(false);
 });
 
 const STYLE = {

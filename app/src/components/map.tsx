@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useApi } from '../data/queries';
-import type { MapCanvasProps } from '../platform/map/types';
+import type { MapCanvasProps, MapMarker } from '../platform/map/types';
 import { useColors } from '../ui/theme';
 import { TOUCH_SIZE } from '../ui/tokens';
 
@@ -61,3 +61,5 @@ export function Pin() {
     </Svg>
   );
 }
+
+export const PIN = { key: 'pin', view: <Pin />, standing: true } satisfies Partial<MapMarker>;

@@ -33,6 +33,14 @@ const control = (name, state = { disabled: false }) =>
 const labelled = (label, options) => screen.findAllByLabelText(label, options).then(last);
 const count = (find) => waitFor(() => expect(find().length).toBe(0));
 
+/** Strings outside a `Text`, which a browser shows but a phone takes for an error. */
+const looseStrings = (node) =>
+  typeof node === 'string'
+    ? [node]
+    : node.type === 'Text'
+      ? []
+      : node.children.flatMap(looseStrings);
+
 /** Ends the app, which forgets all that it holds only in memory. */
 async function quit() {
   await cleanupAsync();
@@ -98,7 +106,11 @@ const user = {
   goOnline: () => act(async () => network.setConnected(true)),
   slowNetwork: async (delay) => void (network.delay = delay),
 
-  sees: (text) => screen.findAllByText(text),
+  async sees(text) {
+    const found = await screen.findAllByText(text);
+    expect(looseStrings(screen.UNSAFE_root)).toEqual([]);
+    return found;
+  },
   seesNo: (text) => count(() => screen.queryAllByText(text)),
   seesLabel: labelled,
   seesNoLabel: (label) => count(() => screen.queryAllByLabelText(label)),

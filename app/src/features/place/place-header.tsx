@@ -7,7 +7,7 @@ import {
   RATING_NAMES,
   type PlaceCard,
 } from '@rental/domain';
-import { Map, Pin } from '../../components/map';
+import { Map, PIN } from '../../components/map';
 import { SaveButton } from '../../components/save-button';
 import { Card } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
@@ -33,7 +33,7 @@ function SmallMap({ place, waits }: { place: PlaceCard; waits?: boolean }) {
         waits={waits}
         label={t('place.map')}
         camera={camera}
-        markers={[{ key: 'place', lat, lon, label: placeTitle(place), view: <Pin /> }]}
+        markers={[{ ...PIN, lat, lon, label: placeTitle(place) }]}
         style={{ height: 150, borderRadius: RADIUS.card }}
       />
       {approximate && (
@@ -91,7 +91,6 @@ export function PlaceHeader({ place, mapWaits }: { place: PlaceCard; mapWaits?: 
         <PageTitle title={placeTitle(place)} lead={districtLabel(place)} />
         <Row wrap spread>
           <Row wrap style={{ maxWidth: '100%' }}>
-            {' '}
             <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
             {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
           </Row>

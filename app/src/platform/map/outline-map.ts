@@ -1,9 +1,9 @@
 import type { ExpressionSpecification, GeoJSONSource, Map } from 'maplibre-gl';
 import { boxAround, distanceMetres, type Box, type Point } from '@rental/domain';
 import { COVERED_NAMES, GRID, MARKERS, NAMES, namesWhere, outlineStyle } from './outline-style';
-import type { MapColors } from './types';
+import type { MapColors, MapMarker } from './types';
 
-const MARKER_REACH_PIXELS = 40;
+const MARKER_REACH_PIXELS = 56;
 /** Any wider, and the map would name only cities. */
 const WIDEST_PICTURE_METRES = 32_000;
 const GRID_SIZE = 64;
@@ -28,7 +28,7 @@ export function showOutline(map: Map, colors: MapColors) {
 }
 
 /** Moves the outline's names out from under the markers, until the function that this gives is called. */
-export function keepNamesClear(map: Map, markers: Point[]) {
+export function keepNamesClear(map: Map, markers: MapMarker[]) {
   const coordinates = markers.map(({ lat, lon }) => [lon, lat]);
   function update() {
     const source = map.getSource<GeoJSONSource>(MARKERS);
@@ -38,6 +38,8 @@ export function keepNamesClear(map: Map, markers: Point[]) {
     const covered =
       markers.length > 0 && (['<', ['distance', points], reach] as ExpressionSpecification);
     void source.setData(points);
+    const standing = markers.every((marker) => marker.standing);
+    map.setLayoutProperty(MARKERS, 'text-anchor', standing ? 'bottom' : 'center');
     map.setFilter(COVERED_NAMES, namesWhere(covered)).setFilter(NAMES, namesWhere(['!', covered]));
   }
   update();

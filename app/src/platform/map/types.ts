@@ -9,6 +9,8 @@ export interface MapMarker extends Point {
   label: string;
   /** Drawn with its middle on the point. It may change only with `label` or `selected`. */
   view: ReactElement;
+  /** Covers only what is above its point, as a pin does. */
+  standing?: boolean;
   selected?: boolean;
   onPress?: () => void;
   /** Makes the marker draggable. */
