@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { District, PlaceType, QueueName } from '@rental/domain';
+import type { PlaceType, QueueName } from '@rental/domain';
 
 // Features reach each other by these names, and never by import.
 
@@ -11,7 +11,7 @@ export type InfoPage = (typeof INFO_PAGES)[number];
 export type TabParams = {
   Search: undefined;
   Map: undefined;
-  Add: Partial<District & { type: PlaceType }> | undefined;
+  Add: undefined;
   Profile: undefined;
   Queue: { tab?: QueueName } | undefined;
 };
@@ -19,6 +19,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Place: { id: string };
+  PlacePin: undefined;
   WriteReview: { placeId: string };
   SignIn: undefined;
   Info: { page: InfoPage };

@@ -66,6 +66,7 @@ phoneTest(
     await user.open('/add', { as: await product.member(), ports: { geocoder: localGeocoder } });
     await user.type('Address', 'ornek sk 12');
     await user.tap('Örnek Sk., Caferağa, Kadıköy, İstanbul');
+    await user.sees('Will be shown as “Örnek Sk. No:12”');
     await user.tap('Continue to the map');
     await user.sees(/^We found the street/);
     const { region } = (await user.seesLabel('Map for placing the pin')).props;

@@ -133,6 +133,20 @@ export function findingChecks(test, expect) {
     expect(items).toMatchObject([{ ...CAFERAGA, approximate: true }]);
   });
 
+  test('a hastily typed address gets a clean title, shown before it is saved', async ({
+    user,
+    product,
+  }) => {
+    await user.open('/add', { as: await product.member() });
+    await user.type('Address', 'moda cad no 12 daire 3 kadıköy istanbul');
+    await pickDistrict(user);
+    await user.sees('Will be shown as “Moda Cd. No:12, D:3”');
+    await user.tap('Continue to the map');
+    await user.tap(/^Confirm/);
+    await user.sees('Your ratings');
+    await user.sees('Moda Cd. No:12, D:3');
+  });
+
   test('an ad is labelled, and goes for good when it is reported', async ({ user, product }) => {
     await addStreet(product, 8);
     await user.open('/');

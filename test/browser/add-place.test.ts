@@ -1,6 +1,6 @@
 import { reachPin } from '../acceptance/finding';
 import { fillReview, pickMonth } from '../acceptance/steps';
-import { expect, expectAccessible, test } from './fixtures';
+import { browserUser, expect, expectAccessible, test } from './fixtures';
 
 test('a pin far from the county gets a warning', async ({ user, product, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -49,6 +49,35 @@ test('a new place is listed only once its form is left unwritten', async ({ user
   await user.tap('Search');
   await user.sees('New');
   expect(await listed(product)).toHaveLength(1);
+});
+
+test('a second tab does not list a place whose form is still blank', async ({
+  user,
+  product,
+  context,
+}) => {
+  await reachForm(user, product);
+  const second = await context.newPage();
+  await second.goto(`${product.url}/profile`, { waitUntil: 'networkidle' });
+  await browserUser(second, product).sees('My reviews');
+  expect(await listed(product)).toEqual([]);
+
+  await user.tap('Back');
+  await expect.poll(() => listed(product)).toHaveLength(1);
+});
+
+test("the browser's Back steps from the pin to the address, and a reload starts again", async ({
+  user,
+  product,
+  page,
+}) => {
+  await reachPin(user, product);
+  await page.goBack();
+  await user.findsValue('Address', 'Bilinmeyen Sk. 4');
+  await page.goForward();
+  await user.seesLabel('The pin');
+  await page.reload();
+  await user.findsValue('Address', '');
 });
 
 test('a new place stays unlisted for a draft, and for a review that waits', async ({

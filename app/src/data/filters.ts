@@ -37,5 +37,7 @@ class Filters {
 
 export const filters = new Filters();
 
-/** The text that "Add this place" hands to Add place, likewise past the URL. */
-export const missingAddress = observable.box('');
+/** What "Add this place" hands to Add place, likewise past the URL. */
+export const missingAddress = observable.box<
+  Partial<District & { type: PlaceType; addressText: string }>
+>({}, { deep: false });

@@ -1,6 +1,7 @@
 // One chunk of the web app, which loads after the first screen.
 export { listAddedPlaces } from '../data/added-places';
 export { AddPlaceScreen } from '../features/add-place/add-place-screen';
+export { PinScreen } from '../features/add-place/pin-screen';
 export { InfoScreen } from '../features/info/info-screen';
 export { MapScreen } from '../features/map/map-screen';
 export { AppealScreen } from '../features/profile/appeal-screen';

@@ -44,6 +44,7 @@ export const SCREENS: {
   [Name in Exclude<keyof StackParams, 'Tabs'>]: Entry<ScreenProps<Name>> & { title: ParseKeys };
 } = {
   Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen },
+  PlacePin: { path: 'add/pin', title: 'addPlace.title', component: later('PinScreen') },
   WriteReview: {
     path: 'places/:placeId/review',
     title: 'write.title',

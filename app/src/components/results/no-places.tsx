@@ -13,8 +13,8 @@ export const NoPlaces = observer(function NoPlaces({ typed }: { typed: string })
   const { district, type, narrowed } = filters;
 
   function addPlace() {
-    runInAction(() => missingAddress.set(typed));
-    navigation.navigate('Tabs', { screen: 'Add', params: { ...district, type } });
+    runInAction(() => missingAddress.set({ ...district, type, addressText: typed }));
+    navigation.navigate('Tabs', { screen: 'Add' });
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
-import { api } from '@rental/domain';
+import { api, check, placeTitle, tidyAddress } from '@rental/domain';
 
-export const addressSchema = api.createPlace.input.omit([
+const addressSchema = api.createPlace.input.omit([
   'idempotencyKey',
   'lat',
   'lon',
@@ -11,3 +11,10 @@ export const addressSchema = api.createPlace.input.omit([
 
 /** A place before it has a pin. */
 export type Address = InferType<typeof addressSchema>;
+
+const tidied = (form: object) => tidyAddress(addressSchema.cast(form, { assert: false }));
+
+export const checkAddress = (form: object) => check(addressSchema, tidied(form), new Date());
+
+/** The title that a form, finished or not, would give its place. */
+export const titleOf = (form: object) => placeTitle(tidied(form));

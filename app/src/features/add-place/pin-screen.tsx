@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -14,33 +15,32 @@ import {
   type Point,
 } from '@rental/domain';
 import { Loaded } from '../../components/loaded';
-import { Map, Pin } from '../../components/map';
+import { Map, PIN } from '../../components/map';
 import { useAction } from '../../components/use-action';
 import { citiesQuery } from '../../data/districts';
 import { locate } from '../../data/locate';
+import { rememberCard } from '../../data/places';
 import { usePorts } from '../../data/ports-context';
 import { PUBLIC } from '../../data/query-client';
-import { onBackButton } from '../../platform/back-button';
+import { session } from '../../data/session';
+import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { RADIUS } from '../../ui/tokens';
-import type { Address } from './address';
 import { NearbySheet } from './nearby-sheet';
-import type { PinnedAddress, PlaceSaver } from './place-saver';
+import { newPlace, type Entry } from './new-place';
+import type { PinnedAddress } from './place-saver';
 
-interface Props {
-  address: Address;
-  /** Where the person has put the pin, if they have. */
+function PinConfirmation({
+  entry: { address, saver },
+  moved,
+  onDone,
+}: {
+  entry: Entry;
   moved: Point | undefined;
-  saver: PlaceSaver;
-  onMove: (to: Point) => void;
-  onBack: () => void;
   onDone: (place: PlaceCard) => void;
-}
-
-export function PinStep({ address, moved, saver, onMove, onBack, onDone }: Props) {
+}) {
   const { t } = useTranslation();
   const { geocoder } = usePorts();
   const { height } = useWindowDimensions();
@@ -54,7 +54,7 @@ export function PinStep({ address, moved, saver, onMove, onBack, onDone }: Props
   const [movedEarlier] = useState(moved && { ...moved, zoom: ZOOM_FOR.street });
   const [mapFailed, setMapFailed] = useState(false);
   const [nearby, setNearby] = useState<NearbyPlace[]>([]);
-  useFocusEffect(useCallback(() => onBackButton(onBack), [onBack]));
+  const onMove = (to: Point) => newPlace.movePin(to);
 
   const pin = moved ?? start.data;
   const approximate = !moved && (mapFailed || isCoarse(start.data?.precision ?? 'address'));
@@ -84,17 +84,13 @@ export function PinStep({ address, moved, saver, onMove, onBack, onDone }: Props
           </Notice>
         </View>
       )}
-      <Row>
-        <Button kind="secondary" label={t('common.back')} onPress={onBack} />
-        <Stack fill>
-          <Button
-            label={t(approximate ? 'addPlace.confirmApproximate' : 'addPlace.confirm')}
-            disabled={!place}
-            busy={confirm.busy}
-            onPress={() => place && confirm.run(place)}
-          />
-        </Stack>
-      </Row>
+
+      <Button
+        label={t(approximate ? 'addPlace.confirmApproximate' : 'addPlace.confirm')}
+        disabled={!place}
+        busy={confirm.busy}
+        onPress={() => place && confirm.run(place)}
+      />
     </>
   );
 
@@ -111,15 +107,7 @@ export function PinStep({ address, moved, saver, onMove, onBack, onDone }: Props
             <Map
               label={t('addPlace.map')}
               camera={movedEarlier ?? found}
-              markers={[
-                {
-                  ...(moved ?? found),
-                  key: 'pin',
-                  label: t('addPlace.pin'),
-                  view: <Pin />,
-                  onMove,
-                },
-              ]}
+              markers={[{ ...PIN, ...(moved ?? found), label: t('addPlace.pin'), onMove }]}
               onPress={onMove}
               onFail={() => setMapFailed(true)}
               style={{ height: height / 2, borderRadius: RADIUS.card }}
@@ -140,3 +128,26 @@ export function PinStep({ address, moved, saver, onMove, onBack, onDone }: Props
     </ScrollScreen>
   );
 }
+
+export const PinScreen = observer(function PinScreen({ navigation }: ScreenProps<'PlacePin'>) {
+  const { entry, moved } = newPlace;
+  const own = entry?.accountId === session.user?.id ? entry : undefined;
+
+  // A reload forgets the address.
+  useFocusEffect(
+    useCallback(() => {
+      if (!own) navigation.popTo('Tabs', { screen: 'Add' });
+    }, [own, navigation]),
+  );
+
+  function review(place: PlaceCard) {
+    const params = { placeId: place.id };
+    rememberCard(place);
+    // Someone who went back during the save has left no screen to replace.
+    if (navigation.isFocused()) navigation.replace('WriteReview', params);
+    else navigation.navigate('WriteReview', params);
+    newPlace.finish();
+  }
+
+  return own && <PinConfirmation entry={own} moved={moved} onDone={review} />;
+});

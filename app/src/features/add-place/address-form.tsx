@@ -7,11 +7,12 @@ import {
   DISTRICT_LEVELS,
   isCoarse,
   PLACE_TYPES,
+  withLettersOf,
   type District,
   type GeoResult,
 } from '@rental/domain';
 import { DistrictPickers } from '../../components/district-pickers';
-import { FormText, schemaResolver } from '../../components/form';
+import { FormText, resolverOf } from '../../components/form';
 import { districtOf, Suggestions, useSuggestions } from '../../components/suggestions';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -20,11 +21,15 @@ import { Field } from '../../ui/field';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { PageTitle, ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { addressSchema, type Address } from './address';
+import { checkAddress, titleOf, type Address } from './address';
+
+type Form = Partial<District> &
+  Pick<Address, 'type'> &
+  Record<'addressText' | 'floor' | 'unit', string>;
 
 const TYPE_ICONS = { home: House, business: Store, office: Building };
 
-export function AddressStep({
+export function AddressForm({
   initial,
   onDone,
 }: {
@@ -45,13 +50,17 @@ export function AddressStep({
       floor: initial.floor ?? '',
       unit: initial.unit ?? '',
     },
-    resolver: schemaResolver(addressSchema),
+    resolver: resolverOf<Form, Address>(checkAddress),
   });
-  const [type, addressText, city, county, neighbourhood] = useWatch({
+  const [type, addressText, floor, unit, city, county, neighbourhood] = useWatch({
     control,
-    name: ['type', 'addressText', ...DISTRICT_LEVELS],
+    name: ['type', 'addressText', 'floor', 'unit', ...DISTRICT_LEVELS],
   });
+  const title =
+    addressText.trim() && titleOf({ addressText, floor, unit, city, county, neighbourhood });
   const suggestions = useSuggestions(addressText, { open: !initial.neighbourhood });
+  // A whole county would only undo the neighbourhood that is already chosen.
+  const offered = suggestions.results.filter(({ suburb }) => suburb !== null || !neighbourhood);
 
   function setAddress(text: string) {
     setValue('addressText', text, { shouldValidate: isSubmitted });
@@ -63,9 +72,10 @@ export function AddressStep({
       setValue(level, district[level] ?? '', { shouldValidate: isSubmitted });
   }
   function accept(result: GeoResult) {
-    // A street's name completes the text, unless that would cost a door number.
-    if (!isCoarse(result.precision) && !/\d/.test(addressText))
-      setAddress(`${result.formatted.split(', ')[0]} `);
+    const [street = ''] = result.formatted.split(', ');
+    // A street's name replaces the text, unless that would cost a door number.
+    if (!isCoarse(result.precision))
+      setAddress(/\d/.test(addressText) ? withLettersOf(street, addressText) : `${street} `);
     setDistrict(districtOf(result));
   }
 
@@ -89,14 +99,14 @@ export function AddressStep({
           control={control}
           name="addressText"
           label={t('addPlace.address')}
-          hint={t('addPlace.addressHint')}
+          hint={title ? t('addPlace.shownAs', { title }) : t('addPlace.addressHint')}
           autoCorrect={false}
           onChangeText={setAddress}
           onBlur={suggestions.hold}
         />
-        {suggestions.results.length > 0 && (
+        {offered.length > 0 && (
           <Card style={{ padding: 0 }}>
-            <Suggestions results={suggestions.results} onChoose={accept} />
+            <Suggestions results={offered} onChoose={accept} />
           </Card>
         )}
         <DistrictPickers
