@@ -51,7 +51,7 @@ phoneTest('a place that the server calls gone leaves the device', async ({ user,
   await waitFor(async () => expect(await allStored()).toContain(BODY));
   network.intercept = async () => Response.json({ code: 'not_found' }, { status: 404 });
   await user.open(path);
-  await user.sees(/^This does not exist/);
+  await user.sees('Page not found');
   await waitFor(async () => expect(await allStored()).not.toContain(BODY));
 });
 

@@ -72,11 +72,10 @@ test("results open with the district's summary, which leads to the county's rank
   await user.open('/');
   await pickDistrict(user);
   await user.sees('1 place · 5 reviews');
+  await expect(user.control('Compare neighbourhoods')).toBeInViewport();
   await user.tap(/^Homes here/);
   await user.sees('Noise5 of 5 tenants');
   await user.seesLabel('2024: ₺12,000');
-  // Of a card that the screen's edge cuts, axe would take the top line for its whole label.
-  await user.control(/^Örnek Sk/).scrollIntoViewIfNeeded();
   await expectAccessible(page);
   await user.tap('Compare neighbourhoods');
   await user.sees('1. Caferağa');

@@ -32,7 +32,7 @@ test('the list scrolls on past its first page, and Back keeps the position', asy
     await member.call('createPlace', aPlace({ addressText: `Örnek Sk. ${door}` }));
   await user.open('/');
   await page.getByText('Örnek Sk. 30').hover();
-  const oldest = page.getByRole('link', { name: /^Örnek Sk\. 1\. / });
+  const oldest = page.getByRole('link', { name: /^Örnek Sk\. 1 / });
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(oldest).toBeInViewport({ timeout: 500 });
@@ -92,4 +92,26 @@ test('reload and Back keep the search, which never shows in a URL', async ({
   await user.tap('Add this place');
   await expect(page).toHaveURL(/\/add/);
   expect(visited.join()).not.toMatch(/ihlamur|manolya/);
+});
+
+test('a card keeps its whole name when the edge of the screen cuts it', async ({
+  user,
+  product,
+  page,
+}) => {
+  await product.addReview((await product.addPlace()).id, { overall: 4 });
+  await user.open('/');
+  const card = user.control(
+    'Örnek Sk. No:12 Caferağa, Kadıköy, İstanbul Home · 1 review 4.0 out of 5',
+  );
+  const { y } = await card.boundingBox();
+  const tabs = await page.getByRole('navigation').boundingBox();
+  await page.setViewportSize({ width: 360, height: Math.round(y + 60 + tabs.height) });
+  await expectAccessible(page);
+});
+
+test('the link of a place that is gone leads on to Search', async ({ user }) => {
+  await user.open('/places/00000000-0000-4000-8000-000000000000');
+  await user.tap('Go to Search');
+  await user.sees('No places yet');
 });

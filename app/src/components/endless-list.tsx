@@ -54,9 +54,11 @@ export function EndlessList<Item extends { id: string }>({
         <Column style={styles.row}>{renderItem(item, index)}</Column>
       )}
       ListHeaderComponent={
-        <Column gap="l" style={styles.row}>
-          {header}
-        </Column>
+        header ? (
+          <Column gap="l" style={styles.row}>
+            {header}
+          </Column>
+        ) : null
       }
       ListFooterComponent={<Column>{ending()}</Column>}
       contentContainerStyle={styles.content}

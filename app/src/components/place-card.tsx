@@ -7,7 +7,7 @@ import { i18n } from '../i18n';
 import { Card } from '../ui/card';
 import { Row, Stack } from '../ui/layout';
 import { ScoreRow } from '../ui/list-row';
-import { ScoreBadge, spokenScore } from '../ui/score';
+import { ScoreBadge } from '../ui/score';
 import { Text } from '../ui/text';
 import { useHasLargeText } from '../ui/theme';
 import { RADIUS } from '../ui/tokens';
@@ -27,7 +27,6 @@ export function PlaceCard({
   // A remembered card must still follow a change of language.
   useTranslation();
   const largeText = useHasLargeText();
-  const facts = typeAndCount(place);
   const drawing = <TypeDrawing type={place.type} size={PICTURE_SIZE} />;
   const picture = place.photo ? (
     <PhotoFrame picture={thumbnailOf(place.photo)} size={PICTURE_SIZE} placeholder={drawing} />
@@ -35,13 +34,7 @@ export function PlaceCard({
     drawing
   );
   return (
-    <Touch
-      label={[placeTitle(place), districtLabel(place), facts, spokenScore(place.avgOverall)].join(
-        '. ',
-      )}
-      style={{ borderRadius: RADIUS.card }}
-      {...touch}
-    >
+    <Touch label={null} style={{ borderRadius: RADIUS.card }} {...touch}>
       <Card>
         <Row top gap="m">
           {!largeText && picture}
@@ -52,7 +45,7 @@ export function PlaceCard({
             <Text variant="detail" color="muted">
               {districtLabel(place)}
             </Text>
-            <Text variant="detail">{facts}</Text>
+            <Text variant="detail">{typeAndCount(place)}</Text>
           </Stack>
           <ScoreBadge score={place.avgOverall} />
         </Row>

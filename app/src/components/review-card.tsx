@@ -12,7 +12,7 @@ import { Heading, Text } from '../ui/text';
 import { FactAnswers } from './facts';
 import { PartRatings } from './part-scores';
 
-export type ShownReview = Pick<
+type ShownReview = Pick<
   PublicReview,
   | RatingName
   | 'displayName'

@@ -1,7 +1,7 @@
 import type { ErrorCode, ProblemDetails } from '@rental/domain';
 
 /** `offline` also stands for a request that timed out. */
-export type FailureCode = ErrorCode | 'offline';
+type FailureCode = ErrorCode | 'offline';
 
 /** Why a call gave no answer: the server's refusal, or no server. */
 export class Failure extends Error {

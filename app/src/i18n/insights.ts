@@ -222,7 +222,7 @@ export const insights = texts(
       problems: 'Sık yaşanan sorunlar',
       rents: 'Yıllara göre bildirilen kira (medyan)',
       ranking: 'Mahalleleri karşılaştır',
-      rankingLead: 'Kiracıların verdiği genel puana göre mahalleler.',
+      rankingLead: 'Mahalleler, kiracıların verdiği genel puana göre sıralanır.',
       noRanking: 'Henüz karşılaştırılacak mahalle yok',
       noRankingBody: 'Bu ilçede bu türden bir yere henüz yorum yazılmamış.',
     },
@@ -241,7 +241,7 @@ export const insights = texts(
     },
     form: {
       facts: 'Kısa bilgiler',
-      factsHint: 'İsteğe bağlı: aidat, depozito, rutubet ve dahası',
+      factsHint: 'İsteğe bağlı: aidat, depozito, rutubet ve diğerleri',
       when: 'Ne zaman yayımlansın?',
       publish: 'Yayın zamanı',
       now: 'Hemen',

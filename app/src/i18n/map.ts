@@ -18,7 +18,7 @@ export const map = texts(
     tryAgain: 'Try the map again',
   },
   {
-    label: 'Yerlerin haritası',
+    label: 'Yerleri gösteren harita',
     inView: 'Bu bölgede',
     cluster: '{{count, number}} yer',
     spot: 'Bu noktada {{count, number}} yer',

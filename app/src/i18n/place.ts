@@ -20,7 +20,7 @@ export const place = texts(
     readLess: 'Show less',
   },
   {
-    title: 'Yer bilgisi',
+    title: 'Yer detayı',
     floor: 'Kat: {{floor}}',
     map: 'Yerin konumu',
     approximate: 'İşaret yaklaşık konumu gösterir.',
@@ -31,7 +31,7 @@ export const place = texts(
     nonePublishedBody: 'Yorumunuz kayıtlı, ancak şu anda okuyanlara gösterilmiyor.',
     verified: 'Doğrulanmış kiracı',
     currentTenant: '{{start}} yılından beri kiracı',
-    pastTenant: '{{years}} kiracısı',
+    pastTenant: 'Kira dönemi: {{years}}',
     rent: 'Aylık {{amount}} ({{year}})',
     edited: '{{date}}, düzenlendi',
     readMore: 'Devamını oku',

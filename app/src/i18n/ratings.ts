@@ -9,10 +9,10 @@ export const ratings = texts(
     fees: { name: 'Fees', about: 'Rent rises, dues and deposit; 5 is fair' },
   },
   {
-    overall: { name: 'Genel', about: 'Her şeyiyle kiracılık deneyiminiz' },
+    overall: { name: 'Genel', about: 'Genel olarak memnun kaldınız mı?' },
     owner: { name: 'Mülk sahibi', about: 'Dürüstlük, tamiratlar ve mahremiyete saygı' },
     building: { name: 'Bina', about: 'Rutubet, ısınma, gürültü ve bakım' },
     location: { name: 'Konum', about: 'Ulaşım, güvenlik ve çevre' },
-    fees: { name: 'Ücretler', about: 'Kira artışı, aidat ve depozito; 5 adil demek' },
+    fees: { name: 'Ücretler', about: 'Zam, aidat ve depozito makul müydü?' },
   },
 );

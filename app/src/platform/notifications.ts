@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 const CHANNEL = 'inbox';
 

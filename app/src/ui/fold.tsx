@@ -14,11 +14,13 @@ interface Props {
   badge?: ReactNode;
   /** Opens it whatever the person chose, as when it holds an error. */
   forceOpen?: boolean;
+  /** Stays in view while the rest is folded. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A card that shows its contents when asked. */
-export function Fold({ title, summary, badge, forceOpen = false, children }: Props) {
+export function Fold({ title, summary, badge, forceOpen = false, footer, children }: Props) {
   const [opened, setOpened] = useState(forceOpen);
   if (forceOpen && !opened) setOpened(true);
   return (
@@ -43,6 +45,7 @@ export function Fold({ title, summary, badge, forceOpen = false, children }: Pro
         </Touch>
       </Row>
       {opened && children}
+      {footer}
     </Card>
   );
 }

@@ -5,11 +5,12 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Icon, type Glyph } from './icon';
 import { Row, Stack } from './layout';
-import { ScoreBadge, spokenScore } from './score';
+import { ScoreBadge } from './score';
 import { Text } from './text';
+import { SPACE } from './tokens';
 import { Touch, type TouchProps } from './touch';
 
-type Props = Pick<TouchProps, 'label' | 'onPress'>;
+type Props = Pick<TouchProps, 'onPress'> & { label: string };
 
 export function OptionRow({ label, selected, onPress }: Props & { selected: boolean }) {
   return (
@@ -45,7 +46,11 @@ export function CheckRow({
 /** A line of a menu that leads somewhere, with its current value if it has one. */
 export function MenuRow({ label, value, icon, onPress }: Props & { value?: string; icon: Glyph }) {
   return (
-    <Touch label={value ? `${label}: ${value}` : label} onPress={onPress}>
+    <Touch
+      label={value ? `${label}: ${value}` : label}
+      onPress={onPress}
+      style={{ paddingVertical: SPACE.xs }}
+    >
       <Row gap="m">
         <Icon glyph={icon} />
         <Stack fill gap="none">
@@ -70,7 +75,7 @@ export function ScoreRow({
   ...touch
 }: Props & { detail: string; score: number | null }) {
   return (
-    <Touch label={[label, detail, spokenScore(score)].join('. ')} {...touch}>
+    <Touch label={null} {...touch}>
       <Row>
         <Stack fill gap="none">
           <Text variant="cardTitle">{label}</Text>

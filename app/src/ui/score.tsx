@@ -49,7 +49,11 @@ export function ScoreBadge({
       ? { fill: colors.sunken, numeral: colors.muted }
       : RATING_COLORS[Math.round(score) as Stars];
   return (
-    <View style={[styles.badge, styles[size], { backgroundColor: fill }]}>
+    <View
+      role="img"
+      aria-label={spokenScore(score)}
+      style={[styles.badge, styles[size], { backgroundColor: fill }]}
+    >
       <Text variant={score === null ? 'label' : NUMERALS[size]} style={{ color: numeral }}>
         {score === null ? t('common.unrated') : formatScore(score)}
       </Text>

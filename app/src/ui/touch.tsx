@@ -11,8 +11,8 @@ import { pressedBySpace } from '../platform/accessibility';
 import { TOUCH_SIZE } from './tokens';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says. Null has it read the contents, which suits a card. */
+  label: string | null;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -30,7 +30,7 @@ export function Touch({ label, role = 'button', style, ...props }: TouchProps) {
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...(SPACE_ROLES.includes(role) && pressedBySpace(props.onPress))}
       {...props}

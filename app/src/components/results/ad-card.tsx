@@ -32,7 +32,13 @@ const useStyles = themed((colors) => ({
     borderColor: colors.text,
     fontWeight: '600',
   },
-  report: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
+  report: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+  },
 }));
 
 export function AdCard({ ad: { id, title, text, link, imageUrl } }: { ad: Ad }) {

@@ -7,7 +7,7 @@ import { FILE_KINDS, upload } from '../files/upload';
 import { filesOf, withFileChange, type Draft, type DraftFile } from './draft';
 import { changeDraft, latest, savedVersionOf } from './drafts';
 
-export type Transfer = { progress: number } | { error: unknown };
+type Transfer = { progress: number } | { error: unknown };
 
 /** The files that are on their way or have failed, by their keys. */
 export const transfers = observable.map<string, Transfer>({}, { deep: false });

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EndlessList } from '../../components/endless-list';
-import { LoadFailure } from '../../components/loaded';
+import { NotFoundScreen } from '../../components/not-found-screen';
 import { PhotoStrip } from '../../components/photo-strip';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
@@ -12,7 +12,7 @@ import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { Screen, ScrollScreen } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
 import { NoReviews } from './no-reviews';
 import { Building, PlaceFacts } from './place-facts';
@@ -39,13 +39,7 @@ export const PlaceScreen = observer(function PlaceScreen({
     if (place && place.id !== id) navigation.setParams({ id: place.id });
   }, [place, id, navigation]);
 
-  if (failedWith(detail.error, 'not_found', 'invalid_input')) {
-    return (
-      <ScrollScreen>
-        <LoadFailure error={detail.error} onRetry={detail.refetch} />
-      </ScrollScreen>
-    );
-  }
+  if (failedWith(detail.error, 'not_found', 'invalid_input')) return <NotFoundScreen />;
 
   const shown = detail.data?.reviews.items.filter((review) => !marks?.hidden.includes(review.id));
   const header = place && (

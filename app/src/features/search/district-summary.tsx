@@ -44,6 +44,15 @@ export const DistrictSummary = observer(function DistrictSummary() {
         badge={<ScoreBadge score={summary.avgOverall} />}
         title={t(`insights.district.title.${type}`)}
         summary={counts.filter(Boolean).join(' · ')}
+        footer={
+          county !== undefined && (
+            <Button
+              kind="secondary"
+              label={t('insights.district.ranking')}
+              onPress={() => navigation.navigate('Ranking', { city, county, type })}
+            />
+          )
+        }
       >
         <PartScores averages={summary} />
         <RentChart rents={summary.rents} />
@@ -58,13 +67,6 @@ export const DistrictSummary = observer(function DistrictSummary() {
               </Row>
             ))}
           </Section>
-        )}
-        {county !== undefined && (
-          <Button
-            kind="secondary"
-            label={t('insights.district.ranking')}
-            onPress={() => navigation.navigate('Ranking', { city, county, type })}
-          />
         )}
       </Fold>
     </Stack>

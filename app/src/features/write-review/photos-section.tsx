@@ -24,6 +24,15 @@ export const PhotosSection = observer(function PhotosSection({
       <Text variant="detail" color="muted">
         {t('photos.hint', { max: PHOTO.perReview })}
       </Text>
+      {/* Above the photos, which would push its messages off the screen. */}
+      <PickButton
+        label={t('photos.add')}
+        icon={ImagePlus}
+        pick={pickPhotos}
+        take={(file) => attachPhoto(props.draft, file)}
+        disabled={props.locked}
+        onBusy={onPreparing}
+      />
       {photos.length > 0 && (
         <Row wrap top gap="xs">
           {photos.map((photo, index) => (
@@ -37,14 +46,6 @@ export const PhotosSection = observer(function PhotosSection({
           ))}
         </Row>
       )}
-      <PickButton
-        label={t('photos.add')}
-        icon={ImagePlus}
-        pick={pickPhotos}
-        take={(file) => attachPhoto(props.draft, file)}
-        disabled={props.locked}
-        onBusy={onPreparing}
-      />
     </Card>
   );
 });
