@@ -33,7 +33,7 @@ test.each([
   [{ neighbourhood: 'Göztepe' }, ['elsewhere']],
   [{ county: 'KADIKÖY', neighbourhood: 'goztepe mah.' }, ['elsewhere']],
   [{ county: 'kadikoy', type: 'office' }, ['thrice low']],
-  [{ county: 'kadikoy', neighbourhood: 'moda', type: 'office' }, ['thrice low']],
+  [{ neighbourhood: 'Moda', type: 'office' }, ['thrice low']],
   [{ city: 'istanbul', neighbourhood: 'caferaga', type: 'office' }, ['thrice low']],
   [{ city: 'ankara', neighbourhood: 'caferaga' }, []],
   [{ county: '%' }, []],

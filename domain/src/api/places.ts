@@ -56,7 +56,7 @@ export const placeFields = {
   approximate: strictBoolean(),
 };
 
-export const placeDetail = placeCard.shape({ reviews: pageOf(publicReview) });
+const placeDetail = placeCard.shape({ reviews: pageOf(publicReview) });
 export type PlaceDetail = InferType<typeof placeDetail>;
 
 const nearbyPlace = placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag });

@@ -8,6 +8,7 @@ import {
   foldedWords,
   indexDistricts,
   invalidField,
+  nameKey,
   officialName,
   type City,
   type District,
@@ -48,7 +49,9 @@ function withParents(typed: DistrictChoice): DistrictChoice {
   const given = above.find((level) => typed[level]);
   const named = districtsAt(finest, typed);
   const fitting = given ? districtsWithin(named, districtsAt(given, typed)) : named;
-  if (fitting.length <= 1) return fitting[0] ?? typed;
+  // A well-known informal name comes first, and wins over villages that have it officially.
+  const [first, second] = fitting.slice(0, 2).map((district) => nameKey(district[finest] ?? ''));
+  if (!second || first !== second) return fitting[0] ?? typed;
   // In the list's own spelling it needs no resolving, and stands for all of its namesakes.
   if (fitting.some((district) => district[finest] === typed[finest])) return typed;
   throw invalidField(missing, 'required');
