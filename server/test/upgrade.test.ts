@@ -1,9 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { sql } from 'kysely';
 import { extract } from 'tar';
 import { describe, expect, test } from 'vitest';
 import { signedInClient } from '../../dev/api-client';
 import { brokenInvariants } from '../../dev/invariants';
+import { withDatabase } from '../src/cli/with-services';
+import { readSettings } from '../src/infra/settings';
 import { runCommand } from './support/command';
 import { AWKWARD_BODY } from './support/community';
 import { scratchFolder } from './support/scratch-folder';
@@ -49,5 +52,26 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
     const { items } = await server.visitor.call('searchPlaces', { q: 'ornek sokak' });
     expect(items).toMatchObject([{ id: placeId, reviewCount: 3, avgOverall: 3 }]);
     expect(await brokenInvariants(server.db)).toEqual([]);
+  });
+});
+
+describe('what merges of version 0.1.0 set aside', async () => {
+  const DATA_DIR = scratchFolder();
+  await WAYS['data folder'](join(RELEASES, '0.1.0'), DATA_DIR);
+  await withDatabase(readSettings({ DATA_DIR }), ({ db }) =>
+    sql`
+      update reviews set superseded = true, status = replace(status, 'published', 'hidden');
+      update places set review_count = 0, photo_id = null, avg_overall = null, avg_owner = null,
+        avg_building = null, avg_location = null, avg_fees = null`.execute(db),
+  );
+  const server = await testServer({ DATA_DIR, DATABASE_URL: undefined });
+
+  test('leaves every queue, and old notifications gain their reasons', async () => {
+    const { db } = server;
+    expect(await db.selectFrom('queueItems').selectAll().execute()).toEqual([]);
+    expect(await brokenInvariants(db)).toEqual([]);
+    expect(await db.selectFrom('notifications').select('reason').execute()).toEqual(
+      Array(2).fill({ reason: 'spam' }),
+    );
   });
 });
