@@ -62,3 +62,5 @@ export const factOf = (name: FactName): Fact => FACTS[name];
 
 export const factsFor = (type: PlaceType): FactName[] =>
   FACT_NAMES.filter((name) => factOf(name).types.includes(type));
+
+export const AMOUNT_FACTS = FACT_NAMES.filter((name) => !factOf(name).answers);

@@ -28,10 +28,19 @@ function hasNationalIdCheckDigits(text: string): boolean {
   return (odd * 7 + even * 9) % 10 === sum(9) && (odd + even + sum(9)) % 10 === sum(10);
 }
 
+interface Detector {
+  kind: PersonalDataKind;
+  /** Part of any match, and far quicker to rule out. */
+  hint?: RegExp;
+  pattern: RegExp;
+  confirm?(text: string): boolean;
+}
+
 /** Longest first: what one detector finds is blanked, so an IBAN is not also a phone number. */
-const DETECTORS: { kind: PersonalDataKind; pattern: RegExp; confirm?(text: string): boolean }[] = [
+const DETECTORS: Detector[] = [
   {
     kind: 'email',
+    hint: /@|at[)\]]/i,
     pattern: /[\wçğıöşüİ.+-]{1,64}(?:@| ?[([]at[)\]] ?)[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/gi,
   },
   { kind: 'iban', pattern: /TR(?:[\s-]{0,2}\d){24}/gi },
@@ -47,6 +56,7 @@ export function findPersonalData(text: string): PersonalData[] {
   const found: PersonalData[] = [];
   let rest = cleanText(text).normalize('NFKC').replace(DATE, '|');
   for (const detector of DETECTORS) {
+    if (detector.hint?.test(rest) === false) continue;
     rest = rest.replace(detector.pattern, (match) => {
       if (detector.confirm?.(match) === false) return match;
       found.push({ kind: detector.kind, text: match });

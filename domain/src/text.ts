@@ -16,8 +16,11 @@ export const cleanLine = (text: string): string => cleanText(text).replace(/\s+/
 
 export const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
 
-/** Code points, so that an emoji or a decomposed letter counts once. */
-export const textLength = (text: string): number => Array.from(cleanText(text)).length;
+export const codePoints = (text: string): number =>
+  text.replace(/[\uD800-\uDBFF](?=[\uDC00-\uDFFF])/g, '').length;
+
+/** An emoji or a decomposed letter counts once. */
+export const textLength = (text: string): number => codePoints(cleanText(text));
 
 /** Lower case without accents, so that İ, I, ı and i are one letter whatever the keyboard. */
 export const fold = (text: string): string =>

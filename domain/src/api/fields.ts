@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { LENGTHS, type Bounds } from '../limits';
 import { EARLIEST_MONTH, MONTH_PATTERN } from '../months';
-import { cleanLine, cleanText, isStorable, textLength } from '../text';
+import { cleanLine, cleanText, codePoints, isStorable } from '../text';
 import type { FieldErrorCode } from './errors';
 
 // yup's messages are our field error codes, which the app translates.
@@ -46,8 +46,8 @@ export const tidied = (tidy: (text: string) => string) =>
 const bounded = (tidy: (text: string) => string, { min, max }: Bounds) =>
   tidied(tidy)
     .test(rule('invalid_characters', isStorable))
-    .test(rule<string>('too_short', (value) => textLength(value) >= min, { min }))
-    .test(rule<string>('too_long', (value) => textLength(value) <= max, { max }));
+    .test(rule<string>('too_short', (value) => codePoints(value) >= min, { min }))
+    .test(rule<string>('too_long', (value) => codePoints(value) <= max, { max }));
 
 export const line = (bounds: Bounds) => bounded(cleanLine, bounds);
 export const paragraphs = (bounds: Bounds) => bounded(cleanText, bounds);
@@ -84,13 +84,15 @@ export const money = (max: number) =>
 export const idempotencyKey = line(LENGTHS.token).required();
 export const cursor = line(LENGTHS.token);
 
+export const isRecord = (given: unknown): given is Record<string, unknown> =>
+  typeof given === 'object' && given !== null && !Array.isArray(given);
+
 /** An object of input. Unknown keys go first, because yup trips over names like `constructor`. */
 export const fields = <Shape extends yup.ObjectShape>(shape: Shape) =>
   yup.object(shape).transform((given: unknown, _original, schema: yup.AnyObjectSchema) => {
-    if (typeof given !== 'object' || given === null || Array.isArray(given)) return given;
-    return Object.fromEntries(
-      Object.entries(given).filter(([key]) => Object.hasOwn(schema.fields, key)),
-    );
+    const isKnown = (key: string) => Object.hasOwn(schema.fields, key);
+    if (!isRecord(given) || Object.keys(given).every(isKnown)) return given;
+    return Object.fromEntries(Object.entries(given).filter(([key]) => isKnown(key)));
   });
 
 type Changes<Shape extends Record<string, yup.AnySchema>> = {
