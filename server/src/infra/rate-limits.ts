@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { Refusal, SECOND } from '@rental/domain';
-import { prepare, type Slots } from './database/prepare';
+import { prepareSql, type Slots } from './database/prepare';
 import type { Db } from './database/tables';
 import { after } from './time';
 
@@ -15,29 +15,32 @@ export const limitedUntil = (moment: Date | string, now: Date): Refusal =>
     retryAfter: Math.ceil((new Date(moment).getTime() - now.getTime()) / SECOND),
   });
 
-const countUse = prepare(
-  (db, { now, ...row }: Slots<{ name: string; subject: string; now: Date; resetsAt: Date }>) => {
-    const lapsed = sql`rate_limits.resets_at <= ${now}`;
-    return db
-      .insertInto('rateLimits')
-      .values({ ...row, used: 1 })
-      .onConflict((conflict) =>
-        conflict.columns(['subject', 'name']).doUpdateSet({
-          used: sql`case when ${lapsed} then 1 else rate_limits.used + 1 end`,
-          resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
-        }),
-      )
-      .returning(['used', 'resetsAt']);
-  },
-);
+type Uses = { name: string; subjects: string[]; now: Date; resetsAt: Date };
+
+const countUses = prepareSql(({ name, subjects, now, resetsAt }: Slots<Uses>) => {
+  const lapsed = sql`rate_limits.resets_at <= ${now}`;
+  return sql<{ used: number; resetsAt: string }>`
+    insert into rate_limits (subject, name, used, resets_at)
+    select subject, ${name}, count(*), ${resetsAt} from unnest(${subjects}::text[]) as subject group by 1
+    on conflict (subject, name) do update set
+      used = excluded.used + case when ${lapsed} then 0 else rate_limits.used end,
+      resets_at = case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end
+    returning used, resets_at`;
+});
 
 /**
- * Counts one use, or refuses. Call it inside the action's transaction: a refused or failed action
- * then costs nothing, and the count holds across instances.
+ * Counts one use by each subject, or refuses. Call it inside the action's transaction: a refused or
+ * failed action then costs nothing, and the count holds across instances.
  */
-export async function spend(trx: Db, { name, max, window }: RateLimit, subject: string, now: Date) {
-  const [count] = await countUse(trx, { name, subject, now, resetsAt: after(now, window) });
-  if (count && count.used > max) throw limitedUntil(count.resetsAt, now);
+export async function spend(
+  trx: Db,
+  { name, max, window }: RateLimit,
+  subjects: string | string[],
+  now: Date,
+) {
+  const uses = { name, subjects: [subjects].flat(), now, resetsAt: after(now, window) };
+  const overspent = (await countUses(trx, uses)).find(({ used }) => used > max);
+  if (overspent) throw limitedUntil(overspent.resetsAt, now);
 }
 
 /** Refuses when nothing is left, without counting a use. */

@@ -111,3 +111,20 @@ describe.each([
     ]);
   });
 });
+
+test('a locked place holds up only its own reviews', async () => {
+  const [locked, ...others] = await Promise.all(
+    Array.from({ length: 12 }, async () => {
+      const [author, { id }] = [await server.member(), await addPlace()];
+      return { id, write: () => author.send('createReview', aReview(id)) };
+    }),
+  );
+  let waiting;
+  await db.transaction().execute(async (trx) => {
+    await lockPlace(trx, locked.id);
+    const sent = others.toSpliced(5, 0, locked).map(({ write }) => write());
+    [waiting] = sent.splice(5, 1);
+    expect(await Promise.all(sent)).toMatchObject(others.map(() => ({ status: 201 })));
+  });
+  expect(await waiting).toMatchObject({ status: 201 });
+});

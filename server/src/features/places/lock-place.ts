@@ -1,12 +1,15 @@
-import { notFound } from '@rental/domain';
+import { sql } from 'kysely';
+import { withId } from '../../infra/database/many-rows';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
+import { ADDRESS_COLUMNS } from './place-queries';
 
-const lock = prepare((db, { id }: Slots<{ id: string }>) =>
+/** Locks these very places, merged or not. More than one takes a `groupCommit`, or it may deadlock. */
+export const lockPlaces = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('places')
-    .select(['id', 'mergedInto', 'withdrawnAt'])
-    .where('id', '=', id)
+    .select([...ADDRESS_COLUMNS, 'mergedInto', 'withdrawnAt'])
+    .where(sql<boolean>`id = any(${ids})`)
     .forNoKeyUpdate(),
 );
 
@@ -18,7 +21,6 @@ export async function lockPlace(
   trx: Db,
   id: string,
 ): Promise<{ id: string; withdrawnAt: string | null }> {
-  const [place] = await lock(trx, { id });
-  if (!place) throw notFound();
+  const place = withId(id, await lockPlaces(trx, { ids: [id] }));
   return place.mergedInto ? lockPlace(trx, place.mergedInto) : place;
 }

@@ -1,71 +1,52 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import {
-  DAY,
-  findPersonalData,
   notFound,
   Refusal,
   rentYear,
+  reviewContentFields,
+  DAY,
   type Api,
   type InputOf,
+  type PlaceAddress,
+  type ReviewContent,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pipelinedTransaction } from '../../infra/database/pipelining';
-import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
+import { groupCommit } from '../../infra/database/group-commit';
+import { prepareInsert, withId } from '../../infra/database/many-rows';
 import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
-import { lockPlace } from '../places/lock-place';
+import { lockPlaces } from '../places/lock-place';
 import { recalcPlace } from '../places/recalc-place';
 import { logEvent } from './events';
 import { readOwnReview } from './own-reviews';
-import { flagPersonalData } from './personal-data-flag';
+import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
+import { findPrecedents } from './precedents';
 import { alertShortlists } from './publish-review';
 import { withTenancyDates } from './review-columns';
 
 const REVIEWS_PER_DAY = { name: 'reviews', max: 20, window: DAY };
 
-interface Attempt {
-  authorId: string;
-  placeId: string;
-  idempotencyKey: string;
-  createdAt: Date;
-}
-
-type Precedent = {
-  kind: 'retry' | 'key_reused' | 'review_deleted' | 'already_reviewed' | 'review_blocked';
-  id: string;
-};
-
-/** What stands in the way of an attempt, weightiest first. */
-const findPrecedents = prepareSql(
-  ({ authorId, placeId, idempotencyKey: key, createdAt }: Slots<Attempt>) => sql<Precedent>`
-    select 1 as weight, case place_id when ${placeId} then 'retry' else 'key_reused' end as kind, id
-    from reviews where author_id = ${authorId} and idempotency_key = ${key}
-    union all select 2, 'review_deleted', null
-    from deleted_review_keys where author_id = ${authorId} and idempotency_key = ${key}
-    union all select 3, 'already_reviewed', id
-    from reviews where author_id = ${authorId} and place_id = ${placeId} and not superseded
-    union all select 4, 'review_blocked', null
-    from review_blocks where author_id = ${authorId} and place_id = ${placeId}
-      and coalesce(expires_at > ${createdAt}, true)
-    order by weight`,
-);
-
-const toRow = (input: InputOf<Api['createReview']>, attempt: Attempt) => ({
-  ...withTenancyDates(input),
-  ...attempt,
-  id: randomUUID(),
-  rentYear: rentYear(input, attempt.createdAt),
+const toRow = (input: InputOf<Api['createReview']>, authorId: string, now: Date) => ({
+  id: randomUUID() as string,
+  facts: {},
+  publishMonth: null,
+  authorId,
+  rentYear: rentYear(input, now),
   status: input.publishMonth ? ('pending' as const) : ('published' as const),
-  publishedAt: input.publishMonth ? null : attempt.createdAt,
+  createdAt: now.toISOString(),
+  publishedAt: input.publishMonth ? null : now.toISOString(),
+  ...input,
 });
+type NewReview = ReturnType<typeof toRow>;
 
-const insertReview = prepare((db, row: Slots<ReturnType<typeof toRow>>) =>
-  db.insertInto('reviews').values(row),
-);
+const insertReviews = prepareInsert('reviews', [
+  ...(Object.keys(reviewContentFields) as (keyof ReviewContent)[]),
+  ...(['id', 'placeId', 'authorId', 'idempotencyKey', 'rentYear'] as const),
+  ...(['status', 'publishMonth', 'createdAt', 'publishedAt'] as const),
+]);
 
 /** An empty place would tell its owner that a review is on the way. */
-async function concealIfAddedForReview(trx: Db, { placeId, authorId }: Attempt) {
+async function concealIfAddedForReview(trx: Db, { placeId, authorId }: NewReview) {
   await trx
     .updateTable('places')
     .set({ concealed: true })
@@ -73,43 +54,89 @@ async function concealIfAddedForReview(trx: Db, { placeId, authorId }: Attempt) 
     .execute();
 }
 
-export const createReview: Handler<'createReview'> = ({ engine, now }, input, { user, links }) => {
-  async function createAt(trx: Db, placeId: string) {
-    const attempt = {
-      authorId: user.id,
-      placeId,
-      idempotencyKey: input.idempotencyKey,
-      createdAt: now(),
-    };
-    const [place, [precedent]] = await Promise.all([
-      lockPlace(trx, placeId),
-      findPrecedents(trx, attempt),
-    ]);
-    if (place.id !== placeId) return createAt(trx, place.id);
-    if (precedent?.kind === 'retry') return readOwnReview(trx, precedent.id, links);
-    if (place.withdrawnAt) throw notFound();
-    if (precedent) throw new Refusal(precedent.kind, { reviewId: precedent.id ?? undefined });
+/** The caller holds the places' locks. */
+async function store(trx: Db, reviews: NewReview[]) {
+  if (!reviews[0]) return;
+  const at = new Date(reviews[0].createdAt);
+  const all = (column: 'id' | 'placeId' | 'authorId') => reviews.map((review) => review[column]);
+  await Promise.all([
+    insertReviews(trx, ...reviews),
+    spend(trx, REVIEWS_PER_DAY, all('authorId'), at),
+    logEvent(
+      trx,
+      ...reviews.map(({ id, authorId, createdAt }) => ({
+        action: 'create',
+        actorId: authorId,
+        reviewId: id,
+        createdAt,
+      })),
+    ),
+    recalcPlace(trx, ...all('placeId')),
+    alertShortlists(trx, all('id')),
+  ]);
+  for (const review of reviews) {
+    if (review.publishMonth) await concealIfAddedForReview(trx, review);
+    if (holdsPersonalData(review)) await flagPersonalData(trx, review, at);
+  }
+}
 
-    const review = toRow(input, attempt);
-    const { id, createdAt } = review;
-    const [, created] = await Promise.all([
-      insertReview(trx, review),
-      readOwnReview(trx, id, links),
-      spend(trx, REVIEWS_PER_DAY, user.id, createdAt),
-      logEvent(trx, { action: 'create', actorId: user.id, reviewId: id, createdAt }),
-      ...(review.publishMonth
-        ? [concealIfAddedForReview(trx, attempt)]
-        : [recalcPlace(trx, placeId), alertShortlists(trx, review, createdAt)]),
-    ]);
-    if (findPersonalData(`${review.title}\n${review.body}`).length > 0)
-      await flagPersonalData(trx, review, createdAt);
-    return created;
+type Outcome = { place: PlaceAddress; retryOf?: string | null };
+
+async function createAll(trx: Db, attempts: readonly NewReview[]): Promise<Outcome[]> {
+  const placeIds = attempts.map(({ placeId }) => placeId);
+  const [places, precedents] = await Promise.all([
+    lockPlaces(trx, { ids: placeIds }),
+    findPrecedents(trx, attempts),
+  ]);
+  if (places.some(({ mergedInto }) => mergedInto)) {
+    const following = attempts.map(({ placeId, ...attempt }) => ({
+      ...attempt,
+      placeId: withId(placeId, places).mergedInto ?? placeId,
+    }));
+    return createAll(trx, following);
   }
 
-  return pipelinedTransaction(engine, (trx) => createAt(trx, input.placeId)).catch(
+  const outcomes = attempts.map(({ id, placeId }) => {
+    const place = withId(placeId, places);
+    const { kind, reviewId } = precedents.get(id) ?? {};
+    if (kind === 'retry') return { place, retryOf: reviewId };
+    if (place.withdrawnAt) throw notFound();
+    if (kind) throw new Refusal(kind, { reviewId: reviewId ?? undefined });
+    return { place };
+  });
+  await store(
+    trx,
+    attempts.filter(({ id }) => !precedents.has(id)),
+  );
+  return outcomes;
+}
+
+const creating = groupCommit(createAll);
+
+/** What every review starts with. Reading it back would cost more than it tells. */
+const UNTOUCHED = {
+  photos: [],
+  proof: null,
+  verified: false,
+  helpfulCount: 0,
+  editedAt: null,
+  removalReason: null,
+  final: false,
+  superseded: false,
+};
+
+export const createReview: Handler<'createReview'> = async (
+  { db, engine, now },
+  input,
+  { user, links },
+) => {
+  const review = toRow(input, user.id, now());
+  const { place, retryOf } = await creating(engine)(withTenancyDates(review)).catch(
     (error: Error & { constraint?: string }) => {
       // One key sent to two places at once: each request holds only its own place's lock.
       throw error.constraint === 'reviews_key_unique' ? new Refusal('key_reused') : error;
     },
   );
+  if (retryOf) return readOwnReview(db, retryOf, links);
+  return { place, ...UNTOUCHED, ...review, placeId: place.id };
 };

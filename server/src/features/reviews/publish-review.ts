@@ -10,29 +10,21 @@ import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
 
 const insertAlerts = prepareSql(
-  ({
-    id,
-    placeId,
-    authorId,
-    at,
-  }: Slots<Pick<ReviewRow, 'id' | 'placeId' | 'authorId'> & { at: Date }>) => sql`
+  ({ ids }: Slots<{ ids: string[] }>) => sql`
     insert into notifications (user_id, type, review_id, created_at)
-    select user_id, 'saved_place_reviewed', ${id}, ${at}
-    from saved_places where place_id = ${placeId} and user_id <> ${authorId}`,
+    select user_id, 'saved_place_reviewed', id, published_at
+    from reviews join saved_places using (place_id)
+    where id = any(${ids}) and counted and user_id <> author_id`,
 );
 
-/** Tells those who saved a place of a review that has just appeared there. */
-export async function alertShortlists(
-  trx: Db,
-  { id, placeId, authorId }: Pick<ReviewRow, 'id' | 'placeId' | 'authorId'>,
-  at: Date,
-) {
-  await insertAlerts(trx, { id, placeId, authorId, at });
+/** Tells those who saved a place of the reviews that have just appeared there. */
+export async function alertShortlists(trx: Db, ids: string[]) {
+  await insertAlerts(trx, { ids });
 }
 
 async function publish(trx: Db, review: ReviewRow, at: Date) {
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
-  if (!review.superseded) await alertShortlists(trx, review, at);
+  await alertShortlists(trx, [review.id]);
 }
 
 export const publishReview: Handler<'publishReview'> = ({ db, now }, { id }, { user, links }) =>

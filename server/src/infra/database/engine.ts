@@ -5,6 +5,7 @@ import {
   type PluginTransformResultArgs,
   type PostgresPool,
 } from 'kysely';
+import { camelCase } from './names';
 import type { Db, Tables } from './tables';
 
 export interface RawResult {
@@ -28,18 +29,6 @@ export interface Engine {
   /** Runs pg_dump. */
   dump: (options: string[], file: string) => Promise<void>;
   end: () => Promise<void>;
-}
-
-const camelCased = new Map<string, string>();
-
-function camelCase(name: string): string {
-  if (!name.includes('_')) return name;
-  let result = camelCased.get(name);
-  if (result === undefined) {
-    result = name.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
-    camelCased.set(name, result);
-  }
-  return result;
 }
 
 function withCamelCaseKeys(value: unknown): unknown {

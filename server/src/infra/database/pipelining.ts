@@ -43,14 +43,16 @@ export function sharingConnections(engine: Engine): Engine {
 export async function pipelinedTransaction<Result>(
   engine: Engine,
   work: (trx: Db) => Promise<Result>,
+  lockTimeout?: number,
 ) {
+  const begin = lockTimeout ? `begin; set local lock_timeout = ${lockTimeout}` : 'begin';
   const { run, release } = await engine.connect();
   let open = true;
   const whileOpen: Connection['run'] = (...query) =>
     open ? run(...query) : Promise.reject(new Error('The transaction has ended'));
   const trx = toDb({ ...engine, connect: () => Promise.resolve({ run: whileOpen, release() {} }) });
   try {
-    const [, result] = await Promise.all([run('begin', []), work(trx)]).finally(
+    const [, result] = await Promise.all([run(begin, []), work(trx)]).finally(
       () => (open = false),
     );
     await run('commit', []);
