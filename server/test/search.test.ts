@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { PLACE_SORTS } from '@rental/domain';
 import { CAFERAGA } from '../../test/support/samples';
@@ -90,4 +91,27 @@ test('a stored card has exactly the fields and values of its place', async () =>
   const [card] = (await server.visitor.call('searchPlaces')).items;
   expect(card).toEqual({ ...place, photo: { ...photo, thumbnailUrl: expect.any(String) } });
   expect((await fetch(card.photo.thumbnailUrl)).status).toBe(200);
+});
+
+test('a box lists the same places, in order, whether it holds few or very many', async () => {
+  await sql`
+    insert into places (type, address_text, city, county, neighbourhood, lat, lon, created_at)
+    select case n % 25 when 0 then 'office' else 'home' end, n, 'Van', 'İpekyolu', 'Bahçıvan',
+      38.5 + n % 49 / 1000.0, 43.3 + n % 51 / 1000.0, to_timestamp(n)
+    from generate_series(1, 2500) as n`.execute(server.db);
+  const numbers = Array.from({ length: 100 }, (_, index) => 2500 - index * 25);
+  const inBox = numbers.filter((n) => n % 49 >= 3 && n % 51 <= 46);
+
+  // Until the map's job has counted them, the box passes for a sparse one.
+  for (const prepare of [() => {}, server.runJobs]) {
+    await prepare();
+    const listed = [];
+    for (let cursor = ''; cursor !== null; ) {
+      const query = { bbox: '43.29,38.5025,43.3465,38.56', type: 'office', cursor };
+      const page = await server.visitor.call('searchPlaces', query);
+      listed.push(...page.items.map(({ addressText }) => Number(addressText)));
+      cursor = page.nextCursor;
+    }
+    expect(listed).toEqual(inBox);
+  }
 });

@@ -86,8 +86,8 @@ const countedCells = prepareSql(
 export function readCells(db: Db, cells: CellRange, { type, minRating }: PlaceFilters) {
   const criteria = { type, minRating, ...cellSize(cells.zoom) };
   return cells.zoom > ZOOMS.lastStored
-    ? countedCells(db, { ...criteria, box: boxText(boxOfCells(cells)) })
-    : storedCells(db, { ...criteria, ...cells, offset: tallyOffset(minRating) });
+    ? countedCells(db, { box: boxText(boxOfCells(cells)), ...criteria })
+    : storedCells(db, { offset: tallyOffset(minRating), ...criteria, ...cells });
 }
 
 const totalOfInnerCells = prepare((db, { zoom, west, south, east, north }: Slots<CellRange>) =>

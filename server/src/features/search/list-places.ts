@@ -32,30 +32,34 @@ export const isAfter = (rank: RawBuilder<number>, position: Slots<Partial<Positi
     ? sql<boolean>`(${rank}, id) < (${position.rank}::bigint, ${position.id})`
     : sql.lit(true);
 
-type Values = Partial<District & Position & Record<'sparseBox' | 'crowdedBox', string>> &
-  PlaceFilters;
+/** A crowded box is given by its edges, and a sparse one as text. */
+type Values = Partial<District & Position & Box & { sparseBox: string }> & PlaceFilters;
 
 // Plans are made without the box, so each kind of box is written to rule out the other's index.
 function pageQuery(db: Db, rank: RawBuilder<number>, given: Slots<Values>) {
-  const { sparseBox, crowdedBox } = given;
-  let query = db
+  const { sparseBox, west, south, east, north } = given;
+  const sorted = db
     .selectFrom('places')
-    .select(rank.as('rank'))
-    .where(passesFilters(given))
-    .where(isAfter(rank, given));
-  for (const level of DISTRICT_LEVELS) {
-    if (given[level]) query = query.where(level, '=', given[level]);
-  }
-  if (sparseBox) query = query.where(isInBox(sparseBox));
-  if (crowdedBox) query = query.where(sql<boolean>`coalesce(${isInBox(crowdedBox)}, false)`);
-  return query
     .orderBy(sparseBox ? sql`${rank} + 0` : rank, 'desc')
-    .orderBy('id', 'desc')
+    .orderBy('id', 'desc');
+  let page = sorted
+    .where(passesFilters(given))
+    .where(isAfter(rank, given))
     .limit(pageLimit(PLACES_PER_PAGE));
+  for (const level of DISTRICT_LEVELS) {
+    if (given[level]) page = page.where(level, '=', given[level]);
+  }
+  if (west)
+    page = page.where(
+      sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}`,
+    );
+  if (sparseBox)
+    page = sorted.where(sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`);
+  return page.select(rank.as('rank'));
 }
 
 /** From here on, walking the sorted list until a page lies in the box beats sorting the box. */
-const CROWDED = 2000;
+const CROWDED = 1000;
 
 /** Builds a reader of one page of places, and one more if there is one. */
 function pageReader<Row>(select: (query: ReturnType<typeof pageQuery>) => Compilable<Row>) {
@@ -66,7 +70,7 @@ function pageReader<Row>(select: (query: ReturnType<typeof pageQuery>) => Compil
     const values: Values = Object.assign(filters, after);
     if (box) {
       const crowded = (await estimatePlacesIn(db, box)) > CROWDED;
-      values[crowded ? 'crowdedBox' : 'sparseBox'] = boxText(box);
+      Object.assign(values, crowded ? box : { sparseBox: boxText(box) });
     }
     return queries[sort](db, values);
   };

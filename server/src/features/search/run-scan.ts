@@ -52,7 +52,7 @@ function readPage(
 
   const { sort, type, minRating, box } = criteria;
   const filters = { type, minRating, box: box && boxText(box) };
-  return BLOCKS[sort](db, { ...scan, ...filters, ...after, skip: block * BLOCK });
+  return BLOCKS[sort](db, { skip: block * BLOCK, ...scan, ...filters, ...after });
 }
 
 /** Up to `count` places that a scan finds from a position on, and where any more would start. */

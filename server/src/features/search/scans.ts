@@ -29,7 +29,7 @@ export function scansOf(reading: Reading, chosen: Partial<District>): Scan[] {
     // Only in a village or neighbourhood is a door without a street an address.
     .filter((scope) => term || !door || scope.neighbourhood);
   return (kind ? [{ kind }, { notKind: kind }] : [{}]).flatMap((kinds) =>
-    scopes.map((scope) => ({ ...scope, ...name, ...kinds, door })),
+    scopes.map((scope) => ({ door, ...scope, ...name, ...kinds })),
   );
 }
 
