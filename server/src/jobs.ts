@@ -1,5 +1,5 @@
 import { accountJobs } from './features/accounts/jobs';
-import { foldDistrictChanges } from './features/insights/district-tallies';
+import { districtJobs } from './features/insights/fold-district-changes';
 import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';
@@ -12,7 +12,7 @@ export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
   publishDueReviews,
-  foldDistrictChanges,
+  ...districtJobs,
   ...mediaJobs,
   ...moderationJobs,
   ...mapJobs,

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { medianOf } from '@rental/domain';
 import { aReview } from '../../test/support/samples';
 import { withLinkPreview } from '../src/features/places/link-preview';
 import { aPdf, upload } from './support/files';
@@ -118,17 +117,43 @@ test('a district keeps types and currencies apart, needs five rents for a median
   expect(await summaryOf({ city: 'izmir' })).toEqual(await summaryOf(district));
 });
 
-test('a tallied median is the median of the amounts', () => {
-  fc.assert(
-    fc.property(fc.array(fc.integer({ min: 1, max: 12 }), { minLength: 5 }), (amounts) => {
-      const tally = {};
-      for (const amount of amounts) tally[amount] = (tally[amount] ?? 0) + 1;
-      const sorted = amounts.toSorted((a, b) => a - b);
-      expect(medianOf(tally).median).toBe(
-        (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2,
-      );
+test('a district’s median is that of the rents now published, and a deleted rent leaves no trace', async () => {
+  const district = { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Bahçelievler' };
+  const { id } = await server.addPlace(district);
+  const rents = fc.array(fc.constantFrom(900, 1000, 1000.5, 7777, 20_000), { maxLength: 5 });
+  const published = [];
+  async function deleteOldest(count) {
+    for (const { author, id } of published.splice(0, count))
+      await author.call('deleteReview', { id });
+  }
+
+  await fc.assert(
+    fc.asyncProperty(rents, fc.nat(4), async (added, deleted) => {
+      for (const rent of added) published.push(await server.addReview(id, { rent, currency: 'TRY' }));
+      await deleteOldest(deleted);
+      const sorted = published.map(({ rent }) => rent).sort((a, b) => a - b);
+      const count = sorted.length;
+      const median = (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2;
+      for (const level of [district, { city: 'Ankara' }])
+        expect((await summaryOf(level))[0].rents).toMatchObject(count < 5 ? [] : [{ median, count }]);
     }),
+    { numRuns: 15, examples: [[[900, 20_000, 1000, 7777, 7777, 1000.5], 0]], endOnFailure: true },
   );
+
+  await deleteOldest(Infinity);
+  await server.runJobs();
+  const kept = server.db.selectFrom('districtRents').select('amounts').where('city', '=', 'Ankara');
+  expect(await kept.execute()).toEqual(Array(3).fill({ amounts: {} }));
+});
+
+test('facts are tidied, and only those of the place’s type are counted', async () => {
+  const { id } = await server.addPlace({ type: 'office', addressText: 'Manolya Sk. No:8' });
+  const facts = { parking: 'yes', heating: 'stove' };
+  for (const typed of [facts, { ...facts, parking: ' yes ' }, { ...facts, constructor: 'yes' }])
+    expect((await server.addReview(id, { facts: typed })).facts).toEqual(facts);
+  expect((await visitor.call('getPlaceSummary', { id })).facts).toEqual([
+    { fact: 'parking', answer: 'yes', count: 3, total: 3 },
+  ]);
 });
 
 test('reviews can be read most helpful first, or verified only', async () => {

@@ -1,23 +1,24 @@
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
   averagesOf,
   DISTRICT_LEVELS,
-  districtLabel,
   factCountsOf,
   factOf,
   invalidField,
   isEarlyScore,
   PLACE_TYPES,
-  type Currency,
+  type District,
   type DistrictChoice,
-  type DistrictSummary,
+  type PlaceType,
+  type StarSums,
   type Tally,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import { neighbourhoods, resolveDistrict } from '../places/districts';
-import { readTally, SCORES } from './district-tallies';
+import { resolveDistrict } from '../places/districts';
+import { TOTALS } from './fold-district-changes';
 
 /** The official names of the levels that were given. */
 function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
@@ -27,73 +28,70 @@ function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
   return { ...typed, ...resolved };
 }
 
-const scoresOf = (tally: Tally) => ({
-  ...averagesOf(tally),
-  placeCount: tally.places ?? 0,
-  reviewCount: tally.reviews ?? 0,
-  early: isEarlyScore(tally.reviews ?? 0),
-});
+const scoresOf = (totals: StarSums & { places: number }) =>
+  Object.assign(averagesOf(totals), {
+    placeCount: totals.places,
+    reviewCount: totals.reviews,
+    early: isEarlyScore(totals.reviews),
+  });
 
-const problemsOf = (tally: Tally) =>
-  factCountsOf(tally)
+const problemsOf = (answers: Tally, type: PlaceType) =>
+  factCountsOf(answers, type)
     .filter(({ fact, count }) => factOf(fact).problem && count > 0)
     .sort((a, b) => b.count / b.total - a.count / a.total);
 
-const findParts = prepare((db, { district }: Slots<{ district: string }>) =>
+const findTotals = prepare((db, district: Slots<District>) =>
   db
-    .selectFrom('districtTallies')
-    .select(['type', 'part', 'total', 'median'])
-    .select(sql<string>`case when part = ${SCORES} then tally else '' end`.as('tally'))
-    .where('district', '=', district)
-    .where(sql<boolean>`(part = ${SCORES} or median is not null)`)
-    .orderBy('type')
-    .orderBy('part'),
+    .selectFrom('districtScores')
+    .select(['type', 'answers', ...TOTALS])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('districtRents')
+          .select(['currency', 'year', 'median', 'count'])
+          .where((rent) => rent.and(district))
+          .whereRef('districtRents.type', '=', 'districtScores.type')
+          .where('median', 'is not', null)
+          .orderBy('currency')
+          .orderBy('year')
+          .$narrowType<{ median: NotNull }>(),
+      ).as('rents'),
+    )
+    .where((eb) => eb.and(district))
+    .where(sql<boolean>`places > 0`),
 );
 
 export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, typed) => {
-  const parts = await findParts(db, { district: districtLabel(requireLevels(typed)) });
-  const summaries = PLACE_TYPES.map((type): DistrictSummary => {
-    const [scores, ...rents] = parts.filter((part) => part.type === type);
-    const tally = scores ? readTally(scores) : {};
-    return {
-      type,
-      ...scoresOf(tally),
-      problems: problemsOf(tally),
-      rents: rents.map(({ part, total, median }) => {
-        const [currency, year] = part.split(' ');
-        return {
-          currency: currency as Currency,
-          year: Number(year),
-          median: Number(median),
-          count: total,
-        };
+  const { city, county = '', neighbourhood = '' } = requireLevels(typed);
+  const rows = await findTotals(db, { city, county, neighbourhood });
+  return wholeList(
+    rows
+      .sort((a, b) => PLACE_TYPES.indexOf(a.type) - PLACE_TYPES.indexOf(b.type))
+      .map((row) => {
+        const { type, answers, rents } = row;
+        return Object.assign(scoresOf(row), { type, rents, problems: problemsOf(answers, type) });
       }),
-    };
-  });
-  return wholeList(summaries.filter(({ placeCount }) => placeCount > 0));
+  );
 };
+
+const findNeighbourhoods = prepare(
+  (db, county: Slots<{ city: string; county: string; type: PlaceType }>) =>
+    db
+      .selectFrom('districtScores')
+      .select(['neighbourhood', ...TOTALS])
+      .where((eb) => eb.and(county))
+      .where(sql<boolean>`neighbourhood > '' and reviews > 0`)
+      .orderBy('neighbourhood'),
+);
 
 export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async (
   { db },
   { type = 'home', ...typed },
 ) => {
   const { city, county } = requireLevels(typed);
-  const names = new Map(
-    (neighbourhoods[city]?.[county] ?? []).map((neighbourhood) => [
-      districtLabel({ city, county, neighbourhood }),
-      neighbourhood,
-    ]),
-  );
-  const rows = await db
-    .selectFrom('districtTallies')
-    .select(['district', 'tally'])
-    .where('district', '=', sql<string>`any(${[...names.keys()]})`)
-    .where((eb) => eb.and({ type, part: SCORES }))
-    .where('total', '>', 0)
-    .execute();
   return wholeList(
-    rows
-      .map((row) => ({ neighbourhood: names.get(row.district) ?? '', ...scoresOf(readTally(row)) }))
+    (await findNeighbourhoods(db, { city, county, type }))
+      .map((row) => Object.assign(scoresOf(row), { neighbourhood: row.neighbourhood }))
       .sort(
         (a, b) =>
           Number(a.early) - Number(b.early) ||

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
-  averagesOf,
-  FACT_NAMES,
+  AMOUNT_FACTS,
+  averageOf,
   factCountsOf,
   factOf,
   notFound,
@@ -19,6 +19,7 @@ const findBuilding = prepare((db, { id }: Slots<{ id: string }>) =>
     .leftJoin('placeBuildings as own', 'own.placeId', 'places.id')
     .select((eb) => [
       'places.id',
+      'places.type',
       jsonArrayFrom(
         eb
           .selectFrom('placeBuildings as other')
@@ -68,12 +69,12 @@ function amountsOf(reviews: Review[]) {
   const rents = reviews.flatMap(({ rent, currency, lastYear }) =>
     rent && currency ? { amount: rent, currency, year: lastYear } : [],
   );
-  const amounts = FACT_NAMES.flatMap((fact) => {
+  const amounts = AMOUNT_FACTS.flatMap((fact) => {
     const newest = latest(
       reviews.flatMap(({ facts, firstYear, lastYear }) => {
         const given = facts[fact];
         return typeof given === 'object'
-          ? { ...given, year: factOf(fact).atStart ? firstYear : lastYear }
+          ? { year: factOf(fact).atStart ? firstYear : lastYear, ...given }
           : [];
       }),
     );
@@ -89,12 +90,12 @@ export const getPlaceSummary: Handler<'getPlaceSummary'> = async ({ db }, input,
     placeIds: [place, ...place.otherUnits].map(({ id }) => id),
   });
   const own = inBuilding.filter(({ placeId }) => placeId === place.id);
-  const whole = tallyOf(inBuilding);
+  const buildingStars = inBuilding.reduce((sum, { building }) => sum + building, 0);
 
   return {
     histogram: STARS.map((stars) => own.filter(({ overall }) => overall === stars).length),
     verifiedCount: own.filter(({ verified }) => verified).length,
-    facts: factCountsOf(tallyOf(own)),
+    facts: factCountsOf(tallyOf(own), place.type),
     ...amountsOf(own),
     building:
       place.otherUnits.length === 0
@@ -102,8 +103,8 @@ export const getPlaceSummary: Handler<'getPlaceSummary'> = async ({ db }, input,
         : {
             otherUnits: place.otherUnits.map(links.card),
             reviewCount: inBuilding.length,
-            avgBuilding: averagesOf(whole).avgBuilding,
-            facts: factCountsOf(whole),
+            avgBuilding: averageOf(buildingStars, inBuilding.length),
+            facts: factCountsOf(tallyOf(inBuilding), place.type),
           },
   };
 };

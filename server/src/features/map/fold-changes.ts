@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { PLACE_TYPES } from '@rental/domain';
-import { lockName } from '../../infra/database/locks';
+import { foldChanges } from '../../infra/database/fold-changes';
 import type { Db } from '../../infra/database/tables';
 import { cellSize, ZOOMS } from './grid';
 
@@ -30,10 +30,4 @@ const FOLD = sql`
   set ${sql.join(TOTALS.map((total) => sql`${total} = map_cells.${total} + excluded.${total}`))}`;
 
 /** Moves what the triggers on `places` have noted into the cells of every stored zoom. */
-export async function foldMapChanges(db: Db) {
-  if (!(await db.selectFrom('mapChanges').select('delta').limit(1).executeTakeFirst())) return;
-  await db.transaction().execute(async (trx) => {
-    await lockName(trx, 'map cells');
-    await FOLD.execute(trx);
-  });
-}
+export const foldMapChanges = (db: Db) => foldChanges(db, 'mapChanges', FOLD);
