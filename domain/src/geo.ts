@@ -36,4 +36,4 @@ export function parseBox(text: string): Box | null {
 }
 
 export const formatBox = ({ west, south, east, north }: Box): string =>
-  [west, south, east, north].join(',');
+  `${west},${south},${east},${north}`;

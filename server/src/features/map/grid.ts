@@ -1,7 +1,7 @@
 import { MAX_MAP_MARKERS, TURKEY, type Box } from '@rental/domain';
 
 /** `map_cells` holds the zooms from `widest` to `lastStored`. Closer ones are counted on request. */
-export const ZOOMS = { widest: 3, lastStored: 14, closest: 20 };
+export const ZOOMS = { widest: 3, lastStored: 16, closest: 20 };
 
 export interface Cell {
   zoom: number;
