@@ -1,27 +1,34 @@
+import { LRUCache } from 'lru-cache';
 import { formatBox, parseBox, type Box, type MapCluster } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { boxOfCells, cellsCovering } from './grid';
+import { boxOfCells, cellsCovering, type Cell } from './grid';
 import { readCells, type Crowd } from './read-cells';
 
 /** A cell is now the size of a building, and not every map can go closer. */
 const BUILDING_ZOOM = 18;
 const ZOOM_PER_TAP = 2;
 
-const toCluster = (zoom: number, { x, y, lat, lon, count, oneSpot }: Crowd): MapCluster => ({
-  key: `${zoom}/${x}/${y}`,
-  lat,
-  lon,
-  count,
-  bbox: formatBox(boxOfCells({ zoom, west: x, south: y, east: x, north: y })),
-  expandZoom:
-    oneSpot || zoom >= BUILDING_ZOOM ? null : Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM),
+/** Writing out a cell's edges is most of what a cluster costs, and everyone looks at the same cells. */
+const labels = new LRUCache<number, Pick<MapCluster, 'key' | 'bbox'>, Cell>({
+  max: 5000,
+  memoMethod: (_number, _stale, { context: { zoom, x, y } }) => ({
+    key: `${zoom}/${x}/${y}`,
+    bbox: formatBox(boxOfCells({ zoom, west: x, south: y, east: x, north: y })),
+  }),
 });
+
+function toCluster(zoom: number, [x, y, count, lat, lon, oneSpot]: Crowd): MapCluster {
+  const { key, bbox } = labels.memo((x * 1e6 + y) * 100 + zoom, { context: { zoom, x, y } });
+  const expandZoom =
+    oneSpot || zoom >= BUILDING_ZOOM ? null : Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM);
+  return { key, lat, lon, count, bbox, expandZoom };
+}
 
 export const getMap: Handler<'getMap'> = async ({ db }, { bbox, zoom, type, minRating }) => {
   const cells = cellsCovering(parseBox(bbox) as Box, zoom);
-  const rows = await readCells(db, cells, { type, minRating: minRating || undefined });
+  const [found] = await readCells(db, cells, { type, minRating: minRating || undefined });
   return {
-    clusters: rows.filter((row) => row.id === null).map((crowd) => toCluster(cells.zoom, crowd)),
-    places: rows.filter((row) => row.id !== null),
+    clusters: found?.crowds?.map((crowd) => toCluster(cells.zoom, crowd)) ?? [],
+    places: found?.pins ?? [],
   };
 };

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import { PLACE_TYPES, type Box, type MapPin, type PlaceType, type Point } from '@rental/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { PLACE_TYPES, type Box, type MapPin, type PlaceType } from '@rental/domain';
 import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import { boxText, IS_LISTED, isInBox } from '../places/place-queries';
@@ -11,13 +11,13 @@ export interface PlaceFilters {
   minRating?: number;
 }
 
-export interface Crowd extends Point {
-  id: null;
-  x: number;
-  y: number;
-  count: number;
-  oneSpot?: boolean;
-}
+export type Crowd = [x: number, y: number, count: number, lat: number, lon: number, oneSpot: 0 | 1];
+
+/** As one row, since the driver takes longer over many small values than Postgres does to join them. */
+const asMarkers = (cells: RawBuilder<unknown>) => sql<{ crowds: Crowd[] | null; pins: MapPin[] | null }>`
+  select to_json(array_agg(array[x, y, count, lat, lon, one_spot::int]) filter (where id is null)) as crowds,
+    json_agg(cell) filter (where id is not null) as pins
+  from (${cells}) as cell`;
 
 type Criteria = PlaceFilters & ReturnType<typeof cellSize>;
 
@@ -45,14 +45,17 @@ const storedCells = prepareSql((given: Slots<Criteria & CellRange & { offset: nu
   const tally = type
     ? sql`case ${type}::text ${sql.join(choices, sql` `)} end`
     : sql.join(tallies, sql` + `);
+  const matches =
+    type || given.minRating
+      ? sql`nullif(substr((${tally})::text, ${given.offset}, ${sql.lit(TALLY_DIGITS)}), '')::int`
+      : sql`places`;
   // "offset 0" keeps Postgres from reading the tally anew for each use of the count.
-  return sql<Crowd | MapPin>`
-    select x, y, count, id, type, avg_overall, review_count,
+  return asMarkers(sql`
+    select x, y, count, false as one_spot, id, type, avg_overall, review_count,
       coalesce(pin.lat, (lat_sum / places)::float8 / 1e6) as lat,
       coalesce(pin.lon, (lon_sum / places)::float8 / 1e6) as lon
     from (
-      select x, y, places, lat_sum, lon_sum,
-        nullif(substr((${tally})::text, ${given.offset}, ${sql.lit(TALLY_DIGITS)}), '')::int as count
+      select x, y, places, lat_sum, lon_sum, ${matches} as count
       from map_cells
       where zoom = ${given.zoom} and y between ${given.south} and ${given.north}
         and x = any(array(select generate_series(${given.west}::int, ${given.east}::int)))
@@ -67,22 +70,22 @@ const storedCells = prepareSql((given: Slots<Criteria & CellRange & { offset: nu
         and floor(lon / ${width}) = x and floor(lat / ${height}) = y
       limit 1
     ) as pin on true
-    where count > 0`;
+    where count > 0`);
 });
 
 // The least of one value is that value, so a lone place's columns come through as they are.
 const countedCells = prepareSql(
-  (given: Slots<Criteria & { box: string }>) => sql<Crowd | MapPin>`
+  (given: Slots<Criteria & { box: string }>) => asMarkers(sql`
     select floor(lon / ${given.width})::int as x, floor(lat / ${given.height})::int as y,
       count(*), avg(lat) as lat, avg(lon) as lon,
       greatest(max(lat) - min(lat), max(lon) - min(lon)) < ${sql.lit(ONE_SPOT_DEGREES)} as one_spot,
       case count(*) when 1 then min(id::text collate "C") end as id,
       min(type) as type, min(avg_overall) as avg_overall, min(review_count) as review_count
     from places where ${isInBox(given.box)} and ${passesFilters(given)}
-    group by 1, 2`,
+    group by 1, 2`),
 );
 
-/** One row for each cell that holds a match: the place itself if it is alone, else a crowd. */
+/** A marker for each cell that holds a match: the place itself if it is alone, else a crowd. */
 export function readCells(db: Db, cells: CellRange, { type, minRating }: PlaceFilters) {
   const criteria = { type, minRating, ...cellSize(cells.zoom) };
   return cells.zoom > ZOOMS.lastStored
