@@ -4,8 +4,13 @@ import { invalid, testServer } from './support/test-server';
 const server = await testServer();
 const { id } = await server.addPlace();
 for (let count = 0; count < 11; count++) await server.addReview(id);
+for (let count = 0; count < 20; count++) await server.addPlace();
 
-describe.each([['listPlaceReviews', { id }]])('the cursor of %s %j', (name, query) => {
+describe.each([
+  ['listPlaceReviews', { id }],
+  ['searchPlaces', {}],
+  ['searchPlaces', { q: 'örnek sk' }],
+])('the cursor of %s %j', (name, query) => {
   const pageAt = (cursor) => server.visitor.send(name, { ...query, cursor });
 
   test('leads on without telling the moment of publication', async () => {

@@ -1,5 +1,6 @@
 import { invalidField, PLACES_PER_PAGE, type Page } from '@rental/domain';
-import { readCursor, wholeList } from '../../infra/database/paging';
+import { wholeList } from '../../infra/database/paging';
+import type { Cursors } from '../../infra/database/sealed-cursors';
 import type { Db } from '../../infra/database/tables';
 import { attemptsAt } from './attempts';
 import type { Criteria, ListedPlace } from './list-places';
@@ -13,8 +14,8 @@ interface Progress extends ScanPosition {
 
 const CURSOR = /^(\d)\.(\d{1,3})\.(\d{1,4})(?:\.(.+))?$/;
 
-const writeCursor = (attempt: number, { step, block, after }: Progress) =>
-  `${attempt}.${step}.${block}${after ? `.${after.rank}_${after.id}` : ''}`;
+const writeCursor = (cursors: Cursors, attempt: number, { step, block, after }: Progress) =>
+  `${attempt}.${step}.${block}${after ? `.${cursors.write(after)}` : ''}`;
 
 /** A page ends early rather than pass over more places that earlier scans have shown. */
 const MOST_REPEATS = 500;
@@ -39,6 +40,7 @@ export async function searchByAddress(
   db: Db,
   text: string,
   criteria: Criteria,
+  cursors: Cursors,
   cursor?: string,
 ): Promise<Page<ListedPlace>> {
   const attempts = attemptsAt(db, text, criteria);
@@ -46,13 +48,13 @@ export async function searchByAddress(
   async function pageOf(attempt: number, from: Progress) {
     const scans = (await attempts[attempt]?.()) ?? [];
     const { items, next } = await collect(db, scans, criteria, from, PLACES_PER_PAGE);
-    return { items, nextCursor: next ? writeCursor(attempt, next) : null };
+    return { items, nextCursor: next ? writeCursor(cursors, attempt, next) : null };
   }
 
   if (cursor !== undefined) {
     const [, attempt, step, block, after] = CURSOR.exec(cursor) ?? [];
     if (!attempt) throw invalidField('cursor');
-    const from = { step: Number(step), block: Number(block), after: readCursor(after) };
+    const from = { step: Number(step), block: Number(block), after: cursors.read(after) };
     return pageOf(Number(attempt), from);
   }
   for (const attempt of attempts.keys()) {

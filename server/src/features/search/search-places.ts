@@ -1,12 +1,13 @@
 import { parseBox, PLACES_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { Serialized } from '../../http/serialized';
-import { readCursor, toPage } from '../../infra/database/paging';
+import { toPage } from '../../infra/database/paging';
+import { sealedCursors } from '../../infra/database/sealed-cursors';
 import { resolveDistrict } from '../places/districts';
 import { listStoredCards, type Criteria } from './list-places';
 import { searchByAddress } from './search-by-address';
 
-export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { links }) => {
+export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, input, { links }) => {
   const { q, city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
   const criteria: Criteria = {
     city,
@@ -19,14 +20,16 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db }, input, { lin
     box: (bbox && parseBox(bbox)) || undefined,
     sort,
   };
+  const cursors = sealedCursors(secret);
   if (q) {
-    const { items, nextCursor } = await searchByAddress(db, q, criteria, cursor);
+    const { items, nextCursor } = await searchByAddress(db, q, criteria, cursors, cursor);
     return { items: items.map(links.card), nextCursor };
   }
 
   const { items, nextCursor } = toPage(
-    await listStoredCards(db, criteria, readCursor(cursor)),
+    await listStoredCards(db, criteria, cursors.read(cursor)),
     PLACES_PER_PAGE,
+    cursors.write,
   );
   const cards = items.map(
     ({ card, photoId }) =>
