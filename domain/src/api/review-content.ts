@@ -12,7 +12,7 @@ const sibling = ({ parent }: TestContext, name: string) =>
 /** The moment that `check` was given. */
 export const nowOf = ({ options }: TestContext) => (options.context as { now: Date }).now;
 
-const stars = strictNumber().integer().min(1).max(5).required();
+const stars = strictNumber().strict().integer().min(1).max(5).required();
 
 const pastMonth = month.test(
   rule<Month>('month_in_future', (value, context) => value <= currentMonth(nowOf(context))),

@@ -15,17 +15,17 @@ export const limitedUntil = (moment: Date | string, now: Date): Refusal =>
     retryAfter: Math.ceil((new Date(moment).getTime() - now.getTime()) / SECOND),
   });
 
-type Uses = { name: string; subjects: string[]; now: Date; resetsAt: Date };
+type Uses = { name: string; max: number; subjects: string[]; now: Date; resetsAt: Date };
 
-const countUses = prepareSql(({ name, subjects, now, resetsAt }: Slots<Uses>) => {
+const countUses = prepareSql(({ name, max, subjects, now, resetsAt }: Slots<Uses>) => {
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
-  return sql<{ used: number; resetsAt: string }>`
+  return sql<{ refusedUntil: string | null }>`
     insert into rate_limits (subject, name, used, resets_at)
     select subject, ${name}, count(*), ${resetsAt} from unnest(${subjects}::text[]) as subject group by 1
     on conflict (subject, name) do update set
       used = excluded.used + case when ${lapsed} then 0 else rate_limits.used end,
       resets_at = case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end
-    returning used, resets_at`;
+    returning case when used > ${max} then resets_at end as refused_until`;
 });
 
 /**
@@ -38,9 +38,9 @@ export async function spend(
   subjects: string | string[],
   now: Date,
 ) {
-  const uses = { name, subjects: [subjects].flat(), now, resetsAt: after(now, window) };
-  const overspent = (await countUses(trx, uses)).find(({ used }) => used > max);
-  if (overspent) throw limitedUntil(overspent.resetsAt, now);
+  const uses = { name, max, subjects: [subjects].flat(), now, resetsAt: after(now, window) };
+  for (const { refusedUntil } of await countUses(trx, uses))
+    if (refusedUntil) throw limitedUntil(refusedUntil, now);
 }
 
 /** Refuses when nothing is left, without counting a use. */

@@ -7,8 +7,8 @@ import { oncePer } from '../../infra/once-per';
 import type { Services } from '../../infra/services';
 import { USER_COLUMNS } from './users';
 
-/** Requests that come within these milliseconds of a lookup share the next one. */
-const LOOKUP_INTERVAL = 3;
+/** While requests come thick and fast, each lookup waits these milliseconds for more of them. */
+const GATHERING = 3;
 
 export const findSignedInUsers = prepare((db, { ids }: Slots<{ ids: readonly string[] }>) =>
   db
@@ -20,21 +20,17 @@ export const findSignedInUsers = prepare((db, { ids }: Slots<{ ids: readonly str
 );
 
 const usersBySession = oncePer((db: Db) => {
-  let lastLookup = 0;
+  let busy = false;
   return new DataLoader(
     async (ids: readonly string[]) => {
-      lastLookup = performance.now();
+      busy = ids.length > 1;
       const users = await findSignedInUsers(db, { ids });
       return ids.map((id) => users.find(({ sessionId }) => sessionId === id));
     },
     {
       cache: false,
       maxBatchSize: 50,
-      batchScheduleFn(lookUp) {
-        const wait = lastLookup + LOOKUP_INTERVAL - performance.now();
-        if (wait >= 1) setTimeout(lookUp, wait);
-        else setImmediate(lookUp);
-      },
+      batchScheduleFn: (lookUp) => (busy ? setTimeout(lookUp, GATHERING) : setImmediate(lookUp)),
     },
   );
 });

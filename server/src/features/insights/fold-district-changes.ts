@@ -13,10 +13,13 @@ const LEVELS = sql`city, type, rollup(changes.county, changes.neighbourhood)`;
 const LEVEL_KEY = sql`city, coalesce(county, '') as county, coalesce(neighbourhood, '') as neighbourhood, type`;
 
 /** Adds up a column of counts by name. A name goes with its last count, so a deleted rent leaves no trace. */
-const addedCounts = (column: string) => sql`jsonb_strip_nulls(stored.${sql.ref(column)} || (
-  select coalesce(jsonb_object_agg(key,
-    nullif(value::int + coalesce((stored.${sql.ref(column)} -> key)::int, 0), 0)), '{}')
-  from jsonb_each(excluded.${sql.ref(column)})))`;
+const addedCounts = (column: string) => sql`(
+  select (stored.${sql.ref(column)} || coalesce(jsonb_object_agg(key, total), '{}'))
+    - coalesce(array_agg(key) filter (where total = 0), '{}')
+  from (
+    select key, value::int + coalesce((stored.${sql.ref(column)} -> key)::int, 0) as total
+    from jsonb_each(excluded.${sql.ref(column)})
+  ) as totals)`;
 
 const forEach = (names: readonly string[], write: (name: RawBuilder<unknown>) => unknown) =>
   sql.join(names.map((name) => write(sql.ref(name))));
