@@ -29,9 +29,12 @@ create table district_rents (
   currency text collate "C" not null,
   year smallint not null,
   count int not null,
-  median double precision,
   -- How many paid each amount: {"12500": 2}.
   amounts jsonb not null,
+  median double precision,
+  -- How many paid less than the median, and how many more.
+  cheaper int,
+  dearer int,
   primary key (city, county, neighbourhood, type, currency, year)
 ) with (fillfactor = 70, toast_tuple_target = 8160);
 

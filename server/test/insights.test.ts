@@ -129,15 +129,18 @@ test('a district’s median is that of the rents now published, and a deleted re
 
   await fc.assert(
     fc.asyncProperty(rents, fc.nat(4), async (added, deleted) => {
-      for (const rent of added) published.push(await server.addReview(id, { rent, currency: 'TRY' }));
+      for (const rent of added)
+        published.push(await server.addReview(id, { rent, currency: 'TRY' }));
       await deleteOldest(deleted);
       const sorted = published.map(({ rent }) => rent).sort((a, b) => a - b);
       const count = sorted.length;
       const median = (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2;
       for (const level of [district, { city: 'Ankara' }])
-        expect((await summaryOf(level))[0].rents).toMatchObject(count < 5 ? [] : [{ median, count }]);
+        expect((await summaryOf(level))[0].rents).toMatchObject(
+          count < 5 ? [] : [{ median, count }],
+        );
     }),
-    { numRuns: 15, examples: [[[900, 20_000, 1000, 7777, 7777, 1000.5], 0]], endOnFailure: true },
+    { numRuns: 30, examples: [[[900, 20_000, 1000, 7777, 7777, 1000.5], 0]], endOnFailure: true },
   );
 
   await deleteOldest(Infinity);

@@ -106,7 +106,7 @@ test('a box lists the same places, in order, whether it holds few or very many',
   for (const prepare of [() => {}, server.runJobs]) {
     await prepare();
     const listed = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const query = { bbox: '43.29,38.5025,43.3465,38.56', type: 'office', cursor };
       const page = await server.visitor.call('searchPlaces', query);
       listed.push(...page.items.map(({ addressText }) => Number(addressText)));

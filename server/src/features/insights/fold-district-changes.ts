@@ -1,8 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import { AMOUNT_FACTS, FEWEST_FOR_MEDIAN, RATING_NAMES, SECOND } from '@rental/domain';
+import { AMOUNT_FACTS, FEWEST_FOR_MEDIAN, RATING_NAMES } from '@rental/domain';
 import { foldChanges } from '../../infra/database/fold-changes';
 import type { Db } from '../../infra/database/tables';
-import type { Job } from '../../infra/job-loop';
 
 export const TOTALS = ['places', 'reviews', ...RATING_NAMES] as const;
 
@@ -42,46 +41,44 @@ const ADD_SCORES = sql`
   on conflict (${KEY}) do update set answers = ${addedCounts('answers')},
     ${forEach(TOTALS, (name) => sql`${name} = stored.${name} + excluded.${name}`)}`;
 
-const MEDIAN = sql`case when count >= ${sql.lit(FEWEST_FOR_MEDIAN)} then (
-  select (min(amount) filter (where seen * 2 >= count) + min(amount) filter (where seen * 2 > count)) / 2
+const ENOUGH = sql`count >= ${sql.lit(FEWEST_FOR_MEDIAN)}`;
+
+/** The median of `amounts`, and how many of them lie below and above it. */
+const MIDDLE = sql`
+  select (min(amount) filter (where seen * 2 >= count) + min(amount) filter (where seen * 2 > count)) / 2,
+    coalesce(max(seen) filter (where seen * 2 <= count), 0),
+    count - min(seen) filter (where seen * 2 >= count)
   from (
     select key::float8 as amount, sum(value::int) over (order by key::float8 rows unbounded preceding) as seen
     from jsonb_each(amounts)
   ) as ascending
-) end`;
+  where ${ENOUGH}`;
+
+/** The same without reading every amount, in the usual case that the median has not moved. */
+const UNMOVED_MIDDLE = sql`
+  select stored.median, cheaper, dearer from (
+    select stored.cheaper + sum(value::int * (key::float8 < stored.median)::int) as cheaper,
+      stored.dearer + sum(value::int * (key::float8 > stored.median)::int) as dearer
+    from jsonb_each(excluded.amounts)
+  ) as sides
+  where ${ENOUGH} and cheaper * 2 < count and dearer * 2 < count`;
 
 const ADD_RENTS = sql`
   insert into district_rents as stored
-  select ${KEY}, currency, year, count, ${MEDIAN}, amounts from (
+  select changed.*, middle.* from (
     select ${KEY}, currency, year, sum(count) as count, jsonb_object_agg(rent, count) as amounts from (
       select ${LEVEL_KEY}, currency, year, rent, sum(sign)::int as count
       from changes where rent is not null
       group by currency, year, rent, ${LEVELS} having sum(sign) <> 0
     ) as counts group by ${KEY}, currency, year
-  ) as changed
-  on conflict (${KEY}, currency, year) do update set (count, median, amounts) = (
-    select count, ${MEDIAN}, amounts from (
+  ) as changed, lateral (${MIDDLE}) as middle
+  on conflict (${KEY}, currency, year) do update set (count, amounts, median, cheaper, dearer) = (
+    select * from (
       select stored.count + excluded.count as count, ${addedCounts('amounts')} as amounts offset 0
-    ) as added)`;
+    ) as added, lateral (${UNMOVED_MIDDLE} union all ${MIDDLE} limit 1) as middle)`;
 
 const FOLD = sql`
   with changes as (delete from district_changes returning *), scores as (${ADD_SCORES}) ${ADD_RENTS}`;
 
 /** Moves what the triggers on places and reviews have noted into their districts' totals. */
 export const foldDistrictChanges = (db: Db) => foldChanges(db, 'districtChanges', FOLD);
-
-const A_FEW = 100;
-export const SLOWEST_FOLD = 10 * SECOND;
-
-/** A few changes are folded at once. A flood is left to gather, so that more of it shares a row. */
-export const districtJobs: Job[] = [
-  {
-    name: 'fold-few-district-changes',
-    every: 2 * SECOND,
-    async run({ db }) {
-      const more = sql`select from district_changes offset ${sql.lit(A_FEW)} limit 1`;
-      if ((await more.execute(db)).rows.length === 0) await foldDistrictChanges(db);
-    },
-  },
-  { name: 'fold-district-changes', every: SLOWEST_FOLD, run: ({ db }) => foldDistrictChanges(db) },
-];

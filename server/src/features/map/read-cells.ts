@@ -14,7 +14,10 @@ export interface PlaceFilters {
 export type Crowd = [x: number, y: number, count: number, lat: number, lon: number, oneSpot: 0 | 1];
 
 /** As one row, since the driver takes longer over many small values than Postgres does to join them. */
-const asMarkers = (cells: RawBuilder<unknown>) => sql<{ crowds: Crowd[] | null; pins: MapPin[] | null }>`
+const asMarkers = (cells: RawBuilder<unknown>) => sql<{
+  crowds: Crowd[] | null;
+  pins: MapPin[] | null;
+}>`
   select to_json(array_agg(array[x, y, count, lat, lon, one_spot::int]) filter (where id is null)) as crowds,
     json_agg(cell) filter (where id is not null) as pins
   from (${cells}) as cell`;
@@ -74,8 +77,8 @@ const storedCells = prepareSql((given: Slots<Criteria & CellRange & { offset: nu
 });
 
 // The least of one value is that value, so a lone place's columns come through as they are.
-const countedCells = prepareSql(
-  (given: Slots<Criteria & { box: string }>) => asMarkers(sql`
+const countedCells = prepareSql((given: Slots<Criteria & { box: string }>) =>
+  asMarkers(sql`
     select floor(lon / ${given.width})::int as x, floor(lat / ${given.height})::int as y,
       count(*), avg(lat) as lat, avg(lon) as lon,
       greatest(max(lat) - min(lat), max(lon) - min(lon)) < ${sql.lit(ONE_SPOT_DEGREES)} as one_spot,

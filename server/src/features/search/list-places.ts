@@ -54,7 +54,9 @@ function pageQuery(db: Db, rank: RawBuilder<number>, given: Slots<Values>) {
       sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}`,
     );
   if (sparseBox)
-    page = sorted.where(sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`);
+    page = sorted.where(
+      sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`,
+    );
   return page.select(rank.as('rank'));
 }
 

@@ -52,9 +52,7 @@ export async function pipelinedTransaction<Result>(
     open ? run(...query) : Promise.reject(new Error('The transaction has ended'));
   const trx = toDb({ ...engine, connect: () => Promise.resolve({ run: whileOpen, release() {} }) });
   try {
-    const [, result] = await Promise.all([run(begin, []), work(trx)]).finally(
-      () => (open = false),
-    );
+    const [, result] = await Promise.all([run(begin, []), work(trx)]).finally(() => (open = false));
     await run('commit', []);
     return result;
   } catch (error) {
