@@ -1,4 +1,4 @@
--- The map's clusters: what each cell of the grid holds, for zooms 3 to 14. features/map/grid.ts
+-- The map's clusters: what each cell of the grid holds, for the wider zooms. features/map/grid.ts
 -- describes the grid.
 create table map_cells (
   zoom int not null,
