@@ -55,9 +55,9 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
   });
 });
 
-describe('what merges of version 0.1.0 set aside', async () => {
+describe('what merges of version 0.1.0-rc.1 set aside', async () => {
   const DATA_DIR = scratchFolder();
-  await WAYS['data folder'](join(RELEASES, '0.1.0'), DATA_DIR);
+  await WAYS['data folder'](join(RELEASES, '0.1.0-rc.1'), DATA_DIR);
   await withDatabase(readSettings({ DATA_DIR }), ({ db }) =>
     sql`
       update reviews set superseded = true, status = replace(status, 'published', 'hidden');
