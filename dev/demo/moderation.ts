@@ -121,9 +121,16 @@ const STORIES: Step[][] = [
 
 /** Gives the demo votes, badges, and work in every queue, all from the last two days. */
 export async function fillQueue(stage: Stage, samples: Sample[]) {
+  const titles = new Set<string>();
   for (const [index, story] of STORIES.entries()) {
     const progress = index / STORIES.length;
-    const sample = samples[Math.floor(progress * samples.length)] as Sample;
+    const share = samples.slice(
+      progress * samples.length,
+      ((index + 1) / STORIES.length) * samples.length,
+    );
+    // The queue lists reviews by title, so they should differ.
+    const sample = (share.find(({ review }) => !titles.has(review.title)) ?? share[0]) as Sample;
+    titles.add(sample.review.title);
     stage.setDaysAgo(2 * (1 - progress) ** 8);
     for (const step of story) await step(stage, sample);
   }
