@@ -115,3 +115,20 @@ test('the link of a place that is gone leads on to Search', async ({ user }) => 
   await user.tap('Go to Search');
   await user.sees('No places yet');
 });
+
+test('at 200% zoom on a phone, no address or district is cut short', async ({
+  user,
+  product,
+  page,
+}) => {
+  const { addressText } = await product.addPlace({
+    addressText: 'Örnek Ihlamur Sokağı Gül Apartmanı No:12',
+  });
+  await page.setViewportSize({ width: 180, height: 370 });
+  await user.open('/');
+  await pickDistrict(user);
+  const overflow = (text) =>
+    Math.max(text.scrollWidth - text.clientWidth, text.scrollHeight - text.clientHeight);
+  for (const text of [addressText, 'Kadıköy'])
+    expect(await page.getByText(text, { exact: true }).evaluate(overflow)).toBe(0);
+});

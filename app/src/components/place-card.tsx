@@ -5,7 +5,7 @@ import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/doma
 import { rememberCard } from '../data/places';
 import { i18n } from '../i18n';
 import { Card } from '../ui/card';
-import { Row, Stack } from '../ui/layout';
+import { Beside, Row, Stack } from '../ui/layout';
 import { ScoreRow } from '../ui/list-row';
 import { ScoreBadge } from '../ui/score';
 import { Text } from '../ui/text';
@@ -38,16 +38,17 @@ export function PlaceCard({
       <Card>
         <Row top gap="m">
           {!largeText && picture}
-          <Stack fill gap="xs">
-            <Text variant="cardTitle" numberOfLines={3}>
-              {placeTitle(place)}
-            </Text>
-            <Text variant="detail" color="muted">
-              {districtLabel(place)}
-            </Text>
-            <Text variant="detail">{typeAndCount(place)}</Text>
-          </Stack>
-          <ScoreBadge score={place.avgOverall} />
+          <Beside fill top gap="m" end={<ScoreBadge score={place.avgOverall} />}>
+            <Stack gap="xs">
+              <Text variant="cardTitle" numberOfLines={largeText ? undefined : 3}>
+                {placeTitle(place)}
+              </Text>
+              <Text variant="detail" color="muted">
+                {districtLabel(place)}
+              </Text>
+              <Text variant="detail">{typeAndCount(place)}</Text>
+            </Stack>
+          </Beside>
         </Row>
       </Card>
     </Touch>

@@ -27,7 +27,7 @@ export const photos = texts(
     moveEarlier: '{{number}}. fotoğrafı öne al',
     moveLater: '{{number}}. fotoğrafı arkaya al',
     remove: '{{number}}. fotoğrafı kaldır',
-    retry: 'Tekrar dene: {{number}}. fotoğraf',
+    retry: '{{number}}. fotoğrafı tekrar gönder',
   },
 );
 

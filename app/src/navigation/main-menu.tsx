@@ -25,7 +25,7 @@ const useStyles = themed((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { width: 232, gap: SPACE.xs, paddingHorizontal: SPACE.m, borderRightWidth: 1 },
   brand: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xl, flexShrink: 0 },
-  barItem: { flex: 1, alignItems: 'center', paddingVertical: SPACE.s },
+  barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACE.s },
   railItem: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,13 +25,13 @@ export function Fold({ title, summary, badge, forceOpen = false, footer, childre
   if (forceOpen && !opened) setOpened(true);
   return (
     <Card>
-      <Row gap="m">
+      <Row wrap gap="m">
         {badge}
         <Touch
           label={`${title}. ${summary}`}
           aria-expanded={opened}
           onPress={() => setOpened(!opened)}
-          style={{ flex: 1 }}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}
         >
           <Row>
             <Stack fill gap="none">

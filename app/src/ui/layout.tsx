@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useHasLargeText } from './theme';
 import { COLUMN_WIDTH, SPACE } from './tokens';
 
 export interface StackProps extends ViewProps {
@@ -39,6 +40,21 @@ export function Row({ gap = 's', wrap, spread, top, style, ...props }: RowProps)
       style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
       {...props}
     />
+  );
+}
+
+/** Words with something small at their end, which goes below them when the text is large. */
+export function Beside({ end, children, ...row }: RowProps & { end: ViewProps['children'] }) {
+  return useHasLargeText() ? (
+    <Stack gap="s" fill={row.fill}>
+      {children}
+      <Row spread>{end}</Row>
+    </Stack>
+  ) : (
+    <Row {...row}>
+      <Stack fill>{children}</Stack>
+      {end}
+    </Row>
   );
 }
 

@@ -4,9 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Icon, type Glyph } from './icon';
-import { Row, Stack } from './layout';
+import { Beside, Row, Stack } from './layout';
 import { ScoreBadge } from './score';
 import { Text } from './text';
+import { useHasLargeText } from './theme';
 import { SPACE } from './tokens';
 import { Touch, type TouchProps } from './touch';
 
@@ -45,6 +46,7 @@ export function CheckRow({
 
 /** A line of a menu that leads somewhere, with its current value if it has one. */
 export function MenuRow({ label, value, icon, onPress }: Props & { value?: string; icon: Glyph }) {
+  const largeText = useHasLargeText();
   return (
     <Touch
       label={value ? `${label}: ${value}` : label}
@@ -52,7 +54,7 @@ export function MenuRow({ label, value, icon, onPress }: Props & { value?: strin
       style={{ paddingVertical: SPACE.xs }}
     >
       <Row gap="m">
-        <Icon glyph={icon} />
+        {!largeText && <Icon glyph={icon} />}
         <Stack fill gap="none">
           <Text>{label}</Text>
           {value !== undefined && (
@@ -76,16 +78,21 @@ export function ScoreRow({
 }: Props & { detail: string; score: number | null }) {
   return (
     <Touch label={null} {...touch}>
-      <Row>
-        <Stack fill gap="none">
+      <Beside
+        end={
+          <>
+            <ScoreBadge score={score} />
+            <Icon glyph={ChevronRight} size={18} />
+          </>
+        }
+      >
+        <Stack gap="none">
           <Text variant="cardTitle">{label}</Text>
           <Text variant="detail" color="muted">
             {detail}
           </Text>
         </Stack>
-        <ScoreBadge score={score} />
-        <Icon glyph={ChevronRight} size={18} />
-      </Row>
+      </Beside>
     </Touch>
   );
 }

@@ -21,7 +21,13 @@ export const useColors = (): Colors => (useIsDark() ? DARK : LIGHT);
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
-export const useHasLargeText = (): boolean => useWindowDimensions().fontScale >= 1.5;
+const NARROWEST_PHONE = 280;
+
+/** A browser tells no text size: its zoom makes the window narrower instead. */
+export function useHasLargeText(): boolean {
+  const { fontScale, width } = useWindowDimensions();
+  return fontScale >= 1.5 || width < NARROWEST_PHONE;
+}
 
 /** Builds a style sheet for each theme, and gives the hook that picks the current one. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -7,7 +7,7 @@ import { SECOND } from '@rental/domain';
 import { announce } from '../platform/accessibility';
 import { Text } from './text';
 import { themed } from './theme';
-import { RADIUS, SPACE, TOUCH_SIZE } from './tokens';
+import { RADIUS, SPACE } from './tokens';
 
 const SHOWN_FOR = 5 * SECOND;
 
@@ -55,13 +55,9 @@ export const ToastHost = observer(function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  // Below the header, where neither the keyboard nor a fixed button is.
+  // Over the header, where it hides the least and the keyboard cannot reach.
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.area, { top: top + TOUCH_SIZE + SPACE.l }]}
-    >
+    <View role="status" aria-live="polite" style={[styles.area, { top: top + SPACE.xs }]}>
       {shown && (
         <View style={styles.toast}>
           <Text color="canvas">{shown.message}</Text>

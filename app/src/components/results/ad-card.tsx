@@ -9,7 +9,7 @@ import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { themed } from '../../ui/theme';
+import { themed, useHasLargeText } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
@@ -44,6 +44,7 @@ const useStyles = themed((colors) => ({
 export function AdCard({ ad: { id, title, text, link, imageUrl } }: { ad: Ad }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const largeText = useHasLargeText();
   const { adSource } = usePorts();
   const linkTo = useLinkTo();
   const [broken, setBroken] = useState(false);
@@ -68,7 +69,7 @@ export function AdCard({ ad: { id, title, text, link, imageUrl } }: { ad: Ad }) 
         style={styles.card}
       >
         <Row top gap="m">
-          {imageUrl !== null && (
+          {imageUrl !== null && !largeText && (
             <Image
               aria-hidden
               source={{ uri: imageUrl }}
@@ -77,11 +78,11 @@ export function AdCard({ ad: { id, title, text, link, imageUrl } }: { ad: Ad }) 
             />
           )}
           <Stack fill gap="xs">
-            <Row>
+            <Row wrap>
               <Text variant="caption" style={styles.label}>
                 {t('ads.label')}
               </Text>
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" numberOfLines={1}>
                 {advertiser}
               </Text>
             </Row>

@@ -59,8 +59,13 @@ export function AddressForm({
   const title =
     addressText.trim() && titleOf({ addressText, floor, unit, city, county, neighbourhood });
   const suggestions = useSuggestions(addressText, { open: !initial.neighbourhood });
-  // A whole county would only undo the neighbourhood that is already chosen.
-  const offered = suggestions.results.filter(({ suburb }) => suburb !== null || !neighbourhood);
+  // Once a neighbourhood is chosen, its county and far-off namesakes would only undo that.
+  const offered = suggestions.results.filter(
+    (result) =>
+      !neighbourhood ||
+      !isCoarse(result.precision) ||
+      (result.county === county && result.suburb !== null),
+  );
 
   function setAddress(text: string) {
     setValue('addressText', text, { shouldValidate: isSubmitted });

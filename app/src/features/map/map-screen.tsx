@@ -10,7 +10,7 @@ import { Column, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { PageTitle, Screen } from '../../ui/screen';
 import { Heading } from '../../ui/text';
-import { themed, useIsWide } from '../../ui/theme';
+import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { PlacesMap } from './places-map';
 
@@ -26,6 +26,7 @@ export function MapScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
+  const largeText = useHasLargeText();
   const [viewport, setViewport] = useState<Viewport>();
   const [failed, setFailed] = useState(false);
   const title = t('common.tabs.Map');
@@ -67,7 +68,8 @@ export function MapScreen() {
               {title}
             </Heading>
             <Column gap="none" style={styles.passThrough}>
-              {pickers}
+              {/* Large, they would cover the map. Search has the same ones. */}
+              {!largeText && pickers}
               <FilterChips />
             </Column>
           </View>

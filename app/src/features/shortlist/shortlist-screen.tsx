@@ -11,7 +11,7 @@ import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Row, Stack } from '../../ui/layout';
+import { Cell, Row } from '../../ui/layout';
 import { CheckRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
@@ -62,15 +62,15 @@ function Shortlist() {
   const cards = places.map((place) => (
     <Card key={place.id} gap="xs" style={{ paddingBottom: SPACE.xs }}>
       <PlaceRow place={place} withDistrict />
-      <Row>
-        <Stack fill>
+      <Row wrap>
+        <Cell min={120}>
           <CheckRow
             label={t('insights.shortlist.select')}
             aria-label={`${t('insights.shortlist.select')}: ${placeTitle(place)}`}
             checked={chosen.includes(place.id)}
             onPress={() => toggle(place.id)}
           />
-        </Stack>
+        </Cell>
         <SaveButton placeId={place.id} />
       </Row>
     </Card>

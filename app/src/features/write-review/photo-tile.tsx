@@ -17,7 +17,7 @@ const SIZE = 3 * TOUCH_SIZE;
 
 const styles = StyleSheet.create({
   tile: { width: SIZE },
-  state: { position: 'absolute', left: SPACE.s, right: SPACE.s, bottom: SPACE.s },
+  state: { position: 'absolute', left: SPACE.xs, right: SPACE.xs, bottom: SPACE.xs },
 });
 
 interface Props extends Omit<FileSectionProps, 'onPreparing'> {
