@@ -103,7 +103,7 @@ test('Profile renames, deletes, changes language and signs out', async ({
   await user.tap(/^Language/);
   await user.tap('Türkçe');
   await user.tap('Çıkış yap');
-  await user.sees('Giriş yap');
+  await expect(user.control('Giriş yap')).toBeInViewport();
   await expect.poll(async () => (await author.send('getMe')).status).toBe(401);
 });
 

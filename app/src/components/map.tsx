@@ -47,7 +47,7 @@ export function Map({ style, waits, onFail, ...props }: Props) {
 }
 
 /** Twice as tall as it looks, so that its tip is the middle that a marker is placed by. */
-export function Pin() {
+function Pin() {
   const { accent, surface } = useColors();
   return (
     <Svg width={TOUCH_SIZE} height={84} viewBox="0 0 48 84">

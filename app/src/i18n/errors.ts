@@ -59,7 +59,7 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     invalid_input: 'Düzeltilmesi gereken alanlar var.',
     wrong_code: 'Kod hatalı ya da süresi dolmuş. Kontrol edin veya yeni kod isteyin.',
     rate_limited: 'Şimdilik sınıra ulaştınız. {{minutes, number}} dakika sonra tekrar deneyin.',
-    server_error: 'Bir sorun oluştu. Yazdıklarınız duruyor, tekrar deneyin.',
+    server_error: 'Bir sorun oluştu. Yazdıklarınız kaybolmadı; tekrar deneyin.',
     mail_unavailable: 'E-posta gönderilemedi. Adresi kontrol edip birazdan tekrar deneyin.',
     link_invalid: 'Bu bağlantı geçerli değil. Tekrar deneyin.',
     too_many_photos: 'Bir yoruma en fazla 6 fotoğraf eklenebilir.',

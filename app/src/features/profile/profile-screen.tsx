@@ -25,8 +25,9 @@ import { UnreadNews } from './unread-news';
 export const ProfileScreen = observer(function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const { t } = useTranslation();
   const { user } = session;
+  // The key starts each account afresh, and at the top, where its news is.
   return (
-    <ScrollScreen>
+    <ScrollScreen key={user?.id}>
       <Row spread>
         <PageTitle title={t('common.tabs.Profile')} />
         {user && (
@@ -50,7 +51,7 @@ export const ProfileScreen = observer(function ProfileScreen({ navigation }: Tab
         </Card>
       )}
       {user && <DraftList />}
-      {user ? <MyReviews key={user.id} /> : <SignInPrompt reason={t('profile.signIn')} />}
+      {user ? <MyReviews /> : <SignInPrompt reason={t('profile.signIn')} />}
       <Card title={t('profile.settings')} gap="s">
         {user && <DisplayNameSetting user={user} />}
         {user && <NotificationSetting />}

@@ -32,7 +32,7 @@ export const queue = texts(
     reports_other: '{{count, number}} şikâyet',
     own: 'Bu yorum sizin; kararı başka bir moderatör verir.',
     noSuspensions: 'Askıda hesap yok',
-    noSuspensionsBody: 'Hesaplar, ilgili yorumun ya da şikâyetin üzerinden askıya alınır.',
+    noSuspensionsBody: 'Bir hesabı, yorumunu ya da şikâyetini incelerken askıya alabilirsiniz.',
     seeReview: 'Yorumu gör',
   },
 );

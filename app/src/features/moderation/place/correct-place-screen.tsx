@@ -9,7 +9,7 @@ import {
 } from '@rental/domain';
 import { DistrictPickers } from '../../../components/district-pickers';
 import { Loaded } from '../../../components/loaded';
-import { Map, Pin } from '../../../components/map';
+import { Map, PIN } from '../../../components/map';
 import { fieldMessage } from '../../../components/messages';
 import { useAction } from '../../../components/use-action';
 import { useUnsentText } from '../../../components/use-unsent-text';
@@ -69,7 +69,7 @@ function Correction({ place }: { place: PlaceCase }) {
       autoCorrect={false}
     />
   );
-  const pin = { key: 'pin', label: t('translation:addPlace.pin'), view: <Pin />, onMove: movePin };
+  const pin = { ...PIN, label: t('translation:addPlace.pin'), onMove: movePin };
 
   return (
     <ScrollScreen

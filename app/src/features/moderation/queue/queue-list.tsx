@@ -41,14 +41,7 @@ export function QueueList({ queue, header, onChoose }: Props) {
       .join(' · ');
     return (
       <Touch
-        label={[
-          title,
-          hidden && t('translation:profile.statuses.hidden'),
-          placeTitle(item.place),
-          facts,
-        ]
-          .filter(Boolean)
-          .join('. ')}
+        label={null}
         aria-current={current}
         accessibilityState={{ selected: current }}
         onPress={() => onChoose(item)}

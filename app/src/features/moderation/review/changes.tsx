@@ -33,7 +33,7 @@ export function Changes({ before, after }: { before: Wording; after: Wording }) 
       <Text role="img" aria-label={spoken.join('. ') || t('review.changes')}>
         {parts.map(({ value, added, removed }, index) => (
           <Text key={index} style={[added && styles.added, removed && styles.deleted]}>
-            {value}
+            {removed && parts[index + 1]?.added ? `${value} ` : value}
           </Text>
         ))}
       </Text>
