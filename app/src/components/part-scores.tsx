@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { AVERAGE_OF, RATING_NAMES, type Averages, type RatingName } from '@rental/domain';
+import { AVERAGE_OF, RATING_NAMES, type RatingName } from '@rental/domain';
 import { formatScore } from '../i18n/format';
 import { Figures } from '../ui/figure';
 
 /** The four ratings that go beside the overall one. */
 const PARTS = RATING_NAMES.slice(1);
+
+type Averages = Record<(typeof AVERAGE_OF)[RatingName], number | null>;
 
 export function PartScores({ averages }: { averages: Averages }) {
   const { t } = useTranslation();
