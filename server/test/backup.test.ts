@@ -83,6 +83,13 @@ describe.each(JOURNEYS)('a backup from %s, restored into %s', async (from, to) =
     expect(statSync(file).mode & 0o077).toBe(0);
   });
 
+  test('ends up with every index', async () => {
+    const indexes = sql`select indexname from pg_indexes where schemaname = 'public' order by 1`;
+    expect((await indexes.execute(restored.db)).rows).toEqual(
+      (await indexes.execute(source.db)).rows,
+    );
+  });
+
   test('loads only when whole, and only into an empty database', () => {
     expect(attempts).toMatchObject([
       { status: 1, stderr: expect.stringContaining('cannot be read') },

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database/tables';
+import { withoutIndexes } from '../../infra/database/without-indexes';
 import { dataStatements } from './statements';
 
 /** Every table's name as SQL quotes it, less the list of migrations. */
@@ -36,8 +37,10 @@ export async function loadRows(trx: Db, dumpFile: string) {
   for (const table of tables)
     await run(`alter table ${table} disable trigger user; truncate ${table}`);
 
-  for await (const statement of dataStatements(createReadStream(dumpFile, 'utf8')))
-    await run(statement);
+  await withoutIndexes(trx, async () => {
+    for await (const statement of dataStatements(createReadStream(dumpFile, 'utf8')))
+      await run(statement);
+  });
 
   for (const table of tables)
     await run(`alter table ${table} enable trigger user; analyze ${table}`);
