@@ -29,7 +29,9 @@ test('an ad follows every 8th result across pages, and its request says nothing 
   await user.sees('Örnek Sk. 25');
   const cards = page.getByRole('link', { name: /^(Ad\.|Örnek)/ });
   await expect(cards).toHaveCount(28);
-  const labels = await cards.evaluateAll((all) => all.map((card) => card.ariaLabel));
+  const labels = await cards.evaluateAll((all) =>
+    all.map((card) => card.ariaLabel ?? card.innerText),
+  );
   const beforeAds = labels.filter((_, index) => labels[index + 1]?.startsWith('Ad.'));
   expect(beforeAds.map((label) => label.match(/\d+/)[0])).toEqual(['8', '16', '24']);
   await expect(cards.nth(8).locator('img')).toHaveJSProperty('naturalWidth', 216);
