@@ -7,7 +7,7 @@ export const MONTH_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])$/;
 export const EARLIEST_MONTH: Month = '1950-01';
 
 /** Turkey has kept UTC+3 all year since 2016. */
-const ISTANBUL_OFFSET = 3 * HOUR;
+export const ISTANBUL_OFFSET = 3 * HOUR;
 
 export const currentMonth = (now: Date): Month =>
   new Date(now.getTime() + ISTANBUL_OFFSET).toISOString().slice(0, 7);

@@ -1,6 +1,13 @@
 import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { DAY, HOUR, notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
+import {
+  DAY,
+  ISTANBUL_OFFSET,
+  notFound,
+  REVIEWS_PER_PAGE,
+  type Api,
+  type InputOf,
+} from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
@@ -53,7 +60,7 @@ const SORTS = {
   newest: placeWithReviewsBy(sql.ref('reviews.newestRank')),
   // Votes first, then the day that readers see.
   helpful: placeWithReviewsBy(
-    sql`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(3 * HOUR)}) / ${sql.lit(DAY)}`,
+    sql`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(ISTANBUL_OFFSET)}) / ${sql.lit(DAY)}`,
   ),
 };
 

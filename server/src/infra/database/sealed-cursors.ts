@@ -1,5 +1,6 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 import { invalidField } from '@rental/domain';
+import { remembering } from '../once-per';
 import { keyedHash } from '../secret';
 import type { Position } from './paging';
 
@@ -32,14 +33,8 @@ function cursorsFor(secret: string) {
 
 export type Cursors = ReturnType<typeof cursorsFor>;
 
-const bySecret = new Map<string, Cursors>();
-
 /**
  * Cursors for public lists. Their rank can be the moment of publication, of which readers get only
  * the day, so it can be neither read nor chosen: choosing would find the moment by bisection.
  */
-export function sealedCursors(secret: string): Cursors {
-  const cursors = bySecret.get(secret) ?? cursorsFor(secret);
-  bySecret.set(secret, cursors);
-  return cursors;
-}
+export const sealedCursors = remembering(cursorsFor);
