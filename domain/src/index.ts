@@ -39,6 +39,7 @@ export * from './months';
 export * from './personal-data';
 export * from './place';
 export * from './rating';
+export * from './rent-band';
 export * from './review';
 export * from './tally';
 export * from './text';

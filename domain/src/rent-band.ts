@@ -1,0 +1,53 @@
+import type { Currency } from './amount';
+import type { Facts } from './facts';
+
+/** Round figures about a seventh apart. They repeat for each power of ten. */
+const EDGES = [10, 12, 14, 16, 18, 20, 23, 26, 30, 35, 40, 45, 50, 60, 70, 80, 90, 100];
+
+export interface Band {
+  low: number;
+  high: number;
+}
+
+/** What readers see of a rent: the exact figure would tell an owner which tenant wrote. */
+export function bandOf(rent: number): Band {
+  const scale = 10 ** Math.max(String(Math.floor(rent)).length - 2, 0);
+  const edges = EDGES.map((edge) => edge * scale);
+  return {
+    low: Math.max(0, ...edges.filter((edge) => edge <= rent)),
+    high: Math.min(...edges.filter((edge) => edge > rent)),
+  };
+}
+
+/** Stands for a rent in every public figure, so that none can be worked back to the exact one. */
+export function middleOfBand(rent: number): number {
+  const { low, high } = bandOf(rent);
+  return (low + high) / 2;
+}
+
+interface Rent {
+  rent: number | null;
+  currency: Currency | null;
+  rentYear: number | null;
+}
+
+export interface RentBand extends Band {
+  currency: Currency;
+  year: number;
+}
+
+export const rentBandOf = ({ rent, currency, rentYear }: Rent): RentBand | null =>
+  rent && currency && rentYear ? { ...bandOf(rent), currency, year: rentYear } : null;
+
+/** A review's last and first rent as readers get them. */
+export function rentsForReaders(review: Rent & { facts: Facts }) {
+  const { rent, facts } = review;
+  const { firstRent } = facts;
+  return {
+    rent: rent && middleOfBand(rent),
+    rentBand: rentBandOf(review),
+    facts: firstRent
+      ? { ...facts, firstRent: { ...firstRent, amount: middleOfBand(firstRent.amount) } }
+      : facts,
+  };
+}
