@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { WithOfflineBanner } from './components/offline-banner';
+import { WithOfflineBanner } from './components/loading/offline-banner';
 import { sweepDeviceCache } from './data/device-cache';
 import { PortsContext } from './data/ports-context';
 import { queryClient } from './data/query-client';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useOpenNews, type NewsTarget } from '../components/use-open-news';
+import { useOpenNews, type NewsTarget } from '../components/account/use-open-news';
 import { watchAccount } from '../data/inbox';
 import { notifications } from '../platform/notifications';
 

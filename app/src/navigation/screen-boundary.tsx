@@ -1,6 +1,6 @@
 import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { LoadFailure } from '../components/loaded';
+import { LoadFailure } from '../components/loading/loaded';
 import { restart } from '../platform/restart';
 import { ScrollScreen } from '../ui/screen';
 import { Skeleton } from '../ui/states';

@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { lazy, type ComponentType } from 'react';
-import { NotFoundScreen } from '../components/not-found-screen';
+import { NotFoundScreen } from '../components/info/not-found-screen';
 import { PlaceScreen } from '../features/place/place-screen';
 import { SearchScreen } from '../features/search/search-screen';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '../routes';

@@ -8,7 +8,7 @@ import { failedWith } from '../../data/failure';
 import { usePorts } from '../../data/ports-context';
 import { formatMonth } from '../../i18n/format';
 import { toast } from '../../ui/toast';
-import { useAction } from '../use-action';
+import { useAction } from '../actions/use-action';
 import { ask, mayPost } from './questions';
 
 /** What Submit, Send and a file's Retry do. For an `observer` component. */

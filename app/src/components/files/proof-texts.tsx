@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
 import { Notice, Tag } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { reasonText } from '../reason-text';
+import { reasonText } from '../reviews/reason-text';
 
 const LOOKS = {
   submitted: { icon: FileClock, tone: 'neutral' },

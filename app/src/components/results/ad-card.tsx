@@ -13,7 +13,7 @@ import { themed, useHasLargeText } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
-import { useAction } from '../use-action';
+import { useAction } from '../actions/use-action';
 import { hideAd } from './use-ads';
 
 const useStyles = themed((colors) => ({

@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { themed, useHasLargeText } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
-import { LevelPicker } from '../level-picker';
+import { LevelPicker } from '../districts/level-picker';
 
 const useStyles = themed((colors) => ({
   frame: {

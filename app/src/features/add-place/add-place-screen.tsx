@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SignedInScreen } from '../../components/sign-in-prompt';
+import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { missingAddress } from '../../data/filters';
 import { PageTitle } from '../../ui/screen';
 import type { Address } from './address';

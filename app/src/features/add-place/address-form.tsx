@@ -11,9 +11,9 @@ import {
   type District,
   type GeoResult,
 } from '@rental/domain';
-import { DistrictPickers } from '../../components/district-pickers';
-import { FormText, resolverOf } from '../../components/form';
-import { districtOf, Suggestions, useSuggestions } from '../../components/suggestions';
+import { DistrictPickers } from '../../components/districts/district-pickers';
+import { FormText, resolverOf } from '../../components/forms/form';
+import { districtOf, Suggestions, useSuggestions } from '../../components/districts/suggestions';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChipChoice } from '../../ui/chip';

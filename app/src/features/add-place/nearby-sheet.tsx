@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DUPLICATE_RADIUS_METRES, type NearbyPlace } from '@rental/domain';
-import { PlaceCard } from '../../components/place-card';
+import { PlaceCard } from '../../components/places/place-card';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
 

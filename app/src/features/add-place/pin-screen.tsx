@@ -14,9 +14,9 @@ import {
   type PlaceCard,
   type Point,
 } from '@rental/domain';
-import { Loaded } from '../../components/loaded';
-import { Map, PIN } from '../../components/map';
-import { useAction } from '../../components/use-action';
+import { Loaded } from '../../components/loading/loaded';
+import { Map, PIN } from '../../components/map/map';
+import { useAction } from '../../components/actions/use-action';
 import { citiesQuery } from '../../data/districts';
 import { locate } from '../../data/locate';
 import { rememberCard } from '../../data/places';

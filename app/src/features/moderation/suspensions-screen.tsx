@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { Suspension } from '@rental/domain';
-import { EndlessList } from '../../components/endless-list';
-import { reasonText } from '../../components/reason-text';
-import { useAction } from '../../components/use-action';
+import { EndlessList } from '../../components/loading/endless-list';
+import { reasonText } from '../../components/reviews/reason-text';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { useApiPages } from '../../data/queries';
 import { refetch } from '../../data/query-client';

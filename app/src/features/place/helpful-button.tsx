@@ -2,7 +2,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import { session } from '../../data/session';

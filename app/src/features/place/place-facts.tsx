@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isEarlyScore, type PlaceSummary } from '@rental/domain';
-import { answerText, FactCounts, factName } from '../../components/facts';
-import { PlaceRow } from '../../components/place-card';
+import { answerText, FactCounts, factName } from '../../components/facts/facts';
+import { PlaceRow } from '../../components/places/place-card';
 import { formatScore } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Figures } from '../../ui/figure';

@@ -7,8 +7,8 @@ import {
   RATING_NAMES,
   type PlaceCard,
 } from '@rental/domain';
-import { Map, PIN } from '../../components/map';
-import { SaveButton } from '../../components/save-button';
+import { Map, PIN } from '../../components/map/map';
+import { SaveButton } from '../../components/places/save-button';
 import { Card } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/notice';

@@ -4,7 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import { session } from '../../data/session';

@@ -1,7 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { placeTitle, type PlaceCard } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { serverUrl } from '../../platform/server-url';
 import { shareLink } from '../../platform/share';
 import { IconButton } from '../../ui/button';

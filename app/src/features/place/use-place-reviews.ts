@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PlaceDetail, PublicReview } from '@rental/domain';
-import type { Pages } from '../../components/endless-list';
+import type { Pages } from '../../components/loading/endless-list';
 import { useApiPages } from '../../data/queries';
 import type { ReviewView } from './review-controls';
 

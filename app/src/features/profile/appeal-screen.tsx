@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, canAppeal, LENGTHS, placeTitle, type OwnReview } from '@rental/domain';
-import { FormText, schemaResolver } from '../../components/form';
-import { reasonText } from '../../components/reason-text';
-import { useAction } from '../../components/use-action';
-import { useUnsentText } from '../../components/use-unsent-text';
+import { FormText, schemaResolver } from '../../components/forms/form';
+import { reasonText } from '../../components/reviews/reason-text';
+import { useAction } from '../../components/actions/use-action';
+import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import type { ScreenProps } from '../../routes';

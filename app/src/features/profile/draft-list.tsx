@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { LoadFailure } from '../../components/loaded';
+import { LoadFailure } from '../../components/loading/loaded';
 import { draftKey, draftsOf, loadDrafts } from '../../data/drafts/drafts';
 import { session } from '../../data/session';
 import { Stack } from '../../ui/layout';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { InboxItem } from '@rental/domain';
-import { reasonText } from '../../components/reason-text';
+import { reasonText } from '../../components/reviews/reason-text';
 import { newsText } from '../../data/inbox';
 import { useApi } from '../../data/queries';
 import { Notice } from '../../ui/notice';

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { EndlessList } from '../../components/endless-list';
-import { SignedInScreen } from '../../components/sign-in-prompt';
+import { EndlessList } from '../../components/loading/endless-list';
+import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { useApiPages } from '../../data/queries';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';

@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Locale } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { session } from '../../data/session';
 import { chooseLocale, chosenLocale, currentLocale } from '../../i18n';

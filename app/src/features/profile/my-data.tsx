@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { forgetAddedPlaces } from '../../data/added-places';
 import { call } from '../../data/call';
 import { discardAllDrafts } from '../../data/drafts/drafts';

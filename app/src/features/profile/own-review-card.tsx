@@ -11,9 +11,9 @@ import {
   placeTitle,
   type OwnReview,
 } from '@rental/domain';
-import { ProofStatus } from '../../components/proof-status';
-import { StatusTag } from '../../components/status-tag';
-import { useAction } from '../../components/use-action';
+import { ProofStatus } from '../../components/reviews/proof-status';
+import { StatusTag } from '../../components/reviews/status-tag';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import { formatMonth } from '../../i18n/format';

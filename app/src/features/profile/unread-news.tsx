@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { markRead, useUnread } from '../../data/inbox';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

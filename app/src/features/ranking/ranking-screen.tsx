@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, PLACE_TYPES } from '@rental/domain';
-import { Loaded } from '../../components/loaded';
-import { PartScores } from '../../components/part-scores';
+import { Loaded } from '../../components/loading/loaded';
+import { PartScores } from '../../components/places/part-scores';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, LENGTHS } from '@rental/domain';
-import { FormText, schemaResolver } from '../../components/form';
-import { useAction } from '../../components/use-action';
-import { useUnsentText } from '../../components/use-unsent-text';
+import { FormText, schemaResolver } from '../../components/forms/form';
+import { useAction } from '../../components/actions/use-action';
+import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { call } from '../../data/call';
 import { refetch } from '../../data/query-client';
 import type { ScreenProps } from '../../routes';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { factName, tenantsText } from '../../components/facts';
-import { PartScores } from '../../components/part-scores';
+import { factName, tenantsText } from '../../components/facts/facts';
+import { PartScores } from '../../components/places/part-scores';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';

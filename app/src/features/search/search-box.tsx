@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { isCoarse, LENGTHS, type GeoResult } from '@rental/domain';
 import { BarFrame, DistrictBar } from '../../components/results/district-bar';
-import { districtOf, Suggestions, useSuggestions } from '../../components/suggestions';
+import { districtOf, Suggestions, useSuggestions } from '../../components/districts/suggestions';
 import { filters } from '../../data/filters';
 import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';

@@ -10,7 +10,7 @@ import {
   type PlaceCard,
   type PlaceSummary,
 } from '@rental/domain';
-import { answerText, FactIcon, factName, tenantsText } from '../../components/facts';
+import { answerText, FactIcon, factName, tenantsText } from '../../components/facts/facts';
 import { Section } from '../../ui/card';
 import { Figures } from '../../ui/figure';
 import { Row, Stack } from '../../ui/layout';

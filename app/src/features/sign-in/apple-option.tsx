@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { SignedIn } from '@rental/domain';
-import { useAction } from '../../components/use-action';
+import { useAction } from '../../components/actions/use-action';
 import { usePorts } from '../../data/ports-context';
 import { useApi } from '../../data/queries';
 import { PUBLIC } from '../../data/query-client';

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, MINUTE, SIGN_IN_CODE, type SignedIn } from '@rental/domain';
-import { FormText, schemaResolver } from '../../components/form';
-import { failureMessage } from '../../components/messages';
-import { useAction } from '../../components/use-action';
+import { FormText, schemaResolver } from '../../components/forms/form';
+import { failureMessage } from '../../components/actions/messages';
+import { useAction } from '../../components/actions/use-action';
 import { failedWith } from '../../data/failure';
 import { usePorts } from '../../data/ports-context';
 import { currentLocale } from '../../i18n';

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '@rental/domain';
-import { FormText, schemaResolver } from '../../components/form';
-import { useAction } from '../../components/use-action';
+import { FormText, schemaResolver } from '../../components/forms/form';
+import { useAction } from '../../components/actions/use-action';
 import { usePorts } from '../../data/ports-context';
 import { currentLocale } from '../../i18n';
 import { Button } from '../../ui/button';

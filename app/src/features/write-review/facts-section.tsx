@@ -1,8 +1,8 @@
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { factOf, factsFor, type FactName, type PlaceType } from '@rental/domain';
-import { answerText, factName } from '../../components/facts';
-import { FormText } from '../../components/form';
+import { answerText, factName } from '../../components/facts/facts';
+import { FormText } from '../../components/forms/form';
 import { factAmountOf } from '../../data/drafts/fact-form';
 import { ChipChoice } from '../../ui/chip';
 import { Fold } from '../../ui/fold';

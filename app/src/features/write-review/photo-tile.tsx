@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PhotoFrame, thumbnailOf } from '../../components/photo-frame';
+import { PhotoFrame, thumbnailOf } from '../../components/photos/photo-frame';
 import { isOnDevice, withoutPhoto, withPhotoMoved, type DraftPhoto } from '../../data/drafts/draft';
 import { changeDraft } from '../../data/drafts/drafts';
 import { IconButton } from '../../ui/button';

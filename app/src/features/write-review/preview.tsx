@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentMonth, rentYear, yearOf, type ReviewContent } from '@rental/domain';
-import { ReviewCard } from '../../components/review-card';
+import { ReviewCard } from '../../components/reviews/review-card';
 import { Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import type { SectionProps } from './form-control';

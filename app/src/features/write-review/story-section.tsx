@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LENGTHS } from '@rental/domain';
-import { FormText } from '../../components/form';
+import { FormText } from '../../components/forms/form';
 import { Card } from '../../ui/card';
 import type { SectionProps } from './form-control';
 

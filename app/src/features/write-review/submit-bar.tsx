@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { FieldError } from '@rental/domain';
-import { fieldMessage } from '../../components/messages';
+import { fieldMessage } from '../../components/actions/messages';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import type { SectionProps } from './form-control';

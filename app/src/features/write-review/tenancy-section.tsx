@@ -7,7 +7,7 @@ import {
   parseAmount,
   type Currency,
 } from '@rental/domain';
-import { FormText } from '../../components/form';
+import { FormText } from '../../components/forms/form';
 import { rentOf } from '../../data/drafts/review-form';
 import { CURRENCY_SIGNS, formatMoney, formatNumber } from '../../i18n/format';
 import { Card } from '../../ui/card';

@@ -1,7 +1,7 @@
 import { compareStructural, reaction } from 'mobx';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { resolverOf } from '../../components/form';
+import { resolverOf } from '../../components/forms/form';
 import type { Draft } from '../../data/drafts/draft';
 import { changeDraft, latest, savedVersionOf } from '../../data/drafts/drafts';
 import { checkForm } from '../../data/drafts/review-form';

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Loaded } from '../../../components/loaded';
+import { Loaded } from '../../../components/loading/loaded';
 import { failedWith } from '../../../data/failure';
 import { Button } from '../../../ui/button';
 import { Column, Stack } from '../../../ui/layout';

@@ -1,5 +1,5 @@
 import type { HistoryEntry } from '@rental/domain';
-import { reasonText } from '../../../components/reason-text';
+import { reasonText } from '../../../components/reviews/reason-text';
 import { formatName } from '../../../i18n/format';
 import { formatAgo } from '../../../i18n/format-time';
 import { Card } from '../../../ui/card';

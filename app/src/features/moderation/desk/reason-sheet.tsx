@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { readyReasonsFor, type ReasonCode } from '@rental/domain';
-import { PhotoFrame, thumbnailOf } from '../../../components/photo-frame';
-import { reasonText } from '../../../components/reason-text';
+import { PhotoFrame, thumbnailOf } from '../../../components/photos/photo-frame';
+import { reasonText } from '../../../components/reviews/reason-text';
 import { Button } from '../../../ui/button';
 import { Field, TextField } from '../../../ui/field';
 import { Stack } from '../../../ui/layout';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readyReasonsFor, type HistoryEntry, type Photo } from '@rental/domain';
-import { useAction } from '../../../components/use-action';
+import { useAction } from '../../../components/actions/use-action';
 import { failedWith } from '../../../data/failure';
 import { refetch } from '../../../data/query-client';
 import type { ModeratorAction } from '../../../i18n/moderation/actions';

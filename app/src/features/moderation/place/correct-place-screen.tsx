@@ -7,12 +7,12 @@ import {
   type PlaceCase,
   type Point,
 } from '@rental/domain';
-import { DistrictPickers } from '../../../components/district-pickers';
-import { Loaded } from '../../../components/loaded';
-import { Map, PIN } from '../../../components/map';
-import { fieldMessage } from '../../../components/messages';
-import { useAction } from '../../../components/use-action';
-import { useUnsentText } from '../../../components/use-unsent-text';
+import { DistrictPickers } from '../../../components/districts/district-pickers';
+import { Loaded } from '../../../components/loading/loaded';
+import { Map, PIN } from '../../../components/map/map';
+import { fieldMessage } from '../../../components/actions/messages';
+import { useAction } from '../../../components/actions/use-action';
+import { useUnsentText } from '../../../components/forms/use-unsent-text';
 import { call } from '../../../data/call';
 import { failedWith } from '../../../data/failure';
 import { useApi } from '../../../data/queries';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ModeratorReview } from '@rental/domain';
-import { Loaded } from '../../../components/loaded';
-import { useAction } from '../../../components/use-action';
+import { Loaded } from '../../../components/loading/loaded';
+import { useAction } from '../../../components/actions/use-action';
 import { useApiPages } from '../../../data/queries';
 import { formatMonth } from '../../../i18n/format';
 import { Button } from '../../../ui/button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { placeTitle, type QueueItem } from '@rental/domain';
-import { EndlessList } from '../../../components/endless-list';
-import { StatusTag } from '../../../components/status-tag';
+import { EndlessList } from '../../../components/loading/endless-list';
+import { StatusTag } from '../../../components/reviews/status-tag';
 import { formatTimeSince } from '../../../i18n/format-time';
 import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/layout';

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { QUEUES, SECOND, type QueueName } from '@rental/domain';
-import { Loaded } from '../../../components/loaded';
+import { Loaded } from '../../../components/loading/loaded';
 import { refetch } from '../../../data/query-client';
 import type { TabProps } from '../../../routes';
 import { Button } from '../../../ui/button';

@@ -6,7 +6,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { lazy, Suspense, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Loaded } from '../../../components/loaded';
+import { Loaded } from '../../../components/loading/loaded';
 import { call } from '../../../data/call';
 import { keyOf } from '../../../data/query-client';
 import { IconButton } from '../../../ui/button';

@@ -1,13 +1,13 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOffline } from '../data/use-offline';
-import { Icon } from '../ui/icon';
-import { Row } from '../ui/layout';
-import { ScreenBanner } from '../ui/screen';
-import { Text } from '../ui/text';
-import { themed } from '../ui/theme';
-import { SPACE } from '../ui/tokens';
+import { useOffline } from '../../data/use-offline';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { ScreenBanner } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
 
 const useStyles = themed((colors) => ({
   banner: {

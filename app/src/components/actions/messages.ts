@@ -1,6 +1,6 @@
 import type { FieldError } from '@rental/domain';
-import { Failure } from '../data/failure';
-import { i18n } from '../i18n';
+import { Failure } from '../../data/failure';
+import { i18n } from '../../i18n';
 
 export const fieldMessage = ({ code, ...values }: FieldError): string =>
   i18n.t(`fieldErrors.${code}`, values);

@@ -2,15 +2,15 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview, RatingName } from '@rental/domain';
-import { formatMoney, formatMonth, formatName } from '../i18n/format';
-import { Card } from '../ui/card';
-import { FoldToggle } from '../ui/fold';
-import { Row, Stack } from '../ui/layout';
-import { Tag } from '../ui/notice';
-import { StarRow } from '../ui/stars';
-import { Heading, Text } from '../ui/text';
-import { FactAnswers } from './facts';
-import { PartRatings } from './part-scores';
+import { formatMoney, formatMonth, formatName } from '../../i18n/format';
+import { Card } from '../../ui/card';
+import { FoldToggle } from '../../ui/fold';
+import { Row, Stack } from '../../ui/layout';
+import { Tag } from '../../ui/notice';
+import { StarRow } from '../../ui/stars';
+import { Heading, Text } from '../../ui/text';
+import { FactAnswers } from '../facts/facts';
+import { PartRatings } from '../places/part-scores';
 
 type ShownReview = Pick<
   PublicReview,

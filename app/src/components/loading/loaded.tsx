@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failedWith } from '../data/failure';
-import { Button } from '../ui/button';
-import { EmptyState, Skeleton } from '../ui/states';
-import { failureMessage } from './messages';
+import { failedWith } from '../../data/failure';
+import { Button } from '../../ui/button';
+import { EmptyState, Skeleton } from '../../ui/states';
+import { failureMessage } from '../actions/messages';
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();

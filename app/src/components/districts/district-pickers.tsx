@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DISTRICT_LEVELS, type District, type DistrictLevel } from '@rental/domain';
-import { PickerField } from '../ui/field';
-import { Cell, Row } from '../ui/layout';
+import { PickerField } from '../../ui/field';
+import { Cell, Row } from '../../ui/layout';
 import { LevelPicker } from './level-picker';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/button';
-import { ScrollScreen } from '../ui/screen';
-import { EmptyState } from '../ui/states';
+import { Button } from '../../ui/button';
+import { ScrollScreen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

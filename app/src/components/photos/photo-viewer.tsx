@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@rental/domain';
-import { useArrowKeys } from '../platform/arrow-keys';
-import { Picture } from '../platform/picture';
-import { IconButton } from '../ui/button';
-import { Row } from '../ui/layout';
-import { Text } from '../ui/text';
-import { themed } from '../ui/theme';
-import { SPACE } from '../ui/tokens';
+import { useArrowKeys } from '../../platform/arrow-keys';
+import { Picture } from '../../platform/picture';
+import { IconButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
 import { fullSizeOf } from './photo-frame';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AVERAGE_OF, RATING_NAMES, type RatingName } from '@rental/domain';
-import { formatScore } from '../i18n/format';
-import { Figures } from '../ui/figure';
+import { formatScore } from '../../i18n/format';
+import { Figures } from '../../ui/figure';
 
 /** The four ratings that go beside the overall one. */
 const PARTS = RATING_NAMES.slice(1);

@@ -9,9 +9,9 @@ import {
 } from 'react-hook-form';
 import type { InferType, Schema } from 'yup';
 import { check, textLength, type Bounds, type Checked } from '@rental/domain';
-import { formatNumber } from '../i18n/format';
-import { TextField, type TextFieldProps } from '../ui/field';
-import { fieldMessage } from './messages';
+import { formatNumber } from '../../i18n/format';
+import { TextField, type TextFieldProps } from '../../ui/field';
+import { fieldMessage } from '../actions/messages';
 
 /** Lets a check from `domain` validate a form, with its errors translated. */
 export const resolverOf =

@@ -13,12 +13,12 @@ import {
   type Facts,
   type Money,
 } from '@rental/domain';
-import { i18n } from '../i18n';
-import { formatMoney } from '../i18n/format';
-import { FoldToggle } from '../ui/fold';
-import { Icon } from '../ui/icon';
-import { Row, Stack } from '../ui/layout';
-import { Text } from '../ui/text';
+import { i18n } from '../../i18n';
+import { formatMoney } from '../../i18n/format';
+import { FoldToggle } from '../../ui/fold';
+import { Icon } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
 
 const COUNTS_AT_FIRST = 4;
 

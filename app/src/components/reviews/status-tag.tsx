@@ -5,8 +5,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import type { ReviewStatus } from '@rental/domain';
-import type { Glyph } from '../ui/icon';
-import { Tag, type Tone } from '../ui/notice';
+import type { Glyph } from '../../ui/icon';
+import { Tag, type Tone } from '../../ui/notice';
 
 type Status = ReviewStatus | 'superseded';
 

@@ -1,14 +1,14 @@
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DISTRICT_LEVELS, districtFilter, type District, type DistrictLevel } from '@rental/domain';
-import { useDistrictNames } from '../data/districts';
-import { LongList } from '../platform/long-list';
-import { TextField } from '../ui/field';
-import { Column, Stack } from '../ui/layout';
-import { OptionRow } from '../ui/list-row';
-import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
-import { Loaded } from './loaded';
+import { useDistrictNames } from '../../data/districts';
+import { LongList } from '../../platform/long-list';
+import { TextField } from '../../ui/field';
+import { Column, Stack } from '../../ui/layout';
+import { OptionRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { Loaded } from '../loading/loaded';
 
 interface Control {
   label: string;

@@ -5,9 +5,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { INFO_PAGES, type InfoPage } from '../routes';
-import { Card } from '../ui/card';
-import { MenuRow } from '../ui/list-row';
+import { INFO_PAGES, type InfoPage } from '../../routes';
+import { Card } from '../../ui/card';
+import { MenuRow } from '../../ui/list-row';
 
 const ICONS = { rules: BookOpen, privacy: Lock, scores: Star, contact: Mail, licences: Copyright };
 

@@ -2,13 +2,13 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { call } from '../data/call';
-import { useApi } from '../data/queries';
-import { refetch } from '../data/query-client';
-import { session } from '../data/session';
-import { IconButton } from '../ui/button';
-import { toast } from '../ui/toast';
-import { useAction } from './use-action';
+import { call } from '../../data/call';
+import { useApi } from '../../data/queries';
+import { refetch } from '../../data/query-client';
+import { session } from '../../data/session';
+import { IconButton } from '../../ui/button';
+import { toast } from '../../ui/toast';
+import { useAction } from '../actions/use-action';
 
 export const SaveButton = observer(function SaveButton({ placeId: id }: { placeId: string }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../ui/confirm';
+import { confirm } from '../../ui/confirm';
 
 /** Asks before a screen with typed text is left. Gives the way to leave once the text is sent. */
 export function useUnsentText(typed: boolean) {

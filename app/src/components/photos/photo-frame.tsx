@@ -2,10 +2,10 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Photo, Thumbnail } from '@rental/domain';
-import { Picture, type PictureProps } from '../platform/picture';
-import { Icon } from '../ui/icon';
-import { themed } from '../ui/theme';
-import { RADIUS } from '../ui/tokens';
+import { Picture, type PictureProps } from '../../platform/picture';
+import { Icon } from '../../ui/icon';
+import { themed } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
 
 // Links are signed anew in every reply, so pictures are cached by the photo's id.
 export const thumbnailOf = ({ id, thumbnailUrl }: Thumbnail): PictureProps => ({

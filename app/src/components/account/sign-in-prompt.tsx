@@ -3,10 +3,10 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@rental/domain';
-import { session } from '../data/session';
-import { Button } from '../ui/button';
-import { ScrollScreen } from '../ui/screen';
-import { EmptyState } from '../ui/states';
+import { session } from '../../data/session';
+import { Button } from '../../ui/button';
+import { ScrollScreen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
 
 export function SignInPrompt({ reason }: { reason: string }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { LongList } from '../platform/long-list';
-import { Column } from '../ui/layout';
-import { Skeleton } from '../ui/states';
-import { SPACE } from '../ui/tokens';
+import { LongList } from '../../platform/long-list';
+import { Column } from '../../ui/layout';
+import { Skeleton } from '../../ui/states';
+import { SPACE } from '../../ui/tokens';
 import { LoadFailure } from './loaded';
-import { useAction } from './use-action';
+import { useAction } from '../actions/use-action';
 
 /** The part of `useApiPages`' result that a list needs. */
 export interface Pages<Item> {

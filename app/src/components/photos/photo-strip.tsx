@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Photo } from '@rental/domain';
-import { Text } from '../ui/text';
-import { themed } from '../ui/theme';
-import { RADIUS, SPACE } from '../ui/tokens';
-import { Touch } from '../ui/touch';
+import { Text } from '../../ui/text';
+import { themed } from '../../ui/theme';
+import { RADIUS, SPACE } from '../../ui/tokens';
+import { Touch } from '../../ui/touch';
 import { PhotoFrame, thumbnailOf } from './photo-frame';
 import { PhotoViewer } from './photo-viewer';
 

@@ -1,5 +1,5 @@
 import { isReasonCode } from '@rental/domain';
-import { i18n } from '../i18n';
+import { i18n } from '../../i18n';
 
 /** A ready-made reason in the reader's language, or a moderator's own words as they are. */
 export const reasonText = (reason: string): string =>

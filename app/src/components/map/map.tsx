@@ -2,12 +2,12 @@ import { lazy, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
-import { useApi } from '../data/queries';
-import type { MapCanvasProps, MapMarker } from '../platform/map/types';
-import { useColors } from '../ui/theme';
-import { TOUCH_SIZE } from '../ui/tokens';
+import { useApi } from '../../data/queries';
+import type { MapCanvasProps, MapMarker } from '../../platform/map/types';
+import { useColors } from '../../ui/theme';
+import { TOUCH_SIZE } from '../../ui/tokens';
 
-const MapCanvas = lazy(() => import('../platform/map/map-canvas'));
+const MapCanvas = lazy(() => import('../../platform/map/map-canvas'));
 
 interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
   style: StyleProp<ViewStyle>;

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { toast } from '../ui/toast';
+import { toast } from '../../ui/toast';
 import { failureMessage } from './messages';
 
 /** Wraps what a button does: it cannot run twice at once, and a failure becomes a toast. */

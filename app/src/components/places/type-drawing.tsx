@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import type { PlaceType } from '@rental/domain';
-import { useColors } from '../ui/theme';
-import { RADIUS } from '../ui/tokens';
+import { useColors } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
 
 const DRAWINGS: Record<PlaceType, { walls: string; lit: string; lines: string }> = {
   home: {
