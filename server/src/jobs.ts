@@ -1,5 +1,5 @@
 import { accountJobs } from './features/accounts/jobs';
-import { districtJobs } from './features/insights/jobs';
+import { districtJobs } from './features/districts/jobs';
 import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';

@@ -1,6 +1,8 @@
 import { accountEndpoints } from './accounts';
 import { geoEndpoints } from './geo';
-import { insightEndpoints } from './insights';
+import { districtEndpoints } from './districts';
+import { placeSummaryEndpoints } from './place-summary';
+import { shortlistEndpoints } from './shortlist';
 import { myDataEndpoints } from './my-data';
 import { placeEndpoints } from './places';
 import { reviewEndpoints } from './reviews';
@@ -25,7 +27,9 @@ export const api = {
   ...communityEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
-  ...insightEndpoints,
+  ...placeSummaryEndpoints,
+  ...districtEndpoints,
+  ...shortlistEndpoints,
   ...myDataEndpoints,
 };
 

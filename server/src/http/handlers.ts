@@ -1,6 +1,7 @@
 import * as accounts from '../features/accounts/handlers';
 import * as geo from '../features/geo/handlers';
-import * as insights from '../features/insights/handlers';
+import * as districts from '../features/districts/handlers';
+import * as shortlist from '../features/shortlist/handlers';
 import * as myData from '../features/my-data/handlers';
 import * as places from '../features/places/handlers';
 import * as reviews from '../features/reviews/handlers';
@@ -27,6 +28,7 @@ export const handlers: Handlers = {
   ...community,
   ...moderation,
   ...notifications,
-  ...insights,
+  ...districts,
+  ...shortlist,
   ...myData,
 };

@@ -1,7 +1,6 @@
 import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { LRUCache } from 'lru-cache';
-import { MINUTE, SECOND, type Role } from '@rental/domain';
+import { MINUTE, type Role } from '@rental/domain';
 
 const ALGORITHM = 'HS256';
 const LIFETIME = 15 * MINUTE;
@@ -16,8 +15,6 @@ export interface Claims {
 export async function accessTokens(secret: string, now: () => Date) {
   const hmac = { name: 'HMAC', hash: 'SHA-256' };
   const key = await subtle.importKey('raw', Buffer.from(secret), hmac, false, ['sign', 'verify']);
-  // Checking a signature takes a trip to another thread, and one token comes many times.
-  const genuine = new LRUCache<string, Claims & { exp: number }>({ max: 5000 });
 
   return {
     sign: (claims: Claims) =>
@@ -28,15 +25,12 @@ export async function accessTokens(secret: string, now: () => Date) {
         .sign(key),
 
     async verify(token: string): Promise<Claims | null> {
-      const known = genuine.get(token);
-      if (known) return now().getTime() < known.exp * SECOND ? known : null;
       try {
-        const { payload } = await jwtVerify<Claims & { exp: number }>(token, key, {
+        const { payload } = await jwtVerify<Claims>(token, key, {
           algorithms: [ALGORITHM],
           requiredClaims: ['sub', 'sid', 'exp'],
           currentDate: now(),
         });
-        genuine.set(token, payload);
         return payload;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;

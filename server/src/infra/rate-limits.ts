@@ -15,32 +15,26 @@ export const limitedUntil = (moment: Date | string, now: Date): Refusal =>
     retryAfter: Math.ceil((new Date(moment).getTime() - now.getTime()) / SECOND),
   });
 
-type Uses = { name: string; max: number; subjects: string[]; now: Date; resetsAt: Date };
+type Use = { name: string; max: number; subject: string; now: Date; resetsAt: Date };
 
-const countUses = prepareSql(({ name, max, subjects, now, resetsAt }: Slots<Uses>) => {
+const countUse = prepareSql(({ name, max, subject, now, resetsAt }: Slots<Use>) => {
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
   return sql<{ refusedUntil: string | null }>`
     insert into rate_limits (subject, name, used, resets_at)
-    select subject, ${name}, count(*), ${resetsAt} from unnest(${subjects}::text[]) as subject group by 1
+    values (${subject}, ${name}, 1, ${resetsAt})
     on conflict (subject, name) do update set
-      used = excluded.used + case when ${lapsed} then 0 else rate_limits.used end,
+      used = 1 + case when ${lapsed} then 0 else rate_limits.used end,
       resets_at = case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end
     returning case when used > ${max} then resets_at end as refused_until`;
 });
 
 /**
- * Counts one use by each subject, or refuses. Call it inside the action's transaction: a refused or
+ * Counts one use, or refuses. Call it inside the action's transaction: a refused or
  * failed action then costs nothing, and the count holds across instances.
  */
-export async function spend(
-  trx: Db,
-  { name, max, window }: RateLimit,
-  subjects: string | string[],
-  now: Date,
-) {
-  const uses = { name, max, subjects: [subjects].flat(), now, resetsAt: after(now, window) };
-  for (const { refusedUntil } of await countUses(trx, uses))
-    if (refusedUntil) throw limitedUntil(refusedUntil, now);
+export async function spend(trx: Db, { name, max, window }: RateLimit, subject: string, now: Date) {
+  const [use] = await countUse(trx, { name, max, subject, now, resetsAt: after(now, window) });
+  if (use?.refusedUntil) throw limitedUntil(use.refusedUntil, now);
 }
 
 /** Refuses when nothing is left, without counting a use. */

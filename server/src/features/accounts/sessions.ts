@@ -5,7 +5,7 @@ import type { Db } from '../../infra/database/tables';
 import { randomToken } from '../../infra/secret';
 import type { Services } from '../../infra/services';
 import { after } from '../../infra/time';
-import { authenticate, findSignedInUsers } from './authenticate';
+import { authenticate, findSignedInUser } from './authenticate';
 
 export const SESSION_IDLE_LIMIT = 60 * DAY;
 
@@ -55,7 +55,7 @@ export const refreshSession: Handler<'refreshSession'> = async (services, { refr
 
     // The last token used may come again, as its reply may have been lost. An older one was copied.
     const isCurrent = [tokenHash, session.parentHash].includes(session.lastUsedHash);
-    const [user] = await findSignedInUsers(trx, { ids: [session.id] });
+    const [user] = await findSignedInUser(trx, { sessionId: session.id });
     if (!user || !isCurrent || now() > after(session.lastUsedAt, SESSION_IDLE_LIMIT)) {
       await trx.deleteFrom('sessions').where('id', '=', session.id).execute();
       return null;

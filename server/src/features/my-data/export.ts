@@ -1,7 +1,7 @@
 import type { Handler } from '../../http/handler';
 import { USER_COLUMNS } from '../accounts/users';
 import { exportParticipation } from '../community/participation';
-import { savedPlaces } from '../insights/shortlist';
+import { savedPlaces } from '../shortlist/saved-places';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';

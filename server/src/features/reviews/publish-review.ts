@@ -1,30 +1,17 @@
 import { sql } from 'kysely';
 import { currentMonth, MINUTE, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
+import { alertShortlists } from '../shortlist/alert-shortlists';
 import { changeStatus } from './change-status';
 import { lockOwnReview, lockReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
 
-const insertAlerts = prepareSql(
-  ({ ids }: Slots<{ ids: string[] }>) => sql`
-    insert into notifications (user_id, type, review_id, created_at)
-    select user_id, 'saved_place_reviewed', id, published_at
-    from reviews join saved_places using (place_id)
-    where id = any(${ids}) and counted and user_id <> author_id`,
-);
-
-/** Tells those who saved a place of the reviews that have just appeared there. */
-export async function alertShortlists(trx: Db, ids: string[]) {
-  await insertAlerts(trx, { ids });
-}
-
 async function publish(trx: Db, review: ReviewRow, at: Date) {
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
-  await alertShortlists(trx, [review.id]);
+  await alertShortlists(trx, review.id);
 }
 
 export const publishReview: Handler<'publishReview'> = ({ db, now }, { id }, { user, links }) =>

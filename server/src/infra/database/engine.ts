@@ -5,7 +5,7 @@ import {
   type PluginTransformResultArgs,
   type PostgresPool,
 } from 'kysely';
-import { camelCase } from './names';
+import { remembering } from '../remembering';
 import type { Db, Tables } from './tables';
 
 export interface RawResult {
@@ -30,6 +30,11 @@ export interface Engine {
   dump: (options: string[], file: string) => Promise<void>;
   end: () => Promise<void>;
 }
+
+// There are few names, and every row repeats them.
+const camelCase = remembering((name) =>
+  name.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase()),
+);
 
 function withCamelCaseKeys(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;

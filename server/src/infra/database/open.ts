@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { toDb, type Engine } from './engine';
-import { sharingConnections } from './pipelining';
+import { sharingConnections } from './shared-connections';
 import { postgresEngine } from './postgres';
 import type { Db } from './tables';
 

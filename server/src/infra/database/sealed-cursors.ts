@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv } from 'node:crypto';
 import { invalidField } from '@rental/domain';
-import { remembering } from '../once-per';
+import { remembering } from '../remembering';
 import { keyedHash } from '../secret';
 import type { Position } from './paging';
 

@@ -12,7 +12,7 @@ import {
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import { CARD_COLUMNS, IS_LISTED, readablePlace } from '../places/place-queries';
+import { CARD_COLUMNS, IS_LISTED, readablePlace } from './place-queries';
 
 const findBuilding = prepare((db, { id }: Slots<{ id: string }>) =>
   readablePlace(db, id)

@@ -1,0 +1,55 @@
+import type { InferType } from 'yup';
+import { CURRENCIES } from '../amount';
+import { PLACE_TYPES } from '../place';
+import type { Endpoints } from './endpoint';
+import { choice, fields } from './fields';
+import { factCounts } from './place-summary';
+import { scores } from './place-views';
+import { districtName } from './places';
+import { pageOf, reply } from './replies';
+
+const districtScores = reply.object({ ...scores, placeCount: reply.count, early: reply.flag });
+
+const districtSummary = districtScores.shape({
+  type: reply.oneOf(PLACE_TYPES),
+  /** Commonest first. */
+  problems: factCounts,
+  rents: reply.list(
+    reply.object({
+      currency: reply.oneOf(CURRENCIES),
+      year: reply.count,
+      median: reply.number,
+      count: reply.count,
+    }),
+  ),
+});
+export type DistrictSummary = InferType<typeof districtSummary>;
+
+const rankedNeighbourhood = districtScores.shape({ neighbourhood: reply.text });
+
+export const districtEndpoints = {
+  getDistrictSummary: {
+    method: 'GET',
+    path: '/districts/summary',
+    summary: 'Sum up a city, county or neighbourhood, with one item for each type of place in it',
+    access: 'public',
+    input: fields({
+      city: districtName.required(),
+      county: districtName,
+      neighbourhood: districtName,
+    }),
+    output: pageOf(districtSummary),
+  },
+  rankNeighbourhoods: {
+    method: 'GET',
+    path: '/districts/ranking',
+    summary: "Rank a county's reviewed neighbourhoods for one type of place, early scores last",
+    access: 'public',
+    input: fields({
+      city: districtName.required(),
+      county: districtName.required(),
+      type: choice(PLACE_TYPES),
+    }),
+    output: pageOf(rankedNeighbourhood),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,33 @@
+import type { Endpoints } from './endpoint';
+import { byId, nothing } from './fields';
+import { placeCard } from './place-views';
+import { pageOf } from './replies';
+
+export const MAX_SAVED_PLACES = 100;
+export const MAX_COMPARED_PLACES = 3;
+
+export const shortlistEndpoints = {
+  listSavedPlaces: {
+    method: 'GET',
+    path: '/me/shortlist',
+    summary: 'List the places that I saved, latest first',
+    access: 'user',
+    input: nothing,
+    output: pageOf(placeCard),
+  },
+  savePlace: {
+    method: 'PUT',
+    path: '/me/shortlist/{id}',
+    summary: 'Save a place, and hear of its new reviews',
+    access: 'user',
+    input: byId,
+    errors: ['not_found', 'too_many_saved'],
+  },
+  unsavePlace: {
+    method: 'DELETE',
+    path: '/me/shortlist/{id}',
+    summary: 'Take a place off my shortlist',
+    access: 'user',
+    input: byId,
+  },
+} as const satisfies Endpoints;

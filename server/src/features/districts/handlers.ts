@@ -1,0 +1,1 @@
+export { getDistrictSummary, rankNeighbourhoods } from './district-summary';

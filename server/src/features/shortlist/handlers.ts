@@ -1,0 +1,1 @@
+export { listSavedPlaces, savePlace, unsavePlace } from './saved-places';
