@@ -5,7 +5,7 @@ import { aReview, BODY } from '../../test/support/samples';
 import {
   exportParticipation,
   withdrawParticipation,
-} from '../src/features/community/participation';
+} from '../src/features/my-data/participation';
 import { openMailbox } from './support/mailbox';
 import { moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';

@@ -9,7 +9,11 @@ import { reviewEndpoints } from './reviews';
 import { searchEndpoints } from './search';
 import { mediaEndpoints } from './media';
 import { adEndpoints } from './ads';
-import { communityEndpoints } from './community';
+import { appealEndpoints } from './appeals';
+import { noticeEndpoints } from './notices';
+import { reportEndpoints } from './reports';
+import { sanctionEndpoints } from './sanctions';
+import { voteEndpoints } from './votes';
 import { moderationEndpoints } from './moderation';
 import { notificationEndpoints } from './notifications';
 import { systemEndpoints } from './system';
@@ -24,7 +28,11 @@ export const api = {
   ...searchEndpoints,
   ...mediaEndpoints,
   ...adEndpoints,
-  ...communityEndpoints,
+  ...appealEndpoints,
+  ...noticeEndpoints,
+  ...reportEndpoints,
+  ...sanctionEndpoints,
+  ...voteEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
   ...placeSummaryEndpoints,

@@ -8,7 +8,7 @@ import {
   REVIEW_DECISIONS,
 } from '../moderation';
 import { REVIEW_STATUSES } from '../review';
-import { ownAppeal } from './community';
+import { ownAppeal } from './appeals';
 import { proofState } from './media-views';
 import { placeAddress, placeCard } from './place-views';
 import { reply } from './replies';

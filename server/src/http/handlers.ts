@@ -9,7 +9,10 @@ import * as search from '../features/search/handlers';
 import * as media from '../features/media/handlers';
 import * as map from '../features/map/handlers';
 import * as ads from '../features/ads/handlers';
-import * as community from '../features/community/handlers';
+import * as appeals from '../features/appeals/handlers';
+import * as notices from '../features/notices/handlers';
+import * as reports from '../features/reports/handlers';
+import * as votes from '../features/votes/handlers';
 import * as moderation from '../features/moderation/handlers';
 import * as notifications from '../features/notifications/handlers';
 import type { Handlers } from './handler';
@@ -25,7 +28,10 @@ export const handlers: Handlers = {
   ...media,
   ...map,
   ...ads,
-  ...community,
+  ...appeals,
+  ...notices,
+  ...reports,
+  ...votes,
   ...moderation,
   ...notifications,
   ...districts,

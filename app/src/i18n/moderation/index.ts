@@ -3,9 +3,9 @@ import { i18n } from '..';
 import { actions, log } from './actions';
 import { place } from './place';
 import { queue } from './queue';
-import { desk, proof, review } from './review';
+import { deciding, proof, review } from './review';
 
-const areas = { actions, desk, log, place, proof, queue, review };
+const areas = { actions, deciding, log, place, proof, queue, review };
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {

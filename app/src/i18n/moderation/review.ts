@@ -1,6 +1,6 @@
 import { texts } from '../texts';
 
-export const desk = texts(
+export const deciding = texts(
   {
     note: 'Note for moderators',
     reason: 'Reason',

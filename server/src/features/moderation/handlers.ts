@@ -7,4 +7,5 @@ export { getPlaceCase } from './place-case';
 export { getProof } from './proofs';
 export { getQueues, listAppealQueue, listProofQueue, listReportQueue } from './queues';
 export { getReviewCase } from './review-case';
+export { getMyStanding } from './sanctions';
 export { listSuspensions, reinstateAccount, suspendAccount } from './suspensions';

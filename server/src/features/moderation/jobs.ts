@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@rental/domain';
 import type { Job } from '../../infra/job-loop';
-import { mailNoticeOutcomes } from './notice-outcomes';
+import { mailNoticeOutcomes } from '../notices/notice-outcomes';
 import { foldQueueTallies } from './queues';
 
 export const moderationJobs: Job[] = [

@@ -3,7 +3,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { notFound, type ReviewCase } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { APPEAL_COLUMNS } from '../community/appeal-review';
+import { APPEAL_COLUMNS } from '../appeals/appeal-review';
 import { PLACE } from '../reviews/review-columns';
 import { accountFacts, historyOf, reportsOn, type Viewer } from './case-parts';
 import { moderatorReviews, toModeratorReview } from './moderator-reviews';

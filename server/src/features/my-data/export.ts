@@ -1,6 +1,6 @@
 import type { Handler } from '../../http/handler';
 import { USER_COLUMNS } from '../accounts/users';
-import { exportParticipation } from '../community/participation';
+import { exportParticipation } from './participation';
 import { savedPlaces } from '../shortlist/saved-places';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';

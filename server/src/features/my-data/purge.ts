@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
-import { withdrawParticipation } from '../community/participation';
+import { withdrawParticipation } from './participation';
 import { hasReviews, survivorOf } from '../places/place-queries';
 import { eraseReview } from '../reviews/delete-review';
 import { lockReview } from '../reviews/lock-review';

@@ -25,8 +25,8 @@ import { Field, TextField } from '../../../ui/field';
 import { ScrollScreen } from '../../../ui/screen';
 import { toast } from '../../../ui/toast';
 import { RADIUS } from '../../../ui/tokens';
-import { NoteField } from '../desk/note-field';
-import { AS_SEEN } from '../desk/use-desk';
+import { NoteField } from '../case/note-field';
+import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 
 const TEXT_LABELS = { addressText: 'address', floor: 'floor', unit: 'unit' } as const;

@@ -18,11 +18,11 @@ import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { toast } from '../../../ui/toast';
-import { NoteField } from '../desk/note-field';
-import { AS_SEEN } from '../desk/use-desk';
+import { NoteField } from '../case/note-field';
+import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 
-const standingOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
+const scoreOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
   [
     i18n.t('common.reviewCount', { count: reviewCount }),
     avgOverall !== null && i18n.t('common.outOfFive', { score: formatScore(avgOverall) }),
@@ -42,7 +42,7 @@ function Side({ fate, place }: { fate: 'goes' | 'stays'; place: PlaceCard }) {
         {[
           districtLabel(place),
           t(`translation:common.types.${place.type}`),
-          standingOf(place),
+          scoreOf(place),
         ].join(' · ')}
       </Text>
     </Card>
@@ -117,7 +117,7 @@ export function MergeSheet({
             ) : (
               <>
                 <Stack gap="xs">
-                  <Text variant="label">{t('place.result', { result: standingOf(preview) })}</Text>
+                  <Text variant="label">{t('place.result', { result: scoreOf(preview) })}</Text>
                   <Text variant="detail">
                     {t('place.moved', { reviews: preview.movedReviews })}
                   </Text>
@@ -128,7 +128,7 @@ export function MergeSheet({
                   )}
                 </Stack>
                 <NoteField note={note} setNote={setNote} />
-                <Notice tone="warning">{t('desk.forGood')}</Notice>
+                <Notice tone="warning">{t('deciding.forGood')}</Notice>
                 <Button label={t('place.merge')} busy={merge.busy} onPress={merge.run} />
               </>
             )}

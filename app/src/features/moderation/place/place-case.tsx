@@ -13,11 +13,11 @@ import { MenuRow } from '../../../ui/list-row';
 import { Tag } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { CaseFrame, type CaseProps } from '../desk/case-frame';
-import { History } from '../desk/history';
-import { ReportList } from '../desk/report-list';
-import { TwoColumns } from '../desk/two-columns';
-import { AS_SEEN, useDesk, type Decision, type Desk } from '../desk/use-desk';
+import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { History } from '../case/history';
+import { ReportList } from '../case/report-list';
+import { TwoColumns } from '../case/two-columns';
+import { AS_SEEN, useDeciding, type Decision, type Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { Duplicates } from './duplicates';
 import { PlaceReviews } from './place-reviews';
@@ -32,7 +32,7 @@ const noticeDecisions = (place: PlaceCase) =>
     .filter((action) => action === 'dismiss_notices' || action === 'uphold_notices')
     .map((action) => decisionOn(place, action));
 
-function Address({ place, desk }: { place: PlaceCase; desk: Desk }) {
+function Address({ place, deciding }: { place: PlaceCase; deciding: Deciding }) {
   const t = useTexts();
   const navigation = useNavigation();
   const { id, withdrawn, floor } = place;
@@ -61,7 +61,7 @@ function Address({ place, desk }: { place: PlaceCase; desk: Desk }) {
         <MenuRow
           icon={withdrawn ? Undo : MapPinOff}
           label={t(`actions.${action}`)}
-          onPress={() => desk.begin(decisionOn(place, action))}
+          onPress={() => deciding.begin(decisionOn(place, action))}
         />
       </Stack>
     </Card>
@@ -71,14 +71,14 @@ function Address({ place, desk }: { place: PlaceCase; desk: Desk }) {
 export function PlaceCaseView({ id, ...frame }: CaseProps) {
   const t = useTexts();
   const query = useApi('getPlaceCase', { id }, AS_SEEN);
-  const desk = useDesk(query);
+  const deciding = useDeciding(query);
   return (
-    <CaseFrame {...frame} query={query} desk={desk} decisionsOn={noticeDecisions}>
+    <CaseFrame {...frame} query={query} deciding={deciding} decisionsOn={noticeDecisions}>
       {(place) => (
         <TwoColumns
           first={
             <>
-              <Address place={place} desk={desk} />
+              <Address place={place} deciding={deciding} />
               <ReportList title={t('place.notices')} reports={place.notices} />
               <PlaceReviews id={place.id} />
             </>

@@ -6,7 +6,7 @@ import {
   type ReviewDecision,
 } from '@rental/domain';
 import { call } from '../../../data/call';
-import type { Decision } from '../desk/use-desk';
+import type { Decision } from '../case/use-deciding';
 
 const OFFERED: Record<QueueName, ReviewDecision[]> = {
   reports: ['dismiss', 'restore', 'hide', 'uphold'],

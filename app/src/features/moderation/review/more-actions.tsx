@@ -5,11 +5,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReviewCase } from '@rental/domain';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
-import type { Desk } from '../desk/use-desk';
+import type { Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { decisionOn, takeDown, toggleSuspension } from './decisions';
 
-export function MoreActions({ review, desk }: { review: ReviewCase; desk: Desk }) {
+export function MoreActions({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
   const suspension = toggleSuspension(review.author, { reviewId: review.id });
   return (
@@ -19,20 +19,20 @@ export function MoreActions({ review, desk }: { review: ReviewCase; desk: Desk }
           key={photo.id}
           icon={ImageOff}
           label={t('review.takeDown', { number: index + 1 })}
-          onPress={() => desk.begin(takeDown(review, photo))}
+          onPress={() => deciding.begin(takeDown(review, photo))}
         />
       ))}
       {review.actions.includes('revoke_badge') && (
         <MenuRow
           icon={BadgeX}
           label={t('actions.revoke_badge')}
-          onPress={() => desk.begin(decisionOn(review, 'revoke_badge'))}
+          onPress={() => deciding.begin(decisionOn(review, 'revoke_badge'))}
         />
       )}
       <MenuRow
         icon={review.author.suspensionId ? UserCheck : UserX}
         label={t(`actions.${suspension.action}`)}
-        onPress={() => desk.begin(suspension)}
+        onPress={() => deciding.begin(suspension)}
       />
     </Card>
   );

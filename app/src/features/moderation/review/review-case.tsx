@@ -9,11 +9,11 @@ import { Card } from '../../../ui/card';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { CaseFrame, type CaseProps } from '../desk/case-frame';
-import { History } from '../desk/history';
-import { ReportList } from '../desk/report-list';
-import { TwoColumns } from '../desk/two-columns';
-import { AS_SEEN, useDesk, type Desk } from '../desk/use-desk';
+import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { History } from '../case/history';
+import { ReportList } from '../case/report-list';
+import { TwoColumns } from '../case/two-columns';
+import { AS_SEEN, useDeciding, type Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { Changes } from './changes';
 import { mainDecisions, toggleSuspension } from './decisions';
@@ -21,7 +21,7 @@ import { MoreActions } from './more-actions';
 import { ProofCard } from './proof-card';
 import { ReviewText } from './review-text';
 
-function Reports({ review, desk }: { review: ReviewCase; desk: Desk }) {
+function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
 
   function suspensionButton({ id, reporter }: ModeratorReport) {
@@ -31,7 +31,7 @@ function Reports({ review, desk }: { review: ReviewCase; desk: Desk }) {
       <IconButton
         label={t(`actions.${decision.action}`)}
         icon={reporter.suspensionId ? UserCheck : UserX}
-        onPress={() => desk.begin(decision)}
+        onPress={() => deciding.begin(decision)}
       />
     );
   }
@@ -62,12 +62,12 @@ function Appeals({ appeals }: Pick<ReviewCase, 'appeals'>) {
 export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: QueueName }) {
   const t = useTexts();
   const query = useApi('getReviewCase', { id }, AS_SEEN);
-  const desk = useDesk(query);
+  const deciding = useDeciding(query);
   return (
     <CaseFrame
       {...frame}
       query={query}
-      desk={desk}
+      deciding={deciding}
       decisionsOn={(review) => mainDecisions(review, queue)}
     >
       {(review) => {
@@ -89,9 +89,9 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
               second={
                 <>
                   <Appeals appeals={review.appeals.filter(({ status }) => status !== 'open')} />
-                  <Reports review={review} desk={desk} />
+                  <Reports review={review} deciding={deciding} />
                   <History entries={review.history} />
-                  {!review.own && <MoreActions review={review} desk={desk} />}
+                  {!review.own && <MoreActions review={review} deciding={deciding} />}
                 </>
               }
             />

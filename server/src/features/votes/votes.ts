@@ -2,7 +2,7 @@ import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
-import { lockOthersReview } from './lock-public-review';
+import { lockOthersReview } from '../reviews/lock-public-review';
 
 const VOTES_PER_DAY = { name: 'votes', max: 300, window: DAY };
 

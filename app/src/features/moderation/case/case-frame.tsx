@@ -13,7 +13,7 @@ import { useTexts } from '../use-texts';
 import { DecisionBar } from './decision-bar';
 import { NoteField } from './note-field';
 import { ReasonSheet } from './reason-sheet';
-import type { Decision, Desk } from './use-desk';
+import type { Decision, Deciding } from './use-deciding';
 
 export interface CaseProps {
   id: string;
@@ -25,7 +25,7 @@ export interface CaseProps {
 
 interface Props<Case> extends Omit<CaseProps, 'id'> {
   query: UseQueryResult<Case>;
-  desk: Desk;
+  deciding: Deciding;
   decisionsOn: (loaded: Case) => Decision[];
   children: (loaded: Case) => ReactNode;
 }
@@ -44,7 +44,7 @@ const useStyles = themed((colors) => ({
 /** A review's or place's case, scrolling above the buttons that decide it. */
 export function CaseFrame<Case>({
   query,
-  desk,
+  deciding,
   decisionsOn,
   header,
   onNext,
@@ -69,17 +69,17 @@ export function CaseFrame<Case>({
           ) : (
             <Loaded query={query}>{children}</Loaded>
           )}
-          {!wide && decisions.length > 0 && <NoteField {...desk} />}
+          {!wide && decisions.length > 0 && <NoteField {...deciding} />}
         </Column>
       </ScrollView>
-      {loaded && (decisions.length > 0 || onNext || desk.meanwhile) && (
+      {loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
         <View style={styles.bar}>
           <Column gap="s" style={styles.column}>
-            <DecisionBar desk={desk} decisions={decisions} onNext={onNext} />
+            <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
           </Column>
         </View>
       )}
-      {desk.asking && <ReasonSheet desk={desk} decision={desk.asking} />}
+      {deciding.asking && <ReasonSheet deciding={deciding} decision={deciding.asking} />}
     </Stack>
   );
 }

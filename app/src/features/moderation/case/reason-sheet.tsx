@@ -10,9 +10,9 @@ import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { useTexts } from '../use-texts';
 import { NoteField } from './note-field';
-import type { Decision, Desk } from './use-desk';
+import type { Decision, Deciding } from './use-deciding';
 
-export function ReasonSheet({ desk, decision }: { desk: Desk; decision: Decision }) {
+export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decision: Decision }) {
   const t = useTexts();
   const { action, likelyReason, photo } = decision;
   const codes = readyReasonsFor(action);
@@ -23,14 +23,14 @@ export function ReasonSheet({ desk, decision }: { desk: Desk; decision: Decision
   const reason = chosen === 'own' ? ownWords.trim() : (chosen ?? '');
 
   return (
-    <Sheet title={t(`actions.${action}`)} onClose={desk.cancel}>
+    <Sheet title={t(`actions.${action}`)} onClose={deciding.cancel}>
       {photo && <PhotoFrame picture={thumbnailOf(photo)} size={120} />}
-      <Field label={t('desk.reason')} hint={t('desk.reasonHint')}>
-        <Stack role="radiogroup" aria-label={t('desk.reason')} gap="none">
+      <Field label={t('deciding.reason')} hint={t('deciding.reasonHint')}>
+        <Stack role="radiogroup" aria-label={t('deciding.reason')} gap="none">
           {[...codes, 'own' as const].map((code) => (
             <OptionRow
               key={code}
-              label={code === 'own' ? t('desk.ownWords') : reasonText(code)}
+              label={code === 'own' ? t('deciding.ownWords') : reasonText(code)}
               selected={code === chosen}
               onPress={() => setChosen(code)}
             />
@@ -39,22 +39,22 @@ export function ReasonSheet({ desk, decision }: { desk: Desk; decision: Decision
       </Field>
       {chosen === 'own' && (
         <TextField
-          label={t('desk.yourReason')}
+          label={t('deciding.yourReason')}
           value={ownWords}
           onChangeText={setOwnWords}
           multiline
           autoFocus
         />
       )}
-      <NoteField {...desk} />
+      <NoteField {...deciding} />
       {(action === 'deny' || action === 'take_down_photo') && (
-        <Notice tone="warning">{t('desk.forGood')}</Notice>
+        <Notice tone="warning">{t('deciding.forGood')}</Notice>
       )}
       <Button
         label={t(`actions.${action}`)}
         disabled={!reason}
-        busy={desk.busy}
-        onPress={() => desk.confirm(decision, reason)}
+        busy={deciding.busy}
+        onPress={() => deciding.confirm(decision, reason)}
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { notFound, Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { readablePlace } from '../places/place-queries';
-import { lockReview } from '../reviews/lock-review';
+import { lockReview } from './lock-review';
 
 /** A review that readers cannot see is "not found", which does not tell whether it exists. */
 export async function lockPublicReview(trx: Db, id: string) {

@@ -9,7 +9,7 @@ import { useTexts } from '../use-texts';
 
 function Entry({ action, mine, moderatorName, reason, note, createdAt }: HistoryEntry) {
   const t = useTexts();
-  const who = mine ? t('desk.you') : moderatorName && formatName(moderatorName);
+  const who = mine ? t('deciding.you') : moderatorName && formatName(moderatorName);
   return (
     <Stack gap="none">
       <Row wrap spread style={{ rowGap: 0 }}>
@@ -32,7 +32,7 @@ export function History({ entries }: { entries: HistoryEntry[] }) {
   const t = useTexts();
   if (entries.length === 0) return null;
   return (
-    <Card title={t('desk.history')}>
+    <Card title={t('deciding.history')}>
       {entries.map((entry) => (
         <Entry key={entry.id} {...entry} />
       ))}

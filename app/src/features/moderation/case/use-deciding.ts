@@ -27,7 +27,7 @@ export interface Decision {
 }
 
 /** A moderator's work on one case: the note, the decision that awaits its reason, and its fate. */
-export function useDesk(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
+export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
   const t = useTexts();
   const history = inHand.data?.history ?? [];
   const [note, setNote] = useState('');
@@ -72,4 +72,4 @@ export function useDesk(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
   };
 }
 
-export type Desk = ReturnType<typeof useDesk>;
+export type Deciding = ReturnType<typeof useDeciding>;

@@ -6,7 +6,7 @@ import { spend } from '../../infra/rate-limits';
 import { changeStatus } from '../reviews/change-status';
 import { raiseVersion } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
-import { lockOthersReview } from './lock-public-review';
+import { lockOthersReview } from '../reviews/lock-public-review';
 
 const REPORTS_PER_DAY = { name: 'reports', max: 30, window: DAY };
 

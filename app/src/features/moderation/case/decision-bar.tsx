@@ -7,7 +7,7 @@ import { Notice } from '../../../ui/notice';
 import { useIsWide } from '../../../ui/theme';
 import { useTexts } from '../use-texts';
 import { NoteField } from './note-field';
-import type { Decision, Desk } from './use-desk';
+import type { Decision, Deciding } from './use-deciding';
 
 const KINDS: Partial<Record<ModeratorAction, 'secondary' | 'danger'>> = {
   hide: 'secondary',
@@ -36,29 +36,29 @@ function Meanwhile({ entries }: { entries: HistoryEntry[] }) {
   return (
     <Stack role="alert">
       <Notice tone="warning">
-        {t('desk.stale', { events: events.join(', ') || t('desk.changed') })}
+        {t('deciding.stale', { events: events.join(', ') || t('deciding.changed') })}
       </Notice>
     </Stack>
   );
 }
 
 interface Props {
-  desk: Desk;
+  deciding: Deciding;
   decisions: Decision[];
   onNext?: () => void;
 }
 
-export function DecisionBar({ desk, decisions, onNext }: Props) {
+export function DecisionBar({ deciding, decisions, onNext }: Props) {
   const t = useTexts();
   const wide = useIsWide();
   const settled = useSettled();
   return (
     <>
-      {desk.meanwhile && <Meanwhile entries={desk.meanwhile} />}
+      {deciding.meanwhile && <Meanwhile entries={deciding.meanwhile} />}
       <Row wrap style={{ alignItems: 'flex-end' }}>
         {wide && decisions.length > 0 && (
           <Cell min={260}>
-            <NoteField {...desk} />
+            <NoteField {...deciding} />
           </Cell>
         )}
         {decisions.map((decision) => (
@@ -66,14 +66,14 @@ export function DecisionBar({ desk, decisions, onNext }: Props) {
             <Button
               kind={KINDS[decision.action]}
               label={t(`actions.${decision.action}`)}
-              disabled={!settled || desk.busy}
-              onPress={() => desk.begin({ ...decision, afterwards: onNext })}
+              disabled={!settled || deciding.busy}
+              onPress={() => deciding.begin({ ...decision, afterwards: onNext })}
             />
           </Stack>
         ))}
         {onNext && decisions.length === 0 && (
           <Stack fill>
-            <Button label={t('queue.next')} disabled={desk.busy} onPress={onNext} />
+            <Button label={t('queue.next')} disabled={deciding.busy} onPress={onNext} />
           </Stack>
         )}
       </Row>

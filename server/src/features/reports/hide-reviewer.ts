@@ -1,7 +1,7 @@
 import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { spend } from '../../infra/rate-limits';
-import { lockOthersReview } from './lock-public-review';
+import { lockOthersReview } from '../reviews/lock-public-review';
 import { fileReport } from './report-review';
 
 const HIDES_PER_DAY = { name: 'hides', max: 30, window: DAY };

@@ -3,12 +3,12 @@ import type { Db } from '../../infra/database/tables';
 import { inboxOf } from '../notifications/inbox';
 import { notificationSettingsOf } from '../notifications/settings';
 import { lockReview } from '../reviews/lock-review';
-import { APPEAL_COLUMNS } from './appeal-review';
-import { OWN_REPORT_COLUMNS } from './report-review';
-import { standingOf } from './standing';
-import { deleteVote } from './votes';
+import { APPEAL_COLUMNS } from '../appeals/appeal-review';
+import { OWN_REPORT_COLUMNS } from '../reports/report-review';
+import { sanctionsOf } from '../moderation/sanctions';
+import { deleteVote } from '../votes/votes';
 
-const marksOf = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userId: string) =>
+const reviewsIn = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userId: string) =>
   db.selectFrom(table).select('reviewId').where('userId', '=', userId);
 
 const reportsOf = (db: Db, userId: string) =>
@@ -18,10 +18,10 @@ const reportsOf = (db: Db, userId: string) =>
     .where('reporterId', '=', userId)
     .$narrowType<{ reviewId: string }>();
 
-/** The community's part of an account's export. */
+/** What an account did about reviews, and what it was told, for its export. */
 export const exportParticipation = async (db: Db, userId: string): Promise<Participation> => ({
-  votes: await marksOf(db, 'helpfulVotes', userId).execute(),
-  hiddenReviews: await marksOf(db, 'hiddenReviews', userId).execute(),
+  votes: await reviewsIn(db, 'helpfulVotes', userId).execute(),
+  hiddenReviews: await reviewsIn(db, 'hiddenReviews', userId).execute(),
   reports: await reportsOf(db, userId)
     .select(OWN_REPORT_COLUMNS)
     .where('source', '=', 'user')
@@ -33,7 +33,7 @@ export const exportParticipation = async (db: Db, userId: string): Promise<Parti
     .execute(),
   notifications: await inboxOf(db, userId).orderBy('item.createdAt', 'desc').execute(),
   notificationSettings: await notificationSettingsOf(db, userId),
-  standing: await standingOf(db, userId),
+  standing: await sanctionsOf(db, userId),
 });
 
 /**
@@ -41,7 +41,7 @@ export const exportParticipation = async (db: Db, userId: string): Promise<Parti
  * cut short can be run again. A review that they helped to hide still waits for a moderator.
  */
 export async function withdrawParticipation(db: Db, userId: string) {
-  const touched = await marksOf(db, 'helpfulVotes', userId).union(reportsOf(db, userId)).execute();
+  const touched = await reviewsIn(db, 'helpfulVotes', userId).union(reportsOf(db, userId)).execute();
   for (const { reviewId } of touched) {
     await db.transaction().execute(async (trx) => {
       await lockReview(trx, reviewId);

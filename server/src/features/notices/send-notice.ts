@@ -6,7 +6,7 @@ import { keyedHash } from '../../infra/secret';
 import { lockPlace } from '../places/lock-place';
 import { readablePlace } from '../places/place-queries';
 import { raiseVersion } from '../reviews/record-action';
-import { lockPublicReview } from './lock-public-review';
+import { lockPublicReview } from '../reviews/lock-public-review';
 
 const NOTICES_PER_NETWORK = { name: 'notices', max: 20, window: DAY };
 

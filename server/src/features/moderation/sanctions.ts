@@ -1,9 +1,9 @@
 import type { NotNull } from 'kysely';
-import type { Standing } from '@rental/domain';
+import type { Sanctions } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 
-export async function standingOf(db: Db, userId: string): Promise<Standing> {
+export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
   const mine = db.selectFrom('reviews').where('authorId', '=', userId);
   const columns = ['reviews.id as reviewId', 'events.reason', 'events.createdAt'] as const;
   const [suspension, photosTakenDown, placesWithdrawn] = await Promise.all([
@@ -32,4 +32,4 @@ export async function standingOf(db: Db, userId: string): Promise<Standing> {
 }
 
 export const getMyStanding: Handler<'getMyStanding'> = ({ db }, _input, { user }) =>
-  standingOf(db, user.id);
+  sanctionsOf(db, user.id);

@@ -1,0 +1,25 @@
+import type { InferType } from 'yup';
+import type { Endpoints } from './endpoint';
+import { nothing } from './fields';
+import { reply } from './replies';
+
+const sanction = reply.object({ reason: reply.text, createdAt: reply.timestamp });
+
+export const sanctions = reply.object({
+  suspension: sanction.nullable(),
+  photosTakenDown: reply.list(sanction.shape({ reviewId: reply.id })),
+  /** My reviews that nobody can reach, because their place was withdrawn. */
+  placesWithdrawn: reply.list(sanction.shape({ reviewId: reply.id })),
+});
+export type Sanctions = InferType<typeof sanctions>;
+
+export const sanctionEndpoints = {
+  getMyStanding: {
+    method: 'GET',
+    path: '/me/standing',
+    summary: 'Read why moderators suspended me, took down my photos or withdrew places I reviewed',
+    access: 'user',
+    input: nothing,
+    output: sanctions,
+  },
+} as const satisfies Endpoints;

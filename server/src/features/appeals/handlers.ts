@@ -1,0 +1,1 @@
+export { appealReview } from './appeal-review';

@@ -1,0 +1,2 @@
+export { hideReviewer, unhideReviewer } from './hide-reviewer';
+export { reportReview } from './report-review';

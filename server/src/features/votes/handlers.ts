@@ -1,0 +1,2 @@
+export { getMyMarks } from './my-reactions';
+export { addVote, removeVote } from './votes';
