@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { api, type Endpoint } from '@rental/domain';
 import { aPlace, aReview } from '../../test/support/samples';
+import { EXPECTED_ACCESS } from './support/expected-access';
 import { APPEAL, attach, moderatedServer } from './support/moderating';
 
 const server = await moderatedServer();
@@ -80,11 +81,16 @@ function inputsFor({ input }, { reviews, photoId }) {
   );
 }
 
+test('each endpoint declares the access that is expected of it', () => {
+  const declared = Object.entries(api).map(([name, { access }]) => [name, access]);
+  expect(Object.fromEntries(declared)).toEqual(EXPECTED_ACCESS);
+});
+
 describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
-  const { access, path } = endpoint;
+  const access = EXPECTED_ACCESS[name];
 
   test("admits only whom it should, keeps every secret, and spares others' reviews", async () => {
-    expect(access === 'moderator').toBe(path.startsWith('/moderation/'));
+    expect(access === 'moderator').toBe(endpoint.path.startsWith('/moderation/'));
     const scene = await setScene();
     const authorsReviews = async () =>
       (await scene.callers.author.client.call('listMyReviews')).items.map(

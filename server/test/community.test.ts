@@ -2,10 +2,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { noticeReference } from '@rental/domain';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview, BODY } from '../../test/support/samples';
-import {
-  exportParticipation,
-  withdrawParticipation,
-} from '../src/features/my-data/participation';
+import { exportParticipation, withdrawParticipation } from '../src/features/my-data/participation';
 import { openMailbox } from './support/mailbox';
 import { moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';

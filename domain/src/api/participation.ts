@@ -18,4 +18,3 @@ export const participation = reply.object({
   standing: sanctions,
 });
 export type Participation = InferType<typeof participation>;
-

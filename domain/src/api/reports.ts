@@ -21,7 +21,11 @@ export const reportEndpoints = {
     path: '/reviews/{id}/reports',
     summary: 'Report a review. The third open report hides it until a moderator decides',
     access: 'writer',
-    input: fields({ id: uuid, reason: reportReason, note: paragraphs(LENGTHS.note).nullable().default(null) }),
+    input: fields({
+      id: uuid,
+      reason: reportReason,
+      note: paragraphs(LENGTHS.note).nullable().default(null),
+    }),
     output: ownReport,
     creates: true,
     errors: ['not_found', 'own_review', 'already_reported'],

@@ -41,7 +41,9 @@ export const exportParticipation = async (db: Db, userId: string): Promise<Parti
  * cut short can be run again. A review that they helped to hide still waits for a moderator.
  */
 export async function withdrawParticipation(db: Db, userId: string) {
-  const touched = await reviewsIn(db, 'helpfulVotes', userId).union(reportsOf(db, userId)).execute();
+  const touched = await reviewsIn(db, 'helpfulVotes', userId)
+    .union(reportsOf(db, userId))
+    .execute();
   for (const { reviewId } of touched) {
     await db.transaction().execute(async (trx) => {
       await lockReview(trx, reviewId);

@@ -39,11 +39,9 @@ function Side({ fate, place }: { fate: 'goes' | 'stays'; place: PlaceCard }) {
       </Text>
       <Text variant="cardTitle">{placeTitle(place)}</Text>
       <Text variant="detail" color="muted">
-        {[
-          districtLabel(place),
-          t(`translation:common.types.${place.type}`),
-          scoreOf(place),
-        ].join(' · ')}
+        {[districtLabel(place), t(`translation:common.types.${place.type}`), scoreOf(place)].join(
+          ' · ',
+        )}
       </Text>
     </Card>
   );
