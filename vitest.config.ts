@@ -19,6 +19,14 @@ export default defineConfig({
           exclude: onPostgres ? [] : ['server/test/postgres/**'],
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'native',
+          include: ['test/native/*.test.ts'],
+          globalSetup: 'test/native/prebuild.ts',
+        },
+      },
     ],
   },
 });

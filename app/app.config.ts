@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const {
   APP_ID = 'community.rentalreviews.app',
@@ -16,34 +17,65 @@ if (EAS_BUILD_PROFILE !== 'development' && !linkHost)
 
 const TEAL = '#0B6660';
 
-/** What the system shows on the app's behalf. Android words its permission questions itself. */
+/**
+ * What the system shows on the app's behalf. Android words its permission questions itself.
+ * The app never asks for the camera or motion. But Expo's picker and location modules link them,
+ * and Apple refuses an upload that links one without a text.
+ */
 const TEXTS = {
   tr: {
     name: 'Kiracı Yorumları',
     location: 'Konumunuz yalnızca haritayı bulunduğunuz yere getirmek için kullanılır.',
     photos: 'Yorumunuza eklemek istediğiniz fotoğrafları seçebilmeniz için kullanılır.',
+    camera: 'Uygulama kameranızı kullanmaz. Fotoğrafları arşivinizden siz seçersiniz.',
+    motion: 'Uygulama hareket ve fitness verilerinizi okumaz. İzin vermeniz gerekmez.',
   },
   en: {
     name: 'Rental Reviews',
     location: 'Your location is used only to centre the map on where you are.',
     photos: 'This lets you choose the photos that you add to your review.',
+    camera: 'The app does not use your camera. You choose photos from your library.',
+    motion: 'The app does not read your motion and fitness data. You need not allow this.',
   },
 };
 
-const localized = ({ name, location, photos }: typeof TEXTS.tr) => ({
+const localized = ({ name, location, photos, camera, motion }: typeof TEXTS.tr) => ({
   android: { app_name: name },
   ios: {
     CFBundleDisplayName: name,
     NSLocationWhenInUseUsageDescription: location,
     NSPhotoLibraryUsageDescription: photos,
+    NSCameraUsageDescription: camera,
+    NSMotionUsageDescription: motion,
   },
 });
+
+/** What an account stores on the server, by Apple's names. docs/phones.md explains each. */
+const COLLECTED = [
+  'EmailAddress',
+  'Name',
+  'PhysicalAddress',
+  'PreciseLocation',
+  'OtherFinancialInfo',
+  'PhotosorVideos',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+];
+
+/** Apple's codes for why these are used. SQLite, the compressor and the pickers declare none. */
+const API_REASONS = {
+  FileTimestamp: ['C617.1', '3B52.1'], // Of the app's own files, and of those that a person picks
+  DiskSpace: ['E174.1'], // Before a write
+  UserDefaults: ['CA92.1'], // The app's own settings
+  SystemBootTime: ['35F9.1'], // Timers
+};
 
 export default {
   name: TEXTS.tr.name,
   slug: 'rental-reviews',
   scheme: 'rental-reviews',
-  version: '0.1.0',
+  version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { tr: localized(TEXTS.tr), en: localized(TEXTS.en) },
@@ -57,6 +89,19 @@ export default {
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APP_ID,
@@ -68,8 +113,9 @@ export default {
     },
     // Drafts say where someone lives, so they stay out of cloud backups.
     allowBackup: false,
-    // The system's pickers need no access to storage.
+    // The system's pickers need no access to the camera or storage.
     blockedPermissions: [
+      'CAMERA',
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
@@ -87,11 +133,19 @@ export default {
   },
   web: { output: 'single', lang: 'tr' },
   plugins: [
+    './plugins/no-android-backup',
     './plugins/no-icloud-backup',
+    './plugins/no-mp3-codecs',
     'expo-apple-authentication',
+    // Built with Xcode 27, an app without scenes is ended at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
-      { photosPermission: TEXTS.tr.photos, cameraPermission: false, microphonePermission: false },
+      {
+        photosPermission: TEXTS.tr.photos,
+        cameraPermission: TEXTS.tr.camera,
+        microphonePermission: false,
+      },
     ],
     ['expo-localization', { supportedLocales: Object.keys(TEXTS) }],
     [
@@ -100,7 +154,7 @@ export default {
         locationWhenInUsePermission: TEXTS.tr.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: TEXTS.tr.motion,
       },
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: TEAL }],
