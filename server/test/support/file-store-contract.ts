@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { MB } from '@rental/domain';
@@ -37,6 +38,15 @@ export function testFileStore(files) {
     await files.remove(key);
     expect(await read(key)).toBeNull();
     expect(String(await read(`${key}.beside`))).toBe('other');
+  });
+
+  test('lists a folder whole, past the 1,000 keys that S3 gives at a time', async () => {
+    const name = randomUUID();
+    const keys = Array.from({ length: 1005 }, (_, index) => `${name}/${index % 3}/${index}.jpg`);
+    const put = (key) => files.put(key, Buffer.alloc(0));
+    await Readable.from([...keys, `${name}-beside/0`]).forEach(put, { concurrency: 16 });
+    expect((await Readable.from(files.list(name)).toArray()).sort()).toEqual(keys.sort());
+    expect(await Readable.from(files.list('absent')).toArray()).toEqual([]);
   });
 
   test('a reader sees one whole version while writers race', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm, rmdir } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, rmdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { syncFolder } from '../sync-folder';
@@ -32,7 +32,19 @@ export async function withUnfinishedFile<Result>(
 
 export function diskStore(dataDir: string): FileStore {
   const pathOf = (key: string) => join(dataDir, 'files', key);
+
+  async function* list(folder: string): AsyncIterable<string> {
+    const entries = await readdir(pathOf(folder), { withFileTypes: true }).catch(ignoring('ENOENT'));
+    for (const entry of entries ?? []) {
+      const key = `${folder}/${entry.name}`;
+      yield* entry.isDirectory() ? list(key) : [key];
+    }
+  }
+
   return {
+    name: `the folder ${pathOf('')}`,
+    list,
+
     put: (key, source) =>
       withUnfinishedFile(dataDir, async (unfinished) => {
         await pipeline(
