@@ -12,9 +12,15 @@ export type Mailer = (mail: Mail) => Promise<void>;
 /** Short enough for the app, which waits 10 s, to hear why no mail is coming. */
 const SMTP_TIMEOUT = 7 * SECOND;
 
+const THIS_COMPUTER = ['localhost', '127.0.0.1', '[::1]'];
+
+const passwordLeavesComputer = ({ password, hostname }: URL) =>
+  password !== '' && !THIS_COMPUTER.includes(hostname);
+
 export const smtpTransport = (url: string) =>
   createTransport({
     url,
+    requireTLS: passwordLeavesComputer(new URL(url)) || undefined,
     dnsTimeout: SMTP_TIMEOUT,
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
