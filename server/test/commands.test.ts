@@ -44,6 +44,7 @@ test('serve names everything that is missing or wrong', async () => {
 test('check passes a sound installation', async () => {
   const { status, stdout } = await runCommand(['check'], { DATA_DIR, SMTP_URL: mailbox.url });
   expect(stdout.match(/^\w+ +ok/gm)).toHaveLength(4);
+  expect(stdout).toContain('Note: set OPERATOR_NAME and OPERATOR_ADDRESS');
   expect(status).toBe(0);
 });
 

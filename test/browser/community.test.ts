@@ -3,7 +3,13 @@ import { enterCode } from '../acceptance/steps';
 import { aReview, BODY } from '../support/samples';
 import { expect, expectAccessible, test } from './fixtures';
 
-test.use({ settings: { CONTACT_EMAIL: 'contact@rental.test' } });
+test.use({
+  settings: {
+    CONTACT_EMAIL: 'contact@rental.test',
+    OPERATOR_NAME: 'Örnek Bilişim Ltd. Şti.',
+    OPERATOR_ADDRESS: 'Örnek Sokak 1, Kadıköy',
+  },
+});
 
 const returnToApp = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
@@ -109,15 +115,15 @@ test('an owner objects to a review and a place without an account', async ({
 
 test('the information pages can be read signed out', async ({ user, page }) => {
   await user.open('/profile');
-  for (const [title, text] of [
+  for (const [title, ...texts] of [
     ['Community rules', 'What is never tolerated'],
-    ['Privacy', 'What readers see'],
+    ['Privacy', 'What readers see', 'Örnek Bilişim Ltd. Şti.'],
     ['How scores work', 'Verified tenants'],
-    ['Contact', 'contact@rental.test'],
+    ['Contact', 'contact@rental.test', 'Örnek Sokak 1, Kadıköy'],
     ['Data licences', /OpenStreetMap contributors/],
   ]) {
     await user.tap(title);
-    await user.sees(text);
+    for (const text of texts) await user.sees(text);
     await expectAccessible(page);
   }
   await user.open('/about/constructor');

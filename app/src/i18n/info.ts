@@ -13,7 +13,8 @@ export const info = texts(
     consent:
       'By signing in you accept the community rules. Abuse and other people’s personal data are not tolerated.',
     writeToUs: 'Legal matters, your data and all else',
-    noAddress: 'This server has no contact address yet.',
+    dataController: 'Who answers for your data',
+    noAddress: 'This server has no e-mail address yet.',
   },
   {
     title: 'Hakkında',
@@ -27,6 +28,7 @@ export const info = texts(
     consent:
       'Giriş yaparak topluluk kurallarını kabul etmiş olursunuz. Hakarete ve başkalarının kişisel verilerinin paylaşılmasına izin verilmez.',
     writeToUs: 'Hukuki konular, verileriniz ve diğer her şey',
-    noAddress: 'Bu sunucu için henüz bir iletişim adresi belirtilmemiş.',
+    dataController: 'Veri sorumlusu',
+    noAddress: 'Bu sunucu için henüz bir e-posta adresi belirtilmemiş.',
   },
 );

@@ -21,6 +21,8 @@ export const systemEndpoints = {
       appleSignIn: reply.flag,
       mapStyleUrl: reply.text.nullable(),
       contactEmail: reply.text.nullable(),
+      operatorName: reply.text.nullable(),
+      operatorAddress: reply.text.nullable(),
     }),
   },
 } as const satisfies Endpoints;

@@ -10,12 +10,19 @@ import { smtpTransport } from '../infra/mail';
 import { PRODUCTION_SETTINGS, readSettings, type Settings } from '../infra/settings';
 import { withDatabase } from './with-services';
 
-function checkSettings({ PUBLIC_URL, TRUST_PROXY }: Settings) {
+function checkSettings() {
   const missing = PRODUCTION_SETTINGS.filter((name) => !process.env[name]?.trim());
   if (missing.length > 0) return `enough for "local"; "serve" also needs ${missing.join(', ')}`;
-  if (PUBLIC_URL?.startsWith('https:') && !TRUST_PROXY)
-    return 'but without TRUST_PROXY, everyone behind your proxy shares one rate limit';
   return 'enough for "serve"';
+}
+
+/** What does not stop a server, but matters before it goes public. */
+function* notesOn(settings: Settings) {
+  if (settings.PUBLIC_URL?.startsWith('https:') && !settings.TRUST_PROXY)
+    yield 'without TRUST_PROXY, everyone behind your proxy shares one rate limit.';
+  const unset = (['OPERATOR_NAME', 'OPERATOR_ADDRESS'] as const).filter((name) => !settings[name]);
+  if (unset.length > 0)
+    yield `set ${unset.join(' and ')}, so that the privacy and contact pages say who runs the service.`;
 }
 
 const checkDatabase = (settings: Settings) =>
@@ -51,7 +58,12 @@ const checkFiles = (settings: Settings) =>
 
 async function checkMail({ SMTP_URL }: Settings) {
   if (!SMTP_URL) return 'printed to the terminal';
-  await smtpTransport(SMTP_URL).verify();
+  await smtpTransport(SMTP_URL)
+    .verify()
+    .catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ETLS') throw error;
+      throw new Error(`a password is sent only over TLS, so try smtps:// (${error.message})`);
+    });
   return `${new URL(SMTP_URL).host} lets us in`;
 }
 
@@ -74,4 +86,5 @@ export const checkCommand = new Command('check')
         process.exitCode = 1;
       }
     }
+    for (const note of notesOn(settings)) console.log(`\nNote: ${note}`);
   });

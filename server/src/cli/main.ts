@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import { version } from '../../../package.json';
+import { loadEnvFile } from '../infra/env-file';
 import { OperatorError } from '../infra/operator-error';
 import { isOutage } from '../infra/outage';
 import { adsCommand } from './ads';
@@ -11,13 +11,12 @@ import { importMapCommand } from './import-map';
 import { moderatorCommand } from './moderator';
 import { localCommand, serveCommand } from './serve';
 
-if (existsSync('.env')) process.loadEnvFile();
-
 program
   .name('rental-reviews')
   .description('Runs and manages a Rental Review Community server.')
   .version(version)
   .addHelpText('after', '\nSettings come from the environment, then from .env in this folder.')
+  .hook('preAction', loadEnvFile)
   .addCommand(localCommand)
   .addCommand(serveCommand)
   .addCommand(checkCommand)

@@ -10,4 +10,6 @@ export const getConfig: Handler<'getConfig'> = ({ settings }) => ({
   appleSignIn: settings.APPLE_CLIENT_ID !== undefined,
   mapStyleUrl: settings.MAP_STYLE_URL ?? null,
   contactEmail: settings.CONTACT_EMAIL ?? null,
+  operatorName: settings.OPERATOR_NAME ?? null,
+  operatorAddress: settings.OPERATOR_ADDRESS ?? null,
 });

@@ -19,6 +19,9 @@ const addresses = yup.string().test({
     !value || value.split(',').every((each) => isIP(each.trim().replace(/\/\d+$/, ''))),
 });
 
+/** Only here does `\n` start a new line: elsewhere it may be part of a password or a Windows path. */
+const lines = yup.string().transform((value: string) => value.replaceAll('\\n', '\n'));
+
 const schema = yup.object({
   PORT: port.default(3000),
   HOST: yup.string().default('127.0.0.1'),
@@ -31,6 +34,8 @@ const schema = yup.object({
   MAIL_FROM: yup.string().default('Rental Review Community <no-reply@localhost>'),
   JWT_SECRET: yup.string().min(32),
   CONTACT_EMAIL: yup.string().email(),
+  OPERATOR_NAME: yup.string(),
+  OPERATOR_ADDRESS: lines,
   TRUST_PROXY: addresses,
   MAP_STYLE_URL: url('https', 'http'),
   MAP_ORIGINS: yup
@@ -47,7 +52,7 @@ const schema = yup.object({
   APPLE_CLIENT_ID: yup.string(),
   APPLE_TEAM_ID: yup.string(),
   APPLE_KEY_ID: yup.string(),
-  APPLE_PRIVATE_KEY: yup.string(),
+  APPLE_PRIVATE_KEY: lines,
   APPLE_URL: url('https', 'http').default('https://appleid.apple.com'),
   ANDROID_PACKAGE: yup.string(),
   ANDROID_CERT_SHA256: yup.string(),

@@ -31,13 +31,15 @@ function OutsideLink({ url, label, icon }: { url: string; label: string; icon: G
   );
 }
 
-function ContactAddress() {
+function Operator({ title }: { title: string }) {
   const { t } = useTranslation();
   const config = useApi('getConfig', {});
   return (
     <Loaded query={config}>
-      {({ contactEmail }) => (
-        <Card title={t('info.writeToUs')}>
+      {({ operatorName, operatorAddress, contactEmail }) => (
+        <Card title={title}>
+          {operatorName ? <Text variant="label">{operatorName}</Text> : null}
+          {operatorAddress ? <Text>{operatorAddress}</Text> : null}
           {contactEmail ? (
             <OutsideLink url={`mailto:${contactEmail}`} label={contactEmail} icon={Mail} />
           ) : (
@@ -68,7 +70,8 @@ export function InfoScreen({ route }: ScreenProps<'Info'>) {
           )}
         </Card>
       ))}
-      {page === 'contact' && <ContactAddress />}
+      {page === 'privacy' && <Operator title={t('info.dataController')} />}
+      {page === 'contact' && <Operator title={t('info.writeToUs')} />}
       <InfoMenu except={page} />
     </ScrollScreen>
   );

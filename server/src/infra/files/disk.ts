@@ -34,7 +34,9 @@ export function diskStore(dataDir: string): FileStore {
   const pathOf = (key: string) => join(dataDir, 'files', key);
 
   async function* list(folder: string): AsyncIterable<string> {
-    const entries = await readdir(pathOf(folder), { withFileTypes: true }).catch(ignoring('ENOENT'));
+    const entries = await readdir(pathOf(folder), { withFileTypes: true }).catch(
+      ignoring('ENOENT'),
+    );
     for (const entry of entries ?? []) {
       const key = `${folder}/${entry.name}`;
       yield* entry.isDirectory() ? list(key) : [key];

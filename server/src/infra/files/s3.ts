@@ -81,7 +81,7 @@ export function s3Store(settings: Settings, timeout = TIMEOUT): FileStore {
     get: (key) => send(key),
     async *list(folder) {
       const query = `?list-type=2&prefix=${encodeURIComponent(`${folder}/`)}`;
-      for (let page: string | undefined = query; page; ) {
+      for (let page: string | undefined = query; page;) {
         const xml: string = await readReply(page);
         yield* valuesOf('Key', xml);
         const [token] = valuesOf('NextContinuationToken', xml);
