@@ -2,8 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 
-/** Starts a Node program that prints the address it serves. It sees no setting but those given. */
-export async function launch(args: string[], settings: Record<string, string | undefined>) {
+type Settings = Record<string, string | undefined>;
+
+/** Starts a Node program, which sees no setting but those given. */
+export function spawnProgram(args: string[], settings: Settings) {
   // Away from the checkout, where a developer's .env may name a real database.
   const child = spawn(process.execPath, args, {
     cwd: tmpdir(),
@@ -28,14 +30,21 @@ export async function launch(args: string[], settings: Record<string, string | u
   }
 
   return {
-    url: await printed((text) => /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(text)?.[0]),
     pid: Number(child.pid),
+    input: child.stdin,
     printed,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;
     },
   };
+}
+
+/** Starts a Node program that prints the address it serves. */
+export async function launch(args: string[], settings: Settings) {
+  const program = spawnProgram(args, settings);
+  const url = await program.printed((text) => /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec(text)?.[0]);
+  return { ...program, url };
 }
 
 export type Launched = Awaited<ReturnType<typeof launch>>;

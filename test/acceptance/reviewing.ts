@@ -45,6 +45,7 @@ export function reviewingChecks(test, expect) {
     await fillReview(user);
     await user.slowNetwork(800);
     await user.doubleTap('Submit');
+    await user.findsDisabled('Submit');
     await user.sees('1 review');
     expect((await author.call('listMyReviews')).items).toMatchObject([{ placeId: place.id }]);
   });

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 import { startProduct } from '../support/product';
+import { startServerHost } from '../support/server-host';
 
 const PRESSABLE = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
 
@@ -95,8 +96,16 @@ export async function expectAccessible(page) {
 
 export const test = base.extend({
   settings: [{}, { option: true }],
-  async product({ settings }, use) {
-    const product = await startProduct(settings);
+  host: [
+    async ({ browserName: _ }, use) => {
+      const host = startServerHost();
+      await use(host);
+      await host.stop();
+    },
+    { scope: 'worker' },
+  ],
+  async product({ settings, host }, use) {
+    const product = await startProduct(settings, host);
     await use(product);
     await product.stop();
   },

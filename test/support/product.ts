@@ -3,15 +3,18 @@ import { rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { apiClient, signedInClient } from '../../dev/api-client';
 import { launch } from '../../scripts/launch';
-import { blankDataDir } from './data-dir';
+import { migratedDataDir } from './data-dir';
 import { seeding } from './samples';
 
 export const CLI = resolve('server/dist/cli.js');
 
-/** The built `rental-reviews local`, as `npm start` runs it, on an empty database. */
-export async function startProduct(settings = {}) {
-  const DATA_DIR = blankDataDir();
-  let running = await launch([CLI, 'local'], { DATA_DIR, ...settings });
+/** The built `rental-reviews local`, as `npm start` runs it. */
+const ownProcess = { start: (settings) => launch([CLI, 'local'], settings) };
+
+/** A server on an empty database, in a process of its own unless a `host` is given. */
+export async function startProduct(settings = {}, host = ownProcess) {
+  const DATA_DIR = migratedDataDir();
+  let running = await host.start({ DATA_DIR, ...settings });
   const { url } = running;
   const visitor = apiClient(url);
   const taken = new Set();
@@ -43,12 +46,7 @@ export async function startProduct(settings = {}) {
     ...seeding(member),
     async restart(signal, changed = {}) {
       await running.stop(signal);
-      running = await launch([CLI, 'local'], {
-        DATA_DIR,
-        ...settings,
-        ...changed,
-        PORT: new URL(url).port,
-      });
+      running = await host.start({ DATA_DIR, ...settings, ...changed, PORT: new URL(url).port });
     },
     async stop() {
       await running.stop('SIGKILL');

@@ -11,6 +11,7 @@ import { Paths } from 'expo-file-system';
 import { runInAction } from 'mobx';
 import { Linking } from 'react-native';
 import { startProduct } from '../../../test/support/product';
+import { startServerHost } from '../../../test/support/server-host';
 import '../../src/platform/start-up';
 import { App } from '../../src/app';
 import { backendPorts } from '../../src/data/backend-ports';
@@ -120,10 +121,13 @@ const user = {
     waitFor(() => expect(last(screen.getAllByLabelText(name))).toHaveDisplayValue(value)),
 };
 
+let host;
+afterAll(() => host?.stop());
+
 /** A test of the whole phone app, freshly installed, against a real server of its own. */
 export function phoneTest(name, steps) {
   test(name, async () => {
-    const product = await startProduct();
+    const product = await startProduct({}, (host ??= startServerHost()));
     process.env.EXPO_PUBLIC_API_URL = product.url;
     try {
       await steps({ user, product });

@@ -32,6 +32,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 Object.assign(globalThis, globalThis.nodeGlobals, { fetch: network.fetch });
 
+// React's development build takes a stack trace for every element, and Jest makes each 100 deep.
+Error.stackTraceLimit = 10;
+
 // Hermes has none of these, so the app must work without them.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'])
   delete Intl[name];
