@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatBox, PLACE_TYPES, TURKEY } from '@rental/domain';
+import { formatBox, PLACE_TYPES, TURKEY, boxOfCells, cellsCovering } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
 import { CAFERAGA } from '../../test/support/samples';
-import { boxOfCells, cellsCovering } from '../src/features/map/grid';
 import { invalid, testServer } from './support/test-server';
 
 const server = await testServer();

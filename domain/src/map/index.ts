@@ -1,3 +1,4 @@
+export * from './grid';
 export * from './markers';
 export * from './stray-pin';
 export * from './viewport';

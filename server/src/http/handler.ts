@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api, EndpointName, InputOf, OutputOf, User } from '@rental/domain';
 import type { PhotoLinks } from '../infra/photo-links';
-import type { Services } from '../infra/services';
+import type { ReadServices, Services } from '../infra/services';
 import type { Serialized } from './serialized';
 
 export interface Exchange {
@@ -21,7 +21,7 @@ type Answer<Name extends EndpointName> = Api[Name] extends { produces: string }
 
 /** Answers one endpoint. Access and input are already checked; a `Refusal` is its way to say no. */
 export type Handler<Name extends EndpointName> = (
-  services: Services,
+  services: Api[Name] extends { method: 'GET'; access: 'public' } ? ReadServices : Services,
   input: InputOf<Api[Name]>,
   caller: Caller<Name>,
 ) => Promise<Answer<Name>> | Answer<Name>;

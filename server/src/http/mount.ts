@@ -13,7 +13,7 @@ import {
 } from '@rental/domain';
 import { authenticate } from '../features/accounts/authenticate';
 import { photoLinks } from '../infra/photo-links';
-import type { Services } from '../infra/services';
+import type { ReadServices, Services } from '../infra/services';
 import { limitSendingTime } from './connections';
 import type { Exchange } from './handler';
 import { handlers } from './handlers';
@@ -23,7 +23,7 @@ import { DATA_HEADERS } from './security-headers';
 import { Serialized } from './serialized';
 
 type AnyHandler = (
-  services: Services,
+  services: ReadServices,
   input: unknown,
   caller: Exchange & { user?: User },
 ) => unknown;

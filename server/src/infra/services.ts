@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { accessTokens, type AccessTokens } from './access-tokens';
 import { migrate } from './database/migrate';
 import { openDatabase, type Database } from './database/open';
+import type { Reader } from './database/tables';
 import type { FileStore } from './files/file-store';
 import { openFileStore } from './files/open';
 import { createLog } from './log';
@@ -19,6 +20,9 @@ export interface Services extends Database {
   now: () => Date;
   log: Logger;
 }
+
+/** What a public read gets. */
+export type ReadServices = Omit<Services, 'db'> & { db: Reader };
 
 export async function openServices(
   settings: Settings,

@@ -2,21 +2,21 @@ import { timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { API_PREFIX, Refusal } from '@rental/domain';
 import { keyedHash } from './secret';
-import type { Services } from './services';
+import type { ReadServices } from './services';
 
 /** Where the caller reaches this server. */
-export const originOf = ({ settings }: Services, { protocol, host }: FastifyRequest): string =>
+export const originOf = ({ settings }: ReadServices, { protocol, host }: FastifyRequest): string =>
   settings.PUBLIC_URL?.replace(/\/$/, '') ?? `${protocol}://${host}`;
 
-export const apiUrlOf = (services: Services, request: FastifyRequest): string =>
+export const apiUrlOf = (services: ReadServices, request: FastifyRequest): string =>
   originOf(services, request) + API_PREFIX;
 
 /** Grants whatever `grant` describes until a moment, given in milliseconds. */
-export const sign = ({ secret }: Services, grant: string, until: number): string =>
+export const sign = ({ secret }: ReadServices, grant: string, until: number): string =>
   `${until}.${keyedHash(secret, 'link', `${until} ${grant}`)}`;
 
 /** Gives the one of `grants` that a signature was made for, or refuses it. */
-export function verify(services: Services, signature: string, ...grants: string[]): string {
+export function verify(services: ReadServices, signature: string, ...grants: string[]): string {
   const until = parseInt(signature);
   const given = Buffer.from(signature);
   const granted = grants.find((grant) => {

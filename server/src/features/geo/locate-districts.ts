@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
 import { districtResult, type FoundDistrict, type GeoResult, type Point } from '@rental/domain';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import { IS_PINNED, PINS_SAMPLED } from './pins';
 
 const IN_DISTRICT = sql`(city, county, neighbourhood) = (asked.city, asked.county, asked.suburb)`;
 
 /** A neighbourhood is where the imported map has it, else amid its pins, else at its county. */
-export async function locateDistricts(db: Db, districts: FoundDistrict[]): Promise<GeoResult[]> {
+export async function locateDistricts(
+  db: Reader,
+  districts: FoundDistrict[],
+): Promise<GeoResult[]> {
   const results = districts.map(districtResult);
   if (!results.some(({ suburb }) => suburb)) return results;
 

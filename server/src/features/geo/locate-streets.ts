@@ -13,7 +13,7 @@ import {
   type Reading,
 } from '@rental/domain';
 import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import { matchesOf, scansOf, type Scan } from '../search/scans';
 import { IS_PINNED, PINS_SAMPLED } from './pins';
 import type { GazetteerEntry } from './tables';
@@ -47,7 +47,7 @@ const pinnedPlaces = prepareSql(
 );
 
 /** The streets of the places that a scan finds, each at the middle one of its pins. */
-async function pinnedStreets(db: Db, scan: Scan): Promise<Street[]> {
+async function pinnedStreets(db: Reader, scan: Scan): Promise<Street[]> {
   const pinsByStreet = new Map<string, Street[]>();
   for (const { addressText: name, ...place } of await pinnedPlaces(db, scan)) {
     const { street } = parseAddress(name);
@@ -70,7 +70,7 @@ function identity({ name, door, ...district }: Street) {
 }
 
 /** The closest names first; then a door before its street, and the imported map before pins. */
-export async function locateStreets(db: Db, readings: Reading[], limit: number) {
+export async function locateStreets(db: Reader, readings: Reading[], limit: number) {
   const found = new Map<string, Street & { score: number }>();
   for (const scan of readings.flatMap((reading) => scansOf(reading, {}))) {
     const streets = [

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { PLACE_TYPES } from '@rental/domain';
+import { PLACE_TYPES, cellSize, ZOOMS } from '@rental/domain';
 import { foldChanges } from '../../infra/database/fold-changes';
 import type { Db } from '../../infra/database/tables';
-import { cellSize, ZOOMS } from './grid';
 
 const { width, height } = cellSize(ZOOMS.lastStored);
 const LAST_ZOOM = sql.lit(ZOOMS.lastStored);

@@ -1,7 +1,14 @@
 import { LRUCache } from 'lru-cache';
-import { formatBox, parseBox, type Box, type MapCluster } from '@rental/domain';
+import {
+  formatBox,
+  parseBox,
+  type Box,
+  type MapCluster,
+  boxOfCells,
+  cellsCovering,
+  type Cell,
+} from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { boxOfCells, cellsCovering, type Cell } from './grid';
 import { readCells, type Crowd } from './read-cells';
 
 /** A cell is now the size of a building, and not every map can go closer. */

@@ -1,15 +1,19 @@
 import { sql, type RawBuilder } from 'kysely';
-import { PLACE_TYPES, type Box, type MapPin, type PlaceType } from '@rental/domain';
+import {
+  PLACE_TYPES,
+  type Box,
+  type MapPin,
+  type PlaceType,
+  boxOfCells,
+  cellsCovering,
+  cellSize,
+  ZOOMS,
+  type CellRange,
+} from '@rental/domain';
 import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
-import type { Db } from '../../infra/database/tables';
-import { boxText, IS_LISTED, isInBox } from '../places/place-queries';
-import { boxOfCells, cellsCovering, cellSize, ZOOMS, type CellRange } from './grid';
-
-export interface PlaceFilters {
-  type?: PlaceType;
-  /** Above 0, since any minimum leaves out the unrated places. */
-  minRating?: number;
-}
+import type { Reader } from '../../infra/database/tables';
+import { boxText, isInBox } from '../places/place-queries';
+import { passesFilters, type PlaceFilters } from '../search/filters';
 
 export type Crowd = [x: number, y: number, count: number, lat: number, lon: number, oneSpot: 0 | 1];
 
@@ -36,10 +40,6 @@ const TALLIED_RATINGS = [0, ...Array.from({ length: 41 }, (_, step) => (10 + ste
 /** Where the count for a minimum rating starts in a tally's text. See `rating_tally` in SQL. */
 const tallyOffset = (minRating = 0) =>
   '0.'.length + 1 + TALLY_DIGITS * TALLIED_RATINGS.findIndex((rating) => rating >= minRating);
-
-export const passesFilters = ({ type, minRating }: Slots<PlaceFilters>) =>
-  sql<boolean>`${IS_LISTED} ${type ? sql`and places.type = ${type}` : sql``}
-    ${minRating ? sql`and places.avg_overall >= ${minRating}` : sql``}`;
 
 const storedCells = prepareSql((given: Slots<Criteria & CellRange & { offset: number }>) => {
   const { width, height, type } = given;
@@ -89,23 +89,9 @@ const countedCells = prepareSql((given: Slots<Criteria & { box: string }>) =>
 );
 
 /** A marker for each cell that holds a match: the place itself if it is alone, else a crowd. */
-export function readCells(db: Db, cells: CellRange, { type, minRating }: PlaceFilters) {
+export function readCells(db: Reader, cells: CellRange, { type, minRating }: PlaceFilters) {
   const criteria = { type, minRating, ...cellSize(cells.zoom) };
   return cells.zoom > ZOOMS.lastStored
     ? countedCells(db, { box: boxText(boxOfCells(cells)), ...criteria })
     : storedCells(db, { offset: tallyOffset(minRating), ...criteria, ...cells });
-}
-
-const totalOfInnerCells = prepare((db, { zoom, west, south, east, north }: Slots<CellRange>) =>
-  db
-    .selectFrom('mapCells')
-    .select((eb) => eb.fn.sum<number | null>('places').as('places'))
-    .where('zoom', '=', zoom)
-    .where(sql<boolean>`x > ${west} and x < ${east} and y > ${south} and y < ${north}`),
-);
-
-/** A low estimate of the places in a box: those in the stored cells that it surrounds. */
-export async function estimatePlacesIn(db: Db, box: Box): Promise<number> {
-  const cells = cellsCovering(box);
-  return cells.zoom > ZOOMS.lastStored ? 0 : ((await totalOfInnerCells(db, cells))[0]?.places ?? 0);
 }

@@ -1,5 +1,4 @@
-import type { PlaceType } from '@rental/domain';
-import type { Cell } from './grid';
+import type { PlaceType, Cell } from '@rental/domain';
 
 declare module '../../infra/database/tables' {
   interface Tables {

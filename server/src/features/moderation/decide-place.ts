@@ -2,8 +2,8 @@ import { Refusal, revealsUnit, type PlaceDecision, type ReportStatus } from '@re
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { requireDistrict } from '../places/districts';
-import { indexPlace } from '../places/index-place';
 import { lockPlace } from '../places/lock-place';
+import { updatePlace } from '../places/update-place';
 import { logEvent } from '../reviews/events';
 import type { Viewer } from './case-parts';
 import { readPlaceCase } from './place-case';
@@ -41,7 +41,7 @@ export const decidePlace: Handler<'decidePlace'> = (
 
     if (action === 'withdraw_place' || action === 'restore_place') {
       const withdrawnAt = action === 'withdraw_place' ? createdAt : null;
-      await trx.updateTable('places').set({ withdrawnAt }).where('id', '=', placeId).execute();
+      await updatePlace(trx, placeId, { withdrawnAt });
     }
     if (NOTICES_BECOME[action]) {
       await trx
@@ -67,12 +67,7 @@ export const correctPlace: Handler<'correctPlace'> = (
     // With or without reviews: a refusal that depended on them would betray a pending one.
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
     const district = requireDistrict(corrected);
-    await trx
-      .updateTable('places')
-      .set({ ...changes, ...district })
-      .where('id', '=', placeId)
-      .execute();
-    await indexPlace(trx, { ...corrected, ...district });
+    await updatePlace(trx, placeId, { ...changes, ...district });
     const deed = { actorId: caller.user.id, placeId, note, createdAt: now() };
     await logEvent(trx, { ...deed, action: 'correct_place' });
     return readPlaceCase(trx, placeId, viewer);

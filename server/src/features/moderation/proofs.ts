@@ -4,6 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../reviews/events';
 import { recordAction, type Deed } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
+import { setVerified } from '../reviews/update-review';
 import { OPEN_TO_MODERATORS } from './moderator-reviews';
 
 export const getProof: Handler<'getProof'> = async ({ db, files, now }, { id }, { user }) => {
@@ -40,6 +41,6 @@ export async function decideProof(trx: Db, review: ReviewRow, deed: Deed<ProofDe
     .where('status', '=', revoked ? 'accepted' : 'submitted')
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
-  await trx.updateTable('reviews').set({ verified }).where('id', '=', review.id).execute();
+  await setVerified(trx, review, verified);
   await recordAction(trx, review, deed);
 }

@@ -5,6 +5,7 @@ import { spend } from '../../infra/rate-limits';
 import { requireDistrict } from './districts';
 import { indexPlace } from './index-place';
 import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
+import { updatePlace } from './update-place';
 
 const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
 
@@ -39,8 +40,7 @@ export const createPlace: Handler<'createPlace'> = (
       await indexPlace(trx, { ...fields, id });
     } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.
-      await trx.updateTable('places').set(fields).where('id', '=', id).execute();
-      await indexPlace(trx, { ...fields, id });
+      await updatePlace(trx, id, fields);
     }
     return links.card(
       await trx

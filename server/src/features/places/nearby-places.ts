@@ -7,11 +7,11 @@ import {
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import { boxText, CARD_COLUMNS, IS_LISTED, isInBox } from './place-queries';
 
 /** Listed places within a radius, nearest first. */
-export async function placesAround(db: Db, centre: Point, metres: number) {
+export async function placesAround(db: Reader, centre: Point, metres: number) {
   const inBox = await db
     .selectFrom('places')
     .select(CARD_COLUMNS)

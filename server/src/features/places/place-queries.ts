@@ -1,6 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import type { Box } from '@rental/domain';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 
 export const ADDRESS_COLUMNS = [
   'places.id',
@@ -38,20 +38,20 @@ export const isInBox = (box: string | Expression<string>) =>
   sql<boolean>`point(places.lon, places.lat) <@ ${box}::text::box`;
 
 /** The id of the place itself, or of the one it was merged into. */
-export const survivorOf = (db: Db, id: string | Expression<string>) =>
+export const survivorOf = (db: Reader, id: string | Expression<string>) =>
   db
     .selectFrom('places as asked')
     .select((eb) => eb.fn.coalesce('asked.mergedInto', 'asked.id').as('id'))
     .where('asked.id', '=', id);
 
 /** The place that a reader who follows a link to `id` gets. */
-export const readablePlace = (db: Db, id: string | Expression<string>) =>
+export const readablePlace = (db: Reader, id: string | Expression<string>) =>
   db
     .selectFrom('places')
     .where('places.id', '=', survivorOf(db, id))
     .where('places.withdrawnAt', 'is', null);
 
 /** In any status. */
-export const hasReviews = async (db: Db, placeId: string) =>
+export const hasReviews = async (db: Reader, placeId: string) =>
   (await db.selectFrom('reviews').select('id').where('placeId', '=', placeId).limit(1).execute())
     .length > 0;

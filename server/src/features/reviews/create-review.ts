@@ -4,6 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import { spend } from '../../infra/rate-limits';
 import { lockPlace } from '../places/lock-place';
 import { recalcPlace } from '../places/recalc-place';
+import { concealIfAddedBy } from '../places/update-place';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { findEarlierReview } from './earlier-reviews';
 import { logEvent } from './events';
@@ -12,15 +13,6 @@ import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
 
 const REVIEWS_PER_DAY = { name: 'reviews', max: 20, window: DAY };
-
-/** An empty place would tell its owner that a review is on the way. */
-async function concealIfAddedForReview(trx: Db, placeId: string, authorId: string) {
-  await trx
-    .updateTable('places')
-    .set({ concealed: true })
-    .where((eb) => eb.and({ id: placeId, createdBy: authorId, reviewCount: 0 }))
-    .execute();
-}
 
 const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: string, now: Date) =>
   trx
@@ -58,7 +50,7 @@ export const createReview: Handler<'createReview'> = (services, input, { user, l
       createdAt: now,
     });
     if (holdsPersonalData(review)) await flagPersonalData(trx, review, now);
-    if (input.publishMonth) await concealIfAddedForReview(trx, placeId, user.id);
+    if (input.publishMonth) await concealIfAddedBy(trx, placeId, user.id);
     else await alertShortlists(trx, review.id);
     await recalcPlace(trx, placeId);
     return readOwnReview(trx, review.id, links);

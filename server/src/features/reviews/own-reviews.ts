@@ -3,12 +3,12 @@ import { notFound, REVIEWS_PER_PAGE, type OwnReview } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { survivorOf } from '../places/place-queries';
 import { PHOTOS, PLACE, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from './review-columns';
 
-export const ownReviews = (db: Db) =>
+export const ownReviews = (db: Reader) =>
   db
     .selectFrom('reviews')
     .select(REVIEW_COLUMNS)
@@ -31,7 +31,7 @@ const findOwnReview = prepare((db, { id }: Slots<{ id: string }>) =>
   ownReviews(db).where('id', '=', id),
 );
 
-export async function readOwnReview(db: Db, id: string, links: PhotoLinks): Promise<OwnReview> {
+export async function readOwnReview(db: Reader, id: string, links: PhotoLinks): Promise<OwnReview> {
   const [review] = await findOwnReview(db, { id });
   if (!review) throw notFound();
   return toInsiderView(review, links);

@@ -12,9 +12,9 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
-import type { Services } from '../../infra/services';
+import type { ReadServices } from '../../infra/services';
 import { CARD_COLUMNS, readablePlace } from '../places/place-queries';
 import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
 
@@ -22,7 +22,7 @@ import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
 const dayOf = <Day>(column: string) =>
   sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
 
-const publicReviews = (db: Db) =>
+const publicReviews = (db: Reader) =>
   db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.authorId')
@@ -65,7 +65,7 @@ const SORTS = {
 };
 
 async function readPlace(
-  { db, secret }: Services,
+  { db, secret }: ReadServices,
   links: PhotoLinks,
   { id, sort = 'newest', verified, cursor }: InputOf<Api['listPlaceReviews']>,
 ) {

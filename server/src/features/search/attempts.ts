@@ -13,7 +13,7 @@ import {
   type ParsedAddress,
   type Reading,
 } from '@rental/domain';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import { districtIndex } from '../places/districts';
 import { IS_LISTED } from '../places/place-queries';
 import { scansOf, type Scan } from './scans';
@@ -22,7 +22,7 @@ import { scansOf, type Scan } from './scans';
 const MOST_NAMES_TO_CORRECT = 2;
 
 /** The terms of listed places that are one slip from a reading's, at its door. */
-async function correctionsOf(db: Db, { term = '', door }: Reading): Promise<string[]> {
+async function correctionsOf(db: Reader, { term = '', door }: Reading): Promise<string[]> {
   const { rows } = await sql<{ spelling: string }>`
     select spelling from string_to_table(${oneSlipFrom(term).join()}, ',') as spelling
     cross join lateral (
@@ -36,7 +36,7 @@ async function correctionsOf(db: Db, { term = '', door }: Reading): Promise<stri
 
 /** Ever looser ways to take a text. The first that finds anything gives all the results. */
 export function attemptsAt(
-  db: Db,
+  db: Reader,
   text: string,
   chosen: Partial<District>,
 ): (() => Scan[] | Promise<Scan[]>)[] {

@@ -9,9 +9,10 @@ import {
 } from '@rental/domain';
 import { pageLimit, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import type { Db } from '../../infra/database/tables';
-import { estimatePlacesIn, passesFilters, type PlaceFilters } from '../map/read-cells';
+import type { Reader } from '../../infra/database/tables';
 import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
+import { estimatePlacesIn } from './estimate-places';
+import { passesFilters, type PlaceFilters } from './filters';
 
 /** A search, less its text. */
 export interface Criteria extends Partial<District>, PlaceFilters {
@@ -36,7 +37,7 @@ export const isAfter = (rank: RawBuilder<number>, position: Slots<Partial<Positi
 type Values = Partial<District & Position & Box & { sparseBox: string }> & PlaceFilters;
 
 // Plans are made without the box, so each kind of box is written to rule out the other's index.
-function pageQuery(db: Db, rank: RawBuilder<number>, given: Slots<Values>) {
+function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
   const { sparseBox, west, south, east, north } = given;
   const sorted = db
     .selectFrom('places')
@@ -68,7 +69,7 @@ function pageReader<Row>(select: (query: ReturnType<typeof pageQuery>) => Compil
   const queries = forEachSort((rank) =>
     prepare((db, given: Slots<Values>) => select(pageQuery(db, rank, given))),
   );
-  return async (db: Db, { sort, box, ...filters }: Criteria, after?: Position) => {
+  return async (db: Reader, { sort, box, ...filters }: Criteria, after?: Position) => {
     const values: Values = Object.assign(filters, after);
     if (box) {
       const crowded = (await estimatePlacesIn(db, box)) > CROWDED;

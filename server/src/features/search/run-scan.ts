@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { PLACES_PER_PAGE } from '@rental/domain';
 import { pageLimit, type Position } from '../../infra/database/paging';
 import { prepareSql, type Slots } from '../../infra/database/prepare';
-import type { Db } from '../../infra/database/tables';
-import { passesFilters, type PlaceFilters } from '../map/read-cells';
+import type { Reader } from '../../infra/database/tables';
+import { passesFilters, type PlaceFilters } from './filters';
 import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
 import { forEachSort, isAfter, listPlaces, type Criteria, type ListedPlace } from './list-places';
 import { matchesOf, type Scan } from './scans';
@@ -42,7 +42,7 @@ const BLOCKS = forEachSort((rank) =>
 );
 
 function readPage(
-  db: Db,
+  db: Reader,
   scan: Scan,
   criteria: Criteria,
   { block, after }: ScanPosition,
@@ -57,7 +57,7 @@ function readPage(
 
 /** Up to `count` places that a scan finds from a position on, and where any more would start. */
 export async function runScan(
-  db: Db,
+  db: Reader,
   scan: Scan,
   criteria: Criteria,
   from: ScanPosition,

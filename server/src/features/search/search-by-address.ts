@@ -1,7 +1,7 @@
 import { invalidField, PLACES_PER_PAGE, type Page } from '@rental/domain';
 import { wholeList } from '../../infra/database/paging';
 import type { Cursors } from '../../infra/database/sealed-cursors';
-import type { Db } from '../../infra/database/tables';
+import type { Reader } from '../../infra/database/tables';
 import { attemptsAt } from './attempts';
 import type { Criteria, ListedPlace } from './list-places';
 import { runScan, type ScanPosition } from './run-scan';
@@ -20,7 +20,13 @@ const writeCursor = (cursors: Cursors, attempt: number, { step, block, after }: 
 /** A page ends early rather than pass over more places that earlier scans have shown. */
 const MOST_REPEATS = 500;
 
-async function collect(db: Db, scans: Scan[], criteria: Criteria, from: Progress, count: number) {
+async function collect(
+  db: Reader,
+  scans: Scan[],
+  criteria: Criteria,
+  from: Progress,
+  count: number,
+) {
   const items: ListedPlace[] = [];
   let at = from;
   let repeats = 0;
@@ -37,7 +43,7 @@ async function collect(db: Db, scans: Scan[], criteria: Criteria, from: Progress
 
 /** Best matches first, and equally good ones in the order of `criteria.sort`. */
 export async function searchByAddress(
-  db: Db,
+  db: Reader,
   text: string,
   criteria: Criteria,
   cursors: Cursors,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { MAX_SAVED_PLACES, notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
@@ -41,3 +42,11 @@ export const unsavePlace: Handler<'unsavePlace'> = async ({ db }, { id }, { user
     .where('placeId', '=', survivorOf(db, id))
     .execute();
 };
+
+/** Whoever saved a merged place now has the one that it joined. */
+export async function moveSavedPlaces(trx: Db, fromId: string, intoId: string) {
+  await sql`
+    with moved as (delete from saved_places where place_id = ${fromId} returning *)
+    insert into saved_places (user_id, place_id, saved_at)
+    select user_id, ${intoId}, saved_at from moved on conflict do nothing`.execute(trx);
+}

@@ -3,12 +3,12 @@ import type { Settings } from '../settings';
 import { toDb, type Engine } from './engine';
 import { sharingConnections } from './shared-connections';
 import { postgresEngine } from './postgres';
-import type { Db } from './tables';
+import type { Db, Reader } from './tables';
 
 export interface Database {
   db: Db;
-  /** Cheaper than `db` under load, but it cannot hold a transaction. */
-  reader: Db;
+  /** Cheaper than `db` under load, since its callers share round trips. */
+  reader: Reader;
   engine: Engine;
 }
 

@@ -1,5 +1,5 @@
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
-import type { Db } from './tables';
+import type { Reader } from './tables';
 
 class Placeholder {
   constructor(readonly name: string) {}
@@ -13,11 +13,11 @@ export type Slots<Values> = {
 
 /** For hot queries: builds the SQL once per set of defined values, instead of on every request. */
 export function prepare<Values extends object, Row>(
-  build: (db: Db, slots: Slots<Values>) => Compilable<Row>,
+  build: (db: Reader, slots: Slots<Values>) => Compilable<Row>,
 ) {
   const compiled = new Map<string, CompiledQuery<Row>>();
 
-  return async (db: Db, values: Values): Promise<Row[]> => {
+  return async (db: Reader, values: Values): Promise<Row[]> => {
     const valueOf = (name: string) => values[name as keyof Values];
     const names = Object.keys(values).filter((name) => valueOf(name) !== undefined);
     const shape = names.join();

@@ -1,4 +1,4 @@
-import type { ColumnType, Kysely } from 'kysely';
+import type { ColumnType, Kysely, QueryExecutorProvider } from 'kysely';
 
 /** Read as an ISO 8601 string. */
 export type Timestamp = ColumnType<string, Date | string, Date | string>;
@@ -12,3 +12,6 @@ export interface Tables {
 
 /** The database, or a transaction in it. */
 export type Db = Kysely<Tables>;
+
+/** For code that only reads. It has no transactions, because its connection may be shared. */
+export type Reader = Pick<Db, 'selectFrom' | 'executeQuery'> & QueryExecutorProvider;

@@ -1,4 +1,5 @@
-import { MAX_MAP_MARKERS, TURKEY, type Box } from '@rental/domain';
+import { MAX_MAP_MARKERS } from '../api/geo';
+import { TURKEY, type Box } from '../geo';
 
 /** `map_cells` holds the zooms from `widest` to `lastStored`. Closer ones are counted on request. */
 export const ZOOMS = { widest: 3, lastStored: 16, closest: 20 };

@@ -1,0 +1,1 @@
+drop function move_saved_places cascade;

@@ -1,0 +1,34 @@
+import type { Updateable } from 'kysely';
+import type { Db, Tables } from '../../infra/database/tables';
+import { indexPlace } from './index-place';
+import { ADDRESS_COLUMNS } from './place-queries';
+import { recalcPlace } from './recalc-place';
+
+/** The one way to change a place, so that all that is derived from it follows. The caller holds its lock. */
+export async function updatePlace(trx: Db, id: string, changes: Updateable<Tables['places']>) {
+  const place = await trx
+    .updateTable('places')
+    .set(changes)
+    .where('id', '=', id)
+    .returning(ADDRESS_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await indexPlace(trx, place);
+  await recalcPlace(trx, id);
+}
+
+/** Makes a place, and those that were merged into it, lead to another. */
+export async function redirectPlace(trx: Db, fromId: string, intoId: string) {
+  const mergedInto = intoId;
+  await trx.updateTable('places').set({ mergedInto }).where('mergedInto', '=', fromId).execute();
+  await updatePlace(trx, fromId, { mergedInto });
+}
+
+/** An empty place would tell its owner that its creator's review is on the way. */
+export async function concealIfAddedBy(trx: Db, id: string, createdBy: string) {
+  const addedForReview = await trx
+    .selectFrom('places')
+    .select('id')
+    .where((eb) => eb.and({ id, createdBy, reviewCount: 0 }))
+    .executeTakeFirst();
+  if (addedForReview) await updatePlace(trx, id, { concealed: true });
+}

@@ -1,0 +1,10 @@
+import type { Db } from '../../infra/database/tables';
+import { recalcPlace } from '../places/recalc-place';
+import type { ReviewRow } from './tables';
+
+// For other features, which do not write to `reviews` themselves. The caller holds `lockReview`.
+
+export async function setVerified(trx: Db, { id, placeId }: ReviewRow, verified: boolean) {
+  await trx.updateTable('reviews').set({ verified }).where('id', '=', id).execute();
+  await recalcPlace(trx, placeId);
+}
