@@ -8,15 +8,17 @@ import { runExpo } from './run.mjs';
 
 const DIST = 'app/dist';
 
-/** Files that the map fetches by URL, which Metro therefore does not see. */
-const MAP_FILES = [
+/** Files that the map and the page fetch by URL, which Metro therefore does not see. */
+const VENDOR_FILES = [
   'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
   'node_modules/maplibre-gl/dist/maplibre-gl.css',
+  'node_modules/@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2',
+  'node_modules/@fontsource-variable/roboto/files/roboto-latin-ext-wght-normal.woff2',
   'data/outline.json',
 ];
 
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
-const KEPT_ON_FIRST_USE = /\/(neighbourhoods|moderator-screens|pdf)/;
+const KEPT_ON_FIRST_USE = /\/(neighbourhoods|moderator-screens|pdf|roboto)/;
 
 /** Brotli's highest quality is slow, and worth it only for the script that every visitor waits for. */
 const qualityFor = (path) => (/\/index-\w+\.js$/.test(path) ? 11 : 9);
@@ -37,7 +39,7 @@ const built = (pattern) =>
     .sort();
 
 export function copyMapFiles() {
-  for (const file of MAP_FILES) cpSync(file, join('app/public/vendor', basename(file)));
+  for (const file of VENDOR_FILES) cpSync(file, join('app/public/vendor', basename(file)));
 }
 
 async function drawIcons() {

@@ -11,9 +11,27 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <meta name="theme-color" content="#F7F5F1" media="(prefers-color-scheme: light)" />
-    <meta name="theme-color" content="#121415" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#0A4F4B" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0D2F2D" media="(prefers-color-scheme: dark)" />
     <style>
+      /* The device's own typeface, which Android also knows as Tahoma. Only the rest fetch ours. */
+      :root {
+        --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Tahoma, Bundled, sans-serif;
+      }
+      @font-face {
+        font-family: Bundled;
+        font-weight: 100 900;
+        font-display: swap;
+        src: url('/vendor/roboto-latin-ext-wght-normal.woff2');
+        unicode-range: U+100-2BA, U+20BA;
+      }
+      @font-face {
+        font-family: Bundled;
+        font-weight: 100 900;
+        font-display: swap;
+        src: url('/vendor/roboto-latin-wght-normal.woff2');
+        unicode-range: U+20-FF, U+131, U+2000-206F, U+20AC;
+      }
       html,
       body,
       #root {
@@ -21,14 +39,16 @@
       }
       body {
         overflow: hidden;
-        background: light-dark(#f7f5f1, #121415);
+        background: var(--canvas, light-dark(#f7f5f1, #121415));
       }
       #root {
         display: flex;
       }
+      /* Two rings, so that one of them shows on any ground. */
       :focus-visible {
-        outline: 2px solid light-dark(#0b6660, #5fcfc4);
-        outline-offset: 1px;
+        outline: 2px solid var(--accent);
+        outline-offset: 2px;
+        box-shadow: 0 0 0 2px var(--surface);
       }
     </style>
   </head>

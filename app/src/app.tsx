@@ -8,9 +8,10 @@ import { PortsContext } from './data/ports-context';
 import { queryClient } from './data/query-client';
 import './i18n';
 import { Navigation } from './navigation/navigation';
+import { PaletteValues } from './platform/palettes';
 import type { Ports } from './ports';
 import { ConfirmHost } from './ui/confirm';
-import { ToastHost } from './ui/toast';
+import { DARK, LIGHT } from './ui/tokens';
 
 export function App({ ports }: { ports: Ports }) {
   useEffect(() => void sweepDeviceCache().catch(() => undefined), []);
@@ -18,12 +19,12 @@ export function App({ ports }: { ports: Ports }) {
     <PortsContext value={ports}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
+          <PaletteValues light={LIGHT} dark={DARK} />
           <StatusBar style="auto" />
           <WithOfflineBanner>
             <Navigation />
           </WithOfflineBanner>
           <ConfirmHost />
-          <ToastHost />
         </SafeAreaProvider>
       </QueryClientProvider>
     </PortsContext>

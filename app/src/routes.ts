@@ -38,6 +38,13 @@ export type StackParams = {
   NotFound: undefined;
 };
 
+/** Where a link leads. */
+export type Destination = {
+  [Name in keyof StackParams]: undefined extends StackParams[Name]
+    ? { screen: Name; params?: StackParams[Name] }
+    : { screen: Name; params: StackParams[Name] };
+}[keyof StackParams];
+
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<

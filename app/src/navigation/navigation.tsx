@@ -6,15 +6,15 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { autorun } from 'mobx';
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { session } from '../data/session';
 import type { StackParams } from '../routes';
-import { useIsDark, useIsWide } from '../ui/theme';
-import { DARK, LIGHT, type Colors } from '../ui/tokens';
+import { useColors, useIsDark, useIsWide } from '../ui/theme';
+import { TitleBar } from '../ui/title-bar';
+import type { Colors } from '../ui/tokens';
 import { AccountWatcher } from './account-watcher';
-import { Header } from './header';
 import { links } from './links';
 import { MainMenu } from './main-menu';
 import { ModeratorsOnly } from './moderators-only';
@@ -24,8 +24,8 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
 
-const themeOf = (colors: Colors): Theme => ({
-  dark: colors === DARK,
+const themeOf = (colors: Colors, dark: boolean): Theme => ({
+  dark,
   fonts: DefaultTheme.fonts,
   colors: {
     primary: colors.accent,
@@ -36,12 +36,13 @@ const themeOf = (colors: Colors): Theme => ({
     notification: colors.danger,
   },
 });
-const THEMES = { light: themeOf(LIGHT), dark: themeOf(DARK) };
 
 export function Navigation() {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const theme = useIsDark() ? THEMES.dark : THEMES.light;
+  const colors = useColors();
+  const dark = useIsDark();
+  const theme = useMemo(() => themeOf(colors, dark), [colors, dark]);
   const navigation = useNavigationContainerRef<StackParams>();
   const [current, setCurrent] = useState<string>();
   const trackCurrent = () => setCurrent(navigation.getCurrentRoute()?.name);
@@ -68,18 +69,19 @@ export function Navigation() {
     >
       <View style={{ flex: 1, flexDirection: 'row' }}>
         {wide && <MainMenu rail current={current} />}
-        <Stack.Navigator
-          screenLayout={ScreenBoundary}
-          screenOptions={{ header: (props) => <Header {...props} /> }}
-        >
+        <Stack.Navigator screenLayout={ScreenBoundary}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-          {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly }]) => (
+          {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly, bar }]) => (
             <Stack.Screen
               key={name}
               name={name}
               component={component as ComponentType}
               layout={moderatorsOnly && ((props) => <ModeratorsOnly {...props} />)}
-              options={{ title: t(title) }}
+              options={{
+                title: t(title),
+                headerShown: bar !== 'own',
+                header: ({ options }) => <TitleBar title={options.title} wide={bar === 'wide'} />,
+              }}
             />
           ))}
         </Stack.Navigator>

@@ -41,7 +41,11 @@ export const TABS: {
 };
 
 export const SCREENS: {
-  [Name in Exclude<keyof StackParams, 'Tabs'>]: Entry<ScreenProps<Name>> & { title: ParseKeys };
+  [Name in Exclude<keyof StackParams, 'Tabs'>]: Entry<ScreenProps<Name>> & {
+    title: ParseKeys;
+    /** The screen draws its `own` title bar, or has a `wide` one that lines up with two columns. */
+    bar?: 'own' | 'wide';
+  };
 } = {
   Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen },
   PlacePin: { path: 'add/pin', title: 'addPlace.title', component: later('PinScreen') },

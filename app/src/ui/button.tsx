@@ -1,23 +1,27 @@
 import { ActivityIndicator } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
-import { themed, useColors } from './theme';
+import { themed, useInk } from './theme';
 import { RADIUS, SPACE, type Color } from './tokens';
-import { Touch } from './touch';
+import { Touch, type Press } from './touch';
 
 const INKS = {
   primary: 'onAccent',
   secondary: 'accent',
+  lamp: 'onLamp',
   danger: 'danger',
   plain: 'accent',
   quiet: 'muted',
 } satisfies Record<string, Color>;
 
-interface Props {
+interface Props extends Press {
   label: string;
-  onPress: () => unknown;
+  /** What a screen reader says, where the label alone is not enough. */
+  spoken?: string;
   kind?: keyof typeof INKS;
   icon?: Glyph;
+  /** Follows the label. */
+  endIcon?: Glyph;
   disabled?: boolean;
   /** Locked, with a spinner. */
   busy?: boolean;
@@ -28,55 +32,54 @@ const useStyles = themed((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.l + SPACE.xs,
     paddingVertical: SPACE.s,
-    borderRadius: RADIUS.field,
+    borderRadius: RADIUS.sheet,
     maxWidth: '100%',
   },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.softAccent },
-  danger: { borderWidth: 1, borderColor: colors.danger },
-  plain: { paddingHorizontal: SPACE.s },
-  quiet: { paddingHorizontal: SPACE.s },
-  disabled: { backgroundColor: colors.sunken, borderColor: colors.sunken },
+  lamp: { backgroundColor: colors.lamp },
+  danger: { backgroundColor: colors.softProblem },
+  bare: { paddingHorizontal: 0, gap: 6, borderRadius: RADIUS.fact },
+  disabled: { backgroundColor: colors.sunken },
   iconOnly: { alignItems: 'center', borderRadius: RADIUS.pill },
 }));
 
-export function Button({ label, onPress, kind = 'primary', icon, disabled, busy }: Props) {
+export function Button(props: Props) {
+  const { label, spoken, kind = 'primary', icon, endIcon, disabled, busy, ...press } = props;
   const styles = useStyles();
-  const colors = useColors();
   const ink = disabled ? 'muted' : INKS[kind];
+  const spinner = useInk(ink);
   const bare = kind === 'plain' || kind === 'quiet';
   return (
     <Touch
-      label={label}
-      onPress={() => void onPress()}
+      {...press}
+      label={spoken ?? label}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.base, styles[kind], disabled && !bare && styles.disabled]}
+      style={[styles.base, bare ? styles.bare : disabled ? styles.disabled : styles[kind]]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[ink]} />
+        <ActivityIndicator aria-hidden color={spinner} />
       ) : (
         icon && <Icon glyph={icon} color={ink} size={18} />
       )}
       <Text variant={bare ? 'label' : 'cardTitle'} color={ink} center>
         {label}
       </Text>
+      {endIcon && <Icon glyph={endIcon} color={ink} size={18} />}
     </Touch>
   );
 }
 
 export function IconButton({
-  label,
   icon,
-  onPress,
-  disabled,
-}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: Glyph }) {
-  const styles = useStyles();
+  ...touch
+}: Press & Pick<Props, 'label' | 'disabled'> & { icon: Glyph }) {
   return (
-    <Touch label={label} onPress={() => void onPress()} disabled={disabled} style={styles.iconOnly}>
-      <Icon glyph={icon} size={22} color={disabled ? 'border' : 'text'} />
+    <Touch {...touch} style={useStyles().iconOnly}>
+      <Icon glyph={icon} size={22} color={touch.disabled ? 'border' : 'text'} />
     </Touch>
   );
 }

@@ -1,8 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { themed } from './theme';
-import { RADIUS, SPACE } from './tokens';
+import { OnTeal, themed } from './theme';
+import { RADIUS, SHADOW, SPACE, type Color } from './tokens';
 import { Touch, type TouchProps } from './touch';
 
 export interface Option<Value> {
@@ -11,42 +13,81 @@ export interface Option<Value> {
   icon?: Glyph;
 }
 
-interface Props extends Pick<TouchProps, 'label' | 'onPress' | 'aria-label'> {
+const INKS = {
+  neutral: 'text',
+  raised: 'text',
+  soft: 'accent',
+  lamp: 'warning',
+  selected: 'onAccent',
+} satisfies Record<string, Color>;
+
+export interface ChipProps extends Pick<
+  TouchProps,
+  'label' | 'onPress' | 'to' | 'aria-label' | 'style'
+> {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
+  /** How it looks while it is not selected. */
+  tone?: Exclude<keyof typeof INKS, 'selected'>;
   icon?: Glyph;
+  /** It opens a list to choose from. */
+  opens?: boolean;
 }
 
 const useStyles = themed((colors) => ({
   target: { maxWidth: '100%', paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   chip: {
+    minHeight: 40,
     paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.s,
+    paddingVertical: SPACE.xs,
     justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderRadius: RADIUS.sheet,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.field,
+  },
+  neutral: { backgroundColor: colors.sunken },
+  raised: { backgroundColor: colors.raised, boxShadow: SHADOW.raised },
+  soft: { backgroundColor: colors.softAccent },
+  lamp: { backgroundColor: colors.softWarning },
+  selected: { backgroundColor: colors.accent },
 }));
 
-export function Chip({ role = 'button', selected = false, icon, ...props }: Props) {
+export function Chip(props: ChipProps) {
+  const {
+    role = 'button',
+    selected = false,
+    tone = 'neutral',
+    icon,
+    opens,
+    style,
+    ...touch
+  } = props;
   const styles = useStyles();
-  const ink = selected ? 'onAccent' : 'text';
+  const look = selected ? 'selected' : tone;
+  const glyph = selected && role === 'checkbox' ? Check : icon;
   return (
     <Touch
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={styles.target}
-      {...props}
+      style={[styles.target, style]}
+      {...touch}
     >
-      <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon glyph={icon} size={16} color={ink} />}
-        <Text variant="label" color={ink}>
-          {props.label}
-        </Text>
-      </Row>
+      <OnTeal value={false}>
+        <Row gap="xs" style={[styles.chip, styles[look]]}>
+          {glyph && <Icon glyph={glyph} size={16} color={INKS[look]} />}
+          <Text variant="label" color={INKS[look]} numberOfLines={opens ? 1 : undefined}>
+            {touch.label}
+          </Text>
+          {opens && <Icon glyph={ChevronDown} size={16} color={INKS[look]} />}
+        </Row>
+      </OnTeal>
     </Touch>
   );
 }
@@ -72,6 +113,35 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChoicePro
           onPress={() => onChange(option.value)}
         />
       ))}
+    </Row>
+  );
+}
+
+/** A form's answer: one of a few options, which share the width. */
+export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} wrap>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const look = selected ? 'selected' : 'neutral';
+        const glyph = selected ? Check : option.icon;
+        return (
+          <Touch
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, styles[look]]}
+          >
+            {glyph && <Icon glyph={glyph} size={16} color={INKS[look]} />}
+            <Text variant="label" color={INKS[look]} center>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
     </Row>
   );
 }

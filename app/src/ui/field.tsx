@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { FONT_FAMILY } from '../platform/palettes';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -26,7 +27,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { fontSize: TYPE.body.fontSize, color: colors.text },
+  input: { fontFamily: FONT_FAMILY, fontSize: TYPE.body.fontSize, color: colors.text },
   multiline: {
     minHeight: 3 * TOUCH_SIZE,
     lineHeight: TYPE.body.lineHeight,

@@ -1,23 +1,58 @@
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
+import { themed, useHasLargeText } from './theme';
+import { SPACE, type Color } from './tokens';
 
-interface Props {
-  figures: { label: string; value: string }[];
+interface FigureProps {
+  label: string;
+  value: string;
+  color?: Color;
   small?: boolean;
 }
 
-/** Values above their names. Each is as wide as its text, so large text wraps between them. */
-export function Figures({ figures, small }: Props) {
+const useStyles = themed((colors) => ({
+  part: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
+  strip: { alignItems: 'stretch' },
+  divided: { paddingLeft: SPACE.m, borderLeftWidth: 1, borderColor: colors.divider },
+}));
+
+/** A value above its name. */
+export function Figure({ label, value, color, small }: FigureProps) {
+  return (
+    <View accessible style={useStyles().part}>
+      <Text variant={small ? 'label' : 'cardTitle'} color={color}>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Each is as wide as its text, so large text wraps between them. */
+export function Figures({ figures, small }: { figures: FigureProps[]; small?: boolean }) {
   if (figures.length === 0) return null;
   return (
     <Row wrap top>
-      {figures.map(({ label, value }) => (
-        <View key={label} accessible style={{ flexGrow: 1, maxWidth: '100%' }}>
-          <Text variant={small ? 'label' : 'cardTitle'}>{value}</Text>
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
+      {figures.map((figure) => (
+        <Figure key={figure.label} small={small} {...figure} />
+      ))}
+    </Row>
+  );
+}
+
+/** Two or three scores or figures side by side, with a line between each two. */
+export function Strip({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const largeText = useHasLargeText();
+  return (
+    <Row gap="m" wrap={largeText} style={styles.strip}>
+      {Children.toArray(children).map((part, index) => (
+        <View key={index} style={[styles.part, index > 0 && !largeText && styles.divided]}>
+          {part}
         </View>
       ))}
     </Row>

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useHasLargeText } from './theme';
-import { COLUMN_WIDTH, SPACE } from './tokens';
+import { useHasLargeText, useIsWide } from './theme';
+import { COLUMN_WIDTH, PAGE_WIDTH, SPACE } from './tokens';
 
 export interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE;
@@ -15,6 +15,8 @@ interface RowProps extends StackProps {
   top?: boolean;
 }
 
+export const ASIDE_WIDTH = 400;
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
@@ -27,6 +29,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACE.l,
   },
+  page: { maxWidth: PAGE_WIDTH },
+  aside: { width: ASIDE_WIDTH },
 });
 
 export function Stack({ gap = 'm', fill, style, ...props }: StackProps) {
@@ -58,9 +62,28 @@ export function Beside({ end, children, ...row }: RowProps & { end: ViewProps['c
   );
 }
 
-/** The page's margins, and a readable width on wide screens. */
-export function Column({ style, ...props }: StackProps) {
-  return <Stack style={[styles.column, style]} {...props} />;
+/** The page's margins, and a readable width. A `wide` one has room for two columns where the screen does. */
+export function Column({ wide, style, ...props }: StackProps & { wide?: boolean }) {
+  const hasRoom = useIsWide();
+  return <Stack style={[styles.column, wide && hasRoom && styles.page, style]} {...props} />;
+}
+
+/** Side by side on a wide screen. Elsewhere `aside` comes last. */
+export function TwoColumns({
+  aside,
+  children,
+}: Pick<ViewProps, 'children'> & { aside: ViewProps['children'] }) {
+  const wide = useIsWide();
+  return (
+    <Stack gap={wide ? 'xxl' : 'l'} style={wide && [styles.row, styles.top]}>
+      <Stack gap="l" fill={wide}>
+        {children}
+      </Stack>
+      <Stack gap="l" style={wide && styles.aside}>
+        {aside}
+      </Stack>
+    </Stack>
+  );
 }
 
 /** A child of a wrapping row that shares the width, but moves down rather than shrink below `min`. */

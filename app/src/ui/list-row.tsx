@@ -1,60 +1,65 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import { Icon, type Glyph } from './icon';
-import { Beside, Row, Stack } from './layout';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, IconDisc, type DiscTone, type Glyph } from './icon';
+import { Row, Stack } from './layout';
 import { ScoreBadge } from './score';
 import { Text } from './text';
-import { useHasLargeText } from './theme';
-import { SPACE } from './tokens';
-import { Touch, type TouchProps } from './touch';
+import { themed, useHasLargeText } from './theme';
+import { RADIUS, SPACE } from './tokens';
+import { Touch, type Press, type TouchProps } from './touch';
 
-type Props = Pick<TouchProps, 'onPress'> & { label: string };
+type Props = Press & { label: string };
 
-export function OptionRow({ label, selected, onPress }: Props & { selected: boolean }) {
+const useStyles = themed((colors) => ({
+  row: { paddingVertical: SPACE.s },
+  box: {
+    width: SPACE.xl,
+    height: SPACE.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.fact - 1,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+  },
+  round: { borderRadius: RADIUS.pill },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));
+
+const CHEVRON = <Icon glyph={ChevronRight} size={18} />;
+
+function TickRow({ checked, ...touch }: Props & { role: 'radio' | 'checkbox'; checked: boolean }) {
+  const styles = useStyles();
   return (
-    <Touch role="radio" aria-checked={selected} label={label} onPress={onPress}>
+    <Touch aria-checked={checked} style={styles.row} {...touch}>
       <Row gap="m">
-        <Icon glyph={selected ? CircleCheck : Circle} color={selected ? 'accent' : 'border'} />
-        <Text variant={selected ? 'cardTitle' : 'body'} color={selected ? 'accent' : 'text'}>
-          {label}
-        </Text>
+        <View
+          style={[styles.box, touch.role === 'radio' && styles.round, checked && styles.ticked]}
+        >
+          {checked && <Icon glyph={Check} size={16} color="onAccent" />}
+        </View>
+        <Text>{touch.label}</Text>
       </Row>
     </Touch>
   );
 }
 
-export function CheckRow({
-  checked,
-  ...touch
-}: Props & { checked: boolean; 'aria-label'?: string }) {
-  return (
-    <Touch role="checkbox" aria-checked={checked} {...touch}>
-      <Row gap="m">
-        <Icon
-          glyph={checked ? SquareCheck : Square}
-          size={24}
-          color={checked ? 'accent' : 'border'}
-        />
-        <Text variant="detail">{touch.label}</Text>
-      </Row>
-    </Touch>
-  );
+export function OptionRow({ selected, ...props }: Props & { selected: boolean }) {
+  return <TickRow role="radio" checked={selected} {...props} />;
+}
+
+export function CheckRow(props: Props & { checked: boolean; 'aria-label'?: string }) {
+  return <TickRow role="checkbox" {...props} />;
 }
 
 /** A line of a menu that leads somewhere, with its current value if it has one. */
-export function MenuRow({ label, value, icon, onPress }: Props & { value?: string; icon: Glyph }) {
+export function MenuRow({ label, value, icon, ...press }: Props & { value?: string; icon: Glyph }) {
   const largeText = useHasLargeText();
   return (
-    <Touch
-      label={value ? `${label}: ${value}` : label}
-      onPress={onPress}
-      style={{ paddingVertical: SPACE.xs }}
-    >
+    <Touch label={value ? `${label}: ${value}` : label} style={useStyles().row} {...press}>
       <Row gap="m">
-        {!largeText && <Icon glyph={icon} />}
+        {!largeText && <Icon glyph={icon} color="accent" />}
         <Stack fill gap="none">
           <Text>{label}</Text>
           {value !== undefined && (
@@ -63,36 +68,66 @@ export function MenuRow({ label, value, icon, onPress }: Props & { value?: strin
             </Text>
           )}
         </Stack>
-        <Icon glyph={ChevronRight} size={18} />
+        {CHEVRON}
       </Row>
     </Touch>
   );
 }
 
-/** A line that leads to something with a score: a place, or a neighbourhood. */
-export function ScoreRow({
-  label,
-  detail,
-  score,
-  ...touch
-}: Props & { detail: string; score: number | null }) {
+interface InviteProps extends Props, Pick<TouchProps, 'role' | 'aria-checked'> {
+  detail: string;
+  icon: Glyph;
+  /** Of the disc: `white` on a soft card, `lamp` on a lamp one, `soft` on a white one. */
+  tone?: DiscTone;
+  /** Takes the chevron's place. */
+  end?: ReactNode;
+}
+
+/** A line of a `ListCard` that offers the next useful thing. */
+export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touch }: InviteProps) {
+  const largeText = useHasLargeText();
+  const styles = useStyles();
   return (
-    <Touch label={null} {...touch}>
-      <Beside
-        end={
-          <>
-            <ScoreBadge score={score} />
-            <Icon glyph={ChevronRight} size={18} />
-          </>
-        }
-      >
-        <Stack gap="none">
+    <Touch accessibilityHint={detail} style={tone !== 'lamp' && styles.row} {...touch}>
+      <Row gap="m">
+        {!largeText && <IconDisc glyph={icon} tone={tone} />}
+        <Stack fill gap="none">
+          <Text variant="cardTitle">{touch.label}</Text>
+          <Text variant="detail" color={tone === 'lamp' ? 'warning' : 'muted'}>
+            {detail}
+          </Text>
+        </Stack>
+        {end}
+      </Row>
+    </Touch>
+  );
+}
+
+interface ScoreRowProps extends Props, Pick<TouchProps, 'onPressIn'> {
+  detail: string;
+  quote?: string | null;
+  score: number | null;
+}
+
+/** A line that leads to something with a score: a place, or a neighbourhood. */
+export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProps) {
+  return (
+    <Touch label={null} style={useStyles().row} {...touch}>
+      <Row gap="m">
+        <ScoreBadge size="small" score={score} />
+        <Stack fill gap="none">
           <Text variant="cardTitle">{label}</Text>
           <Text variant="detail" color="muted">
             {detail}
           </Text>
+          {quote ? (
+            <Text variant="label" numberOfLines={1}>
+              “{quote}”
+            </Text>
+          ) : null}
         </Stack>
-      </Beside>
+        {CHEVRON}
+      </Row>
     </Touch>
   );
 }

@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
@@ -11,7 +13,9 @@ const TONES = {
   neutral: { ink: 'muted', ground: 'sunken' },
   accent: { ink: 'accent', ground: 'softAccent' },
   warning: { ink: 'warning', ground: 'softWarning' },
-  danger: { ink: 'danger', ground: 'sunken' },
+  danger: { ink: 'danger', ground: 'softProblem' },
+  problem: { ink: 'problem', ground: 'softProblem' },
+  praise: { ink: 'praise', ground: 'softPraise' },
 } satisfies Record<string, { ink: Color; ground: Color }>;
 
 export type Tone = keyof typeof TONES;
@@ -29,7 +33,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.field,
+    borderRadius: RADIUS.fact,
   },
 });
 
@@ -56,10 +60,19 @@ export function Tag({ children, tone = 'neutral', icon }: Props) {
   const backgroundColor = useColors()[ground];
   return (
     <Row gap="xs" style={[styles.tag, { backgroundColor }]}>
-      {icon && <Icon glyph={icon} size={16} color={ink} />}
-      <Text variant={tone === 'neutral' ? 'detail' : 'label'} color={ink}>
+      {icon && <Icon glyph={icon} size={14} color={ink} />}
+      <Text variant="fact" color={ink}>
         {children}
       </Text>
     </Row>
+  );
+}
+
+/** Good or bad news, told by its icon and words before its colour. */
+export function FactChip({ problem, children }: { problem: boolean; children: string }) {
+  return (
+    <Tag tone={problem ? 'problem' : 'praise'} icon={problem ? CircleAlert : Check}>
+      {children}
+    </Tag>
   );
 }

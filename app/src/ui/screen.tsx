@@ -1,16 +1,25 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Stack } from './layout';
+import { Column, Row, Stack } from './layout';
+import { LightStatusBar, Teal } from './teal';
 import { Heading, Text } from './text';
-import { themed } from './theme';
+import { themed, useHasLargeText, useIsWide } from './theme';
+import { ToastHost } from './toast';
 import { SPACE } from './tokens';
 
 interface Props {
+  /** The screen's own `TitleBar`, which stays in view above the content. */
+  bar?: ReactNode;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** White instead of paper, as a long form is. */
+  white?: boolean;
+  /** A page of two columns. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -18,60 +27,97 @@ interface Props {
 export const ScreenBanner = createContext<ReactNode>(null);
 
 const useStyles = themed((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.canvas },
+  fill: { flex: 1 },
+  paper: { backgroundColor: colors.canvas },
+  white: { backgroundColor: colors.surface },
   content: { paddingVertical: SPACE.l },
-  footer: {
-    paddingVertical: SPACE.m,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
+  footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
 }));
 
+function ScreenToast() {
+  return useIsFocused() && <ToastHost />;
+}
+
 /** Keeps content clear of the notch, the home bar and the keyboard. The content scrolls itself. */
-export function Screen({ footer, children }: Props) {
+export function Screen({ bar, footer, white, wide, children }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  // A tab has the tab bar below it and no header; every other screen is the reverse.
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  // A phone's tab has the tab bar below it and no header; every other screen is the reverse.
+  const belowTopBar = useIsWide();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined && !belowTopBar;
   const headerHeight = use(HeaderHeightContext);
   return (
     <View
-      role="main"
       style={[
-        styles.screen,
-        { paddingLeft: left, paddingRight: right },
-        isTab ? { paddingTop: top } : { paddingBottom: bottom },
+        styles.fill,
+        white || footer ? styles.white : styles.paper,
+        !hasTabBar && { paddingBottom: bottom },
       ]}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={isTab ? 0 : headerHeight}
-        style={styles.screen}
+        keyboardVerticalOffset={hasTabBar ? 0 : headerHeight}
+        style={[styles.fill, white ? styles.white : styles.paper]}
       >
-        {use(ScreenBanner)}
-        <Stack fill gap="none">
-          {children}
-        </Stack>
-        {footer ? (
-          <View style={styles.footer}>
-            <Column gap="s">{footer}</Column>
-          </View>
-        ) : null}
+        {hasTabBar && (
+          <Teal style={{ height: top }}>
+            <LightStatusBar />
+          </Teal>
+        )}
+        {bar}
+        <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
+          {use(ScreenBanner)}
+          <View style={styles.fill}>{children}</View>
+          <ScreenToast />
+          {footer ? (
+            <View style={[styles.footer, styles.white]}>
+              <Column gap="s" wide={wide}>
+                {footer}
+              </Column>
+            </View>
+          ) : null}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-/** A screen that is one scrolling column. */
-export function ScrollScreen({ footer, children }: Props) {
+/** A screen that scrolls as a whole. Its `hero` runs from edge to edge, and scrolls with it. */
+export function ScrollScreen({ hero, children, ...screen }: Props & { hero?: ReactNode }) {
   const styles = useStyles();
   return (
-    <Screen footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Column gap="l">{children}</Column>
+    <Screen {...screen}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {hero}
+        <Column gap="l" wide={screen.wide} style={styles.content}>
+          {children}
+        </Column>
       </ScrollView>
     </Screen>
+  );
+}
+
+/** A footer that asks a question beside its button. Large text leaves room for the button only. */
+export function ActionBar({
+  title,
+  detail,
+  children,
+}: {
+  title: string;
+  detail: string;
+  children: ReactNode;
+}) {
+  if (useHasLargeText()) return children;
+  return (
+    <Row>
+      <Stack fill gap="none">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Heading } from './text';
-import { themed, useIsWide } from './theme';
+import { OnTeal, themed, useIsWide } from './theme';
 import { ToastHost } from './toast';
 import { RADIUS, SPACE } from './tokens';
 
@@ -15,6 +15,8 @@ interface Props {
   onClose: () => void;
   /** For a list that scrolls by itself: the sheet keeps one height, whatever it holds. */
   tall?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -37,12 +39,22 @@ const useStyles = themed((colors) => ({
   },
   floating: { borderRadius: RADIUS.sheet },
   tall: { height: 720 },
-  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.s },
+  handle: {
+    position: 'absolute',
+    top: SPACE.s,
+    alignSelf: 'center',
+    width: 36,
+    height: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.divider,
+  },
+  footer: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingTop: SPACE.m },
   content: { gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.s },
 }));
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, tall, children }: Props) {
+export function Sheet({ title, onClose, tall, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -62,28 +74,35 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View
-          style={[
-            styles.sheet,
-            wide && styles.floating,
-            tall && styles.tall,
-            { paddingBottom: bottom },
-          ]}
-        >
-          <Row spread style={styles.header}>
-            <Heading>{title}</Heading>
-            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
-          </Row>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-        </View>
+        <OnTeal value={false}>
+          <View
+            style={[
+              styles.sheet,
+              wide && styles.floating,
+              tall && styles.tall,
+              { paddingBottom: bottom },
+            ]}
+          >
+            {!wide && <View style={styles.handle} />}
+            <Row spread style={styles.header}>
+              <Heading>{title}</Heading>
+              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            </Row>
+            {tall ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            <ToastHost />
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </OnTeal>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }

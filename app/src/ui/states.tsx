@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { Card } from './card';
-import { Icon, type Glyph } from './icon';
-import { Stack } from './layout';
+import { House } from './house';
+import { IconDisc, type Glyph } from './icon';
+import { Row, Stack } from './layout';
 import { Heading, Text } from './text';
-import { themed } from './theme';
+import { themed, useColors } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
 const useStyles = themed((colors) => ({
   empty: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.l },
-  halo: { padding: SPACE.l, borderRadius: RADIUS.pill, backgroundColor: colors.softAccent },
-  bone: { height: SPACE.l, borderRadius: SPACE.s, backgroundColor: colors.sunken },
+  bone: { borderRadius: RADIUS.fact, backgroundColor: colors.sunken },
 }));
 
 interface Props {
@@ -26,9 +26,7 @@ export function EmptyState({ icon, title, body, children }: Props) {
   const styles = useStyles();
   return (
     <Stack style={styles.empty}>
-      <View style={styles.halo}>
-        <Icon glyph={icon} size={32} color="accent" />
-      </View>
+      <IconDisc glyph={icon} size={32} />
       <Heading center>{title}</Heading>
       <Text color="muted" center>
         {body}
@@ -38,16 +36,28 @@ export function EmptyState({ icon, title, body, children }: Props) {
   );
 }
 
+/** Holds the room of something that is still loading. */
+export function Bone({ width, height = SPACE.l }: { width: DimensionValue; height?: number }) {
+  return <View style={[useStyles().bone, { width, height }]} />;
+}
+
+/** Cards that are still loading. Put nothing below them, since the real ones have other heights. */
 export function Skeleton({ cards = 3 }: { cards?: number }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { sunken } = useColors();
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index}>
-          {(['70%', '90%', '40%'] as const).map((width) => (
-            <View key={width} style={[styles.bone, { width }]} />
-          ))}
+          <Row gap="m">
+            <House width={44} fill={sunken} />
+            <Stack fill gap="s">
+              <Bone width="70%" />
+              <Bone width="50%" height={SPACE.m} />
+            </Stack>
+          </Row>
+          <Bone width="90%" />
+          <Bone width="40%" />
         </Card>
       ))}
     </Stack>

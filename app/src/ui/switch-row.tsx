@@ -22,16 +22,22 @@ const useStyles = themed((colors) => ({
   thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
 }));
 
-/** Drawn, so that the whole row is one control: the stock switch is too small a target alone. */
-export function SwitchRow({ label, on, onChange }: Props) {
+/** Only a drawing: the row around it is the control, since a switch is too small a target alone. */
+export function SwitchMark({ on }: { on: boolean }) {
   const styles = useStyles();
+  return (
+    <View style={[styles.track, on && styles.on]}>
+      <View style={styles.thumb} />
+    </View>
+  );
+}
+
+export function SwitchRow({ label, on, onChange }: Props) {
   return (
     <Touch role="switch" aria-checked={on} label={label} onPress={() => onChange(!on)}>
       <Row spread>
         <Text>{label}</Text>
-        <View style={[styles.track, on && styles.on]}>
-          <View style={styles.thumb} />
-        </View>
+        <SwitchMark on={on} />
       </Row>
     </Touch>
   );

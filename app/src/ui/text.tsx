@@ -1,28 +1,43 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors } from './theme';
+import { FONT_FAMILY } from '../platform/palettes';
+import { useInk } from './theme';
 import { TYPE, type Color } from './tokens';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   color?: Color;
   center?: boolean;
+  bold?: boolean;
+  /** For screen readers alone. */
+  unseen?: boolean;
 }
 
 const styles = StyleSheet.create({
   ...TYPE,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, fontFamily: FONT_FAMILY },
   center: { textAlign: 'center' },
+  bold: { fontWeight: '700' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });
 
-export function Text({ variant = 'body', color = 'text', center, style, ...props }: Props) {
-  const colors = useColors();
+export function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  bold,
+  unseen,
+  style,
+  ...props
+}: Props) {
   return (
     <NativeText
       style={[
         styles.base,
         styles[variant],
         center && styles.center,
-        { color: colors[color] },
+        bold && styles.bold,
+        unseen && styles.unseen,
+        { color: useInk(color) },
         style,
       ]}
       {...props}
@@ -35,3 +50,7 @@ const HEADING_VARIANTS = { 1: 'title', 2: 'heading', 3: 'cardTitle' } as const;
 export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant={HEADING_VARIANTS[level]} {...props} />;
 }
+
+/** Joins short statements into one line, and leaves out those that are missing. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

@@ -1,6 +1,9 @@
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
-import { DARK, LIGHT, WIDE_FROM, type Colors } from './tokens';
+import { forStyles } from '../platform/palettes';
+import { DARK, LIGHT, WIDE_FROM, type Color, type Colors } from './tokens';
+
+const PALETTES = forStyles({ light: LIGHT, dark: DARK });
 
 // One listener for the whole app: every piece of text asks for the colours.
 const listeners = new Set<() => void>();
@@ -15,9 +18,25 @@ function subscribe(listener: () => void) {
   return () => listeners.delete(listener);
 }
 
-export const useIsDark = (): boolean => useSyncExternalStore(subscribe, () => dark);
+const isDark = () => dark;
 
-export const useColors = (): Colors => (useIsDark() ? DARK : LIGHT);
+export const useIsDark = (): boolean => useSyncExternalStore(subscribe, isDark, isDark);
+
+/** For styles and drawings. On the web these are CSS variables, which a canvas cannot read. */
+export const useColors = (): Colors => (useIsDark() ? PALETTES.dark : PALETTES.light);
+
+/** Within it, text and icons take the colours that show on the teal header. */
+export const OnTeal = createContext(false);
+
+const ON_TEAL: Partial<Record<Color, Color>> = {
+  text: 'onHeader',
+  accent: 'onHeader',
+  muted: 'onHeaderMuted',
+  warning: 'lamp',
+};
+
+export const useInk = (color: Color): string =>
+  useColors()[(use(OnTeal) && ON_TEAL[color]) || color];
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
@@ -33,8 +52,9 @@ export function useHasLargeText(): boolean {
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) {
-  const sheets = { light: StyleSheet.create(build(LIGHT)), dark: StyleSheet.create(build(DARK)) };
+  const lightSheet = StyleSheet.create(build(PALETTES.light));
+  const darkSheet = StyleSheet.create(build(PALETTES.dark));
   return function useStyles(): Styles {
-    return useIsDark() ? sheets.dark : sheets.light;
+    return useIsDark() ? darkSheet : lightSheet;
   };
 }

@@ -2,7 +2,6 @@ import { action, observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useId } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '@rental/domain';
 import { announce } from '../platform/accessibility';
 import { Text } from './text';
@@ -14,7 +13,7 @@ const SHOWN_FOR = 5 * SECOND;
 const current = observable.box<{ message: string } | null>(null);
 const clear = action(() => current.set(null));
 
-/** A sheet covers the app's own host, so each has one too, and the newest shows the toast. */
+/** A sheet covers its screen's host, so each has one too, and the newest shows the toast. */
 const hosts = observable.array<string>();
 
 export const toast = action((message: string) => {
@@ -23,15 +22,11 @@ export const toast = action((message: string) => {
 });
 
 const useStyles = themed((colors) => ({
-  area: {
-    position: 'absolute',
-    left: SPACE.l,
-    right: SPACE.l,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
-    maxWidth: 480,
+    alignSelf: 'center',
+    maxWidth: 560,
+    marginHorizontal: SPACE.l,
+    marginVertical: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
     borderRadius: RADIUS.field,
@@ -39,9 +34,9 @@ const useStyles = themed((colors) => ({
   },
 }));
 
+/** Takes room of its own while it shows a message, and so lies over nothing. */
 export const ToastHost = observer(function ToastHost() {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const id = useId();
   const shown = hosts[hosts.length - 1] === id ? current.get() : null;
 
@@ -55,12 +50,13 @@ export const ToastHost = observer(function ToastHost() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  // Over the header, where it hides the least and the keyboard cannot reach.
   return (
-    <View role="status" aria-live="polite" style={[styles.area, { top: top + SPACE.xs }]}>
+    <View role="status" aria-live="polite">
       {shown && (
         <View style={styles.toast}>
-          <Text color="canvas">{shown.message}</Text>
+          <Text variant="detail" color="canvas">
+            {shown.message}
+          </Text>
         </View>
       )}
     </View>

@@ -3,7 +3,10 @@ import type { Stars } from '@rental/domain';
 export const LIGHT = {
   canvas: '#F7F5F1',
   surface: '#FFFFFF',
-  sunken: '#EEEBE5',
+  sunken: '#ECE8E0',
+  /** What floats above the page, and the edge that stands in for its shadow in the dark. */
+  raised: '#FFFFFF',
+  raisedEdge: '#FFFFFF',
   text: '#1C1B19',
   muted: '#5F5B54',
   divider: '#E2DED6',
@@ -11,21 +14,35 @@ export const LIGHT = {
   accent: '#0B6660',
   onAccent: '#FFFFFF',
   softAccent: '#DFF0ED',
+  header: '#0A4F4B',
+  onHeader: '#F7F5F1',
+  onHeaderMuted: '#BFE0DA',
+  farFacade: '#14665F',
+  nearFacade: '#237B73',
+  lamp: '#F2B84B',
+  lampEdge: '#B87400',
+  onLamp: '#1C1B19',
+  problem: '#9C2F12',
+  softProblem: '#FBE9E1',
+  praise: '#1B5A9E',
+  softPraise: '#E4EFF9',
   danger: '#B3261E',
   warning: '#7A4E00',
   softWarning: '#FCEFD0',
-  star: '#B87400',
-  water: '#C9E0E3',
-  scrim: '#1C1B1980',
+  water: '#C0DCE2',
+  scrim: '#1C1B1999',
 };
 
 export type Color = keyof typeof LIGHT;
 export type Colors = Record<Color, string>;
 
 export const DARK: Colors = {
+  ...LIGHT,
   canvas: '#121415',
   surface: '#1C1F21',
   sunken: '#272B2E',
+  raised: '#272B2E',
+  raisedEdge: '#7D8286',
   text: '#F1EFEA',
   muted: '#ABA89F',
   divider: '#33383B',
@@ -33,36 +50,51 @@ export const DARK: Colors = {
   accent: '#5FCFC4',
   onAccent: '#06211F',
   softAccent: '#153634',
+  header: '#0D2F2D',
+  farFacade: '#15423F',
+  nearFacade: '#1D5551',
+  lampEdge: '#F2B84B',
+  problem: '#FFB199',
+  softProblem: '#3B2119',
+  praise: '#9CCBEE',
+  softPraise: '#182C3F',
   danger: '#FF9C92',
   warning: '#F2C66B',
-  softWarning: '#3A2D10',
-  star: '#F2B84B',
+  softWarning: '#2B261B',
   water: '#10282E',
   scrim: '#000000A6',
 };
 
 /** Rust to blue, so that nobody has to tell red from green. */
-export const RATING_COLORS: Record<Stars, { fill: string; numeral: string }> = {
-  1: { fill: '#9C2F12', numeral: LIGHT.surface },
-  2: { fill: '#E8833A', numeral: LIGHT.text },
-  3: { fill: '#F3DC8C', numeral: LIGHT.text },
-  4: { fill: '#7DB9E0', numeral: LIGHT.text },
-  5: { fill: '#1B5A9E', numeral: LIGHT.surface },
+export const RATING_COLORS: Record<Stars, { fill: string; edge: string; numeral: string }> = {
+  1: { fill: '#9C2F12', edge: '#C4573A', numeral: LIGHT.surface },
+  2: { fill: '#E8833A', edge: '#B85F1E', numeral: LIGHT.text },
+  3: { fill: '#F3DC8C', edge: '#A88A24', numeral: LIGHT.text },
+  4: { fill: '#7DB9E0', edge: '#3F88B8', numeral: LIGHT.text },
+  5: { fill: '#1B5A9E', edge: '#4A86C8', numeral: LIGHT.surface },
 };
 
 export const TYPE = {
-  score: { fontSize: 40, lineHeight: 44, fontWeight: '700' },
-  title: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
-  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-  cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  score: { fontSize: 40, lineHeight: 44, fontWeight: '700', letterSpacing: -0.8 },
+  title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.4 },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  quote: { fontSize: 18, lineHeight: 24, fontWeight: '500', letterSpacing: -0.2 },
+  cardTitle: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 24, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+  fact: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const;
 
 export const SPACE = { none: 0, xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 48 } as const;
-export const RADIUS = { field: 10, card: 16, sheet: 24, pill: 999 } as const;
+export const RADIUS = { fact: 8, field: 14, card: 20, sheet: 24, pill: 999 } as const;
+export const SHADOW = {
+  card: '0 1px 2px rgba(28, 27, 25, 0.07)',
+  raised: '0 3px 12px rgba(28, 27, 25, 0.16)',
+} as const;
 export const TOUCH_SIZE = 48;
+/** With their margins: a page of one column, and a page of two. */
 export const COLUMN_WIDTH = 720;
+export const PAGE_WIDTH = 1152 + 2 * SPACE.l;
 export const WIDE_FROM = 1024;

@@ -1,4 +1,10 @@
-import type { ReactNode } from 'react';
+import {
+  CommonActions,
+  NavigationRouteContext,
+  StackActions,
+  useLinkProps,
+} from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,12 +14,18 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { pressedBySpace } from '../platform/accessibility';
+import type { Destination } from '../routes';
 import { TOUCH_SIZE } from './tokens';
 
-export interface TouchProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+/** What pressing does. With `to` it is a link, on the web a real one, and `onPress` runs first. */
+export interface Press {
+  onPress?: () => unknown;
+  to?: Destination;
+}
+
+export interface TouchProps extends Press, Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Null has it read the contents, which suits a card. */
   label: string | null;
-  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -25,15 +37,36 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
 });
 
-/** The base of all that can be pressed: named, large enough for a thumb, and visibly pressed. */
-export function Touch({ label, role = 'button', style, ...props }: TouchProps) {
+function actionFor({ screen, params }: Destination, from: string | undefined) {
+  if (screen === 'Tabs') return StackActions.popTo(screen, { ...params, merge: true });
+  // Navigating to the screen that is open would replace it, and Back would skip it.
+  return (screen === from ? StackActions.push : CommonActions.navigate)(screen, params);
+}
+
+function Link({ to, onPress, ...props }: PressableProps & { to: Destination }) {
+  const link = useLinkProps({ ...to, action: actionFor(to, use(NavigationRouteContext)?.name) });
   return (
     <Pressable
-      role={role}
-      aria-label={label ?? undefined}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...(SPACE_ROLES.includes(role) && pressedBySpace(props.onPress))}
       {...props}
+      {...link}
+      onPress={(event) => {
+        onPress?.(event);
+        link.onPress(event);
+      }}
     />
   );
+}
+
+/** The base of all that can be pressed: named, large enough for a thumb, and visibly pressed. */
+export function Touch({ label, role = 'button', style, to, onPress, ...rest }: TouchProps) {
+  const press = () => void onPress?.();
+  const props: PressableProps = {
+    role,
+    'aria-label': label ?? undefined,
+    style: ({ pressed }) => [styles.target, style, pressed && styles.pressed],
+    onPress: press,
+    ...(SPACE_ROLES.includes(role) && pressedBySpace(press)),
+    ...rest,
+  };
+  return to ? <Link to={to} {...props} /> : <Pressable {...props} />;
 }

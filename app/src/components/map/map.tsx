@@ -4,8 +4,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { useApi } from '../../data/queries';
 import type { MapCanvasProps, MapMarker } from '../../platform/map/types';
-import { useColors } from '../../ui/theme';
-import { TOUCH_SIZE } from '../../ui/tokens';
+import { useColors, useIsDark } from '../../ui/theme';
+import { DARK, LIGHT, TOUCH_SIZE } from '../../ui/tokens';
 
 const MapCanvas = lazy(() => import('../../platform/map/map-canvas'));
 
@@ -18,7 +18,8 @@ interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
 
 /** A map, loaded when first shown. One that cannot load takes no room. */
 export function Map({ style, waits, onFail, ...props }: Props) {
-  const colors = useColors();
+  const colors = useIsDark() ? DARK : LIGHT;
+  const { sunken } = useColors();
   const config = useApi('getConfig', {}, { staleTime: 'static' });
   const [failed, setFailed] = useState(false);
 
@@ -29,7 +30,7 @@ export function Map({ style, waits, onFail, ...props }: Props) {
 
   if (failed) return null;
   return (
-    <View style={[{ overflow: 'hidden', backgroundColor: colors.sunken }, style]}>
+    <View style={[{ overflow: 'hidden', backgroundColor: sunken }, style]}>
       <ErrorBoundary fallback={null} onError={fail}>
         <Suspense>
           {!waits && (

@@ -19,7 +19,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.muted,
     backgroundColor: colors.surface,
   },
-  halo: { padding: SPACE.xs, backgroundColor: `${colors.accent}40` },
+  halo: { padding: SPACE.xs, backgroundColor: colors.softAccent },
   dot: {
     width: SPACE.l,
     height: SPACE.l,

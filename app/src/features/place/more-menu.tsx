@@ -24,7 +24,7 @@ export function MoreMenu({ label, entries }: Props) {
                 {...entry}
                 onPress={() => {
                   setOpen(false);
-                  entry.onPress();
+                  entry.onPress?.();
                 }}
               />
             ))}

@@ -1,12 +1,11 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { REVIEW_SORTS, type ReviewSort } from '@rental/domain';
 import { formatNumber } from '../../i18n/format';
 import { BarChart } from '../../ui/bar-chart';
 import { Chip, ChipChoice } from '../../ui/chip';
-import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { StarShapes } from '../../ui/stars';
 
 export interface ReviewView {
   sort: ReviewSort;
@@ -23,9 +22,7 @@ export function Histogram({ counts }: { counts: number[] }) {
     share: count && count / total,
     spoken: t('insights.starCount', { count: index + 1, reviews: count }),
   }));
-  return (
-    <BarChart bars={bars.reverse()} unit={<Icon glyph={Star} size={12} color="star" filled />} />
-  );
+  return <BarChart bars={bars.reverse()} unit={<StarShapes lit={[true]} size={14} />} />;
 }
 
 export function ReviewControls({

@@ -4,6 +4,7 @@ import type { Page } from './page';
 const MIT = 'https://opensource.org/license/mit';
 const CC_BY = 'https://creativecommons.org/licenses/by/4.0/';
 const ODBL = 'https://opendatacommons.org/licenses/odbl/1-0/';
+const OFL = 'https://openfontlicense.org';
 const OSM = 'https://www.openstreetmap.org/copyright';
 
 export const licences = texts<Page>(
@@ -34,6 +35,11 @@ export const licences = texts<Page>(
         ],
         link: OSM,
       },
+      {
+        heading: 'Typeface',
+        points: ['Roboto, © 2011 The Roboto Project Authors, under the SIL Open Font License 1.1.'],
+        link: OFL,
+      },
     ],
   },
   {
@@ -62,6 +68,11 @@ export const licences = texts<Page>(
           '© OpenStreetMap katkıcıları, ODbL. Kıyıları ve gölleri geo-maps aracılığıyla alıp sadeleştirdik.',
         ],
         link: OSM,
+      },
+      {
+        heading: 'Yazı tipi',
+        points: ['Roboto, © 2011 The Roboto Project Authors, SIL Open Font License 1.1.'],
+        link: OFL,
       },
     ],
   },

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Facades, type Scene } from './facades';
+import { Column, Row, Stack } from './layout';
+import { Teal } from './teal';
+import { Heading, Text } from './text';
+import { useHasLargeText, useIsWide } from './theme';
+import { SPACE } from './tokens';
+
+const OVERLAP = 28;
+
+const styles = StyleSheet.create({
+  ground: { overflow: 'hidden' },
+  line: { alignItems: 'flex-end' },
+  words: { alignSelf: 'center', paddingVertical: SPACE.l },
+  actions: { alignSelf: 'center', paddingLeft: SPACE.xxl },
+  middle: { alignItems: 'center' },
+  under: { paddingBottom: OVERLAP },
+  over: { marginTop: -OVERLAP },
+});
+
+interface Props {
+  title: string;
+  lead?: string;
+  /** Goes above the title. */
+  above?: ReactNode;
+  /** Goes below the lead. */
+  children?: ReactNode;
+  scene?: Scene;
+  /** Buttons at the far end, for a wide screen. */
+  actions?: ReactNode;
+  /** A card or field that lies across the lower edge. */
+  overlap?: ReactNode;
+  /** Lines up with a page of two columns. */
+  wide?: boolean;
+}
+
+/** The teal opening of a screen. */
+export function Hero({ title, lead, above, children, scene, actions, overlap, wide }: Props) {
+  const largeText = useHasLargeText();
+  const variant = useIsWide() ? 'score' : 'title';
+  return (
+    <View>
+      <Teal style={overlap ? styles.under : null}>
+        <Column wide={wide}>
+          <Row style={styles.line}>
+            <Stack fill gap="xs" style={styles.words}>
+              {above}
+              <Heading level={1} variant={variant}>
+                {title}
+              </Heading>
+              {lead !== undefined && <Text color="muted">{lead}</Text>}
+              {children}
+            </Stack>
+            {scene && !largeText && <Facades scene={scene} />}
+            {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+          </Row>
+        </Column>
+      </Teal>
+      {overlap ? (
+        <Column wide={wide} style={styles.over}>
+          {overlap}
+        </Column>
+      ) : null}
+    </View>
+  );
+}
+
+/** A welcome or a thank-you: centred words above a whole street. */
+export function StreetHero({ title, lead }: Pick<Props, 'title' | 'lead'>) {
+  const largeText = useHasLargeText();
+  return (
+    <Teal style={[styles.ground, styles.middle]}>
+      <Column gap="xs" style={styles.words}>
+        <Heading level={1} center>
+          {title}
+        </Heading>
+        <Text color="muted" center>
+          {lead}
+        </Text>
+      </Column>
+      {!largeText && <Facades scene="street" height={144} />}
+    </Teal>
+  );
+}
