@@ -4,17 +4,33 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/test/**', '*.config.ts'];
 
-/** Keeps the layers apart: `files` may not import from `folders`. */
-const forbid = (files, folders) => ({
+/** Keeps the layers apart: `files` may not import from `folders`, nor what `patterns` match. */
+const forbid = (files, folders, ...patterns) => ({
   files,
   ignores: TESTS,
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [{ regex: `^(\\.\\./)+(${['dev', 'test', 'bench', ...folders].join('|')})/` }] },
+      {
+        patterns: [
+          { regex: `^(\\.\\./)+(${['dev', 'test', 'bench', ...folders].join('|')})/` },
+          ...patterns,
+        ],
+      },
     ],
   },
 });
+
+/** From `depth` folders inside `features`, as many steps up lead to the other features. */
+const featuresApart = (depth) =>
+  forbid(
+    [`app/src/features/${'*/'.repeat(depth)}*.{ts,tsx}`],
+    ['server', 'navigation', 'features'],
+    {
+      regex: `^(\\.\\./){${depth}}[^.]`,
+      message: 'Features reach each other by route. What two of them share belongs in components.',
+    },
+  );
 
 export default defineConfig(
   globalIgnores([
@@ -54,7 +70,7 @@ export default defineConfig(
   forbid(['domain/src/**'], ['app', 'server']),
   forbid(['server/src/**'], ['app']),
   forbid(['app/src/**'], ['server']),
-  forbid(['app/src/features/**'], ['server', 'navigation']),
+  [1, 2, 3].map(featuresApart),
   forbid(['app/src/components/**'], ['server', 'navigation', 'features']),
   forbid(['app/src/{data,ui,i18n}/**'], ['server', 'navigation', 'features', 'components']),
   forbid(['app/src/platform/**'], ['server', 'navigation', 'features', 'components', 'data', 'ui']),

@@ -3,8 +3,8 @@ import type { api } from '@rental/domain';
 import { otherTabs } from '../platform/other-tabs';
 import { store } from '../platform/store';
 import { call } from './call';
+import { refresh } from './change';
 import { loadDrafts } from './drafts/drafts';
-import { refetch } from './query-client';
 import { session } from './session';
 
 interface AddedPlace {
@@ -41,6 +41,6 @@ export async function listAddedPlaces(accountId: string) {
     // The server applies a repeated request only while the place has no review of any kind.
     await call('createPlace', { ...request, concealed: false });
     await forgetAddedPlaces(accountId, id);
-    await refetch();
+    await refresh(['scores']);
   }
 }

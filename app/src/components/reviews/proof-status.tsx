@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canSendProof, type OwnReview } from '@rental/domain';
 import { call } from '../../data/call';
+import { refresh } from '../../data/change';
 import { prepareProof } from '../../data/files/prepare';
 import { upload } from '../../data/files/upload';
 import { usePorts } from '../../data/ports-context';
-import { refetch } from '../../data/query-client';
 import { pickDocument } from '../../platform/pickers';
 import { randomId } from '../../platform/random-id';
 import { Button } from '../../ui/button';
@@ -33,7 +33,7 @@ function SendProof({ review }: { review: OwnReview }) {
     } finally {
       setProgress(undefined);
       // Also after a failure, which may have been only a lost reply.
-      await refetch('listMyReviews');
+      await refresh(['myReviews']);
     }
   }
 

@@ -1,8 +1,9 @@
 import { compareStructural, observable, runInAction } from 'mobx';
 import type { OwnReview } from '@rental/domain';
 import { call } from '../call';
+import { refresh } from '../change';
+import { OUTDATES } from '../topics';
 import { Failure } from '../failure';
-import { refetch } from '../query-client';
 import { forReview, type Draft } from './draft';
 import { changeDraft, discardDraft, draftKey, latest, savedVersionOf } from './drafts';
 import { checkForm } from './review-form';
@@ -42,7 +43,8 @@ async function send(draft: Draft, ask: Ask, options: FileOptions): Promise<Sent 
     if (compareStructural(latest(draft).payload, payload)) await discardDraft(draft);
     return { review: published || review, complete };
   } finally {
-    void refetch();
+    // Once, for the text and all of its files.
+    void refresh(OUTDATES.createReview);
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Point } from '@rental/domain';
 import { addPlace } from '../../data/added-places';
 import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { refresh } from '../../data/change';
 import { randomId } from '../../platform/random-id';
 import type { Address } from './address';
 
@@ -26,7 +26,7 @@ export function placeSaver() {
     async save(place: PinnedAddress) {
       tried.add(traitsOf(place));
       const saved = await addPlace({ ...place, idempotencyKey });
-      void refetch();
+      void refresh(['scores']);
       return saved;
     },
   };

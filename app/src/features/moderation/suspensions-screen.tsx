@@ -4,9 +4,8 @@ import type { Suspension } from '@rental/domain';
 import { EndlessList } from '../../components/loading/endless-list';
 import { reasonText } from '../../components/reviews/reason-text';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
+import { change } from '../../data/change';
 import { useApiPages } from '../../data/queries';
-import { refetch } from '../../data/query-client';
 import { formatName } from '../../i18n/format';
 import { formatAgo } from '../../i18n/format-time';
 import { Button } from '../../ui/button';
@@ -22,9 +21,8 @@ function SuspensionCard({ id, displayName, reviewId, reason, createdAt }: Suspen
   const t = useTexts();
   const navigation = useNavigation();
   const reinstate = useAction(async () => {
-    await call('reinstateAccount', { id });
+    await change('reinstateAccount', { id }, { andWait: true });
     toast(t('log.reinstate'));
-    await refetch();
   });
   return (
     <Card role="article" gap="s">

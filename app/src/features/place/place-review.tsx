@@ -6,9 +6,8 @@ import type { PublicReview } from '@rental/domain';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { ReviewCard } from '../../components/reviews/review-card';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
+import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
-import { refetch } from '../../data/query-client';
 import { session } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -20,8 +19,7 @@ import { ReviewMenu } from './review-menu';
 function HiddenReview({ id }: { id: string }) {
   const { t } = useTranslation();
   const show = useAction(async () => {
-    await call('unhideReviewer', { id });
-    await refetch('getMyMarks');
+    await change('unhideReviewer', { id }, { andWait: true });
   });
   return (
     <Card>

@@ -5,8 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import { session } from '../../data/session';
 import { MoreMenu } from './more-menu';
 
@@ -14,8 +13,7 @@ export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hide = useAction(async () => {
-    await call('hideReviewer', { id });
-    await refetch('getMyMarks');
+    await change('hideReviewer', { id }, { andWait: true });
   });
   return (
     <MoreMenu

@@ -5,8 +5,7 @@ import { FormText, schemaResolver } from '../../components/forms/form';
 import { reasonText } from '../../components/reviews/reason-text';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -29,10 +28,9 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
   const leave = useUnsentText(formState.isDirty);
   const send = useAction((id: string) =>
     handleSubmit(async ({ text }) => {
-      await call('appealReview', { id, text });
+      await change('appealReview', { id, text });
       toast(t('appeal.sent'));
       leave();
-      void refetch();
     })(),
   );
 

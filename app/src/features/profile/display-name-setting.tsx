@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { api, DEFAULT_DISPLAY_NAME, LENGTHS, type User } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import { session } from '../../data/session';
 import { formatName } from '../../i18n/format';
 import { Button } from '../../ui/button';
@@ -25,8 +24,7 @@ function NameSheet({ name, onClose }: { name: string; onClose: () => void }) {
     handleSubmit(async ({ displayName: typed }) => {
       // The translated default must not become a name of its own, which would stand out.
       const displayName = typed === t('common.tenant') ? DEFAULT_DISPLAY_NAME : typed;
-      session.updateUser(await call('updateMe', { displayName }));
-      void refetch();
+      session.updateUser(await change('updateMe', { displayName }));
       toast(t('profile.nameSaved'));
       onClose();
     })(),

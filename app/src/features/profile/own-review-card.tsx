@@ -14,8 +14,7 @@ import {
 import { ProofStatus } from '../../components/reviews/proof-status';
 import { StatusTag } from '../../components/reviews/status-tag';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
@@ -48,9 +47,8 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
       yes: t('profile.deleteAction'),
     };
     if (!(await confirm({ ...question, risky: true }))) return;
-    await call('deleteReview', { id });
+    await change('deleteReview', { id }, { andWait: true });
     toast(t('profile.deleted'));
-    await refetch();
   });
 
   return (

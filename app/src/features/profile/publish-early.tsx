@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import { formatMonth } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
@@ -15,8 +14,7 @@ export function PublishEarly({ review: { id, publishMonth } }: { review: OwnRevi
   const publish = useAction(async () => {
     if (!(await confirm({ title: label, body: t('insights.form.publishNowBody'), yes: label })))
       return;
-    await call('publishReview', { id });
-    await refetch();
+    await change('publishReview', { id }, { andWait: true });
   });
 
   if (!publishMonth) return null;

@@ -4,8 +4,7 @@ import { api, LENGTHS } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
-import { call } from '../../data/call';
-import { refetch } from '../../data/query-client';
+import { change } from '../../data/change';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -23,8 +22,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const leave = useUnsentText(formState.dirtyFields.note === true);
   const send = useAction(() =>
     handleSubmit(async (report) => {
-      await call('reportReview', report);
-      void refetch();
+      await change('reportReview', report);
       toast(t('report.sent'));
       leave();
     })(),

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { readyReasonsFor, type HistoryEntry, type Photo } from '@rental/domain';
 import { useAction } from '../../../components/actions/use-action';
 import { failedWith } from '../../../data/failure';
-import { refetch } from '../../../data/query-client';
+import { refresh } from '../../../data/change';
+import { OUTDATES } from '../../../data/topics';
 import type { ModeratorAction } from '../../../i18n/moderation/actions';
 import { toast } from '../../../ui/toast';
 import { useTexts } from '../use-texts';
@@ -40,14 +41,14 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
     } catch (error) {
       if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
       setAsking(undefined);
-      await refetch();
+      await refresh(OUTDATES.decideReview);
       return setOvertakenAfter(history[0]?.id ?? 0);
     }
     setAsking(undefined);
     setOvertakenAfter(undefined);
     setNote('');
     toast(t(`log.${action}`));
-    const everything = refetch();
+    const everything = refresh(OUTDATES.decideReview);
     // The next item needs a fresh queue. Staying here needs only the case, already on its way.
     await (afterwards ? everything.then(afterwards) : inHand.refetch({ cancelRefetch: false }));
   });

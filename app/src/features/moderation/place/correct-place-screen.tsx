@@ -13,10 +13,9 @@ import { Map, PIN } from '../../../components/map/map';
 import { fieldMessage } from '../../../components/actions/messages';
 import { useAction } from '../../../components/actions/use-action';
 import { useUnsentText } from '../../../components/forms/use-unsent-text';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import { failedWith } from '../../../data/failure';
 import { useApi } from '../../../data/queries';
-import { refetch } from '../../../data/query-client';
 import type { ScreenProps } from '../../../routes';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -41,21 +40,19 @@ function Correction({ place }: { place: PlaceCase }) {
   const leave = useUnsentText(changed);
 
   const shown = { ...place, ...changes };
-  const change = (more: Partial<PlaceCase>) => setChanges((before) => ({ ...before, ...more }));
-  const movePin = ({ lat, lon }: Point) => change({ lat, lon, approximate: false });
+  const edit = (more: Partial<PlaceCase>) => setChanges((before) => ({ ...before, ...more }));
+  const movePin = ({ lat, lon }: Point) => edit({ lat, lon, approximate: false });
 
   const input = { ...changes, id: place.id, version: place.version, note };
   const { errors = [] } = check(api.correctPlace.input, input, new Date());
   const messages = Object.fromEntries(errors.map((error) => [error.field, fieldMessage(error)]));
   const save = useAction(async () => {
     try {
-      await call('correctPlace', input);
+      await change('correctPlace', input, { andWait: true });
     } catch (error) {
       if (!failedWith(error, 'stale_version')) throw error;
-      await refetch('getPlaceCase');
       return toast(t('place.changedMeanwhile'));
     }
-    void refetch();
     toast(t('log.correct_place'));
     leave();
   });
@@ -64,7 +61,7 @@ function Correction({ place }: { place: PlaceCase }) {
     <TextField
       label={t(`translation:addPlace.${TEXT_LABELS[name]}`)}
       value={shown[name] ?? ''}
-      onChangeText={(text) => change({ [name]: text })}
+      onChangeText={(text) => edit({ [name]: text })}
       error={messages[name]}
       autoCorrect={false}
     />
@@ -90,15 +87,13 @@ function Correction({ place }: { place: PlaceCase }) {
             label: t(`translation:common.types.${value}`),
           }))}
           value={shown.type}
-          onChange={(type) => change({ type })}
+          onChange={(type) => edit({ type })}
         />
         {textField('addressText')}
         <DistrictPickers
           value={shown}
           onChange={(district) =>
-            change(
-              Object.fromEntries(DISTRICT_LEVELS.map((level) => [level, district[level] ?? ''])),
-            )
+            edit(Object.fromEntries(DISTRICT_LEVELS.map((level) => [level, district[level] ?? ''])))
           }
           errors={messages}
         />

@@ -5,9 +5,8 @@ import { useState } from 'react';
 import { districtLabel, placeTitle, type MergePreview, type PlaceCard } from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
 import { useAction } from '../../../components/actions/use-action';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
-import { refetch } from '../../../data/query-client';
 import { i18n } from '../../../i18n';
 import { formatScore } from '../../../i18n/format';
 import { Button } from '../../../ui/button';
@@ -84,10 +83,9 @@ export function MergeSheet({
   const [note, setNote] = useState('');
   const query = useApi('previewMerge', pair, AS_SEEN);
   const merge = useAction(async () => {
-    await call('mergePlace', { ...pair, note });
+    await change('mergePlace', { ...pair, note });
     onClose();
     toast(t('log.merge_place'));
-    await refetch();
   });
 
   return (

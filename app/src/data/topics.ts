@@ -1,0 +1,102 @@
+import type { Api, EndpointName } from '@rental/domain';
+
+export type Write = {
+  [Name in EndpointName]: Api[Name]['method'] extends 'GET' ? never : Name;
+}[EndpointName];
+export type Read = Exclude<EndpointName, Write>;
+
+export type Topic =
+  /** What readers see of reviews themselves. */
+  | 'reviews'
+  /** Cards, pins, summaries and all else that is made from places and their reviews. */
+  | 'scores'
+  | 'myReviews'
+  | 'myReactions'
+  | 'shortlist'
+  | 'inbox'
+  | 'account'
+  | 'queues'
+  | 'cases';
+
+/** What each read shows. Null if nothing done in the app changes it. */
+export const TOPIC_OF: Record<Read, Topic | null> = {
+  exportMyData: null,
+  geocode: null,
+  getAdImage: null,
+  getConfig: null,
+  getDistrictSummary: 'scores',
+  getHealth: null,
+  getMap: 'scores',
+  getMe: 'account',
+  getMyMarks: 'myReactions',
+  getMyStanding: 'account',
+  getNotificationSettings: 'account',
+  getPhoto: null,
+  getPlace: 'reviews',
+  getPlaceCase: 'cases',
+  getPlaceSummary: 'scores',
+  getProof: null,
+  getQueues: 'queues',
+  getReviewCase: 'cases',
+  listAds: null,
+  listAppealQueue: 'queues',
+  listMyReviews: 'myReviews',
+  listNearbyPlaces: 'scores',
+  listNotifications: 'inbox',
+  listPlaceReviews: 'reviews',
+  listProofQueue: 'queues',
+  listReportQueue: 'queues',
+  listReviewsToModerate: 'cases',
+  listSavedPlaces: 'shortlist',
+  listSuspensions: 'queues',
+  previewMerge: 'cases',
+  rankNeighbourhoods: 'scores',
+  searchPlaces: 'scores',
+};
+
+const PLACES: Topic[] = ['reviews', 'scores', 'shortlist'];
+const MY_REVIEW: Topic[] = [...PLACES, 'myReviews', 'myReactions'];
+const DECISION: Topic[] = [...PLACES, 'queues', 'cases'];
+
+/** What each write outdates. */
+export const OUTDATES: Record<Write, Topic[]> = {
+  addVote: ['myReactions', 'reviews'],
+  appealReview: ['myReviews'],
+  correctPlace: DECISION,
+  createPlace: ['scores'],
+  createReview: MY_REVIEW,
+  decidePlace: DECISION,
+  decideReview: DECISION,
+  deleteMe: PLACES,
+  deletePhoto: MY_REVIEW,
+  deleteReview: MY_REVIEW,
+  editReview: MY_REVIEW,
+  hideReviewer: ['myReactions'],
+  markNotificationsRead: ['inbox'],
+  mergePlace: DECISION,
+  orderPhotos: MY_REVIEW,
+  publishReview: MY_REVIEW,
+  refreshSession: [],
+  reinstateAccount: ['queues', 'cases'],
+  removeVote: ['myReactions', 'reviews'],
+  reportAd: [],
+  // The third report hides the review.
+  reportReview: [...PLACES, 'myReactions'],
+  requestCode: [],
+  requestPhotoUpload: [],
+  requestProofUpload: [],
+  savePlace: ['shortlist'],
+  sendNotice: [],
+  setNotificationSettings: ['account'],
+  setPushToken: [],
+  signInWithApple: [],
+  signOut: [],
+  suspendAccount: DECISION,
+  takeDownPhoto: DECISION,
+  unhideReviewer: ['myReactions'],
+  unsavePlace: ['shortlist'],
+  updateMe: ['account', 'reviews'],
+  uploadPhoto: MY_REVIEW,
+  uploadProof: ['myReviews'],
+  verifyCode: [],
+};
