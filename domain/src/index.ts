@@ -17,7 +17,6 @@ export * from './api/media-views';
 export * from './api/moderation';
 export * from './api/my-data';
 export * from './api/notifications';
-export * from './api/participation';
 export * from './api/place-views';
 export * from './api/places';
 export * from './api/replies';

@@ -29,4 +29,11 @@ export const MAX_BODY_BYTES = 64 * 1024;
 export const DUPLICATE_RADIUS_METRES = 30;
 export const PLACES_PER_PAGE = 20;
 export const REVIEWS_PER_PAGE = 10;
-export const SIGN_IN_CODE = { digits: 6, lifetime: 10 * MINUTE } as const;
+export const QUEUE_ITEMS_PER_PAGE = 20;
+export const SUSPENSIONS_PER_PAGE = 20;
+export const NOTIFICATIONS_PER_PAGE = 30;
+/** The bound of a list that has neither pages nor a natural end. */
+export const LONGEST_LIST = 200;
+
+/** A long code cannot be guessed, so it is sent where limits on guessing would keep its owner out. */
+export const SIGN_IN_CODE = { digits: 6, longDigits: 12, lifetime: 10 * MINUTE } as const;

@@ -133,3 +133,21 @@ test("the export holds all of a person's data and nobody else's", async () => {
   expect((await fetch(exported.reviews[0].photos[0].url)).status).toBe(200);
   expect(JSON.stringify(exported)).not.toContain('A fair deal');
 });
+
+test('a long history is exported whole and as a stream, ten times a day', async () => {
+  const { id, author } = await server.addReview((await server.addPlace()).id);
+  const revisions = Array.from({ length: 300 }, (_, index) => index + 1);
+  const text = { reviewId: id, title: 'Eski "başlık"', body: 'ş\n😀', replacedAt: new Date() };
+  await server.db
+    .insertInto('reviewRevisions')
+    .values(revisions.map((revision) => ({ ...text, revision })))
+    .execute();
+
+  const replies = await Promise.all(Array.from({ length: 10 }, () => author.send('exportMyData')));
+  for (const { headers, body } of replies) {
+    expect(headers.get('transfer-encoding')).toBe('chunked');
+    expect(body.earlierTexts.map(({ revision }) => revision)).toEqual(revisions);
+    expect(body.earlierTexts[299]).toMatchObject({ title: text.title, body: text.body });
+  }
+  expect((await author.send('exportMyData')).status).toBe(429);
+});

@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { LOCALES, ROLES } from '../account';
-import { LENGTHS, SIGN_IN_CODE } from '../limits';
+import { HOUR, LENGTHS, SIGN_IN_CODE } from '../limits';
 import { cleanLine, fold } from '../text';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { changesTo, choice, fields, line, nothing, rule, tidied } from './fields';
 import { reply } from './replies';
 
@@ -18,7 +18,7 @@ export const email = tidied((text) => cleanLine(text).replace(/[A-Z]/g, (a) => a
   .required();
 
 const code = tidied((text) => fold(text).replace(/[\s-]/g, ''))
-  .matches(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), 'invalid_code')
+  .matches(new RegExp(`^\\d{${SIGN_IN_CODE.digits},${SIGN_IN_CODE.longDigits}}$`), 'invalid_code')
   .required();
 
 const refreshToken = line(LENGTHS.token);
@@ -42,8 +42,9 @@ export const accountEndpoints = {
     path: '/auth/code',
     summary: 'Mail a sign-in code. The answer is the same for known and unknown addresses',
     access: 'public',
+    limit: { max: 1000, window: HOUR, spentByHandler: true },
     input: fields({ email, locale: choice(LOCALES) }),
-    output: reply.object({ expiresInSeconds: reply.count }),
+    output: reply.object({ expiresInSeconds: reply.count, codeLength: reply.count }),
     errors: ['mail_unavailable'],
   },
   verifyCode: {
@@ -51,6 +52,7 @@ export const accountEndpoints = {
     path: '/auth/verify',
     summary: 'Sign in with a mailed code, creating the account if it is new',
     access: 'public',
+    limit: changesPerDay(200),
     input: fields({ email, code }),
     output: signedIn,
     errors: ['wrong_code'],
@@ -60,6 +62,7 @@ export const accountEndpoints = {
     path: '/auth/apple',
     summary: "Sign in with Apple's identity token, which must carry the SHA-256 of `nonce` in hex",
     access: 'public',
+    limit: changesPerDay(200),
     input: fields({
       identityToken: line({ min: 1, max: 8000 }).required(),
       authorizationCode: line(LENGTHS.token).required(),
@@ -74,6 +77,7 @@ export const accountEndpoints = {
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for new tokens',
     access: 'public',
+    limit: changesPerDay(2000),
     input: fields({ refreshToken: refreshToken.required() }),
     output: signedIn,
     errors: ['sign_in_required'],
@@ -83,6 +87,7 @@ export const accountEndpoints = {
     path: '/auth/sign-out',
     summary: 'End the sign-in of the given refresh token, or else of the Bearer token',
     access: 'public',
+    limit: changesPerDay(2000),
     input: fields({ refreshToken }),
     errors: ['sign_in_required'],
   },
@@ -99,6 +104,7 @@ export const accountEndpoints = {
     path: '/me',
     summary: 'Change my display name or language',
     access: 'user',
+    limit: requestsPerDay(100),
     input: fields(
       changesTo({
         displayName: line(LENGTHS.displayName).required(),

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { LOCALES } from '../account';
-import type { Endpoints } from './endpoint';
+import { LONGEST_LIST } from '../limits';
+import { requestsPerDay, type Endpoints } from './endpoint';
 import { byId, choice, fields, uuid } from './fields';
 import { districtName } from './places';
 import { pageOf, reply } from './replies';
@@ -33,7 +34,7 @@ export const adEndpoints = {
     summary: "List the running ads in a language (Turkish unless given), the city's own first",
     access: 'public',
     input: fields({ city: districtName, locale: choice(LOCALES) }),
-    output: pageOf(ad),
+    output: pageOf(ad, LONGEST_LIST),
   },
   getAdImage: {
     method: 'GET',
@@ -49,6 +50,7 @@ export const adEndpoints = {
     path: '/ads/{id}/reports',
     summary: 'Report an ad. Only a count for each reason is kept',
     access: 'public',
+    limit: requestsPerDay(200),
     input: fields({ id: uuid, reason: choice(AD_REPORT_REASONS).required() }),
     errors: ['not_found'],
   },

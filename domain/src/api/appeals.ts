@@ -1,6 +1,6 @@
 import { LENGTHS } from '../limits';
 import { APPEAL_STATUSES } from '../moderation';
-import type { Endpoints } from './endpoint';
+import { requestsPerDay, type Endpoints } from './endpoint';
 import { fields, paragraphs, uuid } from './fields';
 import { reply } from './replies';
 
@@ -18,6 +18,7 @@ export const appealEndpoints = {
     path: '/reviews/{id}/appeal',
     summary: 'Appeal against the removal of my review. A suspended account may appeal too',
     access: 'user',
+    limit: requestsPerDay(100),
     input: fields({ id: uuid, text: paragraphs(LENGTHS.appeal).required() }),
     output: ownAppeal,
     creates: true,

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
+import { LONGEST_LIST } from '../limits';
 import { PLACE_TYPES } from '../place';
 import type { Endpoints } from './endpoint';
 import { choice, fields } from './fields';
@@ -21,9 +22,13 @@ const districtSummary = districtScores.shape({
       median: reply.number,
       count: reply.count,
     }),
+    LONGEST_LIST,
   ),
 });
 export type DistrictSummary = InferType<typeof districtSummary>;
+
+/** More than any county has. */
+const MOST_NEIGHBOURHOODS = 300;
 
 const rankedNeighbourhood = districtScores.shape({ neighbourhood: reply.text });
 
@@ -38,7 +43,7 @@ export const districtEndpoints = {
       county: districtName,
       neighbourhood: districtName,
     }),
-    output: pageOf(districtSummary),
+    output: pageOf(districtSummary, PLACE_TYPES.length),
   },
   rankNeighbourhoods: {
     method: 'GET',
@@ -50,6 +55,6 @@ export const districtEndpoints = {
       county: districtName.required(),
       type: choice(PLACE_TYPES),
     }),
-    output: pageOf(rankedNeighbourhood),
+    output: pageOf(rankedNeighbourhood, MOST_NEIGHBOURHOODS),
   },
 } as const satisfies Endpoints;

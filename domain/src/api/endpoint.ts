@@ -1,4 +1,5 @@
 import type { InferType, Schema } from 'yup';
+import { DAY } from '../limits';
 import type { ErrorCode } from './errors';
 
 export const API_PREFIX = '/api/v1';
@@ -6,8 +7,20 @@ export const API_PREFIX = '/api/v1';
 /** A `writer` is a signed-in user who is not suspended. */
 export type Access = 'public' | 'user' | 'writer' | 'moderator';
 
-export interface Endpoint {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+/** How often one account may call an endpoint, or one network where nobody is signed in. */
+export interface Limit {
+  max: number;
+  window: number;
+  /** Only what the handler passes to `spend` counts. Without this, every valid request does. */
+  spentByHandler?: true;
+}
+
+export const requestsPerDay = (max: number) => ({ max, window: DAY });
+
+/** For a tight limit: the handler spends it when it changes something, so that a retry is free. */
+export const changesPerDay = (max: number) => ({ max, window: DAY, spentByHandler: true as const });
+
+interface Route {
   /** Under `API_PREFIX`. A `{name}` is filled from the input's field of that name. */
   path: string;
   summary: string;
@@ -25,6 +38,12 @@ export interface Endpoint {
   /** Refusals beyond those that any request can meet. */
   errors?: readonly ErrorCode[];
 }
+
+/** A write does not compile without a limit. A read needs one only if it is costly. */
+export type Endpoint = Route &
+  (
+    { method: 'GET'; limit?: Limit } | { method: 'POST' | 'PUT' | 'PATCH' | 'DELETE'; limit: Limit }
+  );
 
 export type Endpoints = Record<string, Endpoint>;
 

@@ -76,6 +76,8 @@ export interface ProblemDetails {
   errors?: FieldError[];
   /** Seconds until a limit lifts. */
   retryAfter?: number;
+  /** When no more codes are mailed: the length of the last one sent, which still works. */
+  codeLength?: number;
   /** With `already_reviewed`: the review to edit instead. With `cannot_merge`: one to decide first. */
   reviewId?: string;
 }

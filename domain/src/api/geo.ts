@@ -21,6 +21,7 @@ const geoResult = reply.object({
 });
 export type GeoResult = InferType<typeof geoResult>;
 
+export const MAX_GEO_RESULTS = 10;
 export const MAX_MAP_MARKERS = 200;
 
 const mapPin = placeCard.pick(['id', 'type', 'lat', 'lon', 'avgOverall', 'reviewCount']);
@@ -38,7 +39,10 @@ const mapCluster = reply.object({
 });
 export type MapCluster = InferType<typeof mapCluster>;
 
-const mapView = reply.object({ clusters: reply.list(mapCluster), places: reply.list(mapPin) });
+const mapView = reply.object({
+  clusters: reply.list(mapCluster, MAX_MAP_MARKERS),
+  places: reply.list(mapPin, MAX_MAP_MARKERS),
+});
 export type MapView = InferType<typeof mapView>;
 
 export const geoEndpoints = {
@@ -60,6 +64,6 @@ export const geoEndpoints = {
     summary: 'Find where an address is, best answer first',
     access: 'public',
     input: fields({ q: line(LENGTHS.query).required() }),
-    output: pageOf(geoResult),
+    output: pageOf(geoResult, MAX_GEO_RESULTS),
   },
 } as const satisfies Endpoints;

@@ -1,7 +1,7 @@
 import { array } from 'yup';
 import { LENGTHS } from '../limits';
 import { PHOTO } from '../media';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { choice, fields, idempotencyKey, line, uuid } from './fields';
 import { photo, proofState } from './media-views';
 import { pageOf, reply } from './replies';
@@ -11,13 +11,21 @@ const signature = line(LENGTHS.token).required();
 const uploadRequest = {
   method: 'POST',
   access: 'writer',
+  /** Room for every file of a day's reviews, and as many replacements. */
+  limit: changesPerDay(300),
   input: fields({ id: uuid, idempotencyKey }),
   /** `id` becomes the photo's or proof's. `uploaded` tells a retry that the bytes already arrived. */
   output: reply.object({ id: reply.id, uploadUrl: reply.text, uploaded: reply.flag }),
   creates: true,
 } as const;
 
-const upload = { method: 'PUT', access: 'public', input: fields({ id: uuid, signature }) } as const;
+const upload = {
+  method: 'PUT',
+  access: 'public',
+  /** Attempts at one upload URL. */
+  limit: changesPerDay(50),
+  input: fields({ id: uuid, signature }),
+} as const;
 const UPLOAD_ERRORS = [
   'not_found',
   'link_invalid',
@@ -68,8 +76,9 @@ export const mediaEndpoints = {
     path: '/reviews/{id}/photos',
     summary: "Reorder my review's photos. Those not named follow the others",
     access: 'writer',
+    limit: requestsPerDay(300),
     input: fields({ id: uuid, order: array(uuid).max(PHOTO.perReview).required() }),
-    output: pageOf(photo),
+    output: pageOf(photo, PHOTO.perReview),
     errors: ['not_found'],
   },
   deletePhoto: {
@@ -77,6 +86,7 @@ export const mediaEndpoints = {
     path: '/reviews/{id}/photos/{photoId}',
     summary: 'Remove a photo from my review. One that is already gone counts as removed',
     access: 'user',
+    limit: requestsPerDay(1000),
     input: fields({ id: uuid, photoId: uuid }),
     errors: ['not_found'],
   },

@@ -1,5 +1,6 @@
 import { LENGTHS } from '../limits';
 import { needsReason } from '../moderation';
+import { requestsPerDay } from './endpoint';
 import { paragraphs, strictNumber } from './fields';
 
 /** Of the review or place, as the moderator saw it. */
@@ -17,3 +18,6 @@ export const reasonForAction = note.test(
   'required',
   (given, { parent }) => given !== null || !needsReason((parent as { action: unknown }).action),
 );
+
+/** Far more decisions of one kind than a person can make. */
+export const MODERATOR_LIMIT = requestsPerDay(10_000);

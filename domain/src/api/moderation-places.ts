@@ -1,7 +1,8 @@
+import { REVIEWS_PER_PAGE } from '../limits';
 import { PLACE_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, changesTo, choice, cursor, fields, uuid } from './fields';
-import { note, reasonForAction, version } from './moderation-fields';
+import { MODERATOR_LIMIT, note, reasonForAction, version } from './moderation-fields';
 import { mergePreview, moderatorReview, placeCase } from './moderation-views';
 import { placeFields } from './places';
 import { pageOf } from './replies';
@@ -22,13 +23,14 @@ export const placeModerationEndpoints = {
     summary: "List a place's published, hidden, removed and appealed reviews, newest first",
     access: 'moderator',
     input: fields({ id: uuid, cursor }),
-    output: pageOf(moderatorReview),
+    output: pageOf(moderatorReview, REVIEWS_PER_PAGE),
   },
   correctPlace: {
     method: 'PATCH',
     path: '/moderation/places/{id}',
     summary: "Correct a place's address or pin. A place without a unit cannot be given one",
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({ id: uuid, ...changesTo(placeFields), version: version.optional(), note }),
     output: placeCase,
     errors: ['not_found', 'stale_version', 'merge_reveals_unit'],
@@ -38,6 +40,7 @@ export const placeModerationEndpoints = {
     path: '/moderation/places/{id}/decisions',
     summary: 'Withdraw a place, bring it back, or close the notices about it',
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({
       id: uuid,
       action: choice(PLACE_DECISIONS).required(),
@@ -62,6 +65,7 @@ export const placeModerationEndpoints = {
     path: '/moderation/places/{id}/merge',
     summary: 'Merge a place into another for good, and get the place that remains',
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({ id: uuid, into: uuid, note }),
     output: placeCase,
     errors: ['not_found', 'cannot_merge', 'merge_reveals_unit'],

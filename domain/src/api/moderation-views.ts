@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { LONGEST_LIST } from '../limits';
 import {
   LOGGED_ACTIONS,
   PLACE_DECISIONS,
@@ -84,7 +85,7 @@ export const moderatorReview = reviewBase.shape({
   /** I wrote it, so I get no actions, reports or history. */
   own: reply.flag,
   openReports: reply.count,
-  actions: reply.list(reply.oneOf(REVIEW_DECISIONS)),
+  actions: reply.list(reply.oneOf(REVIEW_DECISIONS), REVIEW_DECISIONS.length),
 });
 export type ModeratorReview = InferType<typeof moderatorReview>;
 
@@ -92,9 +93,9 @@ export type ModeratorReview = InferType<typeof moderatorReview>;
 export const reviewCase = moderatorReview.shape({
   place: placeAddress,
   author: reply.object({ accountAgeDays: reply.count, suspensionId: reply.id.nullable() }),
-  reports: reply.list(moderatorReport),
-  appeals: reply.list(ownAppeal),
-  history: reply.list(historyEntry),
+  reports: reply.list(moderatorReport, LONGEST_LIST),
+  appeals: reply.list(ownAppeal, LONGEST_LIST),
+  history: reply.list(historyEntry, LONGEST_LIST),
   /** The text as it was removed, or else as first reported, if the author has changed it since. */
   earlierText: reply.object({ title: reply.text, body: reply.text }).nullable(),
 });
@@ -104,11 +105,14 @@ export const placeCase = placeCard.shape({
   withdrawn: reply.flag,
   /** Goes up with every notice, decision, correction and merge. */
   version: reply.count,
-  actions: reply.list(reply.oneOf(PLACE_DECISIONS)),
-  notices: reply.list(moderatorReport),
-  history: reply.list(historyEntry),
+  actions: reply.list(reply.oneOf(PLACE_DECISIONS), PLACE_DECISIONS.length),
+  notices: reply.list(moderatorReport, LONGEST_LIST),
+  history: reply.list(historyEntry, LONGEST_LIST),
   /** Places at the same spot or address, those of the same type and unit first. */
-  duplicates: reply.list(placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag })),
+  duplicates: reply.list(
+    placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag }),
+    LONGEST_LIST,
+  ),
 });
 export type PlaceCase = InferType<typeof placeCase>;
 
@@ -119,7 +123,7 @@ export const mergePreview = reply.object({
   /** Why the merge would be refused. */
   refusal: reply.oneOf(['cannot_merge', 'merge_reveals_unit']).nullable(),
   /** Reviews in Reports or Appeals that the merge would set aside. It waits for them. */
-  decideFirst: reply.list(reply.object({ id: reply.id, title: reply.text })),
+  decideFirst: reply.list(reply.object({ id: reply.id, title: reply.text }), LONGEST_LIST),
   movedReviews: reply.count,
   /** Reviews that stop counting, because their author reviewed both places. */
   supersededReviews: reply.count,

@@ -1,7 +1,8 @@
+import { QUEUE_ITEMS_PER_PAGE, SUSPENSIONS_PER_PAGE } from '../limits';
 import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, choice, cursor, fields, nothing, uuid } from './fields';
-import { note, reason, reasonForAction, version } from './moderation-fields';
+import { MODERATOR_LIMIT, note, reason, reasonForAction, version } from './moderation-fields';
 import { placeModerationEndpoints } from './moderation-places';
 import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
 import { pageOf } from './replies';
@@ -12,7 +13,7 @@ const queue = {
   method: 'GET',
   access: 'moderator',
   input: fields({ cursor }),
-  output: pageOf(queueItem),
+  output: pageOf(queueItem, QUEUE_ITEMS_PER_PAGE),
 } as const;
 
 export const moderationEndpoints = {
@@ -62,6 +63,7 @@ export const moderationEndpoints = {
     path: '/moderation/reviews/{id}/decisions',
     summary: 'Decide on a review, its appeal or its proof',
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({
       id: uuid,
       action: choice(REVIEW_DECISIONS).required(),
@@ -77,6 +79,7 @@ export const moderationEndpoints = {
     path: '/moderation/reviews/{id}/photos/{photoId}/take-down',
     summary: 'Erase one photo of a review',
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({ id: uuid, photoId: uuid, version, reason, note }),
     output: reviewCase,
     errors: ['not_found', 'own_review', 'stale_version'],
@@ -86,6 +89,7 @@ export const moderationEndpoints = {
     path: '/moderation/suspensions',
     summary: "Suspend a review's author from writing, or with reportId one of its reporters",
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: fields({ reviewId: uuid, reportId: uuid.optional(), reason, note }),
     output: suspension,
     creates: true,
@@ -97,13 +101,14 @@ export const moderationEndpoints = {
     summary: 'List the suspended accounts, newest first',
     access: 'moderator',
     input: fields({ cursor }),
-    output: pageOf(suspension),
+    output: pageOf(suspension, SUSPENSIONS_PER_PAGE),
   },
   reinstateAccount: {
     method: 'DELETE',
     path: '/moderation/suspensions/{id}',
     summary: 'End a suspension',
     access: 'moderator',
+    limit: MODERATOR_LIMIT,
     input: byId,
     errors: ['not_found', 'account_suspended'],
   },

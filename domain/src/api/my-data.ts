@@ -1,6 +1,5 @@
-import type { Endpoints } from './endpoint';
+import { requestsPerDay, type Endpoints } from './endpoint';
 import { nothing } from './fields';
-import { reply } from './replies';
 
 export const myDataEndpoints = {
   exportMyData: {
@@ -8,14 +7,16 @@ export const myDataEndpoints = {
     path: '/me/export',
     summary: 'Download everything that is stored about me',
     access: 'user',
+    limit: requestsPerDay(10),
     input: nothing,
-    output: reply.object({ exportedAt: reply.timestamp }).meta({ additionalProperties: true }),
+    produces: 'application/json',
   },
   deleteMe: {
     method: 'DELETE',
     path: '/me',
     summary: 'Delete my account: signed out and renamed at once, purged after 24 hours',
     access: 'user',
+    limit: requestsPerDay(100),
     input: nothing,
   },
 } as const satisfies Endpoints;

@@ -1,7 +1,7 @@
 import { LOCALES } from '../account';
 import { NOTICE_LENGTH } from '../moderation';
 import { email } from './accounts';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, type Endpoints } from './endpoint';
 import { choice, fields, paragraphs, uuid } from './fields';
 import { reply } from './replies';
 import { reportReason } from './reports';
@@ -12,6 +12,7 @@ export const noticeEndpoints = {
     path: '/notices',
     summary: 'Object to a review, or else to a place, without an account',
     access: 'public',
+    limit: changesPerDay(20),
     input: fields({
       reviewId: uuid.optional(),
       placeId: uuid.optional(),

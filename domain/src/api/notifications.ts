@@ -1,6 +1,7 @@
 import { array, type InferType } from 'yup';
+import { NOTIFICATIONS_PER_PAGE } from '../limits';
 import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../moderation';
-import type { Endpoints } from './endpoint';
+import { requestsPerDay, type Endpoints } from './endpoint';
 import { choice, cursor, fields, line, nothing, uuid } from './fields';
 import { pageOf, reply } from './replies';
 
@@ -24,7 +25,7 @@ export const inboxItem = reply.object({
 export type InboxItem = InferType<typeof inboxItem>;
 
 export const notificationSettings = reply.object({
-  muted: reply.list(reply.oneOf(NOTIFICATION_TYPES)),
+  muted: reply.list(reply.oneOf(NOTIFICATION_TYPES), NOTIFICATION_TYPES.length),
 });
 
 export const notificationEndpoints = {
@@ -34,13 +35,14 @@ export const notificationEndpoints = {
     summary: 'List my notifications, newest first',
     access: 'user',
     input: fields({ cursor }),
-    output: pageOf(inboxItem),
+    output: pageOf(inboxItem, NOTIFICATIONS_PER_PAGE),
   },
   markNotificationsRead: {
     method: 'POST',
     path: '/me/notifications/read',
     summary: 'Mark a notification and all older ones as read',
     access: 'user',
+    limit: requestsPerDay(1000),
     input: fields({ upTo: uuid }),
   },
   getNotificationSettings: {
@@ -56,6 +58,7 @@ export const notificationEndpoints = {
     path: '/me/notification-settings',
     summary: 'Choose which types of notification are switched off',
     access: 'user',
+    limit: requestsPerDay(300),
     input: fields({
       muted: array(choice(NOTIFICATION_TYPES).required()).max(NOTIFICATION_TYPES.length).required(),
     }),
@@ -66,6 +69,7 @@ export const notificationEndpoints = {
     path: '/me/push-token',
     summary: "Store my device's push token, taking it from any other account. Null clears it",
     access: 'user',
+    limit: requestsPerDay(1000),
     input: fields({ pushToken: line(PUSH_TOKEN_LENGTH).nullable().defined() }),
   },
 } as const satisfies Endpoints;

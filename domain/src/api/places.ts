@@ -1,8 +1,8 @@
 import type { InferType, NumberSchema } from 'yup';
 import { parseBox, TURKEY } from '../geo';
-import { LENGTHS, type Bounds } from '../limits';
+import { LENGTHS, LONGEST_LIST, REVIEWS_PER_PAGE, type Bounds } from '../limits';
 import { PLACE_TYPES } from '../place';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, type Endpoints } from './endpoint';
 import {
   byId,
   choice,
@@ -56,7 +56,7 @@ export const placeFields = {
   approximate: strictBoolean(),
 };
 
-const placeDetail = placeCard.shape({ reviews: pageOf(publicReview) });
+const placeDetail = placeCard.shape({ reviews: pageOf(publicReview, REVIEWS_PER_PAGE) });
 export type PlaceDetail = InferType<typeof placeDetail>;
 
 const nearbyPlace = placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag });
@@ -68,6 +68,7 @@ export const placeEndpoints = {
     path: '/places',
     summary: 'Add a place. A retry with the same key gives the same place',
     access: 'writer',
+    limit: changesPerDay(30),
     input: fields({
       idempotencyKey,
       ...placeFields,
@@ -87,7 +88,7 @@ export const placeEndpoints = {
       type: choice(PLACE_TYPES),
       unit: placeFields.unit,
     }),
-    output: pageOf(nearbyPlace),
+    output: pageOf(nearbyPlace, LONGEST_LIST),
   },
   getPlace: {
     method: 'GET',

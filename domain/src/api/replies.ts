@@ -11,7 +11,8 @@ export const reply = {
   oneOf: <const Value extends string>(values: readonly Value[]) =>
     yup.string().oneOf(values).defined(),
   object: <Shape extends yup.ObjectShape>(shape: Shape) => yup.object(shape).defined(),
-  list: <Item>(item: yup.ISchema<Item>) => yup.array(item).defined(),
+  /** The server sends the first `most` items and drops the rest. */
+  list: <Item>(item: yup.ISchema<Item>, most: number) => yup.array(item).max(most).defined(),
 };
 
 export interface Page<Item> {
@@ -19,5 +20,5 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const pageOf = <Item>(item: yup.ISchema<Item>) =>
-  reply.object({ items: reply.list(item), nextCursor: reply.text.nullable() });
+export const pageOf = <Item>(item: yup.ISchema<Item>, most: number) =>
+  reply.object({ items: reply.list(item, most), nextCursor: reply.text.nullable() });

@@ -1,6 +1,6 @@
 import { LENGTHS } from '../limits';
 import { REPORT_REASONS, REPORT_STATUSES } from '../moderation';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { byId, choice, fields, paragraphs, uuid } from './fields';
 import { reply } from './replies';
 
@@ -21,6 +21,7 @@ export const reportEndpoints = {
     path: '/reviews/{id}/reports',
     summary: 'Report a review. The third open report hides it until a moderator decides',
     access: 'writer',
+    limit: changesPerDay(30),
     input: fields({
       id: uuid,
       reason: reportReason,
@@ -35,6 +36,7 @@ export const reportEndpoints = {
     path: '/reviews/{id}/hidden',
     summary: "Hide a review from me and tell the moderators. The author's other reviews stay",
     access: 'user',
+    limit: changesPerDay(30),
     input: byId,
     errors: ['not_found', 'own_review'],
   },
@@ -43,6 +45,7 @@ export const reportEndpoints = {
     path: '/reviews/{id}/hidden',
     summary: 'Show me a review that I hid',
     access: 'user',
+    limit: requestsPerDay(300),
     input: byId,
     errors: ['not_found', 'own_review'],
   },

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
+import { PHOTO } from '../media';
 import { REVIEW_STATUSES } from '../review';
 import { facts } from './fact-fields';
 import { photo, proofState } from './media-views';
@@ -21,7 +22,7 @@ export const reviewBase = reply.object({
   currency: reply.oneOf(CURRENCIES).nullable(),
   rentYear: reply.count.nullable(),
   facts,
-  photos: reply.list(photo),
+  photos: reply.list(photo, PHOTO.perReview),
   verified: reply.flag,
   helpfulCount: reply.count,
   createdAt: reply.timestamp,

@@ -1,7 +1,8 @@
 import type { Schema } from 'yup';
 import type { Facts } from '../facts';
+import { REVIEWS_PER_PAGE } from '../limits';
 import { REVIEW_SORTS } from '../review';
-import type { Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { facts } from './fact-fields';
 import { byId, changesTo, choice, cursor, fields, idempotencyKey, uuid } from './fields';
 import { pageOf } from './replies';
@@ -15,7 +16,7 @@ export const reviewEndpoints = {
     summary: "List a place's published reviews, newest or most helpful first",
     access: 'public',
     input: fields({ id: uuid, sort: choice(REVIEW_SORTS), verified: choice(['true']), cursor }),
-    output: pageOf(publicReview),
+    output: pageOf(publicReview, REVIEWS_PER_PAGE),
     errors: ['not_found'],
   },
   listMyReviews: {
@@ -24,7 +25,7 @@ export const reviewEndpoints = {
     summary: 'List my reviews in every status, or only the one that counts for a place',
     access: 'user',
     input: fields({ placeId: uuid.optional(), cursor }),
-    output: pageOf(ownReview),
+    output: pageOf(ownReview, REVIEWS_PER_PAGE),
   },
   createReview: {
     method: 'POST',
@@ -32,6 +33,7 @@ export const reviewEndpoints = {
     summary:
       'Publish a review, now or in `publishMonth`. A retry with the same key gives the same review',
     access: 'writer',
+    limit: changesPerDay(20),
     input: fields({
       idempotencyKey,
       placeId: uuid,
@@ -48,6 +50,7 @@ export const reviewEndpoints = {
     path: '/reviews/{id}',
     summary: 'Edit my review. A field left out stays as it is, and null clears an optional one',
     access: 'writer',
+    limit: changesPerDay(50),
     input: fields({ id: uuid, ...changesTo(reviewContentFields), publishMonth }),
     output: ownReview,
     errors: ['not_found', 'wrong_status'],
@@ -57,6 +60,7 @@ export const reviewEndpoints = {
     path: '/reviews/{id}/publish',
     summary: 'Publish my pending review before its month',
     access: 'writer',
+    limit: requestsPerDay(100),
     input: byId,
     output: ownReview,
     errors: ['not_found', 'wrong_status'],
@@ -66,6 +70,7 @@ export const reviewEndpoints = {
     path: '/reviews/{id}',
     summary: 'Erase my review',
     access: 'user',
+    limit: requestsPerDay(300),
     input: byId,
     errors: ['not_found'],
   },

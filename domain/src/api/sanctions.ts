@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { LONGEST_LIST } from '../limits';
 import type { Endpoints } from './endpoint';
 import { nothing } from './fields';
 import { reply } from './replies';
@@ -7,9 +8,9 @@ const sanction = reply.object({ reason: reply.text, createdAt: reply.timestamp }
 
 export const sanctions = reply.object({
   suspension: sanction.nullable(),
-  photosTakenDown: reply.list(sanction.shape({ reviewId: reply.id })),
+  photosTakenDown: reply.list(sanction.shape({ reviewId: reply.id }), LONGEST_LIST),
   /** My reviews that nobody can reach, because their place was withdrawn. */
-  placesWithdrawn: reply.list(sanction.shape({ reviewId: reply.id })),
+  placesWithdrawn: reply.list(sanction.shape({ reviewId: reply.id }), LONGEST_LIST),
 });
 export type Sanctions = InferType<typeof sanctions>;
 

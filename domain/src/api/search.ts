@@ -1,4 +1,4 @@
-import { LENGTHS } from '../limits';
+import { LENGTHS, PLACES_PER_PAGE } from '../limits';
 import { PLACE_SORTS } from '../place';
 import type { Endpoints } from './endpoint';
 import { choice, cursor, fields, line } from './fields';
@@ -22,6 +22,6 @@ export const searchEndpoints = {
       sort: choice(PLACE_SORTS),
       cursor,
     }),
-    output: pageOf(placeCard),
+    output: pageOf(placeCard, PLACES_PER_PAGE),
   },
 } as const satisfies Endpoints;

@@ -1,4 +1,4 @@
-import type { Endpoints } from './endpoint';
+import { requestsPerDay, type Endpoints } from './endpoint';
 import { byId, nothing } from './fields';
 import { placeCard } from './place-views';
 import { pageOf } from './replies';
@@ -13,13 +13,14 @@ export const shortlistEndpoints = {
     summary: 'List the places that I saved, latest first',
     access: 'user',
     input: nothing,
-    output: pageOf(placeCard),
+    output: pageOf(placeCard, MAX_SAVED_PLACES),
   },
   savePlace: {
     method: 'PUT',
     path: '/me/shortlist/{id}',
     summary: 'Save a place, and hear of its new reviews',
     access: 'user',
+    limit: requestsPerDay(1000),
     input: byId,
     errors: ['not_found', 'too_many_saved'],
   },
@@ -28,6 +29,7 @@ export const shortlistEndpoints = {
     path: '/me/shortlist/{id}',
     summary: 'Take a place off my shortlist',
     access: 'user',
+    limit: requestsPerDay(1000),
     input: byId,
   },
 } as const satisfies Endpoints;

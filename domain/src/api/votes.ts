@@ -1,12 +1,15 @@
-import type { Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { byId } from './fields';
 import { reply } from './replies';
 
+/** Of one kind, by one reader, on one place. */
+const MOST_MARKS = 1000;
+
 const reactions = reply.object({
-  voted: reply.list(reply.id),
+  voted: reply.list(reply.id, MOST_MARKS),
   /** The reviews that I cannot report again as they now read. */
-  reported: reply.list(reply.id),
-  hidden: reply.list(reply.id),
+  reported: reply.list(reply.id, MOST_MARKS),
+  hidden: reply.list(reply.id, MOST_MARKS),
   ownReviewId: reply.id.nullable(),
 });
 
@@ -26,6 +29,18 @@ export const voteEndpoints = {
     input: byId,
     output: reactions,
   },
-  addVote: { ...vote, method: 'PUT', summary: 'Mark a review as helpful', access: 'writer' },
-  removeVote: { ...vote, method: 'DELETE', summary: 'Take my helpful vote back', access: 'user' },
+  addVote: {
+    ...vote,
+    method: 'PUT',
+    summary: 'Mark a review as helpful',
+    access: 'writer',
+    limit: changesPerDay(300),
+  },
+  removeVote: {
+    ...vote,
+    method: 'DELETE',
+    summary: 'Take my helpful vote back',
+    access: 'user',
+    limit: requestsPerDay(1000),
+  },
 } as const satisfies Endpoints;

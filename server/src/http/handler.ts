@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api, EndpointName, InputOf, OutputOf, User } from '@rental/domain';
+import type { Db } from '../infra/database/tables';
 import type { PhotoLinks } from '../infra/photo-links';
 import type { ReadServices, Services } from '../infra/services';
 import type { Serialized } from './serialized';
@@ -11,9 +12,15 @@ export interface Exchange {
   links: PhotoLinks;
 }
 
-type Caller<Name extends EndpointName> = Api[Name]['access'] extends 'public'
-  ? Exchange
-  : Exchange & { user: User };
+/**
+ * Counts one use of the endpoint's limit, or refuses. It counts against the caller unless `subject`
+ * names something else, and costs nothing if the transaction fails.
+ */
+export type Spend = (trx: Db, subject?: string) => Promise<void>;
+
+export type Caller<Name extends EndpointName> = Exchange &
+  (Api[Name]['access'] extends 'public' ? unknown : { user: User }) &
+  (Api[Name] extends { limit: { spentByHandler: true } } ? { spend: Spend } : unknown);
 
 type Answer<Name extends EndpointName> = Api[Name] extends { produces: string }
   ? Readable | Buffer

@@ -8,6 +8,7 @@ import type {
 export interface JsonSchema {
   properties?: Record<string, JsonSchema>;
   required?: string[];
+  items?: JsonSchema;
   [keyword: string]: unknown;
 }
 

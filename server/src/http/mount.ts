@@ -12,10 +12,13 @@ import {
   type User,
 } from '@rental/domain';
 import { authenticate } from '../features/accounts/authenticate';
+import { hashNetwork } from '../infra/network';
 import { photoLinks } from '../infra/photo-links';
+import { spendLimit } from '../infra/rate-limits';
 import type { ReadServices, Services } from '../infra/services';
 import { limitSendingTime } from './connections';
-import type { Exchange } from './handler';
+import { listCutter } from './cut-lists';
+import type { Exchange, Spend } from './handler';
 import { handlers } from './handlers';
 import { toJsonSchema } from './json-schema';
 import { successStatus } from './openapi';
@@ -25,7 +28,7 @@ import { Serialized } from './serialized';
 type AnyHandler = (
   services: ReadServices,
   input: unknown,
-  caller: Exchange & { user?: User },
+  caller: Exchange & { user?: User; spend: Spend },
 ) => unknown;
 
 async function admit(services: Services, request: FastifyRequest, access: Access) {
@@ -42,9 +45,11 @@ function gatherInput(endpoint: Endpoint, { body = {}, query, params }: FastifyRe
 }
 
 function addRoute(server: FastifyInstance, services: Services, name: string, endpoint: Endpoint) {
-  const { method, path, access, input, output, produces } = endpoint;
+  const { method, path, access, limit, input, output, produces } = endpoint;
   const handle = handlers[name as EndpointName] as AnyHandler;
   const status = successStatus(endpoint);
+  const replySchema = output && toJsonSchema(output);
+  const cutLists = replySchema && listCutter(replySchema);
   const onlyReads = method === 'GET' && access === 'public';
   const itsServices = onlyReads ? { ...services, db: services.reader } : services;
 
@@ -52,15 +57,20 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
     method,
     url: API_PREFIX + path.replace(PATH_FIELD, ':$1'),
     // The serializer writes only the fields that `output` names.
-    schema: { operationId: name, response: output && { [status]: toJsonSchema(output) } },
+    schema: { operationId: name, response: replySchema && { [status]: replySchema } },
     onRequest: hasJsonBody(endpoint) ? [limitSendingTime] : [],
     async handler(request, reply) {
       const user = access === 'public' ? undefined : await admit(services, request, access);
       const valid: unknown = validate(input, gatherInput(endpoint, request), services.now());
+      const spend: Spend = async (trx, subject = user?.id ?? hashNetwork(services, request)) => {
+        if (limit) await spendLimit(trx, { name, ...limit }, subject, services.now());
+      };
+      if (limit && !limit.spentByHandler) await spend(services.db);
       reply.code(status).headers(DATA_HEADERS).header('x-request-id', request.id);
       if (produces) reply.type(produces);
-      const caller = { request, reply, user, links: photoLinks(services, request) };
+      const caller = { request, reply, user, spend, links: photoLinks(services, request) };
       const answer = await handle(itsServices, valid, caller);
+      cutLists?.(answer);
       return answer instanceof Serialized
         ? reply.type('application/json; charset=utf-8').send(answer.json)
         : reply.send(answer);

@@ -32,7 +32,12 @@ const countUse = prepareSql(({ name, max, subject, now, resetsAt }: Slots<Use>) 
  * Counts one use, or refuses. Call it inside the action's transaction: a refused or
  * failed action then costs nothing, and the count holds across instances.
  */
-export async function spend(trx: Db, { name, max, window }: RateLimit, subject: string, now: Date) {
+export async function spendLimit(
+  trx: Db,
+  { name, max, window }: RateLimit,
+  subject: string,
+  now: Date,
+) {
   const [use] = await countUse(trx, { name, max, subject, now, resetsAt: after(now, window) });
   if (use?.refusedUntil) throw limitedUntil(use.refusedUntil, now);
 }

@@ -6,7 +6,7 @@ import { scratchDatabase } from '../../../scripts/postgres';
 import { lockName } from '../../src/infra/database/locks';
 import { appliedMigrations, migrate, missingMigrations } from '../../src/infra/database/migrate';
 import { liftTimeouts } from '../../src/infra/database/timeouts';
-import { spend } from '../../src/infra/rate-limits';
+import { spendLimit } from '../../src/infra/rate-limits';
 import { openServices } from '../../src/infra/services';
 import { readSettings } from '../../src/infra/settings';
 import { startServer } from '../../src/start';
@@ -38,7 +38,7 @@ test('a limit holds across instances', async () => {
   const limit = { name: 'test', max: 7, window: HOUR };
   const tries = instances.flatMap(({ db, now }) =>
     Array.from({ length: 5 }, () =>
-      db.transaction().execute((trx) => spend(trx, limit, 'someone', now())),
+      db.transaction().execute((trx) => spendLimit(trx, limit, 'someone', now())),
     ),
   );
   const outcomes = await Promise.allSettled(tries);

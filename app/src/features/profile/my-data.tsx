@@ -14,9 +14,10 @@ import { toast } from '../../ui/toast';
 
 export function MyData({ user }: { user: User }) {
   const { t } = useTranslation();
-  const download = useAction(async () =>
-    saveJson('my-data.json', JSON.stringify(await call('exportMyData', {}), null, 2)),
-  );
+  const download = useAction(async () => {
+    const data: unknown = JSON.parse(new TextDecoder().decode(await call('exportMyData', {})));
+    await saveJson('my-data.json', JSON.stringify(data, null, 2));
+  });
   const remove = useAction(async () => {
     const question = {
       title: t('account.deleteTitle'),

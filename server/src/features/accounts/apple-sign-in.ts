@@ -1,7 +1,7 @@
 import { DAY, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
-import { spend } from '../../infra/rate-limits';
+import { spendLimit } from '../../infra/rate-limits';
 import { keyedHash } from '../../infra/secret';
 import type { Services } from '../../infra/services';
 import { appleApi } from './apple-api';
@@ -14,6 +14,7 @@ const USES_PER_NONCE = { name: 'apple-nonce', max: 1, window: 2 * DAY };
 export const signInWithApple: Handler<'signInWithApple'> = async (
   services,
   { identityToken, nonce, authorizationCode, locale = 'tr' },
+  { spend },
 ) => {
   const { db, now, secret } = services;
   const apple = appleApi(services);
@@ -24,7 +25,7 @@ export const signInWithApple: Handler<'signInWithApple'> = async (
 
   return db.transaction().execute(async (trx) => {
     await lockName(trx, `apple ${subject}`);
-    await spend(trx, USES_PER_NONCE, keyedHash(secret, 'nonce', nonce), now()).catch(
+    await spendLimit(trx, USES_PER_NONCE, keyedHash(secret, 'nonce', nonce), now()).catch(
       (error: unknown) => {
         throw error instanceof Refusal ? new Refusal('apple_refused') : error;
       },
@@ -41,6 +42,7 @@ export const signInWithApple: Handler<'signInWithApple'> = async (
       .values({ subject, userId: user.id, refreshToken })
       .onConflict((conflict) => conflict.column('subject').doUpdateSet({ refreshToken }))
       .execute();
+    await spend(trx, user.id);
     return startSession(services, trx, user);
   });
 };

@@ -42,7 +42,11 @@ export async function startSession(services: Services, trx: Db, user: User): Pro
   return issueTokens(services, trx, { ...user, sessionId: id }, null);
 }
 
-export const refreshSession: Handler<'refreshSession'> = async (services, { refreshToken }) => {
+export const refreshSession: Handler<'refreshSession'> = async (
+  services,
+  { refreshToken },
+  { spend },
+) => {
   const { db, now } = services;
   const tokenHash = hashOf(refreshToken);
 
@@ -60,6 +64,7 @@ export const refreshSession: Handler<'refreshSession'> = async (services, { refr
       await trx.deleteFrom('sessions').where('id', '=', session.id).execute();
       return null;
     }
+    await spend(trx, user.id);
     await trx
       .updateTable('sessions')
       .set({ lastUsedHash: tokenHash, lastUsedAt: now() })
@@ -72,16 +77,23 @@ export const refreshSession: Handler<'refreshSession'> = async (services, { refr
   return signedIn;
 };
 
-export const signOut: Handler<'signOut'> = async (services, { refreshToken }, { request }) => {
+export const signOut: Handler<'signOut'> = async (
+  services,
+  { refreshToken },
+  { request, spend },
+) => {
   const { db } = services;
   const session = refreshToken
     ? sessionOf(db, hashOf(refreshToken))
     : (await authenticate(services, request.headers.authorization)).sessionId;
+  const ending = await db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('id', '=', session)
+    .executeTakeFirst();
+  if (!ending) return;
+  await spend(db, ending.userId);
   // A phone that is still signed in stores its device token again at its next launch.
-  await db
-    .updateTable('users')
-    .set({ pushToken: null })
-    .where('id', '=', db.selectFrom('sessions').select('userId').where('id', '=', session))
-    .execute();
-  await db.deleteFrom('sessions').where('id', '=', session).execute();
+  await db.updateTable('users').set({ pushToken: null }).where('id', '=', ending.userId).execute();
+  await db.deleteFrom('sessions').where('id', '=', ending.id).execute();
 };

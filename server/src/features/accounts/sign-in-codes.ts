@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { DAY, HOUR, Refusal, SECOND, SIGN_IN_CODE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
-import { limitedUntil, refuseIfSpent, spend } from '../../infra/rate-limits';
+import { limitedUntil, refuseIfSpent, spendLimit } from '../../infra/rate-limits';
 import { keyedHash } from '../../infra/secret';
 import { after, before } from '../../infra/time';
 import { CODE_MAIL } from './code-mail';
@@ -11,7 +11,6 @@ import { findOrCreateUser } from './users';
 
 export const UNUSED_CODES = { max: 5, window: HOUR };
 const GUESSES_PER_CODE = 5;
-const CODES_PER_NETWORK = { name: 'codes', max: 1000, window: HOUR };
 const GUESSES_PER_NETWORK = { name: 'guesses-from-network', max: 20, window: DAY };
 const GUESSES_IN_ALL = { name: 'guesses', max: 100, window: DAY };
 
@@ -25,7 +24,7 @@ const hashCode = (secret: string, email: string, code: string) =>
 export const requestCode: Handler<'requestCode'> = async (
   { db, secret, sendMail, now, log },
   { email, locale = 'tr' },
-  { request },
+  { request, spend },
 ) => {
   const emailHash = hashEmail(secret, email);
   const code = randomCode();
@@ -41,7 +40,7 @@ export const requestCode: Handler<'requestCode'> = async (
       .execute();
     const oldest = unused[UNUSED_CODES.max - 1];
     if (oldest) throw limitedUntil(after(oldest.createdAt, UNUSED_CODES.window), now());
-    await spend(trx, CODES_PER_NETWORK, keyedHash(secret, 'network', request.ip), now());
+    await spend(trx);
 
     return trx
       .insertInto('signInCodes')
@@ -57,10 +56,14 @@ export const requestCode: Handler<'requestCode'> = async (
     await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     throw new Refusal('mail_unavailable');
   }
-  return { expiresInSeconds: SIGN_IN_CODE.lifetime / SECOND };
+  return { expiresInSeconds: SIGN_IN_CODE.lifetime / SECOND, codeLength: code.length };
 };
 
-export const verifyCode: Handler<'verifyCode'> = async (services, { email, code }, { request }) => {
+export const verifyCode: Handler<'verifyCode'> = async (
+  services,
+  { email, code },
+  { request, spend },
+) => {
   const { db, secret, now } = services;
   const emailHash = hashEmail(secret, email);
   const guessLimits = [
@@ -82,15 +85,18 @@ export const verifyCode: Handler<'verifyCode'> = async (services, { email, code 
       .where('wrongGuesses', '<', GUESSES_PER_CODE)
       .returning('locale')
       .executeTakeFirst();
-    if (match)
-      return startSession(services, trx, await findOrCreateUser(trx, email, match.locale, now()));
+    if (match) {
+      const user = await findOrCreateUser(trx, email, match.locale, now());
+      await spend(trx, user.id);
+      return startSession(services, trx, user);
+    }
 
     await trx
       .updateTable('signInCodes')
       .set((eb) => ({ wrongGuesses: eb('wrongGuesses', '+', 1) }))
       .where('emailHash', '=', emailHash)
       .execute();
-    for (const [limit, subject] of guessLimits) await spend(trx, limit, subject, now());
+    for (const [limit, subject] of guessLimits) await spendLimit(trx, limit, subject, now());
     return null;
   });
 

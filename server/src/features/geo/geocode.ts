@@ -2,6 +2,7 @@ import {
   broadestFirst,
   districtsAmong,
   findDistricts,
+  MAX_GEO_RESULTS,
   parseAddress,
   readAddress,
   streetKind,
@@ -15,8 +16,6 @@ import { wholeList } from '../../infra/database/paging';
 import { districtIndex } from '../places/districts';
 import { locateDistricts } from './locate-districts';
 import { locateStreets } from './locate-streets';
-
-const MAX_RESULTS = 10;
 
 function streetReadings({ parts, street, door }: ParsedAddress, readings: Reading[]): Reading[] {
   const exact = readings.filter(
@@ -42,11 +41,11 @@ function districtsMeant(text: string, { parts }: ParsedAddress, readings: Readin
 export const geocode: Handler<'geocode'> = async ({ db }, { q }) => {
   const address = withoutBuildings(parseAddress(q));
   const readings = readAddress(districtIndex(), address);
-  const streets = await locateStreets(db, streetReadings(address, readings), MAX_RESULTS);
-  const meant = districtsMeant(q, address, readings).slice(0, MAX_RESULTS);
+  const streets = await locateStreets(db, streetReadings(address, readings), MAX_GEO_RESULTS);
+  const meant = districtsMeant(q, address, readings).slice(0, MAX_GEO_RESULTS);
   const districts = await locateDistricts(db, meant);
 
   const isDistrictAlone = readings.some(({ term, begun }) => !term && !begun);
   const results = isDistrictAlone ? [...districts, ...streets] : [...streets, ...districts];
-  return wholeList(results.slice(0, MAX_RESULTS));
+  return wholeList(results.slice(0, MAX_GEO_RESULTS));
 };

@@ -1,16 +1,12 @@
-import type { FastifyRequest } from 'fastify';
-import { DAY, MINUTE, notFound, Refusal, type User } from '@rental/domain';
+import { MINUTE, notFound, Refusal } from '@rental/domain';
+import type { Caller } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
 import type { Services } from '../../infra/services';
 import { apiUrlOf, sign, verify } from '../../infra/signed-links';
 import { lockOwnReview } from '../reviews/lock-review';
 import type { UploadKind } from './tables';
 
 const UPLOAD_URL_LIFETIME = 15 * MINUTE;
-
-/** Room for every file of a day's reviews, and as many replacements. */
-const UPLOADS_PER_DAY = { name: 'uploads', max: 300, window: DAY };
 
 const grantOf = (kind: UploadKind, id: string) => `upload ${kind} ${id}`;
 
@@ -20,7 +16,7 @@ export const slotIssuer =
   (
     services: Services,
     { id: reviewId, idempotencyKey }: { id: string; idempotencyKey: string },
-    { user, request }: { user: User; request: FastifyRequest },
+    { user, request, spend }: Caller<'requestPhotoUpload' | 'requestProofUpload'>,
   ) =>
     services.db.transaction().execute(async (trx) => {
       await lockOwnReview(trx, reviewId, user.id);
@@ -34,7 +30,7 @@ export const slotIssuer =
         .executeTakeFirst();
       if (!slot?.completed) await refuseIfFull(trx, reviewId);
       if (!slot) {
-        await spend(trx, UPLOADS_PER_DAY, user.id, requestedAt);
+        await spend(trx);
         slot = await trx
           .insertInto('uploads')
           .values({ ...key, requestedAt })

@@ -47,9 +47,14 @@ async function storePhoto(services: Services, id: string, reviewId: string, path
   });
 }
 
-export const uploadPhoto: Handler<'uploadPhoto'> = async (services, input, { request, links }) => {
+export const uploadPhoto: Handler<'uploadPhoto'> = async (
+  services,
+  input,
+  { request, links, spend },
+) => {
   const { reviewId, completed } = await openSlot(services, 'photo', input);
   if (!completed) {
+    await spend(services.db, input.id);
     await receiveFile(services, request, { ...PHOTO, refusal: 'photo_too_large' }, ({ path }) =>
       storePhoto(services, input.id, reviewId, path),
     );

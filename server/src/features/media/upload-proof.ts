@@ -79,9 +79,10 @@ async function storeProof(
   });
 }
 
-export const uploadProof: Handler<'uploadProof'> = async (services, input, { request }) => {
+export const uploadProof: Handler<'uploadProof'> = async (services, input, { request, spend }) => {
   const { reviewId, completed } = await openSlot(services, 'proof', input);
   if (!completed) {
+    await spend(services.db, input.id);
     await receiveFile(services, request, { ...PROOF, refusal: 'proof_too_large' }, (file) =>
       inTurn(storeProof, services, input.id, reviewId, file),
     );

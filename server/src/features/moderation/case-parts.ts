@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { LoggedAction, ReportStatus } from '@rental/domain';
+import { LONGEST_LIST, type LoggedAction, type ReportStatus } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 
@@ -12,9 +12,6 @@ export interface Viewer {
 }
 
 type Subject = { reviewId: string } | { placeId: string };
-
-/** Keeps a case readable when a review is flooded with notices or edited without end. */
-const LONGEST_LIST = sql.lit(200);
 
 /** All that moderators learn of an account. */
 export const accountFacts = (now: Date) =>
@@ -45,7 +42,7 @@ export const reportsOn = (db: Db, subject: Subject, { now }: Viewer) =>
       .where((eb) => eb.and(subject))
       .orderBy(sql`status = 'open'`, 'desc')
       .orderBy('createdAt', 'desc')
-      .limit(LONGEST_LIST),
+      .limit(sql.lit(LONGEST_LIST)),
   );
 
 export const historyOf = (db: Db, subject: Subject, { user }: Viewer) =>
@@ -62,6 +59,6 @@ export const historyOf = (db: Db, subject: Subject, { user }: Viewer) =>
       ])
       .where((eb) => eb.and(subject))
       .orderBy('id', 'desc')
-      .limit(LONGEST_LIST)
+      .limit(sql.lit(LONGEST_LIST))
       .$narrowType<{ action: LoggedAction }>(),
   );

@@ -1,13 +1,11 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { QueueName, QueueStates, User } from '@rental/domain';
+import { QUEUE_ITEMS_PER_PAGE, type QueueName, type QueueStates, type User } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
-
-const ITEMS_PER_PAGE = 20;
 
 /** Each queue's size, and since when its oldest item has waited. */
 export function readQueueStates(db: Db): Promise<QueueStates> {
@@ -40,7 +38,9 @@ const queueLister =
     let page = db.selectFrom('queueItems').selectAll().where('queue', '=', queue);
     if (last) page = page.where(sql<boolean>`(rank, id) > (${last.rank}, ${last.id})`);
     const rows = await db
-      .selectFrom(page.orderBy('rank').orderBy('id').limit(pageLimit(ITEMS_PER_PAGE)).as('item'))
+      .selectFrom(
+        page.orderBy('rank').orderBy('id').limit(pageLimit(QUEUE_ITEMS_PER_PAGE)).as('item'),
+      )
       .leftJoin('reviews', 'reviews.id', 'item.id')
       .select((eb) => [
         'item.id',
@@ -65,7 +65,7 @@ const queueLister =
       .orderBy('rank')
       .orderBy('item.id')
       .execute();
-    return toPage(rows, ITEMS_PER_PAGE);
+    return toPage(rows, QUEUE_ITEMS_PER_PAGE);
   };
 
 export const listReportQueue = queueLister('reports');

@@ -1,11 +1,9 @@
-import { notFound, Refusal } from '@rental/domain';
+import { notFound, Refusal, SUSPENSIONS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../reviews/events';
 import { lockReviewToModerate, OPEN_TO_MODERATORS } from './moderator-reviews';
-
-const SUSPENSIONS_PER_PAGE = 20;
 
 const setSuspendedAt = (trx: Db, userId: string, suspendedAt: Date | null) =>
   trx

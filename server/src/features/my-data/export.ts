@@ -1,54 +1,109 @@
+import { Readable } from 'node:stream';
 import type { Handler } from '../../http/handler';
+import { inBatches } from '../../infra/database/in-batches';
+import type { Db } from '../../infra/database/tables';
+import type { PhotoLinks } from '../../infra/photo-links';
 import { USER_COLUMNS } from '../accounts/users';
-import { exportParticipation } from './participation';
-import { savedPlaces } from '../shortlist/saved-places';
+import { APPEAL_COLUMNS } from '../appeals/appeal-review';
+import { sanctionsOf } from '../moderation/sanctions';
+import { inboxOf } from '../notifications/inbox';
+import { notificationSettingsOf } from '../notifications/settings';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
+import { OWN_REPORT_COLUMNS } from '../reports/report-review';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';
+import { savedPlaces } from '../shortlist/saved-places';
+import { reportsOf, reviewsIn } from './participation';
 
+type Lists = Record<string, AsyncIterable<object[]>>;
+
+async function* reviewsOf(db: Db, userId: string, links: PhotoLinks) {
+  const query = ownReviews(db).where('authorId', '=', userId);
+  for await (const reviews of inBatches(db, query, 'createdAt', 'id'))
+    yield reviews.map((review) => toInsiderView(review, links));
+}
+
+/** What grows with use. None of it is read until the reply reaches it. */
+function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
+  const reviewIds = db.selectFrom('reviews').select('id').where('authorId', '=', userId);
+  return {
+    appleAccounts: inBatches(
+      db,
+      db.selectFrom('appleAccounts').select('subject').where('userId', '=', userId),
+      'subject',
+    ),
+    signIns: inBatches(
+      db,
+      db.selectFrom('sessions').select(['id', 'lastUsedAt']).where('userId', '=', userId),
+      'id',
+    ),
+    reviews: reviewsOf(db, userId, links),
+    earlierTexts: inBatches(
+      db,
+      db.selectFrom('reviewRevisions').selectAll().where('reviewId', 'in', reviewIds),
+      'reviewId',
+      'revision',
+    ),
+    placesAdded: inBatches(
+      db,
+      db
+        .selectFrom('places')
+        .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'createdAt'])
+        .where('createdBy', '=', userId),
+      'id',
+    ),
+    placesBarredFrom: inBatches(
+      db,
+      db.selectFrom('reviewBlocks').select(['placeId', 'expiresAt']).where('authorId', '=', userId),
+      'placeId',
+    ),
+    shortlist: inBatches(db, savedPlaces(db, userId).select([...ADDRESS_COLUMNS, 'savedAt']), 'id'),
+    votes: inBatches(db, reviewsIn(db, 'helpfulVotes', userId), 'reviewId'),
+    hiddenReviews: inBatches(db, reviewsIn(db, 'hiddenReviews', userId), 'reviewId'),
+    reports: inBatches(
+      db,
+      reportsOf(db, userId).select(OWN_REPORT_COLUMNS).where('source', '=', 'user'),
+      'id',
+    ),
+    appeals: inBatches(
+      db,
+      db.selectFrom('appeals').select(APPEAL_COLUMNS).where('reviewId', 'in', reviewIds),
+      'id',
+    ),
+    notifications: inBatches(db, inboxOf(db, userId), 'createdAt', 'id'),
+  };
+}
+
+/** One JSON object, of `start`'s fields and then the lists. */
+async function* toJson(start: object, lists: Lists) {
+  yield JSON.stringify(start).slice(0, -1);
+  for (const [name, batches] of Object.entries(lists)) {
+    yield `,"${name}":[`;
+    let separator = '';
+    for await (const batch of batches) {
+      yield separator + JSON.stringify(batch).slice(1, -1);
+      separator = ',';
+    }
+    yield ']';
+  }
+  yield '}';
+}
+
+/** Streamed, so that memory holds one batch of rows however much an account has written. */
 export const exportMyData: Handler<'exportMyData'> = async (
   { db, now },
   _input,
   { user: { id }, links },
 ) => {
-  const reviews = await ownReviews(db).where('authorId', '=', id).orderBy('createdAt').execute();
-  return {
+  const start = {
     exportedAt: now().toISOString(),
     account: await db
       .selectFrom('users')
       .select([...USER_COLUMNS, 'email', 'pushToken'])
       .where('id', '=', id)
       .executeTakeFirstOrThrow(),
-    appleAccounts: await db
-      .selectFrom('appleAccounts')
-      .select('subject')
-      .where('userId', '=', id)
-      .execute(),
-    signIns: await db
-      .selectFrom('sessions')
-      .select('lastUsedAt')
-      .where('userId', '=', id)
-      .execute(),
-    reviews: reviews.map((review) => toInsiderView(review, links)),
-    earlierTexts: await db
-      .selectFrom('reviewRevisions')
-      .innerJoin('reviews', 'reviews.id', 'reviewId')
-      .selectAll('reviewRevisions')
-      .where('authorId', '=', id)
-      .execute(),
-    placesAdded: await db
-      .selectFrom('places')
-      .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'createdAt'])
-      .where('createdBy', '=', id)
-      .execute(),
-    placesBarredFrom: await db
-      .selectFrom('reviewBlocks')
-      .select(['placeId', 'expiresAt'])
-      .where('authorId', '=', id)
-      .execute(),
-    shortlist: await savedPlaces(db, id)
-      .select([...ADDRESS_COLUMNS, 'savedAt'])
-      .execute(),
-    ...(await exportParticipation(db, id)),
+    notificationSettings: await notificationSettingsOf(db, id),
+    standing: await sanctionsOf(db, id),
   };
+  return Readable.from(toJson(start, listsOf(db, id, links)), { objectMode: false });
 };

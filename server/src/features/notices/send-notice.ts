@@ -1,14 +1,10 @@
-import { DAY, invalidField, notFound } from '@rental/domain';
+import { invalidField, notFound } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
-import { keyedHash } from '../../infra/secret';
 import { lockPlace } from '../places/lock-place';
 import { readablePlace } from '../places/place-queries';
 import { raiseVersion } from '../reviews/record-action';
 import { lockPublicReview } from '../reviews/lock-public-review';
-
-const NOTICES_PER_NETWORK = { name: 'notices', max: 20, window: DAY };
 
 async function lockTarget(trx: Db, { reviewId, placeId }: { reviewId?: string; placeId?: string }) {
   if (reviewId) return { reviewId, revision: (await lockPublicReview(trx, reviewId)).revision };
@@ -20,12 +16,12 @@ async function lockTarget(trx: Db, { reviewId, placeId }: { reviewId?: string; p
 export const sendNotice: Handler<'sendNotice'> = (
   { db, now, secret },
   { reason, text, email, locale = 'tr', ...about },
-  { request },
+  { spend },
 ) =>
   db.transaction().execute(async (trx) => {
     const target = await lockTarget(trx, about);
     const createdAt = now();
-    await spend(trx, NOTICES_PER_NETWORK, keyedHash(secret, 'network', request.ip), createdAt);
+    await spend(trx);
     const notice = await trx
       .insertInto('reports')
       .values({ ...target, source: 'notice', reason, note: text, createdAt })

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
+import { NOTIFICATIONS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
-
-const ITEMS_PER_PAGE = 30;
 
 /** A user's notifications. News of someone else's review lasts while it is public. */
 export const inboxOf = (db: Db, userId: string) =>
@@ -19,7 +18,7 @@ export const listNotifications: Handler<'listNotifications'> = ({ db }, { cursor
   const query = inboxOf(db, user.id)
     .leftJoin('notificationSettings as settings', 'settings.userId', 'item.userId')
     .select(sql<boolean>`coalesce(type = any(settings.muted), false)`.as('muted'));
-  return newestFirst(query, { table: 'item', size: ITEMS_PER_PAGE, cursor });
+  return newestFirst(query, { table: 'item', size: NOTIFICATIONS_PER_PAGE, cursor });
 };
 
 export const markNotificationsRead: Handler<'markNotificationsRead'> = async (

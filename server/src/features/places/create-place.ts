@@ -1,13 +1,9 @@
-import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
 import { requireDistrict } from './districts';
 import { indexPlace } from './index-place';
 import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
 import { updatePlace } from './update-place';
-
-const PLACES_PER_DAY = { name: 'places', max: 30, window: DAY };
 
 const wasModerated = async (db: Db, placeId: string) =>
   (await db.selectFrom('events').select('id').where('placeId', '=', placeId).execute()).length > 0;
@@ -15,7 +11,7 @@ const wasModerated = async (db: Db, placeId: string) =>
 export const createPlace: Handler<'createPlace'> = (
   { db, now },
   { idempotencyKey, ...input },
-  { user, links },
+  { user, links, spend },
 ) =>
   db.transaction().execute(async (trx) => {
     const key = { createdBy: user.id, idempotencyKey };
@@ -36,7 +32,7 @@ export const createPlace: Handler<'createPlace'> = (
         .executeTakeFirstOrThrow());
 
     if (created) {
-      await spend(trx, PLACES_PER_DAY, user.id, now());
+      await spend(trx);
       await indexPlace(trx, { ...fields, id });
     } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.

@@ -1,12 +1,8 @@
-import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { spend } from '../../infra/rate-limits';
 import { lockOthersReview } from '../reviews/lock-public-review';
 import { fileReport } from './report-review';
 
-const HIDES_PER_DAY = { name: 'hides', max: 30, window: DAY };
-
-export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user }) =>
+export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOthersReview(trx, id, user.id);
     await trx
@@ -22,7 +18,7 @@ export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { use
       reason: 'other',
       createdAt: now(),
     });
-    if (filed) await spend(trx, HIDES_PER_DAY, user.id, now());
+    if (filed) await spend(trx);
   });
 
 export const unhideReviewer: Handler<'unhideReviewer'> = ({ db }, { id: reviewId }, { user }) =>

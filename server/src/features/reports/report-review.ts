@@ -1,14 +1,11 @@
 import type { Insertable } from 'kysely';
-import { DAY, Refusal, REPORTS_TO_HIDE } from '@rental/domain';
+import { Refusal, REPORTS_TO_HIDE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db, Tables } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
 import { changeStatus } from '../reviews/change-status';
 import { raiseVersion } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
 import { lockOthersReview } from '../reviews/lock-public-review';
-
-const REPORTS_PER_DAY = { name: 'reports', max: 30, window: DAY };
 
 export const OWN_REPORT_COLUMNS = ['id', 'reason', 'note', 'status', 'createdAt'] as const;
 
@@ -39,7 +36,11 @@ async function autoHide(trx: Db, review: ReviewRow, createdAt: Date) {
     await changeStatus(trx, review, { action: 'auto_hide', createdAt });
 }
 
-export const reportReview: Handler<'reportReview'> = ({ db, now }, { id, ...given }, { user }) =>
+export const reportReview: Handler<'reportReview'> = (
+  { db, now },
+  { id, ...given },
+  { user, spend },
+) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOthersReview(trx, id, user.id);
     const createdAt = now();
@@ -50,7 +51,7 @@ export const reportReview: Handler<'reportReview'> = ({ db, now }, { id, ...give
       createdAt,
     });
     if (!report) throw new Refusal('already_reported');
-    await spend(trx, REPORTS_PER_DAY, user.id, createdAt);
+    await spend(trx);
     await autoHide(trx, review, createdAt);
     return { ...report, reviewId: id };
   });

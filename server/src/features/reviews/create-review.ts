@@ -1,7 +1,6 @@
-import { DAY, notFound, Refusal, rentYear, type Api, type InputOf } from '@rental/domain';
+import { notFound, Refusal, rentYear, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
 import { lockPlace } from '../places/lock-place';
 import { recalcPlace } from '../places/recalc-place';
 import { concealIfAddedBy } from '../places/update-place';
@@ -12,7 +11,6 @@ import { readOwnReview } from './own-reviews';
 import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
 
-const REVIEWS_PER_DAY = { name: 'reviews', max: 20, window: DAY };
 
 const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: string, now: Date) =>
   trx
@@ -30,7 +28,7 @@ const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: st
     .returning(['id', 'title', 'body'])
     .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
 
-export const createReview: Handler<'createReview'> = (services, input, { user, links }) =>
+export const createReview: Handler<'createReview'> = (services, input, { user, links, spend }) =>
   services.db.transaction().execute(async (trx) => {
     const now = services.now();
     const { id: placeId, withdrawnAt } = await lockPlace(trx, input.placeId);
@@ -41,7 +39,7 @@ export const createReview: Handler<'createReview'> = (services, input, { user, l
     if (withdrawnAt) throw notFound();
     if (earlier) throw new Refusal(earlier.outcome, { reviewId: earlier.reviewId ?? undefined });
 
-    await spend(trx, REVIEWS_PER_DAY, user.id, now);
+    await spend(trx);
     const review = await insertReview(trx, { ...input, placeId }, user.id, now);
     await logEvent(trx, {
       action: 'create',

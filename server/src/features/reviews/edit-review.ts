@@ -11,23 +11,24 @@ import { withTenancyDates, withTenancyMonths } from './review-columns';
 export const editReview: Handler<'editReview'> = (
   { db, now },
   { id, publishMonth, ...changes },
-  { user, links },
+  { user, links, spend },
 ) =>
   db.transaction().execute(async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
     const editedAt = now();
     const pending = stored.status === 'pending';
-    if (publishMonth) {
-      if (!pending) throw new Refusal('wrong_status');
+    if (publishMonth && !pending) throw new Refusal('wrong_status');
+    const rescheduled = publishMonth && publishMonth !== stored.publishMonth;
+    if (rescheduled)
       await trx.updateTable('reviews').set({ publishMonth }).where('id', '=', id).execute();
-    }
 
     // Rules that span two fields can only be checked on the whole.
     const content = validate(reviewContent, { ...stored, ...changes }, editedAt);
     const changed = (...fields: (keyof ReviewContent)[]) =>
       fields.some((field) => !isDeepStrictEqual(content[field], stored[field]));
-    if (!changed(...(Object.keys(content) as (keyof ReviewContent)[])))
-      return readOwnReview(trx, id, links);
+    const edited = changed(...(Object.keys(content) as (keyof ReviewContent)[]));
+    if (edited || rescheduled) await spend(trx);
+    if (!edited) return readOwnReview(trx, id, links);
 
     const reworded = changed('title', 'body');
     if (reworded) {

@@ -1,10 +1,6 @@
-import { DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { spend } from '../../infra/rate-limits';
 import { lockOthersReview } from '../reviews/lock-public-review';
-
-const VOTES_PER_DAY = { name: 'votes', max: 300, window: DAY };
 
 const addToCount = (trx: Db, reviewId: string, change: number) =>
   trx
@@ -24,7 +20,7 @@ export async function deleteVote(trx: Db, reviewId: string, userId: string) {
   return addToCount(trx, reviewId, -deleted.length);
 }
 
-export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user }) =>
+export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
     await lockOthersReview(trx, id, user.id);
     const added = await trx
@@ -33,7 +29,7 @@ export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user }) =>
       .onConflict((conflict) => conflict.doNothing())
       .returning('userId')
       .execute();
-    if (added.length > 0) await spend(trx, VOTES_PER_DAY, user.id, now());
+    if (added.length > 0) await spend(trx);
     return { ...(await addToCount(trx, id, added.length)), voted: true };
   });
 
