@@ -2,7 +2,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { noticeReference } from '@rental/domain';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview, BODY } from '../../test/support/samples';
-import { exportParticipation, withdrawParticipation } from '../src/features/my-data/participation';
+import { withdrawParticipation } from '../src/features/my-data/participation';
 import { openMailbox } from './support/mailbox';
 import { moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';
@@ -158,7 +158,7 @@ test("withdrawing a user's votes and reports leaves a hidden review waiting", as
   const [liked, disliked] = [await newReview(), await newReview()];
   const reporters = await report(disliked, 3);
   await reporters[0].call('addVote', { id: liked.id });
-  expect(await exportParticipation(server.db, reporters[0].user.id)).toMatchObject({
+  expect(await reporters[0].call('exportMyData')).toMatchObject({
     votes: [{ reviewId: liked.id }],
     reports: [{ reviewId: disliked.id, reason: 'false' }],
   });

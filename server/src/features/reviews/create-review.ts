@@ -11,7 +11,6 @@ import { readOwnReview } from './own-reviews';
 import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
 
-
 const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: string, now: Date) =>
   trx
     .insertInto('reviews')
