@@ -3,10 +3,10 @@ import { PHOTO, RATING_NAMES, REPORTS_TO_HIDE } from '@rental/domain';
 import type { Db } from '../server/src/infra/database/tables';
 
 const ofReview = (table: string, condition = 'true') =>
-  `(select count(*) from ${table} where review_id = reviews.id and ${condition})`;
+  `(select count(*) from ${table} where ${table === 'reports' ? 'subject_id' : 'review_id'} = reviews.id and ${condition})`;
 
 const queued = (queue: string, table = 'reviews') =>
-  `exists (select from queue_items where id = ${table}.id and queue = '${queue}')`;
+  `exists (select from queue_items where subject_id = ${table}.id and queue = '${queue}')`;
 
 /** What always holds, each with the query for the rows that break it. */
 const INVARIANTS = {
@@ -38,21 +38,20 @@ const INVARIANTS = {
   'Reports holds exactly the hidden and the reported reviews': `select id from reviews
     where ${queued('reports')} <> (status = 'hidden' or counted and ${ofReview('reports', `status = 'open'`)} > 0)`,
   'Reports holds exactly the places with an open notice': `select id from places
-    where ${queued('reports', 'places')} <> exists (select from reports where place_id = places.id and status = 'open')`,
+    where ${queued('reports', 'places')} <> exists (select from reports where subject_id = places.id and status = 'open')`,
   'Appeals holds exactly the appealed reviews': `select id from reviews
     where ${queued('appeals')} <> (status = 'appealed')`,
   'Proofs holds exactly the waiting proofs, less those of pending and superseded reviews': `select id from reviews
     where ${queued('proofs')} <> (status <> 'pending' and not superseded and ${ofReview('proof_documents', `status = 'submitted'`)} > 0)`,
-  'nothing deleted is in a queue': `select id from queue_items item
-    where not exists (select from reviews where id = item.id) and not exists (select from places where id = item.id)`,
-  "a queue's count is the number of its items": `select queue as id
-    from (table queue_tallies union all select queue, -1 from queue_items) changes
-    group by queue having sum(change) <> 0`,
+  'nothing deleted has a case or a notification': `select subject_id as id from (
+      select subject_type, subject_id from cases
+      union select subject_type, subject_id from notifications where subject_id is not null
+      except select 'review', id from reviews except select 'place', id from places) orphans`,
   'a merged place is empty and points at one that is not merged': `select merged.id
     from places merged join places target on target.id = merged.merged_into
     where target.merged_into is not null
       or exists (select from reviews where place_id = merged.id)
-      or exists (select from reports where place_id = merged.id)
+      or exists (select from reports where subject_id = merged.id)
       or exists (select from review_blocks where place_id = merged.id)`,
   'a review keeps to the photo limit': `select id from reviews
     where ${ofReview('photos')} > ${PHOTO.perReview}`,

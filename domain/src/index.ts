@@ -38,6 +38,7 @@ export * from './map';
 export * from './media';
 export * from './moderation';
 export * from './months';
+export * from './news';
 export * from './personal-data';
 export * from './place';
 export * from './rating';

@@ -56,6 +56,7 @@ test('an author learns each outcome and its reason, but no note', async () => {
   expect(inbox).toMatchObject([
     { type: 'appeal_decided', action: 'grant', reviewId: review.id },
     { type: 'report_outcome', action: 'uphold', reviewId: review.id },
+    { type: 'report_outcome', action: 'auto_hide', reviewId: review.id },
   ]);
   expect(JSON.stringify([inbox, await ownView(review)])).not.toContain('between us');
 });

@@ -32,16 +32,9 @@ test('paging through the inbox gives each notification once', async () => {
 });
 
 test("news of a saved place's review shows only while that review is published", async () => {
-  const [review, reader] = [await newReview(), await server.member()];
-  await server.db
-    .insertInto('notifications')
-    .values({
-      userId: reader.user.id,
-      type: 'saved_place_reviewed',
-      reviewId: review.id,
-      createdAt: server.services.now(),
-    })
-    .execute();
+  const [place, reader] = [await server.addPlace(), await server.member()];
+  await reader.call('savePlace', { id: place.id });
+  const review = await server.addReview(place.id);
   expect(await inboxOf({ author: reader })).toMatchObject([{ placeId: review.placeId }]);
   await decide(review, 'hide');
   expect(await inboxOf({ author: reader })).toEqual([]);

@@ -55,7 +55,7 @@ export function startCrowd({ instances, mail }) {
     if (await reader.call('addVote', { id }, 'not_found'))
       acknowledged.push(['helpfulVotes', { reviewId: id, userId: reader.user.id }]);
     if (await reader.call('reportReview', { id, reason: 'false' }, 'not_found', 'already_reported'))
-      acknowledged.push(['reports', { reviewId: id, reporterId: reader.user.id }]);
+      acknowledged.push(['reports', { subjectId: id, reporterId: reader.user.id }]);
   }
 
   async function visit(among) {

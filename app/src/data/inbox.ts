@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { compareStructural, reaction } from 'mobx';
-import type { InboxItem } from '@rental/domain';
+import { isNews, NEWS, type InboxItem, type Locale } from '@rental/domain';
 import { i18n } from '../i18n';
 import { notifications } from '../platform/notifications';
 import { store } from '../platform/store';
@@ -11,9 +11,9 @@ import { useApi } from './queries';
 import { keyOf, queryClient, refetch } from './query-client';
 import { session } from './session';
 
-/** Never names the place: a notification can be read on a locked phone. */
-export const newsText = ({ action, type }: InboxItem): string =>
-  i18n.t(`inbox.news.${action ?? type}`, { defaultValue: i18n.t('inbox.news.other') });
+/** A newer server may send news that this version of the app has no words for. */
+export const newsText = ({ action }: InboxItem): string =>
+  isNews(action) ? NEWS[action][i18n.language as Locale] : i18n.t('inbox.unknownNews');
 
 /** Nobody asked for this work, so nobody is told that it failed. The next poll tries again. */
 function logFailure(error: unknown) {

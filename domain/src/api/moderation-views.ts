@@ -7,6 +7,7 @@ import {
   REPORT_REASONS,
   REPORT_STATUSES,
   REVIEW_DECISIONS,
+  SUBJECT_TYPES,
 } from '../moderation';
 import { REVIEW_STATUSES } from '../review';
 import { ownAppeal } from './appeals';
@@ -24,14 +25,16 @@ export const queueStates = reply.object({
 });
 export type QueueStates = InferType<typeof queueStates>;
 
-/** A review that waits. In Reports it may be a place with notices: the review's fields are then null. */
+/** A case that waits. `reviewId`, `title` and `status` are null unless its subject is a review. */
 export const queueItem = reply.object({
+  /** The subject's. */
   id: reply.id,
+  subjectType: reply.oneOf(SUBJECT_TYPES),
   place: placeAddress,
   reviewId: reply.id.nullable(),
   title: reply.text.nullable(),
   status: reply.oneOf(REVIEW_STATUSES).nullable(),
-  version: reply.count.nullable(),
+  version: reply.count,
   /** I wrote it, so a colleague must decide. */
   own: reply.flag,
   openReports: reply.count,

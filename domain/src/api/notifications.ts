@@ -1,22 +1,25 @@
 import { array, type InferType } from 'yup';
 import { NOTIFICATIONS_PER_PAGE } from '../limits';
-import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../moderation';
+import { SUBJECT_TYPES } from '../moderation';
+import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../news';
 import { requestsPerDay, type Endpoints } from './endpoint';
 import { choice, cursor, fields, line, nothing, uuid } from './fields';
 import { pageOf, reply } from './replies';
 
 const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
 
-/** The words that announce it are the app's. */
 export const inboxItem = reply.object({
   id: reply.id,
   type: reply.oneOf(NOTIFICATION_TYPES),
-  /** Null for news of someone else's review. */
-  action: reply.oneOf(NOTIFIED_ACTIONS).nullable(),
+  action: reply.oneOf(NOTIFIED_ACTIONS),
   /** A `ReasonCode`, or the moderator's own words. */
   reason: reply.text.nullable(),
-  reviewId: reply.id,
-  placeId: reply.id,
+  /** Null for news about my account, or the Queue as a whole. */
+  subjectType: reply.oneOf(SUBJECT_TYPES).nullable(),
+  subjectId: reply.id.nullable(),
+  /** Null unless the subject is a review. */
+  reviewId: reply.id.nullable(),
+  placeId: reply.id.nullable(),
   read: reply.flag,
   /** Its type is switched off: it is listed, but not announced. */
   muted: reply.flag,

@@ -26,7 +26,7 @@ export const PLACE_DECISIONS = [
 ] as const;
 export type PlaceDecision = (typeof PLACE_DECISIONS)[number];
 
-/** All that a review's or place's history can hold. */
+/** All that a case's history can hold. */
 export const LOGGED_ACTIONS = [
   'create',
   'edit',

@@ -1,6 +1,6 @@
 export * from './actions';
+export * from './cases';
 export * from './merge';
-export * from './notifications';
 export * from './reasons';
 export * from './reports';
 export * from './status';

@@ -21,6 +21,3 @@ export const NOTICE_LENGTH = { min: 20, max: 3000 } as const;
 /** Short enough to copy by hand. Moderators see it beside the notice. */
 export const noticeReference = (id: string): string =>
   `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();
-
-export const QUEUES = ['reports', 'appeals', 'proofs'] as const;
-export type QueueName = (typeof QUEUES)[number];

@@ -64,7 +64,7 @@ describe.each([
     const [action, status] = inOrder ? ['uphold', 'removed'] : ['dismiss', 'published'];
     expect(arranged(replies)).toMatchObject([{ body: { status } }, refused(409, 'stale_version')]);
     expect(await logged(review)).toEqual([action, 'auto_hide', 'create']);
-    expect(await server.inboxOf(review)).toMatchObject([{ action }]);
+    expect(await server.inboxOf(review)).toMatchObject([{ action }, { action: 'auto_hide' }]);
   });
 
   test('edit against grant never grants a text that the moderator has not read', async () => {

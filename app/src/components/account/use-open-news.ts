@@ -9,7 +9,9 @@ export function useOpenNews() {
   const navigation = useNavigation();
   return useCallback(
     ({ type, placeId }: NewsTarget) => {
-      if (type === 'saved_place_reviewed') navigation.navigate('Place', { id: placeId });
+      if (type === 'queue_waiting') navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });
+      else if (!placeId) navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
+      else if (type === 'saved_place_reviewed') navigation.navigate('Place', { id: placeId });
       else navigation.navigate('MyReview', { placeId });
     },
     [navigation],

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +17,17 @@ const ICONS = {
   appeal_decided: Scale,
   proof_decided: BadgeCheck,
   saved_place_reviewed: MessageSquareText,
+  queue_waiting: ListChecks,
 };
 
 export function NewsRow({ item }: { item: InboxItem }) {
   const { t } = useTranslation();
   const openNews = useOpenNews();
-  const place = useApi('getPlace', { id: item.placeId }).data;
+  const place = useApi(
+    'getPlace',
+    { id: item.placeId ?? '' },
+    { enabled: item.placeId !== null },
+  ).data;
   const lines = [
     item.reason && t('profile.reason', { reason: reasonText(item.reason) }),
     [formatAgo(item.createdAt), place && placeTitle(place)].filter(Boolean).join(' · '),

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { extract } from 'tar';
 import { appliedMigrations, migrate, missingMigrations } from '../../infra/database/migrate';
 import type { Db } from '../../infra/database/tables';
 import { OperatorError } from '../../infra/operator-error';
+import { dropProofFiles } from '../media/expire-proofs';
 import { copyPhotos, DUMP_FILE, MIGRATIONS_FILE, withContents, type Stores } from './archive';
 import { holdsData, loadRows } from './load-rows';
 
@@ -33,24 +33,14 @@ async function restoreDatabase(trx: Db, folder: string, migrations: string[]) {
   await migrate(trx);
 }
 
-/** No backup holds a proof's file. The author of one that was waiting is asked for it again. */
-const forgetProofFiles = (trx: Db) =>
-  trx
-    .updateTable('proofDocuments')
-    .set({
-      storageKey: null,
-      status: sql`case status when 'submitted' then 'expired' else status end`,
-    })
-    .where('storageKey', 'is not', null)
-    .execute();
-
 /** One transaction, so a restore that fails can simply be run again. */
 export const restore = (stores: Stores, file: string) =>
   withContents(stores, async (folder) => {
     const migrations = await unpack(file, folder);
     return stores.db.transaction().execute(async (trx) => {
       await restoreDatabase(trx, folder, migrations);
-      await forgetProofFiles(trx);
+      // No backup holds a proof's file.
+      await dropProofFiles(trx);
       return copyPhotos(trx, async (key) => {
         const path = join(folder, key);
         if (!existsSync(path)) return false;

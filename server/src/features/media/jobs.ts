@@ -8,7 +8,7 @@ import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { before } from '../../infra/time';
 import { expireProofs } from './expire-proofs';
-import { removeLooseFiles } from './loose-files';
+import { removeLooseFiles } from '../files/loose-files';
 
 async function dropAbandonedUploads({ db, now, settings }: Services) {
   await db

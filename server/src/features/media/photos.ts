@@ -5,6 +5,7 @@ import { wholeList } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import { photoGrant } from '../../infra/photo-links';
 import { verify } from '../../infra/signed-links';
+import { releaseFiles } from '../files/loose-files';
 import { recalcPlace } from '../places/recalc-place';
 import { lockOwnReview } from '../reviews/lock-review';
 import { recordAction } from '../reviews/record-action';
@@ -54,13 +55,20 @@ export const orderPhotos: Handler<'orderPhotos'> = ({ db }, { id, order }, { use
     );
   });
 
+/** Gives whether the locked review had that photo. */
+export async function erasePhoto(trx: Db, reviewId: string, id: string) {
+  await releaseFiles(trx, reviewId);
+  const erased = await trx
+    .deleteFrom('photos')
+    .where((eb) => eb.and({ reviewId, id }))
+    .returning('id')
+    .execute();
+  return erased.length > 0;
+}
+
 export const deletePhoto: Handler<'deletePhoto'> = ({ db, now }, { id, photoId }, { user }) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOwnReview(trx, id, user.id);
-    const deleted = await trx
-      .deleteFrom('photos')
-      .where((eb) => eb.and({ reviewId: id, id: photoId }))
-      .returning('id')
-      .executeTakeFirst();
-    if (deleted) await recordPhotoChange(trx, review, 'delete_photo', now());
+    if (await erasePhoto(trx, id, photoId))
+      await recordPhotoChange(trx, review, 'delete_photo', now());
   });

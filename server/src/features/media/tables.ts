@@ -1,4 +1,4 @@
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated } from 'kysely';
 import type { ProofStatus } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
@@ -33,12 +33,6 @@ declare module '../../infra/database/tables' {
       submittedAt: Timestamp;
       decidedBy: string | null;
       decidedAt: Timestamp | null;
-    };
-    looseFiles: {
-      id: GeneratedAlways<number>;
-      reviewId: string;
-      storageKey: string;
-      checkAfter: Timestamp;
     };
   }
 }

@@ -3,7 +3,7 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 import { lockReview } from '../reviews/lock-review';
-import { expectFiles } from './loose-files';
+import { expectFiles } from '../files/loose-files';
 import { recordPhotoChange } from './photos';
 import { receiveFile } from './receive';
 import { completeSlot, openSlot, readSlot, slotIssuer } from './slots';

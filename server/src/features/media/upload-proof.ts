@@ -16,7 +16,7 @@ import type { Services } from '../../infra/services';
 import { lockReview } from '../reviews/lock-review';
 import { recordAction } from '../reviews/record-action';
 import { PROOF_STATE } from '../reviews/review-columns';
-import { expectFiles } from './loose-files';
+import { expectFiles } from '../files/loose-files';
 import { receiveFile } from './receive';
 import { completeSlot, openSlot, readSlot, slotIssuer } from './slots';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { LONGEST_LIST, type LoggedAction, type ReportStatus } from '@rental/domain';
+import { LONGEST_LIST, type ReportStatus } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 
@@ -10,8 +10,6 @@ export interface Viewer {
   links: PhotoLinks;
   now: Date;
 }
-
-type Subject = { reviewId: string } | { placeId: string };
 
 /** All that moderators learn of an account. */
 export const accountFacts = (now: Date) =>
@@ -26,7 +24,7 @@ const pastReports = <Status extends ReportStatus>(status: Status) =>
   sql<number>`(select count(*) from reports
     where reporter_id = users.id and source = 'user' and status = ${sql.lit(status)})`.as(status);
 
-export const reportsOn = (db: Db, subject: Subject, { now }: Viewer) =>
+export const reportsOn = (db: Db, subjectId: string, { now }: Viewer) =>
   jsonArrayFrom(
     db
       .selectFrom('reports as report')
@@ -39,13 +37,13 @@ export const reportsOn = (db: Db, subject: Subject, { now }: Viewer) =>
             .whereRef('users.id', '=', 'report.reporterId'),
         ).as('reporter'),
       )
-      .where((eb) => eb.and(subject))
+      .where('subjectId', '=', subjectId)
       .orderBy(sql`status = 'open'`, 'desc')
       .orderBy('createdAt', 'desc')
       .limit(sql.lit(LONGEST_LIST)),
   );
 
-export const historyOf = (db: Db, subject: Subject, { user }: Viewer) =>
+export const historyOf = (db: Db, subjectId: string, { user }: Viewer) =>
   jsonArrayFrom(
     db
       .selectFrom('events')
@@ -53,12 +51,11 @@ export const historyOf = (db: Db, subject: Subject, { user }: Viewer) =>
       .select([
         sql<boolean>`actor_id is not distinct from ${user.id}`.as('mine'),
         sql<string | null>`(select display_name from users where id = actor_id
-          and id is distinct from (select author_id from reviews where id = review_id))`.as(
+          and id is distinct from (select author_id from reviews where id = subject_id))`.as(
           'moderatorName',
         ),
       ])
-      .where((eb) => eb.and(subject))
+      .where('subjectId', '=', subjectId)
       .orderBy('id', 'desc')
-      .limit(sql.lit(LONGEST_LIST))
-      .$narrowType<{ action: LoggedAction }>(),
+      .limit(sql.lit(LONGEST_LIST)),
   );

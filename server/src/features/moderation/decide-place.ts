@@ -1,10 +1,18 @@
-import { Refusal, revealsUnit, type PlaceDecision, type ReportStatus } from '@rental/domain';
+import {
+  Refusal,
+  revealsUnit,
+  subjectOf,
+  type PlaceDecision,
+  type ReportStatus,
+} from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { recordChange } from '../cases/events';
+import { closeReports } from '../cases/reports';
+import { notify, type News } from '../notifications/notify';
 import { requireDistrict } from '../places/districts';
 import { lockPlace } from '../places/lock-place';
 import { updatePlace } from '../places/update-place';
-import { logEvent } from '../reviews/events';
 import type { Viewer } from './case-parts';
 import { readPlaceCase } from './place-case';
 
@@ -27,6 +35,17 @@ async function lockAsSeen(
   return place;
 }
 
+/** Tells the authors whose reviews go, or come back, with their place. */
+async function tellAuthors(trx: Db, placeId: string, news: News) {
+  const reviews = await trx
+    .selectFrom('reviews')
+    .select(['id', 'authorId'])
+    .where((eb) => eb.and({ placeId, counted: true }))
+    .execute();
+  for (const { id, authorId } of reviews)
+    await notify(trx, [authorId], subjectOf('review', id), news);
+}
+
 export const decidePlace: Handler<'decidePlace'> = (
   { db, now },
   { id, version, ...decision },
@@ -42,15 +61,11 @@ export const decidePlace: Handler<'decidePlace'> = (
     if (action === 'withdraw_place' || action === 'restore_place') {
       const withdrawnAt = action === 'withdraw_place' ? createdAt : null;
       await updatePlace(trx, placeId, { withdrawnAt });
+      await tellAuthors(trx, placeId, { ...decision, action, createdAt });
     }
-    if (NOTICES_BECOME[action]) {
-      await trx
-        .updateTable('reports')
-        .set({ status: NOTICES_BECOME[action] })
-        .where((eb) => eb.and({ placeId, status: 'open' }))
-        .execute();
-    }
-    await logEvent(trx, { ...decision, actorId: caller.user.id, placeId, createdAt });
+    const subject = subjectOf('place', placeId);
+    if (NOTICES_BECOME[action]) await closeReports(trx, subject, NOTICES_BECOME[action]);
+    await recordChange(trx, subject, { ...decision, actorId: caller.user.id, createdAt });
     return readPlaceCase(trx, placeId, viewer);
   });
 
@@ -68,7 +83,11 @@ export const correctPlace: Handler<'correctPlace'> = (
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
     const district = requireDistrict(corrected);
     await updatePlace(trx, placeId, { ...changes, ...district });
-    const deed = { actorId: caller.user.id, placeId, note, createdAt: now() };
-    await logEvent(trx, { ...deed, action: 'correct_place' });
+    await recordChange(trx, subjectOf('place', placeId), {
+      action: 'correct_place',
+      actorId: caller.user.id,
+      note,
+      createdAt: now(),
+    });
     return readPlaceCase(trx, placeId, viewer);
   });

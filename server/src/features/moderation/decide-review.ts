@@ -1,11 +1,12 @@
 import { isProofDecision, notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { decideProof } from '../media/decide-proof';
+import { erasePhoto } from '../media/photos';
 import { recalcPlace } from '../places/recalc-place';
 import { changeStatus } from '../reviews/change-status';
 import { recordAction } from '../reviews/record-action';
 import { lockReviewToModerate } from './moderator-reviews';
-import { decideProof } from './proofs';
 import { readReviewCase } from './review-case';
 
 async function lockAsSeen(trx: Db, seen: { id: string; version: number }, moderatorId: string) {
@@ -24,9 +25,9 @@ export const decideReview: Handler<'decideReview'> = (
     const review = await lockAsSeen(trx, seen, actorId);
     if (!review.actions.includes(action)) throw new Refusal('wrong_status');
 
-    const deed = { actorId, reason, note, createdAt: now() };
-    if (isProofDecision(action)) await decideProof(trx, review, { ...deed, action });
-    else await changeStatus(trx, review, { ...deed, action });
+    const event = { actorId, reason, note, createdAt: now() };
+    if (isProofDecision(action)) await decideProof(trx, review, { ...event, action });
+    else await changeStatus(trx, review, { ...event, action });
     return readReviewCase(trx, review.id, { ...caller, now: now() });
   });
 
@@ -38,13 +39,9 @@ export const takeDownPhoto: Handler<'takeDownPhoto'> = (
   db.transaction().execute(async (trx) => {
     const actorId = caller.user.id;
     const review = await lockAsSeen(trx, seen, actorId);
-    await trx
-      .deleteFrom('photos')
-      .where((eb) => eb.and({ reviewId: review.id, id: photoId }))
-      .returning('id')
-      .executeTakeFirstOrThrow(notFound);
-    const deed = { actorId, reason, note, createdAt: now() };
-    await recordAction(trx, review, { ...deed, action: 'take_down_photo' });
+    if (!(await erasePhoto(trx, review.id, photoId))) throw notFound();
+    const event = { actorId, reason, note, createdAt: now() };
+    await recordAction(trx, review, { ...event, action: 'take_down_photo' });
     await recalcPlace(trx, review.placeId);
     return readReviewCase(trx, review.id, { ...caller, now: now() });
   });

@@ -1,12 +1,13 @@
-import { notFound, Refusal } from '@rental/domain';
+import { notFound, Refusal, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
+import { recordChange } from '../cases/events';
+import { moveReports } from '../cases/reports';
 import { lockPlace } from '../places/lock-place';
 import { survivorOf } from '../places/place-queries';
 import { redirectPlace } from '../places/update-place';
-import { logEvent } from '../reviews/events';
-import { moveReviews } from '../reviews/move-reviews';
+import { moveReviews, supersedeReview } from '../reviews/move-reviews';
 import { moveSavedPlaces } from '../shortlist/saved-places';
 import { planMerge } from './merge-plan';
 import { readPlaceCase } from './place-case';
@@ -34,18 +35,16 @@ export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
     const { from, into, refusal, decideFirst, supersededIds } = plan;
     if (refusal) throw new Refusal(refusal, { reviewId: decideFirst[0]?.id });
 
-    await moveReviews(trx, from.id, into.id, supersededIds);
-    await trx
-      .updateTable('reports')
-      .set({ placeId: into.id })
-      .where('placeId', '=', from.id)
-      .execute();
+    // In order of id, as the expiry of proofs locks their cases.
+    for (const id of supersededIds.sort()) await supersedeReview(trx, id, now());
+    await moveReviews(trx, from.id, into.id);
+    await moveReports(trx, subjectOf('place', from.id), subjectOf('place', into.id));
     await moveSavedPlaces(trx, from.id, into.id);
     await redirectPlace(trx, from.id, into.id);
 
-    const deed = { actorId: caller.user.id, note: input.note, createdAt: now() };
+    const event = { actorId: caller.user.id, note: input.note, createdAt: now() };
     for (const { id: placeId } of [from, into]) {
-      await logEvent(trx, { ...deed, action: 'merge_place', placeId });
+      await recordChange(trx, subjectOf('place', placeId), { ...event, action: 'merge_place' });
     }
     return readPlaceCase(trx, into.id, { ...caller, now: now() });
   });

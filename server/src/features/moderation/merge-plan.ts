@@ -11,7 +11,7 @@ import type { Db } from '../../infra/database/tables';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
 
 const IN_DISPUTE = sql<boolean>`(select count(*) from queue_items
-  where id = reviews.id and queue in ('reports', 'appeals')) > 0`;
+  where subject_id = reviews.id and queue in ('reports', 'appeals')) > 0`;
 
 /** What a merge would do. Only `supersededIds` depends on pending reviews. */
 export async function planMerge(db: Db, fromId: string, intoId: string) {

@@ -4,12 +4,12 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
+import { versionOf } from '../cases/cases';
+import { openReportsOn } from '../cases/reports';
+import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { survivorOf } from '../places/place-queries';
 import { lockReview } from '../reviews/lock-review';
 import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from '../reviews/review-columns';
-
-/** A review that is pending, or that a merge set aside, is its author's secret. */
-export const OPEN_TO_MODERATORS = sql<boolean>`(reviews.status <> 'pending' and not superseded)`;
 
 export const moderatorReviews = (db: Db, moderatorId: string) =>
   db
@@ -24,15 +24,13 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
       'removalReason',
       'final',
       'revision',
-      'version',
+      versionOf('reviews.id').as('version'),
       'reviews.createdAt',
       'editedAt',
       PHOTOS,
       PROOF_STATE,
       sql<boolean>`author_id = ${moderatorId}`.as('own'),
-      sql<number>`(select count(*) from reports where review_id = reviews.id and status = 'open')`.as(
-        'openReports',
-      ),
+      openReportsOn('reviews.id').as('openReports'),
     ])
     .where(OPEN_TO_MODERATORS);
 
@@ -49,7 +47,7 @@ export async function lockReviewToModerate(trx: Db, id: string, moderatorId: str
     .where('reviews.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   if (seen.own) throw new Refusal('own_review');
-  return { ...review, actions: reviewDecisionsFor(seen) };
+  return { ...review, version: seen.version, actions: reviewDecisionsFor(seen) };
 }
 
 export const listReviewsToModerate: Handler<'listReviewsToModerate'> = async (

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import {
   buildingKey,
   DUPLICATE_RADIUS_METRES,
@@ -10,6 +9,7 @@ import {
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { versionOf } from '../cases/cases';
 import { placesAround } from '../places/nearby-places';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
 import { historyOf, reportsOn, type Viewer } from './case-parts';
@@ -38,10 +38,9 @@ export async function readPlaceCase(db: Db, id: string, viewer: Viewer): Promise
     .select(CARD_COLUMNS)
     .select([
       'withdrawnAt',
-      sql<number>`(select count(*) from reports where place_id = places.id)
-        + (select count(*) from events where place_id = places.id)`.as('version'),
-      reportsOn(db, { placeId }, viewer).as('notices'),
-      historyOf(db, { placeId }, viewer).as('history'),
+      versionOf('places.id').as('version'),
+      reportsOn(db, placeId, viewer).as('notices'),
+      historyOf(db, placeId, viewer).as('history'),
     ])
     .where('id', '=', placeId)
     .executeTakeFirstOrThrow(notFound);

@@ -1,46 +1,29 @@
-import { notFound, Refusal, type ProofDecision } from '@rental/domain';
+import { notFound, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import type { Db } from '../../infra/database/tables';
-import { logEvent } from '../reviews/events';
-import { recordAction, type Deed } from '../reviews/record-action';
-import type { ReviewRow } from '../reviews/tables';
-import { setVerified } from '../reviews/update-review';
-import { OPEN_TO_MODERATORS } from './moderator-reviews';
+import { logEvent } from '../cases/events';
+import { OPEN_TO_MODERATORS } from '../cases/waiting';
 
-export const getProof: Handler<'getProof'> = async ({ db, files, now }, { id }, { user }) => {
-  const { storageKey } = await db
+export const getProof: Handler<'getProof'> = async (
+  { db, files, now },
+  { id },
+  { user, reply },
+) => {
+  const { storageKey, sizeBytes } = await db
     .selectFrom('proofDocuments')
     .innerJoin('reviews', 'reviews.id', 'reviewId')
-    .select('storageKey')
+    .select(['storageKey', 'sizeBytes'])
     .where('reviewId', '=', id)
     .where(OPEN_TO_MODERATORS)
     .executeTakeFirstOrThrow(notFound);
   if (!storageKey) throw notFound();
-  await logEvent(db, { action: 'view_proof', actorId: user.id, reviewId: id, createdAt: now() });
+  await logEvent(db, subjectOf('review', id), {
+    action: 'view_proof',
+    actorId: user.id,
+    createdAt: now(),
+  });
   const file = await files.get(storageKey);
   if (!file) throw notFound();
+  // Android hands over a body that was cut short as if it were whole, so the app compares.
+  reply.header('content-length', sizeBytes);
   return file;
 };
-
-/** The caller holds `lockReview`. */
-export async function decideProof(trx: Db, review: ReviewRow, deed: Deed<ProofDecision>) {
-  const verified = deed.action === 'accept_proof';
-  const revoked = deed.action === 'revoke_badge';
-  await trx
-    .updateTable('proofDocuments')
-    .set({
-      status: verified ? 'accepted' : 'rejected',
-      reason: verified ? null : deed.reason,
-      decidedBy: deed.actorId,
-      decidedAt: deed.createdAt,
-      // The file goes at once, so that a second decision cannot prolong its life.
-      storageKey: revoked ? null : undefined,
-    })
-    .where('reviewId', '=', review.id)
-    // Expiry does not take the review's lock, so it may have come first.
-    .where('status', '=', revoked ? 'accepted' : 'submitted')
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
-  await setVerified(trx, review, verified);
-  await recordAction(trx, review, deed);
-}

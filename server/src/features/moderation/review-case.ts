@@ -3,15 +3,15 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { notFound, type ReviewCase } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { APPEAL_COLUMNS } from '../appeals/appeal-review';
+import { APPEAL_COLUMNS } from '../cases/appeals';
 import { PLACE } from '../reviews/review-columns';
 import { accountFacts, historyOf, reportsOn, type Viewer } from './case-parts';
 import { moderatorReviews, toModeratorReview } from './moderator-reviews';
 
 /** When the review was removed, or else when it came into Reports. */
 const IN_QUESTION_SINCE = sql<string>`case when reviews.status in ('removed', 'appealed')
-  then (select max(created_at) from events where review_id = reviews.id and action = 'uphold')
-  else (select waiting_since from queue_items where id = reviews.id and queue = 'reports') end`;
+  then (select max(created_at) from events where subject_id = reviews.id and action = 'uphold')
+  else (select waiting_since from queue_items where subject_id = reviews.id and queue = 'reports') end`;
 
 export async function readReviewCase(
   db: Db,
@@ -24,8 +24,8 @@ export async function readReviewCase(
       jsonObjectFrom(db.selectNoFrom(accountFacts(viewer.now)))
         .$notNull()
         .as('author'),
-      reportsOn(db, { reviewId }, viewer).as('reports'),
-      historyOf(db, { reviewId }, viewer).as('history'),
+      reportsOn(db, reviewId, viewer).as('reports'),
+      historyOf(db, reviewId, viewer).as('history'),
       jsonArrayFrom(
         db
           .selectFrom('appeals')

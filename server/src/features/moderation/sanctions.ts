@@ -13,7 +13,7 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
       .where('userId', '=', userId)
       .executeTakeFirst(),
     mine
-      .innerJoin('events', 'events.reviewId', 'reviews.id')
+      .innerJoin('events', 'events.subjectId', 'reviews.id')
       .select(columns)
       .where('action', '=', 'take_down_photo')
       .orderBy('events.createdAt', 'desc')
@@ -21,7 +21,7 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
       .execute(),
     mine
       .innerJoin('places', 'places.id', 'reviews.placeId')
-      .innerJoin('events', 'events.placeId', 'places.id')
+      .innerJoin('events', 'events.subjectId', 'places.id')
       .select(columns)
       .where('action', '=', 'withdraw_place')
       .whereRef('events.createdAt', '=', 'places.withdrawnAt')

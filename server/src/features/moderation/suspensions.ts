@@ -1,9 +1,11 @@
-import { notFound, Refusal, SUSPENSIONS_PER_PAGE } from '@rental/domain';
+import { notFound, Refusal, subjectOf, SUSPENSIONS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
-import { logEvent } from '../reviews/events';
-import { lockReviewToModerate, OPEN_TO_MODERATORS } from './moderator-reviews';
+import { logEvent } from '../cases/events';
+import { OPEN_TO_MODERATORS } from '../cases/waiting';
+import { notify } from '../notifications/notify';
+import { lockReviewToModerate } from './moderator-reviews';
 
 const setSuspendedAt = (trx: Db, userId: string, suspendedAt: Date | null) =>
   trx
@@ -17,7 +19,7 @@ async function reporterOf(trx: Db, reviewId: string, reportId: string) {
   const report = await trx
     .selectFrom('reports')
     .select('reporterId')
-    .where((eb) => eb.and({ reviewId, id: reportId }))
+    .where((eb) => eb.and({ subjectId: reviewId, id: reportId }))
     .executeTakeFirst();
   if (!report?.reporterId) throw notFound();
   return report.reporterId;
@@ -39,7 +41,14 @@ export const suspendAccount: Handler<'suspendAccount'> = (
       .returningAll()
       .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
     const action = reportId ? 'suspend_reporter' : 'suspend_author';
-    await logEvent(trx, { action, actorId: user.id, reviewId, reason, note, createdAt });
+    await logEvent(trx, subjectOf('review', reviewId), {
+      action,
+      actorId: user.id,
+      reason,
+      note,
+      createdAt,
+    });
+    await notify(trx, [userId], null, { action: 'suspend', reason, createdAt });
     return { ...suspension, ...(await setSuspendedAt(trx, userId, createdAt)) };
   });
 
@@ -52,7 +61,9 @@ export const reinstateAccount: Handler<'reinstateAccount'> = ({ db, now }, { id 
       .executeTakeFirstOrThrow(notFound);
     if (userId === user.id) throw new Refusal('account_suspended');
     await setSuspendedAt(trx, userId, null);
-    await logEvent(trx, { action: 'reinstate', actorId: user.id, reviewId, createdAt: now() });
+    const event = { action: 'reinstate', actorId: user.id, createdAt: now() } as const;
+    await logEvent(trx, reviewId === null ? null : subjectOf('review', reviewId), event);
+    await notify(trx, [userId], null, event);
   });
 
 export const listSuspensions: Handler<'listSuspensions'> = ({ db }, { cursor }, { user }) => {

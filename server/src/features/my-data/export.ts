@@ -4,16 +4,16 @@ import { inBatches } from '../../infra/database/in-batches';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { USER_COLUMNS } from '../accounts/users';
-import { APPEAL_COLUMNS } from '../appeals/appeal-review';
+import { APPEAL_COLUMNS } from '../cases/appeals';
+import { OWN_REPORT_COLUMNS } from '../cases/reports';
 import { sanctionsOf } from '../moderation/sanctions';
 import { inboxOf } from '../notifications/inbox';
 import { notificationSettingsOf } from '../notifications/settings';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
-import { OWN_REPORT_COLUMNS } from '../reports/report-review';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';
 import { savedPlaces } from '../shortlist/saved-places';
-import { reportsOf, reviewsIn } from './participation';
+import { reviewsIn } from './participation';
 
 type Lists = Record<string, AsyncIterable<object[]>>;
 
@@ -62,7 +62,11 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
     hiddenReviews: inBatches(db, reviewsIn(db, 'hiddenReviews', userId), 'reviewId'),
     reports: inBatches(
       db,
-      reportsOf(db, userId).select(OWN_REPORT_COLUMNS).where('source', '=', 'user'),
+      db
+        .selectFrom('reports')
+        .select([...OWN_REPORT_COLUMNS, 'subjectId as reviewId'])
+        .where('reporterId', '=', userId)
+        .where('source', '=', 'user'),
       'id',
     ),
     appeals: inBatches(

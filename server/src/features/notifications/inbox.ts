@@ -4,20 +4,24 @@ import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 
-/** A user's notifications. News of someone else's review lasts while it is public. */
-export const inboxOf = (db: Db, userId: string) =>
+/** News of someone else's review lasts while that review is public. */
+export const currentNews = (db: Db) =>
   db
     .selectFrom('notifications as item')
-    .innerJoin('reviews', 'reviews.id', 'item.reviewId')
+    .leftJoin('reviews', 'reviews.id', 'item.subjectId')
+    .leftJoin('notificationSettings as settings', 'settings.userId', 'item.userId')
+    .where(sql<boolean>`(reviews.author_id = item.user_id or reviews.counted) is not false`);
+
+export const IS_MUTED = sql<boolean>`coalesce(type = any(settings.muted), false)`;
+
+export const inboxOf = (db: Db, userId: string) =>
+  currentNews(db)
     .select(['item.id', 'type', 'action', 'reason', 'read', 'item.createdAt'])
-    .select(['reviewId', 'placeId'])
-    .where('item.userId', '=', userId)
-    .where(sql<boolean>`(type <> 'saved_place_reviewed' or reviews.counted)`);
+    .select(['subjectType', 'subjectId', 'reviews.id as reviewId', 'placeId'])
+    .where('item.userId', '=', userId);
 
 export const listNotifications: Handler<'listNotifications'> = ({ db }, { cursor }, { user }) => {
-  const query = inboxOf(db, user.id)
-    .leftJoin('notificationSettings as settings', 'settings.userId', 'item.userId')
-    .select(sql<boolean>`coalesce(type = any(settings.muted), false)`.as('muted'));
+  const query = inboxOf(db, user.id).select(IS_MUTED.as('muted'));
   return newestFirst(query, { table: 'item', size: NOTIFICATIONS_PER_PAGE, cursor });
 };
 

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { NotificationType, NotifiedAction } from '@rental/domain';
+import type { NotificationType, NotifiedAction, SubjectType } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
@@ -8,12 +8,18 @@ declare module '../../infra/database/tables' {
       id: Generated<string>;
       userId: string;
       type: NotificationType;
-      action: NotifiedAction | null;
+      action: NotifiedAction;
       reason: string | null;
-      reviewId: string;
+      subjectType: SubjectType | null;
+      subjectId: string | null;
       read: Generated<boolean>;
+      awaitsMail: Generated<boolean>;
       createdAt: Timestamp;
     };
-    notificationSettings: { userId: string; muted: NotificationType[] };
+    notificationSettings: {
+      userId: string;
+      muted: Generated<NotificationType[]>;
+      mail: Generated<boolean>;
+    };
   }
 }

@@ -6,7 +6,8 @@ import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
 import { updatePlace } from './update-place';
 
 const wasModerated = async (db: Db, placeId: string) =>
-  (await db.selectFrom('events').select('id').where('placeId', '=', placeId).execute()).length > 0;
+  (await db.selectFrom('events').select('id').where('subjectId', '=', placeId).execute()).length >
+  0;
 
 export const createPlace: Handler<'createPlace'> = (
   { db, now },

@@ -1,4 +1,5 @@
 import type { Db } from '../../infra/database/tables';
+import { eraseCase } from '../cases/cases';
 import { survivorOf } from './place-queries';
 import { updatePlace } from './update-place';
 
@@ -18,10 +19,12 @@ export async function releasePlace(trx: Db, id: string) {
     .where('placeId', '=', survivorOf(trx, id))
     .execute();
   if (reviews.length === 0) {
-    await trx
+    const deleted = await trx
       .deleteFrom('places')
       .where((eb) => eb.or({ id, mergedInto: id }))
+      .returning('id')
       .execute();
+    for (const place of deleted) await eraseCase(trx, place.id);
     return;
   }
   await updatePlace(trx, id, {

@@ -1,6 +1,7 @@
+import { subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { fileReport, withdrawReports } from '../cases/reports';
 import { lockOthersReview } from '../reviews/lock-public-review';
-import { fileReport } from './report-review';
 
 export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
@@ -12,7 +13,8 @@ export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { use
       .execute();
     // A suspended account may shield itself, but not fill the queue.
     if (user.suspended) return;
-    const filed = await fileReport(trx, review, {
+    const filed = await fileReport(trx, subjectOf('review', id), {
+      revision: review.revision,
       source: 'hidden_reviewer',
       reporterId: user.id,
       reason: 'other',
@@ -28,10 +30,9 @@ export const unhideReviewer: Handler<'unhideReviewer'> = ({ db }, { id: reviewId
       .deleteFrom('hiddenReviews')
       .where((eb) => eb.and({ reviewId, userId: user.id }))
       .execute();
-    await trx
-      .deleteFrom('reports')
-      .where((eb) =>
-        eb.and({ reviewId, reporterId: user.id, source: 'hidden_reviewer', status: 'open' }),
-      )
-      .execute();
+    await withdrawReports(trx, subjectOf('review', reviewId), {
+      reporterId: user.id,
+      source: 'hidden_reviewer',
+      status: 'open',
+    });
   });

@@ -1,44 +1,36 @@
 import {
   Refusal,
   statusAfter,
+  subjectOf,
   type AppealStatus,
   type ReportStatus,
   type StatusAction,
 } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { closeAppeal } from '../cases/appeals';
+import type { CaseEvent } from '../cases/events';
+import { closeReports } from '../cases/reports';
 import { recalcPlace } from '../places/recalc-place';
-import { recordAction, type Deed } from './record-action';
+import { recordAction } from './record-action';
 import type { ReviewRow } from './tables';
 
-type Closing =
-  { table: 'reports'; status: ReportStatus } | { table: 'appeals'; status: AppealStatus };
-
-/** What each decision answers. */
-const CLOSES: Partial<Record<StatusAction, Closing>> = {
-  uphold: { table: 'reports', status: 'upheld' },
-  dismiss: { table: 'reports', status: 'dismissed' },
-  restore: { table: 'reports', status: 'dismissed' },
-  grant: { table: 'appeals', status: 'granted' },
-  deny: { table: 'appeals', status: 'denied' },
+const REPORTS_BECOME: Partial<Record<StatusAction, ReportStatus>> = {
+  uphold: 'upheld',
+  dismiss: 'dismissed',
+  restore: 'dismissed',
 };
 
-async function close(trx: Db, reviewId: string, { table, status }: Closing, note?: string | null) {
-  await trx
-    .updateTable(table)
-    .set({ status, ...(table === 'appeals' && { moderatorNote: note }) })
-    .where('reviewId', '=', reviewId)
-    .where('status', '=', 'open')
-    .execute();
-}
+const APPEAL_BECOMES: Partial<Record<StatusAction, AppealStatus>> = {
+  grant: 'granted',
+  deny: 'denied',
+};
 
 /** The only code that alters a review's status. The caller holds `lockReview`. */
-export async function changeStatus(trx: Db, review: ReviewRow, deed: Deed<StatusAction>) {
-  const { action, reason, note, createdAt } = deed;
+export async function changeStatus(trx: Db, review: ReviewRow, event: CaseEvent<StatusAction>) {
+  const { action, reason, note, createdAt } = event;
   const status = statusAfter(review, action);
   if (!status) throw new Refusal('wrong_status');
 
-  // First, because the queue reads from the log since when a review is hidden.
-  await recordAction(trx, review, deed);
   await trx
     .updateTable('reviews')
     .set({
@@ -49,6 +41,9 @@ export async function changeStatus(trx: Db, review: ReviewRow, deed: Deed<Status
     })
     .where('id', '=', review.id)
     .execute();
-  if (CLOSES[action]) await close(trx, review.id, CLOSES[action], note);
+  if (REPORTS_BECOME[action])
+    await closeReports(trx, subjectOf('review', review.id), REPORTS_BECOME[action]);
+  if (APPEAL_BECOMES[action]) await closeAppeal(trx, review.id, APPEAL_BECOMES[action], note);
+  await recordAction(trx, review, event);
   await recalcPlace(trx, review.placeId);
 }

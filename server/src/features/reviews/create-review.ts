@@ -1,12 +1,12 @@
-import { notFound, Refusal, rentYear, type Api, type InputOf } from '@rental/domain';
+import { notFound, Refusal, rentYear, subjectOf, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { logEvent } from '../cases/events';
 import { lockPlace } from '../places/lock-place';
 import { recalcPlace } from '../places/recalc-place';
 import { concealIfAddedBy } from '../places/update-place';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { findEarlierReview } from './earlier-reviews';
-import { logEvent } from './events';
 import { readOwnReview } from './own-reviews';
 import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
@@ -24,7 +24,7 @@ const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: st
     })
     // One key sent to two places at once: each request holds only its own place's lock.
     .onConflict((conflict) => conflict.constraint('reviews_key_unique').doNothing())
-    .returning(['id', 'title', 'body'])
+    .returning(['id', 'title', 'body', 'revision'])
     .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
 
 export const createReview: Handler<'createReview'> = (services, input, { user, links, spend }) =>
@@ -40,15 +40,14 @@ export const createReview: Handler<'createReview'> = (services, input, { user, l
 
     await spend(trx);
     const review = await insertReview(trx, { ...input, placeId }, user.id, now);
-    await logEvent(trx, {
+    await logEvent(trx, subjectOf('review', review.id), {
       action: 'create',
       actorId: user.id,
-      reviewId: review.id,
       createdAt: now,
     });
     if (holdsPersonalData(review)) await flagPersonalData(trx, review, now);
     if (input.publishMonth) await concealIfAddedBy(trx, placeId, user.id);
-    else await alertShortlists(trx, review.id);
+    else await alertShortlists(trx, review.id, now);
     await recalcPlace(trx, placeId);
     return readOwnReview(trx, review.id, links);
   });

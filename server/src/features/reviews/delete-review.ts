@@ -2,6 +2,9 @@ import { BLOCK_DAYS_AFTER_DELETING, DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { after } from '../../infra/time';
+import { eraseCase } from '../cases/cases';
+import { eraseEventsBy } from '../cases/events';
+import { releaseFiles } from '../files/loose-files';
 import { recalcPlace } from '../places/recalc-place';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
@@ -22,15 +25,12 @@ async function blockReposting(trx: Db, { authorId, placeId, status }: ReviewRow,
     .execute();
 }
 
-/** Erases a locked review. What hangs on it follows by cascade. */
+/** Erases a locked review. Its revisions, photos, proof, votes and appeals follow by cascade. */
 export async function eraseReview(trx: Db, { id, authorId, placeId, idempotencyKey }: ReviewRow) {
+  await releaseFiles(trx, id);
   await trx.deleteFrom('reviews').where('id', '=', id).execute();
-  // The log keeps what moderators decided, but not who wrote the review.
-  await trx
-    .deleteFrom('events')
-    .where('reviewId', '=', id)
-    .where('actorId', '=', authorId)
-    .execute();
+  await eraseCase(trx, id);
+  await eraseEventsBy(trx, authorId, id);
   await trx
     .insertInto('deletedReviewKeys')
     .values({ authorId, idempotencyKey })

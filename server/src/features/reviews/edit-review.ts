@@ -54,7 +54,8 @@ export const editReview: Handler<'editReview'> = (
       .where('id', '=', id)
       .execute();
     await recordAction(trx, stored, { action: 'edit', actorId: user.id, createdAt: editedAt });
-    if (reworded) await flagPersonalData(trx, { ...stored, ...content }, editedAt);
+    if (reworded)
+      await flagPersonalData(trx, { ...content, id, revision: stored.revision + 1 }, editedAt);
     await recalcPlace(trx, stored.placeId);
     return readOwnReview(trx, id, links);
   });

@@ -1,5 +1,6 @@
-import { findPersonalData } from '@rental/domain';
+import { findPersonalData, subjectOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { fileReport, withdrawReports } from '../cases/reports';
 import type { ReviewRow } from './tables';
 
 type Text = Pick<ReviewRow, 'title' | 'body'>;
@@ -13,23 +14,12 @@ export const holdsPersonalData = ({ title, body }: Text): boolean =>
  */
 export async function flagPersonalData(
   trx: Db,
-  { id: reviewId, ...text }: Text & { id: string },
+  { id, revision, ...text }: Text & Pick<ReviewRow, 'id' | 'revision'>,
   at: Date,
 ) {
-  const earlier = await trx
-    .deleteFrom('reports')
-    .where((eb) => eb.and({ reviewId, source: 'flag', status: 'open' }))
-    .returning('createdAt')
-    .executeTakeFirst();
+  const subject = subjectOf('review', id);
+  const [earlier] = await withdrawReports(trx, subject, { source: 'flag', status: 'open' });
   if (!holdsPersonalData(text)) return;
-  await trx
-    .insertInto('reports')
-    .values({
-      reviewId,
-      revision: trx.selectFrom('reviews').select('revision').where('id', '=', reviewId),
-      source: 'flag',
-      reason: 'personal_data',
-      createdAt: earlier?.createdAt ?? at,
-    })
-    .execute();
+  const createdAt = earlier?.createdAt ?? at;
+  await fileReport(trx, subject, { revision, source: 'flag', reason: 'personal_data', createdAt });
 }

@@ -11,7 +11,7 @@ import type { ReviewRow } from './tables';
 
 async function publish(trx: Db, review: ReviewRow, at: Date) {
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
-  await alertShortlists(trx, review.id);
+  await alertShortlists(trx, review.id, at);
 }
 
 export const publishReview: Handler<'publishReview'> = ({ db, now }, { id }, { user, links }) =>

@@ -1,35 +1,13 @@
-import { NOTIFICATION_FOR, type LoggedAction } from '@rental/domain';
+import { isNews, subjectOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
-import { logEvent } from './events';
+import { recordChange, type CaseEvent } from '../cases/events';
+import { notify } from '../notifications/notify';
 import type { ReviewRow } from './tables';
 
-export interface Deed<Action extends LoggedAction = LoggedAction> {
-  action: Action;
-  /** Left out when the server acts by itself. */
-  actorId?: string;
-  reason?: string | null;
-  note?: string | null;
-  createdAt: Date;
-}
-
-/** Makes stale any decision that has not seen the locked review as it now is. */
-export async function raiseVersion(trx: Db, reviewId: string) {
-  await trx
-    .updateTable('reviews')
-    .set((eb) => ({ version: eb('version', '+', 1) }))
-    .where('id', '=', reviewId)
-    .execute();
-}
-
-/** Logs what was done to a locked review, and tells its author if it was a decision. */
-export async function recordAction(trx: Db, { id: reviewId, authorId }: ReviewRow, deed: Deed) {
-  await raiseVersion(trx, reviewId);
-  await logEvent(trx, { ...deed, reviewId });
-  const { action, reason, createdAt } = deed;
-  const type = NOTIFICATION_FOR[action];
-  if (!type) return;
-  await trx
-    .insertInto('notifications')
-    .values({ userId: authorId, type, action, reason, reviewId, createdAt })
-    .execute();
+/** Records what has been done to a locked review, and tells its author if it is news to them. */
+export async function recordAction(trx: Db, { id, authorId }: ReviewRow, event: CaseEvent) {
+  const subject = subjectOf('review', id);
+  await recordChange(trx, subject, event);
+  const { action } = event;
+  if (isNews(action)) await notify(trx, [authorId], subject, { ...event, action });
 }

@@ -23,7 +23,6 @@ interface ReviewsTable extends Record<RatingName, number> {
   superseded: Generated<boolean>;
   helpfulCount: Generated<number>;
   revision: Generated<number>;
-  version: Generated<number>;
   createdAt: Timestamp;
   publishedAt: Timestamp | null;
   editedAt: Timestamp | null;
@@ -44,15 +43,5 @@ declare module '../../infra/database/tables' {
     };
     deletedReviewKeys: { authorId: string; idempotencyKey: string };
     reviewBlocks: { authorId: string; placeId: string; expiresAt: Timestamp | null };
-    events: {
-      id: GeneratedAlways<number>;
-      action: string;
-      actorId: string | null;
-      reviewId: string | null;
-      placeId: string | null;
-      reason: string | null;
-      note: string | null;
-      createdAt: Timestamp;
-    };
   }
 }

@@ -8,3 +8,11 @@ export async function setVerified(trx: Db, { id, placeId }: ReviewRow, verified:
   await trx.updateTable('reviews').set({ verified }).where('id', '=', id).execute();
   await recalcPlace(trx, placeId);
 }
+
+export const addToHelpfulCount = (trx: Db, id: string, change: number) =>
+  trx
+    .updateTable('reviews')
+    .set((eb) => ({ helpfulCount: eb('helpfulCount', '+', change) }))
+    .where('id', '=', id)
+    .returning('helpfulCount')
+    .executeTakeFirstOrThrow();

@@ -1,11 +1,19 @@
-import { sql } from 'kysely';
+import { subjectOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { notify } from '../notifications/notify';
 
 /** Tells those who saved a place of a review that has just appeared there. */
-export async function alertShortlists(trx: Db, reviewId: string) {
-  await sql`
-    insert into notifications (user_id, type, review_id, created_at)
-    select user_id, 'saved_place_reviewed', id, published_at
-    from reviews join saved_places using (place_id)
-    where id = ${reviewId} and counted and user_id <> author_id`.execute(trx);
+export async function alertShortlists(trx: Db, reviewId: string, createdAt: Date) {
+  const savers = await trx
+    .selectFrom('reviews')
+    .innerJoin('savedPlaces', 'savedPlaces.placeId', 'reviews.placeId')
+    .select('userId')
+    .where('reviews.id', '=', reviewId)
+    .whereRef('userId', '!=', 'authorId')
+    .execute();
+  const userIds = savers.map(({ userId }) => userId);
+  await notify(trx, userIds, subjectOf('review', reviewId), {
+    action: 'saved_place_reviewed',
+    createdAt,
+  });
 }

@@ -5,7 +5,7 @@ import { survivorOf } from '../places/place-queries';
 export const getMyMarks: Handler<'getMyMarks'> = ({ db }, { id }, { user }) => {
   const mine = (table: 'helpfulVotes' | 'hiddenReviews') =>
     sql`${sql.table(table)} where review_id = reviews.id and user_id = ${user.id}`;
-  const myReports = sql`reports where review_id = reviews.id and reporter_id = ${user.id}
+  const myReports = sql`reports where subject_id = reviews.id and reporter_id = ${user.id}
     and source = 'user' and (status = 'open' or revision = reviews.revision)`;
   // Counts rather than `exists`, which Postgres may answer by hashing all of a user's rows.
   const reviewsWith = (rows: typeof myReports) =>

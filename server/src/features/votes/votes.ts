@@ -1,14 +1,7 @@
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { lockOthersReview } from '../reviews/lock-public-review';
-
-const addToCount = (trx: Db, reviewId: string, change: number) =>
-  trx
-    .updateTable('reviews')
-    .set((eb) => ({ helpfulCount: eb('helpfulCount', '+', change) }))
-    .where('id', '=', reviewId)
-    .returning('helpfulCount')
-    .executeTakeFirstOrThrow();
+import { addToHelpfulCount } from '../reviews/update-review';
 
 /** Takes a user's vote, if there is one, off a locked review. */
 export async function deleteVote(trx: Db, reviewId: string, userId: string) {
@@ -17,7 +10,7 @@ export async function deleteVote(trx: Db, reviewId: string, userId: string) {
     .where((eb) => eb.and({ reviewId, userId }))
     .returning('userId')
     .execute();
-  return addToCount(trx, reviewId, -deleted.length);
+  return addToHelpfulCount(trx, reviewId, -deleted.length);
 }
 
 export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user, spend }) =>
@@ -30,7 +23,7 @@ export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user, spend }
       .returning('userId')
       .execute();
     if (added.length > 0) await spend(trx);
-    return { ...(await addToCount(trx, id, added.length)), voted: true };
+    return { ...(await addToHelpfulCount(trx, id, added.length)), voted: true };
   });
 
 export const removeVote: Handler<'removeVote'> = ({ db }, { id }, { user }) =>

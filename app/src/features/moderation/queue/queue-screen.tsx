@@ -27,6 +27,8 @@ const useStyles = themed((colors) => ({
   idle: { paddingVertical: SPACE.l },
 }));
 
+const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView };
+
 const refreshQueues = () => void refetch('getQueues', ...Object.values(LISTS));
 
 /** Colleagues decide too, and new items arrive. */
@@ -66,9 +68,11 @@ function Workbench({ name, tabs }: { name: QueueName; tabs: ReactNode }) {
 
   function inHand() {
     const frame = { header: !wide && header, onNext: queue.next };
-    const { id, reviewId, place } = queue.current ?? {};
-    if (reviewId) return <ReviewCaseView key={id} id={reviewId} queue={name} {...frame} />;
-    if (place) return <PlaceCaseView key={id} id={place.id} {...frame} />;
+    if (queue.current) {
+      const { id, subjectType } = queue.current;
+      const CaseView = CASE_VIEWS[subjectType];
+      return <CaseView key={id} id={id} queue={name} {...frame} />;
+    }
     return (
       <ScrollView contentContainerStyle={styles.idle}>
         <Column>

@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../infra/database/tables' {
+  interface Tables {
+    helpfulVotes: { reviewId: string; userId: string };
+  }
+}
