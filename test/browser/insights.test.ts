@@ -17,11 +17,9 @@ test('quick facts are answered in the form and counted on the place', async ({
   await user.tap('All');
   await expectAccessible(page);
   await user.tap('Submit');
-  await user.sees('1 of 2 tenants got their deposit back');
-  await user.tap('Quick facts (2)');
-  await expect(page.getByRole('article').first()).toContainText(
-    'Monthly dues₺1,500Deposit returnedAll',
-  );
+  await user.seesLabel('Deposit not returned in full: 1 of 2 tenants');
+  await expect(page.getByRole('article').first()).toContainText(/Deposit returned.*Dues ₺1,500/);
+  await user.sees('Deposit not returned');
 });
 
 test("a flat without reviews shows what its building's other tenants know", async ({
@@ -35,8 +33,8 @@ test("a flat without reviews shows what its building's other tenants know", asyn
   });
   await user.open(`/places/${flat.id}`);
   await user.tap('This building. 1 other unit · Building 3.0');
-  await user.sees('1 tenant had damp');
-  await user.sees('No pests reported (1 answer)');
+  await user.seesLabel('Damp: 1 tenant');
+  await user.sees('No pests');
   await user.sees('Early score');
   await expectAccessible(page);
   await user.tap(/^ornek sok 12, D:2/);
@@ -176,6 +174,6 @@ test.describe('in Turkish', () => {
     const place = await product.addPlace();
     for (const damp of ['yes', 'yes', 'no']) await product.addReview(place.id, { facts: { damp } });
     await user.open(`/places/${place.id}`);
-    await user.sees('3 kiracıdan 2’si rutubet sorunu yaşadı');
+    await user.seesLabel('Rutubet: 3 kiracıdan 2’si');
   });
 });

@@ -53,7 +53,7 @@ test('with only a keyboard, a tenant signs in, adds a place, reviews it and find
   await keys.tap('Submit');
   for (const [name, stars] of Object.entries(RATINGS))
     await user.seesLabel(`${name}: ${stars}.0 out of 5`);
-  await user.sees(/got their deposit back/);
+  await user.sees('Deposit returned');
 
   await keys.tap('More about this place');
   await user.sees('Send a notice');

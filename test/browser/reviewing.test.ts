@@ -62,7 +62,7 @@ test('the form reads rents, checks months and warns of personal data', async ({
   await user.sees(/a phone number \(0532 000 00 00\)/);
   await user.tap('Post anyway');
   await user.sees('1 review');
-  await user.sees('Rented 2022–2024 · ₺17,500 a month (2024)');
+  await user.sees('2022–2024 · ₺16–18k (2024)');
 });
 
 test('a place within 30 m with the same unit is offered first', async ({ user, product, page }) => {

@@ -2,6 +2,7 @@ import {
   DEFAULT_DISPLAY_NAME,
   FORMER_USER_NAME,
   yearOf,
+  type Band,
   type Currency,
   type Month,
 } from '@rental/domain';
@@ -18,6 +19,15 @@ export const formatScore = (average: number): string => formatNumber(average, 1)
 
 export const formatMoney = (amount: number, currency: Currency): string =>
   CURRENCY_SIGNS[currency] + formatNumber(amount, Number.isInteger(amount) ? 0 : 2);
+
+const IN_THOUSANDS_FROM = 10_000;
+
+/** "₺35–40 bin". */
+export function formatBand({ low, high, currency }: Band & { currency: Currency }): string {
+  const unit = high >= IN_THOUSANDS_FROM ? 1000 : 1;
+  const figure = `${CURRENCY_SIGNS[currency]}${formatNumber(low / unit)}–${formatNumber(high / unit)}`;
+  return unit === 1 ? figure : i18n.t('common.thousands', { figure });
+}
 
 export const monthNames = (): string[] => i18n.t('common.months').split(' ');
 

@@ -1,10 +1,10 @@
 import type { CountedFact, FactAnswer, FactName } from '@rental/domain';
 import { texts } from './texts';
 
-/** `did` ends the sentence "3 of 4 tenants…", and `nobody` replaces it when none did. */
+/** `good` and `bad` are a chip's words. */
 type FactTexts = {
   [Name in FactName]: Name extends CountedFact
-    ? { name: string; did: string; nobody: string }
+    ? { name: string; good: string; bad: string }
     : { name: string };
 };
 
@@ -14,76 +14,44 @@ export const facts = texts<FactTexts>(
     firstRent: { name: 'First rent' },
     deposit: {
       name: 'Deposit returned',
-      did: 'got their deposit back',
-      nobody: 'Nobody got all of their deposit back',
+      good: 'Deposit returned',
+      bad: 'Deposit not returned in full',
     },
-    repairs: {
-      name: 'Repairs handled',
-      did: 'had repairs handled',
-      nobody: 'Repairs were not handled',
-    },
-    pressure: {
-      name: 'Pressure to leave',
-      did: 'felt pressure to leave',
-      nobody: 'No pressure to leave reported',
-    },
-    damp: { name: 'Damp', did: 'had damp', nobody: 'No damp reported' },
-    noise: {
-      name: 'Noise',
-      did: 'had trouble with noise',
-      nobody: 'No trouble with noise reported',
-    },
-    pests: { name: 'Pests', did: 'had pests', nobody: 'No pests reported' },
+    repairs: { name: 'Repairs handled', good: 'Repairs handled', bad: 'Repairs not handled' },
+    pressure: { name: 'Pressure to leave', good: 'No pressure to leave', bad: 'Pressure to leave' },
+    damp: { name: 'Damp', good: 'No damp', bad: 'Damp' },
+    noise: { name: 'Noise', good: 'No noise', bad: 'Noise' },
+    pests: { name: 'Pests', good: 'No pests', bad: 'Pests' },
     heating: { name: 'Heating' },
     withholding: { name: 'Rent and withholding tax' },
-    keyMoney: { name: 'Key money', did: 'had to pay key money', nobody: 'No key money reported' },
+    keyMoney: { name: 'Key money', good: 'No key money', bad: 'Key money asked' },
     footTraffic: { name: 'Foot traffic' },
-    parking: {
-      name: 'Easy parking',
-      did: 'found parking easy',
-      nobody: 'Nobody found parking easy',
-    },
-    rentAgain: {
-      name: 'Would rent again',
-      did: 'would rent again',
-      nobody: 'Nobody would rent again',
-    },
+    parking: { name: 'Easy parking', good: 'Easy parking', bad: 'Hard to park' },
+    rentAgain: { name: 'Would rent again', good: 'Would rent again', bad: 'Would not rent again' },
   },
   {
     dues: { name: 'Aylık aidat' },
     firstRent: { name: 'İlk kira' },
     deposit: {
       name: 'Depozito iadesi',
-      did: 'depozitosunu tam aldı',
-      nobody: 'Depozitosunu tam alan yok',
+      good: 'Depozito iade edildi',
+      bad: 'Depozito tam iade edilmedi',
     },
     repairs: {
       name: 'Tamiratlar yapıldı',
-      did: '“tamiratlar yapıldı” diyor',
-      nobody: 'Tamiratlar yapılmamış',
+      good: 'Tamiratlar yapıldı',
+      bad: 'Tamiratlar yapılmadı',
     },
-    pressure: {
-      name: 'Tahliye baskısı',
-      did: 'tahliye baskısı gördü',
-      nobody: 'Tahliye baskısı gören yok',
-    },
-    damp: { name: 'Rutubet', did: 'rutubet sorunu yaşadı', nobody: 'Rutubet şikâyeti yok' },
-    noise: { name: 'Gürültü', did: 'gürültüden rahatsız oldu', nobody: 'Gürültü şikâyeti yok' },
-    pests: { name: 'Haşere', did: 'haşere sorunu yaşadı', nobody: 'Haşere şikâyeti yok' },
+    pressure: { name: 'Tahliye baskısı', good: 'Tahliye baskısı yok', bad: 'Tahliye baskısı' },
+    damp: { name: 'Rutubet', good: 'Rutubet yok', bad: 'Rutubet' },
+    noise: { name: 'Gürültü', good: 'Gürültü yok', bad: 'Gürültü' },
+    pests: { name: 'Haşere', good: 'Haşere yok', bad: 'Haşere' },
     heating: { name: 'Isınma' },
     withholding: { name: 'Kira ve stopaj' },
-    keyMoney: { name: 'Hava parası', did: 'hava parası ödedi', nobody: 'Hava parası ödeyen yok' },
+    keyMoney: { name: 'Hava parası', good: 'Hava parası yok', bad: 'Hava parası istendi' },
     footTraffic: { name: 'Yaya trafiği' },
-    parking: {
-      name: 'Park etmek kolay',
-      did: 'kolayca park yeri buldu',
-      nobody: 'Park yeri bulmak zor',
-    },
-    rentAgain: {
-      name: 'Yine kiralarım',
-      did: '“yine kiralarım” diyor',
-      nobody: '“Yine kiralarım” diyen yok',
-    },
+    parking: { name: 'Park etmek kolay', good: 'Park etmek kolay', bad: 'Park yeri yetersiz' },
+    rentAgain: { name: 'Yine kiralarım', good: 'Yine kiralarım', bad: 'Bir daha kiralamam' },
   },
 );
 
@@ -130,7 +98,9 @@ export const insights = texts(
     answerCount_one: '1 answer',
     answerCount_other: '{{count, number}} answers',
     percent: '{{value}}%',
+    depositKept: 'Deposit not returned',
     inShort: 'In short',
+    moreFacts: '+{{count}} more',
     lastRent: 'Last rent',
     building: 'This building',
     buildingScore_one: 'Building score, from 1 review',
@@ -193,7 +163,9 @@ export const insights = texts(
     answerCount_one: '1 yanıt',
     answerCount_other: '{{count, number}} yanıt',
     percent: '%{{value}}',
+    depositKept: 'Depozito iade edilmedi',
     inShort: 'Kısaca',
+    moreFacts: '+{{count}} bilgi',
     lastRent: 'Son kira',
     building: 'Bu bina',
     buildingScore_one: '1 yoruma göre bina puanı',

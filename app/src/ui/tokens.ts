@@ -84,6 +84,7 @@ export const TYPE = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   fact: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  note: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const;
 

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AVERAGE_OF, RATING_NAMES, type RatingName } from '@rental/domain';
 import { formatScore } from '../../i18n/format';
 import { Figures } from '../../ui/figure';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/text';
 
 /** The four ratings that go beside the overall one. */
 const PARTS = RATING_NAMES.slice(1);
@@ -17,11 +19,35 @@ export function PartScores({ averages }: { averages: Averages }) {
   return <Figures figures={figures} />;
 }
 
-export function PartRatings({ review }: { review: Record<RatingName, number> }) {
+interface RatingsProps {
+  review: Record<RatingName, number>;
+}
+
+export function PartRatings({ review }: RatingsProps) {
   const { t } = useTranslation();
-  const figures = PARTS.map((name) => ({
-    label: t(`ratings.${name}.name`),
-    value: `${review[name]}/5`,
-  }));
-  return <Figures small figures={figures} />;
+  return (
+    <Row wrap gap="m" style={{ rowGap: 0 }}>
+      {PARTS.map((name) => (
+        <Text key={name} variant="note" color="muted">
+          {t(`ratings.${name}.name`)} <Text variant="fact">{review[name]}</Text>
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function PartRatingTable({ review }: RatingsProps) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="none">
+      {PARTS.map((name) => (
+        <Row key={name} accessible spread>
+          <Text variant="detail" color="muted">
+            {t(`ratings.${name}.name`)}
+          </Text>
+          <Text variant="label">{review[name]} / 5</Text>
+        </Row>
+      ))}
+    </Stack>
+  );
 }

@@ -1,16 +1,19 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { PublicReview, RatingName } from '@rental/domain';
-import { formatMoney, formatMonth, formatName } from '../../i18n/format';
-import { Card } from '../../ui/card';
+import { formatMonth, formatName } from '../../i18n/format';
+import { Card, Divider } from '../../ui/card';
 import { FoldToggle } from '../../ui/fold';
 import { Row, Stack } from '../../ui/layout';
-import { Tag } from '../../ui/notice';
 import { StarRow } from '../../ui/stars';
-import { Heading, Text } from '../../ui/text';
-import { FactAnswers } from '../facts/facts';
-import { PartRatings } from '../places/part-scores';
+import { dotted, Heading, Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { answersOf, FoldedFactChips } from '../facts/fact-chips';
+import { answerText, rentText } from '../facts/fact-texts';
+import { PartRatings, PartRatingTable } from '../places/part-scores';
+import { VerifiedMark } from './verified-mark';
 
 type ShownReview = Pick<
   PublicReview,
@@ -28,6 +31,14 @@ type ShownReview = Pick<
   | 'editedAt'
   | 'facts'
 >;
+
+const styles = StyleSheet.create({
+  lines: { rowGap: 0 },
+  sideBySide: { flexDirection: 'row' },
+  side: { width: 168, paddingBottom: SPACE.m },
+  story: { flexGrow: 1 },
+  endsInButtons: { paddingBottom: SPACE.xs },
+});
 
 const FOLDED = { lines: 5, overCharacters: 420 };
 
@@ -52,56 +63,91 @@ function FoldedText({ text }: { text: string }) {
   );
 }
 
-function Tenancy({ review }: { review: ShownReview }) {
+function Author({ review }: { review: ShownReview }) {
   const { t } = useTranslation();
-  const { tenancyStartYear: start, tenancyEndYear: end, rent, currency, rentYear } = review;
-  const period =
-    end === null
-      ? t('place.currentTenant', { start })
-      : t('place.pastTenant', { years: start === end ? start : `${start}–${end}` });
-  const paid =
-    rent !== null &&
-    currency &&
-    t('place.rent', { amount: formatMoney(rent, currency), year: rentYear });
+  const wide = useIsWide();
+  const { tenancyStartYear: start, tenancyEndYear: end, rent, currency, rentYear, facts } = review;
+  const tenancy = [
+    end === null ? t('place.currentTenant', { start }) : [...new Set([start, end])].join('–'),
+    rent !== null && currency && `${rentText({ amount: rent, currency })} (${rentYear})`,
+    facts.dues && t('place.dues', { amount: answerText(facts.dues) }),
+  ];
   return (
-    <Text variant="detail" color="muted">
-      {[period, paid].filter(Boolean).join(' · ')}
-    </Text>
+    <Stack gap="none">
+      <Row wrap style={styles.lines}>
+        <Text variant="label">{formatName(review.displayName)}</Text>
+        {review.verified && <VerifiedMark>{t('place.verified')}</VerifiedMark>}
+      </Row>
+      <Text variant="detail" color="muted">
+        {wide ? tenancy.filter(Boolean).join('\n') : dotted(...tenancy)}
+      </Text>
+    </Stack>
   );
 }
 
-/** A review as readers see it. `children` follow the text: its photos, and what can be done with it. */
-export function ReviewCard({ review, children }: { review: ShownReview; children?: ReactNode }) {
+function Story({ review }: { review: ShownReview }) {
   const { t } = useTranslation();
   const date = formatMonth(review.createdAt);
   return (
-    <Card role="article">
-      <Stack gap="xs">
-        <Row wrap spread>
-          <Text variant="label">{formatName(review.displayName)}</Text>
-          {review.verified && (
-            <Tag tone="accent" icon={BadgeCheck}>
-              {t('place.verified')}
-            </Tag>
-          )}
-        </Row>
-        <Tenancy review={review} />
-      </Stack>
-      <Row wrap>
+    <>
+      <Row wrap spread>
         <StarRow label={t('ratings.overall.name')} value={review.overall} />
         <Text variant="caption" color="muted">
           {review.editedAt ? t('place.edited', { date }) : date}
         </Text>
       </Row>
       <Stack gap="xs">
-        <Heading level={3}>{review.title}</Heading>
+        <Heading level={3} variant="quote" bold>
+          {review.title}
+        </Heading>
         <FoldedText text={review.body} />
       </Stack>
-      <Stack gap="none">
-        <PartRatings review={review} />
-        <FactAnswers key={review.body} facts={review.facts} />
+      <FoldedFactChips
+        key={review.body}
+        answers={answersOf({ ...review.facts, dues: undefined })}
+      />
+    </>
+  );
+}
+
+interface Props {
+  review: ShownReview;
+  /** Follows the text, as its photos do. */
+  children?: ReactNode;
+  /** What can be done with it. */
+  actions?: ReactNode;
+}
+
+/** A review as readers see it: the tenant's words first, and who they were after or beside them. */
+export function ReviewCard({ review, children, actions }: Props) {
+  const style = actions ? styles.endsInButtons : null;
+  return useIsWide() ? (
+    <Card role="article" gap="xl" style={[styles.sideBySide, style]}>
+      <Stack gap="s" style={styles.side}>
+        <Author review={review} />
+        <Divider />
+        <PartRatingTable review={review} />
       </Stack>
+      <Stack fill gap="s">
+        <Stack gap="s" style={styles.story}>
+          <Story review={review} />
+          {children}
+        </Stack>
+        {actions}
+      </Stack>
+    </Card>
+  ) : (
+    <Card role="article" gap="s" style={style}>
+      <Story review={review} />
       {children}
+      <PartRatings review={review} />
+      <Author review={review} />
+      {actions ? (
+        <Stack gap="none">
+          <Divider />
+          {actions}
+        </Stack>
+      ) : null}
     </Card>
   );
 }

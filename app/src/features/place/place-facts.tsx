@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isEarlyScore, type PlaceSummary } from '@rental/domain';
-import { answerText, FactCounts, factName } from '../../components/facts/facts';
+import { FactCounts } from '../../components/facts/fact-counts';
+import { answerText, factName } from '../../components/facts/fact-texts';
 import { PlaceRow } from '../../components/places/place-card';
 import { formatScore } from '../../i18n/format';
 import { Card } from '../../ui/card';

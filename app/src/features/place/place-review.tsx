@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/tokens';
 import { HelpfulButton } from './helpful-button';
 import { ReviewMenu } from './review-menu';
 
@@ -40,29 +41,31 @@ export const PlaceReview = observer(function PlaceReview({ review }: { review: P
 
   const own = marks?.ownReviewId === id;
   const reported = marks?.reported.includes(id);
-  return (
-    <ReviewCard review={review}>
-      <PhotoStrip photos={review.photos} />
-      {/* Keyed, because a list reuses this card for other reviews. */}
-      <Row key={id} top gap="none">
-        <Row fill wrap style={{ rowGap: 0 }}>
-          <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} own={own} />
-          {own ? (
-            <Text variant="label" color="accent">
-              {t('community.yours')}
-            </Text>
-          ) : (
-            <Button
-              kind="quiet"
-              icon={Flag}
-              label={t(reported ? 'community.reported' : 'community.report')}
-              disabled={reported}
-              onPress={() => session.whenSignedIn(() => navigation.navigate('Report', { id }))}
-            />
-          )}
-        </Row>
-        {!own && <ReviewMenu id={id} />}
+  // Keyed, because a list reuses this card for other reviews.
+  const actions = (
+    <Row key={id} top gap="none" style={!own && { marginRight: -SPACE.m }}>
+      <Row fill wrap gap="xl" style={{ rowGap: 0 }}>
+        <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} own={own} />
+        {own ? (
+          <Text variant="label" color="accent">
+            {t('community.yours')}
+          </Text>
+        ) : (
+          <Button
+            kind="quiet"
+            icon={Flag}
+            label={t(reported ? 'community.reported' : 'community.report')}
+            disabled={reported}
+            onPress={() => session.whenSignedIn(() => navigation.navigate('Report', { id }))}
+          />
+        )}
       </Row>
+      {!own && <ReviewMenu id={id} />}
+    </Row>
+  );
+  return (
+    <ReviewCard review={review} actions={actions}>
+      <PhotoStrip photos={review.photos} />
     </ReviewCard>
   );
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { factName, tenantsText } from '../../components/facts/facts';
+import { factName, tenantsText } from '../../components/facts/fact-texts';
 import { PartScores } from '../../components/places/part-scores';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';

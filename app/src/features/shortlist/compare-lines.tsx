@@ -10,7 +10,8 @@ import {
   type PlaceCard,
   type PlaceSummary,
 } from '@rental/domain';
-import { answerText, FactIcon, factName, tenantsText } from '../../components/facts/facts';
+import { FactIcon } from '../../components/facts/fact-counts';
+import { answerText, factName, tenantsText } from '../../components/facts/fact-texts';
 import { Section } from '../../ui/card';
 import { Figures } from '../../ui/figure';
 import { Row, Stack } from '../../ui/layout';

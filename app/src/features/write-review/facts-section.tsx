@@ -1,7 +1,7 @@
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { factOf, factsFor, type FactName, type PlaceType } from '@rental/domain';
-import { answerText, factName } from '../../components/facts/facts';
+import { answerText, factName } from '../../components/facts/fact-texts';
 import { FormText } from '../../components/forms/form';
 import { factAmountOf } from '../../data/drafts/fact-form';
 import { ChipChoice } from '../../ui/chip';

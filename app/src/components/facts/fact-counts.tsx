@@ -1,0 +1,57 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { factOf, type FactCount } from '@rental/domain';
+import { Icon } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
+import { TenantFigures } from '../../ui/tenant-figures';
+import { Text } from '../../ui/text';
+import { FoldedFactChips } from './fact-chips';
+import { tenantsText, verdictText } from './fact-texts';
+
+function faredBadly({ fact, count, total }: FactCount): number {
+  const { headline, problem } = factOf(fact);
+  if (!headline) return 0;
+  return problem ? count : total - count;
+}
+
+/** Warns when at least half fared badly, and reassures when at most a quarter did. */
+export function FactIcon({ counted }: { counted: FactCount }) {
+  const share = faredBadly(counted) / counted.total;
+  if (share >= 0.5) return <Icon glyph={CircleAlert} color="problem" />;
+  if (share <= 0.25 && factOf(counted.fact).headline)
+    return <Icon glyph={CircleCheck} color="praise" />;
+  return <Icon glyph={Info} />;
+}
+
+function Problem({ fact, count, total }: FactCount) {
+  useTranslation();
+  const [name, tenants] = [verdictText(fact, 'bad'), tenantsText({ count, total })];
+  return (
+    <Stack gap="xs" accessible role="img" aria-label={`${name}: ${tenants}`}>
+      <Row wrap spread style={{ rowGap: 0 }}>
+        <Text variant="label">{name}</Text>
+        <Text variant="detail">{tenants}</Text>
+      </Row>
+      <TenantFigures count={count} total={total} />
+    </Stack>
+  );
+}
+
+/** What several tenants answered: the problems, commonest first, and then what nobody faulted. */
+export function FactCounts({ counts }: { counts: FactCount[] }) {
+  if (counts.length === 0) return null;
+  const problems = counts
+    .map((counted) => ({ ...counted, count: faredBadly(counted) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
+  return (
+    <Stack>
+      {problems.map((problem) => (
+        <Problem key={problem.fact} {...problem} />
+      ))}
+      <FoldedFactChips answers={counts.filter((counted) => faredBadly(counted) === 0)} />
+    </Stack>
+  );
+}
