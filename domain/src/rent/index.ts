@@ -1,0 +1,3 @@
+export * from './ceilings';
+export * from './price-index';
+export * from './rise-check';
