@@ -42,6 +42,7 @@ export * from './news';
 export * from './personal-data';
 export * from './place';
 export * from './rating';
+export * from './rent';
 export * from './rent-band';
 export * from './review';
 export * from './tally';

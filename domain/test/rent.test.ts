@@ -31,7 +31,9 @@ describe('rentCeilings', () => {
 
   test('a judge may reset after five years, and the list ends with the last known rate', () => {
     const steps = rentCeilings({ type: 'office', start: '2020-01-15', rent: 1000 }, cpi);
-    expect(steps.filter((step) => step.courtMayReset).map(({ date }) => date)).toEqual(['2025-01-15']);
+    expect(steps.filter((step) => step.courtMayReset).map(({ date }) => date)).toEqual([
+      '2025-01-15',
+    ]);
     expect(steps.at(-1).date).toBe('2026-01-15');
     expect(rentCeilings({ type: 'home', start: '2017-12-31', rent: 1000 }, cpi)).toEqual([]);
   });
@@ -63,14 +65,25 @@ describe('rentCeilings', () => {
   });
 
   test('a lease of 29 February renews on the last day of February', () => {
-    expect([1, 4].map((years) => renewalDate('2020-02-29', years))).toEqual(['2021-02-28', '2024-02-29']);
+    expect([1, 4].map((years) => renewalDate('2020-02-29', years))).toEqual([
+      '2021-02-28',
+      '2024-02-29',
+    ]);
   });
 });
 
 describe('checkRise', () => {
   const check = (changes) =>
     checkRise(
-      { type: 'home', start: '2024-12-01', rent: 20_000, currency: 'TRY', rentIs: 'current', years: 2, ...changes },
+      {
+        type: 'home',
+        start: '2024-12-01',
+        rent: 20_000,
+        currency: 'TRY',
+        rentIs: 'current',
+        years: 2,
+        ...changes,
+      },
       cpi,
     );
 
@@ -105,7 +118,10 @@ describe('checkRise', () => {
   });
 
   test('a foreign currency cannot rise for five years, and then a judge decides', () => {
-    expect(check({ currency: 'USD', years: 4 }).renewal).toMatchObject({ percent: 0, maxRent: 20_000 });
+    expect(check({ currency: 'USD', years: 4 }).renewal).toMatchObject({
+      percent: 0,
+      maxRent: 20_000,
+    });
     expect(check({ currency: 'USD', years: 5 })).toBe('foreign_after_five_years');
   });
 

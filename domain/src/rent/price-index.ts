@@ -24,7 +24,7 @@ export function latestAnnouncedMonth(now: Date): Month {
 export function missingMonths(cpi: Cpi, now: Date): Month[] {
   const announced = latestAnnouncedMonth(now);
   const missing = [];
-  for (let month = cpi.at(-1)?.month ?? announced; month < announced; )
+  for (let month = cpi.at(-1)?.month ?? announced; month < announced;)
     missing.push((month = addMonths(month, 1)));
   return missing;
 }

@@ -60,7 +60,9 @@ function rateOn(date: Day, question: RiseQuestion, cpi: Cpi): Rate | null {
   if (date === asked && announcedPercent !== undefined)
     return { percent: announcedPercent, source: 'typed' };
   const latest = cpi.at(-1);
-  return latest ? { percent: latest.twelveMonthAverage, source: 'estimate', month: latest.month } : null;
+  return latest
+    ? { percent: latest.twelveMonthAverage, source: 'estimate', month: latest.month }
+    : null;
 }
 
 function compare(asked: number, rentBefore: number, maxRent: number): RiseAnswer['demand'] {
