@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { signedInClient } from '../../dev/api-client';
-import { newAppleKey, startAppleServer } from '../../test/support/apple-server';
+import { newAppleKey, newDeveloperKey, startAppleServer } from '../../test/support/apple-server';
+import { appleApi } from '../src/features/accounts/apple-api';
 import { refused, testServer } from './support/test-server';
 
 const apple = await startAppleServer();
@@ -24,6 +25,33 @@ test.each([
   ['signature', {}, { ...newAppleKey(), kid: apple.key.kid }],
 ])('a wrong %s is refused', async (_name, claims, key = apple.key) => {
   expect(await signIn(apple.credential(claims, key))).toMatchObject(refused(422, 'apple_refused'));
+});
+
+test("a token for another app is logged with that app's name", async () => {
+  await signIn(apple.credential({ aud: 'misnamed.app' }));
+  expect(server.logLines.join()).toMatch(/misnamed\.app.*APPLE_CLIENT_ID/);
+});
+
+test("an expired code is the person's to retry, but a wrong key is the operator's to mend", async () => {
+  const expired = { ...apple.credential(), authorizationCode: 'expired' };
+  expect(await signIn(expired)).toMatchObject(refused(422, 'apple_refused'));
+  expect(server.logLines.join()).not.toContain('APPLE_PRIVATE_KEY');
+
+  const { developer } = apple;
+  apple.developer = newDeveloperKey();
+  const reply = await signIn(apple.credential());
+  apple.developer = developer;
+  expect(reply).toMatchObject(refused(503, 'unavailable'));
+  expect(server.logLines.join()).toMatch(/invalid_client.*APPLE_PRIVATE_KEY/);
+});
+
+test('a key that cannot be read is logged as such, without its text', async () => {
+  const settings = { ...server.services.settings, APPLE_PRIVATE_KEY: 'half-a-secret' };
+  await expect(
+    appleApi({ ...server.services, settings }).refreshTokenFor('code'),
+  ).rejects.toMatchObject({ code: 'unavailable' });
+  expect(server.logLines.join()).toMatch(/\.p8 file.*APPLE_PRIVATE_KEY/);
+  expect(server.logLines.join()).not.toContain('half-a-secret');
 });
 
 test('only a verified address joins the account that has it', async () => {

@@ -11,17 +11,18 @@ export const newAppleKey = () => ({
   ...generateKeyPairSync('rsa', { modulusLength: 2048 }),
 });
 
+export const newDeveloperKey = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
+
 /** Stands in for Apple's key, token and revocation endpoints, on loopback. */
 export async function startAppleServer() {
-  const developer = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const apple = { key: newAppleKey(), down: false, revoked: [] };
+  const apple = { key: newAppleKey(), developer: newDeveloperKey(), down: false, revoked: [] };
 
   function isDevelopers(secret) {
     const [header, claims, signature] = secret.split('.');
     return verify(
       'sha256',
       Buffer.from(`${header}.${claims}`),
-      { key: developer.publicKey, dsaEncoding: 'ieee-p1363' },
+      { key: apple.developer.publicKey, dsaEncoding: 'ieee-p1363' },
       Buffer.from(signature, 'base64url'),
     );
   }
@@ -39,6 +40,7 @@ export async function startAppleServer() {
     const form = new URLSearchParams(await text(request));
     if (form.get('client_id') !== CLIENT_ID || !isDevelopers(form.get('client_secret')))
       return answer(400, { error: 'invalid_client' });
+    if (form.get('code') === 'expired') return answer(400, { error: 'invalid_grant' });
     if (request.url === '/auth/token')
       return answer(200, { refresh_token: `refresh for ${form.get('code')}` });
     apple.revoked.push(form.get('token'));
@@ -53,7 +55,7 @@ export async function startAppleServer() {
       APPLE_CLIENT_ID: CLIENT_ID,
       APPLE_TEAM_ID: 'TEAM',
       APPLE_KEY_ID: 'KEY',
-      APPLE_PRIVATE_KEY: developer.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+      APPLE_PRIVATE_KEY: apple.developer.privateKey.export({ type: 'pkcs8', format: 'pem' }),
     },
     identityToken(claims, { kid, privateKey } = apple.key) {
       const signed = `${encode({ alg: 'RS256', kid })}.${encode({ iss: url, aud: CLIENT_ID, sub: 'person', exp: 4e9, ...claims })}`;

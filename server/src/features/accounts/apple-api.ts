@@ -15,7 +15,7 @@ interface IdentityClaims {
   email_verified?: boolean | string;
 }
 
-function connect({ settings, now }: Services) {
+function connect({ settings, now, log }: Services) {
   const {
     APPLE_URL: issuer,
     APPLE_CLIENT_ID: clientId,
@@ -30,21 +30,36 @@ function connect({ settings, now }: Services) {
     cooldownDuration: SECOND,
   });
 
-  const post = async (path: string, fields: Record<string, string>) => {
-    const secret = await new SignJWT({ iss: teamId, sub: clientId, aud: issuer })
+  /** The operator's fault, which the person who is signing in must not be blamed for. */
+  function failOnSettings(reason: string | undefined): never {
+    log.error(
+      { reason },
+      'the Apple key does not work: check APPLE_PRIVATE_KEY, APPLE_KEY_ID, APPLE_TEAM_ID and APPLE_CLIENT_ID',
+    );
+    throw new Refusal('unavailable');
+  }
+
+  const clientSecret = async () =>
+    new SignJWT({ iss: teamId, sub: clientId, aud: issuer })
       .setProtectedHeader({ alg: 'ES256', kid })
       .setIssuedAt()
       .setExpirationTime('5 minutes')
       .sign(await importPKCS8(privateKey.replaceAll('\\n', '\n'), 'ES256'));
+
+  const post = async (path: string, fields: Record<string, string>) => {
+    const secret = await clientSecret().catch(() => failOnSettings('not the text of a .p8 file'));
     const body = new URLSearchParams({ client_id: clientId, client_secret: secret, ...fields });
     const response = await fetch(new URL(path, issuer), {
       method: 'POST',
       body,
       signal: AbortSignal.timeout(TIMEOUT),
     }).catch(() => undefined);
-    if (!response?.ok)
-      throw new Refusal(response?.status === 400 ? 'apple_refused' : 'unavailable');
-    return response;
+    if (response?.ok) return response;
+    if (response?.status !== 400) throw new Refusal('unavailable');
+    const { error } = (await response.json()) as { error?: string };
+    // Of Apple's refusals, only this one is about the person's code.
+    if (error !== 'invalid_grant') failOnSettings(error);
+    throw new Refusal('apple_refused');
   };
 
   return {
@@ -58,6 +73,8 @@ function connect({ settings, now }: Services) {
       };
       const { payload } = await jwtVerify<IdentityClaims>(identityToken, keys, checks).catch(
         (error: unknown) => {
+          if (error instanceof errors.JWTClaimValidationFailed && error.claim === 'aud')
+            log.warn({ app: error.payload.aud }, 'an Apple sign-in came from an app other than APPLE_CLIENT_ID');
           const tokenIsBad = error instanceof errors.JOSEError && !OUTAGES.includes(error.code);
           throw new Refusal(tokenIsBad ? 'apple_refused' : 'unavailable');
         },
