@@ -1,18 +1,23 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { gps } from 'expo-location';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { markerOf } from 'react-native-maps';
 import { localGeocoder } from '../../dev/geocoder';
 import { houseAds } from '../../dev/house-ads';
-import { addStreet, findingChecks, reachPin } from '../../test/acceptance/finding';
+import { addStreet, findingChecks, mapCounts, reachPin } from '../../test/acceptance/finding';
 import { store } from '../src/platform/store';
+import { returnToApp } from './support/device';
 import { phoneTest } from './support/phone';
 
 const mapView = () => screen.getByLabelText('Map of places');
 
 const map = {
-  denyLocation: () => Object.assign(gps, { answer: 'denied' }),
-  allowLocation: (coords) => Object.assign(gps, { answer: 'granted', coords }),
+  denyLocation: () => void (gps.permission.answer = 'denied'),
+  allowLocation(coords) {
+    gps.permission.answer = 'granted';
+    gps.coords = coords;
+  },
   pan() {
     const { region } = mapView().props;
     fireEvent(mapView(), 'pan', {
@@ -22,13 +27,13 @@ const map = {
   },
   findsCentred: (label, centred = true) =>
     waitFor(() => {
-      const { latitude, longitude } = screen.getByLabelText(label).props.coordinate;
+      const { latitude, longitude } = markerOf(screen.getByLabelText(label)).coordinate;
       const { region } = mapView().props;
       expect(region.latitude === latitude && region.longitude === longitude).toBe(centred);
     }),
 };
 
-beforeEach(() => void Object.assign(gps, { status: 'undetermined', coords: null }));
+beforeEach(gps.permission.reset);
 
 findingChecks((name, steps) => phoneTest(name, (given) => steps({ ...given, map })), expect);
 
@@ -40,6 +45,35 @@ phoneTest('Locate me explains a missing position, and one abroad', async ({ user
   map.allowLocation({ latitude: 52.5, longitude: 13.4 });
   await user.tap('Locate me');
   await user.sees(/^You seem to be outside Turkey/);
+});
+
+phoneTest('Locate me outlasts "Only this time", but not a refusal', async ({ user }) => {
+  gps.permission.expire();
+  await user.open('/map');
+  await user.tap('Locate me');
+  await user.seesNoLabel('Locate me');
+  await returnToApp();
+  expect(screen.queryByLabelText('Locate me')).toBeNull();
+
+  gps.permission.status = 'granted';
+  await returnToApp();
+  await user.seesLabel('Locate me');
+});
+
+phoneTest('VoiceOver reads the pins, and TalkBack gets a list', async ({ user, product }) => {
+  await product.addPlace();
+  await mapCounts(product, 1);
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  try {
+    await user.open('/map');
+    if (Platform.OS === 'android') {
+      await user.sees('Örnek Sk. No:12');
+      await user.tap('Show the map anyway');
+    }
+    await user.findsEnabled('Home, New');
+  } finally {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  }
 });
 
 phoneTest("the district pickers work without the device's database", async ({ user, product }) => {
@@ -101,11 +135,11 @@ phoneTest(
 phoneTest('going back from the pin keeps the address and the pin', async ({ user, product }) => {
   await reachPin(user, product);
   await user.dragPin();
-  const { coordinate } = (await user.seesLabel('The pin')).props;
+  const { coordinate } = markerOf(await user.seesLabel('The pin'));
   if (Platform.OS === 'android')
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   else await user.tap('Back');
   await user.findsValue('Address', 'Bilinmeyen Sk. 4');
   await user.tap('Continue to the map');
-  expect((await user.seesLabel('The pin')).props.coordinate).toEqual(coordinate);
+  expect(markerOf(await user.seesLabel('The pin')).coordinate).toEqual(coordinate);
 });

@@ -1,7 +1,7 @@
 import { injectedScripts } from '@expo/dom-webview';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tray } from 'expo-notifications';
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 import { samplePdf } from '../../dev/sample-pdf';
 import { moderatingChecks } from '../../test/acceptance/moderating';
 import {
@@ -10,6 +10,7 @@ import {
   reportedReview,
   upload,
 } from '../../test/acceptance/moderation-steps';
+import { returnToApp } from './support/device';
 import { phoneTest } from './support/phone';
 
 // In development a web view's page comes from Metro.
@@ -22,13 +23,6 @@ const HIDDEN = 'A moderator has hidden your review for now.';
 const REMOVED = 'A moderator removed your review.';
 
 const shown = () => tray.shown.map(({ body }) => body);
-
-const returnToApp = () =>
-  act(async () => {
-    for (const state of ['background', 'active'])
-      for (const [event, listener] of AppState.addEventListener.mock.calls)
-        if (event === 'change') listener(state);
-  });
 
 afterEach(() => void tray.reset());
 
@@ -67,13 +61,14 @@ phoneTest('each new item is announced once, and leads to its review', async ({ u
 });
 
 phoneTest('with notifications refused, news shows inside the app', async ({ user, product }) => {
-  tray.willAllow = false;
+  tray.permission.answer = 'denied';
   const review = await reportedReview(product);
   await decide(await moderatorOf(product), review, 'hide');
   await user.open('/', { as: review.author });
   await user.sees(HIDDEN);
   await user.tap('Profile');
   await user.tap('Notification settings');
+  if (Platform.OS === 'android') await user.tap('Allow notifications');
   await user.sees('Open phone settings');
   expect(shown()).toEqual([]);
 });

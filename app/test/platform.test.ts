@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { open } from '@op-engineering/op-sqlite';
 import { File, Paths } from 'expo-file-system';
 import { keychain } from 'expo-secure-store';
@@ -6,6 +8,7 @@ import { sharedTexts } from 'expo-sharing';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { sweepDeviceCache } from '../src/data/device-cache';
+import { request } from '../src/data/request';
 import { compressPhoto } from '../src/platform/compress-photo';
 import { pickDocument, pickPhotos } from '../src/platform/pickers';
 import { saveJson } from '../src/platform/save-json';
@@ -61,6 +64,19 @@ test("pickers' copies that an ended app left behind are gone by the next launch"
   expect(filesOnPhone()).toHaveLength(2);
   await sweepDeviceCache();
   expect(filesOnPhone()).toEqual([]);
+});
+
+test.each([
+  ['getProof', '%PDF-1.7'],
+  ['getPlace', '{"id":'],
+])('half a reply to %s counts as no connection', async (name, half) => {
+  const server = createServer((_request, response) =>
+    response.writeHead(200, { 'content-length': 100 }).write(half, () => response.socket.end()),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${server.address().port}`;
+  const reply = request(name, { id: 'any' }).finally(() => server.close());
+  await expect(reply).rejects.toMatchObject({ code: 'offline' });
 });
 
 test.each([

@@ -37,6 +37,11 @@ function toFailure({ status, data }: FetchError<string | ArrayBuffer>): Failure 
   return refusalOf(typeof data === 'string' ? data : new TextDecoder().decode(data));
 }
 
+const isCutShort = (body: string | ArrayBuffer | undefined, headers: Headers) =>
+  typeof body === 'object' &&
+  !headers.has('content-encoding') &&
+  body.byteLength < Number(headers.get('content-length'));
+
 /** One HTTP exchange. Features use `call`, which adds the sign-in. */
 export async function request<Name extends EndpointName>(
   name: Name,
@@ -51,7 +56,7 @@ export async function request<Name extends EndpointName>(
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), isFile ? FILE_TIMEOUT : TIMEOUT);
   try {
-    const body = await ofetch(API_PREFIX + path, {
+    const { _data: body, headers } = await ofetch.raw(API_PREFIX + path, {
       baseURL: serverUrl(),
       method: endpoint.method,
       [hasJsonBody(endpoint) ? 'body' : 'query']: rest,
@@ -60,6 +65,8 @@ export async function request<Name extends EndpointName>(
       retry: 0,
       responseType: isFile ? 'arrayBuffer' : 'text',
     });
+    // On Android, a body that broke off or was aborted is handed over as if it were whole.
+    if (timeout.signal.aborted || isCutShort(body, headers)) throw new Error('Incomplete reply');
     // Strict, so that a captive portal's page counts as no connection rather than as a reply.
     return (typeof body === 'string' ? JSON.parse(body) : body) as Output<Name>;
   } catch (error) {

@@ -16,6 +16,8 @@ export const map = texts(
     emptyFiltered: 'Nothing here matches these filters',
     unavailable: 'The map could not be loaded, so the places are listed instead.',
     tryAgain: 'Try the map again',
+    unspoken: 'TalkBack cannot read the pins on the map, so the places are listed instead.',
+    showAnyway: 'Show the map anyway',
   },
   {
     label: 'Yerleri gösteren harita',
@@ -32,5 +34,7 @@ export const map = texts(
     emptyFiltered: 'Burada filtrelere uyan bir yer yok',
     unavailable: 'Harita yüklenemedi; yerleri liste olarak gösteriyoruz.',
     tryAgain: 'Haritayı tekrar dene',
+    unspoken: 'TalkBack haritadaki işaretleri okuyamıyor; yerleri liste olarak gösteriyoruz.',
+    showAnyway: 'Haritayı yine de göster',
   },
 );

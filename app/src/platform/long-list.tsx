@@ -1,2 +1,8 @@
-// Named .tsx like its twin: Metro would choose a .ts file before a .web.tsx one.
-export { FlashList as LongList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+
+/** FlashList would follow its old first row among new results, and so scroll while someone types. */
+const STAY_PUT = { disabled: true };
+
+export function LongList<Item>(props: FlashListProps<Item>) {
+  return <FlashList maintainVisibleContentPosition={STAY_PUT} {...props} />;
+}

@@ -25,7 +25,7 @@ export const notifications = {
     return canAskAgain ? 'undetermined' : 'denied';
   },
 
-  /** Asks the person, unless they have answered before. Android lists us under `channelName`. */
+  /** Asks if the system still allows it: iOS once, Android twice. Android shows `channelName`. */
   async allow(channelName: string): Promise<boolean> {
     // Android shows its question only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL, {

@@ -31,7 +31,7 @@ export class Directory extends Entry {
 
 export class File extends Entry {
   get size() {
-    return this.exists ? fs.statSync(this.path).size : 0;
+    return this.exists ? fs.statSync(this.path).size : null;
   }
   create({ intermediates, overwrite } = {}) {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });

@@ -8,11 +8,19 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
 /** What each system's JPEG encoder puts behind transparent pixels. */
 const background = Platform.select({ ios: 'white', android: 'black' });
 
+/** A native object, whose methods fail once it is released. */
+function release() {
+  for (const name of ['resize', 'renderAsync', 'bitmap', 'saveAsync'])
+    this[name] = () => {
+      throw new Error('Cannot use shared object that was already released');
+    };
+}
+
 /** Like the real one it works on an upright bitmap, so nothing but pixels reaches the saved file. */
 function manipulate(source) {
   let size;
   const context = {
-    release() {},
+    release,
     resize(wanted) {
       size = wanted;
       return context;
@@ -34,7 +42,7 @@ function manipulate(source) {
                 .jpeg({ quality: compress * 100 });
         return { uri: cacheFile(await encoded.toBuffer(), 'ImageManipulator'), width, height };
       }
-      return { width, height, bitmap, saveAsync, release() {} };
+      return { width, height, bitmap, saveAsync, release };
     },
   };
   return context;

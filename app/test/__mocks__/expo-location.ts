@@ -1,20 +1,18 @@
-export const PermissionStatus = {
-  GRANTED: 'granted',
-  DENIED: 'denied',
-  UNDETERMINED: 'undetermined',
-};
+import { systemPermission } from '../support/permission';
 
-/** `answer` is what the person says to the system's question, which is asked only once. */
-export const gps = { status: 'undetermined', answer: 'denied', coords: null };
+export { PermissionStatus } from 'expo';
 
-export const getForegroundPermissionsAsync = async () => ({ status: gps.status });
+export const gps = { permission: systemPermission('denied'), coords: null };
+
+export const getForegroundPermissionsAsync = async () => gps.permission.read();
 
 export async function requestForegroundPermissionsAsync() {
-  if (gps.status === 'undetermined') gps.status = gps.answer;
-  return { status: gps.status };
+  gps.permission.ask();
+  return gps.permission.read();
 }
 
 export async function getCurrentPositionAsync() {
-  if (gps.status !== 'granted' || !gps.coords) throw new Error('Current location is unavailable');
+  if (!gps.permission.read().granted || !gps.coords)
+    throw new Error('Current location is unavailable');
   return { coords: gps.coords };
 }

@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 let connected = true;
 const netInfoState = () => ({ type: connected ? 'wifi' : 'none', isConnected: connected });
@@ -14,6 +14,27 @@ export const nativeNetInfo = {
 export const noConnection = () => new TypeError('Network request failed');
 
 const passThrough = (_request, send) => send();
+
+/** On Android, Expo's fetch hands over what it got of a body that broke off, without an error. */
+function hidingCuts(response) {
+  async function received() {
+    const chunks = [];
+    const collect = async () => {
+      for await (const chunk of response.body) chunks.push(chunk);
+    };
+    await Promise.allSettled([collect()]);
+    return Buffer.concat(chunks);
+  }
+  return Object.assign(response, {
+    text: async () => String(await received()),
+    arrayBuffer: async () => new Uint8Array(await received()).buffer,
+  });
+}
+
+async function expoFetch(url, options) {
+  const response = await globalThis.nodeGlobals.fetch(url, options);
+  return Platform.OS === 'android' ? hidingCuts(response) : response;
+}
 
 /** The phone's connection to the real server. */
 export const network = {
@@ -35,6 +56,6 @@ export const network = {
     if (isThirdParty) network.thirdParties.push(url);
     await new Promise((resolve) => setTimeout(resolve, network.delay));
     if (isThirdParty || !connected) throw noConnection();
-    return network.intercept({ url, ...options }, () => globalThis.nodeGlobals.fetch(url, options));
+    return network.intercept({ url, ...options }, () => expoFetch(url, options));
   },
 };

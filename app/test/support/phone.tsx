@@ -10,6 +10,7 @@ import {
 import { Paths } from 'expo-file-system';
 import { runInAction } from 'mobx';
 import { Linking } from 'react-native';
+import { markerOf } from 'react-native-maps';
 import { startProduct } from '../../../test/support/product';
 import { startServerHost } from '../../../test/support/server-host';
 import '../../src/platform/start-up';
@@ -83,8 +84,8 @@ const user = {
   },
   async dragPin() {
     const pin = await labelled('The pin');
-    const { latitude, longitude } = pin.props.coordinate;
-    expect(pin.props.draggable).toBe(true);
+    const { latitude, longitude } = markerOf(pin).coordinate;
+    expect(markerOf(pin).draggable).toBe(true);
     fireEvent(pin, 'dragEnd', {
       nativeEvent: { coordinate: { latitude: latitude - 0.002, longitude } },
     });

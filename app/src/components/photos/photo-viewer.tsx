@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@rental/domain';
 import { useArrowKeys } from '../../platform/arrow-keys';
 import { Picture } from '../../platform/picture';
+import { Zoomable } from '../../platform/zoom/zoomable';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -70,11 +71,17 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {photos.map((photo, index) => (
-            <ScrollView key={photo.id} maximumZoomScale={4} aria-hidden={index !== shown}>
-              <View accessible role="img" aria-label={nameOf(index)} style={{ width, height }}>
+            <Zoomable key={photo.id} size={{ width, height }}>
+              <View
+                accessible
+                role="img"
+                aria-label={nameOf(index)}
+                aria-hidden={index !== shown}
+                style={{ width, height }}
+              >
                 {Math.abs(index - shown) <= 1 && <Picture {...fullSizeOf(photo)} fit="contain" />}
               </View>
-            </ScrollView>
+            </Zoomable>
           ))}
         </ScrollView>
         {photos.length > 1 && (

@@ -5,6 +5,7 @@ import { formatBox, roundViewport, TURKEY, type Viewport } from '@rental/domain'
 import { BarFrame, DistrictBar } from '../../components/results/district-bar';
 import { FilterChips } from '../../components/results/filter-chips';
 import { PlaceResults } from '../../components/results/place-results';
+import { useUnspokenMarkers } from '../../platform/map/use-unspoken-markers';
 import { Button } from '../../ui/button';
 import { Column, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -29,7 +30,14 @@ export function MapScreen() {
   const largeText = useHasLargeText();
   const [viewport, setViewport] = useState<Viewport>();
   const [failed, setFailed] = useState(false);
+  const [insisted, setInsisted] = useState(false);
+  const listed = (useUnspokenMarkers() && !insisted) || failed;
   const title = t('common.tabs.Map');
+
+  function showMap() {
+    setFailed(false);
+    setInsisted(true);
+  }
 
   const pickers = (
     <BarFrame>
@@ -39,17 +47,21 @@ export function MapScreen() {
   const header = (
     <Stack>
       <PageTitle title={title} />
-      {failed && (
+      {listed && (
         <Stack gap="none">
-          <Notice tone="warning">{t('map.unavailable')}</Notice>
-          <Button kind="plain" label={t('map.tryAgain')} onPress={() => setFailed(false)} />
+          <Notice tone="warning">{t(failed ? 'map.unavailable' : 'map.unspoken')}</Notice>
+          <Button
+            kind="plain"
+            label={t(failed ? 'map.tryAgain' : 'map.showAnyway')}
+            onPress={showMap}
+          />
         </Stack>
       )}
       {pickers}
     </Stack>
   );
 
-  if (failed)
+  if (listed)
     return (
       <Screen>
         <PlaceResults header={header} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { TURKEY, type Point } from '@rental/domain';
 import { useAction } from '../../components/actions/use-action';
-import { askPosition, isLocationDenied } from '../../platform/location';
+import { askPosition, locationAccess, type LocationAccess } from '../../platform/location';
 import { toast } from '../../ui/toast';
 
 const isAbroad = ({ lat, lon }: Point) =>
@@ -14,14 +14,15 @@ interface Outcomes {
   onDenied: () => void;
 }
 
-/** The locate button. It is not offered while permission is denied. */
+/** The locate button. After a refusal it is not offered, even where the system would ask again. */
 export function useLocateMe({ onFound, onDenied }: Outcomes) {
   const { t } = useTranslation();
-  const [offered, setOffered] = useState(false);
+  const [access, setAccess] = useState<LocationAccess>();
+  const [refused, setRefused] = useState(false);
   const [position, setPosition] = useState<Point>();
 
   useEffect(() => {
-    const check = () => void isLocationDenied().then((denied) => setOffered(!denied));
+    const check = () => void locationAccess().then(setAccess);
     check();
     // People come back from the device's settings with the permission changed.
     const changes = AppState.addEventListener('change', check);
@@ -31,7 +32,8 @@ export function useLocateMe({ onFound, onDenied }: Outcomes) {
   const action = useAction(async () => {
     const answer = await askPosition().catch(() => null);
     if (answer === 'denied') {
-      setOffered(false);
+      setRefused(true);
+      setAccess('blocked');
       onDenied();
     } else if (answer === null) toast(t('map.noPosition'));
     else if (isAbroad(answer)) toast(t('map.abroad'));
@@ -41,5 +43,6 @@ export function useLocateMe({ onFound, onDenied }: Outcomes) {
     }
   });
 
+  const offered = access === 'granted' || (access === 'askable' && !refused);
   return { ...action, offered, position };
 }

@@ -74,7 +74,10 @@ function connect({ settings, now, log }: Services) {
       const { payload } = await jwtVerify<IdentityClaims>(identityToken, keys, checks).catch(
         (error: unknown) => {
           if (error instanceof errors.JWTClaimValidationFailed && error.claim === 'aud')
-            log.warn({ app: error.payload.aud }, 'an Apple sign-in came from an app other than APPLE_CLIENT_ID');
+            log.warn(
+              { app: error.payload.aud },
+              'an Apple sign-in came from an app other than APPLE_CLIENT_ID',
+            );
           const tokenIsBad = error instanceof errors.JOSEError && !OUTAGES.includes(error.code);
           throw new Refusal(tokenIsBad ? 'apple_refused' : 'unavailable');
         },
