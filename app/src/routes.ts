@@ -31,6 +31,7 @@ export type StackParams = {
   MyReview: { placeId: string };
   Appeal: { placeId: string };
   Inbox: undefined;
+  Unsubscribe: { id?: string; signature?: string } | undefined;
   ModerateReview: { id: string };
   ModeratePlace: { id: string };
   CorrectPlace: { id: string };

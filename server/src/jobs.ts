@@ -2,8 +2,11 @@ import { accountJobs } from './features/accounts/jobs';
 import { districtJobs } from './features/districts/jobs';
 import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
-import { moderationJobs } from './features/moderation/jobs';
+import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
+import { mailNoticeOutcomes } from './features/notices/notice-outcomes';
+import { mailNews } from './features/notifications/mail-news';
+import { sendOutbox } from './features/outbox/send-outbox';
 import { publishDueReviews } from './features/reviews/publish-review';
 import { vacuumEmbedded } from './infra/database/vacuum';
 import type { Job } from './infra/job-loop';
@@ -14,7 +17,10 @@ export const JOBS: Job[] = [
   publishDueReviews,
   ...districtJobs,
   ...mediaJobs,
-  ...moderationJobs,
+  remindModerators,
+  mailNews,
+  mailNoticeOutcomes,
+  sendOutbox,
   ...mapJobs,
 
   vacuumEmbedded,

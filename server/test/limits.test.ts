@@ -2,6 +2,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { api, DAY, LONGEST_LIST, type Endpoint } from '@rental/domain';
 import { startAppleServer } from '../../test/support/apple-server';
 import { aPlace, aReview, BODY } from '../../test/support/samples';
+import { unsubscribeQuery } from '../src/features/notifications/unsubscribe';
 import { toJsonSchema } from '../src/http/json-schema';
 import { openMailbox } from './support/mailbox';
 import { moderatedServer } from './support/moderating';
@@ -31,6 +32,7 @@ const SPECIAL_INPUTS = {
   refreshSession: ({ caller: { refreshToken } }) => ({ refreshToken }),
   editReview: () => ({ title: 'Other words' }),
   sendNotice: ({ other }) => ({ reviewId: other.id }),
+  unsubscribe: ({ caller }) => unsubscribeQuery(server.services, caller.user.id),
   uploadPhoto: (scene) => uploadUrlFor('Photo', scene),
   uploadProof: (scene) => uploadUrlFor('Proof', scene),
 };

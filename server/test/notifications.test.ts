@@ -17,7 +17,7 @@ test('reading marks a notification and the older ones, and muted types stay list
 
   for (const muted of [['report_outcome'], []]) {
     await author.call('setNotificationSettings', { muted });
-    expect(await author.call('getNotificationSettings')).toEqual({ muted });
+    expect(await author.call('getNotificationSettings')).toEqual({ muted, mail: true });
     expect(await inboxOf(review)).toMatchObject(Array(3).fill({ muted: muted.length > 0 }));
   }
 });

@@ -95,6 +95,7 @@ export const OUTDATES: Record<Write, Topic[]> = {
   takeDownPhoto: DECISION,
   unhideReviewer: ['myReactions'],
   unsavePlace: ['shortlist'],
+  unsubscribe: ['account'],
   updateMe: ['account', 'reviews'],
   uploadPhoto: MY_REVIEW,
   uploadProof: ['myReviews'],

@@ -8,7 +8,25 @@ export const inbox = texts(
     empty: 'Nothing yet',
     emptyBody: 'Decisions on your reviews, and new reviews of places you saved, will show here.',
     settings: 'Notification settings',
-    settingsLead: 'What you switch off is still listed in Notifications, without an alert.',
+    settingsLead:
+      'What you switch off is still listed in Notifications, without an alert or an e-mail.',
+    byMail: 'Also by e-mail',
+    unsubscribe: {
+      stop: 'Stop the e-mails',
+      toProfile: 'Go to Profile',
+      asking: {
+        title: 'Stop notifications by e-mail?',
+        body: 'You will still find them in the app, and sign-in codes will still arrive.',
+      },
+      done: {
+        title: 'The e-mails have stopped',
+        body: 'You can switch them on again in Profile, under Notification settings.',
+      },
+      broken: {
+        title: 'This link does not work',
+        body: 'Part of it may be missing. You can also stop the e-mails in Profile, under Notification settings.',
+      },
+    },
     allow: 'Allow notifications',
     blocked: 'Your phone blocks notifications from this app, so they show only inside it.',
     openSettings: 'Open phone settings',
@@ -29,7 +47,25 @@ export const inbox = texts(
     emptyBody:
       'Yorumlarınızla ilgili kararlar ve kaydettiğiniz yerlere gelen yorumlar burada görünür.',
     settings: 'Bildirim ayarları',
-    settingsLead: 'Kapattıklarınız için uyarı almazsınız; yine de Bildirimler’de listelenirler.',
+    settingsLead:
+      'Kapattıklarınız için uyarı ya da e-posta almazsınız; yine de Bildirimler’de listelenirler.',
+    byMail: 'E-postayla da gönder',
+    unsubscribe: {
+      stop: 'E-postaları durdur',
+      toProfile: 'Profil’e git',
+      asking: {
+        title: 'E-posta bildirimleri durdurulsun mu?',
+        body: 'Bildirimlerinizi uygulamada görmeye, giriş kodlarınızı almaya devam edersiniz.',
+      },
+      done: {
+        title: 'E-postalar durduruldu',
+        body: 'İsterseniz Profil’deki Bildirim ayarları’ndan yeniden açabilirsiniz.',
+      },
+      broken: {
+        title: 'Bu bağlantı çalışmıyor',
+        body: 'Bağlantı eksik kopyalanmış olabilir. E-postaları Profil’deki Bildirim ayarları’ndan da durdurabilirsiniz.',
+      },
+    },
     allow: 'Bildirimlere izin ver',
     blocked: 'Telefonunuzda bildirim izni kapalı. Bildirimler yalnızca uygulama içinde görünür.',
     openSettings: 'Telefon ayarlarını aç',

@@ -8,6 +8,7 @@ export { AppealScreen } from '../features/profile/appeal-screen';
 export { InboxScreen } from '../features/profile/inbox-screen';
 export { MyReviewScreen } from '../features/profile/my-review-screen';
 export { ProfileScreen } from '../features/profile/profile-screen';
+export { UnsubscribeScreen } from '../features/profile/unsubscribe-screen';
 export { RankingScreen } from '../features/ranking/ranking-screen';
 export { NoticeScreen } from '../features/report/notice-screen';
 export { ReportScreen } from '../features/report/report-screen';

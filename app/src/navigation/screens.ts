@@ -84,6 +84,11 @@ export const SCREENS: {
     component: later('AppealScreen'),
   },
   Inbox: { path: 'notifications', title: 'inbox.title', component: later('InboxScreen') },
+  Unsubscribe: {
+    path: 'unsubscribe',
+    title: 'inbox.settings',
+    component: later('UnsubscribeScreen'),
+  },
   ModerateReview: {
     path: 'moderation/reviews/:id',
     title: 'community.moderateReview',

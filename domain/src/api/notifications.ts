@@ -1,8 +1,8 @@
-import { array, type InferType } from 'yup';
-import { NOTIFICATIONS_PER_PAGE } from '../limits';
+import { array, boolean, type InferType } from 'yup';
+import { LENGTHS, NOTIFICATIONS_PER_PAGE } from '../limits';
 import { SUBJECT_TYPES } from '../moderation';
 import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../news';
-import { requestsPerDay, type Endpoints } from './endpoint';
+import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { choice, cursor, fields, line, nothing, uuid } from './fields';
 import { pageOf, reply } from './replies';
 
@@ -29,7 +29,10 @@ export type InboxItem = InferType<typeof inboxItem>;
 
 export const notificationSettings = reply.object({
   muted: reply.list(reply.oneOf(NOTIFICATION_TYPES), NOTIFICATION_TYPES.length),
+  /** Whether the types that are not muted also come by e-mail. */
+  mail: reply.flag,
 });
+export type NotificationSettings = InferType<typeof notificationSettings>;
 
 export const notificationEndpoints = {
   listNotifications: {
@@ -51,7 +54,7 @@ export const notificationEndpoints = {
   getNotificationSettings: {
     method: 'GET',
     path: '/me/notification-settings',
-    summary: 'Read which types of notification I switched off',
+    summary: 'Read which types of notification I switched off, and whether the rest come by mail',
     access: 'user',
     input: nothing,
     output: notificationSettings,
@@ -59,13 +62,25 @@ export const notificationEndpoints = {
   setNotificationSettings: {
     method: 'PUT',
     path: '/me/notification-settings',
-    summary: 'Choose which types of notification are switched off',
+    summary:
+      'Choose which types of notification are switched off, and whether the rest come by mail',
     access: 'user',
     limit: requestsPerDay(300),
     input: fields({
       muted: array(choice(NOTIFICATION_TYPES).required()).max(NOTIFICATION_TYPES.length).required(),
+      mail: boolean().strict(),
     }),
     output: notificationSettings,
+  },
+  unsubscribe: {
+    method: 'POST',
+    path: '/unsubscribe',
+    summary: "Stop an account's news by mail, with the query of a mail's link. The body is ignored",
+    access: 'public',
+    limit: changesPerDay(100),
+    input: fields({ id: uuid, signature: line(LENGTHS.token).required() }),
+    consumes: 'application/x-www-form-urlencoded',
+    errors: ['link_invalid'],
   },
   setPushToken: {
     method: 'PUT',

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from '@rental/domain';
+import { api, API_PREFIX, notFound } from '@rental/domain';
 import { withLinkPreview } from '../features/places/link-preview';
 import type { Services } from '../infra/services';
 import { WEB_APP_FOLDER } from '../paths';
@@ -37,6 +37,10 @@ export function serveWebApp(server: FastifyInstance, services: Services, root = 
         return page;
       });
     });
+    // A mail program without one-click opens the List-Unsubscribe link in a browser.
+    scope.get(API_PREFIX + api.unsubscribe.path, ({ url }, reply) =>
+      reply.redirect(api.unsubscribe.path + url.replace(/^[^?]*/, '')),
+    );
     scope.setNotFoundHandler(({ method, url }, reply) => {
       if ((method !== 'GET' && method !== 'HEAD') || NOT_A_SCREEN.test(url)) throw notFound();
       return reply.sendFile('index.html');

@@ -5,6 +5,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** Where a mail program sends a POST to stop such mail with one click (RFC 8058). */
+  unsubscribeUrl?: string | null;
 }
 
 export type Mailer = (mail: Mail) => Promise<void>;
@@ -29,8 +31,15 @@ export const smtpTransport = (url: string) =>
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = smtpTransport(url);
-  return async (mail) => {
-    await transport.sendMail({ from, ...mail });
+  return async ({ unsubscribeUrl, ...mail }) => {
+    await transport.sendMail({
+      from,
+      ...mail,
+      ...(unsubscribeUrl && {
+        list: { unsubscribe: unsubscribeUrl },
+        headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+      }),
+    });
   };
 }
 

@@ -53,3 +53,7 @@ export async function refuseIfSpent(db: Db, { name, max }: RateLimit, subject: s
     .executeTakeFirst();
   if (spent) throw limitedUntil(spent.resetsAt, now);
 }
+
+export async function forgetLimitsOf(db: Db, subject: string) {
+  await db.deleteFrom('rateLimits').where('subject', '=', subject).execute();
+}

@@ -55,6 +55,7 @@ export const EXPECTED_ACCESS = {
   addVote: 'writer',
   reportReview: 'writer',
 
+  unsubscribe: 'public',
   listNotifications: 'user',
   markNotificationsRead: 'user',
   getNotificationSettings: 'user',

@@ -3,14 +3,14 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback that keeps what it receives. */
+/** A real SMTP server on loopback that keeps what it receives. `replies` holds refusals by recipient. */
 export async function openMailbox() {
-  const mailbox = { mails: [], refusing: false };
+  const mailbox = { mails: [], refusing: false, replies: {} };
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _session, done) =>
-      done(mailbox.refusing ? new Error(`No mail for ${address}`) : null),
+      done(mailbox.refusing ? new Error(`No mail for ${address}`) : mailbox.replies[address]),
     onData: (stream, _session, done) =>
       buffer(stream).then(async (message) => {
         mailbox.mails.push(await PostalMime.parse(message));

@@ -16,7 +16,7 @@ export const privacy = texts<Page>(
       {
         heading: 'What we keep, and why',
         points: [
-          'Your e-mail address or Apple identifier, to sign you in. Readers, owners and moderators never see it.',
+          'Your e-mail address or Apple identifier, to sign you in and, unless you switch that off, to mail your notifications, which never name a place. Readers, owners and moderators never see your e-mail address.',
           'Your reviews with their earlier versions, the places that you add or save, and your votes, reports and appeals, to run and moderate the service.',
           'Your language, inbox and notification settings, and a device token if you allow notifications.',
           'Your network address, for a short time, to limit abuse. If you send a notice, what you write in it.',
@@ -63,7 +63,7 @@ export const privacy = texts<Page>(
       {
         heading: 'Neleri, neden saklarız?',
         points: [
-          'Giriş yapabilmeniz için e-posta adresinizi ya da Apple kimliğinizi. Okuyanlar, mülk sahipleri ve moderatörler bunu göremez.',
+          'Giriş yapabilmeniz ve siz kapatmadıkça bildirimlerinizi gönderebilmemiz için e-posta adresinizi ya da Apple kimliğinizi. E-postalarda yorum yazdığınız yerin adı geçmez. Okuyanlar, mülk sahipleri ve moderatörler e-posta adresinizi göremez.',
           'Hizmeti sunmak ve denetlemek için yorumlarınızı ve önceki hâllerini, eklediğiniz ve kaydettiğiniz yerleri, oylarınızı, şikâyetlerinizi ve itirazlarınızı.',
           'Dilinizi, bildirimlerinizi ve bildirim ayarlarınızı; bildirimlere izin verirseniz cihaz belirtecinizi.',
           'Kötüye kullanımı sınırlamak için kısa süreliğine IP adresinizi. Başvuru gönderirseniz başvuruda yazdıklarınızı.',

@@ -2,3 +2,4 @@ export { signInWithApple } from './apple-sign-in';
 export { getMe, updateMe } from './me';
 export { refreshSession, signOut } from './sessions';
 export { requestCode, verifyCode } from './sign-in-codes';
+export { setPushToken } from './push-token';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DEFAULT_DISPLAY_NAME, type Locale, type User } from '@rental/domain';
+import { DEFAULT_DISPLAY_NAME, notFound, type Locale, type User } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 
@@ -33,3 +33,11 @@ export const findOrCreateUser = (
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning(USER_COLUMNS)
     .executeTakeFirstOrThrow();
+
+export const setSuspendedAt = (trx: Db, userId: string, suspendedAt: Date | null) =>
+  trx
+    .updateTable('users')
+    .set({ suspendedAt })
+    .where('id', '=', userId)
+    .returning('displayName')
+    .executeTakeFirstOrThrow(notFound);

@@ -2,18 +2,11 @@ import { notFound, Refusal, subjectOf, SUSPENSIONS_PER_PAGE } from '@rental/doma
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
+import { setSuspendedAt } from '../accounts/users';
 import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { notify } from '../notifications/notify';
 import { lockReviewToModerate } from './moderator-reviews';
-
-const setSuspendedAt = (trx: Db, userId: string, suspendedAt: Date | null) =>
-  trx
-    .updateTable('users')
-    .set({ suspendedAt })
-    .where('id', '=', userId)
-    .returning('displayName')
-    .executeTakeFirstOrThrow(notFound);
 
 async function reporterOf(trx: Db, reviewId: string, reportId: string) {
   const report = await trx

@@ -2,10 +2,11 @@ import { DAY, MINUTE } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
-import { withdrawParticipation } from './participation';
+import { eraseAccount } from '../accounts/close-account';
 import { releasePlace } from '../places/release-place';
 import { eraseReview } from '../reviews/delete-review';
 import { lockReview } from '../reviews/lock-review';
+import { withdrawParticipation } from './participation';
 
 /** With backups kept for 28 days, this still meets the promise of 30. */
 export const PURGE_AFTER = DAY;
@@ -27,8 +28,7 @@ async function purgeAccount(db: Db, userId: string) {
     .execute()) {
     await db.transaction().execute((trx) => releasePlace(trx, id));
   }
-  await db.deleteFrom('rateLimits').where('subject', '=', userId).execute();
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await eraseAccount(db, userId);
 }
 
 export const purgeAccounts: Job = {

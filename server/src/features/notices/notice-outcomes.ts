@@ -1,6 +1,7 @@
-import { noticeReference, type Locale } from '@rental/domain';
+import { noticeReference, SECOND, type Locale } from '@rental/domain';
+import type { Job } from '../../infra/job-loop';
 import type { Mail } from '../../infra/mail';
-import type { Services } from '../../infra/services';
+import { queueMail } from '../outbox/outbox';
 
 // Nobody confirmed the address, so the mail repeats nothing that was typed.
 const OUTCOME_MAIL: Record<Locale, (reference: string, upheld: boolean) => Omit<Mail, 'to'>> = {
@@ -14,19 +15,22 @@ const OUTCOME_MAIL: Record<Locale, (reference: string, upheld: boolean) => Omit<
   }),
 };
 
-/** Tells those who sent a notice what was decided. A delivery that fails is only logged. */
-export async function mailNoticeOutcomes({ db, sendMail, log }: Services) {
-  const decided = await db
-    .deleteFrom('noticeContacts')
-    .using('reports')
-    .whereRef('reports.id', '=', 'reportId')
-    .where('status', '!=', 'open')
-    .returning(['reportId', 'email', 'locale', 'status'])
-    .execute();
-  for (const { reportId, email, locale, status } of decided) {
-    const mail = OUTCOME_MAIL[locale](noticeReference(reportId), status === 'upheld');
-    await sendMail({ to: email, ...mail }).catch((err: unknown) =>
-      log.warn({ err, reportId }, 'the outcome of a notice could not be mailed'),
-    );
-  }
-}
+/** Tells those who sent a notice what was decided. */
+export const mailNoticeOutcomes: Job = {
+  name: 'mail-notice-outcomes',
+  every: 5 * SECOND,
+  run: ({ db, now }) =>
+    db.transaction().execute(async (trx) => {
+      const decided = await trx
+        .deleteFrom('noticeContacts')
+        .using('reports')
+        .whereRef('reports.id', '=', 'reportId')
+        .where('status', '!=', 'open')
+        .returning(['reportId', 'email', 'locale', 'status'])
+        .execute();
+      for (const { reportId, email, locale, status } of decided) {
+        const mail = OUTCOME_MAIL[locale](noticeReference(reportId), status === 'upheld');
+        await queueMail(trx, { to: email, ...mail }, now());
+      }
+    }),
+};

@@ -1,2 +1,3 @@
 export { listNotifications, markNotificationsRead } from './inbox';
-export { getNotificationSettings, setNotificationSettings, setPushToken } from './settings';
+export { getNotificationSettings, setNotificationSettings } from './settings';
+export { unsubscribe } from './unsubscribe';

@@ -1,13 +1,14 @@
-import { sql } from 'kysely';
+import type { NotificationSettings } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { cancelMailTo } from '../outbox/outbox';
 
 export const notificationSettingsOf = async (db: Db, userId: string) =>
   (await db
     .selectFrom('notificationSettings')
-    .select('muted')
+    .select(['muted', 'mail'])
     .where('userId', '=', userId)
-    .executeTakeFirst()) ?? { muted: [] };
+    .executeTakeFirst()) ?? { muted: [], mail: true };
 
 export const getNotificationSettings: Handler<'getNotificationSettings'> = (
   { db },
@@ -15,23 +16,22 @@ export const getNotificationSettings: Handler<'getNotificationSettings'> = (
   { user },
 ) => notificationSettingsOf(db, user.id);
 
+export async function saveSettings(
+  trx: Db,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+) {
+  if (changes.mail === false) await cancelMailTo(trx, userId);
+  return trx
+    .insertInto('notificationSettings')
+    .values({ userId, ...changes })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(changes))
+    .returning(['muted', 'mail'])
+    .executeTakeFirstOrThrow();
+}
+
 export const setNotificationSettings: Handler<'setNotificationSettings'> = (
   { db },
-  { muted },
+  changes,
   { user },
-) =>
-  db
-    .insertInto('notificationSettings')
-    .values({ userId: user.id, muted })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ muted }))
-    .returning('muted')
-    .executeTakeFirstOrThrow();
-
-/** A phone that changes hands must not stay tied to the account that had it before. */
-export const setPushToken: Handler<'setPushToken'> = async ({ db }, { pushToken }, { user }) => {
-  await db
-    .updateTable('users')
-    .set({ pushToken: sql`case when id = ${user.id} then ${pushToken} end` })
-    .where(sql<boolean>`id = ${user.id} or push_token = ${pushToken}`)
-    .execute();
-};
+) => db.transaction().execute((trx) => saveSettings(trx, user.id, changes));

@@ -1,0 +1,1 @@
+create index users_moderators on users (id) where role = 'moderator';
