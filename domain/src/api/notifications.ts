@@ -1,9 +1,9 @@
-import { array, boolean, type InferType } from 'yup';
+import { array, type InferType } from 'yup';
 import { LENGTHS, NOTIFICATIONS_PER_PAGE } from '../limits';
 import { SUBJECT_TYPES } from '../moderation';
 import { NOTIFICATION_TYPES, NOTIFIED_ACTIONS } from '../news';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
-import { choice, cursor, fields, line, nothing, uuid } from './fields';
+import { choice, cursor, fields, line, nothing, strictBoolean, uuid } from './fields';
 import { pageOf, reply } from './replies';
 
 const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
@@ -68,7 +68,7 @@ export const notificationEndpoints = {
     limit: requestsPerDay(300),
     input: fields({
       muted: array(choice(NOTIFICATION_TYPES).required()).max(NOTIFICATION_TYPES.length).required(),
-      mail: boolean().strict(),
+      mail: strictBoolean(),
     }),
     output: notificationSettings,
   },

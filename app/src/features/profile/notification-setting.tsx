@@ -3,15 +3,18 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { NOTIFICATION_TYPES, type NotificationType } from '@rental/domain';
+import { NOTIFICATION_TYPES, type NotificationSettings } from '@rental/domain';
 import { Loaded } from '../../components/loading/loaded';
 import { useAction } from '../../components/actions/use-action';
-import { call } from '../../data/call';
+import { useChoice } from '../../components/actions/use-choice';
+import { change } from '../../data/change';
 import { allowNotifications } from '../../data/inbox';
 import { useApi } from '../../data/queries';
 import { PUBLIC } from '../../data/query-client';
+import { session } from '../../data/session';
 import { notifications } from '../../platform/notifications';
 import { Button } from '../../ui/button';
+import { Divider } from '../../ui/card';
 import { MenuRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -42,29 +45,40 @@ function PhonePermission() {
   );
 }
 
-function Switches() {
+function Switches({ stored }: { stored: NotificationSettings }) {
   const { t } = useTranslation();
-  const settings = useApi('getNotificationSettings', {});
-  const save = useAction(async (muted: NotificationType[]) => {
-    await call('setNotificationSettings', { muted });
-    await settings.refetch();
-  });
-  return (
-    <Loaded query={settings}>
-      {({ muted }) =>
-        NOTIFICATION_TYPES.map((type) => (
-          <SwitchRow
-            key={type}
-            label={t(`inbox.types.${type}`)}
-            on={!muted.includes(type)}
-            onChange={(on) =>
-              save.run(on ? muted.filter((each) => each !== type) : [...muted, type])
-            }
-          />
-        ))
-      }
-    </Loaded>
+  const [{ muted, mail }, choose] = useChoice(stored, (settings) =>
+    change('setNotificationSettings', settings, { andWait: true }),
   );
+  const types = NOTIFICATION_TYPES.filter(
+    (type) => type !== 'queue_waiting' || session.user?.role === 'moderator',
+  );
+  return (
+    <>
+      {types.map((type) => (
+        <SwitchRow
+          key={type}
+          label={t(`inbox.types.${type}`)}
+          on={!muted.includes(type)}
+          onChange={(on) =>
+            choose({ mail, muted: on ? muted.filter((each) => each !== type) : [...muted, type] })
+          }
+        />
+      ))}
+      <Divider />
+      <SwitchRow
+        label={t('inbox.byMail')}
+        on={mail}
+        onChange={(on) => choose({ muted, mail: on })}
+      />
+    </>
+  );
+}
+
+function StoredSwitches() {
+  // Always read afresh: a link in a mail may have switched mail off.
+  const settings = useApi('getNotificationSettings', {}, { staleTime: 0 });
+  return <Loaded query={settings}>{(stored) => <Switches stored={stored} />}</Loaded>;
 }
 
 export function NotificationSetting() {
@@ -76,7 +90,7 @@ export function NotificationSetting() {
       {open && (
         <Sheet title={t('inbox.settings')} onClose={() => setOpen(false)}>
           <Text color="muted">{t('inbox.settingsLead')}</Text>
-          <Switches />
+          <StoredSwitches />
           <PhonePermission />
         </Sheet>
       )}
