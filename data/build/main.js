@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { compareTurkish } from '@rental/domain';
+import { buildAreas } from './areas.js';
 import { centreOf } from './centres.js';
 import { toNeighbourhoods } from './neighbourhoods.js';
 import { buildOutline } from './outline.js';
@@ -42,7 +43,7 @@ const neighbourhoods = Object.fromEntries(
   ]),
 );
 
-const files = { cities, neighbourhoods, outline: buildOutline(cities) };
+const files = { cities, neighbourhoods, areas: buildAreas(neighbourhoods), outline: buildOutline(cities) };
 for (const [name, value] of Object.entries(files)) write(`${name}.json`, value);
 
 // Tells devices when their unpacked copy of the list is out of date.

@@ -3,8 +3,13 @@ import { compareTurkish, foldedWords } from '@rental/domain';
 const capitalise = (text) =>
   text.replace(/(?<=^|[ .(-])(?!ve )\p{Ll}/gu, (letter) => letter.toLocaleUpperCase('tr'));
 
+/** Words that the post office typed with I for İ. Stored places follow by a migration. */
+const UNDOTTED = /Cumhurıyet|Efendı|Yavuzselım|Yenı|Hatıp|Fatıh|İshakçelebı/g;
+const dotted = (word) => word.replaceAll('ı', 'i');
+
 const tidy = (name) =>
   capitalise(name.replace(/\.(?=\S)/g, '. ').replace(/ ?osb(?=$| |\d)/gi, ' OSB '))
+    .replace(UNDOTTED, dotted)
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -31,6 +31,7 @@ export * from './districts/aliases';
 export * from './districts/finder';
 export * from './districts/list';
 export * from './districts/names';
+export * from './districts/whereabouts';
 export * from './facts';
 export * from './geo';
 export * from './limits';

@@ -1,7 +1,10 @@
+import areas from '@rental/data/areas.json';
 import cities from '@rental/data/cities.json';
 import neighbourhoods from '@rental/data/neighbourhoods.json';
 import { expect, test } from 'vitest';
 import {
+  addressFromText,
+  CENTRAL_COUNTIES,
   DISTRICT_ALIASES,
   distanceMetres,
   districtFilter,
@@ -10,7 +13,7 @@ import {
   indexDistricts,
 } from '../src';
 
-const index = indexDistricts(cities, neighbourhoods);
+const index = indexDistricts(cities, neighbourhoods, areas);
 const find = (text) => findDistricts(index, text);
 
 test('the list has every city and county, each near its city and with neighbourhoods', () => {
@@ -31,6 +34,9 @@ test.each([
   [['KADIKÖY', 'kadikoy', "Kadıköy'de", 'Kadıköy’de'], 'Kadıköy', { city: 'İstanbul' }],
   [['sisli'], 'Şişli', { city: 'İstanbul' }],
   [['kagithane'], 'Kağıthane', { city: 'İstanbul' }],
+  [['K.Çekmece'], 'Küçükçekmece', { city: 'İstanbul' }],
+  [['12 şubat'], 'Onikişubat', { city: 'Kahramanmaraş' }],
+  [['Evka 3'], 'Evka 3', { city: 'İzmir', county: 'Bornova' }],
   [['gazi osman paşa'], 'Gaziosmanpaşa', { city: 'İstanbul' }],
   [
     ['Caferağa Mah.', 'caferaga mh', 'Caferağa Mahallesi', 'Moda'],
@@ -66,4 +72,44 @@ test.each(['%', '_', 'a & !b:*'])('%s is plain text', (text) => {
 
 test.each(DISTRICT_ALIASES)('the alias %s names a district on the list', (alias, district) => {
   expect(find(alias).map(districtLabel)).toContain(districtLabel(district));
+});
+
+test.each([
+  ['taksim', 'Cihangir'],
+  ['nisantasi', 'Harbiye'],
+  ['halkalı', 'Halkalı Merkez'],
+  ['ataköy', 'Ataköy 7-8-9-10. Kısım'],
+  ['Batıkent', 'Kentkoop'],
+  ['Florya', 'Şenlikköy'],
+])('the everyday name %s covers %s among others', (text, name) => {
+  const names = find(text).map(({ neighbourhood }) => neighbourhood);
+  expect(names).toContain(name);
+  expect(names.length).toBeGreaterThan(1);
+});
+
+test('merkez finds the centre of every city', () => {
+  for (const { name: city } of cities) {
+    const central = CENTRAL_COUNTIES[city]?.split(' ') ?? ['Merkez'];
+    const found = districtFilter(Object.keys(neighbourhoods[city]), { city })('merkez');
+    expect(found.toSorted()).toEqual(central.toSorted());
+  }
+});
+
+const KADIKOY = { city: 'İstanbul', county: 'Kadıköy' };
+
+test.each([
+  [
+    'Caferağa Mah. Lale Sk. No:7 B Blok Kat:2 D:3, 34710 Kadıköy/İstanbul',
+    { ...KADIKOY, neighbourhood: 'Caferağa', addressText: 'Lale Sk. No:7 B Blok', floor: '2', unit: '3' },
+  ],
+  ['lale sk 7 moda', { ...KADIKOY, neighbourhood: 'Caferağa', addressText: 'Lale Sk. No:7' }],
+  ['Kadıköy Lale Sk. 7', { ...KADIKOY, addressText: 'Lale Sk. No:7' }],
+  ['Cumhuriyet Mah. Lale Sk. 7', { addressText: 'Lale Sk. No:7' }],
+  ['Fatih Sultan Mehmet Cd. 7', { addressText: 'Fatih Sultan Mehmet Cd. No:7' }],
+  [
+    'Osmaniye, Lale Sk. 7, Bakırköy',
+    { city: 'İstanbul', county: 'Bakırköy', neighbourhood: 'Osmaniye', addressText: 'Lale Sk. No:7' },
+  ],
+])('pasting %s fills what is certain', (text, fields) => {
+  expect(addressFromText(index, text)).toEqual({ floor: null, unit: null, ...fields });
 });

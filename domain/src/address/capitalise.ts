@@ -1,5 +1,5 @@
 // Explicit, because the device's own casing follows its language rather than the text's.
-const toUpper = (text: string) => text.replace(/i/g, 'İ').toUpperCase();
+export const toUpper = (text: string): string => text.replace(/i/g, 'İ').toUpperCase();
 const toLower = (text: string, dotless: boolean) =>
   text
     .replace(/İ/g, 'i')
@@ -8,16 +8,19 @@ const toLower = (text: string, dotless: boolean) =>
 
 const TURKISH_LETTER = /[çğıöşüÇĞİÖŞÜ]/;
 const LETTERS = /[a-zA-ZÀ-ž][a-zA-ZÀ-ž'’]*/g;
-const ORDINAL = /^\d+['’.]?[ıiuü]?nc[ıiuü]$/i;
+/** The -i of Abide-i Hürriyet, and the ending of 2'nci. */
+const ENDINGS = /(?<=[a-zÀ-ž]{2}-)Y?[İIUÜ](?= )|(?<=\d['’.]? ?)[İIUÜ]?[Nn]?[Cc][ıiuüİIUÜ](?= |$)/g;
 const INITIALS = /^(?:TOKİ|AVM|OSB|PTT|SGK|SSK|FSM|GMK|ODTÜ|[IVX]+)$/;
 const LONGEST_INITIALS = 4;
 
-/** The words of a name with a capital each. Initials stay, as do words such as McDonald. */
-export function capitalise(words: string[]): string[] {
-  const text = words.join(' ');
-  const shouted = !/[a-zçğıöşü]{2}/.test(text);
+/**
+ * The words of a name with a capital each. Initials stay, as do words such as McDonald. `context` is
+ * the text that it came from, which shows how its writer types.
+ */
+export function capitalise(name: string, context = name): string {
+  const shouted = !/[a-zçğıöşü]{2}/.test(context);
   // Someone without Turkish letters types I for İ too.
-  const dotless = TURKISH_LETTER.test(text);
+  const dotless = TURKISH_LETTER.test(context);
 
   function capitalised(letters: string) {
     const upper = toUpper(letters);
@@ -28,5 +31,5 @@ export function capitalise(words: string[]): string[] {
         : letters !== toLower(letters, dotless);
     return isChosen ? letters : upper.charAt(0) + toLower(letters.slice(1), dotless);
   }
-  return words.map((word) => (ORDINAL.test(word) ? word : word.replace(LETTERS, capitalised)));
+  return name.replace(LETTERS, capitalised).replace(ENDINGS, (ending) => toLower(ending, dotless));
 }

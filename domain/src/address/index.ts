@@ -2,6 +2,7 @@ export * from '../districts/by-name';
 export * from './loosen';
 export * from './names';
 export * from './parse';
+export * from './paste';
 export * from './readings';
 export * from './results';
 export * from './tidy';

@@ -6,7 +6,8 @@ import { LABEL_WORDS } from './words';
 function keeping(address: ParsedAddress, keep: (part: AddressPart) => string[]): ParsedAddress {
   const parts = address.parts.map((part) => ({ ...part, words: keep(part) }));
   return {
-    door: address.door,
+    ...address,
+    unfinished: false,
     street: address.street && parts[address.parts.indexOf(address.street)],
     parts: parts.filter(({ words }) => words.length > 0),
   };
@@ -24,7 +25,7 @@ export const withoutFragments = (address: ParsedAddress): ParsedAddress =>
   keeping(address, (part) => (endsInFragment(part) ? part.words.slice(0, -1) : part.words));
 
 export const withoutBuildings = (address: ParsedAddress): ParsedAddress => ({
-  ...keeping(address, ({ words, label }) => (label === 'building' ? [] : words)),
+  ...keeping(address, ({ words, label }) => (label === 'building' || label === 'estate' ? [] : words)),
   unfinished: address.unfinished,
 });
 

@@ -2,7 +2,7 @@ import { parseAddress, type AddressPart } from './parse';
 import { isStreetKind, type StreetKind } from './words';
 
 /** A street whose kind was not given is a `road`; `other` is any other name in an address. */
-export type NameKind = StreetKind | 'road' | 'other';
+export type NameKind = StreetKind | 'other';
 
 export const LONGEST_NAME = { words: 6, letters: 40 };
 

@@ -1,119 +1,157 @@
-import { addressTokens, isStreetKind, LABEL_WORDS, type NameLabel } from './words';
+import { cleanLine } from '../text';
+import { capitalise, toUpper } from './capitalise';
+import { takeDetails, type Detail, type DetailRole } from './details';
+import { isStreetKind, LABEL_WORDS, TITLES, type NameLabel } from './words';
 
 /** A run of words, and what the word after them said they name. */
 export interface AddressPart {
+  /** Folded. A number keeps what is joined to it (1453/2), and loses its ordinal ending. */
   words: string[];
+  /** Where each word starts in the address's `text`. */
+  starts: number[];
+  /** Where the last word ends. */
+  end: number;
   label?: NameLabel;
+  /** The label as it was typed. */
+  labelText?: string;
+  /** In brackets, as a street's old name is. */
+  aside?: boolean;
 }
 
 export interface ParsedAddress {
+  text: string;
+  /** Every name, in the order typed. */
   parts: AddressPart[];
+  details: Detail[];
   /** The part that the door is on: in "Bağdat Cd. Örnek Sk. No:12", Örnek. */
   street?: AddressPart;
+  building?: AddressPart;
+  estate?: AddressPart;
+  /** The door's number alone. */
   door?: string;
-  /** A block, or the letter of a door: both "No:12 A Blok" and "No:12/A" have "a". */
+  /** What follows that number, with its separator: /A, or the /1 of "No:12/1 D:3". */
+  entrance?: string;
+  phase?: string;
   block?: string;
+  floor?: string;
+  unit?: string;
   /** The text ends in a name, which may still be being typed. */
-  unfinished?: boolean;
+  unfinished: boolean;
 }
 
-const TITLES = new Map([
-  ['dr', 'doktor'],
-  ['prof', 'profesor'],
-  ['sht', 'sehit'],
+const WORD =
+  /(?:is|ticaret) (?:hani|merkezi)\b|[a-z]+(?:'[a-z]+)?|\d+(?: ?\/ ?\d+|-\d+)*(?:['. ]*(?:[iu]?n?c[iu]|no'?lu|numarali)\b|'[a-z]+)?|[,;:/()]| - |[|#]+/g;
+
+function toKey(word: string): string {
+  const key = /^\d/.test(word)
+    ? word.replace(/\D+$|(?<!\d)0+(?=\d)| /g, '').replace(/-/g, '/')
+    : word.replace(/'.*| /g, '');
+  return TITLES.get(key) ?? key;
+}
+
+/** Labels that end names too: Yeni Bulvar Apt., Basın Sitesi Mah., Gök Geçidi Sk. */
+const isAlsoName = (word: string, label: NameLabel) =>
+  /^(?:cadde|bulvar|cikmaz|mahalle)$/.test(word) ||
+  (['road', 'estate', 'building'].includes(label) && !word.startsWith('ap'));
+
+/** Before a door these stand for Sokak and Cadde. Elsewhere they are initials. */
+const LABEL_LETTERS = new Map<string, NameLabel>([
+  ['s', 'sokak'],
+  ['c', 'cadde'],
 ]);
 
-const DOOR_WORD = /^(?:no|nu|numara|n)$/;
-const FLAT_WORD = /^(?:d|da|dr|daire|k|kat|flat|floor|ofis|dukkan)$/;
+function splitNames(text: string, rest: string): AddressPart[] {
+  const tokens = [...rest.matchAll(WORD)].map(({ 0: word, index: start }) => ({
+    key: toKey(word),
+    start,
+    end: start + word.length,
+  }));
+  const parts: AddressPart[] = [];
+  let open: AddressPart | undefined;
+  let aside = false;
 
-/** Words that make the number before them a name: 19 Mayıs, 100. Yıl. */
-const NUMBERED =
-  /^(?:ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik|yil|evler|etap|kisim)$/;
+  for (const [index, { key, start, end }] of tokens.entries()) {
+    const next = tokens[index + 1]?.key ?? '';
+    const label = LABEL_WORDS.get(key) ?? (next[0] === '#' ? LABEL_LETTERS.get(key) : undefined);
+    const endsName = open && label && !(LABEL_WORDS.has(next) && isAlsoName(key, label));
+    // Ahsen Çıkmazı Sokağı is Ahsen Çıkmazı.
+    if (!open && label === 'sokak' && parts.at(-1)?.label === 'cikmaz') continue;
 
-const isNumber = (token = '') => /^\d/.test(token);
-
-/** Splits an address, or the start of one, into its names and its door. Flats and floors go. */
-export function parseAddress(text: string): ParsedAddress {
-  const tokens = addressTokens(text)
-    .join(' ')
-    .replace(/\b(?:ic kapi|daire|d) no\b|\bic kapi\b/g, 'daire')
-    .replace(/\b(?:dis kapi|kapi|bina) no\b/g, 'no')
-    .replace(/(?<![\d/])\d+ kat\b(?! \d)/g, ',')
-    .replace(/(?<!\b[a-z](?: \d+)?) bloc?k ([a-z])\b(?! \d)/g, ' $1 blok')
-    .split(' ')
-    .filter(Boolean);
-  const address: ParsedAddress = { parts: [] };
-  let words: string[] = [];
-
-  function endPart(label?: NameLabel) {
-    if (words.length === 0) return;
-    const part = { words, label };
-    address.parts.push(part);
-    if (isStreetKind(label) && !(address.door && address.street?.label)) address.street = part;
-    words = [];
-  }
-
-  function takeDoor(token: string) {
-    endPart();
-    if (address.door) return;
-    address.street ??= address.parts.filter(({ label }) => !label).at(-1);
-    address.door = /\d+/.exec(token)?.[0];
-    address.block ??= /[a-z]/.exec(token)?.[0];
-  }
-
-  const labelAt = (index: number) => LABEL_WORDS.get(tokens[index] ?? '');
-
-  const isPastName = () =>
-    Boolean(address.door ?? address.street) || address.parts.at(-1)?.label === 'building';
-
-  function isNumberInName(index: number) {
-    if (labelAt(index + 1) || NUMBERED.test(tokens[index + 1] ?? '')) return true;
-    if (isPastName()) return false;
-    const streetFollows = tokens.some((_, later) => later > index && isStreetKind(labelAt(later)));
-    // Nothing before it could be its street, not even the D of D-100.
-    return streetFollows || words.join('').length <= 1;
-  }
-
-  for (let index = 0; index < tokens.length; index++) {
-    const [token = '', next] = tokens.slice(index, index + 2);
-    const label = labelAt(index);
-    const leadsNumber = isNumber(next) || (next === undefined && index > 0);
-
-    if (token === ',') endPart();
-    else if (DOOR_WORD.test(token) && leadsNumber) {
-      if (next) takeDoor(next);
-      index++;
-    } else if (FLAT_WORD.test(token) && leadsNumber && isPastName()) index++;
-    else if (isNumber(token) && !isNumberInName(index)) {
-      const isPostcode = /^\d{5}$/.test(token);
-      if (!isPostcode) takeDoor(token);
-    } else if (label === 'block' && words.length > 0) {
-      const letterAndNumber = isNumber(words.at(-1)) && words.at(-2)?.length === 1;
-      address.block = words.splice(letterAndNumber ? -2 : -1).join('');
-      endPart();
-    } else if (isStreetKind(label) && words.length === 0 && isStreetKind(labelAt(index - 1))) {
-      // Ahsen Çıkmazı Sokağı is Ahsen Çıkmazı.
-    } else if (
-      label &&
-      words.length > 0 &&
-      (label !== 'building' || !isStreetKind(labelAt(index + 1)))
-    ) {
-      endPart(label);
-    } else {
-      address.unfinished = next === undefined;
-      words.push(TITLES.get(token) ?? token);
+    if (!/^[a-z\d]/.test(key)) {
+      aside = key === '(' || (aside && key !== ')');
+      open = undefined;
+      continue;
+    }
+    if (!open) parts.push((open = { words: [], starts: [], end, aside }));
+    if (endsName && label !== 'road') open.labelText = text.slice(start, end);
+    else {
+      open.words.push(key);
+      open.starts.push(start);
+      open.end = end;
+    }
+    if (endsName) {
+      open.label = label;
+      open = undefined;
     }
   }
-  endPart();
-  return address;
+  return parts;
 }
 
-/**
- * Equal for all spellings of one street and door, whatever building name or flat follows.
- * Blocks differ. Null without a door number.
- */
-export function buildingKey(addressText: string): string | null {
-  const { parts, street = parts.at(-1), door, block } = parseAddress(addressText);
-  if (!street || !door) return null;
-  return [street.words.join(''), street.label, door, block].filter(Boolean).join(' ');
+/** A door's number and entrance. With no other flat given, the 3 of 12/3 is the flat. */
+function splitDoor(typed: string, unit: string | undefined) {
+  const whole = toUpper(typed).replace(/ ?([/-]) ?/g, '$1').replace(' ', '/');
+  const [, door, suffix = ''] = /^0*(\d+)(.*)/.exec(whole) ?? [];
+  const [, entrance, flat] = /^(.*)\/0*([^/]*\d[^/]*)$/.exec(suffix) ?? [];
+  return flat && flat === (unit ?? flat)
+    ? { door, entrance, unit: flat }
+    : { door, entrance: suffix, unit };
+}
+
+/** Some programs lower İ to an i with a second dot. */
+const clean = (text: string) =>
+  cleanLine(text.trim().replace(/\s*\n\s*/g, ', ').normalize('NFKC'))
+    .replace(/(?<=i)\u0307/g, '')
+    .replace(/[‐-―]/g, '-')
+    .replace(/[`\\]/g, (mark) => (mark === '`' ? "'" : '/'));
+
+/** Splits an address, or the start of one, into its names and numbers. `flat` is one given beside it. */
+export function parseAddress(typed: string, flat?: string): ParsedAddress {
+  const text = clean(typed);
+  const { details, rest } = takeDetails(text);
+  const parts = splitNames(text, rest);
+  const names = parts.filter(({ aside }) => !aside);
+  const first = (role: DetailRole) => details.find((detail) => detail.role === role);
+  const labelled = (label: NameLabel) => names.find((part) => part.label === label);
+  const unlabelledBefore = (detail?: Detail) =>
+    detail &&
+    names.find(
+      ({ label, end }) => !label && end <= detail.start && !/\w/.test(rest.slice(end, detail.start)),
+    );
+
+  // A second number, as in "No:12 Gül Apt. No:5", is the flat's.
+  const [door, innerDoor] = details.filter(({ role }) => role === 'door');
+  const unit = (first('unit') ?? innerDoor)?.value;
+  const estate = labelled('estate') ?? unlabelledBefore(first('phase') ?? first('block'));
+  const block = first('block')?.value.replace(' ', '');
+  const streets = names.filter(({ label }) => isStreetKind(label));
+  const unlabelled = unlabelledBefore(door);
+  const street =
+    streets.filter(({ end }) => !door || end <= door.start).at(-1) ??
+    streets[0] ??
+    (unlabelled !== estate && /\w{3}/.test(unlabelled?.words.join('') ?? '') ? unlabelled : undefined);
+
+  return {
+    text,
+    parts,
+    details,
+    street,
+    estate,
+    building: labelled('building'),
+    phase: first('phase')?.value,
+    block: block && (/^\D{3,}$/.test(block) ? capitalise(block, text) : toUpper(block)),
+    floor: first('floor')?.value,
+    unit,
+    unfinished: parts.at(-1)?.end === text.length,
+    ...(door && splitDoor(door.value, unit ?? flat)),
+  };
 }

@@ -1,5 +1,6 @@
 import type { DistrictIndex, FoundDistrict } from '../districts/by-name';
-import { districtsNamedBy, findDistricts } from '../districts/finder';
+import { districtsNamedBy } from '../districts/finder';
+import { findDistricts } from './paste';
 import { termOnStreet, toTerm, wordRuns, type NameKind } from './names';
 import type { AddressPart, ParsedAddress } from './parse';
 import { isStreetKind, type NameLabel } from './words';
@@ -70,7 +71,7 @@ function readingsOfPart(index: DistrictIndex, address: ParsedAddress, part: Addr
 /** The parts to search by. A street and its door say it all; else a building is the surer name. */
 function namingParts({ parts, street, door }: ParsedAddress): AddressPart[] {
   if (street?.label && door) return [street];
-  const buildings = parts.filter(({ label }) => label === 'building');
+  const buildings = parts.filter(({ label }) => label === 'building' || label === 'estate');
   if (buildings.length > 0) return street && door ? [street, ...buildings] : buildings;
   return parts.filter((part) => part === street || !part.label);
 }
@@ -82,7 +83,7 @@ const MOST_READINGS = 8;
 export function readAddress(index: DistrictIndex, address: ParsedAddress): Reading[] {
   const { parts, street, door, unfinished } = address;
   const byName = namingParts(address).flatMap((part) => readingsOfPart(index, address, part));
-  const hasName = street ?? parts.find(({ label }) => label === 'building');
+  const hasName = street ?? parts.find(({ label }) => label === 'building' || label === 'estate');
   const byDistrict = hasName
     ? []
     : placed(index, districtWords(parts), unfinished).map((where) => ({ ...where, door }));

@@ -1,126 +1,134 @@
-import type { District } from '../districts/list';
-import { officialName } from '../districts/names';
+import type { DistrictChoice } from '../districts/list';
 import { unitKey } from '../place';
-import { cleanLine, fold, foldedWords } from '../text';
-import { capitalise } from './capitalise';
-import { parseAddress } from './parse';
-import { LABEL_WORDS, type NameLabel } from './words';
+import { fold } from '../text';
+import { capitalise, toUpper } from './capitalise';
+import { ownWords } from './own-district';
+import { parseAddress, type AddressPart, type ParsedAddress } from './parse';
+import type { NameLabel } from './words';
 
 const USUAL_SPELLINGS: Partial<Record<NameLabel, string>> = {
   sokak: 'Sk.',
   cadde: 'Cd.',
   bulvar: 'Blv.',
   cikmaz: 'Çıkmazı',
-  neighbourhood: 'Mah.',
-  block: 'Blok',
+  neighbourhood: '',
+  county: '',
+  city: '',
 };
 
-/** Labels that are names too, as in Yeni Bulvar Apt. */
-const ALSO_NAMES = /^(?:cadde|bulvar|cikmaz|street|avenue|boulevard)$/;
-
-const keyOf = (word = '') => foldedWords(word).join(' ');
-const labelOf = (word?: string) => LABEL_WORDS.get(keyOf(word));
-
-/** Words with their closing dots and colons, and commas. */
-const wordsOf = (text: string): string[] =>
-  cleanLine(text)
-    .replace(/ ?\/ ?/g, '/')
-    .replace(/\/(?=(?:d|k|da[iİ]re|kat)[.: ]*\d)/gi, ' ')
-    .replace(/(?<=^|[ .,])(no|kat|da[iİ]re)(?=\d)/gi, '$1 ')
-    .match(/(?:\d\.\d|[^ .,:])+[.:]*|,/g) ?? [];
-
-function spellLabel(word: string, index: number, words: string[]): string {
-  const [before = ',', after] = [words[index - 1], words[index + 1]];
-  const label = labelOf(word);
-  const isName = ALSO_NAMES.test(keyOf(word)) && (labelOf(before) ?? labelOf(after));
-  if (!label || before === ',' || isName) return word;
-  return keyOf(word).startsWith('ap') ? 'Apt.' : (USUAL_SPELLINGS[label] ?? word);
+function spellLabel({ text }: ParsedAddress, { label, labelText = '' }: AddressPart): string {
+  if (/^ap(?!art$)/.test(fold(labelText))) return 'Apt.';
+  const withoutEnding = labelText.replace(/['’].*|nd[ae]$/i, '');
+  return (label && USUAL_SPELLINGS[label]) ?? capitalise(withoutEnding, text);
 }
 
-function namesOnly(district: Partial<District>, words: string[]): boolean {
-  const { city = '', county = '', neighbourhood = '' } = district;
-  const isName = (typed: string) =>
-    officialName(typed, [city, 'Türkiye']) ??
-    officialName(typed, [county], { city }) ??
-    officialName(typed, [neighbourhood], { city, county });
-  return (
-    words.length === 0 ||
-    words.some(
-      (_word, last) =>
-        isName(words.slice(0, last + 1).join(' ')) && namesOnly(district, words.slice(last + 1)),
-    )
-  );
+/** A name as a title has it, or a range of its words: "dr.esat ışık cad" is Dr. Esat Işık Cd. */
+export function spellPart(
+  address: ParsedAddress,
+  part: AddressPart,
+  { from, to } = { from: 0, to: part.words.length },
+): string {
+  if (from >= to) return '';
+  const { text } = address;
+  const isOrdinal = /^\d\.$/.test(text.slice(part.end - 1, part.end + 1));
+  const name = text
+    .slice(part.starts[from], part.starts[to] ?? part.end + Number(isOrdinal))
+    .replace(/\.(?=[^\d ])|(?<=\D)\.(?=\d)/g, '. ')
+    .replace(/[ -]+$/, '');
+  return `${capitalise(name, text).replace(/ ?\/ ?/g, '/')} ${spellLabel(address, part)}`.trim();
 }
 
-/** Drops whole phrases only, so that Fatih keeps its Fatih Sultan Mehmet Cd. */
-function withoutDistrict(words: string[], district: Partial<District>): string[] {
-  const phrases: string[][] = [[]];
-  for (const [index, word] of words.entries()) {
-    phrases.at(-1)?.push(word);
-    if (word === ',' || labelOf(word) || (index > 0 && /\d/.test(word))) phrases.push([]);
-  }
-  return phrases
-    .filter((phrase) => {
-      const named = foldedWords(phrase.join(' '));
-      return named.length === 0 || !namesOnly(district, named);
+/** "1. Etap A Blok", or as much of it as there is. */
+export const spellBlock = ({ phase, block }: Pick<ParsedAddress, 'phase' | 'block'>): string =>
+  [phase && `${phase}. Etap`, block && (/^\d+$/.test(block) ? `Blok ${block}` : `${block} Blok`)]
+    .filter(Boolean)
+    .join(' ');
+
+/** The names, block and door of an address in the order typed, without its district, floor or unit. */
+export function spellAddress(address: ParsedAddress, district: DistrictChoice): string {
+  const { parts, details, street, door, entrance = '', phase, block } = address;
+  const detail = (role: string) => details.find((each) => each.role === role);
+  const startOf = (role: string) => detail(role)?.start ?? Infinity;
+  const mayBeName = detail('door')?.guessed && !street?.label;
+  const pieces: { text: string; start: number; part?: AddressPart }[] = [
+    ...parts.map((part) => {
+      const text = spellPart(address, part, ownWords(address, part, district));
+      return { part, text: text && part.aside ? `(${text})` : text, start: part.starts[0] ?? 0 };
+    }),
+    { text: spellBlock({ phase }), start: startOf('phase') },
+    { text: spellBlock({ block }), start: startOf('block') },
+    {
+      text: door ? `${mayBeName ? '' : 'No:'}${door}${entrance}` : '',
+      start: Math.max(startOf('door'), street?.end ?? 0),
+    },
+  ];
+  return pieces
+    .filter(({ text }) => text)
+    .sort((a, b) => a.start - b.start)
+    .map(({ text, part }, index, all) => {
+      // Without a label, only a comma keeps a name apart from the next one.
+      const next = all[index + 1]?.part;
+      return part && !spellLabel(address, part) && next && !next.aside ? `${text},` : text;
     })
-    .flat();
+    .join(' ');
 }
 
-function spellNumbers(text: string): string {
-  const { door } = parseAddress(text);
-  const spelled = text
-    .replace(
-      /(?<=\d.*|Apt\. |Blok )(?<= )(?:[İI][çc] Kap[ıi]|Daire|D)[.:]* (?:No[.:]* )?(?=\d)/gi,
-      'D:',
-    )
-    .replace(/(?<=\d.* )(?:(\d+)\. Kat\b(?![.:]* \d)|(?:Kat|K)[.:]* (-?\d+))/gi, 'Kat:$1$2')
-    .replace(/(?<=^| )(?:(?:D[ıi][şs] )?Kap[ıi] |Bina )?(?:No|Nu|Numara)[.:]* (?=\d)/gi, 'No:')
-    .replace(/(?<=\d\S*?),? \d{5}$/, '');
-  return door && !spelled.includes('No:')
-    ? spelled.replace(new RegExp(`(?<=Sk\\.|Cd\\.|Blv\\.|Çıkmazı),? (?=${door}(?![\\d.]))`), ' No:')
-    : spelled;
+/** A unit's own field, which may hold its block and floor too. */
+export function parseUnit(unit: string | null | undefined) {
+  if (!unit || /^\d+$/.test(unit)) return { flat: unitKey(unit) || undefined };
+  const { block, phase, details, parts, unit: flat } = parseAddress(unit);
+  const unlabelled = parts.flatMap(({ words }) => words).join(' ');
+  const numbered = details.find(({ role }) => role === 'door')?.value;
+  return { block, phase, flat: unitKey(flat ?? numbered ?? unlabelled) || undefined };
 }
 
-const joined = (words: string[]) => words.join(' ').replace(/ (?=,)|^[ ,/-]+|[ ,/-]+$/g, '');
-
-function tidyUnit(unit: string): string {
+function spellUnit(unit: string): string {
   const key = unitKey(unit);
   if (/^\d+$/.test(key) && !unit.startsWith('-')) return key;
-  return spellNumbers(joined(capitalise(wordsOf(unit)).map(spellLabel))) || unit;
+  if (!/\D{3}/.test(unit)) return toUpper(unit);
+  return capitalise(unit)
+    .replace(/(?<= )(?:Daire|D)[.: ]*(?:No[.: ]*)?(?=\d)/, 'D:')
+    .replace(/(?<=^\S+ )No[.: ]*(?=\d)/i, '');
 }
 
-interface TypedAddress extends Partial<District> {
+export interface TypedAddress extends DistrictChoice {
   addressText?: string;
-  floor: string | null;
-  unit: string | null;
+  floor?: string | null;
+  unit?: string | null;
 }
-
-const OWN_FIELDS = [
-  ['floor', /,? Kat:(-?\d+)(?=[ ,]|$)/],
-  ['unit', /,? D:(\d+)(?=,|$)/],
-] as const;
 
 /**
- * An address fit to be a place's title: "moda cad no 12 d 3 kadıköy" is Moda Cd. No:12, unit 3.
- * It loses only the postcode and what the other fields say already.
+ * An address fit to be a place's title: "moda cad no 12 d 3 kadıköy" is Moda Cd. No:12, unit 3. A
+ * floor or flat always leaves the text, and fills its own field if that is empty. The text comes back
+ * empty when it names no street, building or door.
  */
-export function tidyAddress<Address extends TypedAddress>(typed: Address): Address {
-  if (!typed.addressText) return typed;
-  const words = capitalise(wordsOf(typed.addressText)).map(spellLabel);
-  const text = joined(withoutDistrict(words, typed)) || joined(words) || typed.addressText;
-  const tidy = {
-    addressText: spellNumbers(text),
-    floor: typed.floor,
-    unit: typed.unit && tidyUnit(typed.unit),
+export function tidyAddress<Address extends TypedAddress>(
+  typed: Address,
+): Address & { floor: string | null; unit: string | null } {
+  const address = parseAddress(typed.addressText ?? '', parseUnit(typed.unit).flat);
+  const unit = typed.unit ?? address.unit;
+  return {
+    ...typed,
+    addressText: typed.addressText && spellAddress(address, typed),
+    floor: typed.floor ?? (address.floor ? capitalise(address.floor, address.text) : null),
+    unit: unit ? spellUnit(unit) : null,
   };
-  for (const [field, pattern] of OWN_FIELDS) {
-    const [, value] = pattern.exec(tidy.addressText) ?? [];
-    if (value === undefined || (tidy[field] ?? value) !== value) continue;
-    tidy[field] = value;
-    tidy.addressText = tidy.addressText.replace(pattern, '');
-  }
-  return { ...typed, ...tidy };
+}
+
+/** The address of a flat's building. It keeps a block that was typed with the unit. */
+export function withoutUnit<Address extends TypedAddress & { addressText: string }>(
+  place: Address,
+): Address & { floor: null; unit: null } {
+  const { flat, block, phase } = parseUnit(place.unit);
+  const address = parseAddress(place.addressText, flat);
+  const building = {
+    ...address,
+    block: address.block ?? block,
+    phase: address.phase ?? phase,
+    // With no flat beside it, No:12/1 would be read as flat 1.
+    entrance: address.entrance?.replace(/\/(?=[^/]*\d)/g, '-'),
+  };
+  return { ...place, addressText: spellAddress(building, place), floor: null, unit: null };
 }
 
 /** Gives words typed without Turkish letters those of a known name: "ornek sk 5" and Örnek Sk. */

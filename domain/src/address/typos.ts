@@ -1,7 +1,8 @@
 import type { DistrictIndex } from '../districts/by-name';
 import { parseAddress, type ParsedAddress } from './parse';
 import { districtWords } from './readings';
-import { addressTokens, LABEL_WORDS } from './words';
+import { LABEL_WORDS } from './words';
+import { fold } from '../text';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
@@ -35,7 +36,6 @@ export function respellings(index: DistrictIndex, text: string): ParsedAddress[]
   // A slip is likelier in a word that everyone types than in the name of some village.
   const isCommon = (word: string) =>
     LABEL_WORDS.has(word) || index.named(word).some(({ level }) => level !== 'neighbourhood');
-  const tokens = addressTokens(text);
   return districtWords(parseAddress(text).parts)
     .filter((word) => word.length >= SHORTEST_TYPO && !isKnown(word))
     .flatMap((word) =>
@@ -46,6 +46,6 @@ export function respellings(index: DistrictIndex, text: string): ParsedAddress[]
     .sort((a, b) => Number(isCommon(b.meant)) - Number(isCommon(a.meant)))
     .slice(0, MOST_RESPELLINGS)
     .map(({ word, meant }) =>
-      parseAddress(tokens.map((token) => (token === word ? meant : token)).join(' ')),
+      parseAddress(fold(text).replace(word, meant)),
     );
 }

@@ -1,41 +1,71 @@
 import type { DistrictLevel } from '../districts/list';
 import { LEVEL_WORDS } from '../districts/names';
-import { fold } from '../text';
 
-export const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz'] as const;
+/** A `road` is any other way, or one whose kind was not given: İstanbul Yolu, Taksim Meydanı. */
+export const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz', 'road'] as const;
 export type StreetKind = (typeof STREET_KINDS)[number];
 
 /** What a name is the name of. In Turkish the word that says so follows it: Örnek Sk., Gül Apt. */
-export type NameLabel = StreetKind | DistrictLevel | 'building' | 'block';
+export type NameLabel = StreetKind | DistrictLevel | 'building' | 'estate';
 
-const spellings = (label: NameLabel, words: string) =>
-  words.split(' ').map((word) => [word, label] as const);
+const spellings = <Meaning>(meaning: Meaning, words: string) =>
+  words.split(' ').map((word) => [word, meaning] as const);
+
+const labels = spellings<NameLabel>;
 
 export const LABEL_WORDS = new Map<string, NameLabel>([
   ...LEVEL_WORDS,
-  ...spellings('sokak', 'sk sok sokak sokagi sokakta sokaginda street'),
-  ...spellings('cadde', 'cd cad cadd cadde caddesi caddesinde avenue'),
-  ...spellings('bulvar', 'blv bul bulv bulvar bulvari bulvarinda boulevard'),
-  ...spellings('cikmaz', 'ck cik ckm cikm cikmaz cikmazi'),
-  ...spellings('building', 'ap apt apartman apartmani sit site sitesi konutlari evleri'),
-  ...spellings('building', 'rezidans residence plaza ishani hani pasaji'),
-  ...spellings('block', 'bl blk blok block'),
+  ...labels('sokak', 'sk sok sokak sokagi sokakta sokaginda street st'),
+  ...labels('cadde', 'cd cad cadd cadde caddesi caddede caddesinde avenue ave'),
+  ...labels('bulvar', 'blv blvr bul bulv bulvar bulvari bulvarinda boulevard blvd'),
+  ...labels('cikmaz', 'ck cik ckm cikm cikmaz cikmazi'),
+  ...labels('road', 'yolu yanyol karayolu asfalti meydani yokusu gecidi'),
+  ...labels('building', 'ap apt apart apartman apartmani apartmaninda apartment apartments'),
+  ...labels('building', 'rezidans rezidansi residence plaza tower towers binasi avm'),
+  ...labels('building', 'ishani han hani pasaji carsisi ismerkezi ticaretmerkezi'),
+  ...labels('estate', 'sit site sitesi sitesinde konutlari konutlarinda evleri evlerinde'),
+  ...labels('estate', 'konaklari villalari bloklari lojmanlari'),
 ]);
 
-export const isStreetKind = (label: NameLabel | undefined): label is StreetKind =>
+export const isStreetKind = (label: string | undefined): label is StreetKind =>
   STREET_KINDS.some((kind) => kind === label);
 
-/**
- * Folded words, numbers and commas. A number keeps what is joined to it (1453/2, 12/a), and loses
- * leading zeros and ordinal endings.
- */
-export const addressTokens = (text: string): string[] =>
-  fold(text.replace(/[’‘`´]/g, "'"))
-    .replace(/(?<=[a-z\d])'[a-z]+/g, '')
-    .replace(/(?<=\d)\.? ?(?:[iu]?nc[iu]|nolu|numarali)\b/g, '')
-    .replace(/(?<!\d)0+(?=\d)/g, '')
-    .replace(/(?<=\d) ?[/-] ?(?=\d)/g, '/')
-    .replace(/[/-](?= ?[a-z])/g, ' ')
-    // A door's letter, unless it starts a flat or a block: No:12 D:3, No:12 B-2 Blok.
-    .replace(/(?<=\d) *(?=[a-h]\b)(?!d\W*\d|.[\W\d]*bl)/g, '/')
-    .match(/\d+(?:\/(?:\d+|[a-h]))*|[a-z]+|,/g) ?? [];
+export const isDistrictLevel = (label: string | undefined): label is DistrictLevel =>
+  label === 'neighbourhood' || label === 'county' || label === 'city';
+
+/** Titles and ranks, each under its full spelling. People add them to a name or leave them out. */
+export const TITLES = new Map(
+  [
+    'doktor dr',
+    'profesor prof',
+    'docent doc',
+    'ordinaryus ord',
+    'operator op opr',
+    'avukat av',
+    'sehit sht',
+    'general gen',
+    'orgeneral org',
+    'korgeneral korg',
+    'tumgeneral tumg',
+    'tuggeneral tugg',
+    'albay alb',
+    'yarbay yb',
+    'binbasi bnb',
+    'yuzbasi yzb',
+    'ustegmen utgm',
+    'tegmen tgm',
+    'astsubay astsb',
+    'uzman uzm',
+    ...'maresal amiral astegmen onbasi er piyade jandarma komando pilot polis memuru'.split(' '),
+    ...'komiser vali kaymakam ogretmen sair'.split(' '),
+  ].flatMap((words) => spellings(words.replace(/ .*/, ''), words)),
+);
+
+/** A name without the titles and initials that may come or go: Prof. Dr. M. Kemal is Kemal. */
+export function bareWords(words: string[]): string[] {
+  const bare = words.filter(
+    (word, index) => index === words.length - 1 || !(TITLES.has(word) || /^[a-z]$/.test(word)),
+  );
+  // G.M.K. and D-100 have nothing but their initials.
+  return /^[a-z]{2}/.test(bare[0] ?? '') ? bare : words;
+}

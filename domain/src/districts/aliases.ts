@@ -6,7 +6,7 @@ const inIstanbul = (county: string, neighbourhood?: string) => ({
   neighbourhood,
 });
 
-/** Names in everyday use that are on no official list, with the district that each means. */
+/** Names in everyday use that are on no official list, with the districts that each means, the main one first. */
 export const DISTRICT_ALIASES: [alias: string, district: DistrictChoice][] = [
   ['Afyon', { city: 'Afyonkarahisar' }],
   ['Antep', { city: 'Gaziantep' }],
@@ -14,16 +14,53 @@ export const DISTRICT_ALIASES: [alias: string, district: DistrictChoice][] = [
   ['İçel', { city: 'Mersin' }],
   ['Maraş', { city: 'Kahramanmaraş' }],
   ['Urfa', { city: 'Şanlıurfa' }],
-  ['Ondokuzmayıs', { city: 'Samsun', county: '19 Mayıs' }],
   ['Eyüp', inIstanbul('Eyüpsultan')],
   ['GOP', inIstanbul('Gaziosmanpaşa')],
+  ['G.O.Paşa', inIstanbul('Gaziosmanpaşa')],
   ['Bahariye', inIstanbul('Kadıköy', 'Osmanağa')],
   ['Kalamış', inIstanbul('Kadıköy', 'Fenerbahçe')],
   ['Moda', inIstanbul('Kadıköy', 'Caferağa')],
   ['Yeldeğirmeni', inIstanbul('Kadıköy', 'Rasimpaşa')],
   ['Galata', inIstanbul('Beyoğlu', 'Bereketzade')],
   ['Taksim', inIstanbul('Beyoğlu', 'Gümüşsuyu')],
+  ['Taksim', inIstanbul('Beyoğlu', 'Cihangir')],
   ['Bomonti', inIstanbul('Şişli', 'Cumhuriyet')],
   ['Nişantaşı', inIstanbul('Şişli', 'Teşvikiye')],
+  ['Nişantaşı', inIstanbul('Şişli', 'Harbiye')],
+  ['Nişantaşı', inIstanbul('Şişli', 'Meşrutiyet')],
   ['Tunalı', { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kavaklıdere' }],
 ];
+
+/** What people mean by Merkez in the thirty cities that have no county of that name. */
+export const CENTRAL_COUNTIES: Record<string, string> = {
+  Adana: 'Seyhan Yüreğir Çukurova Sarıçam',
+  Ankara: 'Çankaya Altındağ Keçiören Mamak Yenimahalle Etimesgut Sincan Pursaklar Gölbaşı',
+  Antalya: 'Muratpaşa Kepez Konyaaltı Döşemealtı Aksu',
+  Aydın: 'Efeler',
+  Balıkesir: 'Karesi Altıeylül',
+  Bursa: 'Osmangazi Nilüfer Yıldırım',
+  Denizli: 'Merkezefendi Pamukkale',
+  Diyarbakır: 'Bağlar Kayapınar Sur Yenişehir',
+  Erzurum: 'Yakutiye Palandöken Aziziye',
+  Eskişehir: 'Odunpazarı Tepebaşı',
+  Gaziantep: 'Şahinbey Şehitkamil',
+  Hatay: 'Antakya Defne',
+  İstanbul: 'Fatih Beyoğlu Şişli Beşiktaş Kadıköy Üsküdar',
+  İzmir: 'Konak Karşıyaka Bornova Buca Bayraklı Karabağlar Balçova Çiğli Gaziemir Narlıdere',
+  Kahramanmaraş: 'Onikişubat Dulkadiroğlu',
+  Kayseri: 'Melikgazi Kocasinan Talas',
+  Kocaeli: 'İzmit',
+  Konya: 'Selçuklu Meram Karatay',
+  Malatya: 'Battalgazi Yeşilyurt',
+  Manisa: 'Şehzadeler Yunusemre',
+  Mardin: 'Artuklu',
+  Mersin: 'Akdeniz Yenişehir Toroslar Mezitli',
+  Muğla: 'Menteşe',
+  Ordu: 'Altınordu',
+  Sakarya: 'Adapazarı Serdivan Erenler',
+  Samsun: 'İlkadım Atakum Canik',
+  Şanlıurfa: 'Haliliye Eyyübiye Karaköprü',
+  Tekirdağ: 'Süleymanpaşa',
+  Trabzon: 'Ortahisar',
+  Van: 'İpekyolu Tuşba Edremit',
+};

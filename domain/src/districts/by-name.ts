@@ -1,7 +1,7 @@
 import type { Point } from '../geo';
 import { DISTRICT_ALIASES } from './aliases';
-import { districtLabel, type City, type DistrictLevel, type Neighbourhoods } from './list';
-import { nameKey } from './names';
+import { districtLabel, type Areas, type City, type DistrictChoice, type DistrictLevel, type Neighbourhoods } from './list';
+import { nameKey, spellingsOf } from './names';
 
 /** A district at any level. The list has no neighbourhood points, so those carry their county's. */
 export interface FoundDistrict extends Point {
@@ -22,13 +22,22 @@ export interface DistrictIndex {
 /** Fewer letters start too many names to mean any of them. */
 export const SHORTEST_PREFIX = 3;
 
-export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods): DistrictIndex {
+export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, areas: Areas = {}): DistrictIndex {
   const index = new Map<string, FoundDistrict[]>();
-  const add = (name: string, district: FoundDistrict) => {
-    const key = nameKey(name);
-    index.set(key, [...(index.get(key) ?? []), district]);
+  const named = (key: string) => index.get(key) ?? [];
+  function add(name: string, district: FoundDistrict) {
+    for (const key of spellingsOf(name)) {
+      const namesakes = named(key);
+      if (!namesakes.includes(district)) namesakes.push(district);
+      index.set(key, namesakes);
+    }
     return district;
-  };
+  }
+  function addInformal(name: string, meant: DistrictChoice) {
+    const namesakes = named(nameKey(meant.neighbourhood ?? meant.county ?? meant.city ?? ''));
+    const district = namesakes.find((each) => each.city === meant.city && districtLabel(each) === districtLabel(meant));
+    if (district) add(name, district);
+  }
 
   for (const { name: city, counties, ...centre } of cities) {
     const inCity = add(city, { level: 'city', city, ...centre });
@@ -47,12 +56,14 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods): 
       }
     }
   }
-  for (const [alias, meant] of DISTRICT_ALIASES) {
-    const namesakes = index.get(nameKey(meant.neighbourhood ?? meant.county ?? meant.city ?? ''));
-    const district = namesakes?.find((each) => districtLabel(each) === districtLabel(meant));
-    // Ahead of any village that has the name officially.
-    if (district) index.set(nameKey(alias), [district, ...(index.get(nameKey(alias)) ?? [])]);
-  }
+  // Well-known names come ahead of any village that has one officially.
+  const villages = DISTRICT_ALIASES.map(([alias]) => [alias, named(nameKey(alias)).splice(0)] as const);
+  for (const [alias, meant] of DISTRICT_ALIASES) addInformal(alias, meant);
+  for (const [alias, namesakes] of villages) for (const village of namesakes) add(alias, village);
+  for (const [city, counties] of Object.entries(areas))
+    for (const [county, inCounty] of Object.entries(counties))
+      for (const [area, names] of Object.entries(inCounty))
+        for (const neighbourhood of names) addInformal(area, { city, county, neighbourhood });
 
   const keysByStart = new Map<string, string[]>();
   for (const key of index.keys()) {
@@ -61,7 +72,6 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods): 
     keysByStart.set(start, keys);
     keys.push(key);
   }
-  const named = (key: string) => index.get(key) ?? [];
   return {
     named,
     completing: (prefix) =>

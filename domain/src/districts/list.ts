@@ -12,6 +12,9 @@ export interface City extends Point {
 /** Neighbourhood names by city and county, in Turkish order. */
 export type Neighbourhoods = Record<string, Record<string, string[]>>;
 
+/** The post office's everyday areas (semt) by city and county, each with its neighbourhoods. */
+export type Areas = Record<string, Record<string, Record<string, string[]>>>;
+
 export interface District {
   city: string;
   county: string;
