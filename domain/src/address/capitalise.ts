@@ -10,17 +10,17 @@ const TURKISH_LETTER = /[çğıöşüÇĞİÖŞÜ]/;
 const LETTERS = /[a-zA-ZÀ-ž][a-zA-ZÀ-ž'’]*/g;
 /** The -i of Abide-i Hürriyet, and the ending of 2'nci. */
 const ENDINGS = /(?<=[a-zÀ-ž]{2}-)Y?[İIUÜ](?= )|(?<=\d['’.]? ?)[İIUÜ]?[Nn]?[Cc][ıiuüİIUÜ](?= |$)/g;
-const INITIALS = /^(?:TOKİ|AVM|OSB|PTT|SGK|SSK|FSM|GMK|ODTÜ|[IVX]+)$/;
+const INITIALS = /^(?:TOKİ|AVM|OSB|ODTÜ|[IVX]+|PTT|SGK|SSK|FSM|GMK)$/;
 const LONGEST_INITIALS = 4;
 
 /**
- * The words of a name with a capital each. Initials stay, as do words such as McDonald. `context` is
- * the text that it came from, which shows how its writer types.
+ * The words of a name with a capital each. Initials stay, as do words such as McDonald. `label` is
+ * the word typed after it, and `text` all that was typed.
  */
-export function capitalise(name: string, context = name): string {
-  const shouted = !/[a-zçğıöşü]{2}/.test(context);
+export function capitalise(name: string, text = name, label = ''): string {
+  const shouted = !/[a-zçğıöşü]{2}/.test(name + label);
   // Someone without Turkish letters types I for İ too.
-  const dotless = TURKISH_LETTER.test(context);
+  const dotless = TURKISH_LETTER.test(text);
 
   function capitalised(letters: string) {
     const upper = toUpper(letters);

@@ -91,7 +91,7 @@ export function readAddress(index: DistrictIndex, address: ParsedAddress): Readi
   // In "Bağdat Göztepe Mah." nothing says where the neighbourhood's name starts.
   const [first, ...others] = parts;
   if (!hasName && byName.length + byDistrict.length === 0 && first?.label)
-    return readAddress(index, { ...address, parts: [{ words: first.words }, ...others] });
+    return readAddress(index, { ...address, parts: [{ ...first, label: undefined }, ...others] });
 
   // "Ankara" is the city before it is Ankara Cd., but "Atatürk" is first a street.
   const isWide = ({ districts, begun }: Reading) =>

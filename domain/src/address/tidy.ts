@@ -35,7 +35,7 @@ export function spellPart(
     .slice(part.starts[from], part.starts[to] ?? part.end + Number(isOrdinal))
     .replace(/\.(?=[^\d ])|(?<=\D)\.(?=\d)/g, '. ')
     .replace(/[ -]+$/, '');
-  return `${capitalise(name, text).replace(/ ?\/ ?/g, '/')} ${spellLabel(address, part)}`.trim();
+  return `${capitalise(name, text, part.labelText).replace(/ ?\/ ?/g, '/')} ${spellLabel(address, part)}`.trim();
 }
 
 /** "1. Etap A Blok", or as much of it as there is. */

@@ -15,6 +15,8 @@ export interface FoundDistrict extends Point {
 /** The District list by `nameKey`, informal names included. */
 export interface DistrictIndex {
   named: (key: string) => FoundDistrict[];
+  /** Those of them that everyone knows by that name, as Caferağa is Moda. */
+  knownAs: (key: string) => FoundDistrict[];
   /** Those whose name starts with a prefix and goes on. */
   completing: (prefix: string) => FoundDistrict[];
 }
@@ -59,6 +61,7 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, a
   // Well-known names come ahead of any village that has one officially.
   const villages = DISTRICT_ALIASES.map(([alias]) => [alias, named(nameKey(alias)).splice(0)] as const);
   for (const [alias, meant] of DISTRICT_ALIASES) addInformal(alias, meant);
+  const wellKnown = new Map(villages.map(([alias]) => [nameKey(alias), [...named(nameKey(alias))]]));
   for (const [alias, namesakes] of villages) for (const village of namesakes) add(alias, village);
   for (const [city, counties] of Object.entries(areas))
     for (const [county, inCounty] of Object.entries(counties))
@@ -74,6 +77,7 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, a
   }
   return {
     named,
+    knownAs: (key) => wellKnown.get(key) ?? [],
     completing: (prefix) =>
       (keysByStart.get(prefix.slice(0, SHORTEST_PREFIX)) ?? [])
         .filter((key) => key !== prefix && key.startsWith(prefix))

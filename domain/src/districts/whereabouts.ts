@@ -21,6 +21,7 @@ interface Mention {
   phrase: Phrase;
   start: number;
   end: number;
+  key: string;
   districts: FoundDistrict[];
   labelled: boolean;
 }
@@ -30,7 +31,7 @@ export const LONGEST_NAME_IN_WORDS = 6;
 /** The "in" of Kadıköyde, typed without its apostrophe. */
 const LOCATIVE = /(?<=.{4})[dt][ae](?:ki)?$/;
 
-const contains = (outer: Mention, { phrase, start, end }: Omit<Mention, 'districts' | 'labelled'>) =>
+const contains = (outer: Mention, { phrase, start, end }: Pick<Mention, 'phrase' | 'start' | 'end'>) =>
   outer.phrase === phrase && outer.start <= start && outer.end >= end;
 
 /** The longest ones only: Fatih Sultan Mehmet Mah. does not mention Fatih. */
@@ -43,9 +44,10 @@ function findMentions(phrases: Phrase[], lookUp: (key: string, isLast: boolean) 
         if (mentions.some((longer) => contains(longer, { phrase, start, end }))) break;
         const isEnd = end === words.length;
         const labelled = isEnd && level !== undefined;
-        const named = lookUp(districtKey(words.slice(start, end)), isEnd && phrase === phrases.at(-1));
+        const key = districtKey(words.slice(start, end));
+        const named = lookUp(key, isEnd && phrase === phrases.at(-1));
         const districts = labelled ? named.filter((each) => each.level === level) : named;
-        if (districts.length > 0) mentions.push({ phrase, start, end, districts, labelled });
+        if (districts.length > 0) mentions.push({ phrase, start, end, key, districts, labelled });
       }
     }
   }
@@ -58,30 +60,30 @@ export const districtKey = (words: string[]): string => words.join('').replace(/
 const breadth = ({ level, county }: FoundDistrict) =>
   level === 'city' ? 2 : Number(level === 'county' && county !== 'Merkez');
 
-function rank(phrases: Phrase[], mentions: Mention[]): Whereabouts {
+function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whereabouts {
   const wide = mentions.flatMap((mention) =>
     mention.districts.flatMap((district) => (district.neighbourhood ? [] : { district, mention })),
   );
   const mentionOf = (district: FoundDistrict | undefined, ...used: unknown[]) =>
     wide.find((each) => each.district === district && !used.includes(each.mention))?.mention;
 
-  // First by how many levels agree, then the broadest, then one that was labelled.
+  // First by how many levels agree, then the broadest, then a labelled or well-known name.
   const scored = mentions
     .flatMap((mention) =>
       mention.districts.map((district) => {
         const above = mentionOf(district.parent, mention);
         const top = mentionOf(district.parent?.parent, mention, above);
         const agreeing = Number(Boolean(above)) + Number(Boolean(top));
-        const score = agreeing * 6 + breadth(district) * 2 + Number(mention.labelled);
-        return { district, mention, score };
+        const surety = Number(mention.labelled) + Number(index.knownAs(mention.key).includes(district));
+        return { district, mention, agreeing, score: agreeing * 9 + breadth(district) * 3 + surety };
       }),
     )
     .sort((a, b) => b.score - a.score);
 
   const best = scored.filter(({ score }) => score === scored[0]?.score);
-  const firm = best.some(({ score }) => score >= 2);
+  const firm = best.some(({ district, agreeing }) => agreeing + breadth(district) > 0);
   const cities = new Set(best.map(({ district }) => district.city));
-  const isLoneCounty = best.every(({ district, score }) => district.level === 'county' && score < 6);
+  const isLoneCounty = best.every(({ district, agreeing }) => district.level === 'county' && !agreeing);
   const possible = scored.filter(({ district, mention }) =>
     district.level === 'city'
       ? cities.has(district.city) && !wide.some((each) => each.district.parent === district)
@@ -109,7 +111,7 @@ function rank(phrases: Phrase[], mentions: Mention[]): Whereabouts {
 export function findWhereabouts(index: DistrictIndex, phrases: Phrase[]): Whereabouts {
   const lookUp = (key: string) =>
     index.named(index.named(key).length > 0 ? key : key.replace(LOCATIVE, ''));
-  return rank(phrases, findMentions(phrases, lookUp));
+  return rank(index, phrases, findMentions(phrases, lookUp));
 }
 
 /** A start that more neighbourhoods than this share means none of them yet. */
@@ -122,7 +124,7 @@ export function completeWhereabouts(index: DistrictIndex, phrases: Phrase[]): Wh
     const all = index.completing(key);
     return all.length > MOST_COMPLETIONS ? all.filter((each) => !each.neighbourhood) : all;
   }
-  return rank(phrases, findMentions(phrases, lookUp));
+  return rank(index, phrases, findMentions(phrases, lookUp));
 }
 
 /** The narrowest district that holds all of some others. */

@@ -1,3 +1,4 @@
+import areas from '@rental/data/areas.json';
 import cityList from '@rental/data/cities.json';
 import neighbourhoodList from '@rental/data/neighbourhoods.json';
 import {
@@ -32,7 +33,7 @@ for (const [city, counties] of Object.entries(neighbourhoods)) {
 let index: DistrictIndex | undefined;
 
 /** Built on first use, to keep it out of start-up. */
-export const districtIndex = () => (index ??= indexDistricts(cities, neighbourhoods));
+export const districtIndex = () => (index ??= indexDistricts(cities, neighbourhoods, areas));
 
 const districtsAt = (level: DistrictLevel, typed: DistrictChoice) =>
   districtsNamedBy(districtIndex(), foldedWords(typed[level] ?? '')).filter(
