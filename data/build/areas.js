@@ -12,7 +12,8 @@ export function buildAreas(neighbourhoods) {
   const named = (names, name) => names.find((each) => nameKey(each) === nameKey(name));
   for (const row of postalRows) {
     const area = row.semt_bucak_belde;
-    if (/\(|Köyü/.test(row.Mahalle) || named([row.il, row.ilçe, 'Merkez', 'Merkezköyler'], area)) continue;
+    if (/\(|Köyü/.test(row.Mahalle) || named([row.il, row.ilçe, 'Merkez', 'Merkezköyler'], area))
+      continue;
     const city = named(Object.keys(neighbourhoods), row.il);
     const county = city && named(Object.keys(neighbourhoods[city]), row.ilçe);
     const neighbourhood = county && named(neighbourhoods[city][county], row.Mahalle);

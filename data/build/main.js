@@ -43,7 +43,12 @@ const neighbourhoods = Object.fromEntries(
   ]),
 );
 
-const files = { cities, neighbourhoods, areas: buildAreas(neighbourhoods), outline: buildOutline(cities) };
+const files = {
+  cities,
+  neighbourhoods,
+  areas: buildAreas(neighbourhoods),
+  outline: buildOutline(cities),
+};
 for (const [name, value] of Object.entries(files)) write(`${name}.json`, value);
 
 // Tells devices when their unpacked copy of the list is out of date.

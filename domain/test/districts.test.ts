@@ -100,7 +100,13 @@ const KADIKOY = { city: 'İstanbul', county: 'Kadıköy' };
 test.each([
   [
     'Caferağa Mah. Lale Sk. No:7 B Blok Kat:2 D:3, 34710 Kadıköy/İstanbul',
-    { ...KADIKOY, neighbourhood: 'Caferağa', addressText: 'Lale Sk. No:7 B Blok', floor: '2', unit: '3' },
+    {
+      ...KADIKOY,
+      neighbourhood: 'Caferağa',
+      addressText: 'Lale Sk. No:7 B Blok',
+      floor: '2',
+      unit: '3',
+    },
   ],
   ['lale sk 7 moda', { ...KADIKOY, neighbourhood: 'Caferağa', addressText: 'Lale Sk. No:7' }],
   ['Kadıköy Lale Sk. 7', { ...KADIKOY, addressText: 'Lale Sk. No:7' }],
@@ -108,7 +114,12 @@ test.each([
   ['Fatih Sultan Mehmet Cd. 7', { addressText: 'Fatih Sultan Mehmet Cd. No:7' }],
   [
     'Osmaniye, Lale Sk. 7, Bakırköy',
-    { city: 'İstanbul', county: 'Bakırköy', neighbourhood: 'Osmaniye', addressText: 'Lale Sk. No:7' },
+    {
+      city: 'İstanbul',
+      county: 'Bakırköy',
+      neighbourhood: 'Osmaniye',
+      addressText: 'Lale Sk. No:7',
+    },
   ],
 ])('pasting %s fills what is certain', (text, fields) => {
   expect(addressFromText(index, text)).toEqual({ floor: null, unit: null, ...fields });

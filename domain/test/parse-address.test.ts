@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { parseAddress } from '../src';
 
 function read(text) {
-  const { street, building, estate, door, entrance, phase, block, floor, unit } = parseAddress(text);
+  const { street, building, estate, door, entrance, phase, block, floor, unit } =
+    parseAddress(text);
   const name = (part) => part && [...part.words, part.label].filter(Boolean).join(' ');
   const numbers = Object.entries({ door, entrance, phase, block, floor, unit });
   return [
@@ -56,13 +57,25 @@ test.each([
   ],
   ['ornek sokak, door 12, floor Zemin', ['Örnek Sk. No:12 Zemin Kat', 'Örnek Sk. 12 K:Zemin']],
   ['ornek sokak, door 12, floor -1', ['Örnek Sk. No:12 Kat:-1', 'Örnek Sk. 12 -1. kat']],
-  ['ornek sokak, door 12, entrance /A', ['Örnek Sk. No:12/A', 'örnek sk no : 12 / a', 'Örnek Sk. 12 A']],
-  ['ornek sokak, door 12, entrance /1, unit 3', ['Örnek Sk. No:12/1 İç Kapı No:3', 'Örnek Sk. 12/1/3']],
-  ['ornek sokak, door 12, block A', ['Örnek Sk. No:12 A Blok', 'Örnek Sk. No:12/A Blok', 'Örnek Sk. No:12 Blok A']],
+  [
+    'ornek sokak, door 12, entrance /A',
+    ['Örnek Sk. No:12/A', 'örnek sk no : 12 / a', 'Örnek Sk. 12 A'],
+  ],
+  [
+    'ornek sokak, door 12, entrance /1, unit 3',
+    ['Örnek Sk. No:12/1 İç Kapı No:3', 'Örnek Sk. 12/1/3'],
+  ],
+  [
+    'ornek sokak, door 12, block A',
+    ['Örnek Sk. No:12 A Blok', 'Örnek Sk. No:12/A Blok', 'Örnek Sk. No:12 Blok A'],
+  ],
   ['lale sokak, door 6, block B1-A', ['Lale Sk. B1-A Blok No:6']],
   ['lale sokak, door 10, block 3', ['Lale Sk. Blok 3 No:10', 'Lale Sk. No:10 3. Blok']],
   ['altin 2 building, door 162, entrance /B', ['Altın 2 Plaza 5 No:162/B']],
-  ['gul estate, phase 1, block A, unit 14', ['Gül Sitesi 1. Etap, A Blok, D:14', 'gül sit. etap 1 a blk 14']],
+  [
+    'gul estate, phase 1, block A, unit 14',
+    ['Gül Sitesi 1. Etap, A Blok, D:14', 'gül sit. etap 1 a blk 14'],
+  ],
   ['gul building, unit 5', ['Gül Apt. 5', 'Gül Apt. D.5']],
   ['lider centrio, block A', ['Lider Centrio A Blok']],
   ['ornek building', ['Örnek İşhanı', 'örnek iş hanı']],

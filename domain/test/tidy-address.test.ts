@@ -77,7 +77,11 @@ test('a county that is a first name stays in its streets', () => {
 
 test('a building without its unit keeps the block, and gains no flat from its door', () => {
   const building = withoutUnit(tidy('Lale Sk. No:12/1 Kat 2', { unit: 'B Blok D:3' }));
-  expect(building).toMatchObject({ addressText: 'Lale Sk. No:12-1 B Blok', floor: null, unit: null });
+  expect(building).toMatchObject({
+    addressText: 'Lale Sk. No:12-1 B Blok',
+    floor: null,
+    unit: null,
+  });
   expect(tidyAddress(building)).toEqual(building);
 });
 

@@ -46,7 +46,7 @@ test.each([
   [['igdir'], 'igdir'],
   [['Caferağa Mah.', 'caferaga mh', 'Caferağa Mahallesi', 'Moda'], 'avenue longer long twelve'],
   [['Mahmutbey', 'mahmutbey mah', 'Mahmutbey Mah. No:7'], 'mahmutbey'],
-  [['Cumhuriyet Mah.', 'halitaga', 'halit ağa sokak'], 'ankara sisli'],
+  [['halitaga', 'halit ağa sokak'], 'ankara sisli'],
   [['gazi osman paşa', 'ankara cd'], 'gop'],
   [['ankara'], 'ankara gop'],
   [['Urfa'], 'urfa'],

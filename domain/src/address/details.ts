@@ -62,34 +62,71 @@ const RULES = [
 
   rule('block', /NUMBER_START(?!AFTER_NO)(?<!\b(?:STREET)GAP)(\d{1,3}[-/]?[a-z]) ?BLOCK/),
   rule('block', /START(LETTERED)(?:[-. ]+|(?<=\d|\b[a-z]))BLOCK/),
-  rule('block', /NUMBER_START(?!AFTER_NO)(\d{1,3})(?! BLOCK(?:GAP)(?:\d|[a-ce-z]\b))ORDINAL(?:BLOCK)/),
+  rule(
+    'block',
+    /NUMBER_START(?!AFTER_NO)(\d{1,3})(?! BLOCK(?:GAP)(?:\d|[a-ce-z]\b))ORDINAL(?:BLOCK)/,
+  ),
   rule('block', /\b(?:BLOCK)GAP(?![dk](?:[.: ]+)\d)([a-z](?:-?\d{1,3})?|\d{1,3}[a-z]?)\b/),
   rule('block', /\b(?!LABEL\b)([a-z]{3,}) (?:blok|blogu)\b/),
 
   // After a floor, a "No" is the flat's.
   rule('unit', /\b(?=no)(?<=\d\.? ?kat[, ]+|\bkat(?:GAP)\d+[, ]+)no(?:GAP)(FLAT)/),
   rule('floor', /\b(IN_WORDS[iu]?nc[iu]) kat(?:ta)?\b|\bkat (IN_WORDS)\b/),
-  rule('floor', /NUMBER_START(?!AFTER_NO)(-?\d{1,2})(?! ?kat(?:GAP)\d)ORDINAL(?:kat(?:ta|i)?)\b(?!:)/),
+  rule(
+    'floor',
+    /NUMBER_START(?!AFTER_NO)(-?\d{1,2})(?! ?kat(?:GAP)\d)ORDINAL(?:kat(?:ta|i)?)\b(?!:)/,
+  ),
   rule('floor', /\b(\d{1,2})(?:st|nd|rd|th) floor\b|\b(ground) floor\b/),
   rule('floor', /\b(LEVEL kati)\b|\b(LEVEL) kat(?:ta)?\b|\b(kot ?-?\d)\b/),
-  rule('floor', /START(?:kat|floor|k(?<=[\d|].*|\b(?:HOUSE)\b.*))GAP(-?\d{1,2}(?!\d)|LEVEL\b)NOT_A_NAME/),
+  rule(
+    'floor',
+    /START(?:kat|floor|k(?<=[\d|].*|\b(?:HOUSE)\b.*))GAP(-?\d{1,2}(?!\d)|LEVEL\b)NOT_A_NAME/,
+  ),
 
-  rule('unit', /START(?:ic ?kapi|daire|dai|flat|unit)GAP(?:(?:no|numarasi)GAP)?-?(FLAT|IN_WORDS\b|[a-z]\b(?![.:]))NOT_A_NAME/),
-  rule('unit', /START(?:d|da|dr)(?<=[\d|].*|\b(?:LABEL)\b.*|^d)(?![- ]?[1-9]\d0\b)GAP(?:no(?:GAP))?[-/]?(FLAT)NOT_A_NAME/),
+  rule(
+    'unit',
+    /START(?:ic ?kapi|daire|dai|flat|unit)GAP(?:(?:no|numarasi)GAP)?-?(FLAT|IN_WORDS\b|[a-z]\b(?![.:]))NOT_A_NAME/,
+  ),
+  rule(
+    'unit',
+    /START(?:d|da|dr)(?<=[\d|].*|\b(?:LABEL)\b.*|^d)(?![- ]?[1-9]\d0\b)GAP(?:no(?:GAP))?[-/]?(FLAT)NOT_A_NAME/,
+  ),
   rule('unit', /\b(PREMISES(?:GAP)(?:no(?:GAP))?FLAT)NOT_A_NAME/),
-  rule('unit', /NUMBER_START(?!AFTER_NO)(?:(\d{1,3})(?! daire)ORDINAL(?:daire)|(\d{1,3}(?! PREMISES)ORDINAL(?:PREMISES)))\b/),
+  rule(
+    'unit',
+    /NUMBER_START(?!AFTER_NO)(?:(\d{1,3})(?! daire)ORDINAL(?:daire)|(\d{1,3}(?! PREMISES)ORDINAL(?:PREMISES)))\b/,
+  ),
   rule('unit', /, ?(?:apt|apartment)GAP(FLAT)/),
-  rule('unit', /NUMBER_START(?<=\bap[artmni]*[., ]+)(?<!\b(?:STREET)\b.*)(FLAT)(?!.*\b(?:STREET)\b)NOT_A_NAME/, true),
+  rule(
+    'unit',
+    /NUMBER_START(?<=\bap[artmni]*[., ]+)(?<!\b(?:STREET)\b.*)(FLAT)(?!.*\b(?:STREET)\b)NOT_A_NAME/,
+    true,
+  ),
 
   rule('door', /START(?:(?:dis ?)?kapi ?|bina )?(?:no|nu|numara|numarasi|number|n)GAP[-/]?(DOOR)/),
   rule('door', /NUMBER_START(DOOR) numara\b/),
-  rule('door', /NUMBER_START(?<=\b(?:STREET)[., ]+)(?<!#.*)(\d{1,3})(?= [^#]*[a-z|][^#]*#)(?!.*\b(?:STREET)\b)NOT_A_NAME/),
+  rule(
+    'door',
+    /NUMBER_START(?<=\b(?:STREET)[., ]+)(?<!#.*)(\d{1,3})(?= [^#]*[a-z|][^#]*#)(?!.*\b(?:STREET)\b)NOT_A_NAME/,
+  ),
   rule('noise', /\b(?:(?:posta kodu|pk)GAP)?(\d{5,})\b(?:NOT_A_NAME)/, true),
   // A number alone: after a street, before one as in English, or after any name.
   rule('door', /NUMBER_START(?<!#.*)(?<=\b(?:STREET)END.*)(DOOR)(?![\d.]*\d|.*#)NOT_A_NAME/),
-  rule('door', /NUMBER_START(?<!#.*|[a-z][. ]*)(DOOR)(?!.*#)NOT_A_NAME(?= [a-z. ]+\b(?:STREET)\b)/, true),
-  rule('door', /NUMBER_START(?<!#.*)(?<=(?:[a-z]{2}|\d)[., ]+)(DOOR)(?![\d.]*\d|.*(?:#|\b(?:STREET)\b))NOT_A_NAME/, true),
-  rule('unit', /(?<=[#|][-,.:/ ]{0,3})(?<![a-z\d])(?<=#.*|[a-z].*)(FLAT)(?=[ .]*(?:$|[,|]))(?!.*#)/, true),
+  rule(
+    'door',
+    /NUMBER_START(?<!#.*|[a-z][. ]*)(DOOR)(?!.*#)NOT_A_NAME(?= [a-z. ]+\b(?:STREET)\b)/,
+    true,
+  ),
+  rule(
+    'door',
+    /NUMBER_START(?<!#.*)(?<=(?:[a-z]{2}|\d)[., ]+)(DOOR)(?![\d.]*\d|.*(?:#|\b(?:STREET)\b))NOT_A_NAME/,
+    true,
+  ),
+  rule(
+    'unit',
+    /(?<=[#|][-,.:/ ]{0,3})(?<![a-z\d])(?<=#.*|[a-z].*)(FLAT)(?=[ .]*(?:$|[,|]))(?!.*#)/,
+    true,
+  ),
 ];
 
 /** Folded letter for letter, so that a position in it is one in the text. */
@@ -105,11 +142,12 @@ export function takeDetails(text: string): { details: Detail[]; rest: string } {
   let rest = foldInPlace(text);
   for (const { role, pattern, guessed } of RULES) {
     pattern.lastIndex = 0;
-    for (let match; (match = pattern.exec(rest)); ) {
+    for (let match; (match = pattern.exec(rest));) {
       const [whole, ...groups] = match;
       const { index: start } = match;
       const value = groups.find(Boolean) ?? '';
-      const at = start + (whole.endsWith(value) ? whole.length - value.length : whole.indexOf(value));
+      const at =
+        start + (whole.endsWith(value) ? whole.length - value.length : whole.indexOf(value));
       details.push({ role, guessed, start, value: text.slice(at, at + value.length) });
       const mark = (role === 'door' ? '#' : '|').repeat(whole.length);
       rest = rest.slice(0, start) + mark + rest.slice(start + whole.length);

@@ -25,7 +25,9 @@ export const withoutFragments = (address: ParsedAddress): ParsedAddress =>
   keeping(address, (part) => (endsInFragment(part) ? part.words.slice(0, -1) : part.words));
 
 export const withoutBuildings = (address: ParsedAddress): ParsedAddress => ({
-  ...keeping(address, ({ words, label }) => (label === 'building' || label === 'estate' ? [] : words)),
+  ...keeping(address, ({ words, label }) =>
+    label === 'building' || label === 'estate' ? [] : words,
+  ),
   unfinished: address.unfinished,
 });
 

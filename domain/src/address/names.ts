@@ -68,7 +68,14 @@ export function streetAsWritten(addressText: string): string {
 
 /** Equal for all spellings of one street, door and block. Null without a door number. */
 export function buildingKey(addressText: string): string | null {
-  const { street, door, entrance = '', block = /[A-Z]/.exec(entrance)?.[0] } = parseAddress(addressText);
+  const {
+    street,
+    door,
+    entrance = '',
+    block = /[A-Z]/.exec(entrance)?.[0],
+  } = parseAddress(addressText);
   if (!street || !door) return null;
-  return [street.words.join(''), street.label, door, block?.toLowerCase()].filter(Boolean).join(' ');
+  return [street.words.join(''), street.label, door, block?.toLowerCase()]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -14,8 +14,7 @@ function countRepeated(words: string[], keys: string[], end: 'first' | 'last'): 
     const cut = end === 'first' ? count : words.length - count;
     const [head, tail] = [words.slice(0, cut), words.slice(cut)];
     const [run, others] = end === 'first' ? [head, tail] : [tail, head];
-    if (keys.includes(districtKey(run)))
-      return count + countRepeated(others, keys, end);
+    if (keys.includes(districtKey(run))) return count + countRepeated(others, keys, end);
   }
   return 0;
 }
@@ -60,6 +59,9 @@ export function ownWords(address: ParsedAddress, part: AddressPart, district: Di
   const isName =
     from + repeated < words.length &&
     !label &&
-    !((address.door ?? address.street) && repeated > countRepeated(words, districtKeys(district, 'city'), 'last'));
+    !(
+      (address.door ?? address.street) &&
+      repeated > countRepeated(words, districtKeys(district, 'city'), 'last')
+    );
   return isName ? { from: 0, to: words.length } : { from, to: words.length - repeated };
 }

@@ -99,7 +99,9 @@ function splitNames(text: string, rest: string): AddressPart[] {
 
 /** A door's number and entrance. With no other flat given, the 3 of 12/3 is the flat. */
 function splitDoor(typed: string, unit: string | undefined) {
-  const whole = toUpper(typed).replace(/ ?([/-]) ?/g, '$1').replace(' ', '/');
+  const whole = toUpper(typed)
+    .replace(/ ?([/-]) ?/g, '$1')
+    .replace(' ', '/');
   const [, door, suffix = ''] = /^0*(\d+)(.*)/.exec(whole) ?? [];
   const [, entrance, flat] = /^(.*)\/0*([^/]*\d[^/]*)$/.exec(suffix) ?? [];
   return flat && flat === (unit ?? flat)
@@ -109,7 +111,12 @@ function splitDoor(typed: string, unit: string | undefined) {
 
 /** Some programs lower İ to an i with a second dot. */
 const clean = (text: string) =>
-  cleanLine(text.trim().replace(/\s*\n\s*/g, ', ').normalize('NFKC'))
+  cleanLine(
+    text
+      .trim()
+      .replace(/\s*\n\s*/g, ', ')
+      .normalize('NFKC'),
+  )
     .replace(/(?<=i)\u0307/g, '')
     .replace(/[‐-―]/g, '-')
     .replace(/[`\\]/g, (mark) => (mark === '`' ? "'" : '/'));
@@ -125,7 +132,8 @@ export function parseAddress(typed: string, flat?: string): ParsedAddress {
   const unlabelledBefore = (detail?: Detail) =>
     detail &&
     names.find(
-      ({ label, end }) => !label && end <= detail.start && !/\w/.test(rest.slice(end, detail.start)),
+      ({ label, end }) =>
+        !label && end <= detail.start && !/\w/.test(rest.slice(end, detail.start)),
     );
 
   // A second number, as in "No:12 Gül Apt. No:5", is the flat's.
@@ -138,7 +146,9 @@ export function parseAddress(typed: string, flat?: string): ParsedAddress {
   const street =
     streets.filter(({ end }) => !door || end <= door.start).at(-1) ??
     streets[0] ??
-    (unlabelled !== estate && /\w{3}/.test(unlabelled?.words.join('') ?? '') ? unlabelled : undefined);
+    (unlabelled !== estate && /\w{3}/.test(unlabelled?.words.join('') ?? '')
+      ? unlabelled
+      : undefined);
 
   return {
     text,
@@ -151,7 +161,7 @@ export function parseAddress(typed: string, flat?: string): ParsedAddress {
     block: block && (/^\D{3,}$/.test(block) ? capitalise(block, text) : toUpper(block)),
     floor: first('floor')?.value,
     unit,
-    unfinished: parts.at(-1)?.end === text.length,
+    unfinished: parts.at(-1)?.end === text.replace(/(?<=\d)\/$/, '').length,
     ...(door && splitDoor(door.value, unit ?? flat)),
   };
 }

@@ -45,7 +45,5 @@ export function respellings(index: DistrictIndex, text: string): ParsedAddress[]
     )
     .sort((a, b) => Number(isCommon(b.meant)) - Number(isCommon(a.meant)))
     .slice(0, MOST_RESPELLINGS)
-    .map(({ word, meant }) =>
-      parseAddress(fold(text).replace(word, meant)),
-    );
+    .map(({ word, meant }) => parseAddress(fold(text).replace(word, meant)));
 }

@@ -62,6 +62,7 @@ export type FieldErrorCode =
   | 'not_a_later_month'
   | 'currency_required'
   | 'unknown_district'
+  | 'no_street'
   | 'outside_turkey';
 
 export interface FieldError {

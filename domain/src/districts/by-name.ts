@@ -1,6 +1,13 @@
 import type { Point } from '../geo';
 import { DISTRICT_ALIASES } from './aliases';
-import { districtLabel, type Areas, type City, type DistrictChoice, type DistrictLevel, type Neighbourhoods } from './list';
+import {
+  districtLabel,
+  type Areas,
+  type City,
+  type DistrictChoice,
+  type DistrictLevel,
+  type Neighbourhoods,
+} from './list';
 import { nameKey, spellingsOf } from './names';
 
 /** A district at any level. The list has no neighbourhood points, so those carry their county's. */
@@ -24,7 +31,11 @@ export interface DistrictIndex {
 /** Fewer letters start too many names to mean any of them. */
 export const SHORTEST_PREFIX = 3;
 
-export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, areas: Areas = {}): DistrictIndex {
+export function indexDistricts(
+  cities: City[],
+  neighbourhoods: Neighbourhoods,
+  areas: Areas = {},
+): DistrictIndex {
   const index = new Map<string, FoundDistrict[]>();
   const named = (key: string) => index.get(key) ?? [];
   function add(name: string, district: FoundDistrict) {
@@ -37,7 +48,9 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, a
   }
   function addInformal(name: string, meant: DistrictChoice) {
     const namesakes = named(nameKey(meant.neighbourhood ?? meant.county ?? meant.city ?? ''));
-    const district = namesakes.find((each) => each.city === meant.city && districtLabel(each) === districtLabel(meant));
+    const district = namesakes.find(
+      (each) => each.city === meant.city && districtLabel(each) === districtLabel(meant),
+    );
     if (district) add(name, district);
   }
 
@@ -59,9 +72,13 @@ export function indexDistricts(cities: City[], neighbourhoods: Neighbourhoods, a
     }
   }
   // Well-known names come ahead of any village that has one officially.
-  const villages = DISTRICT_ALIASES.map(([alias]) => [alias, named(nameKey(alias)).splice(0)] as const);
+  const villages = DISTRICT_ALIASES.map(
+    ([alias]) => [alias, named(nameKey(alias)).splice(0)] as const,
+  );
   for (const [alias, meant] of DISTRICT_ALIASES) addInformal(alias, meant);
-  const wellKnown = new Map(villages.map(([alias]) => [nameKey(alias), [...named(nameKey(alias))]]));
+  const wellKnown = new Map(
+    villages.map(([alias]) => [nameKey(alias), [...named(nameKey(alias))]]),
+  );
   for (const [alias, namesakes] of villages) for (const village of namesakes) add(alias, village);
   for (const [city, counties] of Object.entries(areas))
     for (const [county, inCounty] of Object.entries(counties))

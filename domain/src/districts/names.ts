@@ -28,14 +28,21 @@ const NUMBERS_IN_NAMES = Object.entries({
   ellinciyil: '50yil',
   yuzuncuyil: '100yil',
 });
-const RESPELT = new Map([...NUMBERS_IN_NAMES, ...NUMBERS_IN_NAMES.map(([a, b]) => [b, a] as const)]);
+const RESPELT = new Map([
+  ...NUMBERS_IN_NAMES,
+  ...NUMBERS_IN_NAMES.map(([a, b]) => [b, a] as const),
+]);
 
 /** A name's key, then those of the ways to shorten it: Ataköy 1. Kısım is Ataköy, Küçükçekmece K.Çekmece. */
 export function spellingsOf(name: string): string[] {
   const key = nameKey(name);
   const short = name.replace(/ (?:[\d.-]+ Kısım|Merkez|\(.*\))$/, '');
-  const initialled = key.replace(/^(?:kucuk|buyuk|gazi|kahraman|sanli|yeni)(?=.{4})/, (word) => word.charAt(0));
-  return [...new Set([key, short === name ? key : nameKey(short), initialled, RESPELT.get(key) ?? key])];
+  const initialled = key.replace(/^(?:kucuk|buyuk|gazi|kahraman|sanli|yeni)(?=.{4})/, (word) =>
+    word.charAt(0),
+  );
+  return [
+    ...new Set([key, short === name ? key : nameKey(short), initialled, RESPELT.get(key) ?? key]),
+  ];
 }
 
 /** The keys of a district's official name and of its informal ones. */

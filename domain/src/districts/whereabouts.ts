@@ -31,11 +31,16 @@ export const LONGEST_NAME_IN_WORDS = 6;
 /** The "in" of Kadıköyde, typed without its apostrophe. */
 const LOCATIVE = /(?<=.{4})[dt][ae](?:ki)?$/;
 
-const contains = (outer: Mention, { phrase, start, end }: Pick<Mention, 'phrase' | 'start' | 'end'>) =>
-  outer.phrase === phrase && outer.start <= start && outer.end >= end;
+const contains = (
+  outer: Mention,
+  { phrase, start, end }: Pick<Mention, 'phrase' | 'start' | 'end'>,
+) => outer.phrase === phrase && outer.start <= start && outer.end >= end;
 
 /** The longest ones only: Fatih Sultan Mehmet Mah. does not mention Fatih. */
-function findMentions(phrases: Phrase[], lookUp: (key: string, isLast: boolean) => FoundDistrict[]) {
+function findMentions(
+  phrases: Phrase[],
+  lookUp: (key: string, isLast: boolean) => FoundDistrict[],
+) {
   const mentions: Mention[] = [];
   for (const phrase of phrases) {
     const { words, level } = phrase;
@@ -74,8 +79,14 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
         const above = mentionOf(district.parent, mention);
         const top = mentionOf(district.parent?.parent, mention, above);
         const agreeing = Number(Boolean(above)) + Number(Boolean(top));
-        const surety = Number(mention.labelled) + Number(index.knownAs(mention.key).includes(district));
-        return { district, mention, agreeing, score: agreeing * 9 + breadth(district) * 3 + surety };
+        const surety =
+          Number(mention.labelled) + Number(index.knownAs(mention.key).includes(district));
+        return {
+          district,
+          mention,
+          agreeing,
+          score: agreeing * 9 + breadth(district) * 3 + surety,
+        };
       }),
     )
     .sort((a, b) => b.score - a.score);
@@ -83,7 +94,9 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
   const best = scored.filter(({ score }) => score === scored[0]?.score);
   const firm = best.some(({ district, agreeing }) => agreeing + breadth(district) > 0);
   const cities = new Set(best.map(({ district }) => district.city));
-  const isLoneCounty = best.every(({ district, agreeing }) => district.level === 'county' && !agreeing);
+  const isLoneCounty = best.every(
+    ({ district, agreeing }) => district.level === 'county' && !agreeing,
+  );
   const possible = scored.filter(({ district, mention }) =>
     district.level === 'city'
       ? cities.has(district.city) && !wide.some((each) => each.district.parent === district)
@@ -101,7 +114,8 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
   const used = [...new Set(possible.map(({ mention }) => mention))];
   const strays = phrases.flatMap((phrase) =>
     phrase.words.filter(
-      (_word, start) => !used.some((mention) => contains(mention, { phrase, start, end: start + 1 })),
+      (_word, start) =>
+        !used.some((mention) => contains(mention, { phrase, start, end: start + 1 })),
     ),
   );
   return { groups: [...groups.values()], firm, strays };
