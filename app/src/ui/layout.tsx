@@ -13,12 +13,15 @@ interface RowProps extends StackProps {
   /** Pushes the children to the two ends. */
   spread?: boolean;
   top?: boolean;
+  /** Shows the last child first, so that a name is still read out before its score. */
+  backwards?: boolean;
 }
 
 export const ASIDE_WIDTH = 400;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  backwards: { flexDirection: 'row-reverse' },
   fill: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
@@ -37,11 +40,18 @@ export function Stack({ gap = 'm', fill, style, ...props }: StackProps) {
   return <View style={[{ gap: SPACE[gap] }, fill && styles.fill, style]} {...props} />;
 }
 
-export function Row({ gap = 's', wrap, spread, top, style, ...props }: RowProps) {
+export function Row({ gap = 's', wrap, spread, top, backwards, style, ...props }: RowProps) {
   return (
     <Stack
       gap={gap}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        backwards && styles.backwards,
+        style,
+      ]}
       {...props}
     />
   );

@@ -113,8 +113,8 @@ interface ScoreRowProps extends Props, Pick<TouchProps, 'onPressIn'> {
 export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProps) {
   return (
     <Touch label={null} style={useStyles().row} {...touch}>
-      <Row gap="m">
-        <ScoreBadge size="small" score={score} />
+      <Row gap="m" backwards>
+        {CHEVRON}
         <Stack fill gap="none">
           <Text variant="cardTitle">{label}</Text>
           <Text variant="detail" color="muted">
@@ -126,7 +126,7 @@ export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProp
             </Text>
           ) : null}
         </Stack>
-        {CHEVRON}
+        <ScoreBadge size="small" score={score} />
       </Row>
     </Touch>
   );

@@ -46,12 +46,15 @@ export function FactCounts({ counts }: { counts: FactCount[] }) {
     .map((counted) => ({ ...counted, count: faredBadly(counted) }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
+  const unfaulted = counts
+    .filter((counted) => faredBadly(counted) === 0)
+    .map(({ fact, answer }) => ({ fact, answer: factOf(fact).problem ? 'no' : answer }));
   return (
     <Stack>
       {problems.map((problem) => (
         <Problem key={problem.fact} {...problem} />
       ))}
-      <FoldedFactChips answers={counts.filter((counted) => faredBadly(counted) === 0)} />
+      <FoldedFactChips answers={unfaulted} />
     </Stack>
   );
 }
