@@ -2,14 +2,22 @@ import { texts } from '../texts';
 import type { Page } from './page';
 
 const MIT = 'https://opensource.org/license/mit';
+const APACHE = 'https://www.apache.org/licenses/LICENSE-2.0';
+const BSD = 'https://opensource.org/license/bsd-3-clause';
 const CC_BY = 'https://creativecommons.org/licenses/by/4.0/';
 const ODBL = 'https://opendatacommons.org/licenses/odbl/1-0/';
 const OFL = 'https://openfontlicense.org';
 const OSM = 'https://www.openstreetmap.org/copyright';
 
+const UNDER_MIT =
+  'React, React Native, Hermes, Expo, op-sqlite, NetInfo, react-native-compressor, react-native-maps, Nitro Modules, react-native-safe-area-context, react-native-screens, react-native-svg, SDWebImage, Fresco, Brotli.';
+const UNDER_APACHE =
+  'Folly, AndroidX, Material Components, Kotlin, OkHttp, Okio, Gson, Apache Commons, Firebase Messaging, Maps Utils, mp4parser, AndroidSVG, Android Image Cropper, ShortcutBadger.';
+const UNDER_BSD = 'MapLibre, PDFium, Glide, libwebp, libavif, dav1d, Zstandard.';
+
 export const licences = texts<Page>(
   {
-    lead: 'The district list and the outline map are adapted from open data.',
+    lead: 'The district list and the outline map are adapted from open data, and the app is built on open-source software.',
     sections: [
       {
         heading: 'Cities, counties and neighbourhoods',
@@ -40,10 +48,17 @@ export const licences = texts<Page>(
         points: ['Roboto, © 2011 The Roboto Project Authors, under the SIL Open Font License 1.1.'],
         link: OFL,
       },
+      { heading: 'Software under the MIT licence', points: [UNDER_MIT], link: MIT },
+      { heading: 'Software under the Apache licence', points: [UNDER_APACHE], link: APACHE },
+      { heading: 'Software under BSD licences', points: [UNDER_BSD], link: BSD },
+      {
+        heading: 'Also in the phone app',
+        points: ['SQLite, which is in the public domain. Apple Maps on iOS and Google Play services on Android, under their makers’ terms.'],
+      },
     ],
   },
   {
-    lead: 'İl, ilçe ve mahalle listesi ile ana hat haritası açık verilerden uyarlanmıştır.',
+    lead: 'İl, ilçe ve mahalle listesi ile ana hat haritası açık verilerden uyarlanmış, uygulama açık kaynaklı yazılımlarla geliştirilmiştir.',
     sections: [
       {
         heading: 'İller, ilçeler ve mahalleler',
@@ -73,6 +88,13 @@ export const licences = texts<Page>(
         heading: 'Yazı tipi',
         points: ['Roboto, © 2011 The Roboto Project Authors, SIL Open Font License 1.1.'],
         link: OFL,
+      },
+      { heading: 'MIT lisanslı yazılımlar', points: [UNDER_MIT], link: MIT },
+      { heading: 'Apache lisanslı yazılımlar', points: [UNDER_APACHE], link: APACHE },
+      { heading: 'BSD lisanslı yazılımlar', points: [UNDER_BSD], link: BSD },
+      {
+        heading: 'Mobil uygulamadaki diğer yazılımlar',
+        points: ['SQLite kamu malıdır. iOS’ta Apple Harita, Android’de Google Play Hizmetleri üreticilerinin koşullarıyla kullanılır.'],
       },
     ],
   },
