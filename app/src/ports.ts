@@ -13,7 +13,7 @@ export interface Geocoder {
 }
 
 export interface Accounts {
-  requestCode(email: string, locale: Locale): Promise<unknown>;
+  requestCode(email: string, locale: Locale): Promise<{ codeLength: number }>;
   verifyCode(email: string, code: string): Promise<SignedIn>;
   signInWithApple(credential: RequestOf<Api['signInWithApple']>): Promise<SignedIn>;
 }

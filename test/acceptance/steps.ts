@@ -19,7 +19,6 @@ export async function enterCode(user, product, email) {
   await user.type('E-mail address', email);
   await user.tap('Send code');
   await user.type('6-digit code', await product.codeFor(email));
-  await user.tap('Continue');
 }
 
 export async function pickMonth(user, field, year, month) {

@@ -8,8 +8,20 @@ export const {
 
 export const isAvailableAsync = async () => Platform.OS === 'ios';
 
-/** A test says what the person does with Apple's sheet. */
-export const signInAsync = jest.fn();
+/** Apple's sheet, which stays `open` until a test says what the person does. */
+export const appleSheet = { open: undefined };
+
+export const signInAsync = ({ nonce }) =>
+  new Promise((resolve, reject) => {
+    appleSheet.open = {
+      nonce,
+      // The address is given only the first time, so the app must not count on it.
+      agree: (identityToken) =>
+        resolve({ identityToken, authorizationCode: 'code', user: 'person', email: null }),
+      fail: (code) =>
+        reject(Object.assign(new Error('The authorization attempt failed'), { code })),
+    };
+  }).finally(() => (appleSheet.open = undefined));
 
 export function AppleAuthenticationButton({ onPress }) {
   return <Pressable role="button" aria-label="Sign in with Apple" onPress={onPress} />;

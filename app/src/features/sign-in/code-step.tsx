@@ -1,27 +1,32 @@
-import { useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api, MINUTE, SIGN_IN_CODE, type SignedIn } from '@rental/domain';
+import { api, check, MINUTE, SIGN_IN_CODE, type SignedIn } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { failureMessage } from '../../components/actions/messages';
 import { useAction } from '../../components/actions/use-action';
 import { failedWith } from '../../data/failure';
 import { usePorts } from '../../data/ports-context';
-import { currentLocale } from '../../i18n';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { PageTitle } from '../../ui/screen';
 import { toast } from '../../ui/toast';
+import { askForCode, type AwaitedCode } from './ask-for-code';
 
 interface Props {
-  email: string;
+  awaited: AwaitedCode;
+  onResent: (awaited: AwaitedCode) => void;
   onSignedIn: (signedIn: SignedIn) => void;
   onOtherAddress: () => void;
 }
 
-export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
+const inMinutes = (seconds = 60) => Math.ceil(seconds / 60);
+
+export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Props) {
+  const { email, codeLength, retryAfter } = awaited;
   const { t } = useTranslation();
   const { accounts } = usePorts();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     defaultValues: { email, code: '' },
     resolver: schemaResolver(api.verifyCode.input),
   });
@@ -32,25 +37,44 @@ export function CodeStep({ email, onSignedIn, onOtherAddress }: Props) {
         onSignedIn(await accounts.verifyCode(email, code));
       } catch (error) {
         if (!failedWith(error, 'wrong_code', 'rate_limited')) throw error;
-        setError('code', { message: failureMessage(error) });
+        const message =
+          error.code === 'wrong_code'
+            ? failureMessage(error)
+            : t('signIn.tooManyGuesses', { minutes: inMinutes(error.details.retryAfter) });
+        setError('code', { message });
       }
     })(),
   );
   const resend = useAction(async () => {
-    await accounts.requestCode(email, currentLocale());
-    toast(t('signIn.resent'));
+    const next = await askForCode(accounts, email);
+    reset();
+    onResent(next);
+    toast(t(next.retryAfter ? 'signIn.useLast' : 'signIn.resent'));
   });
+
+  const typed = useWatch({ control, name: 'code' });
+  const checked = check(api.verifyCode.input, { email, code: typed }, new Date());
+  const complete =
+    !checked.errors && checked.value.code.length === codeLength && checked.value.code;
+  const send = useEffectEvent(() => verify.run());
+  useEffect(() => {
+    if (complete) send();
+  }, [complete]);
 
   return (
     <>
       <PageTitle
         title={t('signIn.checkMail')}
-        lead={t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })}
+        lead={
+          retryAfter
+            ? t('signIn.capped', { email, minutes: inMinutes(retryAfter) })
+            : t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })
+        }
       />
       <FormText
         control={control}
         name="code"
-        label={t('signIn.code')}
+        label={t('signIn.code', { codeLength })}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

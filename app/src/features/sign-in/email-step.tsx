@@ -1,15 +1,22 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api } from '@rental/domain';
+import { api, type SignedIn } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
 import { usePorts } from '../../data/ports-context';
-import { currentLocale } from '../../i18n';
 import { Button } from '../../ui/button';
 import { PageTitle } from '../../ui/screen';
+import { AppleOption } from './apple-option';
+import { askForCode, type AwaitedCode } from './ask-for-code';
 import { Consent } from './consent';
 
-export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+interface Props {
+  email: string;
+  onSent: (awaited: AwaitedCode) => void;
+  onSignedIn: (signedIn: SignedIn) => void;
+}
+
+export function EmailStep({ email, onSent, onSignedIn }: Props) {
   const { t } = useTranslation();
   const { accounts } = usePorts();
   const { control, handleSubmit } = useForm({
@@ -17,15 +24,14 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
     resolver: schemaResolver(api.requestCode.input),
   });
   const send = useAction(() =>
-    handleSubmit(async (valid) => {
-      await accounts.requestCode(valid.email, currentLocale());
-      onSent(valid.email);
-    })(),
+    handleSubmit(async (valid) => onSent(await askForCode(accounts, valid.email)))(),
   );
 
   return (
     <>
       <PageTitle title={t('signIn.heading')} lead={t('signIn.lead')} />
+      {/* Above the field, whose keyboard would cover it. */}
+      <AppleOption onSignedIn={onSignedIn} />
       <FormText
         control={control}
         name="email"

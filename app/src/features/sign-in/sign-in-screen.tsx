@@ -3,18 +3,18 @@ import type { SignedIn } from '@rental/domain';
 import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
 import { ScrollScreen } from '../../ui/screen';
-import { AppleOption } from './apple-option';
+import type { AwaitedCode } from './ask-for-code';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [email, setEmail] = useState('');
-  const [codeSent, setCodeSent] = useState(false);
+  const [awaited, setAwaited] = useState<AwaitedCode>();
   useEffect(() => () => session.closePrompt(), []);
 
-  function awaitCode(address: string) {
-    setEmail(address);
-    setCodeSent(true);
+  function awaitCode(code: AwaitedCode) {
+    setEmail(code.email);
+    setAwaited(code);
   }
   function finish(signedIn: SignedIn) {
     const resume = session.prompt?.resume;
@@ -25,13 +25,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <ScrollScreen>
-      {codeSent ? (
-        <CodeStep email={email} onSignedIn={finish} onOtherAddress={() => setCodeSent(false)} />
+      {awaited ? (
+        <CodeStep
+          awaited={awaited}
+          onResent={setAwaited}
+          onSignedIn={finish}
+          onOtherAddress={() => setAwaited(undefined)}
+        />
       ) : (
-        <>
-          <EmailStep email={email} onSent={awaitCode} />
-          <AppleOption onSignedIn={finish} />
-        </>
+        <EmailStep email={email} onSent={awaitCode} onSignedIn={finish} />
       )}
     </ScrollScreen>
   );

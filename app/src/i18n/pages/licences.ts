@@ -53,7 +53,9 @@ export const licences = texts<Page>(
       { heading: 'Software under BSD licences', points: [UNDER_BSD], link: BSD },
       {
         heading: 'Also in the phone app',
-        points: ['SQLite, which is in the public domain. Apple Maps on iOS and Google Play services on Android, under their makers’ terms.'],
+        points: [
+          'SQLite, which is in the public domain. Apple Maps on iOS and Google Play services on Android, under their makers’ terms.',
+        ],
       },
     ],
   },
@@ -94,7 +96,9 @@ export const licences = texts<Page>(
       { heading: 'BSD lisanslı yazılımlar', points: [UNDER_BSD], link: BSD },
       {
         heading: 'Mobil uygulamadaki diğer yazılımlar',
-        points: ['SQLite kamu malıdır. iOS’ta Apple Harita, Android’de Google Play Hizmetleri üreticilerinin koşullarıyla kullanılır.'],
+        points: [
+          'SQLite kamu malıdır. iOS’ta Apple Harita, Android’de Google Play Hizmetleri üreticilerinin koşullarıyla kullanılır.',
+        ],
       },
     ],
   },
