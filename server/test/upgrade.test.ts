@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { signedInClient } from '../../dev/api-client';
 import { brokenInvariants } from '../../dev/invariants';
 import { withDatabase } from '../src/cli/with-services';
+import { updateCase } from '../src/features/cases/cases';
 import { readSettings } from '../src/infra/settings';
 import { runCommand } from './support/command';
 import { AWKWARD_BODY } from './support/community';
@@ -73,5 +74,66 @@ describe('what merges of version 0.1.0-rc.1 set aside', async () => {
     expect(await db.selectFrom('notifications').select('reason').execute()).toEqual(
       Array(2).fill({ reason: 'spam' }),
     );
+  });
+});
+
+describe('the queue, log and inbox of version 0.1.0', async () => {
+  const DATA_DIR = scratchFolder();
+  await WAYS['data folder'](join(RELEASES, '0.1.0'), DATA_DIR);
+  const { placeId } = JSON.parse(readFileSync(join(RELEASES, '0.1.0/device.json')));
+  const before = await withDatabase(readSettings({ DATA_DIR }), async ({ db }) => {
+    // What the recording lacks, written as that version wrote it.
+    await sql`
+      insert into reports (place_id, source, reason, note, created_at)
+        select id, 'notice', 'false', 'No such flat', created_at from places;
+      insert into events (action, place_id, note, created_at)
+        select 'correct_place', id, 'Moved the pin', created_at from places
+        union all select 'reinstate', null, null, now();
+      insert into events (action, review_id, created_at)
+        select 'hide', id, created_at + interval '1 minute' from reviews where verified;
+      update reviews set status = 'hidden' where verified;
+      insert into notifications (user_id, type, review_id, created_at)
+        select users.id, 'saved_place_reviewed', reviews.id, published_at from users, reviews
+        where role = 'moderator' and counted`.execute(db);
+    const read = async (query) => (await query.execute(db)).rows;
+    return {
+      queue: await read(sql`select queue, id, waiting_since from queue_items order by rank`),
+      reviews: await read(sql`select id, version, array(
+        select action from events where review_id = reviews.id order by id desc) as log from reviews`),
+      news: await read(sql`select email, item.id, type, review_id, reason, read, item.created_at
+        from notifications item join users on users.id = user_id`),
+    };
+  });
+  const { db, member } = await testServer({ DATA_DIR, DATABASE_URL: undefined });
+  const moderator = await member({ role: 'moderator' });
+
+  async function expectSameQueues() {
+    const lists = { reports: 'listReportQueue', appeals: 'listAppealQueue', proofs: 'listProofQueue' };
+    for (const [queue, name] of Object.entries(lists)) {
+      const { items } = await moderator.call(name);
+      expect(items.map((item) => ({ ...item, queue }))).toMatchObject(before.queue.filter((item) => item.queue === queue));
+    }
+  }
+
+  test('open whole, and no old news is mailed', async () => {
+    expect([before.queue.length, before.news.length]).toEqual([5, 3]);
+    await expectSameQueues();
+    for (const { id, version, log } of before.reviews)
+      expect(await moderator.call('getReviewCase', { id })).toMatchObject({ version, history: log.map((action) => ({ action })) });
+    expect(await moderator.call('getPlaceCase', { id: placeId })).toMatchObject({
+      notices: [{ note: 'No such flat', status: 'open' }],
+      history: [{ action: 'correct_place', note: 'Moved the pin' }],
+    });
+    for (const { email, ...item } of before.news) {
+      const { items } = await (await member({ email })).call('listNotifications');
+      expect(items).toContainEqual(expect.objectContaining(item));
+    }
+    expect(await db.selectFrom('notifications').select('id').where('awaitsMail', '=', true).execute()).toEqual([]);
+  });
+
+  test('wait as this version would queue them', async () => {
+    for (const subject of await db.selectFrom('cases').select(['subjectType', 'subjectId']).execute())
+      await updateCase(db, subject);
+    await expectSameQueues();
   });
 });

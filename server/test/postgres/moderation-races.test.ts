@@ -67,6 +67,23 @@ describe.each([
     expect(await server.inboxOf(review)).toMatchObject([{ action }, { action: 'auto_hide' }]);
   });
 
+  test('a report or a decision against deletion leaves nothing in the queue', async () => {
+    for (const [name, input] of [
+      ['reportReview', { reason: 'spam' }],
+      ['decideReview', { action: 'hide', version: 1 }],
+    ]) {
+      const { id, placeId, author } = await server.newReview();
+      const [reply, deletion] = await duel(
+        placeId,
+        () => moderator.send(name, { id, ...input }),
+        () => author.send('deleteReview', { id }),
+      );
+      expect([reply.body.code, deletion.status]).toEqual([inOrder ? undefined : 'not_found', 204]);
+      expect(await server.inboxOf({ author })).toEqual([]);
+    }
+    expect((await moderator.call('getQueues')).reports.count).toBe((await server.queued()).length);
+  });
+
   test('edit against grant never grants a text that the moderator has not read', async () => {
     const review = await server.newReview();
     const { id, author } = review;
