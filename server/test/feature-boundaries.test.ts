@@ -9,7 +9,12 @@ const featureOf = (path) => path.split(sep)[0];
 const findAll = (pattern) =>
   readdirSync(FEATURES, { recursive: true })
     .filter((file) => file.endsWith('.ts'))
-    .flatMap((file) => [...readFileSync(join(FEATURES, file), 'utf8').matchAll(pattern)].map(([, found]) => ({ file, found })));
+    .flatMap((file) =>
+      [...readFileSync(join(FEATURES, file), 'utf8').matchAll(pattern)].map(([, found]) => ({
+        file,
+        found,
+      })),
+    );
 
 function group(pairs) {
   const groups = {};

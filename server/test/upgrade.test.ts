@@ -108,10 +108,16 @@ describe('the queue, log and inbox of version 0.1.0', async () => {
   const moderator = await member({ role: 'moderator' });
 
   async function expectSameQueues() {
-    const lists = { reports: 'listReportQueue', appeals: 'listAppealQueue', proofs: 'listProofQueue' };
+    const lists = {
+      reports: 'listReportQueue',
+      appeals: 'listAppealQueue',
+      proofs: 'listProofQueue',
+    };
     for (const [queue, name] of Object.entries(lists)) {
       const { items } = await moderator.call(name);
-      expect(items.map((item) => ({ ...item, queue }))).toMatchObject(before.queue.filter((item) => item.queue === queue));
+      expect(items.map((item) => ({ ...item, queue }))).toMatchObject(
+        before.queue.filter((item) => item.queue === queue),
+      );
     }
   }
 
@@ -119,7 +125,10 @@ describe('the queue, log and inbox of version 0.1.0', async () => {
     expect([before.queue.length, before.news.length]).toEqual([5, 3]);
     await expectSameQueues();
     for (const { id, version, log } of before.reviews)
-      expect(await moderator.call('getReviewCase', { id })).toMatchObject({ version, history: log.map((action) => ({ action })) });
+      expect(await moderator.call('getReviewCase', { id })).toMatchObject({
+        version,
+        history: log.map((action) => ({ action })),
+      });
     expect(await moderator.call('getPlaceCase', { id: placeId })).toMatchObject({
       notices: [{ note: 'No such flat', status: 'open' }],
       history: [{ action: 'correct_place', note: 'Moved the pin' }],
@@ -128,11 +137,16 @@ describe('the queue, log and inbox of version 0.1.0', async () => {
       const { items } = await (await member({ email })).call('listNotifications');
       expect(items).toContainEqual(expect.objectContaining(item));
     }
-    expect(await db.selectFrom('notifications').select('id').where('awaitsMail', '=', true).execute()).toEqual([]);
+    expect(
+      await db.selectFrom('notifications').select('id').where('awaitsMail', '=', true).execute(),
+    ).toEqual([]);
   });
 
   test('wait as this version would queue them', async () => {
-    for (const subject of await db.selectFrom('cases').select(['subjectType', 'subjectId']).execute())
+    for (const subject of await db
+      .selectFrom('cases')
+      .select(['subjectType', 'subjectId'])
+      .execute())
       await updateCase(db, subject);
     await expectSameQueues();
   });

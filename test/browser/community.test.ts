@@ -204,3 +204,29 @@ test('news that is switched off is listed, but not announced', async ({ user, pr
   await user.sees('The reports on your review were dismissed.');
   await expectAccessible(page);
 });
+
+test("a mail's link stops the mails at a tap, and a switch brings them back", async ({
+  user,
+  product,
+  page,
+}) => {
+  const { author } = await reportedReview(product);
+  const wantsMail = async () => (await author.call('getNotificationSettings')).mail;
+  const link = await product.printed((output) => /\/unsubscribe\?\S+/.exec(output)?.[0]);
+
+  await user.open(link.slice(0, -1));
+  await user.tap('Stop the e-mails');
+  await user.sees('This link does not work');
+  await user.open(link);
+  await user.sees('Stop notifications by e-mail?');
+  await expectAccessible(page);
+  expect(await wantsMail()).toBe(true);
+  await user.tap('Stop the e-mails');
+  await user.sees('The e-mails have stopped');
+  expect(await wantsMail()).toBe(false);
+
+  await user.open('/profile', { as: author });
+  await user.tap('Notification settings');
+  await user.tap('Also by e-mail');
+  await expect.poll(wantsMail).toBe(true);
+});

@@ -42,6 +42,7 @@ export async function startProduct(settings = {}, host = ownProcess) {
     DATA_DIR,
     visitor,
     codeFor,
+    printed: (find) => running.printed(find),
     member,
     ...seeding(member),
     async restart(signal, changed = {}) {
