@@ -1,4 +1,3 @@
-import { StackActions, useLinkProps } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,15 +53,11 @@ interface ItemProps {
 function MenuItem({ name, current, hasNews, rail }: ItemProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const link = useLinkProps({
-    href: `/${TABS[name].path}`,
-    action: StackActions.popTo('Tabs', { screen: name, merge: true }),
-  });
   const label = t(`common.tabs.${name}`);
   const color = current ? 'accent' : 'muted';
   return (
     <Touch
-      {...link}
+      to={{ screen: 'Tabs', params: { screen: name } }}
       label={label}
       aria-current={current ? 'page' : undefined}
       accessibilityHint={hasNews ? t('inbox.unread') : undefined}

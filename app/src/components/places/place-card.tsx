@@ -1,4 +1,3 @@
-import { StackActions, useLinkProps } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
@@ -11,7 +10,7 @@ import { ScoreBadge } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { useHasLargeText } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
-import { Touch, type TouchProps } from '../../ui/touch';
+import { Touch, type Press, type TouchProps } from '../../ui/touch';
 import { PhotoFrame, thumbnailOf } from '../photos/photo-frame';
 import { TypeDrawing } from './type-drawing';
 
@@ -56,20 +55,13 @@ export function PlaceCard({
 }
 
 /** Leads to Place detail, as a real link on the web. */
-function usePlaceLink(place: Place) {
-  const params = { id: place.id };
-  // Pushed, so that Back also works between two places.
-  const action = StackActions.push('Place', params);
-  const { onPress, ...link } = useLinkProps({ screen: 'Place', params, action });
-  function open(...event: Parameters<typeof onPress>) {
-    rememberCard(place);
-    onPress(...event);
-  }
-  return { ...link, onPress: open };
-}
+const linkTo = (place: Place): Press => ({
+  to: { screen: 'Place', params: { id: place.id } },
+  onPress: () => rememberCard(place),
+});
 
 export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
-  return <PlaceCard place={place} {...usePlaceLink(place)} />;
+  return <PlaceCard place={place} {...linkTo(place)} />;
 });
 
 /** A place as one line of another card. */
@@ -81,7 +73,7 @@ export function PlaceRow({ place, withDistrict }: { place: Place; withDistrict?:
         withDistrict ? `${districtLabel(place)}\n${typeAndCount(place)}` : typeAndCount(place)
       }
       score={place.avgOverall}
-      {...usePlaceLink(place)}
+      {...linkTo(place)}
     />
   );
 }
