@@ -14,12 +14,9 @@ const INVARIANTS = {
     where (review_count, ${RATING_NAMES.map((name) => `avg_${name}`).join()}) is distinct from (
       select row(count(*)::int, ${RATING_NAMES.map((name) => `round(avg(${name}), 1)::float8`).join()})
       from reviews where place_id = places.id and status = 'published' and not superseded)`,
-  "a county's stars, folded or not, are those of its published reviews": `select county as id from (
-      select city, county, overall from district_scores where county <> '' and neighbourhood = ''
-      union all select city, county, sign * overall from district_changes
-      union all select city, county, -overall from reviews join places on places.id = place_id
-      where counted and listed
-    ) stars group by city, county having sum(overall) <> 0`,
+  "a place's card and totals agree with it": `select id from places left join place_totals on place_id = id
+    where (review_count, review_count, avg_overall, address_text) is distinct from (
+      reviews, (card::json ->> 'reviewCount')::int, (card::json ->> 'avgOverall')::float8, card::json ->> 'addressText')`,
   "a place's photo belongs to one of its published reviews": `select id from places
     where photo_id is not null and not exists (select from photos join reviews on reviews.id = review_id
       where photos.id = photo_id and place_id = places.id and counted)`,

@@ -47,4 +47,6 @@ export * from './rent';
 export * from './rent-band';
 export * from './review';
 export * from './tally';
+export * from './totals';
+export * from './group-by';
 export * from './text';

@@ -25,7 +25,7 @@ export function middleOfBand(rent: number): number {
   return (low + high) / 2;
 }
 
-interface Rent {
+export interface Rent {
   rent: number | null;
   currency: Currency | null;
   rentYear: number | null;

@@ -1,8 +1,7 @@
-import { factOf, factsFor, type FactName, type Facts } from './facts';
+import { factOf, factsFor, type FactName } from './facts';
 import type { PlaceType } from './place';
 import type { RatingName } from './rating';
 
-export const FEWEST_FOR_MEDIAN = 5;
 const FEWEST_FOR_SETTLED_SCORE = 3;
 
 export const isEarlyScore = (reviewCount: number): boolean =>
@@ -24,18 +23,6 @@ export const averagesOf = ({ overall, owner, building, location, fees, reviews }
 
 /** How many gave each answer, by names such as `damp.yes`. */
 export type Tally = Record<string, number>;
-
-export function tallyOf(reviews: { facts: Facts }[]): Tally {
-  const tally: Tally = Object.create(null) as Tally;
-  for (const { facts } of reviews) {
-    for (const [fact, answer] of Object.entries(facts)) {
-      if (typeof answer !== 'string') continue;
-      const name = `${fact}.${answer}`;
-      tally[name] = (tally[name] ?? 0) + 1;
-    }
-  }
-  return tally;
-}
 
 export interface FactCount {
   fact: FactName;

@@ -1,6 +1,5 @@
+import { recomputeStale } from './derived';
 import { accountJobs } from './features/accounts/jobs';
-import { districtJobs } from './features/districts/jobs';
-import { mapJobs } from './features/map/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
@@ -15,13 +14,12 @@ export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
   publishDueReviews,
-  ...districtJobs,
+  recomputeStale,
   ...mediaJobs,
   remindModerators,
   mailNews,
   mailNoticeOutcomes,
   sendOutbox,
-  ...mapJobs,
 
   vacuumEmbedded,
 ];

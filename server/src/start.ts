@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
+import { DERIVED } from './derived';
 import { drain } from './http/connections';
 import { createServer } from './http/server';
+import { outdated, rebuild } from './infra/derived/rebuild';
 import { startJobLoop } from './infra/job-loop';
 import { OperatorError } from './infra/operator-error';
 import type { Services } from './infra/services';
@@ -25,6 +27,8 @@ const listen = (server: FastifyInstance, setting: string, host: string, port?: n
 /** Serves the API and the web app, and runs the jobs. Stopping also closes the services. */
 export async function startServer(services: Services, jobs = JOBS): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.settings;
+  const { db, log } = services;
+  await rebuild(db, await outdated(db, DERIVED), (progress) => log.info(progress, 'rebuilding'));
   const server = await createServer(services);
   const metrics =
     METRICS_PORT !== undefined &&
@@ -32,7 +36,7 @@ export async function startServer(services: Services, jobs = JOBS): Promise<Runn
   const stopJobs = await startJobLoop(services, jobs);
   const stop = async () => {
     await Promise.all([drain(server), metrics && drain(metrics), stopJobs()]);
-    await services.db.destroy();
+    await db.destroy();
   };
   try {
     if (metrics) await listen(metrics, 'METRICS_PORT', METRICS_HOST, METRICS_PORT);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PLACE_SORTS } from '@rental/domain';
-import { indexPlace } from '../src/features/places/index-place';
+import { updatePlace } from '../src/features/places/update-place';
 import { invalid, testServer } from './support/test-server';
 
 const server = await testServer();
@@ -95,7 +95,7 @@ test.each([
 test('a corrected place is found by its new address, and a withdrawn one by none', async () => {
   const place = await server.addPlace({ addressText: 'Eski Sk. 1' });
   names.set(place.id, 'moved');
-  await indexPlace(db, { ...place, addressText: 'Yepyeni Sk. 1' });
+  await updatePlace(db, place.id, { addressText: 'Yepyeni Sk. 1' });
   expect([await found('eski sk'), await found('yepyeni sk')]).toEqual(['', 'moved']);
   await db
     .updateTable('places')
@@ -119,8 +119,7 @@ test('paging a broad search gives each match once, the right kind of street firs
     ...{ type: 'home', lat: 41, lon: 28.8, createdAt: new Date(index % 7) },
     addressText: `${streets[index % 6]} ${index}`,
   }));
-  for (const place of await db.insertInto('places').values(rows).returningAll().execute())
-    await indexPlace(db, place);
+  await server.insertPlaces(rows);
 
   async function all(q, sort) {
     const places = [];

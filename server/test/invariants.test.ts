@@ -5,6 +5,7 @@ import { DAY } from '@rental/domain';
 import { brokenInvariants } from '../../dev/invariants';
 import { seededRandom } from '../../dev/random';
 import { CAFERAGA } from '../../test/support/samples';
+import { derivedRows, rebuiltFromNothing } from './support/derived';
 import { ACTIONS } from './support/every-action';
 import { APPEAL, attach } from './support/moderating';
 import { testServer } from './support/test-server';
@@ -30,6 +31,7 @@ async function expectJobsToCatchUp() {
       from places left join reviews on place_id = places.id and counted
       where listed and neighbourhood = ${CAFERAGA.neighbourhood} group by type order by type`),
   );
+  expect(await derivedRows(server.db)).toEqual(await rebuiltFromNothing(server.db));
 }
 
 async function newWorld() {

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatBox, PLACE_TYPES, TURKEY, boxOfCells, cellsCovering } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
-import { CAFERAGA } from '../../test/support/samples';
+import { releasePlace } from '../src/features/places/release-place';
+import { updatePlace } from '../src/features/places/update-place';
+import { updateRows } from '../src/infra/database/bulk';
 import { invalid, testServer } from './support/test-server';
 
 const server = await testServer();
@@ -21,10 +23,13 @@ const total = ({ clusters, places }) =>
   clusters.reduce((sum, { count }) => sum + count, places.length);
 
 async function insert(count, fields) {
-  const common = { ...CAFERAGA, type: 'home', addressText: 'Örnek Sk.', createdAt: new Date() };
-  const places = Array.from({ length: count }, () => ({ ...common, ...fields() }));
-  await db.insertInto('places').values(places).execute();
+  const places = Array.from({ length: count }, fields);
+  const ids = await server.insertPlaces(places);
+  // Ratings without the thousands of reviews that would make them.
+  const ratings = places.map(({ avgOverall = null }, index) => ({ id: ids[index], avgOverall }));
+  await updateRows(db, 'places', ratings);
   await server.runJobs();
+  return ids;
 }
 
 async function listed(query) {
@@ -76,12 +81,12 @@ test('markers add up to the places in the cells shown, after every kind of chang
     type: random.pick(PLACE_TYPES),
     avgOverall: random.chance(0.2) ? null : random.between(10, 50) / 10,
   });
-  await insert(3200, anywhere);
-  const ids = await db.selectFrom('places').select('id').where('lon', '<', 31).limit(120).execute();
-  for (const [index, { id }] of ids.slice(1).entries()) {
-    const change = [anywhere(), { withdrawnAt: new Date() }, { mergedInto: ids[0].id }][index % 4];
-    const query = change ? db.updateTable('places').set(change) : db.deleteFrom('places');
-    await query.where('id', '=', id).execute();
+  const ids = await insert(3200, anywhere);
+  for (const [index, id] of ids.slice(1, 120).entries()) {
+    const change = [anywhere(), { withdrawnAt: new Date() }, { mergedInto: ids[0] }][index % 4];
+    await db
+      .transaction()
+      .execute((trx) => (change ? updatePlace(trx, id, change) : releasePlace(trx, id)));
   }
   await Promise.all([server.runJobs(), server.runJobs()]);
 
@@ -104,6 +109,10 @@ test('markers add up to the places in the cells shown, after every kind of chang
         .filter(({ type }) => type === (filters.type ?? type))
         .filter(({ avgOverall }) => (avgOverall ?? 0) >= (filters.minRating ?? 0));
       expect(total(map)).toBe(shown.length);
+      expect(map.clusters.filter(({ count }) => count < 2)).toEqual([]);
+      expect(shown.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(map.places.map(({ id }) => id)),
+      );
       expect(map.clusters.length + map.places.length).toBeLessThanOrEqual(200);
       expect(new Set(map.places.map(({ id }) => id)).size).toBe(map.places.length);
       for (const { bbox, count } of map.clusters.filter((each) => each.count < 40).slice(0, 2))

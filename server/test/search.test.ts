@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { PLACE_SORTS } from '@rental/domain';
 import { CAFERAGA } from '../../test/support/samples';
@@ -94,11 +93,15 @@ test('a stored card has exactly the fields and values of its place', async () =>
 });
 
 test('a box lists the same places, in order, whether it holds few or very many', async () => {
-  await sql`
-    insert into places (type, address_text, city, county, neighbourhood, lat, lon, created_at)
-    select case n % 25 when 0 then 'office' else 'home' end, n, 'Van', 'İpekyolu', 'Bahçıvan',
-      38.5 + n % 49 / 1000.0, 43.3 + n % 51 / 1000.0, to_timestamp(n)
-    from generate_series(1, 2500) as n`.execute(server.db);
+  await server.insertPlaces(
+    Array.from({ length: 2500 }, (_, index) => index + 1).map((n) => ({
+      type: n % 25 === 0 ? 'office' : 'home',
+      addressText: String(n),
+      lat: 38.5 + (n % 49) / 1000,
+      lon: 43.3 + (n % 51) / 1000,
+      createdAt: new Date(n * 1000),
+    })),
+  );
   const numbers = Array.from({ length: 100 }, (_, index) => 2500 - index * 25);
   const inBox = numbers.filter((n) => n % 49 >= 3 && n % 51 <= 46);
 

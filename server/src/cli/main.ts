@@ -9,6 +9,7 @@ import { backupCommand, restoreCommand } from './backup';
 import { checkCommand } from './check';
 import { importMapCommand } from './import-map';
 import { moderatorCommand } from './moderator';
+import { rebuildCommand } from './rebuild';
 import { localCommand, serveCommand } from './serve';
 
 program
@@ -23,6 +24,7 @@ program
   .addCommand(moderatorCommand)
   .addCommand(adsCommand)
   .addCommand(importMapCommand)
+  .addCommand(rebuildCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
 

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { HOUR, type Photo, type Thumbnail } from '@rental/domain';
+import { HOUR, type Photo, type PlaceCard, type Thumbnail } from '@rental/domain';
 import type { Services } from './services';
 import { apiUrlOf, sign } from './signed-links';
 
@@ -7,6 +7,13 @@ import { apiUrlOf, sign } from './signed-links';
 export type Audience = 'reader' | 'insider';
 
 export type StoredPhoto = Pick<Photo, 'id' | 'width' | 'height'>;
+
+export interface StoredCard {
+  card: string;
+  photoId: string | null;
+}
+
+export const parseCard = ({ card }: StoredCard) => JSON.parse(card) as Omit<PlaceCard, 'photo'>;
 
 export const photoGrant = (id: string, audience: Audience) => `photo ${id} ${audience}`;
 
@@ -39,11 +46,9 @@ export function photoLinks(services: Services, request: FastifyRequest) {
       Object.assign(review as Omit<Review, 'photos'>, {
         photos: review.photos.map((each) => photo(each, audience)),
       }),
-    card: <Place extends { photoId: string | null }>(
-      place: Place,
-    ): Place & { photo: Thumbnail | null } =>
-      Object.assign(place, {
-        photo: place.photoId === null ? null : thumbnail(place.photoId),
+    card: <Row extends StoredCard>(row: Row): Row & PlaceCard =>
+      Object.assign(row, parseCard(row), {
+        photo: row.photoId === null ? null : thumbnail(row.photoId),
       }),
   };
 }

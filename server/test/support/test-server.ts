@@ -6,7 +6,10 @@ import { apiClient, signedInClient } from '../../../dev/api-client';
 import { signTestJwt } from '../../../dev/test-jwt';
 import { scratchDatabase } from '../../../scripts/postgres';
 import { blankDataDir } from '../../../test/support/data-dir';
-import { seeding } from '../../../test/support/samples';
+import { CAFERAGA, seeding } from '../../../test/support/samples';
+import { addressIndex } from '../../src/features/places/index-place';
+import { placeTotals } from '../../src/features/places/recalc-place';
+import { insertRows } from '../../src/infra/database/bulk';
 import { createLog } from '../../src/infra/log';
 import { openServices } from '../../src/infra/services';
 import { readSettings } from '../../src/infra/settings';
@@ -52,6 +55,23 @@ export async function testServer(settings = {}) {
     visitor: apiClient(url),
     member,
     ...seeding(member),
+    /** Far quicker than `addPlace`, for rows of `places` by the thousand. Gives their ids. */
+    async insertPlaces(places) {
+      const common = {
+        ...CAFERAGA,
+        type: 'home',
+        addressText: 'Örnek Sk.',
+        card: '',
+        createdAt: services.now(),
+      };
+      const rows = places.map((place) => ({ id: crypto.randomUUID(), ...common, ...place }));
+      const ids = rows.map(({ id }) => id);
+      await services.db.transaction().execute(async (trx) => {
+        await insertRows(trx, 'places', rows);
+        for (const { recompute } of [placeTotals, addressIndex]) await recompute(trx, ids);
+      });
+      return ids;
+    },
     /** Access tokens lapse as the clock moves: `member(client)` signs the same person in again. */
     advanceClock: (milliseconds) => void (time += milliseconds),
     setClock: (moment) => void (time = Date.parse(moment)),

@@ -12,9 +12,11 @@ async function dataTables(db: Db) {
   return rows.map(({ name }) => name);
 }
 
-/** Whether there is an account, or any row beyond the job timetable that no migration wrote. */
+const WRITTEN_AT_START = ['jobs', 'derivations'];
+
+/** Whether there is an account, or any row that neither a migration nor starting a server wrote. */
 export async function holdsData(db: Db): Promise<boolean> {
-  for (const table of (await dataTables(db)).filter((name) => name !== 'jobs')) {
+  for (const table of (await dataTables(db)).filter((name) => !WRITTEN_AT_START.includes(name))) {
     const written = table === 'users' ? '' : 'where xmin not in (select xmin from migrations)';
     const { rows } = await sql.raw(`select from ${table} ${written} limit 1`).execute(db);
     if (rows.length > 0) return true;

@@ -1,5 +1,4 @@
-import { sql, type NotNull } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import {
   averagesOf,
   DISTRICT_LEVELS,
@@ -8,6 +7,7 @@ import {
   invalidField,
   isEarlyScore,
   PLACE_TYPES,
+  STAR_SUMS,
   type District,
   type DistrictChoice,
   type PlaceType,
@@ -18,7 +18,6 @@ import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { resolveDistrict } from '../places/districts';
-import { TOTALS } from './fold-district-changes';
 
 /** The official names of the levels that were given. */
 function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
@@ -28,12 +27,12 @@ function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
   return { ...typed, ...resolved };
 }
 
-const scoresOf = (totals: StarSums & { places: number }) =>
-  Object.assign(averagesOf(totals), {
-    placeCount: totals.places,
-    reviewCount: totals.reviews,
-    early: isEarlyScore(totals.reviews),
-  });
+const scoresOf = (totals: StarSums & { places: number }) => ({
+  placeCount: totals.places,
+  reviewCount: totals.reviews,
+  early: isEarlyScore(totals.reviews),
+  ...averagesOf(totals),
+});
 
 const problemsOf = (answers: Tally, type: PlaceType) =>
   factCountsOf(answers, type)
@@ -42,23 +41,9 @@ const problemsOf = (answers: Tally, type: PlaceType) =>
 
 const findTotals = prepare((db, district: Slots<District>) =>
   db
-    .selectFrom('districtScores')
-    .select(['type', 'answers', ...TOTALS])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('districtRents')
-          .select(['currency', 'year', 'median', 'count'])
-          .where((rent) => rent.and(district))
-          .whereRef('districtRents.type', '=', 'districtScores.type')
-          .where('median', 'is not', null)
-          .orderBy('currency')
-          .orderBy('year')
-          .$narrowType<{ median: NotNull }>(),
-      ).as('rents'),
-    )
-    .where((eb) => eb.and(district))
-    .where(sql<boolean>`places > 0`),
+    .selectFrom('districtTotals')
+    .select(['type', 'answers', 'medianRents as rents', 'places', ...STAR_SUMS])
+    .where((eb) => eb.and(district)),
 );
 
 export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, typed) => {
@@ -69,7 +54,7 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
       .sort((a, b) => PLACE_TYPES.indexOf(a.type) - PLACE_TYPES.indexOf(b.type))
       .map((row) => {
         const { type, answers, rents } = row;
-        return Object.assign(scoresOf(row), { type, rents, problems: problemsOf(answers, type) });
+        return { type, rents, problems: problemsOf(answers, type), ...scoresOf(row) };
       }),
   );
 };
@@ -77,8 +62,8 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
 const findNeighbourhoods = prepare(
   (db, county: Slots<{ city: string; county: string; type: PlaceType }>) =>
     db
-      .selectFrom('districtScores')
-      .select(['neighbourhood', ...TOTALS])
+      .selectFrom('districtTotals')
+      .select(['neighbourhood', 'places', ...STAR_SUMS])
       .where((eb) => eb.and(county))
       .where(sql<boolean>`neighbourhood > '' and reviews > 0`)
       .orderBy('neighbourhood'),
@@ -91,7 +76,7 @@ export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async (
   const { city, county } = requireLevels(typed);
   return wholeList(
     (await findNeighbourhoods(db, { city, county, type }))
-      .map((row) => Object.assign(scoresOf(row), { neighbourhood: row.neighbourhood }))
+      .map((row) => ({ neighbourhood: row.neighbourhood, ...scoresOf(row) }))
       .sort(
         (a, b) =>
           Number(a.early) - Number(b.early) ||

@@ -1,18 +1,9 @@
-import type { Currency, District, PlaceType, StarSums, Tally } from '@rental/domain';
-
-/** A city has the county '', and a county the neighbourhood ''. */
-interface DistrictKey extends District {
-  type: PlaceType;
-}
+import type { District, MedianRent, PlaceType, Totals } from '@rental/domain';
 
 declare module '../../infra/database/tables' {
   interface Tables {
-    districtScores: DistrictKey & StarSums & { places: number; answers: Tally };
-    districtRents: DistrictKey & {
-      currency: Currency;
-      year: number;
-      count: number;
-      median: number | null;
-    };
+    /** A city has the county '', and a county the neighbourhood ''. */
+    districtTotals: District &
+      Totals & { type: PlaceType; places: number; medianRents: MedianRent[] };
   }
 }

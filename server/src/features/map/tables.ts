@@ -1,9 +1,21 @@
-import type { PlaceType, Cell } from '@rental/domain';
+import type { Cell, PlaceType } from '@rental/domain';
+
+export interface CellTotals {
+  places: number;
+  /** In millionths of a degree. */
+  latSum: number;
+  lonSum: number;
+  /** The best rated, and so the one that is left when a minimum rating leaves only one. */
+  bestPlaceId: string;
+  /** How many are rated at least each of `RATING_STEPS`, up to the best one's rating. */
+  ratedAtLeast: number[];
+}
+
+/** Every average that a place can show. */
+export const RATING_STEPS = Array.from({ length: 41 }, (_, step) => (10 + step) / 10);
 
 declare module '../../infra/database/tables' {
   interface Tables {
-    /** The rating tallies have too many digits to leave the database. */
-    mapCells: Cell & { places: number; latSum: number; lonSum: number } & Record<PlaceType, never>;
-    mapChanges: { lat: number; lon: number; rating: number | null; delta: number; type: PlaceType };
+    mapCells: Cell & { type: PlaceType } & CellTotals;
   }
 }

@@ -50,7 +50,7 @@ export async function readPlaceCase(db: Db, id: string, viewer: Viewer): Promise
     ...viewer.links.card(place),
     withdrawn,
     actions: placeDecisionsFor({ withdrawn, openNotices }),
-    duplicates: (await duplicatesOf(db, place)).map(viewer.links.card),
+    duplicates: (await duplicatesOf(db, viewer.links.card(place))).map(viewer.links.card),
   };
 }
 

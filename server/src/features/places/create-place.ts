@@ -1,8 +1,9 @@
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { requireDistrict } from './districts';
-import { indexPlace } from './index-place';
+import { indexPlaces } from './index-place';
 import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
+import { recalcPlace } from './recalc-place';
 import { updatePlace } from './update-place';
 
 const wasModerated = async (db: Db, placeId: string) =>
@@ -19,7 +20,7 @@ export const createPlace: Handler<'createPlace'> = (
     const fields = { ...input, ...requireDistrict(input) };
     const created = await trx
       .insertInto('places')
-      .values({ ...fields, ...key, createdAt: now() })
+      .values({ ...fields, ...key, card: '', createdAt: now() })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -34,7 +35,8 @@ export const createPlace: Handler<'createPlace'> = (
 
     if (created) {
       await spend(trx);
-      await indexPlace(trx, { ...fields, id });
+      await indexPlaces(trx, [id]);
+      await recalcPlace(trx, id);
     } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.
       await updatePlace(trx, id, fields);

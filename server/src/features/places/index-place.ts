@@ -1,13 +1,16 @@
+import { sql } from 'kysely';
 import {
   addressTerms,
   buildingKey,
   districtLabel,
   type District,
   type NameKind,
-  type PlaceAddress,
   type PlaceType,
 } from '@rental/domain';
+import { insertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
+import { perPlace } from './per-place';
+import { ADDRESS_COLUMNS } from './place-queries';
 
 interface Term {
   term: string;
@@ -40,18 +43,32 @@ export function termsOf(addressText: string): Term[] {
   }));
 }
 
-/** Lets a place be found by its address. Call it whenever its address, district or type is written. */
-export async function indexPlace(trx: Db, place: Omit<PlaceAddress, 'floor' | 'unit'>) {
-  const { id: placeId, addressText, type, city, county, neighbourhood } = place;
-  for (const table of ['addressTerms', 'placeBuildings'] as const)
-    await trx.deleteFrom(table).where('placeId', '=', placeId).execute();
+/** Lets places be found by their addresses. The caller holds their locks. */
+export async function indexPlaces(trx: Db, ids: string[]) {
+  const anyId = sql<string>`any(${ids})`;
+  const places = await trx
+    .selectFrom('places')
+    .select(ADDRESS_COLUMNS)
+    .where('id', '=', anyId)
+    .execute();
+  for (const table of addressIndex.tables)
+    await sql`delete from ${sql.table(table)} where place_id = ${anyId}`.execute(trx);
 
-  const common = { placeId, type, city, county, neighbourhood };
-  const terms = termsOf(addressText).map((term) => ({ ...term, ...common }));
-  await trx.insertInto('addressTerms').values(terms).execute();
+  const terms = places.flatMap(({ id: placeId, addressText, type, city, county, neighbourhood }) =>
+    termsOf(addressText).map((term) => ({ placeId, type, city, county, neighbourhood, ...term })),
+  );
+  await insertRows(trx, 'addressTerms', terms);
 
-  const key = buildingKey(addressText);
-  if (!key) return;
-  const building = `${key}, ${districtLabel(place)}`;
-  await trx.insertInto('placeBuildings').values({ placeId, building }).execute();
+  const buildings = places.flatMap((place) => {
+    const key = buildingKey(place.addressText);
+    return key ? { placeId: place.id, building: `${key}, ${districtLabel(place)}` } : [];
+  });
+  await insertRows(trx, 'placeBuildings', buildings);
 }
+
+export const addressIndex = perPlace({
+  name: 'addresses',
+  version: '1',
+  tables: ['addressTerms', 'placeBuildings'],
+  recompute: indexPlaces,
+});

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { districtLabel, placeTitle, uuid } from '@rental/domain';
 import type { Services } from '../../infra/services';
-import { CARD_COLUMNS, readablePlace } from './place-queries';
+import { ADDRESS_COLUMNS, readablePlace } from './place-queries';
 
 /** Adds a place's title and score to the web app's page, for the previews that chat apps show. */
 export async function withLinkPreview(
@@ -10,7 +10,9 @@ export async function withLinkPreview(
   placeId: string,
 ): Promise<string> {
   if (!uuid.isValidSync(placeId)) return page;
-  const place = await readablePlace(db, placeId).select(CARD_COLUMNS).executeTakeFirst();
+  const place = await readablePlace(db, placeId)
+    .select([...ADDRESS_COLUMNS, 'avgOverall', 'reviewCount'])
+    .executeTakeFirst();
   if (!place) return page;
 
   // The programs that fetch previews do not say who will read them, so these are in Turkish.

@@ -13,17 +13,15 @@ export const ADDRESS_COLUMNS = [
   'places.unit',
 ] as const;
 
+/** All that `links.card` needs. */
+export const STORED_CARD = ['places.id', 'places.card', 'places.photoId'] as const;
+
+/** For code that also looks at the place before it passes the row through `links.card`. */
 export const CARD_COLUMNS = [
   ...ADDRESS_COLUMNS,
   'places.lat',
   'places.lon',
-  'places.approximate',
-  'places.avgOverall',
-  'places.avgOwner',
-  'places.avgBuilding',
-  'places.avgLocation',
-  'places.avgFees',
-  'places.reviewCount',
+  'places.card',
   'places.photoId',
 ] as const;
 

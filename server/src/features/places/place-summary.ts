@@ -1,110 +1,44 @@
-import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import {
-  AMOUNT_FACTS,
-  averageOf,
-  factCountsOf,
-  factOf,
-  notFound,
-  STARS,
-  tallyOf,
-  type Money,
-} from '@rental/domain';
+import { addTotals, averagesOf, factCountsOf, notFound, TOTALS } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import { CARD_COLUMNS, IS_LISTED, readablePlace } from './place-queries';
+import { STORED_CARD, IS_LISTED, readablePlace } from './place-queries';
 
-const findBuilding = prepare((db, { id }: Slots<{ id: string }>) =>
+const findPlace = prepare((db, { id }: Slots<{ id: string }>) =>
   readablePlace(db, id)
-    .leftJoin('placeBuildings as own', 'own.placeId', 'places.id')
-    .select((eb) => [
-      'places.id',
-      'places.type',
-      jsonArrayFrom(
-        eb
-          .selectFrom('placeBuildings as other')
-          .innerJoin('places', 'places.id', 'other.placeId')
-          .select(CARD_COLUMNS)
-          .whereRef('other.building', '=', 'own.building')
-          .whereRef('other.placeId', '<>', 'own.placeId')
-          .where(IS_LISTED)
-          .orderBy('reviewCount', 'desc')
-          .orderBy('places.id'),
-      ).as('otherUnits'),
-    ]),
+    .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
+    .select(['places.id', 'type', 'summary', ...TOTALS]),
 );
 
-const findReviews = prepare((db, { placeIds }: Slots<{ placeIds: string[] }>) =>
+const findOtherUnits = prepare((db, { id }: Slots<{ id: string }>) =>
   db
-    .selectFrom('reviews')
-    .select([
-      'placeId',
-      'overall',
-      'owner',
-      'building',
-      'location',
-      'fees',
-      'facts',
-      'verified',
-      'rent',
-      'currency',
-    ])
-    .select([
-      sql<number>`date_part('year', tenancy_start)`.as('firstYear'),
-      sql<number>`coalesce(rent_year,
-        date_part('year', coalesce(tenancy_end, published_at + interval '3 hours')))`.as(
-        'lastYear',
-      ),
-    ])
-    .where(sql<boolean>`place_id = any(${placeIds}) and counted`)
-    .orderBy('publishedAt', 'desc'),
+    .selectFrom('places')
+    .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
+    .select([...STORED_CARD, ...TOTALS])
+    .where('places.id', 'in', (eb) =>
+      eb
+        .selectFrom('placeBuildings as own')
+        .innerJoin('placeBuildings as other', 'other.building', 'own.building')
+        .select('other.placeId')
+        .where('own.placeId', '=', id)
+        .where('other.placeId', '<>', id),
+    )
+    .where(IS_LISTED)
+    .orderBy('reviewCount', 'desc')
+    .orderBy('places.id'),
 );
-
-type Review = Awaited<ReturnType<typeof findReviews>>[number];
-
-const latest = (amounts: (Money & { year: number })[]) =>
-  amounts.sort((a, b) => b.year - a.year)[0];
-
-function amountsOf(reviews: Review[]) {
-  const rents = reviews.flatMap(({ rent, currency, lastYear }) =>
-    rent && currency ? { amount: rent, currency, year: lastYear } : [],
-  );
-  const amounts = AMOUNT_FACTS.flatMap((fact) => {
-    const newest = latest(
-      reviews.flatMap(({ facts, firstYear, lastYear }) => {
-        const given = facts[fact];
-        return typeof given === 'object'
-          ? { year: factOf(fact).atStart ? firstYear : lastYear, ...given }
-          : [];
-      }),
-    );
-    return newest ? { fact, ...newest } : [];
-  });
-  return { rent: latest(rents) ?? null, amounts };
-}
 
 export const getPlaceSummary: Handler<'getPlaceSummary'> = async ({ db }, input, { links }) => {
-  const [place] = await findBuilding(db, input);
+  const [place] = await findPlace(db, input);
   if (!place) throw notFound();
-  const inBuilding = await findReviews(db, {
-    placeIds: [place, ...place.otherUnits].map(({ id }) => id),
-  });
-  const own = inBuilding.filter(({ placeId }) => placeId === place.id);
-  const buildingStars = inBuilding.reduce((sum, { building }) => sum + building, 0);
+  const otherUnits = await findOtherUnits(db, { id: place.id });
+  if (otherUnits.length === 0) return { building: null, ...place.summary };
 
-  return {
-    histogram: STARS.map((stars) => own.filter(({ overall }) => overall === stars).length),
-    verifiedCount: own.filter(({ verified }) => verified).length,
-    facts: factCountsOf(tallyOf(own), place.type),
-    ...amountsOf(own),
-    building:
-      place.otherUnits.length === 0
-        ? null
-        : {
-            otherUnits: place.otherUnits.map(links.card),
-            reviewCount: inBuilding.length,
-            avgBuilding: averageOf(buildingStars, inBuilding.length),
-            facts: factCountsOf(tallyOf(inBuilding), place.type),
-          },
+  const pooled = addTotals([place, ...otherUnits]);
+  const building = {
+    otherUnits: otherUnits.map(links.card),
+    reviewCount: pooled.reviews,
+    avgBuilding: averagesOf(pooled).avgBuilding,
+    facts: factCountsOf(pooled.answers, place.type),
   };
+  return { building, ...place.summary };
 };

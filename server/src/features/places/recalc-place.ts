@@ -1,25 +1,46 @@
 import { sql } from 'kysely';
-import { AVERAGE_OF, RATING_NAMES } from '@rental/domain';
-import { prepareSql, type Slots } from '../../infra/database/prepare';
+import { groupBy } from '@rental/domain';
+import { updateRows, upsertRows } from '../../infra/database/bulk';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
+import { CARD_SHAPE } from './card';
+import { findCountedReviews } from './counted-reviews';
+import { markTotalsStale } from './mark-stale';
+import { perPlace } from './per-place';
+import { ADDRESS_COLUMNS } from './place-queries';
+import { sumUpPlace } from './sum-up-place';
 
-const AVERAGE_COLUMNS = sql.join(RATING_NAMES.map((name) => sql.ref(AVERAGE_OF[name])));
+const NEWEST_PHOTO = sql<string | null>`(
+  select photos.id from reviews join photos on review_id = reviews.id
+  where place_id = places.id and counted order by published_at desc, reviews.id, "order" limit 1)`;
 
-// The mean of integers is a numeric, which rounds halves up. A float would not.
-const MEANS = sql.join(RATING_NAMES.map((name) => sql`round(avg(${sql.ref(name)}), 1)`));
-
-const recalc = prepareSql(
-  ({ placeIds }: Slots<{ placeIds: string[] }>) => sql`
-    update places set (${AVERAGE_COLUMNS}, review_count, last_reviewed_at, concealed) = (
-      select ${MEANS}, count(*), max(published_at), concealed and count(*) = 0
-      from reviews where place_id = places.id and counted
-    ), photo_id = (
-      select photos.id from reviews join photos on review_id = reviews.id
-      where place_id = places.id and counted order by published_at desc, "order" limit 1
-    ) where id = any(${placeIds})`,
+const findPlaces = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .selectFrom('places')
+    .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate', 'concealed'])
+    .select(NEWEST_PHOTO.as('photoId'))
+    .where(sql<boolean>`id = any(${ids})`),
 );
 
-/** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
-export async function recalcPlace(trx: Db, ...placeIds: string[]) {
-  await recalc(trx, { placeIds });
+async function recalcPlaces(trx: Db, ids: string[]) {
+  const reviewsAt = groupBy(await findCountedReviews(trx, { ids }), ({ placeId }) => placeId);
+  const places = (await findPlaces(trx, { ids })).map((place) => {
+    const { columns, totals } = sumUpPlace(place, reviewsAt.get(place.id) ?? []);
+    return { totals, columns: { concealed: place.concealed && totals.reviews === 0, ...columns } };
+  });
+  const [columns, totals] = [places.map((each) => each.columns), places.map((each) => each.totals)];
+  await updateRows(trx, 'places', columns);
+  const changed = await upsertRows(trx, 'placeTotals', ['placeId'], totals);
+  const changedIds = changed.map(({ placeId }) => placeId);
+  await markTotalsStale(trx, changedIds);
 }
+
+/** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
+export const recalcPlace = (trx: Db, id: string) => recalcPlaces(trx, [id]);
+
+export const placeTotals = perPlace({
+  name: 'places',
+  version: `1 ${CARD_SHAPE}`,
+  tables: ['places', 'placeTotals'],
+  recompute: recalcPlaces,
+});

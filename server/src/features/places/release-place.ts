@@ -1,5 +1,6 @@
 import type { Db } from '../../infra/database/tables';
 import { eraseCase } from '../cases/cases';
+import { markTotalsStale } from './mark-stale';
 import { survivorOf } from './place-queries';
 import { updatePlace } from './update-place';
 
@@ -19,6 +20,7 @@ export async function releasePlace(trx: Db, id: string) {
     .where('placeId', '=', survivorOf(trx, id))
     .execute();
   if (reviews.length === 0) {
+    await markTotalsStale(trx, [id]);
     const deleted = await trx
       .deleteFrom('places')
       .where((eb) => eb.or({ id, mergedInto: id }))

@@ -1,5 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { PlaceType } from '@rental/domain';
+import type { PlaceSummary, PlaceType, Totals } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
@@ -30,10 +30,11 @@ declare module '../../infra/database/tables' {
       reviewCount: Generated<number>;
       lastReviewedAt: Timestamp | null;
       photoId: string | null;
-      card: GeneratedAlways<string>;
+      card: string;
       listed: GeneratedAlways<boolean>;
       newestRank: GeneratedAlways<number>;
       highestRank: GeneratedAlways<number>;
     };
+    placeTotals: Totals & { placeId: string; summary: Omit<PlaceSummary, 'building'> };
   }
 }

@@ -1,18 +1,16 @@
 import type { Updateable } from 'kysely';
 import type { Db, Tables } from '../../infra/database/tables';
-import { indexPlace } from './index-place';
-import { ADDRESS_COLUMNS } from './place-queries';
+import { indexPlaces } from './index-place';
+import { markTotalsStale } from './mark-stale';
 import { recalcPlace } from './recalc-place';
 
 /** The one way to change a place, so that all that is derived from it follows. The caller holds its lock. */
 export async function updatePlace(trx: Db, id: string, changes: Updateable<Tables['places']>) {
-  const place = await trx
-    .updateTable('places')
-    .set(changes)
-    .where('id', '=', id)
-    .returning(ADDRESS_COLUMNS)
-    .executeTakeFirstOrThrow();
-  await indexPlace(trx, place);
+  // Both where it was and where it is now.
+  await markTotalsStale(trx, [id]);
+  await trx.updateTable('places').set(changes).where('id', '=', id).execute();
+  await markTotalsStale(trx, [id]);
+  await indexPlaces(trx, [id]);
   await recalcPlace(trx, id);
 }
 

@@ -15,7 +15,7 @@ import { sealedCursors } from '../../infra/database/sealed-cursors';
 import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import type { ReadServices } from '../../infra/services';
-import { CARD_COLUMNS, readablePlace } from '../places/place-queries';
+import { STORED_CARD, readablePlace } from '../places/place-queries';
 import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
 
 /** A moment's date in İstanbul, without its time. */
@@ -52,7 +52,7 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
     if (given.id)
       page = page.where(sql<boolean>`(${rank}, reviews.id) < (${given.rank}::bigint, ${given.id})`);
     return readablePlace(db, given.placeId)
-      .select(CARD_COLUMNS)
+      .select(STORED_CARD)
       .select(jsonArrayFrom(page).as('reviews'));
   });
 

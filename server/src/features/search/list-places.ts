@@ -1,4 +1,4 @@
-import { sql, type Compilable, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import {
   DISTRICT_LEVELS,
   PLACE_SORTS,
@@ -10,7 +10,7 @@ import {
 import { pageLimit, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
-import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
+import { boxText, STORED_CARD, isInBox } from '../places/place-queries';
 import { estimatePlacesIn } from './estimate-places';
 import { passesFilters, type PlaceFilters } from './filters';
 
@@ -58,28 +58,25 @@ function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
     page = sorted.where(
       sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`,
     );
-  return page.select(rank.as('rank'));
+  return page.select([...STORED_CARD, rank.as('rank')]);
 }
 
 /** From here on, walking the sorted list until a page lies in the box beats sorting the box. */
 const CROWDED = 1000;
 
-/** Builds a reader of one page of places, and one more if there is one. */
-function pageReader<Row>(select: (query: ReturnType<typeof pageQuery>) => Compilable<Row>) {
-  const queries = forEachSort((rank) =>
-    prepare((db, given: Slots<Values>) => select(pageQuery(db, rank, given))),
-  );
-  return async (db: Reader, { sort, box, ...filters }: Criteria, after?: Position) => {
-    const values: Values = Object.assign(filters, after);
-    if (box) {
-      const crowded = (await estimatePlacesIn(db, box)) > CROWDED;
-      Object.assign(values, crowded ? box : { sparseBox: boxText(box) });
-    }
-    return queries[sort](db, values);
-  };
-}
+const PAGES = forEachSort((rank) =>
+  prepare((db, given: Slots<Values>) => pageQuery(db, rank, given)),
+);
 
-export const listPlaces = pageReader((query) => query.select(CARD_COLUMNS));
-export const listStoredCards = pageReader((query) => query.select(['id', 'card', 'photoId']));
+/** One page of places, and one more if there is one. */
+export async function listPlaces(
+  db: Reader,
+  { sort, box, ...filters }: Criteria,
+  after?: Position,
+) {
+  const sparse = box && (await estimatePlacesIn(db, box)) <= CROWDED;
+  const area = sparse ? { sparseBox: boxText(box) } : box;
+  return PAGES[sort](db, Object.assign(filters, area, after));
+}
 
 export type ListedPlace = Awaited<ReturnType<typeof listPlaces>>[number];

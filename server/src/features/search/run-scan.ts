@@ -4,7 +4,7 @@ import { pageLimit, type Position } from '../../infra/database/paging';
 import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import { passesFilters, type PlaceFilters } from './filters';
-import { boxText, CARD_COLUMNS, isInBox } from '../places/place-queries';
+import { boxText, STORED_CARD, isInBox } from '../places/place-queries';
 import { forEachSort, isAfter, listPlaces, type Criteria, type ListedPlace } from './list-places';
 import { matchesOf, type Scan } from './scans';
 import { soleDistrict } from './scopes';
@@ -28,7 +28,7 @@ const BLOCKS = forEachSort((rank) =>
       select * from (
         select *, count(*) over () as block_size from (
           select place.* from ${matchesOf(given)} cross join lateral (
-            select ${sql.join(CARD_COLUMNS.map((column) => sql.ref(column)))}, ${rank} as rank
+            select ${sql.join(STORED_CARD.map((column) => sql.ref(column)))}, ${rank} as rank
             from places where id = place_id and ${passesFilters(given)}
               ${given.box ? sql`and ${isInBox(given.box)}` : sql``}
             limit 1

@@ -2,6 +2,7 @@ import { invalidField, PLACES_PER_PAGE, type Page } from '@rental/domain';
 import { wholeList } from '../../infra/database/paging';
 import type { Cursors } from '../../infra/database/sealed-cursors';
 import type { Reader } from '../../infra/database/tables';
+import { parseCard } from '../../infra/photo-links';
 import { attemptsAt } from './attempts';
 import type { Criteria, ListedPlace } from './list-places';
 import { runScan, type ScanPosition } from './run-scan';
@@ -33,7 +34,7 @@ async function collect(
   for (let scan; (scan = scans[at.step]) && items.length < count && repeats < MOST_REPEATS;) {
     const earlier = scans.slice(0, at.step);
     const { places, next } = await runScan(db, scan, criteria, at, count - items.length);
-    const unseen = places.filter((place) => !earlier.some((each) => finds(each, place)));
+    const unseen = places.filter((place) => !earlier.some((each) => finds(each, parseCard(place))));
     items.push(...unseen);
     repeats += places.length - unseen.length;
     at = next ? { ...next, step: at.step } : { step: at.step + 1, block: 0 };

@@ -1,10 +1,10 @@
 import { parseBox, PLACES_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { Serialized } from '../../http/serialized';
 import { toPage } from '../../infra/database/paging';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
+import { pageOfCards } from '../places/card';
 import { resolveDistrict } from '../places/districts';
-import { listStoredCards, type Criteria } from './list-places';
+import { listPlaces, type Criteria } from './list-places';
 import { searchByAddress } from './search-by-address';
 
 export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, input, { links }) => {
@@ -21,19 +21,8 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, inpu
     sort,
   };
   const cursors = sealedCursors(secret);
-  if (q) {
-    const { items, nextCursor } = await searchByAddress(db, q, criteria, cursors, cursor);
-    return { items: items.map(links.card), nextCursor };
-  }
+  if (q) return pageOfCards(await searchByAddress(db, q, criteria, cursors, cursor), links);
 
-  const { items, nextCursor } = toPage(
-    await listStoredCards(db, criteria, cursors.read(cursor)),
-    PLACES_PER_PAGE,
-    cursors.write,
-  );
-  const cards = items.map(
-    ({ card, photoId }) =>
-      `${card.slice(0, -1)},"photo":${photoId && JSON.stringify(links.thumbnail(photoId))}}`,
-  );
-  return new Serialized(`{"items":[${cards.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  const places = await listPlaces(db, criteria, cursors.read(cursor));
+  return pageOfCards(toPage(places, PLACES_PER_PAGE, cursors.write), links);
 };

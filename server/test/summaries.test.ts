@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { middleOfBand } from '@rental/domain';
 import { aReview } from '../../test/support/samples';
 import { withLinkPreview } from '../src/features/places/link-preview';
 import { aPdf, upload } from './support/files';
@@ -90,7 +91,7 @@ test('a district keeps types and currencies apart, needs five rents for a median
       avgOverall: 4.2,
       early: false,
       problems: [{ fact: 'damp', count: 5, total: 5 }],
-      rents: [{ currency: 'TRY', year: 2026, median: 20_000, count: 5 }],
+      rents: [{ currency: 'TRY', year: 2026, median: 21_500, count: 5 }],
     },
     { type: 'office', reviewCount: 1, early: true, rents: [] },
   ]);
@@ -132,7 +133,7 @@ test('a district’s median is that of the rents now published, and a deleted re
       for (const rent of added)
         published.push(await server.addReview(id, { rent, currency: 'TRY' }));
       await deleteOldest(deleted);
-      const sorted = published.map(({ rent }) => rent).sort((a, b) => a - b);
+      const sorted = published.map(({ rent }) => middleOfBand(rent)).sort((a, b) => a - b);
       const count = sorted.length;
       const median = (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2;
       for (const level of [district, { city: 'Ankara' }])
@@ -145,8 +146,26 @@ test('a district’s median is that of the rents now published, and a deleted re
 
   await deleteOldest(Infinity);
   await server.runJobs();
-  const kept = server.db.selectFrom('districtRents').select('amounts').where('city', '=', 'Ankara');
-  expect(await kept.execute()).toEqual(Array(3).fill({ amounts: {} }));
+  const kept = server.db.selectFrom('districtTotals').select('rents').where('city', '=', 'Ankara');
+  expect(await kept.execute()).toEqual(Array(3).fill({ rents: {} }));
+});
+
+test('a place’s last rent is that of the latest tenancy, as the middle of its band', async () => {
+  const { id } = await server.addPlace();
+  for (const [tenancyEnd, rent] of [
+    ['2025-12', 41_234],
+    ['2025-01', 12_000],
+  ])
+    await server.addReview(id, {
+      tenancyEnd,
+      rent,
+      currency: 'TRY',
+      facts: { firstRent: lira(5123) },
+    });
+  expect(await visitor.call('getPlaceSummary', { id })).toMatchObject({
+    rent: { amount: 42_500, year: 2025 },
+    amounts: [{ fact: 'firstRent', amount: 5500 }],
+  });
 });
 
 test('facts are tidied, and only those of the place’s type are counted', async () => {

@@ -1,0 +1,77 @@
+import type { Currency } from './amount';
+import type { Facts } from './facts';
+import { groupBy } from './group-by';
+import { RATING_NAMES, type RatingName } from './rating';
+import { middleOfBand, type Rent } from './rent-band';
+import type { StarSums, Tally } from './tally';
+
+export const FEWEST_FOR_MEDIAN = 5;
+
+/** What some reviews add up to. The totals of a whole are the sum of those of its parts. */
+export interface Totals extends StarSums {
+  answers: Tally;
+  /** By currency, year and the middle of the band, as in `TRY 2026 21500`. */
+  rents: Tally;
+}
+
+export const STAR_SUMS = ['reviews', ...RATING_NAMES] as const;
+export const TOTALS = [...STAR_SUMS, 'answers', 'rents'] as const;
+
+function addTallies(tallies: Tally[]): Tally {
+  const sums = new Map<string, number>();
+  for (const tally of tallies)
+    for (const name in tally) sums.set(name, (sums.get(name) ?? 0) + (tally[name] ?? 0));
+  return Object.fromEntries(sums);
+}
+
+export function addTotals(parts: Totals[]): Totals {
+  const sums = STAR_SUMS.map((name) => [name, parts.reduce((sum, part) => sum + part[name], 0)]);
+  return {
+    answers: addTallies(parts.map(({ answers }) => answers)),
+    rents: addTallies(parts.map(({ rents }) => rents)),
+    ...(Object.fromEntries(sums) as StarSums),
+  };
+}
+
+type Review = Record<RatingName, number> & Rent & { facts: Facts };
+
+function totalsOfOne(review: Review): Totals {
+  const { facts, rent, currency, rentYear } = review;
+  const chosen = Object.entries(facts).filter(([, answer]) => typeof answer === 'string');
+  return {
+    reviews: 1,
+    answers: Object.fromEntries(chosen.map((entry) => [entry.join('.'), 1])),
+    rents: rent ? { [`${currency} ${rentYear} ${middleOfBand(rent)}`]: 1 } : {},
+    ...review,
+  };
+}
+
+export const totalsOf = (reviews: Review[]): Totals => addTotals(reviews.map(totalsOfOne));
+
+export interface MedianRent {
+  currency: Currency;
+  year: number;
+  median: number;
+  count: number;
+}
+
+/** For each currency and year with enough rents, in that order. */
+export function medianRentsOf(rents: Tally): MedianRent[] {
+  const bands = Object.entries(rents).map(([name, count]) => {
+    const [currency, year, amount] = name.split(' ') as [Currency, string, string];
+    return { currency, year: Number(year), amount: Number(amount), count };
+  });
+  bands.sort((a, b) => a.amount - b.amount);
+
+  return [...groupBy(bands, ({ currency, year }) => currency + year).values()]
+    .map((ascending) => {
+      const [{ currency, year }] = ascending;
+      const count = ascending.reduce((sum, band) => sum + band.count, 0);
+      const amountAt = (index: number) =>
+        ascending.find((band) => (index -= band.count) < 0)?.amount ?? 0;
+      const median = (amountAt((count - 1) >> 1) + amountAt(count >> 1)) / 2;
+      return { currency, year, median, count };
+    })
+    .filter(({ count }) => count >= FEWEST_FOR_MEDIAN)
+    .sort((a, b) => a.currency.localeCompare(b.currency) || a.year - b.year);
+}

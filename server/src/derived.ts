@@ -1,0 +1,18 @@
+import { SECOND } from '@rental/domain';
+import { districtTotals } from './features/districts/district-totals';
+import { mapCells } from './features/map/map-cells';
+import { addressIndex } from './features/places/index-place';
+import { placeTotals } from './features/places/recalc-place';
+import { recomputeMarked, type Derivation } from './infra/derived/derivation';
+import type { Job } from './infra/job-loop';
+
+/** Everything that is derived, each after what it is computed from. */
+export const DERIVED: Derivation[] = [placeTotals, addressIndex, mapCells, districtTotals];
+
+export const recomputeStale: Job = {
+  name: 'recompute-stale',
+  every: SECOND,
+  async run({ db }) {
+    for (const derivation of DERIVED) await recomputeMarked(db, derivation);
+  },
+};

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import { cellSize, ZOOMS, type Cell, type MapPin } from '@rental/domain';
+import { matchesAny } from '../../infra/database/bulk';
+import type { Db } from '../../infra/database/tables';
+import type { Derivation } from '../../infra/derived/derivation';
+import { KEY_OF_PLACE } from '../places/mark-stale';
+import { parentsOf, sumByType } from '../places/sum-by-type';
+import { RATING_STEPS, type CellTotals } from './tables';
+
+const { width, height } = cellSize(ZOOMS.lastStored);
+
+const parentOf = ({ zoom, x, y }: Cell): Cell => ({ zoom: zoom - 1, x: x >> 1, y: y >> 1 });
+
+const quartersOf = ({ zoom, x, y }: Cell): Cell[] =>
+  [0, 1].flatMap((east) =>
+    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north })),
+  );
+
+/** The places in some of the smallest cells, each as a cell's totals would be with it alone. */
+async function placesIn(trx: Db, cells: Cell[]) {
+  const [wide, high] = [sql`${width}::float8`, sql`${height}::float8`];
+  const { rows } = await sql<Omit<MapPin, 'reviewCount'> & Omit<Cell, 'zoom'>>`
+    select x, y, id, type, lat, lon, avg_overall
+    from unnest(${cells.map(({ x }) => x)}::int[], ${cells.map(({ y }) => y)}::int[]) as cell (x, y)
+    join places on listed
+      and point(lon, lat) <@ box(point(x * ${wide}, y * ${high}), point((x + 1) * ${wide}, (y + 1) * ${high}))
+      and lon < (x + 1) * ${wide} and lat < (y + 1) * ${high}`.execute(trx);
+  return rows.map(({ x, y, id, type, lat, lon, avgOverall }) => ({
+    zoom: ZOOMS.lastStored,
+    x,
+    y,
+    type,
+    places: 1,
+    latSum: Math.round(lat * 1e6),
+    lonSum: Math.round(lon * 1e6),
+    bestPlaceId: id,
+    ratedAtLeast: RATING_STEPS.filter((step) => step <= (avgOverall ?? 0)).map(() => 1),
+  }));
+}
+
+/** The totals of some cells' quarters, under the positions of those cells. */
+async function partsOf(trx: Db, cells: Cell[]) {
+  const parts = await trx
+    .selectFrom('mapCells')
+    .selectAll()
+    .where(matchesAny('mapCells', cells.flatMap(quartersOf)))
+    .execute();
+  return parts.map((part) => Object.assign(part, parentOf(part)));
+}
+
+/** The id breaks ties, so that the result does not depend on the order of adding. */
+const hasBetterPlace = (a: CellTotals, b: CellTotals) =>
+  a.ratedAtLeast.length === b.ratedAtLeast.length
+    ? a.bestPlaceId > b.bestPlaceId
+    : a.ratedAtLeast.length > b.ratedAtLeast.length;
+
+function add(a: CellTotals, b: CellTotals): CellTotals {
+  const [best, other] = hasBetterPlace(a, b) ? [a, b] : [b, a];
+  return {
+    places: a.places + b.places,
+    latSum: a.latSum + b.latSum,
+    lonSum: a.lonSum + b.lonSum,
+    bestPlaceId: best.bestPlaceId,
+    ratedAtLeast: best.ratedAtLeast.map((count, step) => count + (other.ratedAtLeast[step] ?? 0)),
+  };
+}
+
+const EMPTY: CellTotals = { places: 0, latSum: 0, lonSum: 0, bestPlaceId: '', ratedAtLeast: [] };
+
+const sum = (parts: CellTotals[]) => parts.reduce(add, EMPTY);
+
+/** The smallest cells are sums of their places, and every other cell of its four quarters. */
+export const mapCells: Derivation = {
+  name: 'map',
+  version: '1',
+  tables: ['mapCells'],
+  allKeys: sql`select ${KEY_OF_PLACE.map} from places where listed
+    union all select concat_ws('|', x, y) from map_cells where zoom = ${ZOOMS.lastStored}`,
+  batchSize: 1000,
+  async recompute(trx, keys) {
+    let cells = keys.map((key) => {
+      const [x = 0, y = 0] = key.split('|').map(Number);
+      return { zoom: ZOOMS.lastStored, x, y };
+    });
+    await sumByType(trx, 'mapCells', cells, await placesIn(trx, cells), sum);
+    for (let zoom = ZOOMS.lastStored; zoom > ZOOMS.widest; zoom--) {
+      cells = parentsOf(cells, parentOf);
+      await sumByType(trx, 'mapCells', cells, await partsOf(trx, cells), sum);
+    }
+  },
+};

@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import { RATING_NAMES } from '@rental/domain';
+import { prepare, type Slots } from '../../infra/database/prepare';
+
+/** What places' cards and totals are made from, newest first. */
+export const findCountedReviews = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .selectFrom('reviews')
+    .select([...RATING_NAMES, 'placeId', 'facts', 'verified'])
+    .select(['rent', 'currency', 'rentYear', 'tenancyStart', 'tenancyEnd'])
+    .select(sql<string>`published_at`.as('publishedAt'))
+    .where(sql<boolean>`place_id = any(${ids}) and counted`)
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id', 'desc'),
+);
+
+export type CountedReview = Awaited<ReturnType<typeof findCountedReviews>>[number];

@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import { cellSize, ZOOMS } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { markStale } from '../../infra/derived/derivation';
+
+const { width, height } = cellSize(ZOOMS.lastStored);
+
+/** Under each derivation that adds places up, the key that a row of `places` counts toward. */
+export const KEY_OF_PLACE = {
+  map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}))`,
+  districts: sql`concat_ws('|', city, county, neighbourhood)`,
+};
+
+/** Has the totals that these places now count toward recomputed. */
+export function markTotalsStale(trx: Db, placeIds: string[]) {
+  const queries = Object.entries(KEY_OF_PLACE).map(
+    ([name, key]) =>
+      [name, sql`select ${key} from places where id = any(${placeIds}) and listed`] as const,
+  );
+  return markStale(trx, Object.fromEntries(queries));
+}

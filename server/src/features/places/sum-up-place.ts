@@ -1,0 +1,65 @@
+import {
+  AMOUNT_FACTS,
+  averagesOf,
+  currentMonth,
+  factCountsOf,
+  factOf,
+  rentsForReaders,
+  STARS,
+  totalsOf,
+  type Money,
+} from '@rental/domain';
+import { cardOf, type CardPlace } from './card';
+import type { CountedReview } from './counted-reviews';
+
+const yearOf = (date: string) => Number(date.slice(0, 4));
+
+/** Of each kind of amount, the one from the latest tenancy, whoever posted last. */
+function latestAmounts(reviews: CountedReview[]) {
+  const tenancies = reviews.map((review) => {
+    const { currency, rentYear, tenancyStart, tenancyEnd, publishedAt } = review;
+    // A current tenant's figures are later than those of anyone who left in the same year.
+    const year = rentYear ?? yearOf(currentMonth(new Date(publishedAt)));
+    const end = tenancyEnd ?? `${year}-12-31`;
+    return { currency, start: tenancyStart, end, ...rentsForReaders(review) };
+  });
+  function latest(
+    when: 'start' | 'end',
+    moneyOf: (tenancy: (typeof tenancies)[number]) => unknown,
+  ) {
+    const [last] = tenancies.filter(moneyOf).sort((a, b) => b[when].localeCompare(a[when]));
+    return last && { year: yearOf(last[when]), ...(moneyOf(last) as Money) };
+  }
+  return {
+    rent: latest('end', ({ rent, currency }) => rent && { amount: rent, currency }) ?? null,
+    amounts: AMOUNT_FACTS.flatMap((fact) => {
+      const amount = latest(factOf(fact).atStart ? 'start' : 'end', ({ facts }) => facts[fact]);
+      return amount ? { fact, ...amount } : [];
+    }),
+  };
+}
+
+/** All that is stored about a place's published reviews: its own columns, and its row of totals. */
+export function sumUpPlace(
+  place: CardPlace & { photoId: string | null },
+  reviews: CountedReview[],
+) {
+  const totals = totalsOf(reviews);
+  const summary = {
+    histogram: STARS.map((stars) => reviews.filter(({ overall }) => overall === stars).length),
+    verifiedCount: reviews.filter(({ verified }) => verified).length,
+    facts: factCountsOf(totals.answers, place.type),
+    ...latestAmounts(reviews),
+  };
+  return {
+    columns: {
+      id: place.id,
+      photoId: place.photoId,
+      reviewCount: reviews.length,
+      lastReviewedAt: reviews[0]?.publishedAt ?? null,
+      card: cardOf(place, totals),
+      ...averagesOf(totals),
+    },
+    totals: { placeId: place.id, summary, ...totals },
+  };
+}
