@@ -1,10 +1,12 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { keychain } from 'expo-secure-store';
 import { createElement } from 'react';
-import { call, signOut } from '../src/data/call';
+import { call } from '../src/data/call';
 import { useApi } from '../src/data/queries';
 import { queryClient } from '../src/data/query-client';
 import { session } from '../src/data/session';
+import { signOut } from '../src/data/sign-out';
 import { network } from './support/network';
 import { phoneTest } from './support/phone';
 
@@ -29,3 +31,22 @@ phoneTest('a request that a sign-out overtakes does not ask to sign in', async (
   await expect(call('getMe', {})).rejects.toMatchObject({ code: 'sign_in_required' });
   expect(session.prompt).toBeNull();
 });
+
+phoneTest(
+  'signing out offline keeps no token, and ends the sign-in later',
+  async ({ product, user }) => {
+    const member = await product.member();
+    await user.open('/profile', { as: member });
+    await user.goOffline();
+    await user.tap('Sign out');
+    await waitFor(() => expect(session.current).toBeNull());
+    for (const token of [member.refreshToken, member.accessToken])
+      expect([...keychain.values()].join()).not.toContain(token);
+
+    await user.open('/profile');
+    expect((await member.send('getMe')).status).toBe(200);
+    await user.goOnline();
+    await waitFor(async () => expect((await member.send('getMe')).status).toBe(401));
+    expect((await member.send('refreshSession', member)).status).toBe(401);
+  },
+);

@@ -46,10 +46,3 @@ export async function call<Name extends EndpointName>(
     throw error;
   }
 }
-
-/** Signs out here at once. If the server cannot be told, the tokens are gone all the same. */
-export async function signOut() {
-  const refreshToken = session.current?.refreshToken;
-  session.set(null);
-  await request('signOut', { refreshToken }).catch(() => undefined);
-}

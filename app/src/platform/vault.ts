@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
-const KEYS = ['session', 'language', 'hiddenAds'] as const;
+const KEYS = ['session', 'endedSessions', 'language', 'hiddenAds'] as const;
 type Key = (typeof KEYS)[number];
 
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
