@@ -9,3 +9,11 @@ export const DEFAULT_DISPLAY_NAME = 'Kiracı';
 
 /** Stands on a deleted account's reviews until they are purged. */
 export const FORMER_USER_NAME = 'Former user';
+
+/** The plain spelling of an address. Addresses that share one reach the same person. */
+export function mailboxOf(email: string): string {
+  const [tagged = '', host] = email.toLowerCase().split('@');
+  const name = tagged.replace(/\+.*/, '');
+  const isGmail = host === 'gmail.com' || host === 'googlemail.com';
+  return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${host}`;
+}

@@ -3,7 +3,7 @@ import { LOCALES, ROLES } from '../account';
 import { HOUR, LENGTHS, SIGN_IN_CODE } from '../limits';
 import { cleanLine, fold } from '../text';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
-import { changesTo, choice, fields, line, nothing, rule, tidied } from './fields';
+import { changesTo, choice, fields, line, nothing, rule, tidied, uuid } from './fields';
 import { reply } from './replies';
 
 const EMAIL = /^(?=.{6,254}$)[\w%+'-]+(?:\.[\w%+'-]+)*@(?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
@@ -17,8 +17,10 @@ export const email = tidied((text) => cleanLine(text).replace(/[A-Z]/g, (a) => a
   .test(rule<string>('invalid_email', (value) => EMAIL.test(value)))
   .required();
 
+export const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE.digits},${SIGN_IN_CODE.longDigits}}$`);
+
 const code = tidied((text) => fold(text).replace(/[\s-]/g, ''))
-  .matches(new RegExp(`^\\d{${SIGN_IN_CODE.digits},${SIGN_IN_CODE.longDigits}}$`), 'invalid_code')
+  .matches(CODE_PATTERN, 'invalid_code')
   .required();
 
 const refreshToken = line(LENGTHS.token);
@@ -42,7 +44,8 @@ export const accountEndpoints = {
     path: '/auth/code',
     summary: 'Mail a sign-in code. The answer is the same for known and unknown addresses',
     access: 'public',
-    limit: { max: 1000, window: HOUR, spentByHandler: true },
+    /** Past it, addresses that have an account still get their mail. */
+    limit: { max: 5000, window: HOUR, spentByHandler: true },
     input: fields({ email, locale: choice(LOCALES) }),
     output: reply.object({ expiresInSeconds: reply.count, codeLength: reply.count }),
     errors: ['mail_unavailable'],
@@ -85,10 +88,11 @@ export const accountEndpoints = {
   signOut: {
     method: 'POST',
     path: '/auth/sign-out',
-    summary: 'End the sign-in of the given refresh token, or else of the Bearer token',
+    summary:
+      "End the sign-in of a refresh token, of an access token's `sid`, or else of the Bearer token",
     access: 'public',
     limit: changesPerDay(2000),
-    input: fields({ refreshToken }),
+    input: fields({ refreshToken, sessionId: uuid.optional() }),
     errors: ['sign_in_required'],
   },
   getMe: {

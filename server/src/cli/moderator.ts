@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { check, email } from '@rental/domain';
-import { findOrCreateUser } from '../features/accounts/users';
+import { storeReviewCodeFor } from '../features/accounts/store-review';
+import { findOrCreateUser, setRole } from '../features/accounts/users';
 import { OperatorError } from '../infra/operator-error';
 import { withServices } from './with-services';
 
@@ -17,9 +18,11 @@ moderatorCommand
   .description('make an account a moderator, even one that has not signed in yet')
   .argument('<email>', 'the address that the person signs in with', readEmail)
   .action((address: string) =>
-    withServices(async ({ db, now }) => {
-      const { id } = await findOrCreateUser(db, address, 'tr', now());
-      await db.updateTable('users').set({ role: 'moderator' }).where('id', '=', id).execute();
+    withServices(async ({ db, now, settings }) => {
+      if (storeReviewCodeFor(settings, address))
+        throw new OperatorError(`${address} is STORE_REVIEW_EMAIL, which may not moderate.`);
+      await findOrCreateUser(db, address, 'tr', now());
+      await setRole(db, address, 'moderator');
       console.log(`${address} is a moderator.`);
     }),
   );

@@ -4,6 +4,7 @@ import {
   API_PREFIX,
   ERROR_STATUS,
   hasJsonBody,
+  SECOND,
   type Access,
   type Endpoint,
   type ErrorCode,
@@ -61,12 +62,14 @@ function only({ properties = {}, required = [] }: JsonSchema, keep: (field: stri
 }
 
 function describe(operationId: string, endpoint: Endpoint): FastifySchema {
+  const { limit } = endpoint;
   const input = toJsonSchema(endpoint.input);
   const inPath = (field: string) => endpoint.path.includes(`{${field}}`);
   return {
     operationId,
     summary: endpoint.summary,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
+    ...(limit && { 'x-limit': { max: limit.max, seconds: limit.window / SECOND } }),
     params: only(input, inPath),
     [hasJsonBody(endpoint) ? 'body' : 'querystring']: only(input, (field) => !inPath(field)),
     ...(endpoint.consumes && { consumes: [endpoint.consumes], body: FILE }),

@@ -42,8 +42,8 @@ export async function spendLimit(
   if (use?.refusedUntil) throw limitedUntil(use.refusedUntil, now);
 }
 
-/** Refuses when nothing is left, without counting a use. */
-export async function refuseIfSpent(db: Db, { name, max }: RateLimit, subject: string, now: Date) {
+/** When the limit lifts, if nothing is left of it. Counts no use. */
+export async function spentUntil(db: Db, { name, max }: RateLimit, subject: string, now: Date) {
   const spent = await db
     .selectFrom('rateLimits')
     .select('resetsAt')
@@ -51,7 +51,7 @@ export async function refuseIfSpent(db: Db, { name, max }: RateLimit, subject: s
     .where('used', '>=', max)
     .where('resetsAt', '>', now.toISOString())
     .executeTakeFirst();
-  if (spent) throw limitedUntil(spent.resetsAt, now);
+  return spent?.resetsAt;
 }
 
 export async function forgetLimitsOf(db: Db, subject: string) {

@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as yup from 'yup';
+import { CODE_PATTERN, SIGN_IN_CODE } from '@rental/domain';
 import { OperatorError } from './operator-error';
 
 const url = (...protocols: string[]) =>
@@ -56,6 +57,13 @@ const schema = yup.object({
   APPLE_URL: url('https', 'http').default('https://appleid.apple.com'),
   ANDROID_PACKAGE: yup.string(),
   ANDROID_CERT_SHA256: yup.string(),
+  STORE_REVIEW_EMAIL: yup.string().lowercase().email(),
+  STORE_REVIEW_CODE: yup
+    .string()
+    .matches(
+      CODE_PATTERN,
+      `\${path} must be ${SIGN_IN_CODE.digits} to ${SIGN_IN_CODE.longDigits} digits`,
+    ),
   METRICS_PORT: port,
   METRICS_HOST: yup.string().default('127.0.0.1'),
   LOG_LEVEL: yup.string().oneOf(['info', 'warn', 'error', 'silent']).default('info'),

@@ -25,7 +25,7 @@ export async function openMailbox() {
   return Object.assign(mailbox, {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     lastTo,
-    codeFor: (email) => /\d{6}/.exec(lastTo(email).text)[0],
+    codeFor: (email) => /\d{6,}/.exec(lastTo(email).text)[0],
     close: () => new Promise((resolve) => smtp.close(resolve)),
   });
 }

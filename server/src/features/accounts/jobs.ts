@@ -3,8 +3,8 @@ import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { before } from '../../infra/time';
 import { revokeAppleTokens } from './apple-sign-in';
+import { UNUSED_CODES } from './request-code';
 import { SESSION_IDLE_LIMIT } from './sessions';
-import { UNUSED_CODES } from './sign-in-codes';
 
 async function dropExpiredSignIns({ db, now }: Services) {
   const ago = (age: number) => before(now(), age).toISOString();

@@ -79,13 +79,13 @@ export const refreshSession: Handler<'refreshSession'> = async (
 
 export const signOut: Handler<'signOut'> = async (
   services,
-  { refreshToken },
+  { refreshToken, sessionId },
   { request, spend },
 ) => {
   const { db } = services;
   const session = refreshToken
     ? sessionOf(db, hashOf(refreshToken))
-    : (await authenticate(services, request.headers.authorization)).sessionId;
+    : (sessionId ?? (await authenticate(services, request.headers.authorization)).sessionId);
   const ending = await db
     .selectFrom('sessions')
     .select(['id', 'userId'])

@@ -1,105 +1,80 @@
-import { randomInt } from 'node:crypto';
-import { DAY, HOUR, Refusal, SECOND, SIGN_IN_CODE } from '@rental/domain';
-import type { Handler } from '../../http/handler';
+import { sql } from 'kysely';
+import { DAY, mailboxOf, SIGN_IN_CODE } from '@rental/domain';
 import { lockName } from '../../infra/database/locks';
-import { limitedUntil, refuseIfSpent, spendLimit } from '../../infra/rate-limits';
+import type { Db } from '../../infra/database/tables';
+import { hashNetwork } from '../../infra/network';
+import { spendLimit, spentUntil } from '../../infra/rate-limits';
 import { keyedHash } from '../../infra/secret';
-import { after, before } from '../../infra/time';
-import { CODE_MAIL } from './code-mail';
-import { startSession } from './sessions';
-import { findOrCreateUser } from './users';
+import type { Services } from '../../infra/services';
 
-export const UNUSED_CODES = { max: 5, window: HOUR };
-const GUESSES_PER_CODE = 5;
-const GUESSES_PER_NETWORK = { name: 'guesses-from-network', max: 20, window: DAY };
+// A stranger can use up any of these, so they bind only short codes. The owner then gets a long one.
+const GUESSES_PER_CODE = { fromOneNetwork: 5, inAll: 100 };
+const GUESSES_FROM_ONE_NETWORK = { name: 'guesses-from-network', max: 20, window: DAY };
 const GUESSES_IN_ALL = { name: 'guesses', max: 100, window: DAY };
 
-const randomCode = () =>
-  String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
-
 export const hashEmail = (secret: string, email: string) => keyedHash(secret, 'email', email);
-const hashCode = (secret: string, email: string, code: string) =>
+export const hashCode = (secret: string, email: string, code: string) =>
   keyedHash(secret, 'code', `${email} ${code}`);
 
-export const requestCode: Handler<'requestCode'> = async (
-  { db, secret, sendMail, now, log },
-  { email, locale = 'tr' },
-  { request, spend },
-) => {
-  const emailHash = hashEmail(secret, email);
-  const code = randomCode();
+/** Locks an address's mailbox, and tells how its unused codes stand for the caller's network. */
+export async function lockCodes(
+  services: Services,
+  trx: Db,
+  email: string,
+  request: { ip: string },
+) {
+  const hashes = {
+    emailHash: hashEmail(services.secret, email),
+    mailboxHash: hashEmail(services.secret, mailboxOf(email)),
+    networkHash: hashNetwork(services, request),
+  };
+  const { emailHash, mailboxHash, networkHash } = hashes;
+  const guesser = `${mailboxHash} ${networkHash}`;
 
-  const { id } = await db.transaction().execute(async (trx) => {
-    await lockName(trx, emailHash);
-    const unused = await trx
-      .selectFrom('signInCodes')
-      .select('createdAt')
-      .where('emailHash', '=', emailHash)
-      .where('createdAt', '>', before(now(), UNUSED_CODES.window).toISOString())
-      .orderBy('createdAt', 'desc')
-      .execute();
-    const oldest = unused[UNUSED_CODES.max - 1];
-    if (oldest) throw limitedUntil(after(oldest.createdAt, UNUSED_CODES.window), now());
-    await spend(trx);
+  await lockName(trx, mailboxHash);
+  const now = services.now();
+  const barredUntil = await spentUntil(trx, GUESSES_FROM_ONE_NETWORK, guesser, now);
+  const underAttack = Boolean(await spentUntil(trx, GUESSES_IN_ALL, mailboxHash, now));
+  const ofMailbox = await trx
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('mailboxHash', '=', mailboxHash)
+    .orderBy('createdAt', 'desc')
+    .execute();
 
-    return trx
-      .insertInto('signInCodes')
-      .values({ emailHash, codeHash: hashCode(secret, email, code), locale, createdAt: now() })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-  });
+  const ofAddress = ofMailbox.filter((code) => code.emailHash === emailHash);
+  const hasGuessesLeft = ({ guessedFrom }: { guessedFrom: string[] }) =>
+    !barredUntil &&
+    guessedFrom.length < GUESSES_PER_CODE.inAll &&
+    guessedFrom.filter((from) => from === networkHash).length < GUESSES_PER_CODE.fromOneNetwork;
+  const working = ofAddress
+    // Mails arrive out of order, so earlier codes work too, but only where they were asked for:
+    // each one that works raises a guess's odds.
+    .filter((code, index) => index === 0 || code.networkHash === networkHash)
+    .filter((code) => new Date(code.expiresAt) > now)
+    .filter((code) => code.length === SIGN_IN_CODE.longDigits || hasGuessesLeft(code));
 
-  try {
-    await sendMail({ to: email, ...CODE_MAIL[locale](code) });
-  } catch (err) {
-    log.error({ err }, 'sign-in mail failed');
-    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
-    throw new Refusal('mail_unavailable');
-  }
-  return { expiresInSeconds: SIGN_IN_CODE.lifetime / SECOND, codeLength: code.length };
-};
+  return {
+    hashes,
+    now,
+    /** Newest first. */
+    ofMailbox,
+    working,
+    lastSentIfWorking: working.find((code) => code === ofAddress[0]),
+    barredUntil,
+    nextLength: barredUntil || underAttack ? SIGN_IN_CODE.longDigits : SIGN_IN_CODE.digits,
 
-export const verifyCode: Handler<'verifyCode'> = async (
-  services,
-  { email, code },
-  { request, spend },
-) => {
-  const { db, secret, now } = services;
-  const emailHash = hashEmail(secret, email);
-  const guessLimits = [
-    [GUESSES_PER_NETWORK, keyedHash(secret, 'network', `${email} ${request.ip}`)],
-    [GUESSES_IN_ALL, emailHash],
-  ] as const;
+    async countWrongGuess() {
+      await trx
+        .updateTable('signInCodes')
+        .set({ guessedFrom: sql`array_append(guessed_from, ${networkHash})` })
+        .where('id', '=', sql<string>`any(${working.map(({ id }) => id)})`)
+        .where('length', '<', SIGN_IN_CODE.longDigits)
+        .execute();
+      await spendLimit(trx, GUESSES_FROM_ONE_NETWORK, guesser, now);
+      if (!underAttack) await spendLimit(trx, GUESSES_IN_ALL, mailboxHash, now);
+    },
+  };
+}
 
-  // A wrong guess must be committed, so it leaves the transaction as null instead of a refusal.
-  const signedIn = await db.transaction().execute(async (trx) => {
-    await lockName(trx, emailHash);
-    for (const [limit, subject] of guessLimits) await refuseIfSpent(trx, limit, subject, now());
-
-    // Any unexpired code works: mails arrive out of order, and a stranger can ask for a newer one.
-    const match = await trx
-      .deleteFrom('signInCodes')
-      .where('emailHash', '=', emailHash)
-      .where('codeHash', '=', hashCode(secret, email, code))
-      .where('createdAt', '>', before(now(), SIGN_IN_CODE.lifetime).toISOString())
-      .where('wrongGuesses', '<', GUESSES_PER_CODE)
-      .returning('locale')
-      .executeTakeFirst();
-    if (match) {
-      const user = await findOrCreateUser(trx, email, match.locale, now());
-      await spend(trx, user.id);
-      return startSession(services, trx, user);
-    }
-
-    await trx
-      .updateTable('signInCodes')
-      .set((eb) => ({ wrongGuesses: eb('wrongGuesses', '+', 1) }))
-      .where('emailHash', '=', emailHash)
-      .execute();
-    for (const [limit, subject] of guessLimits) await spendLimit(trx, limit, subject, now());
-    return null;
-  });
-
-  if (!signedIn) throw new Refusal('wrong_code');
-  return signedIn;
-};
+export type LockedCodes = Awaited<ReturnType<typeof lockCodes>>;

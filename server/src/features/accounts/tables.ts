@@ -20,10 +20,15 @@ declare module '../../infra/database/tables' {
     signInCodes: {
       id: Generated<string>;
       emailHash: string;
+      mailboxHash: string;
+      networkHash: string;
       codeHash: string;
+      length: number;
       locale: Locale;
-      wrongGuesses: Generated<number>;
+      pastCap: boolean;
+      guessedFrom: Generated<string[]>;
       createdAt: Timestamp;
+      expiresAt: Timestamp;
     };
     sessions: {
       id: Generated<string>;

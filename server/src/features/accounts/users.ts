@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DEFAULT_DISPLAY_NAME, notFound, type Locale, type User } from '@rental/domain';
+import { DEFAULT_DISPLAY_NAME, notFound, type Locale, type Role, type User } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 
@@ -17,8 +17,11 @@ export const LOCAL_MODERATOR = 'moderator@rental.test';
 
 export async function setUpLocalModerator({ db, settings, now }: Services) {
   if (!settings.SMTP_URL) await findOrCreateUser(db, LOCAL_MODERATOR, 'tr', now());
-  const role = settings.SMTP_URL ? 'user' : 'moderator';
-  await db.updateTable('users').set({ role }).where('email', '=', LOCAL_MODERATOR).execute();
+  await setRole(db, LOCAL_MODERATOR, settings.SMTP_URL ? 'user' : 'moderator');
+}
+
+export async function setRole(db: Db, email: string, role: Role) {
+  await db.updateTable('users').set({ role }).where('email', '=', email).execute();
 }
 
 export const findOrCreateUser = (
