@@ -2,6 +2,5 @@ export { signInWithApple } from './apple-sign-in';
 export { getMe, updateMe } from './me';
 export { requestCode } from './request-code';
 export { refreshSession, signOut } from './sessions';
-export { requestCode, verifyCode } from './sign-in-codes';
 export { setPushToken } from './push-token';
 export { verifyCode } from './verify-code';
