@@ -4,6 +4,10 @@ import { PLACE_TYPES, type PlaceType } from './place';
 export interface Fact {
   /** The kinds of place whose tenants are asked. */
   types: readonly PlaceType[];
+  /** What it tells of. Only a building's facts hold for the neighbours too. */
+  about: 'building' | 'unit' | 'owner';
+  /** The form folds it away, to stay short. */
+  rare?: true;
   /** Its one-tap answers. A fact without any is an amount of money. */
   answers?: readonly string[];
   /** The answer that summaries count. Without one they give the commonest. */
@@ -16,26 +20,69 @@ export interface Fact {
   atStart?: true;
 }
 
+export const ROOMS = ['1+0', '1+1', '2+1', '3+1', '4+'] as const;
+export type Rooms = (typeof ROOMS)[number];
+
+/** In square metres. */
+const FLOOR_AREAS = ['under_50', '50_to_100', '100_to_250', 'over_250'] as const;
+
+export const SIZES = [...ROOMS, ...FLOOR_AREAS] as const;
+export type Size = (typeof SIZES)[number];
+
+/** The fact that says how large each kind of place is. */
+export const sizeFactOf = (type: PlaceType) => (type === 'home' ? 'rooms' : 'floorArea');
+
 const HOMES = ['home'] as const;
+const SHOPS = ['business'] as const;
 const PREMISES = ['business', 'office'] as const;
 const YES_OR_NO = { answers: ['yes', 'no'], headline: 'yes' } as const;
+const PROBLEM = { ...YES_OR_NO, problem: true } as const;
 
 /** The quick facts. This drives the form, validation, display and summaries. */
 export const FACTS = {
-  dues: { types: PLACE_TYPES },
-  firstRent: { types: PLACE_TYPES, likeRent: true, atStart: true },
-  deposit: { types: PLACE_TYPES, answers: ['all', 'part', 'none'], headline: 'all' },
-  repairs: { types: PLACE_TYPES, ...YES_OR_NO },
-  pressure: { types: PLACE_TYPES, ...YES_OR_NO, problem: true },
-  damp: { types: PLACE_TYPES, ...YES_OR_NO, problem: true },
-  noise: { types: ['home', 'office'], ...YES_OR_NO, problem: true },
-  pests: { types: ['home', 'business'], ...YES_OR_NO, problem: true },
-  heating: { types: HOMES, answers: ['combi', 'central', 'stove', 'electric'] },
-  withholding: { types: PREMISES, answers: ['net', 'gross'] },
-  keyMoney: { types: PREMISES, ...YES_OR_NO, problem: true },
-  footTraffic: { types: ['business'], answers: ['busy', 'moderate', 'quiet'] },
-  parking: { types: PREMISES, ...YES_OR_NO },
-  rentAgain: { types: PLACE_TYPES, ...YES_OR_NO },
+  dues: { types: PLACE_TYPES, about: 'building' },
+  firstRent: { types: PLACE_TYPES, about: 'unit', likeRent: true, atStart: true, rare: true },
+  rooms: { types: HOMES, about: 'unit', answers: ROOMS },
+  floorArea: { types: PREMISES, about: 'unit', answers: FLOOR_AREAS },
+  deposit: {
+    types: PLACE_TYPES,
+    about: 'owner',
+    answers: ['all', 'part', 'none'],
+    headline: 'all',
+  },
+  repairs: { types: PLACE_TYPES, about: 'owner', ...YES_OR_NO },
+  pressure: { types: PLACE_TYPES, about: 'owner', ...PROBLEM },
+  riseAboveCeiling: { types: PLACE_TYPES, about: 'owner', ...PROBLEM },
+  damp: { types: PLACE_TYPES, about: 'building', ...PROBLEM },
+  noise: { types: ['home', 'office'], about: 'building', ...PROBLEM },
+  pests: { types: ['home', 'business'], about: 'building', ...PROBLEM },
+  liftTrouble: { types: ['home', 'office'], about: 'building', ...PROBLEM },
+  heating: {
+    types: HOMES,
+    about: 'building',
+    answers: ['combi', 'central', 'stove', 'electric'],
+    rare: true,
+  },
+  withholding: { types: PREMISES, about: 'owner', answers: ['net', 'gross'] },
+  keyMoney: { types: PREMISES, about: 'owner', ...PROBLEM },
+  footTraffic: {
+    types: SHOPS,
+    about: 'building',
+    answers: ['busy', 'moderate', 'quiet'],
+    rare: true,
+  },
+  parking: { types: PREMISES, about: 'building', ...YES_OR_NO, rare: true },
+  flue: { types: SHOPS, about: 'unit', ...YES_OR_NO, rare: true },
+  licence: { types: SHOPS, about: 'unit', ...YES_OR_NO, rare: true },
+  // As tenants report it. It has no headline, because it must not read as a verdict on safety.
+  buildingAge: {
+    types: PLACE_TYPES,
+    about: 'building',
+    answers: ['before_2000', '2000_to_2018', 'after_2018'],
+    rare: true,
+  },
+  urbanRenewal: { types: PLACE_TYPES, about: 'building', ...PROBLEM, rare: true },
+  rentAgain: { types: PLACE_TYPES, about: 'unit', ...YES_OR_NO },
 } as const satisfies Record<string, Fact>;
 
 export type FactName = keyof typeof FACTS;

@@ -23,6 +23,7 @@ export const KEPT_ON_DEVICE: EndpointName[] = [
   'listMyReviews',
   'getMyMarks',
   'getConfig',
+  'listCpi',
 ];
 
 /** Kept apart from the replies, so that a sweep need not read them. */

@@ -40,6 +40,7 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   getReviewCase: 'cases',
   listAds: null,
   listAppealQueue: 'queues',
+  listCpi: null,
   listMyReviews: 'myReviews',
   listNearbyPlaces: 'scores',
   listNotifications: 'inbox',

@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { cpiEndpoints } from './cpi';
 import { geoEndpoints } from './geo';
 import { districtEndpoints } from './districts';
 import { placeSummaryEndpoints } from './place-summary';
@@ -25,6 +26,7 @@ export const api = {
   ...placeEndpoints,
   ...reviewEndpoints,
   ...geoEndpoints,
+  ...cpiEndpoints,
   ...searchEndpoints,
   ...mediaEndpoints,
   ...adEndpoints,

@@ -1,3 +1,4 @@
+import type { Money } from '../facts';
 import { addMonths, currentDay, dayOfMonth, monthOf, yearOf, type Month } from '../months';
 
 /** One month of TÜİK's consumer price index. */
@@ -55,11 +56,15 @@ export function inflationOf(cpi: Cpi): Inflation {
 /** Two significant digits: an adjusted figure is no more exact than the band that it came from. */
 export const roughly = (amount: number): number => Number(amount.toPrecision(2));
 
+export interface DatedMoney extends Money {
+  year: number;
+}
+
 const WORTH_ADJUSTING = 1.05;
 
 /** An old lira amount at today's prices. Null where that would add nothing, or cannot be told. */
 export function inTodaysMoney(
-  { amount, currency, year }: { amount: number; currency: string; year: number },
+  { amount, currency, year }: DatedMoney,
   inflation: Inflation,
 ): number | null {
   const factor = currency === 'TRY' ? inflation(year) : null;

@@ -1,4 +1,5 @@
 import * as accounts from '../features/accounts/handlers';
+import * as cpi from '../features/cpi/handlers';
 import * as geo from '../features/geo/handlers';
 import * as districts from '../features/districts/handlers';
 import * as shortlist from '../features/shortlist/handlers';
@@ -25,6 +26,7 @@ export const handlers: Handlers = {
   ...reviews,
   ...search,
   ...geo,
+  ...cpi,
   ...media,
   ...map,
   ...ads,

@@ -19,6 +19,7 @@ export const EXPECTED_ACCESS = {
   searchPlaces: 'public',
   getMap: 'public',
   geocode: 'public',
+  listCpi: 'public',
   listNearbyPlaces: 'public',
   getPlace: 'public',
   getPlaceSummary: 'public',

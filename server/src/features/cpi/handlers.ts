@@ -1,0 +1,1 @@
+export { listCpi } from './read-cpi';
