@@ -31,6 +31,10 @@ export const fold = (text: string): string =>
     .toLowerCase()
     .replace(/ı/g, 'i');
 
+/** Arabic and Persian keyboards have digits of their own. Each set starts at a multiple of 16. */
+export const withLatinDigits = (text: string): string =>
+  text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
 /** Folded words, without the case endings that follow an apostrophe: Kadıköy'de is kadikoy. */
 export const foldedWords = (text: string): string[] =>
   fold(text.replace(/[’‘`´]/g, "'"))

@@ -23,7 +23,7 @@ export async function startProduct(settings = {}, host = ownProcess) {
   async function codeFor(email) {
     const code = await running.printed(
       (output) =>
-        [...output.matchAll(/Mail to (\S+)\n\D*(\d{6})/g)].findLast(
+        [...output.matchAll(/Mail to (\S+)\n\D*(\d{6,})/g)].findLast(
           ([, to, digits]) => to === email && !taken.has(digits),
         )?.[2],
     );

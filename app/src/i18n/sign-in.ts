@@ -14,7 +14,7 @@ export const signIn = texts(
     capped:
       'Too many codes were asked for. Use the last one that we sent to {{email}}, or ask again in {{minutes}} min.',
     useLast: 'Use the last code that we sent.',
-    tooManyGuesses: 'Too many attempts. Send a new code, or try again in {{minutes}} min.',
+    tooManyGuesses: 'Too many attempts. Ask for a new code.',
     code: '{{codeLength}}-digit code',
     verify: 'Continue',
     resend: 'Send a new code',
@@ -34,8 +34,7 @@ export const signIn = texts(
     capped:
       'Çok fazla kod istendi. {{email}} adresine gönderdiğimiz son kodu kullanın ya da {{minutes}} dakika sonra yenisini isteyin.',
     useLast: 'Gönderdiğimiz son kodu kullanın.',
-    tooManyGuesses:
-      'Çok fazla deneme yapıldı. Yeni kod isteyin ya da {{minutes}} dakika sonra tekrar deneyin.',
+    tooManyGuesses: 'Çok fazla deneme yapıldı. Yeni kod isteyin.',
     code: '{{codeLength}} haneli kod',
     verify: 'Devam et',
     resend: 'Yeni kod gönder',

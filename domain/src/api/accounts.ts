@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { LOCALES, ROLES } from '../account';
 import { HOUR, LENGTHS, SIGN_IN_CODE } from '../limits';
-import { cleanLine, fold } from '../text';
+import { cleanLine, fold, withLatinDigits } from '../text';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { changesTo, choice, fields, line, nothing, rule, tidied, uuid } from './fields';
 import { reply } from './replies';
@@ -19,7 +19,7 @@ export const email = tidied((text) => cleanLine(text).replace(/[A-Z]/g, (a) => a
 
 export const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE.digits},${SIGN_IN_CODE.longDigits}}$`);
 
-const code = tidied((text) => fold(text).replace(/[\s-]/g, ''))
+const code = tidied((text) => withLatinDigits(fold(text)).replace(/[\s-]/g, ''))
   .matches(CODE_PATTERN, 'invalid_code')
   .required();
 

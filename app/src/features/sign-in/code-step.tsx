@@ -20,8 +20,6 @@ interface Props {
   onOtherAddress: () => void;
 }
 
-const inMinutes = (seconds = 60) => Math.ceil(seconds / 60);
-
 export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Props) {
   const { email, codeLength, retryAfter } = awaited;
   const { t } = useTranslation();
@@ -38,9 +36,7 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
       } catch (error) {
         if (!failedWith(error, 'wrong_code', 'rate_limited')) throw error;
         const message =
-          error.code === 'wrong_code'
-            ? failureMessage(error)
-            : t('signIn.tooManyGuesses', { minutes: inMinutes(error.details.retryAfter) });
+          error.code === 'wrong_code' ? failureMessage(error) : t('signIn.tooManyGuesses');
         setError('code', { message });
       }
     })(),
@@ -67,7 +63,7 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
         title={t('signIn.checkMail')}
         lead={
           retryAfter
-            ? t('signIn.capped', { email, minutes: inMinutes(retryAfter) })
+            ? t('signIn.capped', { email, minutes: Math.ceil(retryAfter / 60) })
             : t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })
         }
       />
