@@ -210,9 +210,10 @@ test("a mail's link stops the mails at a tap, and a switch brings them back", as
   product,
   page,
 }) => {
-  const { author } = await reportedReview(product);
+  const { author } = await reportedReview(product, {}, 3);
   const wantsMail = async () => (await author.call('getNotificationSettings')).mail;
-  const link = await product.printed((output) => /\/unsubscribe\?\S+/.exec(output)?.[0]);
+  const mail = new RegExp(`${author.email}\\n.*bildirim[^]*?(/unsubscribe\\S+)\\n`);
+  const link = await product.printed((output) => mail.exec(output)?.[1]);
 
   await user.open(link.slice(0, -1));
   await user.tap('Stop the e-mails');

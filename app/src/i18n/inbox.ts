@@ -54,7 +54,7 @@ export const inbox = texts(
       stop: 'E-postaları durdur',
       toProfile: 'Profil’e git',
       asking: {
-        title: 'E-posta bildirimleri durdurulsun mu?',
+        title: 'E-postalar durdurulsun mu?',
         body: 'Bildirimlerinizi uygulamada görmeye, giriş kodlarınızı almaya devam edersiniz.',
       },
       done: {
