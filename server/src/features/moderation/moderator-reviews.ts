@@ -9,7 +9,8 @@ import { openReportsOn } from '../cases/reports';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { survivorOf } from '../places/place-queries';
 import { lockReview } from '../reviews/lock-review';
-import { PHOTOS, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from '../reviews/review-columns';
+import { PHOTOS, REVIEW_COLUMNS } from '../places/public-reviews';
+import { PROOF_STATE, toInsiderView } from '../reviews/review-columns';
 
 export const moderatorReviews = (db: Db, moderatorId: string) =>
   db

@@ -2,5 +2,4 @@ export { createReview } from './create-review';
 export { deleteReview } from './delete-review';
 export { editReview } from './edit-review';
 export { listMyReviews } from './own-reviews';
-export { getPlace, listPlaceReviews } from './public-reviews';
 export { publishReview } from './publish-review';

@@ -6,7 +6,8 @@ import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { survivorOf } from '../places/place-queries';
-import { PHOTOS, PLACE, PROOF_STATE, REVIEW_COLUMNS, toInsiderView } from './review-columns';
+import { PHOTOS, REVIEW_COLUMNS } from '../places/public-reviews';
+import { PLACE, PROOF_STATE, toInsiderView } from './review-columns';
 
 export const ownReviews = (db: Reader) =>
   db

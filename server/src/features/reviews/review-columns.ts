@@ -1,37 +1,10 @@
 import { expressionBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { RATING_NAMES } from '@rental/domain';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Tables } from '../../infra/database/tables';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 
-/** The columns that every view of a review shows as they are stored. */
-export const REVIEW_COLUMNS = (
-  [
-    'id',
-    'placeId',
-    ...RATING_NAMES,
-    'title',
-    'body',
-    'rent',
-    'currency',
-    'rentYear',
-    'facts',
-    'verified',
-    'helpfulCount',
-  ] as const
-).map((column) => `reviews.${column}` as const);
-
 const ofReview = expressionBuilder<Tables, 'reviews'>();
-
-/** Pass the row through `links.review`, which adds the URLs. */
-export const PHOTOS = jsonArrayFrom(
-  ofReview
-    .selectFrom('photos')
-    .select(['photos.id', 'width', 'height'])
-    .whereRef('photos.reviewId', '=', 'reviews.id')
-    .orderBy('order'),
-).as('photos');
 
 export const PLACE = jsonObjectFrom(
   ofReview

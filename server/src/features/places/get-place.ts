@@ -12,30 +12,10 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
-import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import type { ReadServices } from '../../infra/services';
-import { STORED_CARD, readablePlace } from '../places/place-queries';
-import { PHOTOS, REVIEW_COLUMNS } from './review-columns';
-
-/** A moment's date in İstanbul, without its time. */
-const dayOf = <Day>(column: string) =>
-  sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
-
-const publicReviews = (db: Reader) =>
-  db
-    .selectFrom('reviews')
-    .innerJoin('users', 'users.id', 'reviews.authorId')
-    .select(REVIEW_COLUMNS)
-    .select([
-      PHOTOS,
-      'users.displayName',
-      sql<number>`date_part('year', tenancy_start)`.as('tenancyStartYear'),
-      sql<number | null>`date_part('year', tenancy_end)`.as('tenancyEndYear'),
-      dayOf<string>('publishedAt').as('createdAt'),
-      dayOf<string | null>('editedAt').as('editedAt'),
-    ])
-    .where(sql<boolean>`counted`);
+import { STORED_CARD, readablePlace } from './place-queries';
+import { publicReviews } from './public-reviews';
 
 type Criteria = { placeId: string; verified?: string } & Partial<Position>;
 
