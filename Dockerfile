@@ -1,11 +1,7 @@
 # Installs the tarball that `npm pack` writes.
 FROM node:24-trixie-slim
 
-# pg_dump, for `rental-reviews backup`. Debian 13's reads Postgres 17 and earlier.
-RUN apt-get update \
-  && apt-get install -y --no-install-recommends postgresql-client \
-  && rm -rf /var/lib/apt/lists/* \
-  && install -d -o node /data
+RUN install -d -o node /data
 
 COPY rental-reviews-*.tgz /tmp/rental-reviews.tgz
 RUN npm install --global /tmp/rental-reviews.tgz && npm cache clean --force

@@ -20,8 +20,8 @@ function program(name: string): string {
   return path;
 }
 
-/** Postgres refuses to run as root. */
-function unprivileged() {
+/** Postgres and PgBouncer refuse to run as root. */
+export function unprivileged() {
   if (process.getuid?.() !== 0) return undefined;
   const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: idOfNobody('-u'), gid: idOfNobody('-g') };

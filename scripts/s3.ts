@@ -107,6 +107,7 @@ export async function startS3() {
       shell.stdin?.end(`fs.configure -locationPrefix=/buckets/${BUCKET}/ ${change} -apply\n`);
       await once(shell, 'exit');
     },
+    setStalled: (stalled: boolean) => running.child.kill(stalled ? 'SIGSTOP' : 'SIGCONT'),
     halt,
     start: async () => void (running = await launch()),
     stop: () => halt().then(() => rmSync(folder, { recursive: true })),

@@ -60,6 +60,11 @@ export const NEWS = {
     en: 'Two places were merged, and a review of yours was set aside. Only you can see it now.',
     tr: 'İki yer birleştirildiği için yorumlarınızdan birini artık yalnızca siz görebilirsiniz.',
   },
+  hold: {
+    type: 'report_outcome',
+    en: 'We had to go back to a backup, so your latest changes may be lost. Your scheduled review will not be published until you say so.',
+    tr: 'Bir yedeğe dönmek zorunda kaldık; son değişiklikleriniz kaybolmuş olabilir. İleri tarihli yorumunuz siz onaylamadan yayımlanmayacak.',
+  },
   suspend: {
     type: 'report_outcome',
     en: 'Your account was suspended. You cannot write, vote or report for now.',

@@ -1,5 +1,6 @@
 import { recomputeStale } from './derived';
 import { accountJobs } from './features/accounts/jobs';
+import { backupJobs } from './features/backup/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   mailNews,
   mailNoticeOutcomes,
   sendOutbox,
+  ...backupJobs,
 
   vacuumEmbedded,
 ];

@@ -71,6 +71,6 @@ test('the command reads .env, and notices one that an editor named .env.txt', as
   writeFileSync(join(folder, '.env.txt'), '');
   expect((await runCommand(['local'], {}, folder)).stderr).toContain('Rename the file');
   writeFileSync(join(folder, '.env'), '\uFEFFPORT=none');
-  expect((await runCommand(['local'], { PORT: '' }, folder)).stderr).toContain('PORT must be');
+  expect((await runCommand(['local'], {}, folder)).stderr).toContain('PORT must be');
   expect(readdirSync(folder)).toEqual(['.env', '.env.txt']);
 });

@@ -84,8 +84,10 @@ test('a deleted account is cut off at once, and a day later no table or file has
     [],
   );
   expect(
-    readdirSync(join(services.settings.DATA_DIR, 'files'), { recursive: true }).sort(),
-  ).toEqual(['photos', 'proofs', 'thumbnails']);
+    readdirSync(join(services.settings.DATA_DIR, 'files'), { recursive: true })
+      .filter((name) => !/^deleted\/[\da-f]{64}$/.test(name))
+      .sort(),
+  ).toEqual(['deleted', 'owner.json', 'photos', 'proofs', 'thumbnails']);
   expect(await visitor.call('getPlace', { id: shared.id })).toMatchObject({
     reviewCount: 1,
     reviews: { items: [{ helpfulCount: 0 }] },

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { MINUTE, SECOND } from '@rental/domain';
 import { audit } from './audit';
 import { startCrowd } from './crowd';
+import { verifySystemdUnit } from './documented';
 import { CLUSTER_FAULTS, EMBEDDED_FAULT, OVERLOAD } from './faults';
 import { startCluster, startEmbedded } from './sites';
 
@@ -19,9 +20,13 @@ const closers = [];
 const onClose = (step) => closers.push(step);
 const rows = [];
 
-async function survive(site, { name, run, errors: allowed }) {
+const restart = ({ instances }, settings) =>
+  Promise.all(instances.map((instance) => instance.stop().then(() => instance.start(settings))));
+
+async function survive(site, { name, reroute, run, errors: allowed }) {
   if (!name.includes(only)) return;
   console.error(`${Math.round(performance.now() / SECOND)} s: ${name}`);
+  if (reroute) await restart(site, await reroute(site, onClose));
   const crowd = startCrowd(site);
   await crowd.writes(30);
   const note = await run(site, crowd, SIZES);
@@ -40,6 +45,7 @@ async function survive(site, { name, run, errors: allowed }) {
   rows.push([name, tally.requests, ...counts, met || 'none', back, note ?? '']);
   const unexpected = Object.keys(tally.errors).filter((code) => !allowed.includes(code));
   assert.deepEqual([...lost, ...doubled, ...broken, ...unexpected], []);
+  if (reroute) await restart(site);
 }
 
 let finishing = false;
@@ -66,6 +72,7 @@ async function finish(error) {
 for (const event of ['uncaughtException', 'SIGINT', 'SIGTERM']) process.on(event, finish);
 setTimeout(finish, 15 * MINUTE, new Error('Service did not return.'));
 
+verifySystemdUnit();
 const [cluster, embedded] = [await startCluster(onClose), await startEmbedded(onClose)];
 // The embedded database mostly waits for its lock to lapse, so it shares the time.
 const alongside = survive(embedded, EMBEDDED_FAULT);

@@ -1,38 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream';
 import { launch } from '../../scripts/launch';
 import { freePort, startPostgres } from '../../scripts/postgres';
 import { startS3 } from '../../scripts/s3';
 import { openServices } from '../../server/src/infra/services';
 import { readSettings } from '../../server/src/infra/settings';
+import { openLine } from '../../server/test/support/line';
 import { openMailbox } from '../../server/test/support/mailbox';
 import { CLI } from '../support/product';
 
-/** A mail server behind a line whose `state` is up, down or hanging. */
 async function startMail(onClose) {
   const mailbox = await openMailbox();
-  const mail = { state: 'up', codeFor: mailbox.codeFor };
-  const line = createServer((socket) => {
-    socket.on('error', () => {});
-    if (mail.state === 'down') socket.resetAndDestroy();
-    else if (mail.state === 'hanging') socket.resume();
-    else pipeline(socket, connect(new URL(mailbox.url).port, '127.0.0.1'), socket, () => {});
-  });
-  await once(line.listen(0, '127.0.0.1'), 'listening');
-  onClose(() => line.close() && mailbox.close());
-  return Object.assign(mail, { url: `smtp://127.0.0.1:${line.address().port}` });
+  onClose(mailbox.close);
+  const line = await openLine(mailbox.url);
+  onClose(line.close);
+  return Object.assign(line, { codeFor: mailbox.codeFor });
 }
 
 /** Its `url` changes with every start, as an instance's address behind a balancer may. */
 async function startInstance(command, settings, onClose) {
+  const args = ['--max-old-space-size=512', CLI, command];
   const instance = {
-    start: async () =>
-      Object.assign(instance, await launch(['--max-old-space-size=512', CLI, command], settings)),
+    start: async (changed) =>
+      Object.assign(instance, await launch(args, { ...settings, ...changed })),
   };
   await instance.start();
   onClose(() => instance.stop('SIGKILL'));

@@ -1,30 +1,72 @@
+import { constants } from 'node:os';
 import { Command } from 'commander';
-import { openFileStore } from '../infra/files/open';
+import type { Contents } from '../features/backup/contents';
+import { hasDatabase } from '../infra/database/open';
+import { adoptStore, notOurStore } from '../infra/files/ownership';
+import { wrongFolder } from '../infra/operator-error';
 import { readSettings } from '../infra/settings';
-import { withDatabase } from './with-services';
+import { withStores } from './with-services';
 
-/** Loaded on first use, so that a server does not carry the archive library. */
-const WORK = {
-  backup: async () => (await import('../features/backup/back-up')).backUp,
-  restore: async () => (await import('../features/backup/restore')).restore,
-};
+// The work is loaded on first use, so that a server does not carry the archive library.
 
-function fileCommand(name: keyof typeof WORK, done: string) {
-  return new Command(name).argument('<FILE>', 'a .tar.gz archive').action(async (file: string) => {
-    const settings = readSettings(process.env);
-    const work = await WORK[name]();
-    const { copied, missing } = await withDatabase(settings, (database) =>
-      work({ ...database, settings, files: openFileStore(settings) }, file),
-    );
-    console.log(`${done} ${file}: the database and ${copied} photo files.`);
-    if (missing > 0) console.error(`Warning: ${missing} photo files were not found.`);
-  });
+function sizeOf({ rows, photoFiles }: Contents) {
+  const total = Object.values(rows).reduce((sum, count) => sum + count, 0);
+  return `${total} rows, with ${rows.reviews ?? 0} reviews, and ${photoFiles} photo files`;
 }
 
-export const backupCommand = fileCommand('backup', 'Wrote').description(
-  'save the database and photos, but no tenancy proofs',
-);
+/** Opening an embedded database that is not there would create one. */
+function settingsOfExistingDatabase() {
+  const settings = readSettings(process.env);
+  if (hasDatabase(settings)) return settings;
+  throw wrongFolder(`DATABASE_URL is not set, and ${settings.DATA_DIR} holds no database.`);
+}
 
-export const restoreCommand = fileCommand('restore', 'Restored').description(
-  'load a backup into an empty database',
-);
+export const backupCommand = new Command('backup')
+  .description('save the database and photos, but no tenancy proofs')
+  .argument('<FILE>', 'a .tar.gz archive')
+  .action(async (file: string) => {
+    // Unlike the signal itself, an exit lets the unfinished archive be removed.
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const)
+      process.on(signal, () => process.exit(128 + constants.signals[signal]));
+    const { backUp } = await import('../features/backup/back-up');
+    const contents = await withStores(settingsOfExistingDatabase(), (stores) =>
+      backUp(stores, file),
+    );
+    console.log(`Wrote and checked ${file}: ${sizeOf(contents)}.`);
+  });
+
+export const restoreCommand = new Command('restore')
+  .description('load a backup into an empty database')
+  .argument('<FILE>', 'a .tar.gz archive')
+  .option('--move', 'the old server was stopped before the backup, and stays stopped')
+  .action(async (file: string, options: { move?: boolean }) => {
+    const { restore } = await import('../features/backup/restore');
+    await withStores(readSettings(process.env), async (stores) => {
+      const { contents, skippedTables, heldReviews, missingPhotos, ownsStore } = await restore(
+        stores,
+        file,
+        options,
+      );
+      console.log(`Restored and checked ${file}: ${sizeOf(contents)}.`);
+      if (heldReviews > 0)
+        console.log(`Scheduled reviews that now wait for their authors' word: ${heldReviews}.`);
+      if (skippedTables.length > 0)
+        console.log(`Left out, since they are not this program's: ${skippedTables.join(', ')}.`);
+      if (!ownsStore) console.log(notOurStore(stores.files));
+      if (missingPhotos.length > 0) {
+        console.error(
+          `Photo files that are in neither the backup nor ${stores.files.name}: ${missingPhotos.length}, such as ${missingPhotos[0]}.`,
+        );
+        process.exitCode = 1;
+      }
+    });
+  });
+
+export const adoptFilesCommand = new Command('adopt-files')
+  .description("make the file store this database's own, once the one that owned it is gone")
+  .action(() =>
+    withStores(settingsOfExistingDatabase(), async (stores) => {
+      await adoptStore(stores);
+      console.log(`This database now owns ${stores.files.name}.`);
+    }),
+  );

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
-import { sql } from 'kysely';
 import { appliedMigrations, missingMigrations } from '../infra/database/migrate';
+import { checkRequirements } from '../infra/database/requirements';
 import { withUnfinishedFile } from '../infra/files/disk';
 import { openFileStore } from '../infra/files/open';
+import { notOurStore, ownsStore } from '../infra/files/ownership';
 import { smtpTransport } from '../infra/mail';
 import { PRODUCTION_SETTINGS, readSettings, type Settings } from '../infra/settings';
-import { withDatabase } from './with-services';
+import { withStores } from './with-services';
 
 function checkSettings() {
   const missing = PRODUCTION_SETTINGS.filter((name) => !process.env[name]?.trim());
@@ -26,18 +27,12 @@ function* notesOn(settings: Settings) {
 }
 
 const checkDatabase = (settings: Settings) =>
-  withDatabase(settings, async ({ db }) => {
-    const { version, encoding, mayCreate } = await db
-      .selectNoFrom([
-        sql<number>`current_setting('server_version_num')::int / 10000`.as('version'),
-        sql<string>`current_setting('server_encoding')`.as('encoding'),
-        sql<boolean>`has_schema_privilege(current_schema(), 'create')`.as('mayCreate'),
-      ])
-      .executeTakeFirstOrThrow();
-    if (version < 15) throw new Error(`Postgres ${version} is too old: 15 or later is needed`);
-    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8`);
-    if (!mayCreate) throw new Error('this user cannot create tables: make it the owner');
+  withStores(settings, async (stores) => {
+    const { db, files } = stores;
+    const version = await checkRequirements(db);
     const pending = await missingMigrations(await appliedMigrations(db));
+    // A store that cannot be read is reported on its own line.
+    if (!(await ownsStore(stores).catch(() => true))) throw new Error(notOurStore(files));
     const name = settings.DATABASE_URL ? `Postgres ${version}` : `embedded in ${settings.DATA_DIR}`;
     return `${name}, ${pending.length > 0 ? 'to be migrated at the next start' : 'up to date'}`;
   });
@@ -53,7 +48,7 @@ const checkFiles = (settings: Settings) =>
     const intact = stored && (await text(stored)) === key;
     await files.remove(key);
     if (!intact) throw new Error('a test file did not come back as it was stored');
-    return settings.S3_BUCKET ? `bucket ${settings.S3_BUCKET}` : `on disk in ${settings.DATA_DIR}`;
+    return files.name;
   });
 
 async function checkMail({ SMTP_URL }: Settings) {

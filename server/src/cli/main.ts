@@ -5,7 +5,7 @@ import { loadEnvFile } from '../infra/env-file';
 import { OperatorError } from '../infra/operator-error';
 import { isOutage } from '../infra/outage';
 import { adsCommand } from './ads';
-import { backupCommand, restoreCommand } from './backup';
+import { adoptFilesCommand, backupCommand, restoreCommand } from './backup';
 import { checkCommand } from './check';
 import { importMapCommand } from './import-map';
 import { moderatorCommand } from './moderator';
@@ -26,7 +26,8 @@ program
   .addCommand(importMapCommand)
   .addCommand(rebuildCommand)
   .addCommand(backupCommand)
-  .addCommand(restoreCommand);
+  .addCommand(restoreCommand)
+  .addCommand(adoptFilesCommand);
 
 await program.parseAsync().catch((error: Error) => {
   if (!(error instanceof OperatorError || isOutage(error))) throw error;

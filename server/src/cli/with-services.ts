@@ -1,4 +1,6 @@
 import { openDatabase } from '../infra/database/open';
+import { openFileStore } from '../infra/files/open';
+import type { Stores } from '../infra/files/ownership';
 import { createLog } from '../infra/log';
 import { openServices, type Services } from '../infra/services';
 import { readSettings, type Settings } from '../infra/settings';
@@ -11,6 +13,12 @@ export async function withDatabase<Result>(
   const database = await openDatabase(settings, createLog(settings.LOG_LEVEL));
   return work(database).finally(database.engine.end);
 }
+
+/** The same, with the file store. */
+export const withStores = <Result>(settings: Settings, work: (stores: Stores) => Promise<Result>) =>
+  withDatabase(settings, ({ db }) =>
+    work({ db, settings, files: openFileStore(settings), now: () => new Date() }),
+  );
 
 /** Gives a one-off command the server's database and files. */
 export async function withServices(work: (services: Services) => Promise<void>) {

@@ -39,11 +39,11 @@ export function parseEnvFile(bytes: Buffer): Record<string, string> {
   );
 }
 
-/** Fills in what the environment leaves empty from `.env` in the current folder. */
+/** Adds the current folder's `.env` to the environment, which wins even with an empty value. */
 export function loadEnvFile() {
   if (existsSync('.env')) {
     for (const [name, value] of Object.entries(parseEnvFile(readFileSync('.env'))))
-      process.env[name] ||= value;
+      process.env[name] ??= value;
   } else if (existsSync('.env.txt')) {
     throw new OperatorError('The settings were saved as .env.txt. Rename the file to .env.');
   }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { SECOND } from '@rental/domain';
+import type { Db } from './database/tables';
 import type { Services } from './services';
 import { after } from './time';
 
@@ -34,6 +35,11 @@ function claim({ db, now }: Services, jobs: Job[]): Promise<Job[]> {
     }
     return claimed;
   });
+}
+
+/** Makes every job run as soon as a server starts. */
+export async function makeJobsDue(db: Db) {
+  await db.deleteFrom('jobs').execute();
 }
 
 /** Runs each job when it is due, on whichever instance gets to it first. Gives the way to stop. */

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import type { OwnReview } from '@rental/domain';
+import { NEWS, type OwnReview } from '@rental/domain';
 import { useAction } from '../../components/actions/use-action';
 import { change } from '../../data/change';
+import { currentLocale } from '../../i18n';
 import { formatMonth } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/notice';
 
 /** For a pending review: when it will appear, and the way to bring that forward. */
-export function PublishEarly({ review: { id, publishMonth } }: { review: OwnReview }) {
+export function PublishEarly({ review: { id, status, publishMonth } }: { review: OwnReview }) {
   const { t } = useTranslation();
   const label = t('insights.form.publishNow');
   const publish = useAction(async () => {
@@ -17,11 +18,13 @@ export function PublishEarly({ review: { id, publishMonth } }: { review: OwnRevi
     await change('publishReview', { id }, { andWait: true });
   });
 
-  if (!publishMonth) return null;
+  if (status !== 'pending') return null;
   return (
     <>
-      <Notice tone="neutral">
-        {t('insights.form.scheduled', { month: formatMonth(publishMonth) })}
+      <Notice tone={publishMonth ? 'neutral' : 'warning'}>
+        {publishMonth
+          ? t('insights.form.scheduled', { month: formatMonth(publishMonth) })
+          : NEWS.hold[currentLocale()]}
       </Notice>
       <Button kind="secondary" label={label} busy={publish.busy} onPress={publish.run} />
     </>

@@ -1,31 +1,48 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import pLimit from 'p-limit';
-import type { Db } from '../../infra/database/tables';
-import type { Services } from '../../infra/services';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { extract, pack } from 'tar-stream';
 
-// A backup is a gzipped tar of these two files and of the photos, each under its key.
-export const DUMP_FILE = 'database.sql';
-export const MIGRATIONS_FILE = 'migrations.txt';
+// A backup is a gzipped tar. It is streamed both ways, so that its rows never lie unpacked on a disk.
 
-export type Stores = Pick<Services, 'settings' | 'db' | 'engine' | 'files'>;
-
-/** Lends a private folder for an archive's contents. */
-export async function withContents<Result>(
-  { settings }: Stores,
-  work: (folder: string) => Promise<Result>,
-) {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(join(settings.DATA_DIR, 'archive-'));
-  return work(folder).finally(() => rm(folder, { recursive: true, maxRetries: 3 }));
+export interface Entry {
+  name: string;
+  content: string | Buffer;
 }
 
-/** Calls `copy` with the key of every photo and thumbnail. It says whether the file was there. */
-export async function copyPhotos(db: Db, copy: (key: string) => Promise<boolean>) {
-  const photos = await db.selectFrom('photos').select(['storageKey', 'thumbnailKey']).execute();
-  const keys = photos.flatMap(({ storageKey, thumbnailKey }) => [storageKey, thumbnailKey]);
-  const few = pLimit(8);
-  const found = await few.map(keys, copy).finally(few.clearQueue);
-  const copied = found.filter(Boolean).length;
-  return { copied, missing: keys.length - copied };
+export async function writeArchive(file: string, entries: AsyncIterable<Entry>) {
+  const tar = pack();
+  async function fill() {
+    for await (const { name, content } of entries) {
+      await new Promise<void>((resolve, reject) =>
+        tar.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve())),
+      );
+    }
+    tar.finalize();
+  }
+  const filled = fill().catch((error: Error) => tar.destroy(error));
+  // Most of the bytes are photos, on which more effort gains nothing.
+  const gzip = createGzip({ level: 3 });
+  await pipeline(tar, gzip, createWriteStream(file, { mode: 0o600, flush: true })).finally(
+    () => filled,
+  );
+}
+
+/** A file can be read only until the next one is asked for. */
+export async function* readArchive(file: string) {
+  const tar = extract();
+  const read = pipeline(
+    createReadStream(file),
+    createGunzip(),
+    tar as unknown as NodeJS.WritableStream,
+  );
+  // A failure also ends the loop below, and that is where it is thrown.
+  read.catch(() => undefined);
+  for await (const entry of tar) {
+    const content = Readable.from(entry, { objectMode: false }).on('error', () => undefined);
+    if (entry.header.type === 'file') yield { name: entry.header.name, content };
+    content.resume();
+  }
+  await read;
 }

@@ -1,26 +1,20 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { extract } from 'tar';
 import { appliedMigrations, migrate, missingMigrations } from '../../infra/database/migrate';
 import type { Db } from '../../infra/database/tables';
+import { adoptStore, type Stores } from '../../infra/files/ownership';
+import { makeJobsDue } from '../../infra/job-loop';
 import { OperatorError } from '../../infra/operator-error';
-import { dropProofFiles } from '../media/expire-proofs';
-import { copyPhotos, DUMP_FILE, MIGRATIONS_FILE, withContents, type Stores } from './archive';
+import { discardUnsentMail } from '../notifications/mail-news';
+import { checkArchive, expectRows, readDump, type Contents } from './contents';
+import { countRows } from './dump-rows';
 import { holdsData, loadRows } from './load-rows';
+import { findDeletions, repeatDeletions } from './repeat-deletions';
+import { restoreFiles } from './restore-files';
 
-/** Gives the migrations that the backup's database had. */
-async function unpack(file: string, folder: string): Promise<string[]> {
-  try {
-    extract({ file, cwd: folder, strict: true, sync: true });
-    return (await readFile(join(folder, MIGRATIONS_FILE), 'utf8')).split('\n');
-  } catch (error) {
-    throw new OperatorError(`${file} cannot be read as a backup: ${(error as Error).message}`);
-  }
-}
-
-/** Loads the rows into the tables that they were made for, and only then brings those up to date. */
-async function restoreDatabase(trx: Db, folder: string, migrations: string[]) {
+/**
+ * Loads the rows into the tables that they were made for, and only then brings those up to date.
+ * Gives the archive's tables that are not this program's.
+ */
+async function restoreRows(trx: Db, file: string, { migrations, rows }: Contents) {
   await migrate(trx, await missingMigrations(migrations));
   if (await holdsData(trx))
     throw new OperatorError('The database already holds data. Restore into an empty one.');
@@ -29,23 +23,30 @@ async function restoreDatabase(trx: Db, folder: string, migrations: string[]) {
       'This backup is from an earlier version. Restore it into a database that has no tables yet.',
     );
   }
-  await loadRows(trx, join(folder, DUMP_FILE));
+  await loadRows(trx, readDump(file));
+  const loaded = await countRows(trx);
+  expectRows(loaded, rows, Object.keys(loaded));
   await migrate(trx);
+  return Object.keys(rows).filter((table) => !(table in loaded));
 }
 
-/** One transaction, so a restore that fails can simply be run again. */
-export const restore = (stores: Stores, file: string) =>
-  withContents(stores, async (folder) => {
-    const migrations = await unpack(file, folder);
-    return stores.db.transaction().execute(async (trx) => {
-      await restoreDatabase(trx, folder, migrations);
-      // No backup holds a proof's file.
-      await dropProofFiles(trx);
-      return copyPhotos(trx, async (key) => {
-        const path = join(folder, key);
-        if (!existsSync(path)) return false;
-        await stores.files.put(key, { path });
-        return true;
-      });
-    });
+/**
+ * One transaction, so a restore that fails can simply be run again. `move` is the operator's word
+ * that the old server has not run since the backup, and never will.
+ */
+export async function restore(stores: Stores, file: string, { move = false } = {}) {
+  const contents = await checkArchive(file);
+  const deletions = await findDeletions(stores.files, contents.manifest);
+  deletions.complete ||= move;
+
+  return stores.db.transaction().execute(async (trx) => {
+    const restored = { ...stores, db: trx };
+    const skippedTables = await restoreRows(trx, file, contents);
+    if (move) await adoptStore(restored);
+    // The old server has most likely sent it.
+    else await discardUnsentMail(trx);
+    await makeJobsDue(trx);
+    const heldReviews = await repeatDeletions(trx, deletions, stores.now());
+    return { contents, skippedTables, heldReviews, ...(await restoreFiles(restored, file)) };
   });
+}

@@ -25,3 +25,17 @@ export async function* dataStatements(dump: AsyncIterable<string>) {
   }
   if (statement) throw new Error('The dump ends in the middle of a statement.');
 }
+
+/** The table that a statement fills, as SQL quotes it. */
+export const tableOf = (statement: string) =>
+  /^INSERT INTO (?:public\.)?(.+?) \(/.exec(statement)?.[1];
+
+/** Outside a text, only a row begins with a line break and a tab. */
+export const rowsIn = (statement: string) =>
+  statement.replace(/'[^']*'/g, '').split('\n\t(').length - 1;
+
+/** Drops the schema that dumps of version 0.1.0 name. A sequence that is not there is left alone. */
+export const forOurSchema = (statement: string) =>
+  statement
+    .replace(/^INSERT INTO public\./, 'INSERT INTO ')
+    .replace(/^(SELECT pg_catalog\.setval\()'(?:public\.)?(.+)'/, "$1to_regclass('$2')");

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { HOUR } from '@rental/domain';
 import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
+import { ownsStore } from '../../infra/files/ownership';
 import type { Services } from '../../infra/services';
 import { after } from '../../infra/time';
 
@@ -40,7 +42,18 @@ export async function releaseFiles(trx: Db, ownerId: string) {
     .execute();
 }
 
-export async function removeLooseFiles({ db, files, now }: Services) {
+/** For files whose rows were lost. The first id in a key is that of its owner, or of its upload. */
+export async function releaseStrayFiles(trx: Db, keys: string[]) {
+  await sql`
+    insert into loose_files (storage_key, owner_id)
+    select key, coalesce((select review_id from uploads where id = first_id::uuid), first_id::uuid)
+    from unnest(${keys}::text[]) as key,
+      substring(key from '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}') as first_id
+    where first_id is not null`.execute(trx);
+}
+
+export async function removeLooseFiles(services: Services) {
+  const { db, files, now } = services;
   const loose = await db
     .selectFrom('looseFiles')
     .selectAll()
@@ -48,6 +61,7 @@ export async function removeLooseFiles({ db, files, now }: Services) {
     .orderBy('id')
     .limit(1000)
     .execute();
+  if (loose.length === 0 || !(await ownsStore(services))) return;
   for (const { id, ownerId, storageKey } of loose) {
     await db.transaction().execute(async (trx) => {
       // A new proof takes the old one's key, under this same lock.

@@ -3,6 +3,7 @@ import { notFound, PHOTO } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
+import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { photoGrant } from '../../infra/photo-links';
 import { verify } from '../../infra/signed-links';
 import { releaseFiles } from '../files/loose-files';
@@ -66,9 +67,10 @@ export async function erasePhoto(trx: Db, reviewId: string, id: string) {
   return erased.length > 0;
 }
 
-export const deletePhoto: Handler<'deletePhoto'> = ({ db, now }, { id, photoId }, { user }) =>
-  db.transaction().execute(async (trx) => {
+export const deletePhoto: Handler<'deletePhoto'> = (services, { id, photoId }, { user }) =>
+  deletingTransaction(services, async (trx) => {
     const review = await lockOwnReview(trx, id, user.id);
-    if (await erasePhoto(trx, id, photoId))
-      await recordPhotoChange(trx, review, 'delete_photo', now());
+    if (!(await erasePhoto(trx, id, photoId))) return;
+    await noteDeletion(trx, photoId);
+    await recordPhotoChange(trx, review, 'delete_photo', services.now());
   });

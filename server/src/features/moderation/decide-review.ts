@@ -1,6 +1,7 @@
 import { isProofDecision, notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { decideProof } from '../media/decide-proof';
 import { erasePhoto } from '../media/photos';
 import { recalcPlace } from '../places/recalc-place';
@@ -32,16 +33,17 @@ export const decideReview: Handler<'decideReview'> = (
   });
 
 export const takeDownPhoto: Handler<'takeDownPhoto'> = (
-  { db, now },
+  services,
   { photoId, reason, note, ...seen },
   caller,
 ) =>
-  db.transaction().execute(async (trx) => {
+  deletingTransaction(services, async (trx) => {
     const actorId = caller.user.id;
     const review = await lockAsSeen(trx, seen, actorId);
     if (!(await erasePhoto(trx, review.id, photoId))) throw notFound();
-    const event = { actorId, reason, note, createdAt: now() };
+    await noteDeletion(trx, photoId);
+    const event = { actorId, reason, note, createdAt: services.now() };
     await recordAction(trx, review, { ...event, action: 'take_down_photo' });
     await recalcPlace(trx, review.placeId);
-    return readReviewCase(trx, review.id, { ...caller, now: now() });
+    return readReviewCase(trx, review.id, { ...caller, now: services.now() });
   });

@@ -4,7 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import type { Mail } from '../../infra/mail';
 import type { Services } from '../../infra/services';
-import { queueMail } from '../outbox/outbox';
+import { cancelAllMail, queueMail } from '../outbox/outbox';
 import { currentNews, IS_MUTED } from './inbox';
 import { unsubscribeQuery } from './unsubscribe';
 
@@ -78,6 +78,15 @@ async function claimNews(trx: Db) {
       .$narrowType<{ email: NotNull }>()
       .execute()
   );
+}
+
+export async function discardUnsentMail(trx: Db) {
+  await trx
+    .updateTable('notifications')
+    .set({ awaitsMail: false })
+    .where(sql<boolean>`awaits_mail`)
+    .execute();
+  await cancelAllMail(trx);
 }
 
 export const mailNews: Job = {

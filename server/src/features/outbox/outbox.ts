@@ -12,3 +12,7 @@ export async function queueMail(trx: Db, { to, ...mail }: Mail & { userId?: stri
 export async function cancelMailTo(trx: Db, userId: string) {
   await trx.deleteFrom('outbox').where('userId', '=', userId).execute();
 }
+
+export async function cancelAllMail(trx: Db) {
+  await trx.deleteFrom('outbox').execute();
+}

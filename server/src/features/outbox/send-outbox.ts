@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { HOUR, MINUTE, SECOND } from '@rental/domain';
+import { isRehearsal } from '../../infra/files/ownership';
 import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { after } from '../../infra/time';
@@ -50,6 +51,8 @@ export const sendOutbox: Job = {
     for (let count = 0; count < MAILS_PER_RUN; count++) {
       const claimed = await claimMail(services);
       if (!claimed) return;
+      // A file store that is down must not hold mail up.
+      if (count === 0 && (await isRehearsal(services).catch(() => false))) return;
       const { id, attempts, ...mail } = claimed;
       const failure = await sendMail(mail).catch((error: SmtpFailure) => error);
       const done = !failure || isUnknownMailbox(failure) || attempts >= MAX_ATTEMPTS;

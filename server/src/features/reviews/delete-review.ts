@@ -1,6 +1,7 @@
 import { BLOCK_DAYS_AFTER_DELETING, DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { after } from '../../infra/time';
 import { eraseCase } from '../cases/cases';
 import { eraseEventsBy } from '../cases/events';
@@ -9,7 +10,7 @@ import { recalcPlace } from '../places/recalc-place';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-async function blockReposting(trx: Db, { authorId, placeId, status }: ReviewRow, now: Date) {
+export async function blockReposting(trx: Db, { authorId, placeId, status }: ReviewRow, now: Date) {
   const days = BLOCK_DAYS_AFTER_DELETING[status];
   if (days === 0) return;
   const expiresAt = Number.isFinite(days) ? after(now, days * DAY) : null;
@@ -39,9 +40,10 @@ export async function eraseReview(trx: Db, { id, authorId, placeId, idempotencyK
   await recalcPlace(trx, placeId);
 }
 
-export const deleteReview: Handler<'deleteReview'> = ({ db, now }, { id }, { user }) =>
-  db.transaction().execute(async (trx) => {
+export const deleteReview: Handler<'deleteReview'> = (services, { id }, { user }) =>
+  deletingTransaction(services, async (trx) => {
     const review = await lockOwnReview(trx, id, user.id);
-    await blockReposting(trx, review, now());
+    await noteDeletion(trx, id);
+    await blockReposting(trx, review, services.now());
     await eraseReview(trx, review);
   });

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal, rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { recalcPlace } from '../places/recalc-place';
 import { lockOwnReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
@@ -9,13 +10,13 @@ import { recordAction } from './record-action';
 import { withTenancyDates, withTenancyMonths } from './review-columns';
 
 export const editReview: Handler<'editReview'> = (
-  { db, now },
+  services,
   { id, publishMonth, ...changes },
   { user, links, spend },
 ) =>
-  db.transaction().execute(async (trx) => {
+  deletingTransaction(services, async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
-    const editedAt = now();
+    const editedAt = services.now();
     const pending = stored.status === 'pending';
     if (publishMonth && !pending) throw new Refusal('wrong_status');
     const rescheduled = publishMonth && publishMonth !== stored.publishMonth;
@@ -27,10 +28,13 @@ export const editReview: Handler<'editReview'> = (
     const changed = (...fields: (keyof ReviewContent)[]) =>
       fields.some((field) => !isDeepStrictEqual(content[field], stored[field]));
     const edited = changed(...(Object.keys(content) as (keyof ReviewContent)[]));
+    const reworded = changed('title', 'body');
     if (edited || rescheduled) await spend(trx);
+    // A restore must not publish it as it stood before.
+    if (pending && (reworded || rescheduled))
+      await noteDeletion(trx, id, stored.publishMonth, stored.revision);
     if (!edited) return readOwnReview(trx, id, links);
 
-    const reworded = changed('title', 'body');
     if (reworded) {
       const { revision, title, body } = stored;
       await trx

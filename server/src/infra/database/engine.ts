@@ -26,8 +26,6 @@ export interface Engine {
   connect(): Promise<Connection>;
   /** How many callers are queued for a connection. */
   waiting: () => number;
-  /** Runs pg_dump. */
-  dump: (options: string[], file: string) => Promise<void>;
   end: () => Promise<void>;
 }
 

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { MIGRATIONS_FOLDER } from '../../paths';
 import { OperatorError } from '../operator-error';
+import { OUR_SCHEMA } from './catalog';
 import { lockName } from './locks';
+import { checkRequirements } from './requirements';
 import type { Db } from './tables';
 import { liftTimeouts } from './timeouts';
 
@@ -30,6 +32,11 @@ export async function missingMigrations(applied: string[]): Promise<string[]> {
 export async function migrate(trx: Db, postponed: string[] = []) {
   await liftTimeouts(trx);
   await lockName(trx, 'migrations');
+  // A schema that has since come first on the search path must not get a second set of tables.
+  await sql`
+    select set_config('search_path', quote_ident(name), true)
+    from ${OUR_SCHEMA} as ours (name)`.execute(trx);
+  await checkRequirements(trx);
   await sql`create table if not exists migrations (name text primary key)`.execute(trx);
   for (const name of await missingMigrations(await appliedMigrations(trx))) {
     if (postponed.includes(name)) continue;

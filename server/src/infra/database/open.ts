@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { toDb, type Engine } from './engine';
@@ -12,6 +14,11 @@ export interface Database {
   engine: Engine;
 }
 
+const embeddedFolder = (dataDir: string) => join(dataDir, 'database');
+
+export const hasDatabase = ({ DATABASE_URL, DATA_DIR }: Settings): boolean =>
+  DATABASE_URL !== undefined || existsSync(embeddedFolder(DATA_DIR));
+
 /** The database as it is, not yet migrated. */
 export async function openDatabase(
   { DATABASE_URL, DATA_DIR }: Settings,
@@ -20,7 +27,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const engine = DATABASE_URL
     ? postgresEngine(DATABASE_URL, log, statementTimeout)
-    : await (await import('./embedded')).embeddedEngine(DATA_DIR);
+    : await (await import('./embedded')).embeddedEngine(embeddedFolder(DATA_DIR));
   const shared = sharingConnections(engine);
   return { db: toDb(engine), reader: toDb(shared), engine: { ...engine, waiting: shared.waiting } };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, rmdir } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { syncFolder } from '../sync-folder';
@@ -45,6 +45,7 @@ export function diskStore(dataDir: string): FileStore {
 
   return {
     name: `the folder ${pathOf('')}`,
+    location: async () => `inode ${(await stat(pathOf(''))).ino}`,
     list,
 
     put: (key, source) =>

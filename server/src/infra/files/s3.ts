@@ -8,7 +8,7 @@ import type { Settings } from '../settings';
 import type { FileStore } from './file-store';
 
 /** Short enough for a sender, who waits 60 s, to hear why the upload failed. */
-const TIMEOUT = 20 * SECOND;
+export const S3_TIMEOUT = 20 * SECOND;
 
 const valuesOf = (tag: string, xml: string) =>
   xml.match(new RegExp(`(?<=<${tag}>)[^<]+`, 'g')) ?? [];
@@ -46,7 +46,7 @@ async function fetchUnlessStalled(request: Request, timeout: number) {
   return { ok, status, body: stream };
 }
 
-export function s3Store(settings: Settings, timeout = TIMEOUT): FileStore {
+export function s3Store(settings: Settings, timeout = S3_TIMEOUT): FileStore {
   const { S3_ENDPOINT = '', S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '' } = settings;
   const bucketUrl = `${S3_ENDPOINT.replace(/\/$/, '')}/${settings.S3_BUCKET}`;
   const client = new AwsClient({
@@ -74,6 +74,7 @@ export function s3Store(settings: Settings, timeout = TIMEOUT): FileStore {
 
   return {
     name: `the bucket ${settings.S3_BUCKET}`,
+    location: () => Promise.resolve(bucketUrl),
     async put(key, source) {
       const body = Buffer.isBuffer(source) ? source : await readFile(source.path);
       await readReply(key, { method: 'PUT', body });
