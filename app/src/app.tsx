@@ -11,6 +11,7 @@ import { Navigation } from './navigation/navigation';
 import { PaletteValues } from './platform/palettes';
 import type { Ports } from './ports';
 import { ConfirmHost } from './ui/confirm';
+import { useIsWide } from './ui/theme';
 import { DARK, LIGHT } from './ui/tokens';
 
 export function App({ ports }: { ports: Ports }) {
@@ -20,7 +21,7 @@ export function App({ ports }: { ports: Ports }) {
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
           <PaletteValues light={LIGHT} dark={DARK} />
-          <StatusBar style="auto" />
+          <StatusBar style={useIsWide() ? 'light' : 'auto'} />
           <WithOfflineBanner>
             <Navigation />
           </WithOfflineBanner>

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PlaceType, QueueName } from '@rental/domain';
+import type { FilterParams } from './data/filters';
 
 // Features reach each other by these names, and never by import.
 
@@ -9,8 +10,8 @@ export const INFO_PAGES = ['rules', 'privacy', 'scores', 'contact', 'licences'] 
 export type InfoPage = (typeof INFO_PAGES)[number];
 
 export type TabParams = {
-  Search: undefined;
-  Map: undefined;
+  Search: FilterParams | undefined;
+  Map: FilterParams | undefined;
   Add: undefined;
   Profile: undefined;
   Queue: { tab?: QueueName } | undefined;

@@ -1,6 +1,15 @@
 import { autorun, makeAutoObservable, observable, observableRef } from 'mobx';
-import type { District, PlaceSort, PlaceType } from '@rental/domain';
+import {
+  DISTRICT_LEVELS,
+  PLACE_SORTS,
+  PLACE_TYPES,
+  type District,
+  type PlaceSort,
+  type PlaceType,
+} from '@rental/domain';
 import { tabMemory } from '../platform/tab-memory';
+
+export const MINIMUM_RATINGS = [2, 3, 4, 4.5];
 
 type Choices = Pick<Filters, 'query' | 'district' | 'type' | 'minRating' | 'sort'>;
 
@@ -12,7 +21,38 @@ export const NO_FILTERS: Choices = {
   sort: 'newest',
 };
 
-/** What Search and Map both show. It stays out of the URL, which histories and proxies record. */
+/** Typed text is left out: it may be an address, and histories and proxies record URLs. */
+const toParams = ({ district, type, minRating, sort }: Choices) => ({
+  city: district.city,
+  county: district.county,
+  neighbourhood: district.neighbourhood,
+  type,
+  minRating: minRating?.toString(),
+  sort: sort === NO_FILTERS.sort ? undefined : sort,
+});
+
+export type FilterParams = Partial<Record<keyof ReturnType<typeof toParams>, string>>;
+
+/** Anyone can write a URL, so whatever is not a known choice is dropped. */
+function fromParams(params: FilterParams): Choices {
+  const district: Partial<District> = {};
+  for (const level of DISTRICT_LEVELS) {
+    if (!params[level] || typeof params[level] !== 'string') break;
+    district[level] = params[level];
+  }
+  return {
+    query: NO_FILTERS.query,
+    district,
+    type: PLACE_TYPES.find((type) => type === params.type),
+    minRating: MINIMUM_RATINGS.find((rating) => rating === Number(params.minRating)),
+    sort: PLACE_SORTS.find((sort) => sort === params.sort) ?? NO_FILTERS.sort,
+  };
+}
+
+const agree = (a: Choices, b: Choices) =>
+  JSON.stringify(toParams(a)) === JSON.stringify(toParams(b));
+
+/** What Search and Map both show. */
 class Filters {
   query: string = NO_FILTERS.query;
   district: Partial<District> = NO_FILTERS.district;
@@ -30,6 +70,20 @@ class Filters {
     return this.type !== undefined || this.minRating !== undefined;
   }
 
+  get params(): FilterParams {
+    return toParams(this);
+  }
+
+  match(params: FilterParams): boolean {
+    return agree(this, fromParams(params));
+  }
+
+  /** Takes a link's choices. One that makes none, as a tab's does, leaves the present ones. */
+  follow(params: FilterParams) {
+    const linked = fromParams(params);
+    if (!agree(linked, NO_FILTERS) && !agree(linked, this)) this.set(linked);
+  }
+
   set(changes: Partial<Choices>) {
     Object.assign(this, changes);
   }
@@ -37,7 +91,7 @@ class Filters {
 
 export const filters = new Filters();
 
-/** What "Add this place" hands to Add place, likewise past the URL. */
+/** What "Add this place" hands to Add place, past the URL. */
 export const missingAddress = observable.box<
   Partial<District & { type: PlaceType; addressText: string }>
 >({}, { deep: false });

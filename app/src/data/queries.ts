@@ -1,7 +1,6 @@
 import {
   useInfiniteQuery,
   useQuery,
-  type keepPreviousData,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
@@ -35,6 +34,9 @@ export async function readApi<Name extends EndpointName>(name: Name, input: Inpu
   }
 }
 
+export const prefetchApi = <Name extends EndpointName>(name: Name, input: Input<Name>) =>
+  void queryClient.prefetchQuery<Output<Name>>({ ...queryOf(name, input), staleTime: 0 });
+
 export function useApi<Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
@@ -59,7 +61,7 @@ export function itemsOf<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export function useApiPages<Name extends ListName>(
   name: Name,
   input: Input<Name>,
-  options?: { enabled?: boolean; staleTime?: number; placeholderData?: typeof keepPreviousData },
+  options?: { enabled?: boolean; staleTime?: number },
 ) {
   useAccountKeys();
   return useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>(

@@ -20,41 +20,36 @@ export const visibleTabs = () =>
   );
 
 const useStyles = themed((colors) => ({
-  menu: { borderColor: colors.divider, backgroundColor: colors.surface },
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  rail: { width: 232, gap: SPACE.xs, paddingHorizontal: SPACE.m, borderRightWidth: 1 },
-  brand: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xl, flexShrink: 0 },
-  barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACE.s },
-  railItem: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    borderRadius: RADIUS.pill,
-  },
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: 6 },
   icon: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   current: { backgroundColor: colors.softAccent },
+  inline: { flexDirection: 'row' },
+  inlineItem: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.l, borderRadius: RADIUS.pill },
+  inlineCurrent: { backgroundColor: colors.farFacade },
   dot: {
     position: 'absolute',
-    top: SPACE.xs,
-    right: SPACE.m,
+    top: 0,
+ right: -SPACE.xs,
     padding: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.danger,
   },
+ lit: { backgroundColor: colors.lamp },
 }));
 
 interface ItemProps {
   name: TabName;
   current: boolean;
   hasNews: boolean;
-  rail?: boolean;
+  inline?: boolean;
 }
 
-function MenuItem({ name, current, hasNews, rail }: ItemProps) {
+function MenuItem({ name, current, hasNews, inline }: ItemProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
-  const color = current ? 'accent' : 'muted';
+  const color = current || inline ? 'accent' : 'muted';
   return (
     <Touch
       to={{ screen: 'Tabs', params: { screen: name } }}
@@ -62,52 +57,45 @@ function MenuItem({ name, current, hasNews, rail }: ItemProps) {
       aria-current={current ? 'page' : undefined}
       accessibilityHint={hasNews ? t('inbox.unread') : undefined}
       accessibilityState={{ selected: current }}
-      style={rail ? [styles.railItem, current && styles.current] : styles.barItem}
+      style={inline ? [styles.inlineItem, current && styles.inlineCurrent] : styles.barItem}
     >
-      <View style={[styles.icon, current && styles.current]}>
-        <Icon glyph={TABS[name].icon} size={22} color={color} />
-        {hasNews && <View style={styles.dot} />}
+      <View style={!inline && [styles.icon, current && styles.current]}>
+        <View>
+        <Icon glyph={TABS[name].icon} size={inline ? 20 : 22} color={color} />
+        {hasNews && <View style={[styles.dot, inline && styles.lit]} />}
+        </View>
       </View>
-      <Text variant={rail ? 'cardTitle' : 'caption'} color={color} maxFontSizeMultiplier={1.5}>
+      <Text variant={inline ? 'label' : 'caption'} bold={current} color={color} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touch>
   );
 }
 
-/** The tabs: a bar below a phone's screens, or a rail beside a wide one's. */
+/** The tabs: a bar below a phone's screens, or `inline` in a wide one's top bar. */
 export const MainMenu = observer(function MainMenu({
   current,
-  rail,
+  inline,
 }: {
   current: string | undefined;
-  rail?: boolean;
+  inline?: boolean;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const unread = useUnread();
   return (
     <View
       role="navigation"
       aria-label={t('common.tabs.label')}
-      style={[
-        styles.menu,
-        rail ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }],
-      ]}
-    >
-      {rail && (
-        <Text variant="heading" color="accent" style={styles.brand}>
-          {t('common.appName')}
-        </Text>
-      )}
+style={inline ? styles.inline : [styles.bar, { paddingBottom: bottom }]}>
       {visibleTabs().map((name) => (
         <MenuItem
           key={name}
           name={name}
           current={name === current}
           hasNews={name === 'Profile' && unread.length > 0}
-          rail={rail}
+          inline={inline}
         />
       ))}
     </View>

@@ -16,11 +16,11 @@ import { TitleBar } from '../ui/title-bar';
 import type { Colors } from '../ui/tokens';
 import { AccountWatcher } from './account-watcher';
 import { links } from './links';
-import { MainMenu } from './main-menu';
 import { ModeratorsOnly } from './moderators-only';
 import { ScreenBoundary } from './screen-boundary';
 import { SCREENS } from './screens';
 import { Tabs } from './tabs';
+import { TopBar } from './top-bar';
 
 const Stack = createNativeStackNavigator();
 
@@ -67,8 +67,8 @@ export function Navigation() {
       onReady={trackCurrent}
       onStateChange={trackCurrent}
     >
-      <View style={{ flex: 1, flexDirection: 'row' }}>
-        {wide && <MainMenu rail current={current} />}
+      <View style={{ flex: 1 }}>
+        {wide && <TopBar current={current} />}
         <Stack.Navigator screenLayout={ScreenBoundary}>
           <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
           {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly, bar }]) => (

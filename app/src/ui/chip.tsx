@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { OnTeal, themed } from './theme';
+import { OnTeal, themed, useHasLargeText } from './theme';
 import { RADIUS, SHADOW, SPACE, type Color } from './tokens';
 import { Touch, type TouchProps } from './touch';
 
@@ -43,6 +43,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.sheet,
   },
+  grow: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -71,6 +72,7 @@ export function Chip(props: ChipProps) {
   } = props;
   const styles = useStyles();
   const look = selected ? 'selected' : tone;
+  const largeText = useHasLargeText();
   const glyph = selected && role === 'checkbox' ? Check : icon;
   return (
     <Touch
@@ -82,7 +84,7 @@ export function Chip(props: ChipProps) {
       <OnTeal value={false}>
         <Row gap="xs" style={[styles.chip, styles[look]]}>
           {glyph && <Icon glyph={glyph} size={16} color={INKS[look]} />}
-          <Text variant="label" color={INKS[look]} numberOfLines={opens ? 1 : undefined}>
+          <Text variant="label" color={INKS[look]} numberOfLines={opens && !largeText ? 1 : undefined} style={opens && styles.grow}>
             {touch.label}
           </Text>
           {opens && <Icon glyph={ChevronDown} size={16} color={INKS[look]} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Row } from './layout';
+import { Row, Stack } from './layout';
 import { Heading } from './text';
 import { OnTeal, themed, useIsWide } from './theme';
 import { ToastHost } from './toast';
@@ -38,6 +38,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   floating: { borderRadius: RADIUS.sheet },
+  clipped: { overflow: 'hidden', paddingTop: SPACE.xs },
   tall: { height: 720 },
   handle: {
     position: 'absolute',

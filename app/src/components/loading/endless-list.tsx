@@ -1,69 +1,87 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { LongList } from '../../platform/long-list';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LongList, type LongListRef } from '../../platform/long-list';
 import { Column } from '../../ui/layout';
 import { Skeleton } from '../../ui/states';
 import { SPACE } from '../../ui/tokens';
-import { LoadFailure } from './loaded';
 import { useAction } from '../actions/use-action';
+import { LoadFailure } from './loaded';
+import { loadMore, type PagesProps } from './pages';
 
-/** The part of `useApiPages`' result that a list needs. */
-export interface Pages<Item> {
-  data: Item[] | undefined;
-  error: unknown;
-  hasNextPage: boolean;
-  isFetching: boolean;
-  fetchNextPage: (options: { cancelRefetch: boolean }) => unknown;
-  refetch: () => Promise<unknown>;
+export interface ListHandle {
+  scrollToTop: () => void;
 }
 
-interface Props<Item> {
-  pages: Pages<Item>;
+export interface ListProps {
+  ref?: Ref<ListHandle>;
+  /** Runs from edge to edge, above the header. */
+  hero?: ReactNode;
   header: ReactNode;
-  /** Shown only when the server said that there is nothing. */
-  empty: ReactNode;
-  renderItem: (item: Item, index: number) => ReactElement;
+  /** What the list answers. Another question starts at the top. */
+  question?: string;
+  /** How many rows fill the first screen, where that is fewer than usual. */
+  firstRows?: number;
+  onScroll?: (offset: number) => void;
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACE.l },
+  margin: { height: SPACE.l },
   row: { paddingBottom: SPACE.m },
 });
 
-export function EndlessList<Item extends { id: string }>({
-  pages,
-  header,
-  empty,
-  renderItem,
-}: Props<Item>) {
+export function EndlessList<Item extends { id: string }>(props: ListProps & PagesProps<Item>) {
+  const { ref, pages, hero, header, empty, renderItem, question, firstRows, onScroll } = props;
+  const focused = useIsFocused();
   const refresh = useAction(() => pages.refetch());
-  const loadMore = () => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: true }));
+  const more = () => loadMore(pages);
 
-  function ending() {
-    if (pages.data && !pages.hasNextPage) return pages.data.length === 0 ? empty : null;
-    if (pages.error && !pages.isFetching)
-      return <LoadFailure error={pages.error} onRetry={pages.data ? loadMore : refresh.run} />;
-    return <Skeleton cards={pages.data ? 1 : 4} />;
-  }
+  const list = useRef<LongListRef<Item>>(null);
+  const scrollToTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useImperativeHandle(ref, () => ({ scrollToTop }));
+
+  // A list behind another screen can neither scroll nor tell where its end is.
+  const shownQuestion = useRef(question);
+  useEffect(() => {
+    if (!focused || shownQuestion.current === question) return;
+    shownQuestion.current = question;
+    scrollToTop();
+  });
+
+  const awaited = (retry: () => void, cards: number) =>
+    pages.error && !pages.isFetching ? (
+      <LoadFailure error={pages.error} onRetry={retry} />
+    ) : (
+      <Skeleton cards={cards} />
+    );
 
   return (
     <LongList
+      ref={list}
       data={pages.data}
+      firstRows={firstRows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <Column style={styles.row}>{renderItem(item, index)}</Column>
       )}
       ListHeaderComponent={
-        header ? (
-          <Column gap="l" style={styles.row}>
-            {header}
-          </Column>
-        ) : null
+        <>
+          {hero ?? <View style={styles.margin} />}
+          {header ? (
+            <Column gap="l" style={styles.row}>
+              {header}
+            </Column>
+          ) : null}
+        </>
       }
-      ListFooterComponent={<Column>{ending()}</Column>}
-      contentContainerStyle={styles.content}
+      // The first rows replace the skeleton. Were it the footer, they would push it down the page.
+      ListEmptyComponent={<Column style={styles.row}>{pages.data ? empty : awaited(refresh.run, 4)}</Column>}
+      ListFooterComponent={
+        pages.data && pages.hasNextPage ? <Column style={styles.row}>{awaited(more, 1)}</Column> : null
+      }
       keyboardShouldPersistTaps="handled"
-      onEndReached={pages.error ? undefined : loadMore}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      onEndReached={focused && pages.data && !pages.error ? more : undefined}
       onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={refresh.run}

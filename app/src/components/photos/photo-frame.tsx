@@ -1,5 +1,4 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Photo, Thumbnail } from '@rental/domain';
 import { Picture, type PictureProps } from '../../platform/picture';
@@ -27,16 +26,16 @@ const useStyles = themed((colors) => ({
 interface Props {
   picture: PictureProps;
   size: number;
-  /** Shows until the picture has loaded, and if it cannot be. */
-  placeholder?: ReactNode;
+  /** Where it is not a square. */
+  height?: number | 'auto';
 }
 
-/** A photo, cropped to a square. */
-export function PhotoFrame({ picture, size, placeholder }: Props) {
+/** A photo, cropped to fill its frame. */
+export function PhotoFrame({ picture, size, height = size }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
-      {placeholder ?? <Icon glyph={ImageIcon} size={28} />}
+    <View style={[styles.frame, { width: size, height }]}>
+      <Icon glyph={ImageIcon} size={28} />
       <Picture {...picture} />
     </View>
   );

@@ -1,67 +1,122 @@
-import { memo } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
-import { rememberCard } from '../../data/places';
+import { prepareToOpen } from '../../data/places';
 import { i18n } from '../../i18n';
+import { formatBand } from '../../i18n/format';
 import { Card } from '../../ui/card';
-import { Beside, Row, Stack } from '../../ui/layout';
+import { Icon } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
 import { ScoreRow } from '../../ui/list-row';
 import { ScoreBadge } from '../../ui/score';
-import { Text } from '../../ui/text';
-import { useHasLargeText } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+import { dotted, Text } from '../../ui/text';
+import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
+import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch, type Press, type TouchProps } from '../../ui/touch';
+import { FactChips } from '../facts/fact-chips';
 import { PhotoFrame, thumbnailOf } from '../photos/photo-frame';
-import { TypeDrawing } from './type-drawing';
+import { VerifiedMark } from '../reviews/verified-mark';
+import { isPointedAt, pointAt } from './pointed-place';
 
-const PICTURE_SIZE = 72;
+const useStyles = themed((colors) => ({
+  touch: { borderRadius: RADIUS.card },
+  card: { flexDirection: 'row', paddingVertical: SPACE.m },
+  pointedAt: { boxShadow: `0 0 0 2px ${colors.accent}` },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  name: { flexGrow: 1, flexShrink: 1 },
+}));
 
-export const typeAndCount = ({ type, reviewCount }: Place): string =>
-  `${i18n.t(`common.types.${type}`)} · ${i18n.t('common.reviewCount', { count: reviewCount })}`;
+export const typeAndCount = ({ type, reviewCount }: Place, district?: string): string =>
+  dotted(i18n.t(`common.types.${type}`), district, i18n.t('common.reviewCount', { count: reviewCount }));
 
-export function PlaceCard({
-  place,
-  ...touch
-}: { place: Place } & Pick<TouchProps, 'onPress' | 'role'>) {
-  // A remembered card must still follow a change of language.
-  useTranslation();
-  const largeText = useHasLargeText();
-  const drawing = <TypeDrawing type={place.type} size={PICTURE_SIZE} />;
-  const picture = place.photo ? (
-    <PhotoFrame picture={thumbnailOf(place.photo)} size={PICTURE_SIZE} placeholder={drawing} />
-  ) : (
-    drawing
-  );
+function RentAndMark({ place: { rentBand, verified } }: { place: Place }) {
+  const { t } = useTranslation();
+  if (!rentBand && !verified) return null;
   return (
-    <Touch label={null} style={{ borderRadius: RADIUS.card }} {...touch}>
-      <Card>
-        <Row top gap="m">
-          {!largeText && picture}
-          <Beside fill top gap="m" end={<ScoreBadge score={place.avgOverall} />}>
-            <Stack gap="xs">
+    <Row wrap spread>
+      {rentBand && (
+        <Text variant="detail" color="muted">
+          <Text variant="label">{formatBand(rentBand)}</Text> ({rentBand.year})
+        </Text>
+      )}
+      {verified && <VerifiedMark>{t('search.verified')}</VerifiedMark>}
+    </Row>
+  );
+}
+
+interface Props {
+  place: Place;
+  /** For a list that is all in one city. */
+  withoutCity?: boolean;
+}
+
+type CardProps = Props & Pick<TouchProps, keyof Press | 'onHoverIn' | 'onHoverOut'> & { outlined?: boolean };
+
+/** A place, and what its tenants say of it. Whatever is missing is left out. */
+export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const largeText = useHasLargeText();
+  const picture = place.photo && !largeText && thumbnailOf(place.photo);
+  const district = districtLabel(withoutCity ? { ...place, city: null } : place);
+  return (
+    <Touch label={null} style={styles.touch} {...touch}>
+      <Card gap="l" style={[styles.card, outlined && styles.pointedAt]}>
+        <Stack fill gap="s">
+          <Row gap="m" backwards style={largeText && styles.stacked}>
+            <Stack gap="none" style={styles.name}>
               <Text variant="cardTitle" numberOfLines={largeText ? undefined : 3}>
                 {placeTitle(place)}
               </Text>
-              <Text variant="detail" color="muted">
-                {districtLabel(place)}
+              <Text variant={wide ? 'detail' : 'note'} color="muted">
+                {typeAndCount(place, district)}
               </Text>
-              <Text variant="detail">{typeAndCount(place)}</Text>
             </Stack>
-          </Beside>
-        </Row>
+            <ScoreBadge score={place.avgOverall} />
+          </Row>
+          {place.quote ? (
+            <Row spread gap="m">
+              <Text variant="quote" numberOfLines={largeText ? undefined : 3}>
+                “{place.quote}”
+              </Text>
+              {picture && !wide && <PhotoFrame picture={picture} size={68} height={52} />}
+            </Row>
+          ) : null}
+          <FactChips answers={place.facts} />
+          <RentAndMark place={place} />
+          {place.reviewCount === 0 && (
+            <Row>
+              <Icon glyph={Pencil} size={16} color="accent" />
+              <Text variant="label" color="accent">
+                {t('search.writeFirst')}
+              </Text>
+            </Row>
+          )}
+        </Stack>
+        {picture && wide && <PhotoFrame picture={picture} size={124} height="auto" />}
       </Card>
     </Touch>
   );
 }
 
-/** Leads to Place detail, as a real link on the web. */
 const linkTo = (place: Place): Press => ({
   to: { screen: 'Place', params: { id: place.id } },
-  onPress: () => rememberCard(place),
+  onPress: () => prepareToOpen(place),
 });
 
-export const PlaceLink = memo(function PlaceLink({ place }: { place: Place }) {
-  return <PlaceCard place={place} {...linkTo(place)} />;
+export const PlaceLink = observer(function PlaceLink(props: Props) {
+  const { id } = props.place;
+  return (
+    <PlaceCard
+      {...props}
+      {...linkTo(props.place)}
+      outlined={isPointedAt(id)}
+      onHoverIn={() => pointAt(id)}
+      onHoverOut={() => pointAt()}
+    />
+  );
 });
 
 /** A place as one line of another card. */
@@ -69,9 +124,8 @@ export function PlaceRow({ place, withDistrict }: { place: Place; withDistrict?:
   return (
     <ScoreRow
       label={placeTitle(place)}
-      detail={
-        withDistrict ? `${districtLabel(place)}\n${typeAndCount(place)}` : typeAndCount(place)
-      }
+      detail={typeAndCount(place, withDistrict ? districtLabel(place) : undefined)}
+      quote={place.quote}
       score={place.avgOverall}
       {...linkTo(place)}
     />

@@ -1,51 +1,44 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Star from 'lucide-react-native/icons/star';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLACE_SORTS, PLACE_TYPES } from '@rental/domain';
-import { filters } from '../../data/filters';
+import { StyleSheet } from 'react-native';
+import { PLACE_SORTS, PLACE_TYPES, type PlaceType } from '@rental/domain';
+import { filters, MINIMUM_RATINGS } from '../../data/filters';
 import { formatNumber } from '../../i18n/format';
-import { Chip, type ChoiceProps } from '../../ui/chip';
-import { ChoiceSheet } from '../../ui/choice-sheet';
-import { Icon } from '../../ui/icon';
+import { ChipChoice, type ChipProps, type ChoiceProps } from '../../ui/chip';
+import { ChipMenu, SortMenu } from '../../ui/choice-menu';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { Touch } from '../../ui/touch';
+import { useHasLargeText, useIsWide } from '../../ui/theme';
+import { LocationControl } from './location-control';
 
-const MINIMUM_RATINGS = [2, 3, 4, 4.5];
+const styles = StyleSheet.create({
+  chips: { flexShrink: 1, rowGap: 0, pointerEvents: 'box-none' },
+  location: { flexGrow: 1, flexShrink: 1 },
+});
 
-interface MenuProps<Value> extends ChoiceProps<Value> {
-  /** Draws the control that opens the options. `name` is what a screen reader says of it. */
-  children: (name: string, open: () => void) => ReactNode;
-}
-
-function Menu<Value>({ children, ...choice }: MenuProps<Value>) {
-  const [open, setOpen] = useState(false);
-  const chosen = choice.options.find(({ value }) => value === choice.value);
-  return (
-    <>
-      {children(`${choice.label}: ${chosen?.label}`, () => setOpen(true))}
-      {open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
-
-export const FilterChips = observer(function FilterChips() {
+/** A wide screen has room for every type, and has the location control in its top bar. */
+export const FilterChips = observer(function FilterChips({ tone }: Pick<ChipProps, 'tone'>) {
   const { t } = useTranslation();
-  const { minRating } = filters;
+  const wide = useIsWide();
+  const largeText = useHasLargeText();
+  const { type, minRating } = filters;
+  const types: ChoiceProps<PlaceType | undefined> = {
+    label: t('common.placeType'),
+    options: [
+      { value: undefined, label: t('common.all') },
+      ...PLACE_TYPES.map((value) => ({ value, label: t(`common.types.${value}`) })),
+    ],
+    value: type,
+    onChange: (chosen) => filters.set({ type: chosen }),
+  };
   return (
-    <Row wrap style={{ rowGap: 0 }}>
-      {PLACE_TYPES.map((type) => (
-        <Chip
-          key={type}
-          role="checkbox"
-          label={t(`common.types.${type}`)}
-          selected={filters.type === type}
-          onPress={() => filters.set({ type: filters.type === type ? undefined : type })}
-        />
-      ))}
-      <Menu
+    <Row wrap={wide || largeText} style={styles.chips}>
+      {!wide && <LocationControl tone={tone} style={styles.location} />}
+      {wide ? <ChipChoice {...types} /> : <ChipMenu tone={tone} {...types} />}
+      <ChipMenu
+        tone={tone}
+        icon={Star}
+        text={minRating ? `${formatNumber(minRating)}+` : t('search.rating')}
         label={t('search.minRating')}
         options={[
           { value: undefined, label: t('search.anyRating') },
@@ -56,41 +49,29 @@ export const FilterChips = observer(function FilterChips() {
         ]}
         value={minRating}
         onChange={(chosen) => filters.set({ minRating: chosen })}
-      >
-        {(name, open) => (
-          <Chip
-            icon={Star}
-            label={minRating ? `${formatNumber(minRating)}+` : t('search.rating')}
-            aria-label={name}
-            selected={minRating !== undefined}
-            onPress={open}
-          />
-        )}
-      </Menu>
+      />
     </Row>
   );
 });
 
-export const SortMenu = observer(function SortMenu() {
+export const PlaceSortMenu = observer(function PlaceSortMenu() {
   const { t } = useTranslation();
-  const { sort } = filters;
   return (
-    <Menu
+    <SortMenu
       label={t('search.sort')}
       options={PLACE_SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
-      value={sort}
-      onChange={(chosen) => filters.set({ sort: chosen })}
-    >
-      {(name, open) => (
-        <Touch label={name} onPress={open}>
-          <Row gap="xs">
-            <Icon glyph={ArrowUpDown} size={16} color="accent" />
-            <Text variant="label" color="accent">
-              {t(`search.sorts.${sort}`)}
-            </Text>
-          </Row>
-        </Touch>
-      )}
-    </Menu>
+      value={filters.sort}
+      onChange={(sort) => filters.set({ sort })}
+    />
   );
 });
+
+/** Filters and order on one line, as a list beside the map has them. */
+export function FilterBar() {
+  return (
+    <Row wrap spread style={styles.chips}>
+      <FilterChips />
+      <PlaceSortMenu />
+    </Row>
+  );
+}

@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import { runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { filters, missingAddress } from '../../data/filters';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/states';
+import { ListCard } from '../../ui/card';
+import { Cell, Row, Stack } from '../../ui/layout';
+import { InviteRow } from '../../ui/list-row';
+import { Heading, Text } from '../../ui/text';
 
 export const NoPlaces = observer(function NoPlaces({ typed }: { typed: string }) {
   const { t } = useTranslation();
@@ -18,26 +23,36 @@ export const NoPlaces = observer(function NoPlaces({ typed }: { typed: string })
   }
 
   return (
-    <EmptyState
-      icon={MapPin}
-      title={t('search.empty')}
-      body={t(narrowed ? 'search.emptyFiltered' : 'search.emptyBody')}
-    >
-      <Button label={t('search.addThisPlace')} onPress={addPlace} />
-      {typed !== '' && district.city !== undefined && (
-        <Button
-          kind="plain"
-          label={t('search.searchEverywhere')}
-          onPress={() => filters.set({ district: {} })}
-        />
+    <Stack gap="l">
+      <Row wrap>
+        <Cell min={160}>
+          <Heading variant="cardTitle">{t('search.empty')}</Heading>
+          <Text variant="detail" color="muted">
+            {t(narrowed ? 'search.emptyFiltered' : 'search.emptyBody')}
+          </Text>
+        </Cell>
+        <Button icon={Plus} label={t('search.addThisPlace')} onPress={addPlace} />
+      </Row>
+      {(narrowed || district.city !== undefined) && (
+        <ListCard tone="soft">
+          {narrowed && (
+            <InviteRow
+              icon={FunnelX}
+              label={t('search.clearFilters')}
+              detail={t('search.clearFiltersAbout')}
+              onPress={() => filters.set({ type: undefined, minRating: undefined })}
+            />
+          )}
+          {district.city !== undefined && (
+            <InviteRow
+              icon={MapPin}
+              label={t('search.searchEverywhere')}
+              detail={t('search.searchEverywhereAbout')}
+              onPress={() => filters.set({ district: {} })}
+            />
+          )}
+        </ListCard>
       )}
-      {narrowed && (
-        <Button
-          kind="plain"
-          label={t('search.clearFilters')}
-          onPress={() => filters.set({ type: undefined, minRating: undefined })}
-        />
-      )}
-    </EmptyState>
+    </Stack>
   );
 });

@@ -1,28 +1,116 @@
 import { observer } from 'mobx-react-lite';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { ListHandle } from '../../components/loading/endless-list';
+import { BesideMap } from '../../components/map/beside-map';
+import { FilterBar, FilterChips, PlaceSortMenu } from '../../components/results/filter-chips';
 import { PlaceResults } from '../../components/results/place-results';
+import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
+import { usePlaceSearch } from '../../components/results/use-place-search';
 import { filters } from '../../data/filters';
+import type { TabProps } from '../../routes';
+import { SectionHeading } from '../../ui/card';
 import { Stack } from '../../ui/layout';
 import { PageTitle, Screen } from '../../ui/screen';
+import { SearchFieldShortcut } from '../../ui/search-field';
+import { Heading } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { DistrictSuggestions } from './district-suggestions';
 import { DistrictSummary } from './district-summary';
 import { SearchBox } from './search-box';
+import { SearchHero } from './search-hero';
 
-export const SearchScreen = observer(function SearchScreen() {
+/** How far the list scrolls before the search box has gone. */
+const BOX_ENDS_AT = 190;
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: SPACE.s },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
+
+const PhoneSearch = observer(function PhoneSearch() {
   const { t } = useTranslation();
-  const wide = useIsWide();
+  const { query } = filters;
+  const searching = query !== '';
+  const places = usePlaceSearch({ typed: query });
+  const list = useRef<ListHandle>(null);
+  const box = useRef<TextInput>(null);
+  const [boxGone, setBoxGone] = useState(false);
+
+  function returnToBox() {
+    list.current?.scrollToTop();
+    box.current?.focus();
+  }
+
   return (
-    <Screen>
+    <>
       <PlaceResults
-        typed={filters.query}
-        summary={filters.query === '' && <DistrictSummary />}
+        ref={list}
+        places={places}
+        onScroll={(offset) => setBoxGone(offset > BOX_ENDS_AT)}
+        hero={
+          <SearchHero searching={searching}>
+            <SearchBox ref={box} />
+          </SearchHero>
+        }
         header={
-          <Stack>
-            <PageTitle title={t('search.title')} lead={wide ? t('search.lead') : undefined} />
-            <SearchBox />
+          <Stack gap="s" style={styles.controls}>
+            {searching && (
+              <Heading level={1} unseen>
+                {t('common.tabs.Search')}
+              </Heading>
+            )}
+            <FilterChips />
+            {searching ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
+            {places.data?.length !== 0 && (
+              <SectionHeading title={t(searching ? 'search.results' : 'search.tenantsTell')}>
+                <PlaceSortMenu />
+              </SectionHeading>
+            )}
           </Stack>
         }
       />
-    </Screen>
+      {boxGone && (
+        <View style={styles.pinned}>
+          <SearchHero searching>
+            <SearchFieldShortcut text={query || t('search.boxHint')} onPress={returnToBox} />
+          </SearchHero>
+        </View>
+      )}
+    </>
   );
 });
+
+/** The search box and the location control are in the top bar. */
+const WideSearch = observer(function WideSearch() {
+  const { t } = useTranslation();
+  const { query, district } = filters;
+  const places = usePlaceSearch({ typed: query });
+  const [mapFailed, setMapFailed] = useState(false);
+  const area = district.neighbourhood ?? district.county ?? district.city;
+  const list = (
+    <PlaceResults
+      places={places}
+      header={
+        <Stack gap="s">
+          <PageTitle title={area ?? t(query ? 'search.results' : 'search.title')} />
+          {query ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
+          <FilterBar />
+        </Stack>
+      }
+    />
+  );
+  if (mapFailed) return list;
+  return (
+    <BesideMap found={query ? places.data : undefined} onFail={() => setMapFailed(true)}>
+      {list}
+    </BesideMap>
+  );
+});
+
+export function SearchScreen(props: TabProps<'Search'>) {
+  useFiltersInUrl(props);
+  return <Screen>{useIsWide() ? <WideSearch /> : <PhoneSearch />}</Screen>;
+}

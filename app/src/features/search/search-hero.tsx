@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Brand } from '../../ui/brand';
+import { Facades } from '../../ui/facades';
+import { Column, Row, Stack } from '../../ui/layout';
+import { Teal } from '../../ui/teal';
+import { Heading } from '../../ui/text';
+import { useHasLargeText } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+
+const HALF_A_BOX = 26;
+const ROOMY_PHONE = 380;
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-end', paddingRight: SPACE.l },
+  words: { paddingTop: SPACE.l, paddingBottom: SPACE.l },
+  title: { fontSize: 23, lineHeight: 29 },
+  behindBox: { position: 'absolute', top: 0, left: 0, right: 0, bottom: HALF_A_BOX },
+  aroundBox: { bottom: 0 },
+  bar: { paddingVertical: SPACE.s },
+});
+
+/** A phone's opening: what the app is, above the search box. While someone searches, the box alone. */
+export function SearchHero({ searching, children }: { searching: boolean; children: ReactNode }) {
+  const { t } = useTranslation();
+  const largeText = useHasLargeText();
+  const roomy = useWindowDimensions().width >= ROOMY_PHONE;
+  return (
+    <View>
+      {!searching && (
+        <Teal>
+          <Column>
+            <Row gap="xs" style={styles.line}>
+              <Stack fill gap="s" style={styles.words}>
+                <Brand />
+                <Heading level={1} variant="heading" style={roomy && styles.title}>
+                  {t('search.title')}
+                </Heading>
+              </Stack>
+              {!largeText && <Facades scene="corner" />}
+            </Row>
+          </Column>
+        </Teal>
+      )}
+      <View style={searching && styles.bar}>
+        <Teal style={[styles.behindBox, searching && styles.aroundBox]} />
+        <Column>{children}</Column>
+      </View>
+    </View>
+  );
+}
