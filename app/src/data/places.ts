@@ -4,10 +4,13 @@ import { PUBLIC, queryClient } from './query-client';
 
 const keyOfCard = (id: string) => [PUBLIC, 'card', id];
 
-/** Lets the next screen draw a place's header at once, and asks for the rest before it renders. */
+/** Lets the next screen draw a place's header before the server answers. */
+export const rememberCard = (card: PlaceCard) => queryClient.setQueryData(keyOfCard(card.id), card);
+
+/** Asks for what Place detail shows, so that the server works while the screen renders. */
 export function prepareToOpen(card: PlaceCard) {
   const { id } = card;
-  queryClient.setQueryData(keyOfCard(id), card);
+  rememberCard(card);
   prefetchApi('getPlace', { id });
   prefetchApi('getPlaceSummary', { id });
 }

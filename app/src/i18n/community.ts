@@ -28,8 +28,8 @@ export const community = texts(
   {
     helpful: 'Faydalı',
     helpfulCount: 'Faydalı ({{votes, number}})',
-    report: 'Şikâyet et',
-    reported: 'Şikâyet edildi',
+    report: 'Bildir',
+    reported: 'Bildirildi',
     yours: 'Sizin yorumunuz',
     reviewMenu: 'Yorumla ilgili seçenekler',
     placeMenu: 'Bu yerle ilgili seçenekler',
@@ -77,7 +77,7 @@ export const report = texts(
     done: 'Done',
   },
   {
-    title: 'Yorumu şikâyet et',
+    title: 'Yorumu bildir',
     question: 'Sorun nedir?',
     reasons: {
       false: 'Yanlış bilgi',
@@ -86,9 +86,9 @@ export const report = texts(
       spam: 'Spam',
       other: 'Diğer',
     },
-    lead: 'Şikâyetinizi bir moderatör inceler. Yorumun yazarı kimin gönderdiğini öğrenemez.',
+    lead: 'Bildirdiğiniz yorumu bir moderatör inceler. Yorumun yazarı kimin gönderdiğini öğrenemez.',
     note: 'Not',
-    send: 'Şikâyeti gönder',
+    send: 'Moderatöre gönder',
     sent: 'Teşekkürler. Bir moderatör inceleyecek.',
     noticeLead:
       'Bu içerik haklarınızı ihlal ediyorsa moderatörlere anlatın. Karar verilene kadar içerik yayında kalır.',

@@ -47,7 +47,7 @@ export const SCREENS: {
     bar?: 'own' | 'wide';
   };
 } = {
-  Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen },
+  Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen, bar: 'own' },
   PlacePin: { path: 'add/pin', title: 'addPlace.title', component: later('PinScreen') },
   WriteReview: {
     path: 'places/:placeId/review',

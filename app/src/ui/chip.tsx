@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { use } from 'react';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { OnTeal, themed, useHasLargeText } from './theme';
-import { RADIUS, SHADOW, SPACE, type Color } from './tokens';
+import { RADIUS, SPACE, type Color } from './tokens';
 import { Touch, type TouchProps } from './touch';
 
 export interface Option<Value> {
@@ -15,10 +16,10 @@ export interface Option<Value> {
 
 const INKS = {
   neutral: 'text',
-  raised: 'text',
   soft: 'accent',
   lamp: 'warning',
   selected: 'onAccent',
+  selectedOnTeal: 'onLamp',
 } satisfies Record<string, Color>;
 
 export interface ChipProps extends Pick<
@@ -54,10 +55,10 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.field,
   },
   neutral: { backgroundColor: colors.sunken },
-  raised: { backgroundColor: colors.raised, boxShadow: SHADOW.raised },
   soft: { backgroundColor: colors.softAccent },
   lamp: { backgroundColor: colors.softWarning },
   selected: { backgroundColor: colors.accent },
+  selectedOnTeal: { backgroundColor: colors.lamp },
 }));
 
 export function Chip(props: ChipProps) {
@@ -71,7 +72,8 @@ export function Chip(props: ChipProps) {
     ...touch
   } = props;
   const styles = useStyles();
-  const look = selected ? 'selected' : tone;
+  const selectedLook = use(OnTeal) ? 'selectedOnTeal' : 'selected';
+ const look = selected ? selectedLook : tone;
   const largeText = useHasLargeText();
   const glyph = selected && role === 'checkbox' ? Check : icon;
   return (

@@ -16,16 +16,16 @@ function useMenu<Value>(choice: ChoiceProps<Value>) {
 }
 
 type ChipMenuProps<Value> = ChoiceProps<Value> &
-  Pick<ChipProps, 'tone' | 'icon'> & { text?: string };
+  Pick<ChipProps, 'icon'> & { text?: string };
 
 /** A filter. Unless given a `text`, it shows its name until it has a value, and then the value. */
-export function ChipMenu<Value>({ text, tone, icon, ...choice }: ChipMenuProps<Value>) {
+export function ChipMenu<Value>({ text, icon, ...choice }: ChipMenuProps<Value>) {
   const { chosen, spoken, open, sheet } = useMenu(choice);
   const selected = choice.value !== undefined;
   const label = text ?? (selected ? chosen : choice.label);
   return (
     <>
-      <Chip opens aria-label={spoken} onPress={open} {...{ label, selected, tone, icon }} />
+      <Chip opens aria-label={spoken} onPress={open} {...{ label, selected, icon }} />
       {sheet}
     </>
   );

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../data/failure';
 import { Button } from '../../ui/button';
+import { Cell, Row } from '../../ui/layout';
 import { EmptyState, Skeleton } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/tokens';
 import { failureMessage } from '../actions/messages';
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
@@ -20,8 +23,31 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () =>
   );
 }
 
+interface Query<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/** For one part of a screen whose other parts still show. Without an error it takes no room. */
+export function PartFailure({ title, query }: { title: string; query: Query<unknown> }) {
+  const { t } = useTranslation();
+  if (!query.error) return null;
+  return (
+    <Row role="alert" wrap style={{ paddingVertical: SPACE.m }}>
+      <Cell min={160}>
+        <Text variant="cardTitle">{title}</Text>
+        <Text variant="detail" color="muted">
+          {failureMessage(query.error)}
+        </Text>
+      </Cell>
+      <Button kind="secondary" label={t('common.retry')} onPress={query.refetch} />
+    </Row>
+  );
+}
+
 interface Props<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: Query<Data>;
   children: (data: Data) => ReactNode;
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import type { Photo } from '@rental/domain';
+import type { Photo, Thumbnail } from '@rental/domain';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
@@ -9,18 +9,23 @@ import { Touch } from '../../ui/touch';
 import { PhotoFrame, thumbnailOf } from './photo-frame';
 import { PhotoViewer } from './photo-viewer';
 
-const SIZE = 96;
+const FRAME = { size: 114, height: 74 };
 /** The rest are fetched only in the viewer. */
 const MAX_THUMBNAILS = 10;
 
 const useStyles = themed((colors) => ({
   strip: { gap: SPACE.s },
   photo: { borderRadius: RADIUS.field },
-  more: { minWidth: SIZE, backgroundColor: colors.softAccent },
+  more: { minWidth: FRAME.size, backgroundColor: colors.softAccent },
 }));
 
+interface Props {
+ photos: Photo[];
+ /** Holds the strip's room while the photos are on their way. */
+ standIn?: Thumbnail | null }
+
 /** Thumbnails that open a full-screen viewer. Without photos it takes no room. */
-export function PhotoStrip({ photos }: { photos: Photo[] }) {
+export function PhotoStrip({ photos, standIn }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   // An id rather than a position, because a list reuses this component for other reviews.
@@ -28,6 +33,7 @@ export function PhotoStrip({ photos }: { photos: Photo[] }) {
   const opened = photos.findIndex(({ id }) => id === openedId);
   const rest = photos.slice(MAX_THUMBNAILS);
 
+  if (standIn) return <PhotoFrame picture={thumbnailOf(standIn)} {...FRAME} />;
   if (photos.length === 0) return null;
   return (
     <>
@@ -39,7 +45,7 @@ export function PhotoStrip({ photos }: { photos: Photo[] }) {
             onPress={() => setOpenedId(photo.id)}
             style={styles.photo}
           >
-            <PhotoFrame picture={thumbnailOf(photo)} size={SIZE} />
+            <PhotoFrame picture={thumbnailOf(photo)} {...FRAME} />
           </Touch>
         ))}
         {rest.length > 0 && (

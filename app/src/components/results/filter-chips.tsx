@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PLACE_SORTS, PLACE_TYPES, type PlaceType } from '@rental/domain';
 import { filters, MINIMUM_RATINGS } from '../../data/filters';
 import { formatNumber } from '../../i18n/format';
-import { ChipChoice, type ChipProps, type ChoiceProps } from '../../ui/chip';
+import { ChipChoice, type ChoiceProps } from '../../ui/chip';
 import { ChipMenu, SortMenu } from '../../ui/choice-menu';
 import { Row } from '../../ui/layout';
 import { useHasLargeText, useIsWide } from '../../ui/theme';
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 /** A wide screen has room for every type, and has the location control in its top bar. */
-export const FilterChips = observer(function FilterChips({ tone }: Pick<ChipProps, 'tone'>) {
+export const FilterChips = observer(function FilterChips() {
   const { t } = useTranslation();
   const wide = useIsWide();
   const largeText = useHasLargeText();
@@ -33,10 +33,9 @@ export const FilterChips = observer(function FilterChips({ tone }: Pick<ChipProp
   };
   return (
     <Row wrap={wide || largeText} style={styles.chips}>
-      {!wide && <LocationControl tone={tone} style={styles.location} />}
-      {wide ? <ChipChoice {...types} /> : <ChipMenu tone={tone} {...types} />}
+      {!wide && <LocationControl style={styles.location} />}
+      {wide ? <ChipChoice {...types} /> : <ChipMenu {...types} />}
       <ChipMenu
-        tone={tone}
         icon={Star}
         text={minRating ? `${formatNumber(minRating)}+` : t('search.rating')}
         label={t('search.minRating')}

@@ -98,13 +98,13 @@ const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: ()
   );
 });
 
-interface Props extends Pick<ChipProps, 'tone' | 'style'> {
+interface Props extends Pick<ChipProps, 'style'> {
   /** Called when the pickers close on another district than they opened with. */
   onChanged?: () => void;
 }
 
 /** Opens the pickers for city, county and neighbourhood. The choice may stop at any of them. */
-export const LocationControl = observer(function LocationControl({ tone = 'soft', style, onChanged }: Props) {
+export const LocationControl = observer(function LocationControl({ style, onChanged }: Props) {
   const { t } = useTranslation();
   const [openedWith, setOpenedWith] = useState<string>();
   const { district } = filters;
@@ -124,7 +124,7 @@ export const LocationControl = observer(function LocationControl({ tone = 'soft'
         label={name}
         aria-label={`${t('search.area')}: ${name}`}
         onPress={() => setOpenedWith(districtLabel(district))}
-        {...{ tone, style }}
+        tone="soft" style={style}
       />
       {openedWith !== undefined && <LocationSheet onClose={close} />}
     </>

@@ -15,7 +15,8 @@ import {
   type Point,
 } from '@rental/domain';
 import { Loaded } from '../../components/loading/loaded';
-import { Map, PIN } from '../../components/map/map';
+import { Map } from '../../components/map/map';
+import { PIN } from '../../components/map/pin';
 import { useAction } from '../../components/actions/use-action';
 import { citiesQuery } from '../../data/districts';
 import { locate } from '../../data/locate';

@@ -1,97 +1,83 @@
-import { useState } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { formatBox, roundViewport, TURKEY, type Viewport } from '@rental/domain';
-import { BarFrame, DistrictBar } from '../../components/results/district-bar';
-import { FilterChips } from '../../components/results/filter-chips';
+import { formatBox, TURKEY, type Viewport } from '@rental/domain';
+import { BesideMap } from '../../components/map/beside-map';
+import { FilterBar, FilterChips } from '../../components/results/filter-chips';
 import { PlaceResults } from '../../components/results/place-results';
+import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
+import { usePlaceSearch } from '../../components/results/use-place-search';
 import { useUnspokenMarkers } from '../../platform/map/use-unspoken-markers';
+import type { TabProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Column, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { PageTitle, Screen } from '../../ui/screen';
+import { Teal } from '../../ui/teal';
 import { Heading } from '../../ui/text';
-import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
+import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { PlacesMap } from './places-map';
 
-const useStyles = themed((colors) => ({
-  split: { flex: 1, flexDirection: 'row' },
-  list: { width: 420, borderRightWidth: 1, borderColor: colors.divider },
-  floating: { position: 'absolute', top: SPACE.m, left: 0, right: 0, zIndex: 1 },
-  passThrough: { pointerEvents: 'box-none' },
-  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
-}));
+interface ListProps {
+  title: string;
+  bbox?: string;
+  children?: ReactNode;
+}
 
-export function MapScreen() {
+const List = observer(function List({ title, bbox, children }: ListProps) {
+  return (
+    <PlaceResults
+      places={usePlaceSearch({ bbox })}
+      header={
+        <Stack gap="s">
+          <PageTitle title={title} />
+          {children}
+          <FilterBar />
+        </Stack>
+      }
+    />
+  );
+});
+
+export function MapScreen(props: TabProps<'Map'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const wide = useIsWide();
-  const largeText = useHasLargeText();
   const [viewport, setViewport] = useState<Viewport>();
   const [failed, setFailed] = useState(false);
   const [insisted, setInsisted] = useState(false);
   const listed = (useUnspokenMarkers() && !insisted) || failed;
   const title = t('common.tabs.Map');
+  useFiltersInUrl(props);
 
   function showMap() {
     setFailed(false);
     setInsisted(true);
   }
 
-  const pickers = (
-    <BarFrame>
-      <DistrictBar />
-    </BarFrame>
-  );
-  const header = (
-    <Stack>
-      <PageTitle title={title} />
-      {listed && (
-        <Stack gap="none">
-          <Notice tone="warning">{t(failed ? 'map.unavailable' : 'map.unspoken')}</Notice>
-          <Button
-            kind="plain"
-            label={t(failed ? 'map.tryAgain' : 'map.showAnyway')}
-            onPress={showMap}
-          />
-        </Stack>
-      )}
-      {pickers}
-    </Stack>
-  );
-
   if (listed)
     return (
       <Screen>
-        <PlaceResults header={header} />
+        <List title={title}>
+          <Notice tone="warning">{t(failed ? 'map.unavailable' : 'map.unspoken')}</Notice>
+          <Button kind="secondary" label={t(failed ? 'map.tryAgain' : 'map.showAnyway')} onPress={showMap} />
+        </List>
       </Screen>
     );
   return (
     <Screen>
-      <View style={styles.split}>
-        {wide ? (
-          <View style={styles.list}>
-            <PlaceResults bbox={formatBox(viewport?.box ?? TURKEY)} header={header} />
-          </View>
-        ) : (
-          <View style={[styles.floating, styles.passThrough]}>
-            <Heading level={1} style={styles.spokenOnly}>
-              {title}
-            </Heading>
-            <Column gap="none" style={styles.passThrough}>
-              {/* Large, they would cover the map. Search has the same ones. */}
-              {!largeText && pickers}
-              <FilterChips />
-            </Column>
-          </View>
-        )}
-        <PlacesMap
-          viewport={viewport}
-          onViewChange={(shown) => setViewport(roundViewport(shown))}
-          onFail={() => setFailed(true)}
-        />
-      </View>
+      {!wide && (
+        <Teal style={{ paddingVertical: SPACE.xs }}>
+          <Heading level={1} unseen>
+            {title}
+          </Heading>
+          <Column>
+            <FilterChips />
+          </Column>
+        </Teal>
+      )}
+      <BesideMap onViewChange={setViewport} onFail={() => setFailed(true)}>
+        {wide && <List title={t('map.inView')} bbox={formatBox(viewport?.box ?? TURKEY)} />}
+      </BesideMap>
     </Screen>
   );
 }

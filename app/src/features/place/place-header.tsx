@@ -1,108 +1,99 @@
-import { useMemo } from 'react';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import {
-  AVERAGE_OF,
-  districtLabel,
-  placeTitle,
-  RATING_NAMES,
-  type PlaceCard,
-} from '@rental/domain';
-import { Map, PIN } from '../../components/map/map';
+import { StyleSheet } from 'react-native';
+import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
+import { DistrictTrail } from '../../components/districts/district-trail';
+import { SmallMap } from '../../components/map/small-map';
 import { SaveButton } from '../../components/places/save-button';
 import { Card } from '../../ui/card';
-import { Cell, Row, Stack } from '../../ui/layout';
-import { Tag } from '../../ui/notice';
-import { ScoreBadge, ScoreBar, spokenScore } from '../../ui/score';
-import { PageTitle } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/tokens';
+import { Hero } from '../../ui/hero';
+import { Icon } from '../../ui/icon';
+import { Beside, Row, Stack } from '../../ui/layout';
+import { dotted, Heading, Text } from '../../ui/text';
+import { RADIUS, SPACE } from '../../ui/tokens';
 import { PlaceMenu } from './place-menu';
+import { PlaceScores } from './place-scores';
 import { ShareButton } from './share-button';
+import { WriteButton } from './write-button';
 
-function SmallMap({ place, waits }: { place: PlaceCard; waits?: boolean }) {
+interface Props {
+  place: PlaceCard;
+}
+
+const TYPE_ICONS = { home: House, business: Store, office: Briefcase };
+
+const styles = StyleSheet.create({
+  square: { width: 108, height: 108, borderRadius: RADIUS.card },
+  card: { padding: 0 },
+  banner: { height: 112, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  padded: { padding: SPACE.l },
+});
+
+function Kind({ place: { type, floor } }: Props) {
   const { t } = useTranslation();
-  const { lat, lon, approximate } = place;
-  const camera = useMemo(
-    () => ({ lat, lon, zoom: approximate ? 13 : 16 }),
-    [lat, lon, approximate],
-  );
   return (
-    <Stack gap="xs">
-      <Map
-        still
-        waits={waits}
-        label={t('place.map')}
-        camera={camera}
-        markers={[{ ...PIN, lat, lon, label: placeTitle(place) }]}
-        style={{ height: 150, borderRadius: RADIUS.card }}
-      />
-      {approximate && (
-        <Text variant="caption" color="muted">
-          {t('place.approximate')}
-        </Text>
-      )}
-    </Stack>
+    <Row gap="s">
+      <Icon glyph={TYPE_ICONS[type]} size={16} color="text" />
+      <Text variant="label">
+        {dotted(t(`common.types.${type}`), floor !== null && t('place.floor', { floor }))}
+      </Text>
+    </Row>
   );
 }
 
-function Scores({ place, overall }: { place: PlaceCard; overall: number }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <Row wrap gap="l">
-        <Stack gap="s">
-          <Stack
-            accessible
-            role="img"
-            aria-label={`${t('ratings.overall.name')}: ${spokenScore(overall)}`}
-            gap="s"
-          >
-            <Text variant="label" center>
-              {t('ratings.overall.name')}
-            </Text>
-            <ScoreBadge size="large" score={overall} />
-          </Stack>
-          <Text variant="detail" color="muted" center>
-            {t('common.reviewCount', { count: place.reviewCount })}
-          </Text>
-        </Stack>
-        <Cell min={160}>
-          <Stack gap="s">
-            {RATING_NAMES.slice(1).map((name) => {
-              const score = place[AVERAGE_OF[name]];
-              return (
-                score !== null && (
-                  <ScoreBar key={name} label={t(`ratings.${name}.name`)} score={score} />
-                )
-              );
-            })}
-          </Stack>
-        </Cell>
-      </Row>
-    </Card>
-  );
-}
-
-export function PlaceHeader({ place, mapWaits }: { place: PlaceCard; mapWaits?: boolean }) {
-  const { t } = useTranslation();
+export function PlaceActions({ place }: Props) {
   return (
     <>
-      <Stack gap="none">
-        <PageTitle title={placeTitle(place)} lead={districtLabel(place)} />
-        <Row wrap spread>
-          <Row wrap style={{ maxWidth: '100%' }}>
-            <Tag tone="accent">{t(`common.types.${place.type}`)}</Tag>
-            {place.floor !== null && <Tag>{t('place.floor', { floor: place.floor })}</Tag>}
-          </Row>
-          <Row gap="none">
-            <SaveButton placeId={place.id} />
-            <ShareButton place={place} />
-            <PlaceMenu place={place} />
-          </Row>
-        </Row>
-      </Stack>
-      <SmallMap place={place} waits={mapWaits} />
-      {place.avgOverall !== null && <Scores place={place} overall={place.avgOverall} />}
+      <SaveButton placeId={place.id} />
+      <ShareButton place={place} />
+      <PlaceMenu place={place} />
     </>
+  );
+}
+
+export function PhoneHeader({ place }: Props) {
+  return (
+    <>
+      <Beside top gap="m" end={<SmallMap name={placeTitle(place)} at={place} style={styles.square} />}>
+        <Stack gap="xs">
+          <Heading level={1}>{placeTitle(place)}</Heading>
+          <Text variant="detail" color="muted">
+            {districtLabel(place)}
+          </Text>
+          <Kind place={place} />
+        </Stack>
+      </Beside>
+      <PlaceScores place={place} />
+    </>
+  );
+}
+
+export function WideHeader({ place, wroteOne }: Props & { wroteOne: boolean }) {
+  return (
+    <Hero
+      wide
+      scene="corner"
+      above={<DistrictTrail district={place} />}
+      title={placeTitle(place)}
+      actions={
+        <>
+          <PlaceActions place={place} />
+          <WriteButton kind="lamp" placeId={place.id} wroteOne={wroteOne} />
+        </>
+      }
+    >
+      <Kind place={place} />
+    </Hero>
+  );
+}
+
+export function MapAndScores({ place }: Props) {
+  return (
+    <Card gap="none" style={styles.card}>
+      <SmallMap name={placeTitle(place)} at={place} style={[styles.banner, place.reviewCount === 0 && { borderRadius: RADIUS.card }]} />
+      <PlaceScores place={place} style={styles.padded} />
+    </Card>
   );
 }

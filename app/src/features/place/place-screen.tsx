@@ -1,76 +1,136 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { placeTitle } from '@rental/domain';
+import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
-import { NotFoundScreen } from '../../components/info/not-found-screen';
+import { PagedList } from '../../components/loading/pages';
 import { PhotoStrip } from '../../components/photos/photo-strip';
+import { CompareLink } from '../../components/places/compare-link';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
 import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
-import { Button } from '../../ui/button';
+import { Stack, TwoColumns } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Screen } from '../../ui/screen';
-import { Heading } from '../../ui/text';
+import { Screen, ScrollScreen } from '../../ui/screen';
+import { useIsWide } from '../../ui/theme';
+import { TitleBar } from '../../ui/title-bar';
 import { NoReviews } from './no-reviews';
-import { Building, PlaceFacts } from './place-facts';
-import { PlaceHeader } from './place-header';
+import { MapAndScores, PhoneHeader, PlaceActions, WideHeader } from './place-header';
 import { PlaceReview } from './place-review';
-import { Histogram, ReviewControls, type ReviewView } from './review-controls';
+import { PlaceSummary } from './place-summary';
+import { ReviewsHeading, type ReviewView } from './reviews-heading';
 import { usePlaceReviews } from './use-place-reviews';
+import { WriteBar } from './write-button';
 
-export const PlaceScreen = observer(function PlaceScreen({
-  route,
-  navigation,
-}: ScreenProps<'Place'>) {
+/** How far the list scrolls before the address has gone. */
+const ADDRESS_ENDS_AT = 56;
+/** On a phone. The list may be endless, so the summary cannot wait for its end. */
+const REVIEWS_BEFORE_SUMMARY = 2;
+
+export const PlaceScreen = observer(function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const { id } = route.params;
   const detail = useApi('getPlace', { id }, { staleTime: 0 });
-  const { data: summary } = useApi('getPlaceSummary', { id }, { staleTime: 0 });
+  const summary = useApi('getPlaceSummary', { id }, { staleTime: 0 });
   const { data: marks } = useApi('getMyMarks', { id }, { enabled: session.user !== null });
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
+  const [addressGone, setAddressGone] = useState(false);
   const reviews = usePlaceReviews(id, detail, view);
-  const place = detail.data ?? rememberedCard(id);
+  const gone = failedWith(detail.error, 'not_found', 'invalid_input');
+  const place = gone ? undefined : (detail.data ?? rememberedCard(id));
+  const title = place ? placeTitle(place) : t('place.title');
 
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   // A merged place answers as the one it joined.
   useEffect(() => {
     if (place && place.id !== id) navigation.setParams({ id: place.id });
   }, [place, id, navigation]);
 
-  if (failedWith(detail.error, 'not_found', 'invalid_input')) return <NotFoundScreen />;
+  if (gone)
+    return (
+      <ScrollScreen bar={<TitleBar title={title} />}>
+        <NotFound />
+      </ScrollScreen>
+    );
 
-  const shown = detail.data?.reviews.items.filter((review) => !marks?.hidden.includes(review.id));
-  const header = place && (
-    <>
-      <PlaceHeader place={place} mapWaits={!detail.isFetched} />
-      <PhotoStrip photos={shown?.flatMap(({ photos }) => photos) ?? []} />
-      {summary && <PlaceFacts summary={summary} />}
-      {summary?.building && <Building building={summary.building} />}
-      {place.reviewCount > 0 && <Heading>{t('place.reviews')}</Heading>}
-      {place.reviewCount > 1 && summary && <Histogram counts={summary.histogram} />}
-      {place.reviewCount > 1 && <ReviewControls view={view} onChange={setView} />}
-    </>
+  const wroteOne = Boolean(marks?.ownReviewId);
+  const empty = view.verified ? (
+    <Notice>{t('insights.noVerified')}</Notice>
+  ) : (
+    <NoReviews placeId={id} wroteOne={wroteOne} />
   );
+  const photos = (
+    <PhotoStrip
+      photos={detail.data?.photos.filter(({ reviewId }) => !marks?.hidden.includes(reviewId)) ?? []}
+      standIn={detail.data ? null : place?.photo}
+    />
+  );
+  const heading = <ReviewsHeading count={place?.reviewCount ?? 0} view={view} onChange={setView} />;
 
-  const writeReview = () =>
-    session.whenSignedIn(() => navigation.navigate('WriteReview', { placeId: id }));
+  if (wide)
+    return (
+      <ScrollScreen wide hero={place && <WideHeader place={place} wroteOne={wroteOne} />}>
+        <TwoColumns
+          key={place?.id}
+          aside={
+            place && (
+              <>
+                <MapAndScores place={place} />
+                {photos}
+                <CompareLink placeId={id} />
+                <PlaceSummary query={summary} />
+              </>
+            )
+          }
+        >
+          {heading}
+          <PagedList pages={reviews} empty={empty} renderItem={(review) => <PlaceReview review={review} />} />
+        </TwoColumns>
+      </ScrollScreen>
+    );
+
+  const lastBeforeSummary = reviews.data?.slice(0, REVIEWS_BEFORE_SUMMARY).pop();
   return (
     <Screen
-      footer={place && <Button label={t('write.title')} icon={Pencil} onPress={writeReview} />}
+      bar={
+        <TitleBar plain title={addressGone || !place ? title : undefined}>
+          {place && <PlaceActions place={place} />}
+        </TitleBar>
+      }
+      footer={place && <WriteBar placeId={id} wroteOne={wroteOne} />}
     >
       <EndlessList
+        key={place?.id}
         pages={reviews}
-        header={header}
-        empty={
-          view.verified ? (
-            <Notice>{t('insights.noVerified')}</Notice>
-          ) : (
-            <NoReviews placeId={id} wroteOne={Boolean(marks?.ownReviewId)} />
+        firstRows={REVIEWS_BEFORE_SUMMARY}
+        onScroll={(offset) => setAddressGone(offset > ADDRESS_ENDS_AT)}
+        hero={false}
+        header={
+          place && (
+            <>
+              <PhoneHeader place={place} />
+              {photos}
+              <CompareLink placeId={id} />
+              {heading}
+            </>
           )
         }
-        renderItem={(review) => <PlaceReview review={review} />}
+        empty={
+          <Stack>
+            {empty}
+            <PlaceSummary query={summary} />
+          </Stack>
+        }
+        renderItem={(review) => (
+          <>
+            <PlaceReview review={review} />
+            {review === lastBeforeSummary && <PlaceSummary query={summary} />}
+          </>
+        )}
       />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PlaceDetail, PublicReview } from '@rental/domain';
-import type { Pages } from '../../components/loading/endless-list';
+import type { Pages } from '../../components/loading/pages';
 import { useApiPages } from '../../data/queries';
-import type { ReviewView } from './review-controls';
+import type { ReviewView } from './reviews-heading';
 
 /** The newest reviews came with the place. Others load once the reader scrolls or asks for them. */
 export function usePlaceReviews(

@@ -12,7 +12,7 @@ export const controlsCss = ({ surface, muted, border }: MapColors) => `
   line-height: 14px; padding: 0 3px;
 }
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-group {
-  background: ${surface}; border: 1px solid ${border}; border-radius: 24px; box-shadow: none;
+  background: ${surface}; border-radius: 24px; box-shadow: 0 3px 12px #1C1B1929;
 }
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-group button {
   width: 48px; height: 48px; border: 0; border-radius: 24px;

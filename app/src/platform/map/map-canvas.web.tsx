@@ -33,7 +33,7 @@ export default function MapCanvas(props: MapCanvasProps) {
   const { t, i18n } = useTranslation();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-  const outlinePicture = still === true && styleUrl === null;
+  const widens = props.withSurroundings === true && styleUrl === null;
 
   const fail = useEffectEvent(props.onFail);
   const reportPress = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
@@ -94,13 +94,13 @@ export default function MapCanvas(props: MapCanvasProps) {
   }, [map, styleUrl, colors]);
   useEffect(() => {
     if (!map) return;
-    if (outlinePicture && 'lat' in camera)
+    if (widens && 'lat' in camera)
       void boxWithNames(camera).then(
         (box) => move(map, box),
         () => fail(),
       );
     else move(map.resize(), camera, 400);
-  }, [map, camera, outlinePicture]);
+  }, [map, camera, widens]);
   useEffect(() => map && keepNamesClear(map, markers), [map, markers]);
 
   return (

@@ -26,6 +26,8 @@ export interface MapCanvasProps {
   markers: MapMarker[];
   /** A picture that cannot be panned. */
   still?: boolean;
+  /** A map without streets widens the camera until it shows some names. */
+  withSurroundings?: boolean;
   onPress?: (point: Point) => void;
   /** Called once the map is there, and after every move. */
   onViewChange?: (viewport: Viewport) => void;

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { districtLabel, TURKEY, type District } from '@rental/domain';
+import { closeUp, districtLabel, TURKEY, ZOOM_FOR, type District, type Point } from '@rental/domain';
 import { locate } from '../../data/locate';
 import { usePorts } from '../../data/ports-context';
 import { PUBLIC } from '../../data/query-client';
 import type { Camera } from '../../platform/map/types';
 
-/** Where the map looks: at each newly chosen district, or at Turkey, until it is sent elsewhere. */
-export function useCamera(district: Partial<District>) {
+/** Where the map looks: at what was found, or else the chosen district or Turkey, until it is sent elsewhere. */
+export function useCamera(district: Partial<District>, found: Point[] = []) {
   const { geocoder } = usePorts();
   const focused = useIsFocused();
   const label = districtLabel(district);
@@ -18,9 +18,12 @@ export function useCamera(district: Partial<District>) {
       label ? locate(geocoder, district).catch(() => TURKEY) : TURKEY,
     enabled: focused,
   });
-  const [aim, setAim] = useState<{ label: string; camera: Camera }>();
-  const moveTo = (camera: Camera) => setAim({ label, camera: { ...camera } });
+  const [first] = found;
+  const wanted = first ? (closeUp(found) ?? { lat: first.lat, lon: first.lon, zoom: ZOOM_FOR.neighbourhood }) : home;
+  const reason = [label, first?.lat, first?.lon].join();
+  const [aim, setAim] = useState<{ reason: string; camera: Camera }>();
+  const moveTo = (camera: Camera) => setAim({ reason, camera: { ...camera } });
 
-  if (home && focused && aim?.label !== label) moveTo(home);
+  if (wanted && focused && aim?.reason !== reason) moveTo(wanted);
   return { camera: aim?.camera, moveTo, showDistrict: () => home && moveTo(home) };
 }

@@ -2,23 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Marker } from '@rental/domain';
 import { i18n } from '../../i18n';
-import { formatScore } from '../../i18n/format';
-import { ScoreBadge } from '../../ui/score';
+import { ScoreBadge, spokenScore } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../ui/tokens';
+import { RADIUS, SHADOW, SPACE, TOUCH_SIZE } from '../../ui/tokens';
 
 const useStyles = themed((colors) => ({
   centred: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  ring: { padding: 2, backgroundColor: colors.surface },
-  selected: { padding: SPACE.xs, backgroundColor: colors.text },
-  cluster: {
-    paddingHorizontal: SPACE.xs,
-    borderWidth: 2,
-    borderColor: colors.muted,
-    backgroundColor: colors.surface,
-  },
+  cluster: { paddingHorizontal: SPACE.xs, borderWidth: 1, borderColor: colors.raisedEdge, backgroundColor: colors.raised, boxShadow: SHADOW.raised },
   halo: { padding: SPACE.xs, backgroundColor: colors.softAccent },
   dot: {
     width: SPACE.l,
@@ -31,21 +23,16 @@ const useStyles = themed((colors) => ({
 
 export function describeMarker(marker: Marker): string {
   if ('bbox' in marker) return i18n.t('map.cluster', { count: marker.count });
-  const { type, avgOverall } = marker;
-  const score =
-    avgOverall === null
-      ? i18n.t('common.unrated')
-      : i18n.t('common.outOfFive', { score: formatScore(avgOverall) });
-  return `${i18n.t(`common.types.${type}`)}, ${score}`;
+  return `${i18n.t(`common.types.${marker.type}`)}, ${spokenScore(marker.avgOverall)}`;
 }
 
 function Cluster({ count }: { count: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const size = Math.min(34 + Math.round(5 * Math.log10(count)), TOUCH_SIZE);
+  const size = Math.min(38 + Math.round(5 * Math.log10(count)), TOUCH_SIZE);
   return (
     <View style={[styles.centred, styles.cluster, { minWidth: size, minHeight: size }]}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" bold numberOfLines={1}>
         {count < 1000 ? count : t('map.thousands', { value: Math.floor(count / 1000) })}
       </Text>
     </View>
@@ -60,9 +47,7 @@ export function MarkerView({ marker, selected }: { marker: Marker; selected: boo
       {'bbox' in marker ? (
         <Cluster count={marker.count} />
       ) : (
-        <View style={[styles.centred, selected ? styles.selected : styles.ring]}>
-          <ScoreBadge size="small" score={marker.avgOverall} />
-        </View>
+<ScoreBadge size={selected ? 'large' : 'small'} score={marker.avgOverall} />
       )}
     </View>
   );

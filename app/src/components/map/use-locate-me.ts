@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { TURKEY, type Point } from '@rental/domain';
-import { useAction } from '../../components/actions/use-action';
+import { useAction } from '../actions/use-action';
 import { askPosition, locationAccess, type LocationAccess } from '../../platform/location';
 import { toast } from '../../ui/toast';
 

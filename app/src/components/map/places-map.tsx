@@ -4,13 +4,14 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ZOOM_FOR, type Marker, type Viewport } from '@rental/domain';
-import { Map } from '../../components/map/map';
-import { useAction } from '../../components/actions/use-action';
+import { roundViewport, ZOOM_FOR, type Marker, type Point, type Viewport } from '@rental/domain';
+import { Map } from './map';
+import { useAction } from '../actions/use-action';
 import { filters } from '../../data/filters';
 import type { MapMarker } from '../../platform/map/types';
 import { Row, Stack } from '../../ui/layout';
 import { SPACE } from '../../ui/tokens';
+import { isPointedAt } from '../places/pointed-place';
 import { MapButton, MapFailure, MapNote } from './map-controls';
 import { describeMarker, MarkerView, YouAreHere } from './marker-view';
 import { Preview, SpotSheet } from './preview';
@@ -18,9 +19,10 @@ import { useCamera } from './use-camera';
 import { useLocateMe } from './use-locate-me';
 import { cameraInto, useMarkers } from './use-markers';
 
-interface Props {
-  viewport: Viewport | undefined;
-  onViewChange: (viewport: Viewport) => void;
+export interface PlacesMapProps {
+  /** Places that a search found. The map moves to show them. */
+  found?: Point[];
+  onViewChange?: (viewport: Viewport) => void;
   onFail: () => void;
 }
 
@@ -39,19 +41,26 @@ const styles = StyleSheet.create({
   buttons: { alignSelf: 'flex-end' },
 });
 
-export const PlacesMap = observer(function PlacesMap({ viewport, onViewChange, onFail }: Props) {
+export const PlacesMap = observer(function PlacesMap({ found, onViewChange, onFail }: PlacesMapProps) {
   const { t } = useTranslation();
   const { district, type, minRating, narrowed } = filters;
-  const { camera, moveTo, showDistrict } = useCamera(district);
+  const { camera, moveTo, showDistrict } = useCamera(district, found);
+  const [viewport, setViewport] = useState<Viewport>();
   const me = useLocateMe({
     onFound: (position) => moveTo({ ...position, zoom: ZOOM_FOR.neighbourhood }),
     onDenied: showDistrict,
   });
-  const found = useMarkers(viewport, { type, minRating });
+  const inView = useMarkers(viewport, { type, minRating });
   const [chosen, setChosen] = useState<Marker>();
   const close = () => setChosen(undefined);
   // A preview goes when its pin does.
-  const previewed = found.markers.find((each) => 'id' in each && each.key === chosen?.key)?.key;
+  const previewed = inView.markers.find((each) => 'id' in each && each.key === chosen?.key)?.key;
+
+  function follow(shown: Viewport) {
+ const rounded = roundViewport(shown);
+ setViewport(rounded);
+ onViewChange?.(rounded);
+}
 
   const press = useAction(async (marker: Marker) => {
     const closer = 'bbox' in marker ? await cameraInto(marker, { type, minRating }) : null;
@@ -59,9 +68,9 @@ export const PlacesMap = observer(function PlacesMap({ viewport, onViewChange, o
     if (closer) moveTo(closer);
   });
 
-  const markers = found.markers.map((marker): MapMarker => {
+  const markers = inView.markers.map((marker): MapMarker => {
     const { key, lat, lon } = marker;
-    const selected = key === previewed;
+    const selected = key === previewed || isPointedAt(key);
     const view = <MarkerView marker={marker} selected={selected} />;
     return {
       key,
@@ -84,7 +93,7 @@ export const PlacesMap = observer(function PlacesMap({ viewport, onViewChange, o
           camera={camera}
           markers={markers}
           onPress={close}
-          onViewChange={onViewChange}
+          onViewChange={follow}
           onFail={onFail}
           style={styles.map}
         />
@@ -96,8 +105,8 @@ export const PlacesMap = observer(function PlacesMap({ viewport, onViewChange, o
             <MapButton label={t('map.locate')} icon={LocateFixed} busy={me.busy} onPress={me.run} />
           )}
         </Row>
-        {found.error && <MapFailure error={found.error} refetch={found.refetch} />}
-        {found.none && <MapNote>{t(narrowed ? 'map.emptyFiltered' : 'map.empty')}</MapNote>}
+        {inView.error && <MapFailure error={inView.error} refetch={inView.refetch} />}
+        {inView.none && <MapNote>{t(narrowed ? 'map.emptyFiltered' : 'map.empty')}</MapNote>}
         {previewed && <Preview id={previewed} />}
       </Stack>
       {chosen && 'bbox' in chosen && <SpotSheet cluster={chosen} onClose={close} />}

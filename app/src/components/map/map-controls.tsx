@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { failureMessage } from '../../components/actions/messages';
+import { failureMessage } from '../actions/messages';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon, type Glyph } from '../../ui/icon';
