@@ -45,10 +45,15 @@
         display: flex;
       }
       /* Two rings, so that one of them shows on any ground. */
-      :focus-visible {
+      :is(:focus-visible, :has(> [enterkeyhint='search']:focus-visible)) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;
         box-shadow: 0 0 0 2px var(--surface);
+      }
+      /* A search field's rings go around its frame, which also holds its buttons. */
+      [enterkeyhint='search']:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
     </style>
   </head>

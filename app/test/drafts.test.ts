@@ -114,9 +114,9 @@ phoneTest(
     const publishMonth = publishMonths(new Date()).to;
     const { author } = await product.addReview(place.id, { publishMonth, title: 'For later' });
     await user.open(`/places/${place.id}`, { as: author });
-    await user.sees('Write review');
+    await user.sees('Edit');
     await user.goOffline();
-    await user.tap('Write review');
+    await user.tap('Edit');
     await fillReview(user);
     await user.goOnline();
     await user.tap('Submit');

@@ -1,5 +1,5 @@
 import { aPlace, CAFERAGA } from '../support/samples';
-import { pickDistrict } from './steps';
+import { chooseArea, chooseType, pickDistrict } from './steps';
 
 const [lat, lon] = [39.9199, 32.8543];
 const ANKARA_CENTRE = { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kızılay', lat, lon };
@@ -36,8 +36,7 @@ export function findingChecks(test, expect) {
     await product.addPlace(ANKARA_CENTRE);
     await mapCounts(product, 1);
     await user.open('/');
-    await user.tap(/^City: /);
-    await user.tap('Ankara');
+    await chooseArea(user, ['Ankara']);
     await user.tap('Map');
     await map.findsCentred('Home, New');
     await map.pan();
@@ -76,7 +75,7 @@ export function findingChecks(test, expect) {
     await user.sees('Örnek Sk. No:12, D:2');
     await user.tap('Close');
 
-    await user.tap('Office');
+    await chooseType(user, 'Office');
     await user.seesNoLabel('2 places');
     await user.tap('Office, 5.0 out of 5');
     await user.tap(/^Ofis Sk\. 2/);
@@ -88,8 +87,7 @@ export function findingChecks(test, expect) {
     await product.addPlace({ ...ANKARA_CENTRE, lon: lon + 0.015, type: 'office' });
     await mapCounts(product, 2);
     await user.open('/');
-    await user.tap(/^City: /);
-    await user.tap('Ankara');
+    await chooseArea(user, ['Ankara']);
     await user.tap('Map');
     await user.tap('2 places');
     await user.seesLabel('Home, New');
@@ -111,7 +109,7 @@ export function findingChecks(test, expect) {
 
     await user.type('Search by address', 'sisli');
     await user.tap('Şişli, İstanbul');
-    await user.seesLabel('County: Şişli');
+    await user.seesLabel('Area: Şişli, İstanbul');
     await user.findsValue('Search by address', '');
     await user.sees('Uzak Sk. 3');
     await user.seesNo('Ihlamur Sokağı No:12');

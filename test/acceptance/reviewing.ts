@@ -1,11 +1,11 @@
 import { BODY, CAFERAGA } from '../support/samples';
-import { enterCode, fillReview, pickDistrict, RATINGS, startWriting } from './steps';
+import { chooseArea, enterCode, fillReview, pickDistrict, RATINGS, startWriting } from './steps';
 
 /** Written once: Chromium and both Jest presets each supply their own `test` and `user`. */
 export function reviewingChecks(test, expect) {
   test('1. Empty search', async ({ user }) => {
     await user.open('/');
-    await pickDistrict(user);
+    await chooseArea(user);
     await user.sees('No places yet');
     await user.tap('Add this place');
     await user.sees('Sign in to add a place and review it.');

@@ -14,6 +14,22 @@ export async function pickDistrict(user, { city, county, neighbourhood } = CAFER
   }
 }
 
+/** Sets the location control of Search and Map, which may stop at a city. */
+export async function chooseArea(user, names = ['İstanbul', 'Kadıköy', 'Caferağa']) {
+  await user.tap(/^Area: /);
+  await user.tap(/^City: /);
+  for (const name of names) {
+    await user.type('Type to filter', name);
+    await user.tap(new RegExp(`^${name}(, \\d+ reviews?)?$`));
+  }
+  if (names.length < 3) await user.tap(`Show all of ${names.at(-1)}`);
+}
+
+export async function chooseType(user, type) {
+  await user.tap(/^Type: /);
+  await user.tap(type);
+}
+
 /** Goes through the Sign in screen, which must be open. */
 export async function enterCode(user, product, email) {
   await user.type('E-mail address', email);

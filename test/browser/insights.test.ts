@@ -1,4 +1,4 @@
-import { fillReview, pickDistrict, pickMonth, startWriting } from '../acceptance/steps';
+import { chooseArea, fillReview, pickMonth, startWriting } from '../acceptance/steps';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('quick facts are answered in the form and counted on the place', async ({
@@ -18,7 +18,7 @@ test('quick facts are answered in the form and counted on the place', async ({
   await expectAccessible(page);
   await user.tap('Submit');
   await user.seesLabel('Deposit not returned in full: 1 of 2 tenants');
-  await expect(page.getByRole('article').first()).toContainText(/Deposit returned.*Dues ₺1,500/);
+  await expect(page.getByRole('article').first()).toContainText(/Deposit returned.*Dues\s₺1,500/);
   await user.sees('Deposit not returned');
 });
 
@@ -32,7 +32,7 @@ test("a flat without reviews shows what its building's other tenants know", asyn
     facts: { damp: 'yes', pests: 'no' },
   });
   await user.open(`/places/${flat.id}`);
-  await user.tap('This building. 1 other unit · Building 3.0');
+  await user.sees('Building score, from 1 review');
   await user.seesLabel('Damp: 1 tenant');
   await user.sees('No pests');
   await user.sees('Early score');
@@ -68,11 +68,11 @@ test("results open with the district's summary, which leads to the county's rank
     .toBe(6);
 
   await user.open('/');
-  await pickDistrict(user);
+  await chooseArea(user);
   await user.sees('1 place · 5 reviews');
   await expect(user.control('Compare neighbourhoods')).toBeInViewport();
-  await user.tap(/^Homes here/);
-  await user.sees('Noise5 of 5 tenants');
+  await user.tap('Details');
+  await user.seesLabel('Noise: 5 of 5 tenants');
   await user.seesLabel('2024: ₺12,000');
   await expectAccessible(page);
   await user.tap('Compare neighbourhoods');
@@ -114,11 +114,13 @@ test('many reviews have a histogram, a second order and a verified filter', asyn
 }) => {
   const place = await product.addPlace();
   const older = await product.addReview(place.id, { title: 'Older but helpful', overall: 2 });
+  for (const overall of [3, 4, 5]) await product.addReview(place.id, { overall });
   const newer = await product.addReview(place.id, { title: 'Newer words' });
   await newer.author.call('addVote', { id: older.id });
   await user.open(`/places/${place.id}`);
   await user.seesLabel('2 stars: 1');
   await expect(page.getByRole('article').first()).toContainText('Newer words');
+  await user.tap(/^Sort: /);
   await user.tap('Most helpful');
   await expect(page.getByRole('article').first()).toContainText('Older but helpful');
   await user.tap('Verified only');

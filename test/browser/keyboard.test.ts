@@ -1,4 +1,4 @@
-import { enterCode, pickDistrict, pickMonth, RATINGS } from '../acceptance/steps';
+import { chooseArea, enterCode, pickMonth, RATINGS } from '../acceptance/steps';
 import { BODY } from '../support/samples';
 import { expect, test } from './fixtures';
 
@@ -33,7 +33,7 @@ test('with only a keyboard, a tenant signs in, adds a place, reviews it and find
 }) => {
   const keys = withKeyboard(user, page);
   await user.open('/');
-  await pickDistrict(keys);
+  await chooseArea(keys);
   await keys.tap('Add this place');
   await keys.tap('Sign in');
   await enterCode(keys, product, 'tenant@rental.test');

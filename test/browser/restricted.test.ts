@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { pickDistrict } from '../acceptance/steps';
+import { chooseArea } from '../acceptance/steps';
 import { test } from './fixtures';
 
 test('a browser that blocks site data can still search', async ({ page, user, product }) => {
@@ -13,8 +13,8 @@ test('a browser that blocks site data can still search', async ({ page, user, pr
       });
   });
   await user.open('/');
-  await pickDistrict(user);
-  await user.seesLabel(/^Neighbourhood: Caferağa/);
+  await chooseArea(user);
+  await user.seesLabel(/^Area: Caferağa/);
   await user.sees(/· 1 review$/);
 });
 

@@ -1,4 +1,4 @@
-import { pickDistrict } from '../acceptance/steps';
+import { chooseArea, chooseType } from '../acceptance/steps';
 import { aPlace } from '../support/samples';
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -11,18 +11,18 @@ test('Search filters by district, type and rating', async ({ user, product, page
   await user.sees('Uzak Sk. 3');
   await expectAccessible(page);
 
-  await pickDistrict(user);
+  await chooseArea(user);
   await user.sees('Ofis Sk. 2');
   await user.seesNo('Uzak Sk. 3');
   await user.tap(/^Minimum rating/);
   await user.tap('4 and up');
   await user.sees('Konut Sk. 1');
   await user.seesNo('Ofis Sk. 2');
-  await user.tap('Office');
+  await chooseType(user, 'Office');
   await user.sees('No places yet');
 });
 
-test('the list scrolls on past its first page, and Back keeps the position', async ({
+test('the list scrolls on past its first page; Back keeps the position, and a new city does not', async ({
   user,
   product,
   page,
@@ -41,6 +41,51 @@ test('the list scrolls on past its first page, and Back keeps the position', asy
   await user.sees('Be the first to review');
   await page.goBack();
   await expect(oldest).toBeInViewport();
+
+  const laterPages = [];
+  page.on(
+    'request',
+    (request) => request.url().includes('cursor=') && laterPages.push(request.url()),
+  );
+  await user.tap('Map');
+  await user.seesLabel('Map of places');
+  await chooseArea(user, ['İstanbul']);
+  await user.tap('Search');
+  await expect(page.getByText('Örnek Sk. 30')).toBeInViewport();
+  expect(laterPages).toEqual([]);
+});
+
+test('a link carries the district and the filters, and drops what is not one', async ({
+  user,
+  product,
+  page,
+}) => {
+  await product.addPlace({ addressText: 'Konut Sk. 1' });
+  await product.addPlace({ addressText: 'Ofis Sk. 2', type: 'office' });
+  const params = () => Object.fromEntries(new URL(page.url()).searchParams);
+  await user.open('/?city=İstanbul&neighbourhood=Moda&type=office&minRating=many&sort=oldest');
+  await user.sees('Ofis Sk. 2');
+  await user.seesNo('Konut Sk. 1');
+  await chooseType(user, 'Home');
+  await expect.poll(params).toEqual({ city: 'İstanbul', type: 'home' });
+  await user.tap('Map');
+  await expect(page).toHaveURL(/\/map\?.*type=home/);
+  await chooseType(user, 'All');
+  await user.tap('Search');
+  await user.sees('Konut Sk. 1');
+  await expect.poll(params).toEqual({ city: 'İstanbul' });
+});
+
+test('an earlier answer never stands for the one that is loading', async ({ user, product }) => {
+  await product.addPlace({ addressText: 'Ihlamur Sk. 12' });
+  await user.open('/');
+  await user.type('Search by address', 'manolya');
+  await user.sees('No places yet');
+  await user.slowNetwork(1500);
+  await user.type('Search by address', 'ihlamur');
+  await user.seesLabel('Loading');
+  await user.seesNo('No places yet');
+  await user.sees('Ihlamur Sk. 12');
 });
 
 test('a failed search offers Retry, and never says that there are no places', async ({
@@ -59,7 +104,7 @@ test('a failed search offers Retry, and never says that there are no places', as
   await user.sees('No places yet');
 });
 
-test('reload and Back keep the search, which never shows in a URL', async ({
+test('reload and Back keep the search, whose typed text never shows in a URL', async ({
   user,
   product,
   page,
@@ -68,27 +113,25 @@ test('reload and Back keep the search, which never shows in a URL', async ({
   const visited = [];
   page.on('framenavigated', (frame) => visited.push(frame.url()));
   await user.open('/');
-  await pickDistrict(user);
-  await user.tap('Home');
+  await chooseArea(user);
+  await chooseType(user, 'Home');
   await user.type('Search by address', 'cumhuriyet mah');
   await user.seesLabel('Suggestions');
   await expectAccessible(page);
   await user.type('Search by address', 'ihlamur');
-  await page.keyboard.press('Enter');
-  await user.seesNoLabel('Suggestions');
   await user.tap(/^Ihlamur Sk\. 12/);
   await user.sees('Be the first to review');
   await page.goBack();
   await page.reload();
 
   await user.findsValue('Search by address', 'ihlamur');
-  await user.seesLabel('Neighbourhood: Caferağa');
-  await expect(page.getByRole('checkbox', { name: 'Home' })).toBeChecked();
+  await user.seesLabel('Area: Caferağa, Kadıköy');
+  await user.seesLabel('Type: Home');
   await expect(page.getByRole('link', { name: /^Ihlamur/ })).toBeInViewport({ ratio: 1 });
 
   await user.type('Search by address', 'manolya sk 3');
-  await user.tap('Search all of Turkey');
-  await user.seesLabel('City: All');
+  await user.tap(/^Search all of Turkey/);
+  await user.seesLabel('Area: All of Turkey');
   await user.tap('Add this place');
   await expect(page).toHaveURL(/\/add/);
   expect(visited.join()).not.toMatch(/ihlamur|manolya/);
@@ -102,7 +145,7 @@ test('a card keeps its whole name when the edge of the screen cuts it', async ({
   await product.addReview((await product.addPlace()).id, { overall: 4 });
   await user.open('/');
   const card = user.control(
-    'Örnek Sk. No:12 Caferağa, Kadıköy, İstanbul Home · 1 review 4.0 out of 5',
+    /^Örnek Sk\. No:12 Home · Caferağa, Kadıköy, İstanbul · 1 review 4\.0 out of 5/,
   );
   const { y } = await card.boundingBox();
   const tabs = await page.getByRole('navigation').boundingBox();
@@ -126,9 +169,9 @@ test('at 200% zoom on a phone, no address or district is cut short', async ({
   });
   await page.setViewportSize({ width: 180, height: 370 });
   await user.open('/');
-  await pickDistrict(user);
+  await chooseArea(user);
   const overflow = (text) =>
     Math.max(text.scrollWidth - text.clientWidth, text.scrollHeight - text.clientHeight);
-  for (const text of [addressText, 'Kadıköy'])
+  for (const text of [addressText, 'Caferağa, Kadıköy'])
     expect(await page.getByText(text, { exact: true }).evaluate(overflow)).toBe(0);
 });

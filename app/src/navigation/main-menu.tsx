@@ -20,22 +20,33 @@ export const visibleTabs = () =>
   );
 
 const useStyles = themed((colors) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: 6 },
   icon: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   current: { backgroundColor: colors.softAccent },
   inline: { flexDirection: 'row' },
-  inlineItem: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.l, borderRadius: RADIUS.pill },
+  inlineItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.l,
+    borderRadius: RADIUS.pill,
+  },
   inlineCurrent: { backgroundColor: colors.farFacade },
   dot: {
     position: 'absolute',
     top: 0,
- right: -SPACE.xs,
+    right: -SPACE.xs,
     padding: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.danger,
   },
- lit: { backgroundColor: colors.lamp },
+  lit: { backgroundColor: colors.lamp },
 }));
 
 interface ItemProps {
@@ -61,11 +72,16 @@ function MenuItem({ name, current, hasNews, inline }: ItemProps) {
     >
       <View style={!inline && [styles.icon, current && styles.current]}>
         <View>
-        <Icon glyph={TABS[name].icon} size={inline ? 20 : 22} color={color} />
-        {hasNews && <View style={[styles.dot, inline && styles.lit]} />}
+          <Icon glyph={TABS[name].icon} size={inline ? 20 : 22} color={color} />
+          {hasNews && <View style={[styles.dot, inline && styles.lit]} />}
         </View>
       </View>
-      <Text variant={inline ? 'label' : 'caption'} bold={current} color={color} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant={inline ? 'label' : 'caption'}
+        bold={current}
+        color={color}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </Text>
     </Touch>
@@ -88,7 +104,8 @@ export const MainMenu = observer(function MainMenu({
     <View
       role="navigation"
       aria-label={t('common.tabs.label')}
-style={inline ? styles.inline : [styles.bar, { paddingBottom: bottom }]}>
+      style={inline ? styles.inline : [styles.bar, { paddingBottom: bottom }]}
+    >
       {visibleTabs().map((name) => (
         <MenuItem
           key={name}

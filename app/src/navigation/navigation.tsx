@@ -6,12 +6,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { autorun } from 'mobx';
-import { useEffect, useMemo, useState, type ComponentType } from 'react';
+import { useEffect, useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { session } from '../data/session';
 import type { StackParams } from '../routes';
-import { useColors, useIsDark, useIsWide } from '../ui/theme';
+import { useColors, useIsDark } from '../ui/theme';
 import { TitleBar } from '../ui/title-bar';
 import type { Colors } from '../ui/tokens';
 import { AccountWatcher } from './account-watcher';
@@ -20,7 +19,7 @@ import { ModeratorsOnly } from './moderators-only';
 import { ScreenBoundary } from './screen-boundary';
 import { SCREENS } from './screens';
 import { Tabs } from './tabs';
-import { TopBar } from './top-bar';
+import { WithTopBar } from './top-bar';
 
 const Stack = createNativeStackNavigator();
 
@@ -39,13 +38,10 @@ const themeOf = (colors: Colors, dark: boolean): Theme => ({
 
 export function Navigation() {
   const { t } = useTranslation();
-  const wide = useIsWide();
   const colors = useColors();
   const dark = useIsDark();
   const theme = useMemo(() => themeOf(colors, dark), [colors, dark]);
   const navigation = useNavigationContainerRef<StackParams>();
-  const [current, setCurrent] = useState<string>();
-  const trackCurrent = () => setCurrent(navigation.getCurrentRoute()?.name);
 
   useEffect(
     () =>
@@ -64,28 +60,23 @@ export function Navigation() {
         formatter: (options) =>
           [...new Set([options?.title, t('common.appName')])].filter(Boolean).join(' · '),
       }}
-      onReady={trackCurrent}
-      onStateChange={trackCurrent}
     >
-      <View style={{ flex: 1 }}>
-        {wide && <TopBar current={current} />}
-        <Stack.Navigator screenLayout={ScreenBoundary}>
-          <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-          {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly, bar }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-              layout={moderatorsOnly && ((props) => <ModeratorsOnly {...props} />)}
-              options={{
-                title: t(title),
-                headerShown: bar !== 'own',
-                header: ({ options }) => <TitleBar title={options.title} wide={bar === 'wide'} />,
-              }}
-            />
-          ))}
-        </Stack.Navigator>
-      </View>
+      <Stack.Navigator layout={(props) => <WithTopBar {...props} />} screenLayout={ScreenBoundary}>
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        {Object.entries(SCREENS).map(([name, { component, title, moderatorsOnly, bar }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            layout={moderatorsOnly && ((props) => <ModeratorsOnly {...props} />)}
+            options={{
+              title: t(title),
+              headerShown: bar !== 'own',
+              header: ({ options }) => <TitleBar title={options.title} wide={bar === 'wide'} />,
+            }}
+          />
+        ))}
+      </Stack.Navigator>
       <AccountWatcher />
     </NavigationContainer>
   );

@@ -1,4 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,24 +13,25 @@ import { SearchBox } from '../features/search/search-box';
 import { Brand } from '../ui/brand';
 import { Row } from '../ui/layout';
 import { Teal } from '../ui/teal';
-import { themed } from '../ui/theme';
+import { themed, useIsWide } from '../ui/theme';
 import { PAGE_WIDTH, SPACE } from '../ui/tokens';
 import { Touch } from '../ui/touch';
 import { MainMenu } from './main-menu';
 
 const useStyles = themed((colors) => ({
   bar: { alignItems: 'center', borderBottomWidth: 1, borderColor: colors.farFacade },
-  line: { width: '100%', maxWidth: PAGE_WIDTH, paddingHorizontal: SPACE.l, paddingVertical: 10 },
+  line: { width: '100%', paddingHorizontal: SPACE.l, paddingVertical: 10 },
+  page: { maxWidth: PAGE_WIDTH },
   search: { flex: 1, maxWidth: 540 },
   location: { maxWidth: '45%', marginRight: 5 },
 }));
 
-/** Tops every wide screen with the name, the search box and the tabs. */
-export function TopBar({ current }: { current: string | undefined }) {
+function TopBar({ current }: { current: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const edgeToEdge = current === 'Search' || current === 'Map';
 
   function showResults() {
     if (current !== 'Search')
@@ -33,18 +40,36 @@ export function TopBar({ current }: { current: string | undefined }) {
 
   return (
     <Teal role="banner" style={[styles.bar, { paddingTop: top }]}>
-      <Row spread gap="xl" style={styles.line}>
+      <Row spread gap="xl" style={[styles.line, !edgeToEdge && styles.page]}>
         <Touch label={t('common.appName')} to={{ screen: 'Tabs', params: { screen: 'Search' } }}>
           <Brand />
         </Touch>
         <View style={styles.search}>
           <SearchBox
             onSubmitEditing={showResults}
-            end={<LocationControl style={styles.location} onChanged={current === 'Map' ? undefined : showResults} />}
+            end={
+              <LocationControl
+                style={styles.location}
+                onChanged={current === 'Map' ? undefined : showResults}
+              />
+            }
           />
         </View>
         <MainMenu inline current={current} />
       </Row>
     </Teal>
+  );
+}
+
+/** Tops every wide screen with the name, the search box and the tabs. */
+export function WithTopBar({ state, children }: { state: NavigationState; children: ReactNode }) {
+  const route = state.routes[state.index];
+  const current =
+    route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Search') : undefined;
+  return (
+    <View style={{ flex: 1 }}>
+      {useIsWide() && <TopBar current={current} />}
+      {children}
+    </View>
   );
 }

@@ -13,6 +13,16 @@ function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>) {
 }
 
 /** Not FlashList, whose recycled rows leave the page out of order for keyboards and screen readers. */
-export function LongList<Item>({ firstRows, ...props }: FlatListProps<Item> & { firstRows?: number }) {
-  return <FlatList windowSize={7} initialNumToRender={firstRows} CellRendererComponent={Cell} {...props} />;
+export function LongList<Item>({
+  firstRows,
+  ...props
+}: FlatListProps<Item> & { firstRows?: number }) {
+  return (
+    <FlatList
+      windowSize={7}
+      initialNumToRender={firstRows}
+      CellRendererComponent={Cell}
+      {...props}
+    />
+  );
 }

@@ -17,7 +17,13 @@ const useStyles = themed((colors) => ({
   divider: { height: 1, backgroundColor: colors.divider },
   section: { paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
   // As tall with a button as without, and no further from what it heads.
-  heading: { minHeight: TOUCH_SIZE, marginTop: -SPACE.xs, marginBottom: -SPACE.m, rowGap: 0 },
+  heading: {
+    minHeight: TOUCH_SIZE,
+    alignContent: 'center',
+    marginTop: -SPACE.xs,
+    marginBottom: -SPACE.m,
+    rowGap: 0,
+  },
 }));
 
 interface Props extends StackProps {

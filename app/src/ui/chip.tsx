@@ -73,7 +73,7 @@ export function Chip(props: ChipProps) {
   } = props;
   const styles = useStyles();
   const selectedLook = use(OnTeal) ? 'selectedOnTeal' : 'selected';
- const look = selected ? selectedLook : tone;
+  const look = selected ? selectedLook : tone;
   const largeText = useHasLargeText();
   const glyph = selected && role === 'checkbox' ? Check : icon;
   return (
@@ -86,7 +86,12 @@ export function Chip(props: ChipProps) {
       <OnTeal value={false}>
         <Row gap="xs" style={[styles.chip, styles[look]]}>
           {glyph && <Icon glyph={glyph} size={16} color={INKS[look]} />}
-          <Text variant="label" color={INKS[look]} numberOfLines={opens && !largeText ? 1 : undefined} style={opens && styles.grow}>
+          <Text
+            variant="label"
+            color={INKS[look]}
+            numberOfLines={opens && !largeText ? 1 : undefined}
+            style={opens && styles.grow}
+          >
             {touch.label}
           </Text>
           {opens && <Icon glyph={ChevronDown} size={16} color={INKS[look]} />}

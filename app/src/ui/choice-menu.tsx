@@ -15,8 +15,7 @@ function useMenu<Value>(choice: ChoiceProps<Value>) {
   };
 }
 
-type ChipMenuProps<Value> = ChoiceProps<Value> &
-  Pick<ChipProps, 'icon'> & { text?: string };
+type ChipMenuProps<Value> = ChoiceProps<Value> & Pick<ChipProps, 'icon'> & { text?: string };
 
 /** A filter. Unless given a `text`, it shows its name until it has a value, and then the value. */
 export function ChipMenu<Value>({ text, icon, ...choice }: ChipMenuProps<Value>) {

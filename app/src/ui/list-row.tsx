@@ -88,7 +88,7 @@ export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touc
   const largeText = useHasLargeText();
   const styles = useStyles();
   return (
-    <Touch accessibilityHint={detail} style={tone !== 'lamp' && styles.row} {...touch}>
+    <Touch {...touch} label={`${touch.label}: ${detail}`} style={tone !== 'lamp' && styles.row}>
       <Row gap="m">
         {!largeText && <IconDisc glyph={icon} tone={tone} />}
         <Stack fill gap="none">

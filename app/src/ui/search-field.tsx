@@ -14,7 +14,11 @@ import { Touch } from './touch';
 
 const useStyles = themed((colors) => ({
   frame: { borderWidth: 1, borderRadius: RADIUS.pill },
-  raised: { borderColor: colors.raisedEdge, backgroundColor: colors.raised, boxShadow: SHADOW.raised },
+  raised: {
+    borderColor: colors.raisedEdge,
+    backgroundColor: colors.raised,
+    boxShadow: SHADOW.raised,
+  },
   outlined: { borderColor: colors.border },
   input: {
     flex: 1,

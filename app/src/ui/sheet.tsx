@@ -90,8 +90,10 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
               <IconButton label={t('common.close')} icon={X} onPress={onClose} />
             </Row>
             {tall ? (
-<Stack fill gap="s" style={styles.clipped}>{children}</Stack>
-          ) : (
+              <Stack fill gap="s" style={styles.clipped}>
+                {children}
+              </Stack>
+            ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}

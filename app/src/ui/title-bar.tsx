@@ -25,10 +25,17 @@ interface Props {
   children?: ReactNode;
 }
 
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton label={t('common.back')} icon={ArrowLeft} onPress={() => navigation.goBack()} />
+  );
+}
+
 /** Our own, because the stock header does not grow with the text size. */
 export function TitleBar({ title, detail, plain, wide, start, children }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const belowTopBar = useIsWide();
   const Ground = plain ? View : Teal;
@@ -47,13 +54,7 @@ export function TitleBar({ title, detail, plain, wide, start, children }: Props)
         }}
       >
         <Row gap="none">
-          {start ?? (
-            <IconButton
-              label={t('common.back')}
-              icon={ArrowLeft}
-              onPress={() => navigation.goBack()}
-            />
-          )}
+          {start ?? <BackButton />}
           <Stack fill gap="none">
             {title !== undefined && (
               <Heading level={1} variant={belowTopBar ? 'title' : 'cardTitle'} numberOfLines={2}>

@@ -11,7 +11,10 @@ import { Touch } from '../../ui/touch';
 import { Loaded } from '../loading/loaded';
 
 /** The part of a district that lies above a level. */
-export const districtAbove = (level: DistrictLevel, district: Partial<District>): Partial<District> =>
+export const districtAbove = (
+  level: DistrictLevel,
+  district: Partial<District>,
+): Partial<District> =>
   Object.fromEntries(
     DISTRICT_LEVELS.slice(0, DISTRICT_LEVELS.indexOf(level)).map((each) => [each, district[each]]),
   );
@@ -32,7 +35,12 @@ const Rows = memo(function Rows({ names, chosen, reviewCounts, onChoose }: RowsP
     const checked = name === chosen;
     return (
       <Column gap="none">
-        <Touch role="radio" aria-checked={checked} label={reviews ? `${name}, ${reviews}` : name} onPress={() => onChoose(name)}>
+        <Touch
+          role="radio"
+          aria-checked={checked}
+          label={reviews ? `${name}, ${reviews}` : name}
+          onPress={() => onChoose(name)}
+        >
           <Row wrap spread style={{ rowGap: 0 }}>
             <Text bold={checked} color={checked ? 'accent' : 'text'}>
               {name}
@@ -71,13 +79,19 @@ export function DistrictList({ level, district, ...rows }: Props) {
   const { t } = useTranslation();
   const { city, county } = districtAbove(level, district);
   const names = useDistrictNames({ city, county }, true);
-  const filter = useMemo(() => districtFilter(names.data ?? [], { city, county }), [names.data, city, county]);
+  const filter = useMemo(
+    () => districtFilter(names.data ?? [], { city, county }),
+    [names.data, city, county],
+  );
 
   // The field stays from one level to the next, and so does the keyboard; its text does not.
   const [entry, setEntry] = useState({ level, text: '' });
   if (entry.level !== level) setEntry({ level, text: '' });
   const settled = useDeferredValue(entry);
-  const matches = useMemo(() => filter(settled.level === level ? settled.text : ''), [filter, settled, level]);
+  const matches = useMemo(
+    () => filter(settled.level === level ? settled.text : ''),
+    [filter, settled, level],
+  );
 
   function chooseBest() {
     const [best] = entry.text ? filter(entry.text) : [];

@@ -40,7 +40,7 @@ export function LevelPicker({ level, value, onChange, children }: Props) {
       {children({ label, value: value[level], disabled: !ready, onPress: () => setOpen(true) })}
       {open && (
         <Sheet tall title={label} onClose={() => setOpen(false)}>
-<DistrictList level={level} district={value} onChoose={choose} />
+          <DistrictList level={level} district={value} onChoose={choose} />
         </Sheet>
       )}
     </>

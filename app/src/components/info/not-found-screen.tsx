@@ -8,7 +8,10 @@ export function NotFound() {
   const { t } = useTranslation();
   return (
     <EmptyState icon={MapPin} title={t('common.notFound.title')} body={t('common.notFound.body')}>
-      <Button label={t('common.notFound.action')} to={{ screen: 'Tabs', params: { screen: 'Search' } }} />
+      <Button
+        label={t('common.notFound.action')}
+        to={{ screen: 'Tabs', params: { screen: 'Search' } }}
+      />
     </EmptyState>
   );
 }

@@ -75,9 +75,13 @@ export function EndlessList<Item extends { id: string }>(props: ListProps & Page
         </>
       }
       // The first rows replace the skeleton. Were it the footer, they would push it down the page.
-      ListEmptyComponent={<Column style={styles.row}>{pages.data ? empty : awaited(refresh.run, 4)}</Column>}
+      ListEmptyComponent={
+        <Column style={styles.row}>{pages.data ? empty : awaited(refresh.run, 4)}</Column>
+      }
       ListFooterComponent={
-        pages.data && pages.hasNextPage ? <Column style={styles.row}>{awaited(more, 1)}</Column> : null
+        pages.data && pages.hasNextPage ? (
+          <Column style={styles.row}>{awaited(more, 1)}</Column>
+        ) : null
       }
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}

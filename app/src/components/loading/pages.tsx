@@ -25,7 +25,11 @@ export const loadMore = (pages: Pages<unknown>) =>
   void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: true }));
 
 /** A list that is one part of a scrolling page, and so grows only when asked. */
-export function PagedList<Item extends { id: string }>({ pages, empty, renderItem }: PagesProps<Item>) {
+export function PagedList<Item extends { id: string }>({
+  pages,
+  empty,
+  renderItem,
+}: PagesProps<Item>) {
   const { t } = useTranslation();
   const { error, hasNextPage, isFetching } = pages;
   const more = () => loadMore(pages);

@@ -6,15 +6,14 @@ import { Card } from '../../ui/card';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { themed, useColors } from '../../ui/theme';
-import { RADIUS, SPACE } from '../../ui/tokens';
+import { RADIUS, SHADOW, SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
 
 const useStyles = themed((colors) => ({
   button: {
     alignItems: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    boxShadow: SHADOW.raised,
     backgroundColor: colors.surface,
   },
   note: { alignSelf: 'flex-end', maxWidth: '80%', paddingVertical: SPACE.m },

@@ -30,13 +30,12 @@ export function Map({ style, onFail, ...props }: Props) {
     <View style={[{ overflow: 'hidden', backgroundColor: sunken }, style]}>
       <ErrorBoundary fallback={null} onError={fail}>
         <Suspense>
-          
-            <MapCanvas
-              {...props}
-              styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
-              colors={colors}
-              onFail={fail}
-/>
+          <MapCanvas
+            {...props}
+            styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
+            colors={colors}
+            onFail={fail}
+          />
         </Suspense>
       </ErrorBoundary>
     </View>

@@ -10,7 +10,13 @@ import { RADIUS, SHADOW, SPACE, TOUCH_SIZE } from '../../ui/tokens';
 const useStyles = themed((colors) => ({
   centred: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  cluster: { paddingHorizontal: SPACE.xs, borderWidth: 1, borderColor: colors.raisedEdge, backgroundColor: colors.raised, boxShadow: SHADOW.raised },
+  cluster: {
+    paddingHorizontal: SPACE.xs,
+    borderWidth: 1,
+    borderColor: colors.raisedEdge,
+    backgroundColor: colors.raised,
+    boxShadow: SHADOW.raised,
+  },
   halo: { padding: SPACE.xs, backgroundColor: colors.softAccent },
   dot: {
     width: SPACE.l,
@@ -47,7 +53,7 @@ export function MarkerView({ marker, selected }: { marker: Marker; selected: boo
       {'bbox' in marker ? (
         <Cluster count={marker.count} />
       ) : (
-<ScoreBadge size={selected ? 'large' : 'small'} score={marker.avgOverall} />
+        <ScoreBadge size={selected ? 'large' : 'small'} score={marker.avgOverall} />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { useColors } from '../../ui/theme';
 export function PinHouse({ width }: { width: number }) {
   const { accent, surface } = useColors();
   return (
-    <House width={width} fill={accent} stroke={surface} strokeWidth={2}>
+    <House width={width} fill={accent} stroke={surface}>
       <Circle cx={24} cy={26} r={7} fill={surface} />
     </House>
   );

@@ -41,7 +41,11 @@ const styles = StyleSheet.create({
   buttons: { alignSelf: 'flex-end' },
 });
 
-export const PlacesMap = observer(function PlacesMap({ found, onViewChange, onFail }: PlacesMapProps) {
+export const PlacesMap = observer(function PlacesMap({
+  found,
+  onViewChange,
+  onFail,
+}: PlacesMapProps) {
   const { t } = useTranslation();
   const { district, type, minRating, narrowed } = filters;
   const { camera, moveTo, showDistrict } = useCamera(district, found);
@@ -57,10 +61,10 @@ export const PlacesMap = observer(function PlacesMap({ found, onViewChange, onFa
   const previewed = inView.markers.find((each) => 'id' in each && each.key === chosen?.key)?.key;
 
   function follow(shown: Viewport) {
- const rounded = roundViewport(shown);
- setViewport(rounded);
- onViewChange?.(rounded);
-}
+    const rounded = roundViewport(shown);
+    setViewport(rounded);
+    onViewChange?.(rounded);
+  }
 
   const press = useAction(async (marker: Marker) => {
     const closer = 'bbox' in marker ? await cameraInto(marker, { type, minRating }) : null;

@@ -33,7 +33,13 @@ const useStyles = themed((colors) => ({
 function Sketch() {
   const { surface, softWarning, softAccent } = useColors();
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="-200 -60 400 120" preserveAspectRatio="xMidYMid slice">
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="-200 -60 400 120"
+      preserveAspectRatio="xMidYMid slice"
+    >
       <G transform="rotate(-14)" fill="none" stroke={surface}>
         <Path d="M22 24h46v36H22zM-162-48h46v36h-46z" fill={softAccent} />
         <Path
@@ -58,11 +64,18 @@ export function SmallMap({ name, at: { lat, lon, approximate }, style }: Props) 
   const { t } = useTranslation();
   const styles = useStyles();
   const [state, setState] = useState<'closed' | 'open' | 'failed'>('closed');
-  const camera = useMemo(() => ({ lat, lon, zoom: approximate ? 13 : 16 }), [lat, lon, approximate]);
+  const camera = useMemo(
+    () => ({ lat, lon, zoom: approximate ? 13 : 16 }),
+    [lat, lon, approximate],
+  );
   const map = { label: t('place.map'), camera, markers: [{ ...PIN, lat, lon, label: name }] };
   return (
     <>
-      <Touch label={t('place.openMap')} onPress={() => setState('open')} style={[styles.frame, style]}>
+      <Touch
+        label={t('place.openMap')}
+        onPress={() => setState('open')}
+        style={[styles.frame, style]}
+      >
         <View style={styles.picture}>
           <Sketch />
         </View>

@@ -1,7 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { closeUp, districtLabel, TURKEY, ZOOM_FOR, type District, type Point } from '@rental/domain';
+import {
+  closeUp,
+  districtLabel,
+  TURKEY,
+  ZOOM_FOR,
+  type District,
+  type Point,
+} from '@rental/domain';
 import { locate } from '../../data/locate';
 import { usePorts } from '../../data/ports-context';
 import { PUBLIC } from '../../data/query-client';
@@ -19,7 +26,9 @@ export function useCamera(district: Partial<District>, found: Point[] = []) {
     enabled: focused,
   });
   const [first] = found;
-  const wanted = first ? (closeUp(found) ?? { lat: first.lat, lon: first.lon, zoom: ZOOM_FOR.neighbourhood }) : home;
+  const wanted = first
+    ? (closeUp(found) ?? { lat: first.lat, lon: first.lon, zoom: ZOOM_FOR.neighbourhood })
+    : home;
   const reason = [label, first?.lat, first?.lon].join();
   const [aim, setAim] = useState<{ reason: string; camera: Camera }>();
   const moveTo = (camera: Camera) => setAim({ reason, camera: { ...camera } });

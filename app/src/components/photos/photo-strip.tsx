@@ -20,9 +20,10 @@ const useStyles = themed((colors) => ({
 }));
 
 interface Props {
- photos: Photo[];
- /** Holds the strip's room while the photos are on their way. */
- standIn?: Thumbnail | null }
+  photos: Photo[];
+  /** Holds the strip's room while the photos are on their way. */
+  standIn?: Thumbnail | null;
+}
 
 /** Thumbnails that open a full-screen viewer. Without photos it takes no room. */
 export function PhotoStrip({ photos, standIn }: Props) {

@@ -69,7 +69,8 @@ function Levels({ district, open, onOpen }: LevelsProps) {
   );
 }
 
-const firstUnchosen = (district: Partial<District>) => DISTRICT_LEVELS.find((level) => !district[level]);
+const firstUnchosen = (district: Partial<District>) =>
+  DISTRICT_LEVELS.find((level) => !district[level]);
 
 const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -91,7 +92,12 @@ const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: ()
 
   const label = whole ? t('search.showAllOf', { name: whole }) : t('search.showEverywhere');
   return (
-    <Sheet tall title={t('search.where')} onClose={onClose} footer={<Button label={label} onPress={stopAbove} />}>
+    <Sheet
+      tall
+      title={t('search.where')}
+      onClose={onClose}
+      footer={<Button label={label} onPress={stopAbove} />}
+    >
       <Levels district={district} open={level} onOpen={setLevel} />
       <DistrictList level={level} district={district} onChoose={choose} />
     </Sheet>
@@ -109,7 +115,8 @@ export const LocationControl = observer(function LocationControl({ style, onChan
   const [openedWith, setOpenedWith] = useState<string>();
   const { district } = filters;
   const name =
-    districtLabel(district.neighbourhood ? { ...district, city: null } : district) || t('search.everywhere');
+    districtLabel(district.neighbourhood ? { ...district, city: null } : district) ||
+    t('search.everywhere');
 
   function close() {
     setOpenedWith(undefined);
@@ -124,7 +131,8 @@ export const LocationControl = observer(function LocationControl({ style, onChan
         label={name}
         aria-label={`${t('search.area')}: ${name}`}
         onPress={() => setOpenedWith(districtLabel(district))}
-        tone="soft" style={style}
+        tone="soft"
+        style={style}
       />
       {openedWith !== undefined && <LocationSheet onClose={close} />}
     </>

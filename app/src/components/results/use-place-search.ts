@@ -15,7 +15,10 @@ export function usePlaceSearch({ typed = '', bbox }: Wanted) {
   const { district, type, minRating, sort } = filters;
   const settled = useSettled(typed);
   const input = { ...(bbox ? { bbox } : district), q: settled || undefined, type, minRating, sort };
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useApiPages('searchPlaces', input);
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useApiPages(
+    'searchPlaces',
+    input,
+  );
   // Until typing pauses, the answer in hand is to an earlier text.
   const current = settled === cleanLine(typed);
   return {

@@ -59,7 +59,11 @@ export function MapScreen(props: TabProps<'Map'>) {
       <Screen>
         <List title={title}>
           <Notice tone="warning">{t(failed ? 'map.unavailable' : 'map.unspoken')}</Notice>
-          <Button kind="secondary" label={t(failed ? 'map.tryAgain' : 'map.showAnyway')} onPress={showMap} />
+          <Button
+            kind="secondary"
+            label={t(failed ? 'map.tryAgain' : 'map.showAnyway')}
+            onPress={showMap}
+          />
         </List>
       </Screen>
     );

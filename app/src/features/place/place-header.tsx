@@ -56,7 +56,11 @@ export function PlaceActions({ place }: Props) {
 export function PhoneHeader({ place }: Props) {
   return (
     <>
-      <Beside top gap="m" end={<SmallMap name={placeTitle(place)} at={place} style={styles.square} />}>
+      <Beside
+        top
+        gap="m"
+        end={<SmallMap name={placeTitle(place)} at={place} style={styles.square} />}
+      >
         <Stack gap="xs">
           <Heading level={1}>{placeTitle(place)}</Heading>
           <Text variant="detail" color="muted">
@@ -92,7 +96,11 @@ export function WideHeader({ place, wroteOne }: Props & { wroteOne: boolean }) {
 export function MapAndScores({ place }: Props) {
   return (
     <Card gap="none" style={styles.card}>
-      <SmallMap name={placeTitle(place)} at={place} style={[styles.banner, place.reviewCount === 0 && { borderRadius: RADIUS.card }]} />
+      <SmallMap
+        name={placeTitle(place)}
+        at={place}
+        style={[styles.banner, place.reviewCount === 0 && { borderRadius: RADIUS.card }]}
+      />
       <PlaceScores place={place} style={styles.padded} />
     </Card>
   );

@@ -29,7 +29,11 @@ export function PlaceScores({ place, style }: { place: PlaceCard } & Pick<ViewPr
         <Stack gap="xs">
           {RATING_NAMES.slice(1).map((name) => {
             const score = place[AVERAGE_OF[name]];
-            return score !== null && <ScoreBar key={name} label={t(`ratings.${name}.name`)} score={score} />;
+            return (
+              score !== null && (
+                <ScoreBar key={name} label={t(`ratings.${name}.name`)} score={score} />
+              )
+            );
           })}
         </Stack>
       </Cell>

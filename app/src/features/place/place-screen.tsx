@@ -6,7 +6,6 @@ import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { PagedList } from '../../components/loading/pages';
 import { PhotoStrip } from '../../components/photos/photo-strip';
-import { CompareLink } from '../../components/places/compare-link';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
@@ -30,7 +29,10 @@ const ADDRESS_ENDS_AT = 56;
 /** On a phone. The list may be endless, so the summary cannot wait for its end. */
 const REVIEWS_BEFORE_SUMMARY = 2;
 
-export const PlaceScreen = observer(function PlaceScreen({ route, navigation }: ScreenProps<'Place'>) {
+export const PlaceScreen = observer(function PlaceScreen({
+  route,
+  navigation,
+}: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const { id } = route.params;
@@ -65,7 +67,11 @@ export const PlaceScreen = observer(function PlaceScreen({ route, navigation }: 
   );
   const photos = (
     <PhotoStrip
-      photos={detail.data?.photos.filter(({ reviewId }) => !marks?.hidden.includes(reviewId)) ?? []}
+      photos={
+        detail.data?.reviews.items.flatMap((review) =>
+          marks?.hidden.includes(review.id) ? [] : review.photos,
+        ) ?? []
+      }
       standIn={detail.data ? null : place?.photo}
     />
   );
@@ -81,14 +87,17 @@ export const PlaceScreen = observer(function PlaceScreen({ route, navigation }: 
               <>
                 <MapAndScores place={place} />
                 {photos}
-                <CompareLink placeId={id} />
                 <PlaceSummary query={summary} />
               </>
             )
           }
         >
           {heading}
-          <PagedList pages={reviews} empty={empty} renderItem={(review) => <PlaceReview review={review} />} />
+          <PagedList
+            pages={reviews}
+            empty={empty}
+            renderItem={(review) => <PlaceReview review={review} />}
+          />
         </TwoColumns>
       </ScrollScreen>
     );
@@ -114,7 +123,6 @@ export const PlaceScreen = observer(function PlaceScreen({ route, navigation }: 
             <>
               <PhoneHeader place={place} />
               {photos}
-              <CompareLink placeId={id} />
               {heading}
             </>
           )

@@ -25,7 +25,8 @@ export function ReviewsHeading({ count, view, onChange }: Props) {
   const wide = useIsWide();
   const title = t('search.tenantsTell');
   if (count === 0) return null;
-  if (count === 1) return <SectionHeading title={t('place.oneReview')} note={t('place.onePerson')} />;
+  if (count === 1)
+    return <SectionHeading title={t('place.oneReview')} note={t('place.onePerson')} />;
   if (count < FEWEST_TO_SORT) return <SectionHeading title={title} />;
 
   const filter = (

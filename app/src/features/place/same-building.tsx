@@ -17,8 +17,11 @@ export function SameBuilding({ building }: { building: NonNullable<PlaceSummary[
   const { otherUnits, reviewCount, avgBuilding, facts } = building;
   const shown = all ? otherUnits : otherUnits.slice(0, UNITS_AT_FIRST);
   return (
-<Stack gap="l" style={{ paddingVertical: SPACE.m }}>
-      <SectionHeading title={t('insights.building')} note={t('insights.otherUnits', { count: otherUnits.length })} />
+    <Stack gap="l" style={{ paddingVertical: SPACE.m }}>
+      <SectionHeading
+        title={t('insights.building')}
+        note={t('insights.otherUnits', { count: otherUnits.length })}
+      />
       {avgBuilding !== null && (
         <NamedScore
           score={avgBuilding}
@@ -35,6 +38,6 @@ export function SameBuilding({ building }: { building: NonNullable<PlaceSummary[
           <Button kind="plain" label={t('common.showMore')} onPress={() => setAll(true)} />
         )}
       </ListCard>
-</Stack>
+    </Stack>
   );
 }

@@ -22,7 +22,13 @@ export function DistrictSuggestions({ typed }: { typed: string }) {
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <Row role="group" aria-label={t('search.suggestions')}>
         {districts.map((district, index) => (
-          <Chip key={index} tone="lamp" icon={MapPin} label={district.formatted} onPress={() => choose(district)} />
+          <Chip
+            key={index}
+            tone="lamp"
+            icon={MapPin}
+            label={district.formatted}
+            onPress={() => choose(district)}
+          />
         ))}
       </Row>
     </ScrollView>

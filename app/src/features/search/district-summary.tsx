@@ -1,74 +1,83 @@
-import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { factName, tenantsText } from '../../components/facts/fact-texts';
+import { FactCounts } from '../../components/facts/fact-counts';
+import { tenantsText, verdictText } from '../../components/facts/fact-texts';
+import { PartFailure } from '../../components/loading/loaded';
 import { PartScores } from '../../components/places/part-scores';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';
-import { Section } from '../../ui/card';
-import { Fold } from '../../ui/fold';
+import { Figure, Strip } from '../../ui/figure';
+import { FoldToggle } from '../../ui/fold';
 import { Row, Stack } from '../../ui/layout';
-import { ScoreBadge } from '../../ui/score';
-import { Text } from '../../ui/text';
-import { SPACE } from '../../ui/tokens';
+import { NamedScore } from '../../ui/score';
+import { Bone } from '../../ui/states';
+import { dotted } from '../../ui/text';
 import { RentChart } from './rent-chart';
 
 const PROBLEMS_SHOWN = 3;
+const FOLDED_HEIGHT = 96;
 
 /** The chosen district in figures, for one type of place: the chosen one, or else homes. */
 export const DistrictSummary = observer(function DistrictSummary() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // Folded, so that the first results stay in view.
+  const [open, setOpen] = useState(false);
   const { city = '', county, neighbourhood } = filters.district;
-  const { data } = useApi(
+  const query = useApi(
     'getDistrictSummary',
     { city, county, neighbourhood },
     { enabled: city !== '' },
   );
-  const summary = data?.items.find(
+  if (query.isLoading) return <Bone width="100%" height={FOLDED_HEIGHT} />;
+  if (!query.data) return <PartFailure title={t('place.noSummary')} query={query} />;
+
+  const summary = query.data.items.find(
     ({ type, reviewCount }) => reviewCount > 0 && type === (filters.type ?? type),
   );
   if (!summary) return null;
   const { type, placeCount, reviewCount, problems } = summary;
-  const counts = [
+  const [commonest] = problems;
+  const counts = dotted(
     t('insights.district.places', { count: placeCount }),
     t('common.reviewCount', { count: reviewCount }),
     summary.early && t('insights.early'),
-  ];
+  );
 
-  // Folded, so that the first results stay in view.
   return (
-    <Stack style={{ marginBottom: SPACE.m }}>
-      <Fold
-        badge={<ScoreBadge score={summary.avgOverall} />}
-        title={t(`insights.district.title.${type}`)}
-        summary={counts.filter(Boolean).join(' · ')}
-        footer={
-          county !== undefined && (
-            <Button
-              kind="secondary"
-              label={t('insights.district.ranking')}
-              onPress={() => navigation.navigate('Ranking', { city, county, type })}
-            />
-          )
-        }
-      >
-        <PartScores averages={summary} />
-        <RentChart rents={summary.rents} />
-        {problems.length > 0 && (
-          <Section title={t('insights.district.problems')}>
-            {problems.slice(0, PROBLEMS_SHOWN).map((problem) => (
-              <Row key={problem.fact} accessible wrap spread>
-                <Text variant="detail">{factName(problem.fact)}</Text>
-                <Text variant="detail" color="muted">
-                  {tenantsText(problem)}
-                </Text>
-              </Row>
-            ))}
-          </Section>
+    <Stack gap="none">
+      <Strip>
+        <NamedScore
+          score={summary.avgOverall}
+          label={t(`insights.district.title.${type}`)}
+          detail={counts}
+        />
+        {commonest && (
+          <Figure
+            color="problem"
+            value={verdictText(commonest.fact, 'bad')}
+            label={tenantsText(commonest)}
+          />
         )}
-      </Fold>
+      </Strip>
+      <Row wrap spread style={{ rowGap: 0 }}>
+        <FoldToggle label={t('search.details')} open={open} onChange={setOpen} />
+        {county !== undefined && (
+          <Button
+            kind="plain"
+            label={t('insights.district.ranking')}
+            to={{ screen: 'Ranking', params: { city, county, type } }}
+          />
+        )}
+      </Row>
+      {open && (
+        <Stack gap="l">
+          <PartScores averages={summary} />
+          <FactCounts counts={problems.slice(0, PROBLEMS_SHOWN)} />
+          <RentChart rents={summary.rents} />
+        </Stack>
+      )}
     </Stack>
   );
 });

@@ -9,7 +9,8 @@ import {
 } from '@rental/domain';
 import { DistrictPickers } from '../../../components/districts/district-pickers';
 import { Loaded } from '../../../components/loading/loaded';
-import { Map, PIN } from '../../../components/map/map';
+import { Map } from '../../../components/map/map';
+import { PIN } from '../../../components/map/pin';
 import { fieldMessage } from '../../../components/actions/messages';
 import { useAction } from '../../../components/actions/use-action';
 import { useUnsentText } from '../../../components/forms/use-unsent-text';
