@@ -9,10 +9,8 @@ import type { Job } from './infra/job-loop';
 /** Everything that is derived, each after what it is computed from. */
 export const DERIVED: Derivation[] = [placeTotals, addressIndex, mapCells, districtTotals];
 
-export const recomputeStale: Job = {
-  name: 'recompute-stale',
-  every: SECOND,
-  async run({ db }) {
-    for (const derivation of DERIVED) await recomputeMarked(db, derivation);
-  },
-};
+export const recomputeJobs = DERIVED.map((derivation): Job => ({
+  name: `recompute-${derivation.name}`,
+  every: derivation.every ?? SECOND,
+  run: ({ db }) => recomputeMarked(db, derivation),
+}));

@@ -1,4 +1,4 @@
-import { recomputeStale } from './derived';
+import { recomputeJobs } from './derived';
 import { accountJobs } from './features/accounts/jobs';
 import { backupJobs } from './features/backup/jobs';
 import { mediaJobs } from './features/media/jobs';
@@ -15,7 +15,7 @@ export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
   publishDueReviews,
-  recomputeStale,
+  ...recomputeJobs,
   ...mediaJobs,
   remindModerators,
   mailNews,

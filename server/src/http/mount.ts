@@ -41,7 +41,7 @@ async function admit(services: Services, request: FastifyRequest, access: Access
 function gatherInput(endpoint: Endpoint, { body = {}, query, params }: FastifyRequest) {
   const given = hasJsonBody(endpoint) ? body : query;
   if (typeof given !== 'object' || Array.isArray(given)) throw invalidField('request');
-  return { ...given, ...(params as object) };
+  return Object.assign({}, given, params);
 }
 
 function addRoute(server: FastifyInstance, services: Services, name: string, endpoint: Endpoint) {

@@ -1,21 +1,32 @@
 import { sql } from 'kysely';
-import { addTotals, medianRentsOf, TOTALS, type District, type Totals } from '@rental/domain';
+import {
+  addTotals,
+  medianRentsOf,
+  SECOND,
+  TOTALS,
+  type District,
+  type PlaceType,
+  type Totals,
+} from '@rental/domain';
 import { matchesAny } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
+import { parentsOf, replaceSums } from '../../infra/derived/replace-sums';
 import { KEY_OF_PLACE } from '../places/mark-stale';
 import { IS_LISTED } from '../places/place-queries';
-import { parentsOf, sumByType } from '../places/sum-by-type';
 
 const COLUMNS = ['city', 'county', 'neighbourhood', 'type', ...TOTALS] as const;
 
-const parentOf = ({ city, county, neighbourhood }: District): District => ({
+type Key = District & { type: PlaceType };
+
+const parentOf = ({ city, county, neighbourhood, type }: Key): Key => ({
   city,
   county: neighbourhood && county,
   neighbourhood: '',
+  type,
 });
 
-const placesIn = (trx: Db, neighbourhoods: District[]) =>
+const placesIn = (trx: Db, neighbourhoods: Key[]) =>
   trx
     .selectFrom('places')
     .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
@@ -25,9 +36,9 @@ const placesIn = (trx: Db, neighbourhoods: District[]) =>
     .execute();
 
 /** The totals one level below some counties or cities, under the names of those. */
-async function partsOf(trx: Db, parents: District[], level: 'neighbourhood' | 'county') {
-  const within = parents.map(({ city, county, neighbourhood }) =>
-    level === 'county' ? { city, neighbourhood } : { city, county },
+async function partsOf(trx: Db, parents: Key[], level: 'neighbourhood' | 'county') {
+  const within = parents.map(({ city, county, neighbourhood, type }) =>
+    level === 'county' ? { city, neighbourhood, type } : { city, county, type },
   );
   const parts = await trx
     .selectFrom('districtTotals')
@@ -51,16 +62,23 @@ export const districtTotals: Derivation = {
   tables: ['districtTotals'],
   allKeys: sql`select ${KEY_OF_PLACE.districts} from places where listed
     union all select ${KEY_OF_PLACE.districts} from district_totals where neighbourhood <> ''`,
-  batchSize: 100,
+  batchSize: 200,
+  every: 5 * SECOND,
   async recompute(trx, keys) {
     let districts = keys.map((key) => {
-      const [city = '', county = '', neighbourhood = ''] = key.split('|');
-      return { city, county, neighbourhood };
+      const [city = '', county = '', neighbourhood = '', type] = key.split('|');
+      return { city, county, neighbourhood, type: type as PlaceType };
     });
-    await sumByType(trx, 'districtTotals', districts, await placesIn(trx, districts), sum);
+    await replaceSums(trx, 'districtTotals', districts, await placesIn(trx, districts), sum);
     for (const level of ['neighbourhood', 'county'] as const) {
       districts = parentsOf(districts, parentOf);
-      await sumByType(trx, 'districtTotals', districts, await partsOf(trx, districts, level), sum);
+      await replaceSums(
+        trx,
+        'districtTotals',
+        districts,
+        await partsOf(trx, districts, level),
+        sum,
+      );
     }
   },
 };

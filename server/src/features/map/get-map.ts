@@ -24,7 +24,7 @@ const labels = new LRUCache<number, Pick<MapCluster, 'key' | 'bbox'>, Cell>({
   }),
 });
 
-function toCluster(zoom: number, [x, y, count, lat, lon, oneSpot]: Crowd): MapCluster {
+function toCluster(zoom: number, { x, y, count, lat, lon, oneSpot }: Crowd): MapCluster {
   const { key, bbox } = labels.memo((x * 1e6 + y) * 100 + zoom, { context: { zoom, x, y } });
   const expandZoom =
     oneSpot || zoom >= BUILDING_ZOOM ? null : Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM);
@@ -33,9 +33,11 @@ function toCluster(zoom: number, [x, y, count, lat, lon, oneSpot]: Crowd): MapCl
 
 export const getMap: Handler<'getMap'> = async ({ db }, { bbox, zoom, type, minRating }) => {
   const cells = cellsCovering(parseBox(bbox) as Box, zoom);
-  const [found] = await readCells(db, cells, { type, minRating: minRating || undefined });
+  const markers = await readCells(db, cells, { type, minRating: minRating || undefined });
   return {
-    clusters: found?.crowds?.map((crowd) => toCluster(cells.zoom, crowd)) ?? [],
-    places: found?.pins ?? [],
+    clusters: markers
+      .filter((marker) => marker.id === null)
+      .map((crowd) => toCluster(cells.zoom, crowd)),
+    places: markers.filter((marker) => marker.id !== null),
   };
 };

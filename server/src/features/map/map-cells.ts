@@ -1,30 +1,40 @@
 import { sql } from 'kysely';
-import { cellSize, ZOOMS, type Cell, type MapPin } from '@rental/domain';
-import { matchesAny } from '../../infra/database/bulk';
+import { cellSize, ZOOMS, type Cell, type MapPin, type PlaceType } from '@rental/domain';
+import { matchesAny, rowsAsQuery } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
+import { parentsOf, replaceSums } from '../../infra/derived/replace-sums';
 import { KEY_OF_PLACE } from '../places/mark-stale';
-import { parentsOf, sumByType } from '../places/sum-by-type';
 import { RATING_STEPS, type CellTotals } from './tables';
 
 const { width, height } = cellSize(ZOOMS.lastStored);
 
-const parentOf = ({ zoom, x, y }: Cell): Cell => ({ zoom: zoom - 1, x: x >> 1, y: y >> 1 });
+type Key = Cell & { type: PlaceType };
 
-const quartersOf = ({ zoom, x, y }: Cell): Cell[] =>
+const parentOf = ({ zoom, x, y, type }: Key): Key => ({
+  zoom: zoom - 1,
+  x: x >> 1,
+  y: y >> 1,
+  type,
+});
+
+const quartersOf = ({ zoom, x, y, type }: Key): Key[] =>
   [0, 1].flatMap((east) =>
-    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north })),
+    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north, type })),
   );
 
 /** The places in some of the smallest cells, each as a cell's totals would be with it alone. */
-async function placesIn(trx: Db, cells: Cell[]) {
+async function placesIn(trx: Db, cells: Key[]) {
   const [wide, high] = [sql`${width}::float8`, sql`${height}::float8`];
+  // "offset 0" keeps it to one search of the index for each cell.
   const { rows } = await sql<Omit<MapPin, 'reviewCount'> & Omit<Cell, 'zoom'>>`
-    select x, y, id, type, lat, lon, avg_overall
-    from unnest(${cells.map(({ x }) => x)}::int[], ${cells.map(({ y }) => y)}::int[]) as cell (x, y)
-    join places on listed
-      and point(lon, lat) <@ box(point(x * ${wide}, y * ${high}), point((x + 1) * ${wide}, (y + 1) * ${high}))
-      and lon < (x + 1) * ${wide} and lat < (y + 1) * ${high}`.execute(trx);
+    select x, y, place.* from (${rowsAsQuery('mapCells', cells)}) as cell, lateral (
+      select id, type, lat, lon, avg_overall from places
+      where listed and type = cell.type
+        and point(lon, lat) <@ box(point(x * ${wide}, y * ${high}), point((x + 1) * ${wide}, (y + 1) * ${high}))
+        and lon < (x + 1) * ${wide} and lat < (y + 1) * ${high}
+      offset 0
+    ) as place`.execute(trx);
   return rows.map(({ x, y, id, type, lat, lon, avgOverall }) => ({
     zoom: ZOOMS.lastStored,
     x,
@@ -39,10 +49,12 @@ async function placesIn(trx: Db, cells: Cell[]) {
 }
 
 /** The totals of some cells' quarters, under the positions of those cells. */
-async function partsOf(trx: Db, cells: Cell[]) {
+async function partsOf(trx: Db, cells: Key[]) {
   const parts = await trx
     .selectFrom('mapCells')
-    .selectAll()
+    .select(['zoom', 'x', 'y', 'type', 'places', 'latSum', 'lonSum', 'bestPlaceId'])
+    // The driver reads JSON several times as fast as an array.
+    .select(sql<number[]>`to_json(rated_at_least)`.as('ratedAtLeast'))
     .where(matchesAny('mapCells', cells.flatMap(quartersOf)))
     .execute();
   return parts.map((part) => Object.assign(part, parentOf(part)));
@@ -75,17 +87,17 @@ export const mapCells: Derivation = {
   version: '1',
   tables: ['mapCells'],
   allKeys: sql`select ${KEY_OF_PLACE.map} from places where listed
-    union all select concat_ws('|', x, y) from map_cells where zoom = ${ZOOMS.lastStored}`,
+    union all select concat_ws('|', x, y, type) from map_cells where zoom = ${ZOOMS.lastStored}`,
   batchSize: 1000,
   async recompute(trx, keys) {
     let cells = keys.map((key) => {
-      const [x = 0, y = 0] = key.split('|').map(Number);
-      return { zoom: ZOOMS.lastStored, x, y };
+      const [x, y, type] = key.split('|');
+      return { zoom: ZOOMS.lastStored, x: Number(x), y: Number(y), type: type as PlaceType };
     });
-    await sumByType(trx, 'mapCells', cells, await placesIn(trx, cells), sum);
+    await replaceSums(trx, 'mapCells', cells, await placesIn(trx, cells), sum);
     for (let zoom = ZOOMS.lastStored; zoom > ZOOMS.widest; zoom--) {
       cells = parentsOf(cells, parentOf);
-      await sumByType(trx, 'mapCells', cells, await partsOf(trx, cells), sum);
+      await replaceSums(trx, 'mapCells', cells, await partsOf(trx, cells), sum);
     }
   },
 };

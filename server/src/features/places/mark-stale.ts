@@ -7,8 +7,8 @@ const { width, height } = cellSize(ZOOMS.lastStored);
 
 /** Under each derivation that adds places up, the key that a row of `places` counts toward. */
 export const KEY_OF_PLACE = {
-  map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}))`,
-  districts: sql`concat_ws('|', city, county, neighbourhood)`,
+  map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}), type)`,
+  districts: sql`concat_ws('|', city, county, neighbourhood, type)`,
 };
 
 /** Has the totals that these places now count toward recomputed. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { SECOND } from '@rental/domain';
 import { markStale, type Derivation } from '../../infra/derived/derivation';
 
 /** For what writers keep up to date themselves, by calling `recompute` under a place's lock. */
@@ -6,6 +7,7 @@ export const perPlace = (derivation: Omit<Derivation, 'allKeys' | 'batchSize'>):
   ...derivation,
   allKeys: sql`select id from places`,
   batchSize: 500,
+  every: 10 * SECOND,
   async recompute(trx, ids) {
     // Waiting for one place while holding others could deadlock, so a busy one is left to the job.
     const batch = sql<{ id: string }>`select id from places where id = any(${ids})`;

@@ -13,7 +13,7 @@ const list = (names: readonly string[], table?: string) =>
 
 const columnsOf = (rows: object[]) => Object.keys(rows[0] ?? {});
 
-function select(table: keyof Tables, rows: object[]) {
+export function rowsAsQuery(table: keyof Tables, rows: object[]) {
   const columns = columnsOf(rows);
   const json = JSON.stringify(
     rows.map((row) => {
@@ -32,11 +32,11 @@ export const matchesAny = <Table extends keyof Tables>(
   keys: Updateable<Tables[Table]>[],
 ) =>
   keys.length > 0
-    ? sql<boolean>`(${list(columnsOf(keys))}) in (${select(table, keys)})`
+    ? sql<boolean>`(${list(columnsOf(keys))}) in (${rowsAsQuery(table, keys)})`
     : sql.lit(false);
 
 const insert = (table: keyof Tables, rows: object[]) =>
-  sql`insert into ${sql.table(table)} as stored (${list(columnsOf(rows))}) ${select(table, rows)}`;
+  sql`insert into ${sql.table(table)} as stored (${list(columnsOf(rows))}) ${rowsAsQuery(table, rows)}`;
 
 /** Leaves a row alone if it already has the values. */
 const setFrom = (source: string, columns: string[], from = sql``) => sql`
@@ -74,7 +74,7 @@ export async function updateRows<Table extends keyof Tables>(
   // The list of ids keeps the planner, which expects a hundred rows, from reading the whole table.
   await sql`
     update ${sql.table(table)} as stored
-    ${setFrom('given', columnsOf(rows), sql`from (${select(table, rows)}) as given`)}
+    ${setFrom('given', columnsOf(rows), sql`from (${rowsAsQuery(table, rows)}) as given`)}
       and stored.id = given.id and stored.id = any(${rows.map(({ id }) => id)})`.execute(db);
 }
 
@@ -83,5 +83,6 @@ export async function deleteRows<Table extends keyof Tables>(
   table: Table,
   keys: Updateable<Tables[Table]>[],
 ) {
+  if (keys.length === 0) return;
   await sql`delete from ${sql.table(table)} where ${matchesAny(table, keys)}`.execute(db);
 }

@@ -13,6 +13,8 @@ export interface Derivation {
   allKeys: RawBuilder<unknown>;
   /** How many keys one transaction takes. Keys that sort together are taken together. */
   batchSize: number;
+  /** How often the job takes its marks, if not every second. Changes in between share the work. */
+  every?: number;
   /** Replaces what is stored for these keys. It never runs beside itself, on any instance. */
   recompute: (trx: Db, keys: string[]) => Promise<void>;
 }
