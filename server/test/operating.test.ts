@@ -3,7 +3,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { HOUR, MINUTE } from '@rental/domain';
+import { addMonths, HOUR, MINUTE } from '@rental/domain';
 import { freePort } from '../../scripts/postgres';
 import { startProduct } from '../../test/support/product';
 import { MAX_WAITING } from '../src/http/overload';
@@ -43,6 +43,13 @@ test('metrics count requests, on their own port only', async () => {
     await metric('rental_request_duration_seconds_count{endpoint="getHealth",status="200"}'),
   ).toBe(1);
   expect(await (await fetch(`${server.url}/metrics`)).text()).not.toContain('rental_request');
+});
+
+test('metrics tell when the price index is behind', async () => {
+  expect(await metric('rental_cpi_months_behind')).toBe(0);
+  const { items } = await server.visitor.call('listCpi');
+  server.setClock(`${addMonths(items.at(-1).month, 3)}-15T09:00:00Z`);
+  expect(await metric('rental_cpi_months_behind')).toBe(2);
 });
 
 test("metrics show a queue's age and overdue purges", async () => {

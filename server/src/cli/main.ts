@@ -7,6 +7,7 @@ import { isOutage } from '../infra/outage';
 import { adsCommand } from './ads';
 import { adoptFilesCommand, backupCommand, restoreCommand } from './backup';
 import { checkCommand } from './check';
+import { cpiCommand } from './cpi';
 import { importMapCommand } from './import-map';
 import { moderatorCommand } from './moderator';
 import { rebuildCommand } from './rebuild';
@@ -23,6 +24,7 @@ program
   .addCommand(checkCommand)
   .addCommand(moderatorCommand)
   .addCommand(adsCommand)
+  .addCommand(cpiCommand)
   .addCommand(importMapCommand)
   .addCommand(rebuildCommand)
   .addCommand(backupCommand)

@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { HOUR, SECOND } from '@rental/domain';
+import { HOUR, missingMonths, SECOND } from '@rental/domain';
+import { readCpi } from '../features/cpi/read-cpi';
 import { readQueueStates } from '../features/moderation/queues';
 import { PURGE_AFTER } from '../features/my-data/purge';
 import type { Services } from '../infra/services';
@@ -43,6 +44,9 @@ async function readBacklog({ db, now }: Services) {
     .where('deletedAt', '<', before(now(), PURGE_OVERDUE).toISOString())
     .executeTakeFirstOrThrow();
   gauge('rental_overdue_purges', 'Deleted accounts that should be gone by now').set(overdue);
+  gauge('rental_cpi_months_behind', 'Announced months that the price index lacks').set(
+    missingMonths(await readCpi(db), now()).length,
+  );
   return registry.metrics();
 }
 
