@@ -76,7 +76,7 @@ test.each([
   ['no row has the headings', '<!doctype html><title>Hata</title>'],
   ['It has no "Endeks" row', cpiDownload([])],
   ['cannot be read as CSV', download.slice(0, -7)],
-  ['filtered, or cut short', download.slice(0, download.lastIndexOf('"Türkiye"'))],
+  ['filtered or cut short', download.slice(0, download.lastIndexOf('"Türkiye"'))],
   ['Line 2: "yok" is not a number', cpiDownload([{ ...next, index: 'yok' }])],
   ['Line 2: "2026" is not a month', cpiDownload([{ ...next, month: '2026' }])],
   ['a second, different "Endeks"', cpiDownload([next, { ...next, index: 150 }])],

@@ -78,6 +78,6 @@ export function readDownload(file: Buffer): CpiMonth[] {
     if (index !== undefined && twelveMonthAverage !== undefined)
       return { month, index, twelveMonthAverage };
     const lacking = SERIES[index === undefined ? 'index' : 'twelveMonthAverage'];
-    throw new OperatorError(`${month} has no "${lacking}" row. Is the file filtered, or cut short?`);
+    throw new OperatorError(`${month} has no "${lacking}" row. Was the file edited, filtered or cut short?`);
   });
 }
