@@ -9,6 +9,17 @@ import type { FilterParams } from './data/filters';
 export const INFO_PAGES = ['rules', 'privacy', 'scores', 'contact', 'licences'] as const;
 export type InfoPage = (typeof INFO_PAGES)[number];
 
+export const RIGHTS_TOPICS = [
+  'rise',
+  'deposit',
+  'eviction',
+  'repairs',
+  'dues',
+  'disputes',
+  'payments',
+] as const;
+export type RightsTopic = (typeof RIGHTS_TOPICS)[number];
+
 export type TabParams = {
   Search: FilterParams | undefined;
   Map: FilterParams | undefined;
@@ -25,6 +36,9 @@ export type StackParams = {
   SignIn: undefined;
   Info: { page: InfoPage };
   Ranking: { city: string; county: string; type?: PlaceType };
+  RiseCheck: undefined;
+  RiseResult: undefined;
+  Rights: { topic?: RightsTopic } | undefined;
   Shortlist: undefined;
   Compare: { ids: string };
   Report: { id: string };

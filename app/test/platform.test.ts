@@ -11,7 +11,7 @@ import { sweepDeviceCache } from '../src/data/device-cache';
 import { request } from '../src/data/request';
 import { compressPhoto } from '../src/platform/compress-photo';
 import { pickDocument, pickPhotos } from '../src/platform/pickers';
-import { saveJson } from '../src/platform/save-json';
+import { saveFile } from '../src/platform/save-file';
 import { store } from '../src/platform/store';
 import { filesOnPhone } from './support/device';
 import { cacheFile, picker } from './support/picker';
@@ -48,7 +48,8 @@ test('a sign-in that cannot be decrypted counts as none', () => {
 });
 
 test('an export is gone once shared on iOS, and by the next launch on Android', async () => {
-  for (const json of ['"first"', '"second"']) await saveJson('my-data.json', json);
+  for (const json of ['"first"', '"second"'])
+    await saveFile('my-data.json', 'application/json', json);
   expect(sharedTexts).toEqual(['"first"', '"second"']);
   expect(filesOnPhone()).toEqual(Platform.select({ ios: [], android: ['my-data.json'] }));
   await sweepDeviceCache();

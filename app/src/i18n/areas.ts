@@ -16,6 +16,7 @@ export * from './profile';
 export * from './ratings';
 export * from './reasons';
 export * from './rents';
+export * from './rise';
 export * from './search';
 export * from './sign-in';
 export * from './time';

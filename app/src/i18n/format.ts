@@ -1,9 +1,11 @@
 import {
+  dayOfMonth,
   DEFAULT_DISPLAY_NAME,
   FORMER_USER_NAME,
   yearOf,
   type Band,
   type Currency,
+  type Day,
   type Month,
 } from '@rental/domain';
 import { i18n } from '.';
@@ -16,6 +18,8 @@ export const formatNumber = (value: number, minimumFractionDigits = 0): string =
   i18n.t('common.number', { value, formatParams: { value: { minimumFractionDigits } } });
 
 export const formatScore = (average: number): string => formatNumber(average, 1);
+
+export const formatPercent = (value: number): string => i18n.t('common.percent', { value });
 
 export const formatMoney = (amount: number, currency: Currency): string =>
   CURRENCY_SIGNS[currency] + formatNumber(amount, Number.isInteger(amount) ? 0 : 2);
@@ -34,6 +38,8 @@ export const monthNames = (): string[] => i18n.t('common.months').split(' ');
 /** Also takes a timestamp, of which it shows the month. */
 export const formatMonth = (month: Month): string =>
   `${monthNames()[Number(month.slice(5, 7)) - 1]} ${yearOf(month)}`;
+
+export const formatDay = (day: Day): string => `${dayOfMonth(day)} ${formatMonth(day)}`;
 
 /** The names that nobody chose are shown in the reader's language. */
 export function formatName(displayName: string): string {

@@ -14,5 +14,8 @@ export { NoticeScreen } from '../features/report/notice-screen';
 export { ReportScreen } from '../features/report/report-screen';
 export { CompareScreen } from '../features/shortlist/compare-screen';
 export { ShortlistScreen } from '../features/shortlist/shortlist-screen';
+export { RightsScreen } from '../features/rights/rights-screen';
+export { RiseCheckScreen } from '../features/rise-check/rise-check-screen';
+export { RiseResultScreen } from '../features/rise-check/rise-result-screen';
 export { SignInScreen } from '../features/sign-in/sign-in-screen';
 export { WriteReviewScreen } from '../features/write-review/write-review-screen';

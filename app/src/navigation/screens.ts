@@ -71,6 +71,24 @@ export const SCREENS: {
     title: 'insights.shortlist.compare',
     component: later('CompareScreen'),
   },
+  RiseCheck: {
+    path: 'rent-rise',
+    title: 'rise.title',
+    bar: 'own',
+    component: later('RiseCheckScreen'),
+  },
+  RiseResult: {
+    path: 'rent-rise/result',
+    title: 'rise.title',
+    bar: 'own',
+    component: later('RiseResultScreen'),
+  },
+  Rights: {
+    path: 'rights/:topic?',
+    title: 'rise.rights',
+    bar: 'own',
+    component: later('RightsScreen'),
+  },
   Report: { path: 'reviews/:id/report', title: 'report.title', component: later('ReportScreen') },
   Notice: { path: 'notice', title: 'community.notice', component: later('NoticeScreen') },
   MyReview: {

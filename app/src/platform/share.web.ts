@@ -1,20 +1,23 @@
 import type * as Phone from './share';
 
-export const shareLink: typeof Phone.shareLink = async (title, url) => {
-  // Closing the browser's share sheet rejects too.
-  if (typeof navigator.share === 'function')
-    await navigator.share({ title, url }).catch(() => undefined);
-  else if (await copy(url)) return 'copied';
-  else prompt(title, url);
-  return 'offered';
-};
-
 /** A page on plain http has no clipboard, and a browser may refuse any page. */
-async function copy(text: string) {
+async function copy(text: string, title = '') {
   try {
     await navigator.clipboard.writeText(text);
-    return true;
+    return 'copied';
   } catch {
-    return false;
+    prompt(title, text);
+    return 'offered';
   }
 }
+
+async function share(data: ShareData, text: string) {
+  if (typeof navigator.share !== 'function') return copy(text, data.title);
+  // Closing the browser's share sheet rejects too.
+  await navigator.share(data).catch(() => undefined);
+  return 'offered';
+}
+
+export const shareLink: typeof Phone.shareLink = (title, url) => share({ title, url }, url);
+export const shareText: typeof Phone.shareText = (text) => share({ text }, text);
+export const copyText: typeof Phone.copyText = copy;

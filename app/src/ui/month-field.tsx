@@ -21,11 +21,15 @@ interface Props extends FieldProps {
   noneLabel?: string;
 }
 
-function Grid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function Grid<Value>(props: ChoiceProps<Value> & { columns?: number }) {
+  const { label, options, value, onChange, columns = 3 } = props;
   return (
     <Row role="radiogroup" aria-label={label} wrap gap="none">
       {options.map((option) => (
-        <View key={option.label} style={{ minWidth: '33.3%', paddingHorizontal: SPACE.xs }}>
+        <View
+          key={option.label}
+          style={{ minWidth: `${99.9 / columns}%`, paddingHorizontal: SPACE.xs }}
+        >
           <Chip
             role="radio"
             label={option.label}
@@ -38,7 +42,7 @@ function Grid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   );
 }
 
-function YearThenMonth({ label, value, onChange, from, to, noneLabel }: Props) {
+export function YearThenMonth({ label, value, onChange, from, to, noneLabel }: Props) {
   const { t } = useTranslation();
   const [year, setYear] = useState<number>();
 

@@ -62,6 +62,7 @@ export type FieldErrorCode =
   | 'not_a_later_month'
   | 'currency_required'
   | 'unknown_district'
+  | 'other_currency'
   | 'no_street'
   | 'outside_turkey';
 

@@ -42,6 +42,8 @@ export interface RiseAnswer {
   rentBefore: number;
   /** Some rate is an estimate, so the result must not be called the ceiling. */
   estimated: boolean;
+  /** A judge may set the rent anew, or may have. */
+  afterFiveYears: boolean;
   /** The ceiling may not have bound some renewal: that depends on who the tenant is. */
   unlessMerchant: boolean;
   /** The owner's demand beside the result. The differences are negative when it is lower. */
@@ -78,7 +80,8 @@ function compare(asked: number, rentBefore: number, maxRent: number): RiseAnswer
 /** How far one renewal may raise the rent, or why that cannot be told. */
 export function checkRise(question: RiseQuestion, cpi: Cpi): RiseAnswer | Unanswerable {
   const { type, currency, rent, rentIs, years, asked } = question;
-  if (currency !== 'TRY' && years >= YEARS_UNTIL_RESET) return 'foreign_after_five_years';
+  const afterFiveYears = years >= YEARS_UNTIL_RESET;
+  if (currency !== 'TRY' && afterFiveYears) return 'foreign_after_five_years';
   const firstYear = rentIs === 'first' ? 1 : years;
   const steps = renewals(question, (date) => rateOn(date, question, cpi), firstYear);
   const renewal = steps.at(-1);
@@ -88,10 +91,16 @@ export function checkRise(question: RiseQuestion, cpi: Cpi): RiseAnswer | Unansw
     steps,
     renewal,
     rentBefore,
+    afterFiveYears,
     estimated: steps.some(({ source }) => source === 'estimate'),
     unlessMerchant: type !== 'home' && steps.some(({ date }) => date < MERCHANTS_COVERED_FROM),
     demand: asked === undefined ? null : compare(asked, rentBefore, renewal.maxRent),
   };
+}
+
+export function verdictOf({ demand }: RiseAnswer): 'above' | 'within' | 'unasked' {
+  if (!demand) return 'unasked';
+  return demand.monthly > 0 ? 'above' : 'within';
 }
 
 /** A rise is still being argued over for about this long after its renewal. */

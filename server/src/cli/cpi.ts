@@ -19,7 +19,9 @@ export function adviceOn(cpi: Cpi, now: Date): string | null {
 
 function printEnd(cpi: Cpi, now: Date) {
   const advice = adviceOn(cpi, now);
-  console.log(advice ? `\nNote: ${advice}` : `\nThe price index is up to date, to ${cpi.at(-1)?.month}.`);
+  console.log(
+    advice ? `\nNote: ${advice}` : `\nThe price index is up to date, to ${cpi.at(-1)?.month}.`,
+  );
 }
 
 const figuresOf = ({ index, twelveMonthAverage }: CpiMonth) =>

@@ -19,7 +19,14 @@ export function laterMonths(count, percent) {
 export function cpiDownload(months) {
   const figure = (value) => String(value).replace('.', ',');
   const rows = [
-    ['Coğrafi Kapsam (TR)', 'Sınıflama Düzeyi (TUFE)', 'Endeks-Değişim (1)', 'Zaman (2005-01)', 'Gözlem Değeri', 'Zaman Formatı'],
+    [
+      'Coğrafi Kapsam (TR)',
+      'Sınıflama Düzeyi (TUFE)',
+      'Endeks-Değişim (1)',
+      'Zaman (2005-01)',
+      'Gözlem Değeri',
+      'Zaman Formatı',
+    ],
     ...months.flatMap(({ month, index, twelveMonthAverage }) =>
       [
         ['TÜFE', 'Endeks', month, figure(index)],

@@ -6,7 +6,7 @@ import { forgetAddedPlaces } from '../../data/added-places';
 import { call } from '../../data/call';
 import { discardAllDrafts } from '../../data/drafts/drafts';
 import { session } from '../../data/session';
-import { saveJson } from '../../platform/save-json';
+import { saveFile } from '../../platform/save-file';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
@@ -16,7 +16,7 @@ export function MyData({ user }: { user: User }) {
   const { t } = useTranslation();
   const download = useAction(async () => {
     const data: unknown = JSON.parse(new TextDecoder().decode(await call('exportMyData', {})));
-    await saveJson('my-data.json', JSON.stringify(data, null, 2));
+    await saveFile('my-data.json', 'application/json', JSON.stringify(data, null, 2));
   });
   const remove = useAction(async () => {
     const question = {

@@ -1,6 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { OwnReview, Page, PlaceAddress } from '@rental/domain';
 import { call } from '../../data/call';
+import { withCarriedTenancy } from '../../data/carried-tenancy';
 import { asNewReview, forReview, newDraft, type Draft } from '../../data/drafts/draft';
 import {
   changeDraft,
@@ -60,8 +61,11 @@ export async function openDraft(accountId: string, placeId: string): Promise<Ope
       () => ({ review: reviewSeenInProfile(placeId), fresh: false }),
     ),
   ]);
-  if (!saved || !savedVersionOf(saved))
-    return { draft: newDraft(accountId, place, review), place, review, resumed: false };
+  if (!saved || !savedVersionOf(saved)) {
+    const draft = newDraft(accountId, place, review);
+    if (!review) draft.payload = withCarriedTenancy(draft.payload);
+    return { draft, place, review, resumed: false };
+  }
 
   if (fresh && review) await changeDraft(saved, (draft) => forReview(draft, review));
   else if (fresh && saved.reviewId) await changeDraft(saved, asNewReview);

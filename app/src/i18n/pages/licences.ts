@@ -8,6 +8,7 @@ const CC_BY = 'https://creativecommons.org/licenses/by/4.0/';
 const ODBL = 'https://opendatacommons.org/licenses/odbl/1-0/';
 const OFL = 'https://openfontlicense.org';
 const OSM = 'https://www.openstreetmap.org/copyright';
+const TUIK = 'https://veriportali.tuik.gov.tr';
 
 const UNDER_MIT =
   'React, React Native, Hermes, Expo, op-sqlite, NetInfo, react-native-compressor, react-native-maps, Nitro Modules, react-native-safe-area-context, react-native-screens, react-native-svg, SDWebImage, Fresco, Brotli.';
@@ -42,6 +43,13 @@ export const licences = texts<Page>(
           '© OpenStreetMap contributors, under the ODbL. Coasts and lakes come through geo-maps, and we simplified them.',
         ],
         link: OSM,
+      },
+      {
+        heading: 'Consumer price index',
+        points: [
+          'From the Turkish Statistical Institute (TÜİK), unchanged. The sums made with it are ours.',
+        ],
+        link: TUIK,
       },
       {
         heading: 'Typeface',
@@ -85,6 +93,13 @@ export const licences = texts<Page>(
           '© OpenStreetMap katkıcıları, ODbL. Kıyıları ve gölleri geo-maps aracılığıyla alıp sadeleştirdik.',
         ],
         link: OSM,
+      },
+      {
+        heading: 'Tüketici fiyat endeksi (TÜFE)',
+        points: [
+          'Kaynak: Türkiye İstatistik Kurumu (TÜİK). Verileri değiştirmedik; hesaplamalar bize aittir.',
+        ],
+        link: TUIK,
       },
       {
         heading: 'Yazı tipi',

@@ -1,9 +1,10 @@
 import { DAY, MONTH_PATTERN, toMonth, type Month } from '@rental/domain';
 
 // A dot stands for a Turkish letter, which a spreadsheet may have saved in a Windows code page.
-const MONTH_NAMES = 'oca|jan .ub|feb mar nis|apr may haz|jun tem|jul a.u|aug eyl|sep eki|oct kas|nov ara|dec'
-  .split(' ')
-  .map((names) => new RegExp(`^(?:${names})`, 'i'));
+const MONTH_NAMES =
+  'oca|jan .ub|feb mar nis|apr may haz|jun tem|jul a.u|aug eyl|sep eki|oct kas|nov ara|dec'
+    .split(' ')
+    .map((names) => new RegExp(`^(?:${names})`, 'i'));
 
 const YEAR_FIRST = /^(\d{4})[-/.]M?(\d\d?)(?:[-/.]0?1(?:[ T].*)?)?$/;
 /** The day is the first, so it does not matter on which side of the month it stands. */

@@ -28,7 +28,10 @@ function rowsOf(file: Buffer, delimiter: string): Row[] {
     relax_quotes: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     on_record(cells: string[], { lines }) {
-      rows.push({ line: lines, cells: cells.map((cell) => cell.normalize().replace(/\s+/g, ' ').trim()) });
+      rows.push({
+        line: lines,
+        cells: cells.map((cell) => cell.normalize().replace(/\s+/g, ' ').trim()),
+      });
       return null;
     },
   });
@@ -55,7 +58,10 @@ function readTable(file: Buffer): Row[] {
 /** Reads TÜİK's file as it is downloaded, or as a spreadsheet has saved it again. */
 export function readDownload(file: Buffer): CpiMonth[] {
   const wholeIndex = like(WHOLE_INDEX);
-  const allSeries = (Object.keys(SERIES) as Series[]).map((key) => ({ key, name: like(SERIES[key]) }));
+  const allSeries = (Object.keys(SERIES) as Series[]).map((key) => ({
+    key,
+    name: like(SERIES[key]),
+  }));
   const months = new Map<Month, Partial<Record<Series, number>>>();
 
   for (const { line, cells } of readTable(file)) {
@@ -68,16 +74,22 @@ export function readDownload(file: Buffer): CpiMonth[] {
       throw new OperatorError(`Line ${line}: "${value}" is not a number such as 142,33.`);
     const figures = months.get(month);
     if ((figures?.[series] ?? figure) !== figure)
-      throw new OperatorError(`Line ${line}: ${month} has a second, different "${SERIES[series]}".`);
+      throw new OperatorError(
+        `Line ${line}: ${month} has a second, different "${SERIES[series]}".`,
+      );
     months.set(month, { ...figures, [series]: figure });
   }
 
   if (months.size === 0)
-    throw new OperatorError(`It has no "${SERIES.index}" row whose "${COLUMNS[0]}" is ${WHOLE_INDEX}.`);
+    throw new OperatorError(
+      `It has no "${SERIES.index}" row whose "${COLUMNS[0]}" is ${WHOLE_INDEX}.`,
+    );
   return [...months].map(([month, { index, twelveMonthAverage }]) => {
     if (index !== undefined && twelveMonthAverage !== undefined)
       return { month, index, twelveMonthAverage };
     const lacking = SERIES[index === undefined ? 'index' : 'twelveMonthAverage'];
-    throw new OperatorError(`${month} has no "${lacking}" row. Was the file edited, filtered or cut short?`);
+    throw new OperatorError(
+      `${month} has no "${lacking}" row. Was the file edited, filtered or cut short?`,
+    );
   });
 }

@@ -1,8 +1,8 @@
 import { MINUTE } from '@rental/domain';
-import type * as Phone from './save-json';
+import type * as Phone from './save-file';
 
-export const saveJson: typeof Phone.saveJson = (name, json) => {
-  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+export const saveFile: typeof Phone.saveFile = (name, type, text) => {
+  const href = URL.createObjectURL(new Blob([text], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
   return Promise.resolve();

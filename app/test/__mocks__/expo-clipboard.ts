@@ -1,0 +1,6 @@
+export const copiedTexts = [];
+
+export async function setStringAsync(text) {
+  copiedTexts.push(text);
+  return true;
+}
