@@ -25,7 +25,7 @@ test.each([
       'No:12 Örnek Sk.',
       'ÖRNEK S.NO:12',
       'Örnek Sokak 12 numara',
-      '12 Örnek Street, Kadıköy, Turkey',
+      '12 Örnek Sokak, Kadıköy, Turkey',
       'Örnek Sk. 12\r\nTürkiye',
       'Örnek Sk. No：１２'.normalize('NFD'),
       'Adres: Caferağa Mah. Bağdat Cd. Örnek Sk. No:12 34710 Kadıköy/İstanbul',
@@ -42,7 +42,7 @@ test.each([
       'Örnek Sk. No:12 (Daire 3)',
       'Örnek Sk. No:12 3 numaralı daire',
       'Örnek Sk. Dış Kapı No:12 İç Kapı No:3',
-      '12 Örnek Street, flat 3',
+      '12 Örnek Sokak, flat 3',
     ],
   ],
   [

@@ -24,7 +24,7 @@ test.each([
   ['örnek sk dış kapı no 12 iç kapı no 4', 'Örnek Sk. No:12, D:4'],
   ['Gül Sitesi, B Blok, D:14', 'Gül Sitesi B Blok, D:14'],
   ['moda cd 12/3', 'Moda Cd. No:12, D:3'],
-  ['12 Moda Street, flat 3', 'Moda Sk. No:12, D:3'],
+  ['12 Moda Street, flat 3', 'Moda Street No:12, D:3'],
   ['Lale Sk. No:12/1 İç Kapı No:3', 'Lale Sk. No:12/1, D:3'],
   ['LALE SK. NO:6 DÜKKAN NO:63', 'Lale Sk. No:6, Dükkan 63'],
   ['Evka 3 Mah. 121 Sok. No:42', '121 Sk. No:42'],

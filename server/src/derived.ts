@@ -1,4 +1,5 @@
 import { SECOND } from '@rental/domain';
+import { buildingsByCounty } from './features/buildings/assign-buildings';
 import { districtTotals } from './features/districts/district-totals';
 import { mapCells } from './features/map/map-cells';
 import { addressIndex } from './features/places/index-place';
@@ -7,7 +8,13 @@ import { recomputeMarked, type Derivation } from './infra/derived/derivation';
 import type { Job } from './infra/job-loop';
 
 /** Everything that is derived, each after what it is computed from. */
-export const DERIVED: Derivation[] = [placeTotals, addressIndex, mapCells, districtTotals];
+export const DERIVED: Derivation[] = [
+  buildingsByCounty,
+  placeTotals,
+  addressIndex,
+  mapCells,
+  districtTotals,
+];
 
 export const recomputeJobs = DERIVED.map((derivation): Job => ({
   name: `recompute-${derivation.name}`,

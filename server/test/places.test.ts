@@ -15,6 +15,7 @@ test.each([
   [{ neighbourhood: 'constructor' }, 'neighbourhood', 'unknown_district'],
   [{ lat: 29.02 }, 'lat', 'outside_turkey'],
   [{ addressText: 'x'.repeat(201) }, 'addressText', 'too_long'],
+  [{ addressText: 'Caferağa, 34710 Kadıköy/İstanbul' }, 'addressText', 'no_street'],
   [{ type: 'castle' }, 'type', 'invalid'],
 ])('%j is refused', async (fields, field, code) => {
   const member = await server.member();
@@ -53,4 +54,14 @@ test('nearby lists every place within 30 m, the same type and unit first', async
     { id: same.id, likelySame: true, distanceMetres: 29 },
     { id: office.id, likelySame: false },
   ]);
+});
+
+test('an address is stored tidied, with its floor and flat in their own fields', async () => {
+  expect(
+    await server.addPlace({ addressText: 'gül sitesi, b blok, kat 4 D:14 kadıköy' }),
+  ).toMatchObject({
+    addressText: 'Gül Sitesi B Blok',
+    floor: '4',
+    unit: '14',
+  });
 });

@@ -1,5 +1,6 @@
-import { parseAddress, type AddressPart } from './parse';
-import { isStreetKind, type StreetKind } from './words';
+import { fold } from '../text';
+import { parseAddress, type AddressPart, type ParsedAddress } from './parse';
+import { bareWords, isStreetKind, type StreetKind } from './words';
 
 /** A street whose kind was not given is a `road`; `other` is any other name in an address. */
 export type NameKind = StreetKind | 'other';
@@ -25,7 +26,7 @@ export const termOnStreet = (street: AddressPart, term: string): string =>
   `${toTerm(street.words.slice(-1))}+${term}`;
 
 export const streetKind = ({ label }: AddressPart): NameKind =>
-  isStreetKind(label) ? label : 'road';
+  isStreetKind(label) && label !== 'street' ? label : 'road';
 
 const termsOfPart = ({ words }: AddressPart) =>
   wordRuns(words.length).map((run) => toTerm(words.slice(...run)));
@@ -66,16 +67,19 @@ export function streetAsWritten(addressText: string): string {
     .replace(/[ ,:]+$/, '');
 }
 
-/** Equal for all spellings of one street, door and block. Null without a door number. */
-export function buildingKey(addressText: string): string | null {
-  const {
-    street,
-    door,
-    entrance = '',
-    block = /[A-Z]/.exec(entrance)?.[0],
-  } = parseAddress(addressText);
-  if (!street || !door) return null;
-  return [street.words.join(''), street.label, door, block?.toLowerCase()]
-    .filter(Boolean)
-    .join(' ');
+/** GMK for Gazi Mustafa Kemal. Fewer letters would stand for too many names. */
+export function initialsOf(words: string[]): string | undefined {
+  const letters = bareWords(words)
+    .map((word) => word.charAt(0))
+    .join('');
+  return /^[a-z]{3,}$/.test(letters) ? letters : undefined;
 }
+
+/** Not folded, since an estate may have both a C and a Ç block. */
+export const blockKey = ({ block = '' }: ParsedAddress): string =>
+  (/^\D{3,}$/.test(block) ? fold(block) : block)
+    .replace(/İ/g, 'I')
+    .replace(/[-/]|(?<!\d)0+(?=\d)/g, '');
+
+export const entranceKey = ({ entrance = '' }: ParsedAddress): string =>
+  fold(entrance).replace(/\W/g, '');

@@ -115,21 +115,28 @@ export function tidyAddress<Address extends TypedAddress>(
   };
 }
 
-/** The address of a flat's building. It keeps a block that was typed with the unit. */
-export function withoutUnit<Address extends TypedAddress & { addressText: string }>(
-  place: Address,
-): Address & { floor: null; unit: null } {
+/** What a place's address says of its building, with a block that was typed with the unit. */
+export function parseBuilding(place: { addressText: string; unit?: string | null }): ParsedAddress {
   const { flat, block, phase } = parseUnit(place.unit);
   const address = parseAddress(place.addressText, flat);
-  const building = {
-    ...address,
+  return Object.assign(address, {
     block: address.block ?? block,
     phase: address.phase ?? phase,
+    unit: flat ?? address.unit,
     // With no flat beside it, No:12/1 would be read as flat 1.
     entrance: address.entrance?.replace(/\/(?=[^/]*\d)/g, '-'),
-  };
-  return { ...place, addressText: spellAddress(building, place), floor: null, unit: null };
+  });
 }
+
+/** A flat's address as that of its whole building. */
+export const withoutUnit = <Address extends TypedAddress & { addressText: string }>(
+  place: Address,
+) => ({
+  ...place,
+  addressText: spellAddress(parseBuilding(place), place),
+  floor: null,
+  unit: null,
+});
 
 /** Gives words typed without Turkish letters those of a known name: "ornek sk 5" and Örnek Sk. */
 export const withLettersOf = (name: string, typed: string): string =>

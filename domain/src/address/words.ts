@@ -2,7 +2,7 @@ import type { DistrictLevel } from '../districts/list';
 import { LEVEL_WORDS } from '../districts/names';
 
 /** A `road` is any other way, or one whose kind was not given: İstanbul Yolu, Taksim Meydanı. */
-export const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz', 'road'] as const;
+export const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz', 'street', 'road'] as const;
 export type StreetKind = (typeof STREET_KINDS)[number];
 
 /** What a name is the name of. In Turkish the word that says so follows it: Örnek Sk., Gül Apt. */
@@ -15,11 +15,13 @@ const labels = spellings<NameLabel>;
 
 export const LABEL_WORDS = new Map<string, NameLabel>([
   ...LEVEL_WORDS,
-  ...labels('sokak', 'sk sok sokak sokagi sokakta sokaginda street st'),
+  ...labels('sokak', 'sk sok sokak sokagi sokakta sokaginda'),
   ...labels('cadde', 'cd cad cadd cadde caddesi caddede caddesinde avenue ave'),
   ...labels('bulvar', 'blv blvr bul bulv bulvar bulvari bulvarinda boulevard blvd'),
   ...labels('cikmaz', 'ck cik ckm cikm cikmaz cikmazi'),
   ...labels('road', 'yolu yanyol karayolu asfalti meydani yokusu gecidi'),
+  // English has one word for a sokak and a cadde.
+  ...labels('street', 'street st road'),
   ...labels('building', 'ap apt apart apartman apartmani apartmaninda apartment apartments'),
   ...labels('building', 'rezidans rezidansi residence plaza tower towers binasi avm'),
   ...labels('building', 'ishani han hani pasaji carsisi ismerkezi ticaretmerkezi'),

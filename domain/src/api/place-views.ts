@@ -30,6 +30,7 @@ export const placeCard = placeAddress.shape({
   lat: reply.number,
   lon: reply.number,
   approximate: reply.flag,
+  buildingId: reply.id.nullable().meta({ description: 'Null while the place is not listed' }),
   ...scores,
   photo: thumbnail.nullable(),
 });

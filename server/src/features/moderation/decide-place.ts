@@ -10,8 +10,8 @@ import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { closeReports } from '../cases/reports';
 import { notify, type News } from '../notifications/notify';
-import { requireDistrict } from '../places/districts';
 import { lockPlace } from '../places/lock-place';
+import { requireAddress } from '../places/require-address';
 import { updatePlace } from '../places/update-place';
 import type { Viewer } from './case-parts';
 import { readPlaceCase } from './place-case';
@@ -78,11 +78,10 @@ export const correctPlace: Handler<'correctPlace'> = (
     const viewer = { ...caller, now: now() };
     const stored = await lockAsSeen(trx, { id, version }, viewer);
     const placeId = stored.id;
-    const corrected = { ...stored, ...changes };
+    const corrected = requireAddress({ ...stored, ...changes });
     // With or without reviews: a refusal that depended on them would betray a pending one.
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
-    const district = requireDistrict(corrected);
-    await updatePlace(trx, placeId, { ...changes, ...district });
+    await updatePlace(trx, placeId, { ...changes, ...corrected });
     await recordChange(trx, subjectOf('place', placeId), {
       action: 'correct_place',
       actorId: caller.user.id,

@@ -1,5 +1,4 @@
 import {
-  buildingKey,
   DUPLICATE_RADIUS_METRES,
   isSameUnit,
   notFound,
@@ -18,14 +17,12 @@ import { historyOf, reportsOn, type Viewer } from './case-parts';
 const SAME_ADDRESS_METRES = 300;
 
 async function duplicatesOf(db: Db, place: Omit<PlaceCard, 'photo'>) {
-  const building = buildingKey(place.addressText);
   const around = await placesAround(db, place, SAME_ADDRESS_METRES);
   return around
     .filter((other) => other.id !== place.id)
     .filter(
       (other) =>
-        other.distanceMetres <= DUPLICATE_RADIUS_METRES ||
-        (building !== null && buildingKey(other.addressText) === building),
+        other.distanceMetres <= DUPLICATE_RADIUS_METRES || other.buildingId === place.buildingId,
     )
     .map((other) => ({ ...other, likelySame: isSameUnit(other, place) }))
     .sort((a, b) => Number(b.likelySame) - Number(a.likelySame));

@@ -21,7 +21,8 @@ const serialize: (card: Omit<PlaceCard, 'photo'>) => string = buildSerializer(sc
 /** Differs whenever the card's fields do. */
 export const CARD_SHAPE = hash('sha1', JSON.stringify(schema));
 
-export type CardPlace = PlaceAddress & Pick<PlaceCard, 'lat' | 'lon' | 'approximate'>;
+export type CardPlace = PlaceAddress &
+  Pick<PlaceCard, 'lat' | 'lon' | 'approximate' | 'buildingId'>;
 
 export const cardOf = (place: CardPlace, totals: Totals) =>
   serialize({ reviewCount: totals.reviews, ...place, ...averagesOf(totals) });

@@ -1,9 +1,8 @@
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { requireDistrict } from './districts';
-import { indexPlaces } from './index-place';
 import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
-import { recalcPlace } from './recalc-place';
+import { followAddress } from './recalc-place';
+import { requireAddress } from './require-address';
 import { updatePlace } from './update-place';
 
 const wasModerated = async (db: Db, placeId: string) =>
@@ -17,7 +16,7 @@ export const createPlace: Handler<'createPlace'> = (
 ) =>
   db.transaction().execute(async (trx) => {
     const key = { createdBy: user.id, idempotencyKey };
-    const fields = { ...input, ...requireDistrict(input) };
+    const fields = { ...input, ...requireAddress(input) };
     const created = await trx
       .insertInto('places')
       .values({ ...fields, ...key, card: '', createdAt: now() })
@@ -35,8 +34,7 @@ export const createPlace: Handler<'createPlace'> = (
 
     if (created) {
       await spend(trx);
-      await indexPlaces(trx, [id]);
-      await recalcPlace(trx, id);
+      await followAddress(trx, id);
     } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
       // After a lost reply its author may have moved the pin before trying again.
       await updatePlace(trx, id, fields);

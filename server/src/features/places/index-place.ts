@@ -1,12 +1,5 @@
 import { sql } from 'kysely';
-import {
-  addressTerms,
-  buildingKey,
-  districtLabel,
-  type District,
-  type NameKind,
-  type PlaceType,
-} from '@rental/domain';
+import { addressTerms, type District, type NameKind, type PlaceType } from '@rental/domain';
 import { insertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import { perPlace } from './per-place';
@@ -22,7 +15,6 @@ interface Term {
 declare module '../../infra/database/tables' {
   interface Tables {
     addressTerms: Term & District & { placeId: string; type: PlaceType };
-    placeBuildings: { placeId: string; building: string };
   }
 }
 
@@ -58,17 +50,11 @@ export async function indexPlaces(trx: Db, ids: string[]) {
     termsOf(addressText).map((term) => ({ placeId, type, city, county, neighbourhood, ...term })),
   );
   await insertRows(trx, 'addressTerms', terms);
-
-  const buildings = places.flatMap((place) => {
-    const key = buildingKey(place.addressText);
-    return key ? { placeId: place.id, building: `${key}, ${districtLabel(place)}` } : [];
-  });
-  await insertRows(trx, 'placeBuildings', buildings);
 }
 
 export const addressIndex = perPlace({
   name: 'addresses',
   version: '1',
-  tables: ['addressTerms', 'placeBuildings'],
+  tables: ['addressTerms'],
   recompute: indexPlaces,
 });

@@ -21,6 +21,7 @@ export const CARD_COLUMNS = [
   ...ADDRESS_COLUMNS,
   'places.lat',
   'places.lon',
+  'places.buildingId',
   'places.card',
   'places.photoId',
 ] as const;

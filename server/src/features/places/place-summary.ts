@@ -14,14 +14,10 @@ const findOtherUnits = prepare((db, { id }: Slots<{ id: string }>) =>
     .selectFrom('places')
     .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
     .select([...STORED_CARD, ...TOTALS])
-    .where('places.id', 'in', (eb) =>
-      eb
-        .selectFrom('placeBuildings as own')
-        .innerJoin('placeBuildings as other', 'other.building', 'own.building')
-        .select('other.placeId')
-        .where('own.placeId', '=', id)
-        .where('other.placeId', '<>', id),
+    .where('buildingId', '=', (eb) =>
+      eb.selectFrom('places').select('buildingId').where('id', '=', id),
     )
+    .where('places.id', '<>', id)
     .where(IS_LISTED)
     .orderBy('reviewCount', 'desc')
     .orderBy('places.id'),

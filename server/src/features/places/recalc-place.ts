@@ -3,8 +3,11 @@ import { groupBy } from '@rental/domain';
 import { updateRows, upsertRows } from '../../infra/database/bulk';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
+import { assignBuilding } from '../buildings/assign-buildings';
+import { BUILDING_OF_PLACE } from '../buildings/building-queries';
 import { CARD_SHAPE } from './card';
 import { findCountedReviews } from './counted-reviews';
+import { indexPlaces } from './index-place';
 import { markTotalsStale } from './mark-stale';
 import { perPlace } from './per-place';
 import { ADDRESS_COLUMNS } from './place-queries';
@@ -19,12 +22,20 @@ const findPlaces = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
     .selectFrom('places')
     .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate', 'concealed'])
     .select(NEWEST_PHOTO.as('photoId'))
+    .select([BUILDING_OF_PLACE.as('buildingId'), 'buildingId as formerBuildingId'])
     .where(sql<boolean>`id = any(${ids})`),
 );
 
 async function recalcPlaces(trx: Db, ids: string[]) {
   const reviewsAt = groupBy(await findCountedReviews(trx, { ids }), ({ placeId }) => placeId);
-  const places = (await findPlaces(trx, { ids })).map((place) => {
+  const stored = await findPlaces(trx, { ids });
+  const movedIds = stored.flatMap((each) =>
+    each.buildingId === each.formerBuildingId ? [] : each.id,
+  );
+  // The totals of the buildings that they leave.
+  if (movedIds.length > 0) await markTotalsStale(trx, movedIds);
+
+  const places = stored.map((place) => {
     const { columns, totals } = sumUpPlace(place, reviewsAt.get(place.id) ?? []);
     return { totals, columns: { concealed: place.concealed && totals.reviews === 0, ...columns } };
   });
@@ -32,7 +43,11 @@ async function recalcPlaces(trx: Db, ids: string[]) {
   await updateRows(trx, 'places', columns);
   const changed = await upsertRows(trx, 'placeTotals', ['placeId'], totals);
   const changedIds = changed.map(({ placeId }) => placeId);
-  await markTotalsStale(trx, changedIds);
+  await markTotalsStale(trx, [...changedIds, ...movedIds]);
+
+  // Its first published review lists a place.
+  for (const { id, concealed } of stored)
+    if (concealed && reviewsAt.has(id)) await followAddress(trx, id);
 }
 
 /** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
@@ -44,3 +59,12 @@ export const placeTotals = perPlace({
   tables: ['places', 'placeTotals'],
   recompute: recalcPlaces,
 });
+
+/** `recalcPlace` for places whose locks the caller lacks. A busy one is left to the job. */
+export const recalcFreePlaces = placeTotals.recompute;
+
+/** `recalcPlace` for a place that is new, or whose address, pin or being listed has changed. */
+export async function followAddress(trx: Db, id: string): Promise<void> {
+  await indexPlaces(trx, [id]);
+  await recalcFreePlaces(trx, [...new Set([id, ...(await assignBuilding(trx, id))])]);
+}

@@ -1,7 +1,9 @@
 import type { Db } from '../../infra/database/tables';
+import { leaveBuilding } from '../buildings/assign-buildings';
 import { eraseCase } from '../cases/cases';
 import { markTotalsStale } from './mark-stale';
 import { survivorOf } from './place-queries';
+import { recalcFreePlaces } from './recalc-place';
 import { updatePlace } from './update-place';
 
 /**
@@ -21,12 +23,17 @@ export async function releasePlace(trx: Db, id: string) {
     .execute();
   if (reviews.length === 0) {
     await markTotalsStale(trx, [id]);
-    const deleted = await trx
-      .deleteFrom('places')
-      .where((eb) => eb.or({ id, mergedInto: id }))
-      .returning('id')
+    const merged = await trx
+      .selectFrom('places')
+      .select('id')
+      .where('mergedInto', '=', id)
       .execute();
-    for (const place of deleted) await eraseCase(trx, place.id);
+    for (const place of [...merged, { id }]) {
+      const neighbours = await leaveBuilding(trx, place.id);
+      await trx.deleteFrom('places').where('id', '=', place.id).execute();
+      await recalcFreePlaces(trx, neighbours);
+      await eraseCase(trx, place.id);
+    }
     return;
   }
   await updatePlace(trx, id, {

@@ -55,6 +55,7 @@ export function sumUpPlace(
     columns: {
       id: place.id,
       photoId: place.photoId,
+      buildingId: place.buildingId,
       reviewCount: reviews.length,
       lastReviewedAt: reviews[0]?.publishedAt ?? null,
       card: cardOf(place, totals),

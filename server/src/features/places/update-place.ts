@@ -1,8 +1,7 @@
 import type { Updateable } from 'kysely';
 import type { Db, Tables } from '../../infra/database/tables';
-import { indexPlaces } from './index-place';
 import { markTotalsStale } from './mark-stale';
-import { recalcPlace } from './recalc-place';
+import { followAddress } from './recalc-place';
 
 /** The one way to change a place, so that all that is derived from it follows. The caller holds its lock. */
 export async function updatePlace(trx: Db, id: string, changes: Updateable<Tables['places']>) {
@@ -10,8 +9,7 @@ export async function updatePlace(trx: Db, id: string, changes: Updateable<Table
   await markTotalsStale(trx, [id]);
   await trx.updateTable('places').set(changes).where('id', '=', id).execute();
   await markTotalsStale(trx, [id]);
-  await indexPlaces(trx, [id]);
-  await recalcPlace(trx, id);
+  await followAddress(trx, id);
 }
 
 /** Makes a place, and those that were merged into it, lead to another. */

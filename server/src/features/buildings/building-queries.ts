@@ -1,0 +1,42 @@
+import { sql, type Expression } from 'kysely';
+import type { Reader } from '../../infra/database/tables';
+
+type Id = string | Expression<string | null>;
+
+/** The fields of `namedBuilding`. */
+export const BUILDING_COLUMNS = [
+  'buildings.id',
+  'buildings.kind',
+  'buildings.title',
+  'buildings.addressText',
+  'buildings.block',
+  'buildings.estateId',
+  'buildings.city',
+  'buildings.county',
+  'buildings.neighbourhood',
+  'buildings.lat',
+  'buildings.lon',
+  'buildings.approximate',
+] as const;
+
+/** The id of the building itself, or of the one that it was joined to. */
+export const survivingBuilding = (id: Id) =>
+  sql<string>`(select coalesce(asked.merged_into, asked.id) from buildings as asked where asked.id = ${id})`;
+
+/** What the `building_id` of a row of `places` should be. */
+export const BUILDING_OF_PLACE = sql<string | null>`(
+  select ${survivingBuilding(sql`coalesce(moved_to, matched_id)`)}
+  from place_buildings where place_id = places.id and places.listed)`;
+
+/** A condition on `places`: it is listed, and in this building or in a building of this estate. */
+export const isInBuilding = (id: Id) => sql<boolean>`places.listed and places.building_id = any(
+  array(select block.id from buildings as block where block.estate_id = ${id}) || ${id}::uuid)`;
+
+/** The building or estate that a reader who follows a link gets. Without a listed place there is none. */
+export const readableBuilding = (db: Reader, id: Id) =>
+  db
+    .selectFrom('buildings')
+    .where('buildings.id', '=', survivingBuilding(id))
+    .where(
+      sql<boolean>`(select true from places where ${isInBuilding(sql.ref('buildings.id'))} limit 1)`,
+    );
