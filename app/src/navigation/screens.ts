@@ -54,8 +54,8 @@ export const SCREENS: {
     title: 'write.title',
     component: later('WriteReviewScreen'),
   },
-  SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen') },
-  Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen') },
+  SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen'), bar: 'own' },
+  Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen'), bar: 'own' },
   Ranking: {
     path: 'districts/:city/:county',
     title: 'insights.district.ranking',
@@ -110,13 +110,13 @@ export const SCREENS: {
   ModerateReview: {
     path: 'moderation/reviews/:id',
     title: 'community.moderateReview',
-    component: forModerators('ModerateReviewScreen'),
+    component: forModerators('ModerateReviewScreen'), bar: 'wide',
     moderatorsOnly: true,
   },
   ModeratePlace: {
     path: 'moderation/places/:id',
     title: 'community.moderatePlace',
-    component: forModerators('ModeratePlaceScreen'),
+    component: forModerators('ModeratePlaceScreen'), bar: 'wide',
     moderatorsOnly: true,
   },
   CorrectPlace: {

@@ -1,5 +1,6 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type ViewProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { themed, useInk } from './theme';
 import { RADIUS, SPACE, type Color } from './tokens';
@@ -82,4 +83,9 @@ export function IconButton({
       <Icon glyph={icon} size={22} color={touch.disabled ? 'border' : 'text'} />
     </Touch>
   );
+}
+
+/** Plain buttons side by side, which have no padding to keep them apart. */
+export function ButtonRow({ style, ...props }: ViewProps) {
+  return <Row wrap gap="xl" style={[{ rowGap: 0 }, style]} {...props} />;
 }

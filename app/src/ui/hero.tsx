@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   ground: { overflow: 'hidden' },
   line: { alignItems: 'flex-end' },
   words: { alignSelf: 'center', paddingVertical: SPACE.l },
-  actions: { alignSelf: 'center', paddingLeft: SPACE.xxl },
+  actions: { alignSelf: 'center', paddingLeft: SPACE.s },
   middle: { alignItems: 'center' },
   under: { paddingBottom: OVERLAP },
   over: { marginTop: -OVERLAP },
@@ -27,18 +27,21 @@ interface Props {
   /** Goes below the lead. */
   children?: ReactNode;
   scene?: Scene;
-  /** Buttons at the far end, for a wide screen. */
+  /** Buttons at the far end. */
   actions?: ReactNode;
   /** A card or field that lies across the lower edge. */
   overlap?: ReactNode;
   /** Lines up with a page of two columns. */
   wide?: boolean;
+  /** Keeps a phone's size of title on a wide screen, for a narrow pane. */
+  compact?: boolean;
 }
 
 /** The teal opening of a screen. */
-export function Hero({ title, lead, above, children, scene, actions, overlap, wide }: Props) {
+export function Hero(props: Props) {
+ const { title, lead, above, children, scene, actions, overlap, wide, compact } = props;
   const largeText = useHasLargeText();
-  const variant = useIsWide() ? 'score' : 'title';
+  const variant = useIsWide() && !compact ? 'score' : 'title';
   return (
     <View>
       <Teal style={overlap ? styles.under : null}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Copyright from 'lucide-react-native/icons/copyright';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,24 +5,21 @@ import Mail from 'lucide-react-native/icons/mail';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { INFO_PAGES, type InfoPage } from '../../routes';
-import { Card } from '../../ui/card';
+import { ListCard, SectionHeading } from '../../ui/card';
 import { MenuRow } from '../../ui/list-row';
 
 const ICONS = { rules: BookOpen, privacy: Lock, scores: Star, contact: Mail, licences: Copyright };
 
 export function InfoMenu({ except }: { except?: InfoPage }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <Card title={t('info.title')} gap="xs">
-      {INFO_PAGES.filter((page) => page !== except).map((page) => (
-        <MenuRow
-          key={page}
-          icon={ICONS[page]}
-          label={t(`info.pages.${page}`)}
-          onPress={() => navigation.navigate('Info', { page })}
-        />
-      ))}
-    </Card>
+    <>
+      <SectionHeading title={t('info.title')} />
+      <ListCard>
+        {INFO_PAGES.filter((page) => page !== except).map((page) => (
+          <MenuRow key={page} icon={ICONS[page]} label={t(`info.pages.${page}`)} to={{ screen: 'Info', params: { page } }} />
+        ))}
+      </ListCard>
+    </>
   );
 }

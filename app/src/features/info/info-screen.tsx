@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { InfoMenu } from '../../components/info/info-menu';
 import { Loaded } from '../../components/loading/loaded';
-import { NotFoundScreen } from '../../components/info/not-found-screen';
+import { NotFound } from '../../components/info/not-found-screen';
 import { useAction } from '../../components/actions/use-action';
 import { useApi } from '../../data/queries';
 import { currentLocale } from '../../i18n';
 import * as pages from '../../i18n/pages';
 import { INFO_PAGES, type ScreenProps } from '../../routes';
-import { Card } from '../../ui/card';
+import { Card, SectionHeading } from '../../ui/card';
+import { Hero } from '../../ui/hero';
 import { Icon, type Glyph } from '../../ui/icon';
-import { Row } from '../../ui/layout';
-import { PageTitle, ScrollScreen } from '../../ui/screen';
+import { Row, Stack, TwoColumns } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { TitleBar } from '../../ui/title-bar';
 import { Touch } from '../../ui/touch';
 
 function OutsideLink({ url, label, icon }: { url: string; label: string; icon: Glyph }) {
@@ -54,25 +56,31 @@ function Operator({ title }: { title: string }) {
 export function InfoScreen({ route }: ScreenProps<'Info'>) {
   const { t } = useTranslation();
   const { page } = route.params;
-  if (!INFO_PAGES.includes(page)) return <NotFoundScreen />;
+  if (!INFO_PAGES.includes(page)) return <ScrollScreen bar={<TitleBar title={t('info.title')} />}><NotFound /></ScrollScreen>;
 
   const { lead, sections } = pages[page][currentLocale()];
   return (
-    <ScrollScreen key={page}>
-      <PageTitle title={t(`info.pages.${page}`)} lead={lead} />
-      {sections.map(({ heading, points, link }) => (
-        <Card key={heading} title={heading}>
-          {points.map((point) => (
-            <Text key={point}>{point}</Text>
-          ))}
-          {link !== undefined && (
-            <OutsideLink url={link} label={new URL(link).hostname} icon={ExternalLink} />
-          )}
-        </Card>
-      ))}
-      {page === 'privacy' && <Operator title={t('info.dataController')} />}
-      {page === 'contact' && <Operator title={t('info.writeToUs')} />}
-      <InfoMenu except={page} />
+    <ScrollScreen
+      key={page}
+      wide
+      bar={<TitleBar wide />}
+      hero={<Hero wide scene="corner" title={t(`info.pages.${page}`)} lead={lead} />}
+    >
+      <TwoColumns aside={<InfoMenu except={page} />}>
+        {sections.map(({ heading, points, link }) => (
+          <Stack key={heading}>
+            <SectionHeading title={heading} />
+            {points.map((point) => (
+              <Text key={point}>{point}</Text>
+            ))}
+            {link !== undefined && (
+              <OutsideLink url={link} label={new URL(link).hostname} icon={ExternalLink} />
+            )}
+          </Stack>
+        ))}
+        {page === 'privacy' && <Operator title={t('info.dataController')} />}
+        {page === 'contact' && <Operator title={t('info.writeToUs')} />}
+      </TwoColumns>
     </ScrollScreen>
   );
 }

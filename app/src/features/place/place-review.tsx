@@ -9,7 +9,7 @@ import { useAction } from '../../components/actions/use-action';
 import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
 import { session } from '../../data/session';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -44,7 +44,7 @@ export const PlaceReview = observer(function PlaceReview({ review }: { review: P
   // Keyed, because a list reuses this card for other reviews.
   const actions = (
     <Row key={id} top gap="none" style={!own && { marginRight: -SPACE.m }}>
-      <Row fill wrap gap="xl" style={{ rowGap: 0 }}>
+      <ButtonRow style={{ flex: 1 }}>
         <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} own={own} />
         {own ? (
           <Text variant="label" color="accent">
@@ -59,7 +59,7 @@ export const PlaceReview = observer(function PlaceReview({ review }: { review: P
             onPress={() => session.whenSignedIn(() => navigation.navigate('Report', { id }))}
           />
         )}
-      </Row>
+      </ButtonRow>
       {!own && <ReviewMenu id={id} />}
     </Row>
   );

@@ -7,9 +7,8 @@ import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { change } from '../../data/change';
 import type { ScreenProps } from '../../routes';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -48,7 +47,7 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
             {t('profile.reason', { reason: reasonText(removalReason) })}
           </Notice>
         )}
-        <Row wrap style={{ rowGap: 0 }}>
+        <ButtonRow>
           <Button
             kind="plain"
             label={t('appeal.editFirst')}
@@ -59,7 +58,7 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
             label={t('info.pages.rules')}
             onPress={() => navigation.navigate('Info', { page: 'rules' })}
           />
-        </Row>
+        </ButtonRow>
       </Card>
       <FormText
         control={control}

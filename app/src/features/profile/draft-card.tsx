@@ -14,9 +14,8 @@ import { UploadProgress } from '../../components/files/upload-progress';
 import { filesOf, type Draft } from '../../data/drafts/draft';
 import { checkForm } from '../../data/drafts/review-form';
 import { transfers } from '../../data/drafts/send-files';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
 import { Notice, Tag } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 
@@ -69,7 +68,7 @@ export const DraftCard = observer(function DraftCard({ draft }: { draft: Draft }
       ) : (
         <Button icon={Send} label={t('drafts.send')} busy={sending} onPress={send} />
       )}
-      <Row wrap>
+      <ButtonRow>
         <Button
           kind="plain"
           icon={Pencil}
@@ -84,7 +83,7 @@ export const DraftCard = observer(function DraftCard({ draft }: { draft: Draft }
           disabled={sending}
           onPress={() => askToDiscard(draft)}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { LoadFailure } from '../../components/loading/loaded';
 import { draftKey, draftsOf, loadDrafts } from '../../data/drafts/drafts';
 import { session } from '../../data/session';
+import { SectionHeading } from '../../ui/card';
 import { Stack } from '../../ui/layout';
-import { Heading } from '../../ui/text';
 import { DraftCard } from './draft-card';
 
 /** The signed-in user's drafts. Without any it takes no room. */
@@ -21,7 +21,7 @@ export const DraftList = observer(function DraftList() {
   if (drafts.length === 0 && !error) return null;
   return (
     <Stack>
-      <Heading>{t('drafts.title')}</Heading>
+      <SectionHeading title={t('drafts.title')} />
       {error && <LoadFailure error={error} onRetry={refetch} />}
       {drafts.map((draft) => (
         <DraftCard key={draftKey(draft)} draft={draft} />

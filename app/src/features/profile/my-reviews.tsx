@@ -1,20 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../components/loading/loaded';
-import { useAction } from '../../components/actions/use-action';
+import { PagedList } from '../../components/loading/pages';
 import { useApiPages } from '../../data/queries';
 import { Button } from '../../ui/button';
-import { Stack } from '../../ui/layout';
+import { SectionHeading } from '../../ui/card';
 import { EmptyState } from '../../ui/states';
-import { Heading } from '../../ui/text';
 import { OwnReviewCard } from './own-review-card';
 
 export function MyReviews() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const reviews = useApiPages('listMyReviews', {});
-  const more = useAction(() => reviews.fetchNextPage({ throwOnError: true }));
 
   const empty = (
     <EmptyState
@@ -25,24 +20,15 @@ export function MyReviews() {
       <Button
         kind="secondary"
         label={t('profile.findPlace')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Search' })}
+        to={{ screen: 'Tabs', params: { screen: 'Search' } }}
       />
     </EmptyState>
   );
 
   return (
-    <Stack>
-      <Heading>{t('profile.myReviews')}</Heading>
-      <Loaded query={reviews}>
-        {(items) =>
-          items.length === 0
-            ? empty
-            : items.map((review) => <OwnReviewCard key={review.id} review={review} />)
-        }
-      </Loaded>
-      {reviews.hasNextPage && (
-        <Button kind="plain" label={t('common.showMore')} busy={more.busy} onPress={more.run} />
-      )}
-    </Stack>
+    <>
+      <SectionHeading title={t('profile.myReviews')} />
+      <PagedList pages={reviews} empty={empty} renderItem={(review) => <OwnReviewCard review={review} />} />
+    </>
   );
 }

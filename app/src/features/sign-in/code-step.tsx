@@ -9,9 +9,9 @@ import { failedWith } from '../../data/failure';
 import { usePorts } from '../../data/ports-context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { PageTitle } from '../../ui/screen';
 import { toast } from '../../ui/toast';
 import { askForCode, type AwaitedCode } from './ask-for-code';
+import { SignInStep } from './sign-in-step';
 
 interface Props {
   awaited: AwaitedCode;
@@ -58,16 +58,18 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
   }, [complete]);
 
   return (
-    <>
-      <PageTitle
+<SignInStep
         title={t('signIn.checkMail')}
         lead={
           retryAfter
             ? t('signIn.capped', { email, minutes: Math.ceil(retryAfter / 60) })
             : t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })
-        }
-      />
-      <FormText
+} after={      <Row wrap spread>
+        <Button kind="plain" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
+        <Button kind="plain" label={t('signIn.otherAddress')} onPress={onOtherAddress} />
+      </Row>
+}>
+<FormText
         control={control}
         name="code"
         label={t('signIn.code', { codeLength })}
@@ -77,10 +79,6 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
         onSubmitEditing={() => verify.run()}
       />
       <Button label={t('signIn.verify')} busy={verify.busy} onPress={verify.run} />
-      <Row wrap spread>
-        <Button kind="plain" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
-        <Button kind="plain" label={t('signIn.otherAddress')} onPress={onOtherAddress} />
-      </Row>
-    </>
+</SignInStep>
   );
 }

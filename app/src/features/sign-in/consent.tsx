@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/button';
-import { Row, Stack } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/button';
+import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 /** Worded to cover every way of signing in. */
@@ -13,7 +13,7 @@ export function Consent() {
       <Text variant="detail" color="muted" center>
         {t('info.consent')}
       </Text>
-      <Row wrap style={{ justifyContent: 'center' }}>
+      <ButtonRow style={{ justifyContent: 'center' }}>
         {(['rules', 'privacy'] as const).map((page) => (
           <Button
             key={page}
@@ -22,7 +22,7 @@ export function Consent() {
             onPress={() => navigation.navigate('Info', { page })}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 }

@@ -5,10 +5,10 @@ import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
 import { usePorts } from '../../data/ports-context';
 import { Button } from '../../ui/button';
-import { PageTitle } from '../../ui/screen';
 import { AppleOption } from './apple-option';
 import { askForCode, type AwaitedCode } from './ask-for-code';
 import { Consent } from './consent';
+import { SignInStep } from './sign-in-step';
 
 interface Props {
   email: string;
@@ -28,8 +28,7 @@ export function EmailStep({ email, onSent, onSignedIn }: Props) {
   );
 
   return (
-    <>
-      <PageTitle title={t('signIn.heading')} lead={t('signIn.lead')} />
+<SignInStep title={t('signIn.heading')} lead={t('signIn.lead')} after={<Consent />}>
       {/* Above the field, whose keyboard would cover it. */}
       <AppleOption onSignedIn={onSignedIn} />
       <FormText
@@ -44,7 +43,6 @@ export function EmailStep({ email, onSent, onSignedIn }: Props) {
         onSubmitEditing={() => send.run()}
       />
       <Button label={t('signIn.sendCode')} busy={send.busy} onPress={send.run} />
-      <Consent />
-    </>
+</SignInStep>
   );
 }

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import type { SignedIn } from '@rental/domain';
 import { session } from '../../data/session';
 import type { ScreenProps } from '../../routes';
-import { ScrollScreen } from '../../ui/screen';
 import type { AwaitedCode } from './ask-for-code';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
@@ -24,8 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   }
 
   return (
-    <ScrollScreen>
-      {awaited ? (
+awaited ? (
         <CodeStep
           awaited={awaited}
           onResent={setAwaited}
@@ -34,7 +32,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       ) : (
         <EmailStep email={email} onSent={awaitCode} onSignedIn={finish} />
-      )}
-    </ScrollScreen>
+)
   );
 }

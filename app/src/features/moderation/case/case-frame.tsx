@@ -31,8 +31,7 @@ interface Props<Case> extends Omit<CaseProps, 'id'> {
 }
 
 const useStyles = themed((colors) => ({
-  content: { paddingVertical: SPACE.l },
-  column: { maxWidth: 1100 },
+  margin: { paddingBottom: SPACE.l },
   bar: {
     paddingVertical: SPACE.s,
     borderTopWidth: 1,
@@ -59,9 +58,8 @@ export function CaseFrame<Case>({
 
   return (
     <Stack fill gap="none">
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Column style={styles.column}>
-          {header}
+      <ScrollView keyboardShouldPersistTaps="handled">{header || <View style={styles.margin} />}
+<Column wide style={styles.margin}>
           {gone ? (
             <EmptyState icon={Trash} title={t('review.gone')} body={t('review.goneBody')}>
               {onNext && <Button label={t('queue.next')} onPress={onNext} />}
@@ -74,7 +72,7 @@ export function CaseFrame<Case>({
       </ScrollView>
       {loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
         <View style={styles.bar}>
-          <Column gap="s" style={styles.column}>
+          <Column wide gap="s">
             <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
           </Column>
         </View>

@@ -1,32 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../../ui/button';
-import { Row, Stack } from '../../../ui/layout';
+import { Hero } from '../../../ui/hero';
+import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
-import { Heading } from '../../../ui/text';
 import { useIsWide } from '../../../ui/theme';
+import { SPACE } from '../../../ui/tokens';
 import { useTexts } from '../use-texts';
 import { QueueList } from './queue-list';
 import type { Queue } from './use-queue';
 
-export function QueueHeader({ queue }: { queue: Queue }) {
+export function QueueHeader({ queue, tabs }: { queue: Queue; tabs: ReactNode }) {
   const t = useTexts();
-  const navigation = useNavigation();
   const wide = useIsWide();
   const [listOpen, setListOpen] = useState(false);
   const idle = !queue.current;
-  return (
-    <Row gap="none">
-      <Stack fill>
-        <Heading level={1}>{t('translation:common.tabs.Queue')}</Heading>
-      </Stack>
+const actions = (<Row gap="none">
       <IconButton
         label={t('translation:community.suspensions')}
         icon={UserX}
-        onPress={() => navigation.navigate('Suspensions')}
+        to={{ screen: 'Suspensions' }}
       />
       {!wide && (
         <IconButton
@@ -50,4 +46,5 @@ export function QueueHeader({ queue }: { queue: Queue }) {
       )}
     </Row>
   );
+  return (<View style={{ paddingBottom: SPACE.l }}><Hero compact title={t('translation:common.tabs.Queue')} actions={actions} overlap={tabs} /></View>);
 }

@@ -21,7 +21,7 @@ interface Props {
 const useStyles = themed((colors) => ({
   target: { borderRadius: RADIUS.card },
   row: { padding: SPACE.m },
-  current: { borderColor: colors.accent, backgroundColor: colors.softAccent },
+  current: { boxShadow: `0 0 0 2px ${colors.accent}` },
 }));
 
 export function QueueList({ queue, header, onChoose }: Props) {
@@ -63,5 +63,5 @@ export function QueueList({ queue, header, onChoose }: Props) {
     );
   }
 
-  return <EndlessList pages={queue.pages} header={header} empty={null} renderItem={row} />;
+  return <EndlessList pages={queue.pages} hero={header} header={null} empty={null} renderItem={row} />;
 }

@@ -59,12 +59,7 @@ function Workbench({ name, tabs }: { name: QueueName; tabs: ReactNode }) {
   const styles = useStyles();
   const wide = useIsWide();
   const queue = useQueue(name);
-  const header = (
-    <>
-      <QueueHeader queue={queue} />
-      {tabs}
-    </>
-  );
+  const header = <QueueHeader queue={queue} tabs={tabs} />;
 
   function inHand() {
     const frame = { header: !wide && header, onNext: queue.next };
@@ -74,9 +69,8 @@ function Workbench({ name, tabs }: { name: QueueName; tabs: ReactNode }) {
       return <CaseView key={id} id={id} queue={name} {...frame} />;
     }
     return (
-      <ScrollView contentContainerStyle={styles.idle}>
-        <Column>
-          {frame.header}
+      <ScrollView>{frame.header}
+<Column style={styles.idle}>
           <NothingInHand pages={queue.pages} />
         </Column>
       </ScrollView>

@@ -5,7 +5,7 @@ import { formatTimeSince } from '../../../i18n/format-time';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { themed } from '../../../ui/theme';
-import { RADIUS, SPACE } from '../../../ui/tokens';
+import { RADIUS, SHADOW, SPACE } from '../../../ui/tokens';
 import { Touch } from '../../../ui/touch';
 import { useTexts } from '../use-texts';
 
@@ -14,7 +14,7 @@ const useStyles = themed((colors) => ({
     alignItems: 'stretch',
     padding: SPACE.xs,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.sunken,
+    backgroundColor: colors.raised, boxShadow: SHADOW.raised,
   },
   tab: {
     flex: 1,

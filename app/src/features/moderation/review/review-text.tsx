@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { districtLabel, placeTitle, type ReviewCase } from '@rental/domain';
-import { answersOf, FoldedFactChips } from '../../../components/facts/fact-chips';
+import { answersOf, FactChips } from '../../../components/facts/fact-chips';
 import { PartRatings } from '../../../components/places/part-scores';
 import { PhotoStrip } from '../../../components/photos/photo-strip';
 import { reasonText } from '../../../components/reviews/reason-text';
@@ -64,7 +64,7 @@ export function ReviewText({ review }: { review: ReviewCase }) {
       <PhotoStrip photos={review.photos} />
       <StarRow label={t('translation:ratings.overall.name')} value={review.overall} />
       <PartRatings review={review} />
-      <FoldedFactChips answers={answersOf(review.facts)} />
+      <FactChips answers={answersOf(review.facts)} />
       <Text variant="detail" color="muted">
         {about.filter(Boolean).join(' · ')}
       </Text>
