@@ -186,7 +186,7 @@ test('a decision that takes one tap gives its author a reason too', async ({
   await expectAccessible(page);
 });
 
-test('news that is switched off is listed, but not announced', async ({ user, product, page }) => {
+test('news that is switched off is not announced, and is read once seen', async ({ user, product, page }) => {
   const review = await reportedReview(product);
   await user.open('/profile', { as: review.author });
   await user.tap('Notification settings');
@@ -197,12 +197,14 @@ test('news that is switched off is listed, but not announced', async ({ user, pr
 
   await decide(await moderatorOf(product), review, 'dismiss');
   await returnToApp(page);
-  await user.tap('Mark all as read');
-  await user.seesNo('New for you');
+  await user.sees('New for you');
   expect(await page.getByRole('status').textContent()).toBe('');
   await user.tap('Notifications');
   await user.sees('The reports on your review were dismissed.');
   await expectAccessible(page);
+  await user.tap('Back');
+  await user.sees('My reviews');
+  await user.seesNo('New for you');
 });
 
 test("a mail's link stops the mails at a tap, and a switch brings them back", async ({

@@ -14,6 +14,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-end' },
   words: { alignSelf: 'center', paddingVertical: SPACE.l },
   actions: { alignSelf: 'center', paddingLeft: SPACE.s },
+  welcome: { paddingVertical: SPACE.xxl },
   middle: { alignItems: 'center' },
   under: { paddingBottom: OVERLAP },
   over: { marginTop: -OVERLAP },
@@ -74,7 +75,7 @@ export function StreetHero({ title, lead }: Pick<Props, 'title' | 'lead'>) {
   const largeText = useHasLargeText();
   return (
     <Teal style={[styles.ground, styles.middle]}>
-      <Column gap="xs" style={styles.words}>
+      <Column gap="xs" style={styles.welcome}>
         <Heading level={1} center>
           {title}
         </Heading>

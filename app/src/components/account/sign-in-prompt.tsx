@@ -1,40 +1,46 @@
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@rental/domain';
 import { session } from '../../data/session';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { StreetHero } from '../../ui/hero';
 import { ScrollScreen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+
+function SignInButton() {
+  const { t } = useTranslation();
+  return <Button label={t('signIn.title')} onPress={() => session.askToSignIn()} />;
+}
 
 export function SignInPrompt({ reason }: { reason: string }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={MessageSquareText} title={t('signIn.promptTitle')} body={reason}>
-      <Button label={t('signIn.title')} onPress={() => session.askToSignIn()} />
-    </EmptyState>
+    <Card title={t('signIn.promptTitle')}>
+      <Text color="muted">{reason}</Text>
+      <SignInButton />
+    </Card>
   );
 }
 
 interface Props {
   reason: string;
-  /** Shown above the prompt. */
-  header?: ReactNode;
   children: (user: User) => ReactNode;
 }
 
 /** A screen for signed-in people. It starts afresh when the account changes. */
-export const SignedInScreen = observer(function SignedInScreen({
-  reason,
-  header,
-  children,
-}: Props) {
+export const SignedInScreen = observer(function SignedInScreen({ reason, children }: Props) {
+  const { t } = useTranslation();
   if (session.user) return <Fragment key={session.user.id}>{children(session.user)}</Fragment>;
   return (
-    <ScrollScreen>
-      {header}
-      <SignInPrompt reason={reason} />
+    <ScrollScreen hero={<StreetHero title={t('signIn.promptTitle')} lead={reason} />}>
+      <Card>
+        <Text color="muted" center>
+          {t('signIn.lead')}
+        </Text>
+        <SignInButton />
+      </Card>
     </ScrollScreen>
   );
 });

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { missingAddress } from '../../data/filters';
-import { PageTitle } from '../../ui/screen';
 import type { Address } from './address';
 import { AddressForm } from './address-form';
 import { newPlace, type Entry } from './new-place';
@@ -26,7 +25,6 @@ function AddPlace({ suggested }: { suggested: Partial<Address> }) {
   return (
     <SignedInScreen
       reason={t('addPlace.signIn')}
-      header={<PageTitle title={t('addPlace.title')} />}
     >
       {(user) => (
         <AddressForm

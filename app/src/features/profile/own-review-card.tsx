@@ -15,7 +15,7 @@ import { ProofStatus } from '../../components/reviews/proof-status';
 import { StatusTag } from '../../components/reviews/status-tag';
 import { useAction } from '../../components/actions/use-action';
 import { change } from '../../data/change';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
@@ -57,7 +57,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         <StatusTag status={review.superseded ? 'superseded' : review.status} />
         <StarRow label={t('ratings.overall.name')} value={review.overall} />
       </Row>
-      <Heading level={3}>{review.title}</Heading>
+      <Heading level={3} variant="quote" bold>{review.title}</Heading>
       <MenuRow
         icon={MapPin}
         label={placeTitle(place)}
@@ -73,7 +73,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
           <ProofStatus review={review} />
         </>
       )}
-      <Row wrap>
+      <ButtonRow>
         {canAppeal(review) && (
           <Button
             kind="plain"
@@ -97,7 +97,6 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
           busy={remove.busy}
           onPress={remove.run}
         />
-      </Row>
-    </Card>
+</ButtonRow></Card>
   );
 }
