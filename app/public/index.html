@@ -45,10 +45,13 @@
         display: flex;
       }
       /* Two rings, so that one of them shows on any ground. */
-      :is(:focus-visible, :has(> [enterkeyhint='search']:focus-visible)) {
+      :is(:focus-visible, :where(:has(> [enterkeyhint='search']:focus-visible))) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;
         box-shadow: 0 0 0 2px var(--surface);
+      }
+      :is(input, textarea):focus-visible {
+        outline-offset: -1px;
       }
       /* A search field's rings go around its frame, which also holds its buttons. */
       [enterkeyhint='search']:focus-visible {

@@ -186,7 +186,11 @@ test('a decision that takes one tap gives its author a reason too', async ({
   await expectAccessible(page);
 });
 
-test('news that is switched off is not announced, and is read once seen', async ({ user, product, page }) => {
+test('news that is switched off is not announced, and is read once seen', async ({
+  user,
+  product,
+  page,
+}) => {
   const review = await reportedReview(product);
   await user.open('/profile', { as: review.author });
   await user.tap('Notification settings');

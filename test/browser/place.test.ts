@@ -1,12 +1,20 @@
 import { expect, expectAccessible, test } from './fixtures';
 
-test('a place opens on its first review, and keeps its address in view', async ({ user, product, page }) => {
+test('a place opens on its first review, and keeps its address in view', async ({
+  user,
+  product,
+  page,
+}) => {
   const place = await product.addPlace();
   const { author } = await product.addReview(place.id, { title: 'The oldest words' });
   await product.addReview(place.id, { facts: { damp: 'yes' } });
   await product.addReview(place.id, { title: 'The newest words' });
   await page.setViewportSize({ width: 390, height: 844 });
-  await page.route('**/places/*/summary', (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }), { times: 1 });
+  await page.route(
+    '**/places/*/summary',
+    (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }),
+    { times: 1 },
+  );
   await user.open(`/places/${place.id}`, { as: author });
   await expect(page.getByText('The newest words')).toBeInViewport({ ratio: 1 });
   await user.findsEnabled('Edit');
@@ -19,7 +27,11 @@ test('a place opens on its first review, and keeps its address in view', async (
   await expectAccessible(page);
 });
 
-test('a wide screen searches from any page, and a place links to its districts', async ({ user, product, page }) => {
+test('a wide screen searches from any page, and a place links to its districts', async ({
+  user,
+  product,
+  page,
+}) => {
   const place = await product.addPlace();
   await product.addReview(place.id);
   await product.addPlace({ addressText: 'Uzak Sk. 3', neighbourhood: 'Göztepe' });

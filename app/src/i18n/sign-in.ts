@@ -5,6 +5,11 @@ export const signIn = texts(
     title: 'Sign in',
     heading: 'No password needed',
     lead: 'We will e-mail you a code. Nobody else sees your address: not owners, not moderators.',
+    promises: {
+      code: 'No password: we e-mail you a code.',
+      unseen: 'Owners, readers and moderators never see your e-mail address.',
+      later: 'Still renting there? Write now and publish later.',
+    },
     promptTitle: 'Tell the next tenant',
     orEmail: 'or with your e-mail',
     email: 'E-mail address',
@@ -25,6 +30,11 @@ export const signIn = texts(
     title: 'Giriş yap',
     heading: 'Şifreye gerek yok',
     lead: 'E-postanıza bir kod göndereceğiz. Adresinizi ne mülk sahipleri ne de moderatörler görür.',
+    promises: {
+      code: 'Şifre yok: e-postanıza bir kod göndeririz.',
+      unseen: 'E-posta adresinizi mülk sahipleri, okurlar ve moderatörler görmez.',
+      later: 'Hâlâ kiracı mısınız? Şimdi yazın, taşınınca yayımlayın.',
+    },
     promptTitle: 'Sonraki kiracıya anlatın',
     orEmail: 'ya da e-postanızla',
     email: 'E-posta adresi',

@@ -110,13 +110,15 @@ export const SCREENS: {
   ModerateReview: {
     path: 'moderation/reviews/:id',
     title: 'community.moderateReview',
-    component: forModerators('ModerateReviewScreen'), bar: 'wide',
+    component: forModerators('ModerateReviewScreen'),
+    bar: 'wide',
     moderatorsOnly: true,
   },
   ModeratePlace: {
     path: 'moderation/places/:id',
     title: 'community.moderatePlace',
-    component: forModerators('ModeratePlaceScreen'), bar: 'wide',
+    component: forModerators('ModeratePlaceScreen'),
+    bar: 'wide',
     moderatorsOnly: true,
   },
   CorrectPlace: {

@@ -31,7 +31,7 @@ function TopBar({ current }: { current: string | undefined }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const edgeToEdge = current === 'Search' || current === 'Map';
+  const edgeToEdge = current === 'Search' || current === 'Map' || current === 'Queue';
 
   function showResults() {
     if (current !== 'Search')

@@ -40,7 +40,7 @@ interface Props {
 
 /** The teal opening of a screen. */
 export function Hero(props: Props) {
- const { title, lead, above, children, scene, actions, overlap, wide, compact } = props;
+  const { title, lead, above, children, scene, actions, overlap, wide, compact } = props;
   const largeText = useHasLargeText();
   const variant = useIsWide() && !compact ? 'score' : 'title';
   return (

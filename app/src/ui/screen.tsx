@@ -34,8 +34,23 @@ const useStyles = themed((colors) => ({
   footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
 }));
 
-function ScreenToast() {
-  return useIsFocused() && <ToastHost />;
+function ScreenToast({ fallback }: { fallback?: boolean }) {
+  return useIsFocused() && <ToastHost fallback={fallback} />;
+}
+
+/** Buttons below scrolling content. A toast goes above them, so that they never move under a finger. */
+export function BottomBar({ wide, children }: Pick<Props, 'wide' | 'children'>) {
+  const styles = useStyles();
+  return (
+    <>
+      <ScreenToast />
+      <View style={[styles.footer, styles.white]}>
+        <Column gap="s" wide={wide}>
+          {children}
+        </Column>
+      </View>
+    </>
+  );
 }
 
 /** Keeps content clear of the notch, the home bar and the keyboard. The content scrolls itself. */
@@ -68,14 +83,7 @@ export function Screen({ bar, footer, white, wide, children }: Props) {
         <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
           {use(ScreenBanner)}
           <View style={styles.fill}>{children}</View>
-          <ScreenToast />
-          {footer ? (
-            <View style={[styles.footer, styles.white]}>
-              <Column gap="s" wide={wide}>
-                {footer}
-              </Column>
-            </View>
-          ) : null}
+          {footer ? <BottomBar wide={wide}>{footer}</BottomBar> : <ScreenToast fallback />}
         </View>
       </KeyboardAvoidingView>
     </View>

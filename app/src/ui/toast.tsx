@@ -13,7 +13,7 @@ const SHOWN_FOR = 5 * SECOND;
 const current = observable.box<{ message: string } | null>(null);
 const clear = action(() => current.set(null));
 
-/** A sheet covers its screen's host, so each has one too, and the newest shows the toast. */
+/** Screens, their bottom bars and sheets each have a host. The last one here shows the toast. */
 const hosts = observable.array<string>();
 
 export const toast = action((message: string) => {
@@ -35,15 +35,15 @@ const useStyles = themed((colors) => ({
 }));
 
 /** Takes room of its own while it shows a message, and so lies over nothing. */
-export const ToastHost = observer(function ToastHost() {
+export const ToastHost = observer(function ToastHost({ fallback }: { fallback?: boolean }) {
   const styles = useStyles();
   const id = useId();
   const shown = hosts[hosts.length - 1] === id ? current.get() : null;
 
   useEffect(() => {
-    runInAction(() => hosts.push(id));
+    runInAction(() => (fallback ? hosts.unshift(id) : hosts.push(id)));
     return action(() => void hosts.remove(id));
-  }, [id]);
+  }, [id, fallback]);
   useEffect(() => {
     if (!shown) return;
     const timer = setTimeout(clear, SHOWN_FOR);

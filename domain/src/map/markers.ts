@@ -34,13 +34,16 @@ function absorb(larger: Marker, smaller: Marker, zoom: number): MapCluster {
 const CLOSE_UP_IN_POINTS = 220;
 
 /** Where to look to see some places apart, or null if they are on one spot. */
-export function closeUp(places: Point[]): (Point & { zoom: number }) | null {
+export function closeUp(
+  places: Point[],
+  acrossPoints = CLOSE_UP_IN_POINTS,
+): (Point & { zoom: number }) | null {
   const [lats, lons] = [places.map(({ lat }) => lat), places.map(({ lon }) => lon)];
   const low = { lat: Math.min(...lats), lon: Math.min(...lons) };
   const high = { lat: Math.max(...lats), lon: Math.max(...lons) };
   const spread = pointsApart(low, high, ZOOM_FOR.address);
   if (places.length < 2 || spread < MARKER_GAP_IN_POINTS) return null;
-  const zoom = ZOOM_FOR.address - Math.max(0, Math.log2(spread / CLOSE_UP_IN_POINTS));
+  const zoom = ZOOM_FOR.address - Math.max(0, Math.log2(spread / acrossPoints));
   return { lat: (low.lat + high.lat) / 2, lon: (low.lon + high.lon) / 2, zoom };
 }
 

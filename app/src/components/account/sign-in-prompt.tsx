@@ -1,3 +1,6 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
 import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +9,16 @@ import { session } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { StreetHero } from '../../ui/hero';
+import { IconDisc } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+
+const PROMISES = [
+  ['code', Mail],
+  ['unseen', Lock],
+  ['later', CalendarClock],
+] as const;
 
 function SignInButton() {
   const { t } = useTranslation();
@@ -35,10 +46,13 @@ export const SignedInScreen = observer(function SignedInScreen({ reason, childre
   if (session.user) return <Fragment key={session.user.id}>{children(session.user)}</Fragment>;
   return (
     <ScrollScreen hero={<StreetHero title={t('signIn.promptTitle')} lead={reason} />}>
-      <Card>
-        <Text color="muted" center>
-          {t('signIn.lead')}
-        </Text>
+      <Card gap="l">
+        {PROMISES.map(([name, glyph]) => (
+          <Row key={name} gap="m">
+            <IconDisc glyph={glyph} />
+            <Text variant="detail">{t(`signIn.promises.${name}`)}</Text>
+          </Row>
+        ))}
         <SignInButton />
       </Card>
     </ScrollScreen>

@@ -17,7 +17,12 @@ export function InfoMenu({ except }: { except?: InfoPage }) {
       <SectionHeading title={t('info.title')} />
       <ListCard>
         {INFO_PAGES.filter((page) => page !== except).map((page) => (
-          <MenuRow key={page} icon={ICONS[page]} label={t(`info.pages.${page}`)} to={{ screen: 'Info', params: { page } }} />
+          <MenuRow
+            key={page}
+            icon={ICONS[page]}
+            label={t(`info.pages.${page}`)}
+            to={{ screen: 'Info', params: { page } }}
+          />
         ))}
       </ListCard>
     </>

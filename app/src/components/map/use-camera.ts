@@ -14,6 +14,9 @@ import { usePorts } from '../../data/ports-context';
 import { PUBLIC } from '../../data/query-client';
 import type { Camera } from '../../platform/map/types';
 
+/** Fits the map beside the list on the narrowest wide screen. */
+const FOUND_ACROSS_POINTS = 400;
+
 /** Where the map looks: at what was found, or else the chosen district or Turkey, until it is sent elsewhere. */
 export function useCamera(district: Partial<District>, found: Point[] = []) {
   const { geocoder } = usePorts();
@@ -27,7 +30,11 @@ export function useCamera(district: Partial<District>, found: Point[] = []) {
   });
   const [first] = found;
   const wanted = first
-    ? (closeUp(found) ?? { lat: first.lat, lon: first.lon, zoom: ZOOM_FOR.neighbourhood })
+    ? (closeUp(found, FOUND_ACROSS_POINTS) ?? {
+        lat: first.lat,
+        lon: first.lon,
+        zoom: ZOOM_FOR.neighbourhood,
+      })
     : home;
   const reason = [label, first?.lat, first?.lon].join();
   const [aim, setAim] = useState<{ reason: string; camera: Camera }>();

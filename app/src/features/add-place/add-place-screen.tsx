@@ -23,9 +23,7 @@ function AddPlace({ suggested }: { suggested: Partial<Address> }) {
   }
 
   return (
-    <SignedInScreen
-      reason={t('addPlace.signIn')}
-    >
+    <SignedInScreen reason={t('addPlace.signIn')}>
       {(user) => (
         <AddressForm
           initial={entered?.accountId === user.id ? entered.address : suggested}

@@ -56,7 +56,12 @@ function Operator({ title }: { title: string }) {
 export function InfoScreen({ route }: ScreenProps<'Info'>) {
   const { t } = useTranslation();
   const { page } = route.params;
-  if (!INFO_PAGES.includes(page)) return <ScrollScreen bar={<TitleBar title={t('info.title')} />}><NotFound /></ScrollScreen>;
+  if (!INFO_PAGES.includes(page))
+    return (
+      <ScrollScreen bar={<TitleBar title={t('info.title')} />}>
+        <NotFound />
+      </ScrollScreen>
+    );
 
   const { lead, sections } = pages[page][currentLocale()];
   return (

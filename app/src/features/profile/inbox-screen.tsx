@@ -30,7 +30,15 @@ function Inbox() {
       <EndlessList
         pages={pages}
         header={null}
-        empty={<EmptyState icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')}><Button kind="secondary" label={t('profile.findPlace')} to={{ screen: 'Tabs', params: { screen: 'Search' } }} /></EmptyState>}
+        empty={
+          <EmptyState icon={Bell} title={t('inbox.empty')} body={t('inbox.emptyBody')}>
+            <Button
+              kind="secondary"
+              label={t('profile.findPlace')}
+              to={{ screen: 'Tabs', params: { screen: 'Search' } }}
+            />
+          </EmptyState>
+        }
         renderItem={(item) => (
           <ListCard tone={fresh.includes(item.id) ? 'soft' : 'white'}>
             <NewsRow item={item} />

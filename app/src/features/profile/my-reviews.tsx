@@ -28,7 +28,11 @@ export function MyReviews() {
   return (
     <>
       <SectionHeading title={t('profile.myReviews')} />
-      <PagedList pages={reviews} empty={empty} renderItem={(review) => <OwnReviewCard review={review} />} />
+      <PagedList
+        pages={reviews}
+        empty={empty}
+        renderItem={(review) => <OwnReviewCard review={review} />}
+      />
     </>
   );
 }

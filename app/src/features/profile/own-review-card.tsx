@@ -57,7 +57,9 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         <StatusTag status={review.superseded ? 'superseded' : review.status} />
         <StarRow label={t('ratings.overall.name')} value={review.overall} />
       </Row>
-      <Heading level={3} variant="quote" bold>{review.title}</Heading>
+      <Heading level={3} variant="quote" bold>
+        {review.title}
+      </Heading>
       <MenuRow
         icon={MapPin}
         label={placeTitle(place)}
@@ -97,6 +99,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
           busy={remove.busy}
           onPress={remove.run}
         />
-</ButtonRow></Card>
+      </ButtonRow>
+    </Card>
   );
 }

@@ -17,7 +17,12 @@ export function UnreadNews() {
   return (
     <>
       <SectionHeading title={t('inbox.unread')}>
-        <Button kind="plain" label={t('inbox.markRead')} busy={mark.busy} onPress={() => mark.run(newest.id)} />
+        <Button
+          kind="plain"
+          label={t('inbox.markRead')}
+          busy={mark.busy}
+          onPress={() => mark.run(newest.id)}
+        />
       </SectionHeading>
       <ListCard tone="soft">
         {unread.slice(0, SHOWN).map((item) => (

@@ -104,7 +104,10 @@ const WideSearch = observer(function WideSearch() {
   );
   if (mapFailed) return list;
   return (
-    <BesideMap found={query ? places.data : undefined} onFail={() => setMapFailed(true)}>
+    <BesideMap
+      found={query || district.neighbourhood ? places.data : undefined}
+      onFail={() => setMapFailed(true)}
+    >
       {list}
     </BesideMap>
   );

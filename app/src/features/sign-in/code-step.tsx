@@ -58,18 +58,21 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
   }, [complete]);
 
   return (
-<SignInStep
-        title={t('signIn.checkMail')}
-        lead={
-          retryAfter
-            ? t('signIn.capped', { email, minutes: Math.ceil(retryAfter / 60) })
-            : t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })
-} after={      <Row wrap spread>
-        <Button kind="plain" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
-        <Button kind="plain" label={t('signIn.otherAddress')} onPress={onOtherAddress} />
-      </Row>
-}>
-<FormText
+    <SignInStep
+      title={t('signIn.checkMail')}
+      lead={
+        retryAfter
+          ? t('signIn.capped', { email, minutes: Math.ceil(retryAfter / 60) })
+          : t('signIn.sentTo', { email, minutes: SIGN_IN_CODE.lifetime / MINUTE })
+      }
+      after={
+        <Row wrap spread>
+          <Button kind="plain" label={t('signIn.resend')} busy={resend.busy} onPress={resend.run} />
+          <Button kind="plain" label={t('signIn.otherAddress')} onPress={onOtherAddress} />
+        </Row>
+      }
+    >
+      <FormText
         control={control}
         name="code"
         label={t('signIn.code', { codeLength })}
@@ -79,6 +82,6 @@ export function CodeStep({ awaited, onResent, onSignedIn, onOtherAddress }: Prop
         onSubmitEditing={() => verify.run()}
       />
       <Button label={t('signIn.verify')} busy={verify.busy} onPress={verify.run} />
-</SignInStep>
+    </SignInStep>
   );
 }

@@ -28,7 +28,7 @@ export function EmailStep({ email, onSent, onSignedIn }: Props) {
   );
 
   return (
-<SignInStep title={t('signIn.heading')} lead={t('signIn.lead')} after={<Consent />}>
+    <SignInStep title={t('signIn.heading')} lead={t('signIn.lead')} after={<Consent />}>
       {/* Above the field, whose keyboard would cover it. */}
       <AppleOption onSignedIn={onSignedIn} />
       <FormText
@@ -43,6 +43,6 @@ export function EmailStep({ email, onSent, onSignedIn }: Props) {
         onSubmitEditing={() => send.run()}
       />
       <Button label={t('signIn.sendCode')} busy={send.busy} onPress={send.run} />
-</SignInStep>
+    </SignInStep>
   );
 }

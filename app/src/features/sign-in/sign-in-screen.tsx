@@ -22,16 +22,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     resume?.();
   }
 
-  return (
-awaited ? (
-        <CodeStep
-          awaited={awaited}
-          onResent={setAwaited}
-          onSignedIn={finish}
-          onOtherAddress={() => setAwaited(undefined)}
-        />
-      ) : (
-        <EmailStep email={email} onSent={awaitCode} onSignedIn={finish} />
-)
+  return awaited ? (
+    <CodeStep
+      awaited={awaited}
+      onResent={setAwaited}
+      onSignedIn={finish}
+      onOtherAddress={() => setAwaited(undefined)}
+    />
+  ) : (
+    <EmailStep email={email} onSent={awaitCode} onSignedIn={finish} />
   );
 }

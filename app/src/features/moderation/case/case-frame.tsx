@@ -1,13 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Loaded } from '../../../components/loading/loaded';
 import { failedWith } from '../../../data/failure';
 import { Button } from '../../../ui/button';
 import { Column, Stack } from '../../../ui/layout';
+import { BottomBar } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
-import { themed, useIsWide } from '../../../ui/theme';
+import { useIsWide } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
 import { useTexts } from '../use-texts';
 import { DecisionBar } from './decision-bar';
@@ -30,15 +31,7 @@ interface Props<Case> extends Omit<CaseProps, 'id'> {
   children: (loaded: Case) => ReactNode;
 }
 
-const useStyles = themed((colors) => ({
-  margin: { paddingBottom: SPACE.l },
-  bar: {
-    paddingVertical: SPACE.s,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ margin: { paddingBottom: SPACE.l } });
 
 /** A review's or place's case, scrolling above the buttons that decide it. */
 export function CaseFrame<Case>({
@@ -50,7 +43,6 @@ export function CaseFrame<Case>({
   children,
 }: Props<Case>) {
   const t = useTexts();
-  const styles = useStyles();
   const wide = useIsWide();
   const gone = failedWith(query.error, 'not_found');
   const loaded = gone ? undefined : query.data;
@@ -58,8 +50,9 @@ export function CaseFrame<Case>({
 
   return (
     <Stack fill gap="none">
-      <ScrollView keyboardShouldPersistTaps="handled">{header || <View style={styles.margin} />}
-<Column wide style={styles.margin}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {header || <View style={styles.margin} />}
+        <Column wide style={styles.margin}>
           {gone ? (
             <EmptyState icon={Trash} title={t('review.gone')} body={t('review.goneBody')}>
               {onNext && <Button label={t('queue.next')} onPress={onNext} />}
@@ -71,11 +64,9 @@ export function CaseFrame<Case>({
         </Column>
       </ScrollView>
       {loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
-        <View style={styles.bar}>
-          <Column wide gap="s">
-            <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
-          </Column>
-        </View>
+        <BottomBar wide>
+          <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
+        </BottomBar>
       )}
       {deciding.asking && <ReasonSheet deciding={deciding} decision={deciding.asking} />}
     </Stack>

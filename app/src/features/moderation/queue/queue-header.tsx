@@ -18,7 +18,8 @@ export function QueueHeader({ queue, tabs }: { queue: Queue; tabs: ReactNode }) 
   const wide = useIsWide();
   const [listOpen, setListOpen] = useState(false);
   const idle = !queue.current;
-const actions = (<Row gap="none">
+  const actions = (
+    <Row gap="none">
       <IconButton
         label={t('translation:community.suspensions')}
         icon={UserX}
@@ -46,5 +47,9 @@ const actions = (<Row gap="none">
       )}
     </Row>
   );
-  return (<View style={{ paddingBottom: SPACE.l }}><Hero compact title={t('translation:common.tabs.Queue')} actions={actions} overlap={tabs} /></View>);
+  return (
+    <View style={{ paddingBottom: SPACE.l }}>
+      <Hero compact title={t('translation:common.tabs.Queue')} actions={actions} overlap={tabs} />
+    </View>
+  );
 }

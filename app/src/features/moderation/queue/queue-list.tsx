@@ -63,5 +63,7 @@ export function QueueList({ queue, header, onChoose }: Props) {
     );
   }
 
-  return <EndlessList pages={queue.pages} hero={header} header={null} empty={null} renderItem={row} />;
+  return (
+    <EndlessList pages={queue.pages} hero={header} header={null} empty={null} renderItem={row} />
+  );
 }

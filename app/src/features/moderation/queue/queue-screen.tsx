@@ -69,8 +69,9 @@ function Workbench({ name, tabs }: { name: QueueName; tabs: ReactNode }) {
       return <CaseView key={id} id={id} queue={name} {...frame} />;
     }
     return (
-      <ScrollView>{frame.header}
-<Column style={styles.idle}>
+      <ScrollView>
+        {frame.header}
+        <Column style={styles.idle}>
           <NothingInHand pages={queue.pages} />
         </Column>
       </ScrollView>

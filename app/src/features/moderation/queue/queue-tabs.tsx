@@ -14,7 +14,8 @@ const useStyles = themed((colors) => ({
     alignItems: 'stretch',
     padding: SPACE.xs,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.raised, boxShadow: SHADOW.raised,
+    backgroundColor: colors.raised,
+    boxShadow: SHADOW.raised,
   },
   tab: {
     flex: 1,
