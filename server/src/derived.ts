@@ -1,5 +1,6 @@
 import { SECOND } from '@rental/domain';
 import { buildingsByCounty } from './features/buildings/assign-buildings';
+import { queueItems } from './features/cases/queue-items';
 import { districtTotals } from './features/districts/district-totals';
 import { mapCells } from './features/map/map-cells';
 import { addressIndex } from './features/places/index-place';
@@ -14,6 +15,7 @@ export const DERIVED: Derivation[] = [
   addressIndex,
   mapCells,
   districtTotals,
+  queueItems,
 ];
 
 export const recomputeJobs = DERIVED.map((derivation): Job => ({

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Subject } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { eraseNewsAbout } from '../notifications/notify';
-import { WAITS } from './waiting';
+import { requeue } from './queue-items';
 
 /** That of a subject which has not changed since its creation, and so has no row yet. */
 const FIRST_VERSION = 1;
@@ -31,14 +31,8 @@ export async function openCase(trx: Db, subject: Subject, changes = 0) {
  * simultaneous callers take turns, so the last one sees what all of them wrote.
  */
 export async function updateCase(trx: Db, subject: Subject) {
-  const { subjectType, subjectId } = subject;
   await openCase(trx, subject, 1);
-  const items = (await WAITS[subjectType](trx, subjectId)).flatMap(
-    ({ queue, since, urgent = false }) =>
-      since ? [{ queue, subjectId, urgent, waitingSince: since }] : [],
-  );
-  await trx.deleteFrom('queueItems').where('subjectId', '=', subjectId).execute();
-  if (items.length > 0) await trx.insertInto('queueItems').values(items).execute();
+  await requeue(trx, subject);
 }
 
 /** Call after deleting a subject. Its reports, queue items and notifications go; its log stays. */
