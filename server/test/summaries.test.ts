@@ -213,9 +213,9 @@ test("a shortlist follows merges and alerts to others' new reviews", async () =>
 });
 
 test("a link preview has the place's title and score, as text", async () => {
-  const place = await server.addPlace({ addressText: '"><script>$& Sk. 1' });
-  await server.addReview(place.id);
-  const page = await withLinkPreview(server.services, '<head></head>', place.id);
+  const [id] = await server.insertPlaces([{ addressText: '"><script>$& Sk. 1', lat: 41, lon: 29 }]);
+  await server.addReview(id);
+  const page = await withLinkPreview(server.services, '<head></head>', id);
   expect(page).toContain('og:title" content="&quot;&gt;&lt;script&gt;$&amp; Sk. 1"');
   expect(page).toContain('4,0 / 5');
 });
