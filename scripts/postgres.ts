@@ -36,7 +36,7 @@ export async function freePort(): Promise<number> {
 }
 
 /** A throwaway Postgres on loopback. `halt` and `start` keep its data; `stop` removes it. */
-export async function startPostgres(settings: Record<string, string> = {}) {
+export async function startPostgres(settings: Record<string, string> = {}, locale = '--locale=C') {
   const folder = mkdtempSync(join(tmpdir(), 'rental-postgres-'));
   const user = unprivileged();
   if (user) chownSync(folder, user.uid, user.gid);
@@ -45,9 +45,7 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   writeFileSync(join(folder, 'password'), password);
   execFileSync(
     program('initdb'),
-    '-D data -U postgres -E UTF8 --locale=C -A scram-sha-256 --pwfile=password --no-sync'.split(
-      ' ',
-    ),
+    `-D data -U postgres -E UTF8 ${locale} -A scram-sha-256 --pwfile=password --no-sync`.split(' '),
     options,
   );
 

@@ -16,7 +16,9 @@ const UNUSUAL = {
   client_encoding: 'LATIN5',
 };
 
-const postgres = await startPostgres({ ...UNUSUAL, fsync: 'off', max_connections: '300' });
+const TURKISH = '--locale=C --locale-provider=icu --icu-locale=tr-TR';
+
+const postgres = await startPostgres({ ...UNUSUAL, fsync: 'off', max_connections: '300' }, TURKISH);
 const { status } = spawnSync('vitest', ['run', '--project', 'server', ...process.argv.slice(2)], {
   stdio: 'inherit',
   env: { ...process.env, TEST_DATABASE_URL: postgres.url },

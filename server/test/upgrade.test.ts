@@ -33,7 +33,7 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
     readFileSync(join(RELEASES, version, 'device.json')),
   );
 
-  test('keeps its reviews, photos and sign-ins, and takes new ones', async () => {
+  test('keeps its reviews, photos and sign-ins, takes new ones, and owns its files', async () => {
     const author = signedInClient(
       server.url,
       await server.visitor.call('refreshSession', { refreshToken }),
@@ -52,6 +52,10 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
     const { items } = await server.visitor.call('searchPlaces', { q: 'ornek sokak' });
     expect(items).toMatchObject([{ id: placeId, reviewCount: 3, avgOverall: 3 }]);
     expect(await brokenInvariants(server.db)).toEqual([]);
+
+    await author.call('deleteReview', { id: review.id });
+    await server.runJobs();
+    expect(readdirSync(join(DATA_DIR, 'files', 'photos'))).toEqual([]);
   });
 });
 

@@ -40,7 +40,7 @@ function Operator({ title }: { title: string }) {
     <Loaded query={config}>
       {({ operatorName, operatorAddress, contactEmail }) => (
         <Card title={title}>
-          {operatorName ? <Text variant="label">{operatorName}</Text> : null}
+          {operatorName ? <Text bold>{operatorName}</Text> : null}
           {operatorAddress ? <Text>{operatorAddress}</Text> : null}
           {contactEmail ? (
             <OutsideLink url={`mailto:${contactEmail}`} label={contactEmail} icon={Mail} />
