@@ -6,9 +6,10 @@ import { notifications } from '../platform/notifications';
 import { store } from '../platform/store';
 import { toast } from '../ui/toast';
 import { call } from './call';
+import { refresh } from './change';
 import { Failure } from './failure';
 import { useApi } from './queries';
-import { keyOf, queryClient, refetch } from './query-client';
+import { keyOf, queryClient } from './query-client';
 import { session } from './session';
 
 /** A newer server may send news that this version of the app has no words for. */
@@ -53,7 +54,7 @@ async function pollInbox(userId: string) {
   const news = unread.filter(({ id }) => !known.includes(id));
   if (news.length === 0) return;
   await store.set({ [key]: page.items.map(({ id }) => id) });
-  void refetch();
+  void refresh(['reviews', 'scores', 'shortlist', 'myReviews', 'account', 'inbox']);
   await announce(news.filter(({ muted }) => !muted).reverse());
 }
 
@@ -101,5 +102,5 @@ export async function markRead(upTo: string) {
   const key = keyOf('listNotifications', {});
   await call('markNotificationsRead', { upTo });
   queryClient.setQueryData(key, await call('listNotifications', {}));
-  await refetch('listNotifications');
+  await refresh(['inbox']);
 }

@@ -16,7 +16,7 @@ type Options<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
 const persisterOf = (name: EndpointName) =>
   KEPT_ON_DEVICE.includes(name) ? withDeviceCopy : undefined;
 
-const queryOf = <Name extends EndpointName>(name: Name, input: Input<Name>) => ({
+export const queryOf = <Name extends EndpointName>(name: Name, input: Input<Name>) => ({
   queryKey: keyOf(name, input),
   queryFn: () => call(name, input),
   persister: persisterOf(name),

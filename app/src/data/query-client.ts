@@ -31,12 +31,6 @@ const onAccountChange = (notify: () => void) => reaction(accountId, notify);
 /** Renders again for another account, or a screen would keep the last one's keys, and so its data. */
 export const useAccountKeys = () => void useSyncExternalStore(onAccountChange, accountId);
 
-/** Fetches again what these endpoints gave, or everything if none is named. */
-export const refetch = (...names: EndpointName[]) =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => names.length === 0 || names.includes(queryKey[1] as EndpointName),
-  });
-
 reaction(accountId, (_id, previousId) => {
   if (previousId) queryClient.removeQueries({ queryKey: [previousId] });
 });

@@ -18,6 +18,7 @@ export * from './reasons';
 export * from './rents';
 export * from './rise';
 export * from './search';
+export * from './shortlist';
 export * from './sign-in';
 export * from './time';
 export * from './write';

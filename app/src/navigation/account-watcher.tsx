@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useOpenNews, type NewsTarget } from '../components/account/use-open-news';
 import { watchAccount } from '../data/inbox';
+import { joinShortlistsAtSignIn } from '../data/shortlist';
 import { watchSignOuts } from '../data/sign-out';
 import { notifications } from '../platform/notifications';
 
@@ -8,6 +9,7 @@ import { notifications } from '../platform/notifications';
 export function AccountWatcher() {
   const openNews = useOpenNews();
   useEffect(() => watchAccount(), []);
+  useEffect(() => joinShortlistsAtSignIn(), []);
   useEffect(() => watchSignOuts(), []);
   useEffect(() => notifications.onTap((data) => openNews(data as NewsTarget)), [openNews]);
   return null;

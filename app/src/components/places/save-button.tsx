@@ -1,29 +1,23 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { call } from '../../data/call';
-import { useApi } from '../../data/queries';
-import { refetch } from '../../data/query-client';
 import { session } from '../../data/session';
+import { addToShortlist, removeFromShortlist, useShortlist } from '../../data/shortlist';
 import { IconButton } from '../../ui/button';
 import { toast } from '../../ui/toast';
-import { useAction } from '../actions/use-action';
+import { useChoice } from '../actions/use-choice';
 
-export const SaveButton = observer(function SaveButton({ placeId: id }: { placeId: string }) {
+export function SaveButton({ placeId: id }: { placeId: string }) {
   const { t } = useTranslation();
-  const shortlist = useApi('listSavedPlaces', {}, { enabled: session.user !== null });
-  const saved = shortlist.data?.items.some((place) => place.id === id);
-  const toggle = useAction(async () => {
-    await call(saved ? 'unsavePlace' : 'savePlace', { id });
-    if (!saved) toast(t('insights.saved'));
-    await refetch('listSavedPlaces');
+  const [saved, setSaved] = useChoice(useShortlist().ids.includes(id), async (wanted) => {
+    await (wanted ? addToShortlist(id) : removeFromShortlist(id));
+    toast(t(`shortlist.${!wanted ? 'removed' : session.user ? 'saved' : 'savedOnDevice'}`));
   });
   return (
     <IconButton
-      label={t(saved ? 'insights.unsave' : 'insights.save')}
+      label={t(saved ? 'shortlist.unsave' : 'shortlist.save')}
       icon={saved ? BookmarkCheck : Bookmark}
-      onPress={() => session.whenSignedIn(toggle.run)}
+      onPress={() => setSaved(!saved)}
     />
   );
-});
+}

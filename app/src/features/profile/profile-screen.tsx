@@ -40,16 +40,14 @@ export const ProfileScreen = observer(function ProfileScreen({ navigation }: Tab
       </Row>
       {user?.suspended && <SuspensionNotice />}
       {user && <UnreadNews />}
-      {user && (
-        <Card>
+      <Card>
           <MenuRow
             icon={Bookmark}
-            label={t('insights.shortlist.title')}
-            value={t('insights.shortlist.about')}
+            label={t('shortlist.title')}
+            value={t('shortlist.about')}
             onPress={() => navigation.navigate('Shortlist')}
           />
         </Card>
-      )}
       {user && <DraftList />}
       {user ? <MyReviews /> : <SignInPrompt reason={t('profile.signIn')} />}
       <Card title={t('profile.settings')} gap="s">

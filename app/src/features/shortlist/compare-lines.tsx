@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AVERAGE_OF,
   FACT_NAMES,
@@ -7,94 +6,78 @@ import {
   RATING_NAMES,
   type FactCount,
   type FactName,
-  type PlaceCard,
-  type PlaceSummary,
 } from '@rental/domain';
 import { FactIcon } from '../../components/facts/fact-counts';
-import { answerText, factName, tenantsText } from '../../components/facts/fact-texts';
-import { Section } from '../../ui/card';
-import { Figures } from '../../ui/figure';
-import { Row, Stack } from '../../ui/layout';
-import { ScoreBadge } from '../../ui/score';
+import { amountText, answerText, factName, rentText } from '../../components/facts/fact-texts';
+import { i18n } from '../../i18n';
+import { Figure } from '../../ui/figure';
+import { Row } from '../../ui/layout';
+import { ScorePill } from '../../ui/score';
 import { Text } from '../../ui/text';
+import type { Compared } from './use-compared';
 
-export type Compared = PlaceCard & PlaceSummary;
+interface Cell {
+  /** Places are alike where this is equal. */
+  value: string | number;
+  shown: ReactNode;
+}
 
-const figure = (value: string, label: string) => <Figures small figures={[{ value, label }]} />;
+export interface Line {
+  label: string;
+  cells: (Cell | undefined)[];
+}
 
-const dated = (amount: PlaceSummary['rent'] | undefined) =>
-  amount && figure(answerText(amount), String(amount.year));
+const scoreCell = (score: number | null): Cell | undefined =>
+  score === null ? undefined : { value: score, shown: <ScorePill score={score} /> };
 
-/** As a percentage, because the places have different numbers of answers. */
-function Counted({ counted }: { counted: FactCount }) {
-  const { t } = useTranslation();
+const amountCell = (text: string, year: number): Cell => ({
+  value: `${text} ${year}`,
+  shown: <Figure small value={text} label={String(year)} />,
+});
+
+function countCell(counted: FactCount): Cell {
   const { fact, answer, count, total } = counted;
-  if (!factOf(fact).headline) return figure(answerText(answer), tenantsText(counted));
-  return (
-    <Row top gap="xs">
-      <FactIcon counted={counted} />
-      <Stack fill>
-        {figure(
-          t('insights.percent', { value: Math.round((100 * count) / total) }),
-          t('insights.answerCount', { count: total }),
-        )}
-      </Stack>
-    </Row>
-  );
-}
-
-function factCell({ facts, amounts }: Compared, name: FactName) {
-  const counted = facts.find(({ fact }) => fact === name);
-  return counted ? <Counted counted={counted} /> : dated(amounts.find(({ fact }) => fact === name));
-}
-
-/** The name goes above its values, so that three places fit a phone's width. */
-function Line({ label, cells }: { label: string; cells: ReactNode[] }) {
-  const { t } = useTranslation();
-  if (!cells.some(Boolean)) return null;
-  return (
-    <Section title={label}>
-      <Row top>
-        {cells.map((cell, index) => (
-          <Stack key={index} fill>
-            {cell ?? (
-              <Text variant="detail" color="muted">
-                {t('insights.shortlist.unknown')}
-              </Text>
-            )}
-          </Stack>
-        ))}
+  const someOf = i18n.t('shortlist.someOf', { given: count, total });
+  if (!factOf(fact).headline)
+    return { value: answer, shown: <Figure small value={answerText(answer)} label={someOf} /> };
+  return {
+    value: count / total,
+    shown: (
+      <Row top gap="xs" fill>
+        <FactIcon counted={counted} />
+        <Text variant="label">{someOf}</Text>
       </Row>
-    </Section>
-  );
+    ),
+  };
 }
 
-export function CompareLines({ places }: { places: Compared[] }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      {RATING_NAMES.map((name) => (
-        <Line
-          key={name}
-          label={t(`ratings.${name}.name`)}
-          cells={places.map((place) => (
-            <Row key={place.id}>
-              <ScoreBadge
-                size={name === 'overall' ? 'medium' : 'small'}
-                score={place[AVERAGE_OF[name]]}
-              />
-            </Row>
-          ))}
-        />
-      ))}
-      <Line label={t('insights.lastRent')} cells={places.map(({ rent }) => dated(rent))} />
-      {FACT_NAMES.map((name) => (
-        <Line
-          key={name}
-          label={factName(name)}
-          cells={places.map((place) => factCell(place, name))}
-        />
-      ))}
-    </>
-  );
+function factCell({ summary }: Compared, name: FactName): Cell | undefined {
+  const counted = summary?.facts.find(({ fact }) => fact === name);
+  const money = summary?.amounts.find(({ fact }) => fact === name);
+  return counted ? countCell(counted) : money && amountCell(amountText(name, money), money.year);
+}
+
+/** Every line that can be compared, whether or not anything is known for it. */
+export function linesOf(places: Compared[]): Line[] {
+  const line = (label: string, cellOf: (each: Compared) => Cell | undefined) => ({
+    label,
+    cells: places.map(cellOf),
+  });
+  return [
+    ...RATING_NAMES.map((name) =>
+      line(i18n.t(`ratings.${name}.name`), ({ place }) => scoreCell(place[AVERAGE_OF[name]])),
+    ),
+    line(i18n.t('insights.lastRent'), ({ summary }) =>
+      summary?.rent ? amountCell(rentText(summary.rent), summary.rent.year) : undefined,
+    ),
+    ...FACT_NAMES.map((name) => line(factName(name), (each) => factCell(each, name))),
+  ];
+}
+
+export const LINE_GROUPS = ['different', 'alike', 'partial'] as const;
+
+export function groupOf({ cells }: Line): (typeof LINE_GROUPS)[number] | undefined {
+  const values = cells.flatMap((cell) => cell?.value ?? []);
+  if (values.length < 2) return values.length === 1 ? 'partial' : undefined;
+  return new Set(values).size > 1 ? 'different' : 'alike';
 }

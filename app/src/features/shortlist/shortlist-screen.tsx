@@ -1,91 +1,88 @@
-import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_COMPARED_PLACES, placeTitle } from '@rental/domain';
-import { Loaded } from '../../components/loading/loaded';
-import { PlaceRow } from '../../components/places/place-card';
-import { SaveButton } from '../../components/places/save-button';
-import { SignedInScreen } from '../../components/account/sign-in-prompt';
-import { useApi } from '../../data/queries';
+import { MAX_COMPARED_PLACES } from '@rental/domain';
+import { LoadFailure } from '../../components/loading/loaded';
+import { session } from '../../data/session';
+import { useShortlist } from '../../data/shortlist';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Cell, Row } from '../../ui/layout';
-import { CheckRow } from '../../ui/list-row';
+import { ListCard } from '../../ui/card';
+import { InviteRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
+import { EmptyState, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
-import { SPACE } from '../../ui/tokens';
+import { SavedPlace } from './saved-place';
 
-function Shortlist() {
+export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation<ScreenProps<'Shortlist'>['navigation']>();
-  const saved = useApi('listSavedPlaces', {});
-  const [ticked, setTicked] = useState<string[]>([]);
-  const places = saved.data?.items ?? [];
-  const chosen = ticked.filter((id) => places.some((place) => place.id === id));
+  const { ids, cardOf, loading, account } = useShortlist();
+  const [ticked, setTicked] = useState<string[]>();
+  // The latest come ticked, so that comparing them takes one tap.
+  const chosen = ticked?.filter((id) => ids.includes(id)) ?? ids.slice(0, MAX_COMPARED_PLACES);
 
   function toggle(id: string) {
     if (chosen.includes(id)) setTicked(chosen.filter((other) => other !== id));
     else if (chosen.length < MAX_COMPARED_PLACES) setTicked([...chosen, id]);
-    else toast(t('insights.shortlist.full'));
+    else toast(t('shortlist.full'));
   }
 
   const footer = (
     <>
       {chosen.length < 2 && (
         <Text variant="detail" color="muted">
-          {t('insights.shortlist.hint')}
+          {t('shortlist.hint')}
         </Text>
       )}
       <Button
-        label={t('insights.shortlist.compare')}
+        label={t('shortlist.compare')}
         disabled={chosen.length < 2}
         onPress={() => navigation.navigate('Compare', { ids: chosen.join() })}
       />
     </>
   );
-  const empty = (
-    <EmptyState
-      icon={Bookmark}
-      title={t('insights.shortlist.empty')}
-      body={t('insights.shortlist.emptyBody')}
-    >
-      <Button
-        label={t('profile.findPlace')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
-      />
-    </EmptyState>
-  );
-  const cards = places.map((place) => (
-    <Card key={place.id} gap="xs" style={{ paddingBottom: SPACE.xs }}>
-      <PlaceRow place={place} withDistrict />
-      <Row wrap>
-        <Cell min={120}>
-          <CheckRow
-            label={t('insights.shortlist.select')}
-            aria-label={`${t('insights.shortlist.select')}: ${placeTitle(place)}`}
-            checked={chosen.includes(place.id)}
-            onPress={() => toggle(place.id)}
+
+  function ending() {
+    if (loading) return <Skeleton />;
+    if (account.error && !account.data)
+      return <LoadFailure error={account.error} onRetry={account.refetch} />;
+    if (ids.length === 0) {
+      return (
+        <EmptyState icon={Bookmark} title={t('shortlist.empty')} body={t('shortlist.emptyBody')}>
+          <Button
+            label={t('profile.findPlace')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
           />
-        </Cell>
-        <SaveButton placeId={place.id} />
-      </Row>
-    </Card>
-  ));
+        </EmptyState>
+      );
+    }
+    if (session.user) return null;
+    return (
+      <ListCard tone="soft">
+        <InviteRow
+          icon={Bell}
+          label={t('shortlist.signIn')}
+          detail={t('shortlist.signInDetail')}
+          onPress={() => session.askToSignIn()}
+        />
+      </ListCard>
+    );
+  }
 
   return (
-    <ScrollScreen footer={places.length > 1 && footer}>
-      <Loaded query={saved}>{() => (places.length === 0 ? empty : cards)}</Loaded>
+    <ScrollScreen footer={ids.length > 1 && footer}>
+      {ids.map((id) => (
+        <SavedPlace
+          key={id}
+          id={id}
+          card={cardOf(id)}
+          chosen={chosen.includes(id)}
+          onChoose={() => toggle(id)}
+        />
+      ))}
+      {ending()}
     </ScrollScreen>
-  );
-}
-
-export function ShortlistScreen() {
-  const { t } = useTranslation();
-  return (
-    <SignedInScreen reason={t('insights.shortlist.signIn')}>{() => <Shortlist />}</SignedInScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { QUEUES, SECOND, type QueueName } from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
-import { refetch } from '../../../data/query-client';
+import { refresh } from '../../../data/change';
 import type { TabProps } from '../../../routes';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
@@ -19,7 +19,7 @@ import { useTexts } from '../use-texts';
 import { QueueHeader } from './queue-header';
 import { QueueList } from './queue-list';
 import { QueueTabs } from './queue-tabs';
-import { LISTS, useQueue, type Queue } from './use-queue';
+import { useQueue, type Queue } from './use-queue';
 
 const useStyles = themed((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
@@ -29,7 +29,7 @@ const useStyles = themed((colors) => ({
 
 const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView };
 
-const refreshQueues = () => void refetch('getQueues', ...Object.values(LISTS));
+const refreshQueues = () => void refresh(['queues']);
 
 /** Colleagues decide too, and new items arrive. */
 function keepQueuesFresh() {
