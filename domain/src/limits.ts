@@ -29,6 +29,7 @@ export const MAX_BODY_BYTES = 64 * 1024;
 export const DUPLICATE_RADIUS_METRES = 30;
 export const PLACES_PER_PAGE = 20;
 export const REVIEWS_PER_PAGE = 10;
+export const PHOTOS_IN_STRIP = 30;
 export const QUEUE_ITEMS_PER_PAGE = 20;
 export const SUSPENSIONS_PER_PAGE = 20;
 export const NOTIFICATIONS_PER_PAGE = 30;

@@ -51,3 +51,5 @@ export function rentsForReaders(review: Rent & { facts: Facts }) {
       : facts,
   };
 }
+
+export * from './highlights';

@@ -35,7 +35,7 @@ test('places saved without an account can be compared, and join it at sign-in', 
   await expectAccessible(page);
 
   await page.goBack();
-  await user.tap('Hear of new reviews');
+  await user.tap(/^Hear of new reviews/);
   await enterCode(user, product, 'reader@rental.test');
   await user.seesNo('Hear of new reviews');
   await user.findsEnabled('Compare');
@@ -65,7 +65,9 @@ test('after quick taps on a slow network, what is shown is what is stored', asyn
   await user.tap('Notification settings');
   const switches = page.getByRole('switch');
   for (const index of [0, 1, 2]) await switches.nth(index).click();
-  await expect.poll(async () => (await reader.call('getNotificationSettings')).muted).toHaveLength(3);
+  await expect
+    .poll(async () => (await reader.call('getNotificationSettings')).muted)
+    .toHaveLength(3);
 });
 
 test('Compare follows edits, merges and withdrawals, and says what it lacks', async ({
@@ -98,7 +100,12 @@ test('Compare follows edits, merges and withdrawals, and says what it lacks', as
   await user.sees('Damp1 of 20 of 1');
 
   const { version } = await moderator.call('getPlaceCase', { id: second.id });
-  await moderator.call('decidePlace', { id: second.id, version, action: 'withdraw', reason: 'spam' });
+  await moderator.call('decidePlace', {
+    id: second.id,
+    version,
+    action: 'withdraw',
+    reason: 'spam',
+  });
   await user.open(path);
   await user.sees('One place is no longer listed, so it is left out.');
 });

@@ -20,6 +20,7 @@ export type Topic =
 
 /** What each read shows. Null if nothing done in the app changes it. */
 export const TOPIC_OF: Record<Read, Topic | null> = {
+  countDistrictReviews: 'scores',
   exportMyData: null,
   geocode: null,
   getAdImage: null,

@@ -63,12 +63,12 @@ export const SCREENS: {
   },
   Shortlist: {
     path: 'shortlist',
-    title: 'insights.shortlist.title',
+    title: 'shortlist.title',
     component: later('ShortlistScreen'),
   },
   Compare: {
     path: 'compare/:ids',
-    title: 'insights.shortlist.compare',
+    title: 'shortlist.compare',
     component: later('CompareScreen'),
   },
   RiseCheck: {

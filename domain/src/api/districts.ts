@@ -45,6 +45,18 @@ export const districtEndpoints = {
     }),
     output: pageOf(districtSummary, PLACE_TYPES.length),
   },
+  countDistrictReviews: {
+    method: 'GET',
+    path: '/districts/counts',
+    summary:
+      "Count the reviews of each city, of a city's counties, or of a county's neighbourhoods",
+    access: 'public',
+    input: fields({ city: districtName, county: districtName }),
+    output: pageOf(
+      reply.object({ name: reply.text, reviewCount: reply.count }),
+      MOST_NEIGHBOURHOODS,
+    ),
+  },
   rankNeighbourhoods: {
     method: 'GET',
     path: '/districts/ranking',

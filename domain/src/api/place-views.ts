@@ -1,6 +1,9 @@
 import type { InferType } from 'yup';
+import { FACT_NAMES } from '../facts';
+import { FACTS_ON_A_CARD } from '../highlights';
 import { PLACE_TYPES } from '../place';
 import { thumbnail } from './media-views';
+import { rentBand } from './rent-views';
 import { reply } from './replies';
 
 /** Enough to name a place. */
@@ -32,6 +35,16 @@ export const placeCard = placeAddress.shape({
   approximate: reply.flag,
   buildingId: reply.id.nullable().meta({ description: 'Null while the place is not listed' }),
   ...scores,
+  /** The opening of a typical published review. */
+  quote: reply.text.nullable(),
+  facts: reply.list(
+    reply.object({ fact: reply.oneOf(FACT_NAMES), answer: reply.text }),
+    FACTS_ON_A_CARD,
+  ),
+  /** Of the latest tenancy. */
+  rentBand,
+  /** At least one of its published reviews is. */
+  verified: reply.flag,
   photo: thumbnail.nullable(),
 });
 export type PlaceCard = InferType<typeof placeCard>;

@@ -1,6 +1,6 @@
 import type { InferType, NumberSchema } from 'yup';
 import { parseBox, TURKEY } from '../geo';
-import { LENGTHS, LONGEST_LIST, REVIEWS_PER_PAGE, type Bounds } from '../limits';
+import { LENGTHS, LONGEST_LIST, PHOTOS_IN_STRIP, REVIEWS_PER_PAGE, type Bounds } from '../limits';
 import { PLACE_TYPES } from '../place';
 import { changesPerDay, type Endpoints } from './endpoint';
 import {
@@ -14,6 +14,7 @@ import {
   strictBoolean,
   strictNumber,
 } from './fields';
+import { photo } from './media-views';
 import { placeCard } from './place-views';
 import { pageOf, reply } from './replies';
 import { publicReview } from './review-views';
@@ -56,7 +57,11 @@ export const placeFields = {
   approximate: strictBoolean(),
 };
 
-const placeDetail = placeCard.shape({ reviews: pageOf(publicReview, REVIEWS_PER_PAGE) });
+const placeDetail = placeCard.shape({
+  /** The newest, from all of its published reviews. */
+  photos: reply.list(photo.shape({ reviewId: reply.id }), PHOTOS_IN_STRIP),
+  reviews: pageOf(publicReview, REVIEWS_PER_PAGE),
+});
 export type PlaceDetail = InferType<typeof placeDetail>;
 
 const nearbyPlace = placeCard.shape({ distanceMetres: reply.count, likelySame: reply.flag });

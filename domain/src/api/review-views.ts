@@ -6,6 +6,7 @@ import { facts } from './fact-fields';
 import { photo, proofState } from './media-views';
 import { placeAddress } from './place-views';
 import { reply } from './replies';
+import { rentBand } from './rent-views';
 
 /** What every view shares. A reply holds only the fields of its view, whatever was selected. */
 export const reviewBase = reply.object({
@@ -29,9 +30,11 @@ export const reviewBase = reply.object({
   editedAt: reply.timestamp.nullable(),
 });
 
-/** Years instead of months, and days instead of moments: finer ones would point to a person. */
+/** Years for months, days for moments and bands for rents: finer ones would point to a person. */
 export const publicReview = reviewBase.shape({
   displayName: reply.text,
+  /** `rent` is its middle. */
+  rentBand,
   tenancyStartYear: reply.count,
   tenancyEndYear: reply.count.nullable(),
 });

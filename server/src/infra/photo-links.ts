@@ -30,7 +30,10 @@ export function photoLinks(services: Services, request: FastifyRequest) {
       thumbnailUrl: `${base}/${id}/thumbnail${query}`,
     };
   }
-  const photo = (stored: StoredPhoto, audience: Audience): Photo => ({
+  const photo = <Stored extends StoredPhoto>(
+    stored: Stored,
+    audience: Audience,
+  ): Stored & Photo => ({
     ...stored,
     ...urlsOf(stored.id, audience),
   });

@@ -23,6 +23,7 @@ export const EXPECTED_ACCESS = {
   listNearbyPlaces: 'public',
   getPlace: 'public',
   getPlaceSummary: 'public',
+  countDistrictReviews: 'public',
   getDistrictSummary: 'public',
   rankNeighbourhoods: 'public',
   createPlace: 'writer',

@@ -41,13 +41,13 @@ export const ProfileScreen = observer(function ProfileScreen({ navigation }: Tab
       {user?.suspended && <SuspensionNotice />}
       {user && <UnreadNews />}
       <Card>
-          <MenuRow
-            icon={Bookmark}
-            label={t('shortlist.title')}
-            value={t('shortlist.about')}
-            onPress={() => navigation.navigate('Shortlist')}
-          />
-        </Card>
+        <MenuRow
+          icon={Bookmark}
+          label={t('shortlist.title')}
+          value={t('shortlist.about')}
+          onPress={() => navigation.navigate('Shortlist')}
+        />
+      </Card>
       {user && <DraftList />}
       {user ? <MyReviews /> : <SignInPrompt reason={t('profile.signIn')} />}
       <Card title={t('profile.settings')} gap="s">

@@ -69,7 +69,10 @@ export function CompareTable({ places, children }: { places: Compared[]; childre
                     {placeTitle(place)}
                   </Text>
                   <Text variant="caption">
-                    {dotted(place.neighbourhood, t('common.reviewCount', { count: place.reviewCount }))}
+                    {dotted(
+                      place.neighbourhood,
+                      t('common.reviewCount', { count: place.reviewCount }),
+                    )}
                   </Text>
                 </Touch>
               ))}

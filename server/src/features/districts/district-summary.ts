@@ -20,7 +20,7 @@ import { prepare, type Slots } from '../../infra/database/prepare';
 import { resolveDistrict } from '../places/districts';
 
 /** The official names of the levels that were given. */
-function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
+export function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
   const resolved = resolveDistrict(typed);
   const unknown = DISTRICT_LEVELS.find((level) => typed[level] && !resolved[level]);
   if (unknown) throw invalidField(unknown, 'unknown_district');

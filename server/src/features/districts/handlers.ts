@@ -1,1 +1,2 @@
+export { countDistrictReviews } from './count-reviews';
 export { getDistrictSummary, rankNeighbourhoods } from './district-summary';

@@ -1,13 +1,6 @@
 import { hash } from 'node:crypto';
 import buildSerializer, { type AnySchema } from 'fast-json-stringify';
-import {
-  averagesOf,
-  placeCard,
-  type Page,
-  type PlaceAddress,
-  type PlaceCard,
-  type Totals,
-} from '@rental/domain';
+import { placeCard, type Page, type PlaceAddress, type PlaceCard } from '@rental/domain';
 import { toJsonSchema } from '../../http/json-schema';
 import { Serialized } from '../../http/serialized';
 import type { PhotoLinks, StoredCard } from '../../infra/photo-links';
@@ -16,16 +9,15 @@ import type { PhotoLinks, StoredCard } from '../../infra/photo-links';
 // place stores its card as JSON. The photo is left out, because its URL expires.
 
 const schema = toJsonSchema(placeCard.omit(['photo']));
-const serialize: (card: Omit<PlaceCard, 'photo'>) => string = buildSerializer(schema as AnySchema);
+export const cardOf: (card: Omit<PlaceCard, 'photo'>) => string = buildSerializer(
+  schema as AnySchema,
+);
 
 /** Differs whenever the card's fields do. */
 export const CARD_SHAPE = hash('sha1', JSON.stringify(schema));
 
 export type CardPlace = PlaceAddress &
   Pick<PlaceCard, 'lat' | 'lon' | 'approximate' | 'buildingId'>;
-
-export const cardOf = (place: CardPlace, totals: Totals) =>
-  serialize({ reviewCount: totals.reviews, ...place, ...averagesOf(totals) });
 
 /** A page of `placeCard`s, without parsing them. */
 export function pageOfCards({ items, nextCursor }: Page<StoredCard>, links: PhotoLinks) {

@@ -4,6 +4,7 @@ import {
   DAY,
   ISTANBUL_OFFSET,
   notFound,
+  rentsForReaders,
   REVIEWS_PER_PAGE,
   type Api,
   type InputOf,
@@ -12,10 +13,15 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
-import type { PhotoLinks } from '../../infra/photo-links';
+import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 import type { ReadServices } from '../../infra/services';
 import { STORED_CARD, readablePlace } from './place-queries';
 import { publicReviews } from './public-reviews';
+
+/** Null for the many places without a photo, which so cost no further lookup. */
+const PHOTO_STRIP = sql<(StoredPhoto & { reviewId: string })[] | null>`
+  case when photo_id is not null
+  then (select summary -> 'photos' from place_totals where place_id = places.id) end`.as('photos');
 
 type Criteria = { placeId: string; verified?: string } & Partial<Position>;
 
@@ -33,7 +39,7 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
       page = page.where(sql<boolean>`(${rank}, reviews.id) < (${given.rank}::bigint, ${given.id})`);
     return readablePlace(db, given.placeId)
       .select(STORED_CARD)
-      .select(jsonArrayFrom(page).as('reviews'));
+      .select([PHOTO_STRIP, jsonArrayFrom(page).as('reviews')]);
   });
 
 const SORTS = {
@@ -52,8 +58,14 @@ async function readPlace(
   const cursors = sealedCursors(secret);
   const [place] = await SORTS[sort](db, { placeId: id, verified, ...cursors.read(cursor) });
   if (!place) throw notFound();
-  const reviews = place.reviews.map((review) => links.review(review, 'reader'));
-  return { ...links.card(place), reviews: toPage(reviews, REVIEWS_PER_PAGE, cursors.write) };
+  const reviews = place.reviews.map((review) =>
+    links.review(Object.assign(review, rentsForReaders(review)), 'reader'),
+  );
+  return {
+    ...links.card(place),
+    photos: place.photos?.map((photo) => links.photo(photo, 'reader')) ?? [],
+    reviews: toPage(reviews, REVIEWS_PER_PAGE, cursors.write),
+  };
 }
 
 export const getPlace: Handler<'getPlace'> = (services, input, { links }) =>

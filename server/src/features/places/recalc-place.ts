@@ -13,15 +13,10 @@ import { perPlace } from './per-place';
 import { ADDRESS_COLUMNS } from './place-queries';
 import { sumUpPlace } from './sum-up-place';
 
-const NEWEST_PHOTO = sql<string | null>`(
-  select photos.id from reviews join photos on review_id = reviews.id
-  where place_id = places.id and counted order by published_at desc, reviews.id, "order" limit 1)`;
-
 const findPlaces = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('places')
     .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate', 'concealed'])
-    .select(NEWEST_PHOTO.as('photoId'))
     .select([BUILDING_OF_PLACE.as('buildingId'), 'buildingId as formerBuildingId'])
     .where(sql<boolean>`id = any(${ids})`),
 );

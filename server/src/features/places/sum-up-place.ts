@@ -1,9 +1,13 @@
 import {
   AMOUNT_FACTS,
   averagesOf,
+  bandOf,
   currentMonth,
   factCountsOf,
   factOf,
+  highlightsOf,
+  PHOTOS_IN_STRIP,
+  quoteOf,
   rentsForReaders,
   STARS,
   totalsOf,
@@ -15,7 +19,7 @@ import type { CountedReview } from './counted-reviews';
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
 /** Of each kind of amount, the one from the latest tenancy, whoever posted last. */
-function latestAmounts(reviews: CountedReview[]) {
+function latestAmounts(reviews: Omit<CountedReview, 'photos'>[]) {
   const tenancies = reviews.map((review) => {
     const { currency, rentYear, tenancyStart, tenancyEnd, publishedAt } = review;
     // A current tenant's figures are later than those of anyone who left in the same year.
@@ -41,25 +45,37 @@ function latestAmounts(reviews: CountedReview[]) {
 
 /** All that is stored about a place's published reviews: its own columns, and its row of totals. */
 export function sumUpPlace(
-  place: CardPlace & { photoId: string | null },
-  reviews: CountedReview[],
+  place: CardPlace & { photoId?: null },
+  reviews: (Omit<CountedReview, 'photos'> & Partial<CountedReview>)[],
 ) {
   const totals = totalsOf(reviews);
   const summary = {
     histogram: STARS.map((stars) => reviews.filter(({ overall }) => overall === stars).length),
     verifiedCount: reviews.filter(({ verified }) => verified).length,
     facts: factCountsOf(totals.answers, place.type),
+    photos: reviews
+      .flatMap(({ id, photos = [] }) => photos.map((photo) => ({ ...photo, reviewId: id })))
+      .slice(0, PHOTOS_IN_STRIP),
     ...latestAmounts(reviews),
   };
+  const { rent } = summary;
+  const scores = { reviewCount: reviews.length, ...averagesOf(totals) };
+  const card = cardOf({
+    quote: quoteOf(reviews),
+    facts: highlightsOf(totals.answers, place.type),
+    rentBand: rent && { currency: rent.currency, year: rent.year, ...bandOf(rent.amount) },
+    verified: summary.verifiedCount > 0,
+    ...place,
+    ...scores,
+  });
   return {
     columns: {
       id: place.id,
-      photoId: place.photoId,
+      photoId: summary.photos[0]?.id ?? null,
       buildingId: place.buildingId,
-      reviewCount: reviews.length,
       lastReviewedAt: reviews[0]?.publishedAt ?? null,
-      card: cardOf(place, totals),
-      ...averagesOf(totals),
+      card,
+      ...scores,
     },
     totals: { placeId: place.id, summary, ...totals },
   };
