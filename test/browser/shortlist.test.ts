@@ -103,7 +103,7 @@ test('Compare follows edits, merges and withdrawals, and says what it lacks', as
   await moderator.call('decidePlace', {
     id: second.id,
     version,
-    action: 'withdraw',
+    action: 'withdraw_place',
     reason: 'spam',
   });
   await user.open(path);
