@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PlaceType, QueueName } from '@rental/domain';
+import type { PlaceType, QueueName, Size } from '@rental/domain';
 import type { FilterParams } from './data/filters';
 
 // Features reach each other by these names, and never by import.
@@ -35,7 +35,7 @@ export type StackParams = {
   WriteReview: { placeId: string };
   SignIn: undefined;
   Info: { page: InfoPage };
-  Ranking: { city: string; county: string; type?: PlaceType };
+  Ranking: { city: string; county: string; type?: PlaceType; size?: Size };
   RiseCheck: undefined;
   RiseResult: undefined;
   Rights: { topic?: RightsTopic } | undefined;

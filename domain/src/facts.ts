@@ -29,6 +29,12 @@ const FLOOR_AREAS = ['under_50', '50_to_100', '100_to_250', 'over_250'] as const
 export const SIZES = [...ROOMS, ...FLOOR_AREAS] as const;
 export type Size = (typeof SIZES)[number];
 
+export const USUAL_SIZES: Record<PlaceType, Size> = {
+  home: '2+1',
+  business: '50_to_100',
+  office: '50_to_100',
+};
+
 /** The fact that says how large each kind of place is. */
 export const sizeFactOf = (type: PlaceType) => (type === 'home' ? 'rooms' : 'floorArea');
 

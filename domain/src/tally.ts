@@ -1,4 +1,4 @@
-import { factOf, factsFor, type FactName } from './facts';
+import { factOf, factsFor, sizeFactOf, type FactName, type Size } from './facts';
 import type { PlaceType } from './place';
 import type { RatingName } from './rating';
 
@@ -32,14 +32,22 @@ export interface FactCount {
   total: number;
 }
 
+function countOf(tally: Tally, fact: FactName): FactCount {
+  const { answers = [], headline } = factOf(fact);
+  const counts = answers.map((answer) => tally[`${fact}.${answer}`] ?? 0);
+  const shown = headline ? answers.indexOf(headline) : counts.indexOf(Math.max(...counts));
+  const total = counts.reduce((sum, count) => sum + count, 0);
+  return { fact, answer: answers[shown] ?? '', count: counts[shown] ?? 0, total };
+}
+
 /** A review keeps its answers when its place changes type, but only that type's facts are counted. */
 export const factCountsOf = (tally: Tally, type: PlaceType): FactCount[] =>
   factsFor(type)
-    .map((fact) => {
-      const { answers = [], headline } = factOf(fact);
-      const counts = answers.map((answer) => tally[`${fact}.${answer}`] ?? 0);
-      const shown = headline ? answers.indexOf(headline) : counts.indexOf(Math.max(...counts));
-      const total = counts.reduce((sum, count) => sum + count, 0);
-      return { fact, answer: answers[shown] ?? '', count: counts[shown] ?? 0, total };
-    })
+    .map((fact) => countOf(tally, fact))
     .filter(({ total }) => total > 0);
+
+/** A place's rooms or floor area: the answer that most of its tenants gave. */
+export function sizeOf(tally: Tally, type: PlaceType): Size | null {
+  const { answer, total } = countOf(tally, sizeFactOf(type));
+  return total > 0 ? (answer as Size) : null;
+}

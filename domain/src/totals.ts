@@ -17,7 +17,7 @@ export interface Totals extends StarSums {
 export const STAR_SUMS = ['reviews', ...RATING_NAMES] as const;
 export const TOTALS = [...STAR_SUMS, 'answers', 'rents'] as const;
 
-function addTallies(tallies: Tally[]): Tally {
+export function addTallies(tallies: Tally[]): Tally {
   const sums = new Map<string, number>();
   for (const tally of tallies)
     for (const name in tally) sums.set(name, (sums.get(name) ?? 0) + (tally[name] ?? 0));
@@ -55,23 +55,23 @@ export interface MedianRent {
   count: number;
 }
 
-/** For each currency and year with enough rents, in that order. */
-export function medianRentsOf(rents: Tally): MedianRent[] {
-  const bands = Object.entries(rents).map(([name, count]) => {
+export const bandsOf = (rents: Tally) =>
+  Object.entries(rents).map(([name, count]) => {
     const [currency, year, amount] = name.split(' ') as [Currency, string, string];
-    return { currency, year: Number(year), amount: Number(amount), count };
+    return { name, currency, year: Number(year), amount: Number(amount), count };
   });
-  bands.sort((a, b) => a.amount - b.amount);
 
-  return [...groupBy(bands, ({ currency, year }) => currency + year).values()]
-    .map((ascending) => {
-      const [{ currency, year }] = ascending;
-      const count = ascending.reduce((sum, band) => sum + band.count, 0);
-      const amountAt = (index: number) =>
-        ascending.find((band) => (index -= band.count) < 0)?.amount ?? 0;
-      const median = (amountAt((count - 1) >> 1) + amountAt(count >> 1)) / 2;
-      return { currency, year, median, count };
-    })
+export function medianOf(bands: { amount: number; count: number }[]) {
+  const ascending = [...bands].sort((a, b) => a.amount - b.amount);
+  const count = ascending.reduce((sum, band) => sum + band.count, 0);
+  const amountAt = (index: number) =>
+    ascending.find((band) => (index -= band.count) < 0)?.amount ?? 0;
+  return { median: (amountAt((count - 1) >> 1) + amountAt(count >> 1)) / 2, count };
+}
+
+/** For each currency and year with enough rents, in that order. */
+export const medianRentsOf = (rents: Tally): MedianRent[] =>
+  [...groupBy(bandsOf(rents), ({ currency, year }) => currency + year).values()]
+    .map((bands) => ({ currency: bands[0].currency, year: bands[0].year, ...medianOf(bands) }))
     .filter(({ count }) => count >= FEWEST_FOR_MEDIAN)
     .sort((a, b) => a.currency.localeCompare(b.currency) || a.year - b.year);
-}

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import cpi from '@rental/data/cpi.json';
 import {
   addMonths,
+  addRentsBySize,
   checkRise,
   inflationOf,
   inTodaysMoney,
@@ -11,6 +12,8 @@ import {
   renewalDate,
   renewalsAround,
   rentCeilings,
+  rentsOfPlace,
+  typicalRentsOf,
 } from '../src';
 
 describe('rentCeilings', () => {
@@ -172,4 +175,20 @@ describe('the index', () => {
   ])('at %s it lacks %o', (now, missing) => {
     expect(missingMonths(untilNovember, new Date(now))).toEqual(missing);
   });
+});
+
+test('five buildings are counted exactly, however their places are spread over districts', () => {
+  const flat = fc.record({ building: fc.nat(8), year: fc.integer({ min: 2022, max: 2026 }) });
+  const ofFlat = ({ building, year }) =>
+    rentsOfPlace({ [`TRY ${year} 1100`]: 1 }, '1+1', `b${building}`);
+  fc.assert(
+    fc.property(fc.array(fc.array(flat)), (districts) => {
+      const whole = addRentsBySize(districts.map((flats) => addRentsBySize(flats.map(ofFlat))));
+      const recent = districts.flat().filter(({ year }) => year >= 2025);
+      const enough = new Set(recent.map(({ building }) => building)).size >= 5;
+      expect(typicalRentsOf(whole, { 2025: 2, 2026: 2 })).toEqual(
+        enough ? { '1+1': { rent: 2200, count: recent.length } } : {},
+      );
+    }),
+  );
 });

@@ -1,6 +1,7 @@
 import { recomputeJobs } from './derived';
 import { accountJobs } from './features/accounts/jobs';
 import { backupJobs } from './features/backup/jobs';
+import { followPrices } from './features/districts/recent-years';
 import { mediaJobs } from './features/media/jobs';
 import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
@@ -15,6 +16,7 @@ export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
   publishDueReviews,
+  followPrices,
   ...recomputeJobs,
   ...mediaJobs,
   remindModerators,

@@ -2,6 +2,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, expect, test } from 'vitest';
 import shipped from '@rental/data/cpi.json';
+import { missingMonths } from '@rental/domain';
 import { blankDataDir } from '../../test/support/data-dir';
 import { readMonth } from '../src/features/cpi/cells';
 import { importCpi } from '../src/features/cpi/import-cpi';
@@ -89,15 +90,23 @@ test.each([
   expect(await served()).toEqual(shipped);
 });
 
-test('the commands show what changed and what is held', { timeout: 120_000 }, async () => {
-  const settings = { DATA_DIR: blankDataDir() };
-  writeFileSync(path, download);
-  expect(await runCommand(['cpi', 'import', path], settings)).toMatchObject({
-    status: 0,
-    stdout: expect.stringContaining(`Added ${next.month}: index ${next.index}`),
-  });
-  const { stdout } = await runCommand(['cpi', 'list'], settings);
-  expect(stdout).toMatch(/2026-11 +142\.33 +31\.13%/);
-  expect(stdout).toContain(`\n${next.month} `);
-  rmSync(settings.DATA_DIR, { recursive: true });
-});
+test(
+  'the commands show what is behind, what changed and what is held',
+  { timeout: 120_000 },
+  async () => {
+    const settings = { DATA_DIR: blankDataDir() };
+    const behind = missingMonths(shipped, new Date()).length > 0;
+    const checked = await runCommand(['check'], settings);
+    expect(/price index is \d+ months? behind/.test(checked.stdout)).toBe(behind);
+
+    writeFileSync(path, download);
+    expect(await runCommand(['cpi', 'import', path], settings)).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining(`Added ${next.month}: index ${next.index}`),
+    });
+    const { stdout } = await runCommand(['cpi', 'list'], settings);
+    expect(stdout).toMatch(/2026-11 +142\.33 +31\.13%/);
+    expect(stdout).toContain(`\n${next.month} `);
+    rmSync(settings.DATA_DIR, { recursive: true });
+  },
+);

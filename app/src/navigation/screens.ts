@@ -59,6 +59,7 @@ export const SCREENS: {
   Ranking: {
     path: 'districts/:city/:county',
     title: 'insights.district.ranking',
+    bar: 'own',
     component: later('RankingScreen'),
   },
   Shortlist: {

@@ -1,8 +1,10 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
+import { SIZES } from '../facts';
 import { LONGEST_LIST } from '../limits';
 import { PLACE_TYPES } from '../place';
 import type { Endpoints } from './endpoint';
+import { sizeChoice } from './fact-fields';
 import { choice, fields } from './fields';
 import { factCounts } from './place-summary';
 import { scores } from './place-views';
@@ -15,6 +17,12 @@ const districtSummary = districtScores.shape({
   type: reply.oneOf(PLACE_TYPES),
   /** Commonest first. */
   problems: factCounts,
+  /** In today's lira, by rooms or floor area. */
+  typicalRents: reply.list(
+    reply.object({ size: reply.oneOf(SIZES), rent: reply.number, count: reply.count }),
+    SIZES.length,
+  ),
+  /** As they were paid, for places of every size together. */
   rents: reply.list(
     reply.object({
       currency: reply.oneOf(CURRENCIES),
@@ -30,7 +38,12 @@ export type DistrictSummary = InferType<typeof districtSummary>;
 /** More than any county has. */
 const MOST_NEIGHBOURHOODS = 300;
 
-const rankedNeighbourhood = districtScores.shape({ neighbourhood: reply.text });
+const rankedNeighbourhood = districtScores.shape({
+  neighbourhood: reply.text,
+  /** In today's lira, for the size that was asked for. */
+  typicalRent: reply.number.nullable(),
+});
+export type RankedNeighbourhood = InferType<typeof rankedNeighbourhood>;
 
 export const districtEndpoints = {
   getDistrictSummary: {
@@ -66,6 +79,7 @@ export const districtEndpoints = {
       city: districtName.required(),
       county: districtName.required(),
       type: choice(PLACE_TYPES),
+      size: sizeChoice(SIZES),
     }),
     output: pageOf(rankedNeighbourhood, MOST_NEIGHBOURHOODS),
   },

@@ -1,8 +1,12 @@
 import type { AnySchema, Schema } from 'yup';
 import { CURRENCIES } from '../amount';
-import { FACT_NAMES, factOf, type Facts } from '../facts';
+import { FACT_NAMES, factOf, type Facts, type Size } from '../facts';
 import { MAX_RENT } from '../limits';
-import { choice, fields, money } from './fields';
+import { choice, fields, money, tidied } from './fields';
+
+/** In a query string, the plus of 2+1 arrives as a space unless it was escaped. */
+export const sizeChoice = <Value extends Size>(sizes: readonly Value[]) =>
+  tidied((text) => text.replace(' ', '+')).oneOf(sizes);
 
 const amount = fields({
   amount: money(MAX_RENT).required(),

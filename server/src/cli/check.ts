@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
+import shippedCpi from '@rental/data/cpi.json';
+import { readCpi } from '../features/cpi/read-cpi';
 import { appliedMigrations, missingMigrations } from '../infra/database/migrate';
 import { checkRequirements } from '../infra/database/requirements';
 import { withUnfinishedFile } from '../infra/files/disk';
@@ -9,6 +11,7 @@ import { openFileStore } from '../infra/files/open';
 import { notOurStore, ownsStore } from '../infra/files/ownership';
 import { smtpTransport } from '../infra/mail';
 import { PRODUCTION_SETTINGS, readSettings, type Settings } from '../infra/settings';
+import { adviceOn } from './cpi';
 import { withStores } from './with-services';
 
 function checkSettings() {
@@ -62,6 +65,10 @@ async function checkMail({ SMTP_URL }: Settings) {
   return `${new URL(SMTP_URL).host} lets us in`;
 }
 
+/** A database that has no tables yet has no imported months either. */
+const noteOnPrices = async (settings: Settings) =>
+  adviceOn(await withStores(settings, ({ db }) => readCpi(db)).catch(() => shippedCpi), new Date());
+
 const CHECKS = {
   Settings: checkSettings,
   Database: checkDatabase,
@@ -81,5 +88,6 @@ export const checkCommand = new Command('check')
         process.exitCode = 1;
       }
     }
-    for (const note of notesOn(settings)) console.log(`\nNote: ${note}`);
+    for (const note of [...notesOn(settings), await noteOnPrices(settings)])
+      if (note) console.log(`\nNote: ${note}`);
   });

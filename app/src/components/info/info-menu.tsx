@@ -2,7 +2,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Copyright from 'lucide-react-native/icons/copyright';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import Scale from 'lucide-react-native/icons/scale';
 import Star from 'lucide-react-native/icons/star';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { INFO_PAGES, type InfoPage } from '../../routes';
 import { ListCard, SectionHeading } from '../../ui/card';
@@ -16,6 +18,8 @@ export function InfoMenu({ except }: { except?: InfoPage }) {
     <>
       <SectionHeading title={t('info.title')} />
       <ListCard>
+        <MenuRow icon={TrendingUp} label={t('rise.title')} to={{ screen: 'RiseCheck' }} />
+        <MenuRow icon={Scale} label={t('rise.rights')} to={{ screen: 'Rights' }} />
         {INFO_PAGES.filter((page) => page !== except).map((page) => (
           <MenuRow
             key={page}

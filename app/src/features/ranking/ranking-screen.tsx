@@ -1,64 +1,141 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { districtLabel, PLACE_TYPES } from '@rental/domain';
+import {
+  districtLabel,
+  FACTS,
+  FEWEST_BUILDINGS,
+  parseAmount,
+  PLACE_TYPES,
+  sizeFactOf,
+  USUAL_SIZES,
+  type RankedNeighbourhood as Ranked,
+  type Size,
+} from '@rental/domain';
+import { answerText, factName } from '../../components/facts/fact-texts';
+import { AdjustedNote } from '../../components/facts/todays-money';
+import { useSettled } from '../../components/forms/use-settled';
 import { Loaded } from '../../components/loading/loaded';
-import { PartScores } from '../../components/places/part-scores';
-import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
+import { formatMoney } from '../../i18n/format';
 import type { ScreenProps } from '../../routes';
-import { Card } from '../../ui/card';
+import { Button } from '../../ui/button';
 import { ChipChoice } from '../../ui/chip';
-import { ScoreRow } from '../../ui/list-row';
-import { Tag } from '../../ui/notice';
-import { PageTitle, ScrollScreen } from '../../ui/screen';
+import { TextField } from '../../ui/field';
+import { Hero } from '../../ui/hero';
+import { Stack, TwoColumns } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
+import { TitleBar } from '../../ui/title-bar';
+import { RankedNeighbourhood } from './ranked-neighbourhood';
+
+function parseBudget(typed: string): number | undefined {
+  const { amount, currency = 'TRY' } = parseAmount(typed) ?? {};
+  return currency === 'TRY' ? amount : undefined;
+}
 
 export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
   const { t } = useTranslation();
-  const { city, county, type = 'home' } = route.params;
-  const ranking = useApi('rankNeighbourhoods', { city, county, type });
+  const wide = useIsWide();
+  const { city, county } = route.params;
+  const type = PLACE_TYPES.find((each) => each === route.params.type) ?? 'home';
+  const sizes: readonly Size[] = FACTS[sizeFactOf(type)].answers;
+  const size = sizes.find((each) => each === route.params.size) ?? USUAL_SIZES[type];
+  const ranking = useApi('rankNeighbourhoods', { city, county, type, size });
+  const [typed, setTyped] = useState('');
+  const settled = useSettled(typed);
+  const budget = parseBudget(settled);
 
-  function search(neighbourhood: string) {
-    filters.set({ district: { city, county, neighbourhood }, type });
-    navigation.popTo('Tabs', { screen: 'Search' });
-  }
-
-  return (
-    <ScrollScreen>
-      <PageTitle
-        title={districtLabel({ city, county })}
-        lead={t('insights.district.rankingLead')}
-      />
+  const controls = (
+    <Stack gap="xs">
       <ChipChoice
         label={t('common.placeType')}
         options={PLACE_TYPES.map((value) => ({ value, label: t(`common.types.${value}`) }))}
         value={type}
-        onChange={(chosen) => navigation.setParams({ type: chosen })}
+        onChange={(chosen) => navigation.setParams({ type: chosen, size: undefined })}
       />
-      <Loaded query={ranking}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={MapPin}
-              title={t('insights.district.noRanking')}
-              body={t('insights.district.noRankingBody')}
-            />
-          ) : (
-            items.map((item, index) => (
-              <Card key={item.neighbourhood} gap="s">
-                <ScoreRow
-                  label={`${index + 1}. ${item.neighbourhood}`}
-                  detail={t('common.reviewCount', { count: item.reviewCount })}
-                  score={item.avgOverall}
-                  onPress={() => search(item.neighbourhood)}
-                />
-                {item.early && <Tag tone="warning">{t('insights.early')}</Tag>}
-                <PartScores averages={item} />
-              </Card>
-            ))
-          )
-        }
-      </Loaded>
+      <ChipChoice
+        label={factName(sizeFactOf(type))}
+        options={sizes.map((value) => ({ value, label: answerText(value) }))}
+        value={size}
+        onChange={(chosen) => navigation.setParams({ size: chosen })}
+      />
+      <TextField
+        label={t('common.optional', { label: t('rents.budget') })}
+        hint={budget ? t('rents.upTo', { amount: formatMoney(budget, 'TRY') }) : undefined}
+        error={settled && !budget ? t('rents.budgetInLira') : undefined}
+        inputMode="decimal"
+        value={typed}
+        onChangeText={setTyped}
+      />
+    </Stack>
+  );
+
+  function list({ items }: { items: Ranked[] }) {
+    if (items.length === 0)
+      return (
+        <EmptyState
+          icon={MapPin}
+          title={t('insights.district.noRanking')}
+          body={t('insights.district.noRankingBody')}
+        >
+          <Button
+            label={t('search.writeFirst')}
+            to={{ screen: 'Tabs', params: { screen: 'Add' } }}
+          />
+        </EmptyState>
+      );
+    const affordable = items.filter(
+      ({ typicalRent }) => !budget || (typicalRent ?? Infinity) <= budget,
+    );
+    if (affordable.length === 0)
+      return (
+        <EmptyState
+          icon={Wallet}
+          title={t('rents.overBudget')}
+          body={t('rents.overBudgetBody', { size: answerText(size) })}
+        >
+          <Button label={t('rents.clearBudget')} onPress={() => setTyped('')} />
+        </EmptyState>
+      );
+    return (
+      <Stack>
+        {affordable.map((item, index) => (
+          <RankedNeighbourhood
+            key={item.neighbourhood}
+            item={item}
+            rank={index + 1}
+            size={size}
+            search={{ city, county, type }}
+          />
+        ))}
+        <Text variant="caption" color="muted">
+          {t('rents.method', { buildings: FEWEST_BUILDINGS })} <AdjustedNote />
+        </Text>
+      </Stack>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      wide
+      bar={<TitleBar wide />}
+      hero={
+        <Hero
+          wide
+          scene="corner"
+          title={districtLabel({ city, county })}
+          lead={t('insights.district.rankingLead')}
+        />
+      }
+    >
+      {!wide && controls}
+      <TwoColumns aside={wide && controls}>
+        <Loaded query={ranking}>{list}</Loaded>
+      </TwoColumns>
     </ScrollScreen>
   );
 }

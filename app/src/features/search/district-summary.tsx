@@ -14,7 +14,7 @@ import { Row, Stack } from '../../ui/layout';
 import { NamedScore } from '../../ui/score';
 import { Bone } from '../../ui/states';
 import { dotted } from '../../ui/text';
-import { RentChart } from './rent-chart';
+import { CommonestRent, TypicalRents } from './typical-rents';
 
 const PROBLEMS_SHOWN = 3;
 const FOLDED_HEIGHT = 96;
@@ -37,7 +37,7 @@ export const DistrictSummary = observer(function DistrictSummary() {
     ({ type, reviewCount }) => reviewCount > 0 && type === (filters.type ?? type),
   );
   if (!summary) return null;
-  const { type, placeCount, reviewCount, problems } = summary;
+  const { type, placeCount, reviewCount, problems, typicalRents } = summary;
   const [commonest] = problems;
   const counts = dotted(
     t('insights.district.places', { count: placeCount }),
@@ -53,6 +53,7 @@ export const DistrictSummary = observer(function DistrictSummary() {
           label={t(`insights.district.title.${type}`)}
           detail={counts}
         />
+        {typicalRents.length > 0 && <CommonestRent rents={typicalRents} />}
         {commonest && (
           <Figure
             color="problem"
@@ -73,9 +74,9 @@ export const DistrictSummary = observer(function DistrictSummary() {
       </Row>
       {open && (
         <Stack gap="l">
+          <TypicalRents rents={typicalRents} />
           <PartScores averages={summary} />
           <FactCounts counts={problems.slice(0, PROBLEMS_SHOWN)} />
-          <RentChart rents={summary.rents} />
         </Stack>
       )}
     </Stack>

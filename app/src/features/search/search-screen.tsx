@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { ListHandle } from '../../components/loading/endless-list';
 import { BesideMap } from '../../components/map/beside-map';
+import { RiseCheckBanner, RiseCheckChip } from '../../components/rents/invites';
 import { FilterBar, FilterChips, PlaceSortMenu } from '../../components/results/filter-chips';
 import { PlaceResults } from '../../components/results/place-results';
 import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
@@ -11,7 +12,7 @@ import { usePlaceSearch } from '../../components/results/use-place-search';
 import { filters } from '../../data/filters';
 import type { TabProps } from '../../routes';
 import { SectionHeading } from '../../ui/card';
-import { Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { PageTitle, Screen } from '../../ui/screen';
 import { SearchFieldShortcut } from '../../ui/search-field';
 import { Heading } from '../../ui/text';
@@ -63,6 +64,7 @@ const PhoneSearch = observer(function PhoneSearch() {
               </Heading>
             )}
             <FilterChips />
+            {!searching && <RiseCheckBanner />}
             {searching ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
             {places.data?.length !== 0 && (
               <SectionHeading title={t(searching ? 'search.results' : 'search.tenantsTell')}>
@@ -95,7 +97,10 @@ const WideSearch = observer(function WideSearch() {
       places={places}
       header={
         <Stack gap="s">
-          <PageTitle title={area ?? t(query ? 'search.results' : 'search.title')} />
+          <Row wrap spread>
+            <PageTitle title={area ?? t(query ? 'search.results' : 'search.title')} />
+            <RiseCheckChip />
+          </Row>
           {query ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
           <FilterBar />
         </Stack>

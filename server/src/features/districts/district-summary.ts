@@ -7,12 +7,16 @@ import {
   invalidField,
   isEarlyScore,
   PLACE_TYPES,
+  SIZES,
   STAR_SUMS,
+  USUAL_SIZES,
   type District,
   type DistrictChoice,
   type PlaceType,
+  type Size,
   type StarSums,
   type Tally,
+  type TypicalRents,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
@@ -39,10 +43,13 @@ const problemsOf = (answers: Tally, type: PlaceType) =>
     .filter(({ fact, count }) => factOf(fact).problem && count > 0)
     .sort((a, b) => b.count / b.total - a.count / a.total);
 
+const smallestFirst = (rents: TypicalRents) =>
+  SIZES.flatMap((size) => (rents[size] ? { size, ...rents[size] } : []));
+
 const findTotals = prepare((db, district: Slots<District>) =>
   db
     .selectFrom('districtTotals')
-    .select(['type', 'answers', 'medianRents as rents', 'places', ...STAR_SUMS])
+    .select(['type', 'answers', 'medianRents as rents', 'typicalRents', 'places', ...STAR_SUMS])
     .where((eb) => eb.and(district)),
 );
 
@@ -54,16 +61,20 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
       .sort((a, b) => PLACE_TYPES.indexOf(a.type) - PLACE_TYPES.indexOf(b.type))
       .map((row) => {
         const { type, answers, rents } = row;
-        return { type, rents, problems: problemsOf(answers, type), ...scoresOf(row) };
+        const typicalRents = smallestFirst(row.typicalRents);
+        return { type, rents, typicalRents, problems: problemsOf(answers, type), ...scoresOf(row) };
       }),
   );
 };
 
 const findNeighbourhoods = prepare(
-  (db, county: Slots<{ city: string; county: string; type: PlaceType }>) =>
+  (db, { size, ...county }: Slots<{ city: string; county: string; type: PlaceType; size: Size }>) =>
     db
       .selectFrom('districtTotals')
       .select(['neighbourhood', 'places', ...STAR_SUMS])
+      .select(
+        sql<number | null>`(typical_rents -> ${size}::text -> 'rent')::float8`.as('typicalRent'),
+      )
       .where((eb) => eb.and(county))
       .where(sql<boolean>`neighbourhood > '' and reviews > 0`)
       .orderBy('neighbourhood'),
@@ -71,12 +82,16 @@ const findNeighbourhoods = prepare(
 
 export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async (
   { db },
-  { type = 'home', ...typed },
+  { type = 'home', size = USUAL_SIZES[type], ...typed },
 ) => {
   const { city, county } = requireLevels(typed);
   return wholeList(
-    (await findNeighbourhoods(db, { city, county, type }))
-      .map((row) => ({ neighbourhood: row.neighbourhood, ...scoresOf(row) }))
+    (await findNeighbourhoods(db, { city, county, type, size }))
+      .map((row) => ({
+        neighbourhood: row.neighbourhood,
+        typicalRent: row.typicalRent,
+        ...scoresOf(row),
+      }))
       .sort(
         (a, b) =>
           Number(a.early) - Number(b.early) ||

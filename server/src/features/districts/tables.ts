@@ -1,9 +1,23 @@
-import type { District, MedianRent, PlaceType, Totals } from '@rental/domain';
+import type {
+  District,
+  MedianRent,
+  PlaceType,
+  RentsBySize,
+  Totals,
+  TypicalRents,
+} from '@rental/domain';
 
 declare module '../../infra/database/tables' {
   interface Tables {
     /** A city has the county '', and a county the neighbourhood ''. */
     districtTotals: District &
-      Totals & { type: PlaceType; places: number; medianRents: MedianRent[] };
+      Totals & {
+        type: PlaceType;
+        places: number;
+        medianRents: MedianRent[];
+        rentsBySize: RentsBySize;
+        typicalRents: TypicalRents;
+      };
+    recentYears: { year: number; worth: number };
   }
 }
