@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
 function actionFor({ screen, params }: Destination, from: string | undefined) {
   if (screen === 'Tabs') return StackActions.popTo(screen, { ...params, merge: !params?.params });
   // Navigating to the screen that is open would replace it, and Back would skip it.
-  return (screen === from ? StackActions.push : CommonActions.navigate)(screen, params);
+  return screen === from
+    ? StackActions.push(screen, params)
+    : CommonActions.navigate(screen, params);
 }
 
 function Link({ to, onPress, ...props }: PressableProps & { to: Destination }) {
