@@ -1,6 +1,6 @@
 import { LENGTHS, type PlaceType } from '@rental/domain';
 import type { Random } from '../random';
-import { sampleReview } from '../sample-review';
+import { sampleReview, sampleSizeStep } from '../sample-review';
 
 const MOST_TRIES = 1000;
 const MOST_SENTENCES = 3;
@@ -8,13 +8,15 @@ const MOST_SENTENCES = 3;
 /** Writes sample reviews that repeat no title or sentence of an earlier one at the same place. */
 export function freshReviews(random: Random, now: () => Date) {
   const said = new Set<string>();
+  const sizeSteps: Record<string, number> = {};
 
   return function reviewOf({ id, type }: { id: string; type: PlaceType }, quality: number) {
     const isFresh = (phrase: string) => !said.has(id + phrase);
+    const sizeStep = (sizeSteps[id] ??= sampleSizeStep(random));
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       // As the words that suit a place run out, its tenants come to disagree more.
       const opinion = quality + (random.spread() * tries) / 20;
-      const review = sampleReview(random, type, opinion, now());
+      const review = sampleReview(random, type, opinion, now(), sizeStep);
       const sentences = review.body.split(/(?<=\.) /).filter(isFresh);
       if (sentences.length > MOST_SENTENCES) sentences.splice(random.between(0, MOST_SENTENCES), 1);
       const body = sentences.join(' ');

@@ -13,6 +13,7 @@ import {
   renewalsAround,
   rentCeilings,
   rentsOfPlace,
+  totalToday,
   typicalRentsOf,
 } from '../src';
 
@@ -165,6 +166,14 @@ describe('the index', () => {
   ])("₺37,500 of %o in today's money", (when, expected) => {
     const amount = { amount: 37_500, currency: 'TRY', ...when };
     expect(inTodaysMoney(amount, inflationOf(untilNovember))).toBe(expected);
+  });
+
+  test('a total brings each part from its own year, and mixes no currencies', () => {
+    const dues = { amount: 5000, currency: 'TRY', year: 2025 };
+    const total = (currency) =>
+      totalToday([{ amount: 37_500, currency, year: 2027 }, dues], inflationOf(untilNovember));
+    expect(total('TRY')).toEqual({ amount: 45_000, currency: 'TRY' });
+    expect(total('USD')).toBeNull();
   });
 
   test.each([

@@ -55,3 +55,14 @@ test('it follows an imported index, and the passing of time', async () => {
   server.setClock('2028-07-01T09:00:00Z');
   expect(await typicalRents(county)).toEqual([]);
 });
+
+test('search filters by the rooms that most tenants gave, however the plus is sent', async () => {
+  const { id } = await rentFlat(20, '1', { facts: { rooms: '1+0' } });
+  for (const rooms of ['1+1', '1+1']) await server.addReview(id, { facts: { rooms } });
+  const found = async (query) =>
+    (await (await fetch(`${server.url}/api/v1/places?${query}`)).json()).items;
+  for (const query of ['rooms=1%2B1', 'rooms=1+1&city=izmir', 'rooms=1%2B1&q=lale+sk'])
+    expect(await found(query)).toMatchObject([{ id, size: '1+1' }]);
+  expect(await found('rooms=4+')).toMatchObject([{ size: '4+' }]);
+  expect(await found('rooms=1%2B0')).toEqual([]);
+});

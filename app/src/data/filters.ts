@@ -3,30 +3,34 @@ import {
   DISTRICT_LEVELS,
   PLACE_SORTS,
   PLACE_TYPES,
+  ROOMS,
   type District,
   type PlaceSort,
   type PlaceType,
+  type Rooms,
 } from '@rental/domain';
 import { tabMemory } from '../platform/tab-memory';
 
 export const MINIMUM_RATINGS = [2, 3, 4, 4.5];
 
-type Choices = Pick<Filters, 'query' | 'district' | 'type' | 'minRating' | 'sort'>;
+type Choices = Pick<Filters, 'query' | 'district' | 'type' | 'rooms' | 'minRating' | 'sort'>;
 
 export const NO_FILTERS: Choices = {
   query: '',
   district: {},
   type: undefined,
+  rooms: undefined,
   minRating: undefined,
   sort: 'newest',
 };
 
 /** Typed text is left out: it may be an address, and histories and proxies record URLs. */
-const toParams = ({ district, type, minRating, sort }: Choices) => ({
+const toParams = ({ district, type, rooms, minRating, sort }: Choices) => ({
   city: district.city,
   county: district.county,
   neighbourhood: district.neighbourhood,
   type,
+  rooms,
   minRating: minRating?.toString(),
   sort: sort === NO_FILTERS.sort ? undefined : sort,
 });
@@ -44,6 +48,7 @@ function fromParams(params: FilterParams): Choices {
     query: NO_FILTERS.query,
     district,
     type: PLACE_TYPES.find((type) => type === params.type),
+    rooms: ROOMS.find((rooms) => rooms === params.rooms),
     minRating: MINIMUM_RATINGS.find((rating) => rating === Number(params.minRating)),
     sort: PLACE_SORTS.find((sort) => sort === params.sort) ?? NO_FILTERS.sort,
   };
@@ -57,6 +62,7 @@ class Filters {
   query: string = NO_FILTERS.query;
   district: Partial<District> = NO_FILTERS.district;
   type: PlaceType | undefined = NO_FILTERS.type;
+  rooms: Rooms | undefined = NO_FILTERS.rooms;
   minRating: number | undefined = NO_FILTERS.minRating;
   sort: PlaceSort = NO_FILTERS.sort;
 
@@ -86,6 +92,7 @@ class Filters {
 
   set(changes: Partial<Choices>) {
     Object.assign(this, changes);
+    if (this.type !== 'home') this.rooms = undefined;
   }
 }
 

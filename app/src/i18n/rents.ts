@@ -3,6 +3,17 @@ import { texts } from './texts';
 export const rents = texts(
   {
     today: 'about {{amount}} in today’s money',
+    rentToday: 'Rent: about {{rent}} in today’s money',
+    duesToday: 'Dues: about {{dues}} in today’s money',
+    bothToday: 'Rent about {{rent}} and dues about {{dues}} in today’s money',
+    total: 'Monthly total with dues',
+    about: 'About {{amount}}',
+    inTodaysMoney: 'in today’s money',
+    withholding: {
+      net: 'withholding tax comes on top',
+      gross: 'withholding tax included',
+      unknown: 'withholding tax may come on top',
+    },
     adjusted:
       'Today’s money is adjusted for inflation (TÜİK, {{month}}). It is not a market price.',
     typical: 'Typical rent, in today’s money',
@@ -19,13 +30,23 @@ export const rents = texts(
     overBudgetBody: 'No neighbourhood here is known to have a typical {{size}} rent that low.',
     clearBudget: 'Show all neighbourhoods',
     rights: {
-      deposit: 'Your rights on a deposit',
-      eviction: 'Your rights if asked to leave',
-      rise: 'Your rights on a rise',
+      deposit: 'Deposit rights',
+      eviction: 'Eviction rights',
     },
   },
   {
     today: 'bugünün parasıyla yaklaşık {{amount}}',
+    rentToday: 'Bugünün parasıyla kira yaklaşık {{rent}}',
+    duesToday: 'Bugünün parasıyla aidat yaklaşık {{dues}}',
+    bothToday: 'Bugünün parasıyla kira yaklaşık {{rent}}, aidat {{dues}}',
+    total: 'Aidatla aylık toplam',
+    about: 'Yaklaşık {{amount}}',
+    inTodaysMoney: 'bugünün parasıyla',
+    withholding: {
+      net: 'stopaj ayrıca ödenir',
+      gross: 'stopaj dâhil',
+      unknown: 'ayrıca stopaj ödenebilir',
+    },
     adjusted:
       'Bugünkü tutarlar enflasyona göre hesaplanır (TÜİK, {{month}}); piyasa fiyatı değildir.',
     typical: 'Bugünün parasıyla tipik kira',
@@ -44,9 +65,8 @@ export const rents = texts(
       'Burada tipik {{size}} kirasının bu kadar düşük olduğunu bildiğimiz bir mahalle yok.',
     clearBudget: 'Tüm mahalleleri göster',
     rights: {
-      deposit: 'Depozitoda haklarınız',
-      eviction: 'Tahliyede haklarınız',
-      rise: 'Zamda haklarınız',
+      deposit: 'Depozito hakları',
+      eviction: 'Tahliye kuralları',
     },
   },
 );

@@ -8,6 +8,8 @@ import { SPACE, type Color } from './tokens';
 interface FigureProps {
   label: string;
   value: string;
+  /** A further line below the name. */
+  note?: string | null;
   color?: Color;
   small?: boolean;
 }
@@ -19,7 +21,7 @@ const useStyles = themed((colors) => ({
 }));
 
 /** A value above its name. */
-export function Figure({ label, value, color, small }: FigureProps) {
+export function Figure({ label, value, note, color, small }: FigureProps) {
   return (
     <View accessible style={useStyles().part}>
       <Text variant={small ? 'label' : 'cardTitle'} color={color}>
@@ -28,6 +30,7 @@ export function Figure({ label, value, color, small }: FigureProps) {
       <Text variant="caption" color="muted">
         {label}
       </Text>
+      {note ? <Text variant="caption">{note}</Text> : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { FACT_NAMES } from '../facts';
+import { FACT_NAMES, SIZES } from '../facts';
 import { FACTS_ON_A_CARD } from '../highlights';
 import { PLACE_TYPES } from '../place';
 import { thumbnail } from './media-views';
@@ -41,6 +41,8 @@ export const placeCard = placeAddress.shape({
     reply.object({ fact: reply.oneOf(FACT_NAMES), answer: reply.text }),
     FACTS_ON_A_CARD,
   ),
+  /** Rooms or floor area, as most tenants gave it. */
+  size: reply.oneOf(SIZES).nullable(),
   /** Of the latest tenancy. */
   rentBand,
   /** At least one of its published reviews is. */

@@ -1,6 +1,8 @@
+import { ROOMS } from '../facts';
 import { LENGTHS, PLACES_PER_PAGE } from '../limits';
 import { PLACE_SORTS } from '../place';
 import type { Endpoints } from './endpoint';
+import { sizeChoice } from './fact-fields';
 import { choice, cursor, fields, line } from './fields';
 import { placeCard } from './place-views';
 import { bbox, districtName, placeFilters } from './places';
@@ -19,6 +21,7 @@ export const searchEndpoints = {
       neighbourhood: districtName,
       bbox,
       ...placeFilters,
+      rooms: sizeChoice(ROOMS),
       sort: choice(PLACE_SORTS),
       cursor,
     }),

@@ -70,3 +70,15 @@ export function inTodaysMoney(
   const factor = currency === 'TRY' ? inflation(year) : null;
   return factor && factor >= WORTH_ADJUSTING && amount > 0 ? roughly(amount * factor) : null;
 }
+
+/** Amounts of different years as one figure, lira at today's prices. Null if they cannot be added. */
+export function totalToday(costs: DatedMoney[], inflation: Inflation): Money | null {
+  const { currency } = costs[0] ?? {};
+  let total = 0;
+  for (const cost of costs) {
+    const factor = currency === 'TRY' ? inflation(cost.year) : 1;
+    if (!factor || cost.currency !== currency) return null;
+    total += cost.amount * factor;
+  }
+  return currency ? { amount: roughly(total), currency } : null;
+}

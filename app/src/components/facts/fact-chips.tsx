@@ -4,12 +4,16 @@ import { StyleSheet } from 'react-native';
 import { FACT_NAMES, factOf, type FactName, type Facts, type Money } from '@rental/domain';
 import { Row } from '../../ui/layout';
 import { FactChip, Tag } from '../../ui/notice';
+import { dotted } from '../../ui/text';
 import { Touch } from '../../ui/touch';
 import { amountText, answerText, factName, verdictText } from './fact-texts';
+import { useTodaysMoney } from './todays-money';
 
 interface Answered {
   fact: FactName;
   answer: string | Money;
+  /** Of an amount that is to be given in today's money too. */
+  year?: number;
 }
 
 const styles = StyleSheet.create({
@@ -18,7 +22,7 @@ const styles = StyleSheet.create({
   more: { marginVertical: -11 },
 });
 
-function isBadNews({ fact, answer }: Answered) {
+export function isBadNews({ fact, answer }: Answered) {
   const { headline, problem = false } = factOf(fact);
   return headline !== undefined && (answer === headline) === problem;
 }
@@ -27,10 +31,16 @@ function isBadNews({ fact, answer }: Answered) {
 const isPraise = (answered: Answered) =>
   !isBadNews(answered) && answered.answer === factOf(answered.fact).headline;
 
-function AnswerChip({ fact, answer }: Answered) {
+function AmountChip({ fact, answer, year }: Answered & { answer: Money }) {
+  const today = useTodaysMoney()(
+    year ? { amount: answer.amount, currency: answer.currency, year } : null,
+  );
+  return <Tag>{dotted(`${factName(fact)}: ${amountText(fact, answer)}`, today)}</Tag>;
+}
+
+function AnswerChip({ fact, answer, year }: Answered) {
   useTranslation();
-  if (typeof answer !== 'string')
-    return <Tag>{`${factName(fact)}: ${amountText(fact, answer)}`}</Tag>;
+  if (typeof answer !== 'string') return <AmountChip {...{ fact, answer, year }} />;
   if (!factOf(fact).headline) return <Tag>{`${factName(fact)}: ${answerText(answer)}`}</Tag>;
   const problem = isBadNews({ fact, answer });
   return (
@@ -77,5 +87,5 @@ export function FoldedFactChips({ answers }: { answers: Answered[] }) {
   );
 }
 
-export const answersOf = (facts: Facts): Answered[] =>
-  FACT_NAMES.flatMap((fact) => (facts[fact] ? { fact, answer: facts[fact] } : []));
+export const answersOf = (facts: Facts, year?: number): Answered[] =>
+  FACT_NAMES.flatMap((fact) => (facts[fact] ? { fact, answer: facts[fact], year } : []));

@@ -7,6 +7,7 @@ import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { TenantFigures } from '../../ui/tenant-figures';
 import { Text } from '../../ui/text';
+import { RightsLinks } from '../rents/rights-links';
 import { FoldedFactChips } from './fact-chips';
 import { tenantsText, verdictText } from './fact-texts';
 
@@ -54,6 +55,7 @@ export function FactCounts({ counts }: { counts: FactCount[] }) {
       {problems.map((problem) => (
         <Problem key={problem.fact} {...problem} />
       ))}
+      <RightsLinks problems={problems} />
       <FoldedFactChips answers={unfaulted} />
     </Stack>
   );

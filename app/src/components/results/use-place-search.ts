@@ -1,4 +1,4 @@
-import { cleanLine } from '@rental/domain';
+import { cleanLine, type Rooms } from '@rental/domain';
 import { filters } from '../../data/filters';
 import { useApiPages } from '../../data/queries';
 import { useSettled } from '../forms/use-settled';
@@ -8,13 +8,22 @@ interface Wanted {
   typed?: string;
   /** A part of the map, which takes the chosen district's place. */
   bbox?: string;
+  /** Only Search offers it, since the map's clusters are not counted by rooms. */
+  rooms?: Rooms;
 }
 
 /** The places that pass the filters. Call it in an observer. */
-export function usePlaceSearch({ typed = '', bbox }: Wanted) {
+export function usePlaceSearch({ typed = '', bbox, rooms }: Wanted) {
   const { district, type, minRating, sort } = filters;
   const settled = useSettled(typed);
-  const input = { ...(bbox ? { bbox } : district), q: settled || undefined, type, minRating, sort };
+  const input = {
+    ...(bbox ? { bbox } : district),
+    q: settled || undefined,
+    type,
+    rooms,
+    minRating,
+    sort,
+  };
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useApiPages(
     'searchPlaces',
     input,

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PublicReview, RatingName } from '@rental/domain';
+import { middleOfBand, yearOf, type PublicReview, type RatingName } from '@rental/domain';
 import { formatMonth, formatName } from '../../i18n/format';
 import { Card, Divider } from '../../ui/card';
 import { FoldToggle } from '../../ui/fold';
@@ -10,8 +10,10 @@ import { StarRow } from '../../ui/stars';
 import { dotted, Heading, Text } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { answersOf, FoldedFactChips } from '../facts/fact-chips';
+import { answersOf, FoldedFactChips, isBadNews } from '../facts/fact-chips';
 import { answerText, rentText } from '../facts/fact-texts';
+import { CostsToday } from '../facts/todays-money';
+import { RightsLinks } from '../rents/rights-links';
 import { PartRatings, PartRatingTable } from '../places/part-scores';
 import { VerifiedMark } from './verified-mark';
 
@@ -67,9 +69,13 @@ function Author({ review }: { review: ShownReview }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const { tenancyStartYear: start, tenancyEndYear: end, rent, currency, rentYear, facts } = review;
+  const year = rentYear ?? end ?? yearOf(review.createdAt);
+  const paid = rent !== null && currency ? { amount: middleOfBand(rent), currency, year } : null;
+  const size = facts.rooms ?? facts.floorArea;
   const tenancy = [
     end === null ? t('place.currentTenant', { start }) : [...new Set([start, end])].join('–'),
-    rent !== null && currency && `${rentText({ amount: rent, currency })} (${rentYear})`,
+    size && answerText(size),
+    paid && `${rentText(paid)} (${year})`,
     facts.dues && t('place.dues', { amount: answerText(facts.dues) }),
   ];
   return (
@@ -81,13 +87,18 @@ function Author({ review }: { review: ShownReview }) {
       <Text variant="detail" color="muted">
         {wide ? tenancy.filter(Boolean).join('\n') : dotted(...tenancy)}
       </Text>
+      <CostsToday rent={paid} dues={facts.dues && { ...facts.dues, year }} />
     </Stack>
   );
 }
 
+/** These stand beside the tenancy's years instead of among the chips. */
+const NO_CHIPS = { dues: undefined, rooms: undefined, floorArea: undefined };
+
 function Story({ review }: { review: ShownReview }) {
   const { t } = useTranslation();
   const date = formatMonth(review.createdAt);
+  const answers = answersOf({ ...review.facts, ...NO_CHIPS }, review.tenancyStartYear);
   return (
     <>
       <Row wrap spread>
@@ -102,10 +113,8 @@ function Story({ review }: { review: ShownReview }) {
         </Heading>
         <FoldedText text={review.body} />
       </Stack>
-      <FoldedFactChips
-        key={review.body}
-        answers={answersOf({ ...review.facts, dues: undefined })}
-      />
+      <FoldedFactChips key={review.body} answers={answers} />
+      <RightsLinks problems={answers.filter(isBadNews)} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
 import { DistrictTrail } from '../../components/districts/district-trail';
+import { answerText } from '../../components/facts/fact-texts';
 import { SmallMap } from '../../components/map/small-map';
 import { SaveButton } from '../../components/places/save-button';
 import { Card } from '../../ui/card';
@@ -31,13 +32,17 @@ const styles = StyleSheet.create({
   padded: { padding: SPACE.l },
 });
 
-function Kind({ place: { type, floor } }: Props) {
+function Kind({ place: { type, size, floor } }: Props) {
   const { t } = useTranslation();
   return (
     <Row gap="s">
       <Icon glyph={TYPE_ICONS[type]} size={16} color="text" />
       <Text variant="label">
-        {dotted(t(`common.types.${type}`), floor !== null && t('place.floor', { floor }))}
+        {dotted(
+          t(`common.types.${type}`),
+          size && answerText(size),
+          floor !== null && t('place.floor', { floor }),
+        )}
       </Text>
     </Row>
   );

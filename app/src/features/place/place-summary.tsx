@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlaceSummary as Summary } from '@rental/domain';
 import { FactCounts } from '../../components/facts/fact-counts';
 import { amountText, factName, rentText } from '../../components/facts/fact-texts';
+import { AdjustedNote, useTodaysMoney } from '../../components/facts/todays-money';
 import { PartFailure } from '../../components/loading/loaded';
 import { formatNumber } from '../../i18n/format';
 import { BarChart } from '../../ui/bar-chart';
@@ -29,11 +30,13 @@ function Histogram({ counts, total }: { counts: number[]; total: number }) {
 
 function InShort({ summary: { rent, amounts, facts, histogram } }: { summary: Summary }) {
   const { t } = useTranslation();
+  const today = useTodaysMoney();
   const count = histogram.reduce((sum, reviews) => sum + reviews, 0);
   const costs = [
-    ...(rent ? [{ label: `${t('insights.lastRent')}, ${rent.year}`, value: rentText(rent) }] : []),
+    ...(rent ? [{ cost: rent, name: t('insights.lastRent'), value: rentText(rent) }] : []),
     ...amounts.map((cost) => ({
-      label: `${factName(cost.fact)}, ${cost.year}`,
+      cost,
+      name: factName(cost.fact),
       value: amountText(cost.fact, cost),
     })),
   ];
@@ -45,8 +48,8 @@ function InShort({ summary: { rent, amounts, facts, histogram } }: { summary: Su
       <SectionHeading title={t('insights.inShort')} note={t('place.fromReviews', { count })} />
       {costs.length > 0 && (
         <Strip>
-          {costs.map((cost) => (
-            <Figure key={cost.label} {...cost} />
+          {costs.map(({ cost, name, value }) => (
+            <Figure key={name} value={value} label={`${name}, ${cost.year}`} note={today(cost)} />
           ))}
         </Strip>
       )}
@@ -64,6 +67,9 @@ export function PlaceSummary({ query }: { query: UseQueryResult<Summary> }) {
   return (
     <Stack gap="none">
       <InShort summary={summary} />
+      {[summary.rent, ...summary.amounts].some((cost) => cost?.currency === 'TRY') && (
+        <AdjustedNote />
+      )}
       {summary.building && <SameBuilding building={summary.building} />}
     </Stack>
   );

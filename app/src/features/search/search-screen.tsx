@@ -20,6 +20,7 @@ import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { DistrictSuggestions } from './district-suggestions';
 import { DistrictSummary } from './district-summary';
+import { RoomsFilter } from './rooms-filter';
 import { SearchBox } from './search-box';
 import { SearchHero } from './search-hero';
 
@@ -35,7 +36,7 @@ const PhoneSearch = observer(function PhoneSearch() {
   const { t } = useTranslation();
   const { query } = filters;
   const searching = query !== '';
-  const places = usePlaceSearch({ typed: query });
+  const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
   const list = useRef<ListHandle>(null);
   const box = useRef<TextInput>(null);
   const [boxGone, setBoxGone] = useState(false);
@@ -64,6 +65,7 @@ const PhoneSearch = observer(function PhoneSearch() {
               </Heading>
             )}
             <FilterChips />
+            <RoomsFilter />
             {!searching && <RiseCheckBanner />}
             {searching ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
             {places.data?.length !== 0 && (
@@ -89,7 +91,7 @@ const PhoneSearch = observer(function PhoneSearch() {
 const WideSearch = observer(function WideSearch() {
   const { t } = useTranslation();
   const { query, district } = filters;
-  const places = usePlaceSearch({ typed: query });
+  const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
   const [mapFailed, setMapFailed] = useState(false);
   const area = district.neighbourhood ?? district.county ?? district.city;
   const list = (
@@ -103,6 +105,7 @@ const WideSearch = observer(function WideSearch() {
           </Row>
           {query ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
           <FilterBar />
+          <RoomsFilter />
         </Stack>
       }
     />

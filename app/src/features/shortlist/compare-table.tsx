@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { placeTitle } from '@rental/domain';
+import { AdjustedNote } from '../../components/facts/todays-money';
 import { ListCard, SectionHeading } from '../../ui/card';
 import { Column, Row, Stack } from '../../ui/layout';
 import { dotted, Heading, Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
-import { groupOf, LINE_GROUPS, linesOf, type Line } from './compare-lines';
+import { groupOf, LINE_GROUPS, useLines, type Line } from './compare-lines';
 import type { Compared } from './use-compared';
 
 /** For one place at the usual text size. With less room, the table scrolls sideways. */
@@ -51,7 +52,7 @@ export function CompareTable({ places, children }: { places: Compared[]; childre
   const { t } = useTranslation();
   const styles = useStyles();
   const minWidth = places.length * NARROWEST_COLUMN * useWindowDimensions().fontScale;
-  const lines = linesOf(places);
+  const lines = useLines(places);
   return (
     <ScrollView horizontal contentContainerStyle={{ width: '100%', minWidth }}>
       <ScrollView stickyHeaderIndices={[0]}>
@@ -96,6 +97,7 @@ export function CompareTable({ places, children }: { places: Compared[]; childre
               )
             );
           })}
+          <AdjustedNote />
         </Column>
       </ScrollView>
     </ScrollView>

@@ -9,6 +9,7 @@ import {
   PHOTOS_IN_STRIP,
   quoteOf,
   rentsForReaders,
+  sizeOf,
   STARS,
   totalsOf,
   type Money,
@@ -60,9 +61,11 @@ export function sumUpPlace(
   };
   const { rent } = summary;
   const scores = { reviewCount: reviews.length, ...averagesOf(totals) };
+  const size = sizeOf(totals.answers, place.type);
   const card = cardOf({
     quote: quoteOf(reviews),
     facts: highlightsOf(totals.answers, place.type),
+    size,
     rentBand: rent && { currency: rent.currency, year: rent.year, ...bandOf(rent.amount) },
     verified: summary.verifiedCount > 0,
     ...place,
@@ -74,6 +77,7 @@ export function sumUpPlace(
       photoId: summary.photos[0]?.id ?? null,
       buildingId: place.buildingId,
       lastReviewedAt: reviews[0]?.publishedAt ?? null,
+      size,
       card,
       ...scores,
     },

@@ -1,5 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { PlaceSummary, PlaceType, Totals } from '@rental/domain';
+import type { PlaceSummary, PlaceType, Size, Totals } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
@@ -29,6 +29,7 @@ declare module '../../infra/database/tables' {
       avgLocation: number | null;
       avgFees: number | null;
       reviewCount: Generated<number>;
+      size: Size | null;
       lastReviewedAt: Timestamp | null;
       photoId: string | null;
       card: string;

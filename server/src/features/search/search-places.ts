@@ -15,6 +15,7 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, inpu
     neighbourhood,
     ...resolveDistrict(input),
     type,
+    rooms: input.rooms,
     // A minimum of 0 is no minimum, so it keeps the unrated places.
     minRating: minRating || undefined,
     box: (bbox && parseBox(bbox)) || undefined,
