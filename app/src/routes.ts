@@ -23,7 +23,7 @@ export type RightsTopic = (typeof RIGHTS_TOPICS)[number];
 export type TabParams = {
   Search: FilterParams | undefined;
   Map: FilterParams | undefined;
-  Add: undefined;
+  Add: { address?: string; draft?: string } | undefined;
   Profile: undefined;
   Queue: { tab?: QueueName } | undefined;
 };
