@@ -203,7 +203,7 @@ test('news that is switched off is not announced, and is read once seen', async 
   await returnToApp(page);
   await user.sees('New for you');
   expect(await page.getByRole('status').textContent()).toBe('');
-  await user.tap('Notifications');
+  await user.tap(/^Notifications: /);
   await user.sees('The reports on your review were dismissed.');
   await expectAccessible(page);
   await user.tap('Back');

@@ -11,6 +11,10 @@ test('Search filters by district, type and rating', async ({ user, product, page
   await user.sees('Uzak Sk. 3');
   await expectAccessible(page);
 
+  await user.tap(/^Area: /);
+  await user.type('Type to filter', 'ist');
+  await user.tap('İstanbul, 1 review');
+  await user.tap('Close');
   await chooseArea(user);
   await user.sees('Ofis Sk. 2');
   await user.seesNo('Uzak Sk. 3');

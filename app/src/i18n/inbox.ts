@@ -3,6 +3,7 @@ import { texts } from './texts';
 export const inbox = texts(
   {
     title: 'Notifications',
+    about: 'Decisions and new reviews',
     unread: 'New for you',
     markRead: 'Mark all as read',
     empty: 'Nothing yet',
@@ -41,6 +42,7 @@ export const inbox = texts(
   },
   {
     title: 'Bildirimler',
+    about: 'Kararlar ve yeni yorumlar',
     unread: 'Yeni bildirimler',
     markRead: 'Tümünü okundu say',
     empty: 'Henüz bildirim yok',

@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
   words: { alignSelf: 'center', paddingVertical: SPACE.l },
   actions: { alignSelf: 'center', paddingLeft: SPACE.s },
   welcome: { paddingVertical: SPACE.xxl },
+  scene: { paddingTop: SPACE.m, paddingRight: SPACE.l },
   middle: { alignItems: 'center' },
   under: { paddingBottom: OVERLAP },
   over: { marginTop: -OVERLAP },
@@ -56,7 +57,11 @@ export function Hero(props: Props) {
               {lead !== undefined && <Text color="muted">{lead}</Text>}
               {children}
             </Stack>
-            {scene && !largeText && <Facades scene={scene} />}
+            {scene && !largeText && (
+              <View style={styles.scene}>
+                <Facades scene={scene} />
+              </View>
+            )}
             {actions ? <Row style={styles.actions}>{actions}</Row> : null}
           </Row>
         </Column>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
 import { prepareToOpen } from '../../data/places';
 import { i18n } from '../../i18n';
+import { formatBand } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
@@ -13,7 +14,9 @@ import { dotted, Text } from '../../ui/text';
 import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch, type Press, type TouchProps } from '../../ui/touch';
+import { FactChips } from '../facts/fact-chips';
 import { PhotoFrame, thumbnailOf } from '../photos/photo-frame';
+import { VerifiedMark } from '../reviews/verified-mark';
 import { isPointedAt, pointAt } from './pointed-place';
 
 const useStyles = themed((colors) => ({
@@ -30,6 +33,21 @@ export const typeAndCount = ({ type, reviewCount }: Place, district?: string): s
     district,
     i18n.t('common.reviewCount', { count: reviewCount }),
   );
+
+function RentAndMark({ place: { rentBand, verified } }: { place: Place }) {
+  const { t } = useTranslation();
+  if (!rentBand && !verified) return null;
+  return (
+    <Row wrap spread>
+      {rentBand && (
+        <Text variant="detail" color="muted">
+          <Text variant="label">{formatBand(rentBand)}</Text> ({rentBand.year})
+        </Text>
+      )}
+      {verified && <VerifiedMark>{t('search.verified')}</VerifiedMark>}
+    </Row>
+  );
+}
 
 interface Props {
   place: Place;
@@ -63,6 +81,16 @@ export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps)
             </Stack>
             <ScoreBadge score={place.avgOverall} />
           </Row>
+          {place.quote ? (
+            <Row spread gap="m">
+              <Text variant="quote" numberOfLines={largeText ? undefined : 3}>
+                “{place.quote}”
+              </Text>
+              {picture && !wide && <PhotoFrame picture={picture} size={68} height={52} />}
+            </Row>
+          ) : null}
+          <FactChips answers={place.facts} />
+          <RentAndMark place={place} />
           {place.reviewCount === 0 && (
             <Row>
               <Icon glyph={Pencil} size={16} color="accent" />
@@ -72,7 +100,7 @@ export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps)
             </Row>
           )}
         </Stack>
-        {picture && <PhotoFrame picture={picture} size={68} height="auto" />}
+        {picture && wide && <PhotoFrame picture={picture} size={124} height="auto" />}
       </Card>
     </Touch>
   );
@@ -102,6 +130,7 @@ export function PlaceRow({ place, withDistrict }: { place: Place; withDistrict?:
     <ScoreRow
       label={placeTitle(place)}
       detail={typeAndCount(place, withDistrict ? districtLabel(place) : undefined)}
+      quote={place.quote}
       score={place.avgOverall}
       {...linkTo(place)}
     />

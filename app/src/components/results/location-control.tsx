@@ -5,6 +5,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DISTRICT_LEVELS, districtLabel, type District, type DistrictLevel } from '@rental/domain';
 import { filters } from '../../data/filters';
+import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';
 import { Chip, type ChipProps } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
@@ -77,6 +78,7 @@ const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: ()
   const { district } = filters;
   const [level, setLevel] = useState(firstUnchosen(district) ?? 'neighbourhood');
   const above = districtAbove(level, district);
+  const counts = useApi('countDistrictReviews', above).data?.items;
   const whole = above.county ?? above.city;
 
   function choose(name: string) {
@@ -99,7 +101,7 @@ const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: ()
       footer={<Button label={label} onPress={stopAbove} />}
     >
       <Levels district={district} open={level} onOpen={setLevel} />
-      <DistrictList level={level} district={district} onChoose={choose} />
+      <DistrictList level={level} district={district} reviewCounts={counts} onChoose={choose} />
     </Sheet>
   );
 });

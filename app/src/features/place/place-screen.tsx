@@ -6,6 +6,7 @@ import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { PagedList } from '../../components/loading/pages';
 import { PhotoStrip } from '../../components/photos/photo-strip';
+import { CompareLink } from '../../components/places/compare-link';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
@@ -67,11 +68,7 @@ export const PlaceScreen = observer(function PlaceScreen({
   );
   const photos = (
     <PhotoStrip
-      photos={
-        detail.data?.reviews.items.flatMap((review) =>
-          marks?.hidden.includes(review.id) ? [] : review.photos,
-        ) ?? []
-      }
+      photos={detail.data?.photos.filter(({ reviewId }) => !marks?.hidden.includes(reviewId)) ?? []}
       standIn={detail.data ? null : place?.photo}
     />
   );
@@ -87,6 +84,7 @@ export const PlaceScreen = observer(function PlaceScreen({
               <>
                 <MapAndScores place={place} />
                 {photos}
+                <CompareLink placeId={id} />
                 <PlaceSummary query={summary} />
               </>
             )
@@ -123,6 +121,7 @@ export const PlaceScreen = observer(function PlaceScreen({
             <>
               <PhoneHeader place={place} />
               {photos}
+              <CompareLink placeId={id} />
               {heading}
             </>
           )

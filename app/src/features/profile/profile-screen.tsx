@@ -7,12 +7,12 @@ import { InfoMenu } from '../../components/info/info-menu';
 import { SignInPrompt } from '../../components/account/sign-in-prompt';
 import { session } from '../../data/session';
 import { signOut } from '../../data/sign-out';
-import type { TabProps } from '../../routes';
-import { Button, IconButton } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
-import { MenuRow } from '../../ui/list-row';
-import { PageTitle, ScrollScreen } from '../../ui/screen';
+import { Button } from '../../ui/button';
+import { ListCard, SectionHeading } from '../../ui/card';
+import { Hero } from '../../ui/hero';
+import { TwoColumns } from '../../ui/layout';
+import { InviteRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/screen';
 import { DisplayNameSetting } from './display-name-setting';
 import { DraftList } from './draft-list';
 import { LanguageSetting } from './language-setting';
@@ -22,44 +22,57 @@ import { NotificationSetting } from './notification-setting';
 import { SuspensionNotice } from './review-standing';
 import { UnreadNews } from './unread-news';
 
-export const ProfileScreen = observer(function ProfileScreen({ navigation }: TabProps<'Profile'>) {
+export const ProfileScreen = observer(function ProfileScreen() {
   const { t } = useTranslation();
   const { user } = session;
-  // The key starts each account afresh, and at the top, where its news is.
-  return (
-    <ScrollScreen key={user?.id}>
-      <Row spread>
-        <PageTitle title={t('common.tabs.Profile')} />
-        {user && (
-          <IconButton
-            label={t('inbox.title')}
-            icon={Bell}
-            onPress={() => navigation.navigate('Inbox')}
-          />
-        )}
-      </Row>
-      {user?.suspended && <SuspensionNotice />}
-      {user && <UnreadNews />}
-      <Card>
-        <MenuRow
-          icon={Bookmark}
-          label={t('shortlist.title')}
-          value={t('shortlist.about')}
-          onPress={() => navigation.navigate('Shortlist')}
-        />
-      </Card>
-      {user && <DraftList />}
-      {user ? <MyReviews /> : <SignInPrompt reason={t('profile.signIn')} />}
-      <Card title={t('profile.settings')} gap="s">
+  const settings = (
+    <>
+      <SectionHeading title={t('profile.settings')} />
+      <ListCard>
         {user && <DisplayNameSetting user={user} />}
         {user && <NotificationSetting />}
         <LanguageSetting />
-      </Card>
+      </ListCard>
       <InfoMenu />
       {user && <MyData user={user} />}
       {user && (
         <Button kind="secondary" icon={LogOut} label={t('profile.signOut')} onPress={signOut} />
       )}
+    </>
+  );
+  // The key starts each account afresh, and at the top, where its news is.
+  return (
+    <ScrollScreen
+      key={user?.id}
+      wide
+      hero={
+        <Hero wide scene="corner" title={t('common.tabs.Profile')} lead={t('common.profileLead')} />
+      }
+    >
+      <TwoColumns aside={settings}>
+        {user?.suspended && <SuspensionNotice />}
+        {user ? <UnreadNews /> : <SignInPrompt reason={t('profile.signIn')} />}
+        <ListCard>
+          <InviteRow
+            tone="soft"
+            icon={Bookmark}
+            label={t('shortlist.title')}
+            detail={t('shortlist.about')}
+            to={{ screen: 'Shortlist' }}
+          />
+          {user && (
+            <InviteRow
+              tone="soft"
+              icon={Bell}
+              label={t('inbox.title')}
+              detail={t('inbox.about')}
+              to={{ screen: 'Inbox' }}
+            />
+          )}
+        </ListCard>
+        {user && <DraftList />}
+        {user && <MyReviews />}
+      </TwoColumns>
     </ScrollScreen>
   );
 });
