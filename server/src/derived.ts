@@ -1,4 +1,5 @@
 import { SECOND } from '@rental/domain';
+import { buildingTotals } from './features/building-pages/building-totals';
 import { buildingsByCounty } from './features/buildings/assign-buildings';
 import { queueItems } from './features/cases/queue-items';
 import { districtTotals } from './features/districts/district-totals';
@@ -13,6 +14,7 @@ export const DERIVED: Derivation[] = [
   buildingsByCounty,
   placeTotals,
   addressIndex,
+  buildingTotals,
   mapCells,
   districtTotals,
   queueItems,

@@ -47,7 +47,7 @@ test("a card has its tenant's words, facts and rent, and follows every change at
 });
 
 test('readers get the same replies for any two rents of one band, and the author the exact one', async () => {
-  const { id } = await server.addPlace({ addressText: 'Bant Sk. No:1' });
+  const { id, buildingId } = await server.addPlace({ addressText: 'Bant Sk. No:1' });
   const rents = (rent, amount) => ({
     rent,
     currency: 'TRY',
@@ -61,6 +61,7 @@ test('readers get the same replies for any two rents of one band, and the author
       ...['getPlace', 'listPlaceReviews', 'getPlaceSummary'].map((name) =>
         visitor.call(name, { id }),
       ),
+      visitor.call('listBuildingReviews', { id: buildingId }),
       ...['searchPlaces', 'getDistrictSummary'].map((name) => visitor.call(name, CAFERAGA)),
     ]);
   }

@@ -2,12 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { invalid, testServer } from './support/test-server';
 
 const server = await testServer();
-const { id } = await server.addPlace();
+const { id, buildingId } = await server.addPlace();
 for (let count = 0; count < 11; count++) await server.addReview(id);
 for (let count = 0; count < 20; count++) await server.addPlace();
+await server.runJobs();
 
 describe.each([
   ['listPlaceReviews', { id }],
+  ['listBuildingReviews', { id: buildingId }],
   ['searchPlaces', {}],
   ['searchPlaces', { q: 'örnek sk' }],
 ])('the cursor of %s %j', (name, query) => {

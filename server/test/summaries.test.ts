@@ -40,6 +40,7 @@ test('facts are checked, counted per place and per building, and can be taken ba
   });
   await server.addReview(neighbour.id, { building: 5, facts: { damp: 'yes' } });
 
+  await server.runJobs();
   const deposit = { fact: 'deposit', answer: 'all', count: 1, total: 2 };
   expect(await visitor.call('getPlaceSummary', { id: flat.id })).toMatchObject({
     histogram: [1, 0, 0, 1, 0],
@@ -49,7 +50,7 @@ test('facts are checked, counted per place and per building, and can be taken ba
       otherUnits: [{ id: neighbour.id }],
       reviewCount: 3,
       avgBuilding: 3,
-      facts: [deposit, { fact: 'damp', count: 1, total: 1 }],
+      facts: [{ fact: 'damp', count: 1, total: 1 }],
     },
   });
   expect((await visitor.call('getPlace', { id: flat.id })).avgBuilding).toBe(2);

@@ -6,7 +6,7 @@ import { PLACE_TYPES } from '../place';
 import type { Endpoints } from './endpoint';
 import { sizeChoice } from './fact-fields';
 import { choice, fields } from './fields';
-import { factCounts } from './place-summary';
+import { factCounts } from './fact-views';
 import { scores } from './place-views';
 import { districtName } from './places';
 import { pageOf, reply } from './replies';

@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts';
+import { buildingEndpoints } from './buildings';
 import { cpiEndpoints } from './cpi';
 import { geoEndpoints } from './geo';
 import { districtEndpoints } from './districts';
@@ -24,6 +25,7 @@ export const api = {
   ...systemEndpoints,
   ...accountEndpoints,
   ...placeEndpoints,
+  ...buildingEndpoints,
   ...reviewEndpoints,
   ...geoEndpoints,
   ...cpiEndpoints,

@@ -1,20 +1,14 @@
 import type { InferType } from 'yup';
-import { CURRENCIES } from '../amount';
-import { AMOUNT_FACTS, FACT_NAMES } from '../facts';
-import { LONGEST_LIST } from '../limits';
+import { AMOUNT_FACTS } from '../facts';
 import { STARS } from '../rating';
+import { buildingInEstate } from './building-views';
 import type { Endpoints } from './endpoint';
+import { datedAmount, factCounts, factName } from './fact-views';
 import { byId } from './fields';
 import { placeCard } from './place-views';
 import { reply } from './replies';
 
-const fact = reply.oneOf(FACT_NAMES);
-const currency = reply.oneOf(CURRENCIES);
-export const factCounts = reply.list(
-  reply.object({ fact, answer: reply.text, count: reply.count, total: reply.count }),
-  FACT_NAMES.length,
-);
-const datedAmount = reply.object({ amount: reply.number, currency, year: reply.count });
+export const NEIGHBOURS_IN_SUMMARY = 4;
 
 const placeSummary = reply.object({
   /** How many reviews gave one star overall, then two, up to five. */
@@ -23,15 +17,10 @@ const placeSummary = reply.object({
   facts: factCounts,
   /** The most recent of each kind that a tenant reported. */
   rent: datedAmount.nullable(),
-  amounts: reply.list(datedAmount.shape({ fact }), AMOUNT_FACTS.length),
-  /** Scores and facts cover the whole building, this place included. Null without other units. */
-  building: reply
-    .object({
-      otherUnits: reply.list(placeCard, LONGEST_LIST),
-      reviewCount: reply.count,
-      avgBuilding: reply.number.nullable(),
-      facts: factCounts,
-    })
+  amounts: reply.list(datedAmount.shape({ fact: factName }), AMOUNT_FACTS.length),
+  /** It counts this place too, and lists the most reviewed others. Null without a neighbour. */
+  building: buildingInEstate
+    .shape({ otherUnits: reply.list(placeCard, NEIGHBOURS_IN_SUMMARY) })
     .nullable(),
 });
 export type PlaceSummary = InferType<typeof placeSummary>;

@@ -1,4 +1,5 @@
 import * as accounts from '../features/accounts/handlers';
+import * as buildingPages from '../features/building-pages/handlers';
 import * as cpi from '../features/cpi/handlers';
 import * as geo from '../features/geo/handlers';
 import * as districts from '../features/districts/handlers';
@@ -23,6 +24,7 @@ export const handlers: Handlers = {
   ...system,
   ...accounts,
   ...places,
+  ...buildingPages,
   ...reviews,
   ...search,
   ...geo,

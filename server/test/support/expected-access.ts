@@ -33,6 +33,9 @@ export const EXPECTED_ACCESS = {
   unsavePlace: 'user',
 
   listPlaceReviews: 'public',
+  getBuilding: 'public',
+  listBuildingPlaces: 'public',
+  listBuildingReviews: 'public',
   listMyReviews: 'user',
   deleteReview: 'user',
   createReview: 'writer',

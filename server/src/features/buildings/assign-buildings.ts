@@ -9,6 +9,7 @@ import { joinBuildings } from './corrections';
 import { keepIds } from './keep-ids';
 import { lockCounties } from './lock-counties';
 import { oldestFirst, placesToGroup, relatedPlaces, type PlaceToGroup } from './related-places';
+import { setEstate } from './set-estate';
 
 /** Deletes those of some buildings that nothing refers to, by their own ids or by ones joined to them. */
 const deleteUnused = (trx: Db, ids: (string | null)[]) =>
@@ -68,11 +69,7 @@ async function storeBuildings(trx: Db, places: PlaceToGroup[], changedId?: strin
       })),
     ),
   );
-  await sql`
-    update buildings set estate_id = ${survivingBuilding(sql.ref('buildings.matchedEstateId'))}
-    where id = any(${changed.map(({ id }) => id)}) and estate_id is distinct from matched_estate_id`.execute(
-    trx,
-  );
+  await setEstate(trx, sql`id = any(${changed.map(({ id }) => id)})`, survivingBuilding(sql.ref('buildings.matchedEstateId')));
 
   const ids = places.map(({ id }) => id);
   for (const [from, into] of [...buildingIds.redirects, ...estateIds.redirects])

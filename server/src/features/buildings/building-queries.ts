@@ -1,4 +1,6 @@
 import { sql, type Expression } from 'kysely';
+import { notFound } from '@rental/domain';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 
 type Id = string | Expression<string | null>;
@@ -28,9 +30,13 @@ export const BUILDING_OF_PLACE = sql<string | null>`(
   select ${survivingBuilding(sql`coalesce(moved_to, matched_id)`)}
   from place_buildings where place_id = places.id and places.listed)`;
 
+/** An array of the ids that the places of a building or an estate can have as `building_id`. */
+export const partsOf = (id: Id) =>
+  sql`array(select block.id from buildings as block where block.estate_id = ${id}) || ${id}::uuid`;
+
 /** A condition on `places`: it is listed, and in this building or in a building of this estate. */
-export const isInBuilding = (id: Id) => sql<boolean>`places.listed and places.building_id = any(
-  array(select block.id from buildings as block where block.estate_id = ${id}) || ${id}::uuid)`;
+export const isInBuilding = (id: Id) =>
+  sql<boolean>`places.listed and places.building_id = any(${partsOf(id)})`;
 
 /** The building or estate that a reader who follows a link gets. Without a listed place there is none. */
 export const readableBuilding = (db: Reader, id: Id) =>
@@ -40,3 +46,12 @@ export const readableBuilding = (db: Reader, id: Id) =>
     .where(
       sql<boolean>`(select true from places where ${isInBuilding(sql.ref('buildings.id'))} limit 1)`,
     );
+
+const findId = prepare((db, { id }: Slots<{ id: string }>) => readableBuilding(db, id).select('id'));
+
+/** The id that a link to a building leads to, or `not_found`. */
+export async function requireBuilding(db: Reader, id: string): Promise<string> {
+  const [building] = await findId(db, { id });
+  if (!building) throw notFound();
+  return building.id;
+}

@@ -3,6 +3,7 @@ import { notFound } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { survivingBuilding } from './building-queries';
 import { lockCounties } from './lock-counties';
+import { setEstate } from './set-estate';
 
 // These lie on top of what the addresses give, so a rebuild leaves them as they are.
 
@@ -41,7 +42,7 @@ export async function joinBuildings(trx: Db, fromId: string, intoId: string): Pr
     .set({ mergedInto: into })
     .where((eb) => eb.or({ id: from, mergedInto: from }))
     .execute();
-  await buildings.set({ estateId: into }).where('estateId', '=', from).execute();
+  await setEstate(trx, sql`estate_id = ${from}`, into);
   await buildings
     .set({
       givenName: sql`coalesce(given_name, (select given_name from buildings where id = ${from}))`,

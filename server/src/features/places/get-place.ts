@@ -1,10 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import {
-  DAY,
-  ISTANBUL_OFFSET,
   notFound,
-  rentsForReaders,
   REVIEWS_PER_PAGE,
   type Api,
   type InputOf,
@@ -16,7 +13,7 @@ import { sealedCursors } from '../../infra/database/sealed-cursors';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 import type { ReadServices } from '../../infra/services';
 import { STORED_CARD, readablePlace } from './place-queries';
-import { publicReviews } from './public-reviews';
+import { forReaders, HELPFUL_RANK, publicReviews } from './public-reviews';
 
 /** Null for the many places without a photo, which so cost no further lookup. */
 const PHOTO_STRIP = sql<(StoredPhoto & { reviewId: string })[] | null>`
@@ -44,10 +41,7 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
 
 const SORTS = {
   newest: placeWithReviewsBy(sql.ref('reviews.newestRank')),
-  // Votes first, then the day that readers see.
-  helpful: placeWithReviewsBy(
-    sql`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(ISTANBUL_OFFSET)}) / ${sql.lit(DAY)}`,
-  ),
+  helpful: placeWithReviewsBy(HELPFUL_RANK),
 };
 
 async function readPlace(
@@ -58,13 +52,10 @@ async function readPlace(
   const cursors = sealedCursors(secret);
   const [place] = await SORTS[sort](db, { placeId: id, verified, ...cursors.read(cursor) });
   if (!place) throw notFound();
-  const reviews = place.reviews.map((review) =>
-    links.review(Object.assign(review, rentsForReaders(review)), 'reader'),
-  );
   return {
     ...links.card(place),
     photos: place.photos?.map((photo) => links.photo(photo, 'reader')) ?? [],
-    reviews: toPage(reviews, REVIEWS_PER_PAGE, cursors.write),
+    reviews: toPage(forReaders(place.reviews, links), REVIEWS_PER_PAGE, cursors.write),
   };
 }
 

@@ -9,6 +9,7 @@ const { width, height } = cellSize(ZOOMS.lastStored);
 export const KEY_OF_PLACE = {
   map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}), type)`,
   districts: sql`concat_ws('|', city, county, neighbourhood, type)`,
+  'building-totals': sql`building_id`,
 };
 
 /** Has the totals that these places now count toward recomputed. */
@@ -19,3 +20,7 @@ export function markTotalsStale(trx: Db, placeIds: string[]) {
   );
   return markStale(trx, Object.fromEntries(queries));
 }
+
+/** For a change that only the order of its building's reviews depends on. */
+export const markBuildingStale = (trx: Db, placeId: string) =>
+  markStale(trx, { 'building-totals': sql`select building_id from places where id = ${placeId}` });

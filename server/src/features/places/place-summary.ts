@@ -1,40 +1,46 @@
-import { addTotals, averagesOf, factCountsOf, notFound, TOTALS } from '@rental/domain';
+import { sql } from 'kysely';
+import { NEIGHBOURS_IN_SUMMARY, notFound } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { prepare, type Slots } from '../../infra/database/prepare';
+import { readWithEstate } from '../buildings/building-card';
 import { STORED_CARD, IS_LISTED, readablePlace } from './place-queries';
+
+/** Null for the many places that have no neighbours, which so cost no further lookup. */
+const SHARED_BUILDING = sql<string | null>`(
+  select buildings.id from buildings
+  join building_totals as whole on whole.building_id = coalesce(buildings.estate_id, buildings.id)
+  where buildings.id = places.building_id and (pooled -> 'placeCount')::int > 1)`;
 
 const findPlace = prepare((db, { id }: Slots<{ id: string }>) =>
   readablePlace(db, id)
     .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
-    .select(['places.id', 'type', 'summary', ...TOTALS]),
+    .select(['places.id', 'summary', SHARED_BUILDING.as('buildingId')]),
 );
 
-const findOtherUnits = prepare((db, { id }: Slots<{ id: string }>) =>
+const findOtherUnits = prepare((db, place: Slots<{ id: string; buildingId: string }>) =>
   db
     .selectFrom('places')
-    .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
-    .select([...STORED_CARD, ...TOTALS])
-    .where('buildingId', '=', (eb) =>
-      eb.selectFrom('places').select('buildingId').where('id', '=', id),
-    )
-    .where('places.id', '<>', id)
+    .select(STORED_CARD)
+    .where('buildingId', '=', place.buildingId)
+    .where('id', '<>', place.id)
     .where(IS_LISTED)
     .orderBy('reviewCount', 'desc')
-    .orderBy('places.id'),
+    .orderBy('id', 'desc')
+    .limit(sql.lit(NEIGHBOURS_IN_SUMMARY)),
 );
 
 export const getPlaceSummary: Handler<'getPlaceSummary'> = async ({ db }, input, { links }) => {
   const [place] = await findPlace(db, input);
   if (!place) throw notFound();
-  const otherUnits = await findOtherUnits(db, { id: place.id });
-  if (otherUnits.length === 0) return { building: null, ...place.summary };
+  const { id, buildingId, summary } = place;
+  if (!buildingId) return { building: null, ...summary };
 
-  const pooled = addTotals([place, ...otherUnits]);
-  const building = {
-    otherUnits: otherUnits.map(links.card),
-    reviewCount: pooled.reviews,
-    avgBuilding: averagesOf(pooled).avgBuilding,
-    facts: factCountsOf(pooled.answers, place.type),
+  const [building, otherUnits] = await Promise.all([
+    readWithEstate(db, buildingId),
+    findOtherUnits(db, { id, buildingId }),
+  ]);
+  return {
+    building: building && { otherUnits: otherUnits.map(links.card), ...building },
+    ...summary,
   };
-  return { building, ...place.summary };
 };

@@ -1,7 +1,8 @@
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { RATING_NAMES } from '@rental/domain';
+import { DAY, ISTANBUL_OFFSET, RATING_NAMES, rentsForReaders } from '@rental/domain';
 import type { Reader, Tables } from '../../infra/database/tables';
+import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 
 /** The columns that every view of a review shows as they are stored. */
 export const REVIEW_COLUMNS = (
@@ -33,7 +34,10 @@ export const PHOTOS = jsonArrayFrom(
 const dayOf = <Day>(column: string) =>
   sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
 
-/** Reviews as readers get them. */
+/** Votes first, then the day that readers see. Spelled as in the index `reviews_most_helpful`. */
+export const HELPFUL_RANK = sql<number>`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(ISTANBUL_OFFSET)}) / ${sql.lit(DAY)}`;
+
+/** The reviews that readers get. Pass the rows through `forReaders`. */
 export const publicReviews = (db: Reader) =>
   db
     .selectFrom('reviews')
@@ -48,3 +52,12 @@ export const publicReviews = (db: Reader) =>
       dayOf<string | null>('editedAt').as('editedAt'),
     ])
     .where(sql<boolean>`counted`);
+
+/** Turns exact rents into bands, and photos into links. */
+export const forReaders = <
+  Review extends Parameters<typeof rentsForReaders>[0] & { photos: StoredPhoto[] },
+>(
+  reviews: Review[],
+  links: PhotoLinks,
+) =>
+  reviews.map((review) => links.review(Object.assign(review, rentsForReaders(review)), 'reader'));

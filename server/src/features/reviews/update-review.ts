@@ -1,4 +1,5 @@
 import type { Db } from '../../infra/database/tables';
+import { markBuildingStale } from '../places/mark-stale';
 import { recalcPlace } from '../places/recalc-place';
 import type { ReviewRow } from './tables';
 
@@ -9,10 +10,13 @@ export async function setVerified(trx: Db, { id, placeId }: ReviewRow, verified:
   await recalcPlace(trx, placeId);
 }
 
-export const addToHelpfulCount = (trx: Db, id: string, change: number) =>
-  trx
+export async function addToHelpfulCount(trx: Db, id: string, change: number) {
+  const { placeId, helpfulCount } = await trx
     .updateTable('reviews')
     .set((eb) => ({ helpfulCount: eb('helpfulCount', '+', change) }))
     .where('id', '=', id)
-    .returning('helpfulCount')
+    .returning(['placeId', 'helpfulCount'])
     .executeTakeFirstOrThrow();
+  if (change !== 0) await markBuildingStale(trx, placeId);
+  return { helpfulCount };
+}

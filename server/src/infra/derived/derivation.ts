@@ -30,7 +30,7 @@ declare module '../database/tables' {
 export async function markStale(trx: Db, keys: Record<string, RawBuilder<unknown>>) {
   const marks = Object.entries(keys).map(
     ([queue, query]) =>
-      sql`select distinct ${queue}::text, key::text from (${query}) as keys (key)`,
+      sql`select distinct ${queue}::text, key::text from (${query}) as keys (key) where key is not null`,
   );
   await sql`insert into stale_keys ${sql.join(marks, sql` union all `)}`.execute(trx);
 }

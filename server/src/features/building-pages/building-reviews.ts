@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import { REVIEWS_PER_PAGE } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { pageLimit, toPage, type Position } from '../../infra/database/paging';
+import { prepare, type Slots } from '../../infra/database/prepare';
+import { sealedCursors } from '../../infra/database/sealed-cursors';
+import { requireBuilding, survivingBuilding } from '../buildings/building-queries';
+import { IS_LISTED } from '../places/place-queries';
+import { forReaders, publicReviews } from '../places/public-reviews';
+
+type Criteria = { buildingId: string; verified?: string; problem?: string } & Partial<Position>;
+
+const reviewsBy = (rank: `sorted.${'newest' | 'helpful'}Rank`) =>
+  prepare((db, given: Slots<Criteria>) => {
+    // The stored order lags by a second, but a review that was taken down must go at once.
+    const ifStillPublic = publicReviews(db)
+      .innerJoin('places', 'places.id', 'reviews.placeId')
+      .innerJoin('buildings', 'buildings.id', 'places.buildingId')
+      .select(['places.type as placeType', 'places.unit', 'buildings.block'])
+      .where('reviews.id', '=', sql.ref<string>('sorted.reviewId'))
+      .where(IS_LISTED)
+      .limit(sql.lit(1));
+    let page = db
+      .selectFrom('buildingReviews as sorted')
+      .crossJoinLateral(ifStillPublic.as('review'))
+      .selectAll('review')
+      .select(sql.ref<number>(rank).as('rank'))
+      .where('sorted.buildingId', '=', survivingBuilding(given.buildingId))
+      .orderBy(rank, 'desc')
+      .orderBy('sorted.reviewId', 'desc')
+      .limit(pageLimit(REVIEWS_PER_PAGE));
+    if (given.verified) page = page.where(sql<boolean>`sorted.verified`);
+    if (given.problem) page = page.where(sql<boolean>`${given.problem} = any(sorted.problems)`);
+    if (given.id)
+      page = page.where(
+        sql<boolean>`(${sql.ref(rank)}, sorted.review_id) < (${given.rank}::bigint, ${given.id})`,
+      );
+    return page;
+  });
+
+const SORTS = { newest: reviewsBy('sorted.newestRank'), helpful: reviewsBy('sorted.helpfulRank') };
+
+export const listBuildingReviews: Handler<'listBuildingReviews'> = async (
+  { db, secret },
+  { id, sort = 'newest', cursor, ...filters },
+  { links },
+) => {
+  const cursors = sealedCursors(secret);
+  const found = await SORTS[sort](db, { buildingId: id, ...filters, ...cursors.read(cursor) });
+  if (found.length === 0) await requireBuilding(db, id);
+  return toPage(forReaders(found, links), REVIEWS_PER_PAGE, cursors.write);
+};

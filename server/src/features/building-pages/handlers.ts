@@ -1,0 +1,3 @@
+export { listBuildingPlaces } from './building-places';
+export { listBuildingReviews } from './building-reviews';
+export { getBuilding } from './get-building';
