@@ -31,6 +31,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Place: { id: string };
+  Building: { id: string };
   PlacePin: undefined;
   WriteReview: { placeId: string };
   SignIn: undefined;

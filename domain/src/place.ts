@@ -30,8 +30,8 @@ interface Unit {
 export const isSameUnit = (a: Unit, b: Unit): boolean =>
   a.type === b.type && unitKey(a.unit) === unitKey(b.unit);
 
-export function placeTitle({ addressText, unit }: { addressText: string; unit: string | null }) {
-  if (unit === null) return addressText;
-  // A bare number after "No:12" would read as a second door number.
-  return `${addressText}, ${/^\d+$/.test(unit) ? `D:${unit}` : unit}`;
-}
+/** A bare number after "No:12" would read as a second door number. */
+export const unitLabel = (unit: string): string => (/^\d+$/.test(unit) ? `D:${unit}` : unit);
+
+export const placeTitle = ({ addressText, unit }: { addressText: string; unit: string | null }) =>
+  unit === null ? addressText : `${addressText}, ${unitLabel(unit)}`;

@@ -111,7 +111,12 @@ test('what moderators take down leaves the list at once, and the totals with the
   const withdraw = (place) =>
     moderator.call('decidePlace', { id: place.id, action: 'withdraw_place', reason: 'spam' });
 
-  await moderator.call('decideReview', { id: hidden.id, version: 1, action: 'hide', reason: 'spam' });
+  await moderator.call('decideReview', {
+    id: hidden.id,
+    version: 1,
+    action: 'hide',
+    reason: 'spam',
+  });
   await withdraw(second);
   expect(await allIds('listBuildingReviews', { id })).toEqual([]);
   expect(await read(id)).toMatchObject({ placeCount: 1, reviewCount: 0, avgBuilding: null });

@@ -32,7 +32,7 @@ test("a flat without reviews shows what its building's other tenants know", asyn
     facts: { damp: 'yes', pests: 'no' },
   });
   await user.open(`/places/${flat.id}`);
-  await user.sees('Building score, from 1 review');
+  await user.sees('From the same building');
   await user.seesLabel('Damp: 1 tenant');
   await user.sees('No pests');
   await user.sees('Early score');

@@ -16,3 +16,8 @@ export function prepareToOpen(card: PlaceCard) {
 }
 
 export const rememberedCard = (id: string) => queryClient.getQueryData<PlaceCard>(keyOfCard(id));
+
+export const linkToPlace = (card: PlaceCard) => ({
+  to: { screen: 'Place', params: { id: card.id } } as const,
+  onPress: () => prepareToOpen(card),
+});

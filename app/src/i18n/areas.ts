@@ -1,6 +1,7 @@
 export * from './account';
 export * from './add-place';
 export * from './ads';
+export * from './building';
 export * from './common';
 export * from './community';
 export * from './drafts';

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { lazy, type ComponentType } from 'react';
 import { NotFoundScreen } from '../components/info/not-found-screen';
+import { BuildingScreen } from '../features/building/building-screen';
 import { PlaceScreen } from '../features/place/place-screen';
 import { SearchScreen } from '../features/search/search-screen';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '../routes';
@@ -48,6 +49,12 @@ export const SCREENS: {
   };
 } = {
   Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen, bar: 'own' },
+  Building: {
+    path: 'buildings/:id',
+    title: 'building.kinds.building',
+    component: BuildingScreen,
+    bar: 'own',
+  },
   PlacePin: { path: 'add/pin', title: 'addPlace.title', component: later('PinScreen') },
   WriteReview: {
     path: 'places/:placeId/review',

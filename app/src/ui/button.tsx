@@ -2,7 +2,7 @@ import { ActivityIndicator, type ViewProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { themed, useInk } from './theme';
+import { themed, useInk, useIsWide } from './theme';
 import { RADIUS, SPACE, type Color } from './tokens';
 import { Touch, type Press } from './touch';
 
@@ -45,6 +45,7 @@ const useStyles = themed((colors) => ({
   bare: { paddingHorizontal: 0, gap: 6, borderRadius: RADIUS.fact },
   disabled: { backgroundColor: colors.sunken },
   iconOnly: { alignItems: 'center', borderRadius: RADIUS.pill },
+  worded: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.s },
 }));
 
 export function Button(props: Props) {
@@ -74,13 +75,19 @@ export function Button(props: Props) {
   );
 }
 
-export function IconButton({
-  icon,
-  ...touch
-}: Press & Pick<Props, 'label' | 'disabled'> & { icon: Glyph }) {
+interface IconProps extends Press, Pick<Props, 'label' | 'disabled'> {
+  icon: Glyph;
+  /** Shows its label too, on a screen that has the room. */
+  worded?: boolean;
+}
+
+export function IconButton({ icon, worded, ...touch }: IconProps) {
+  const styles = useStyles();
+  const withWords = useIsWide() && worded;
   return (
-    <Touch {...touch} style={useStyles().iconOnly}>
-      <Icon glyph={icon} size={22} color={touch.disabled ? 'border' : 'text'} />
+    <Touch {...touch} style={[styles.iconOnly, withWords && styles.worded]}>
+      <Icon glyph={icon} size={withWords ? 18 : 22} color={touch.disabled ? 'border' : 'text'} />
+      {withWords && <Text variant="label">{touch.label}</Text>}
     </Touch>
   );
 }

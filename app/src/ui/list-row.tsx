@@ -104,7 +104,7 @@ export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touc
 }
 
 interface ScoreRowProps extends Props, Pick<TouchProps, 'onPressIn'> {
-  detail: string;
+  detail?: string;
   quote?: string | null;
   score: number | null;
 }
@@ -117,11 +117,17 @@ export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProp
         {CHEVRON}
         <Stack fill gap="none">
           <Text variant="cardTitle">{label}</Text>
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
+          {detail !== undefined && (
+            <Text variant="detail" color="muted">
+              {detail}
+            </Text>
+          )}
           {quote ? (
-            <Text variant="label" numberOfLines={1}>
+            <Text
+              variant={detail ? 'label' : 'detail'}
+              color={detail ? 'text' : 'muted'}
+              numberOfLines={1}
+            >
               “{quote}”
             </Text>
           ) : null}

@@ -2,7 +2,7 @@ import type { Currency } from '../amount';
 import { FACT_NAMES, factOf, type FactName } from '../facts';
 import { groupBy } from '../group-by';
 import { PLACE_TYPES, type PlaceType } from '../place';
-import { averageOf, factCountsOf, type Tally } from '../tally';
+import { averageOf, factCountsOf, type FactCount, type Tally } from '../tally';
 import { addTotals, type Totals } from '../totals';
 
 export const BUILDING_PROBLEMS = FACT_NAMES.filter(
@@ -60,3 +60,9 @@ export function poolPlaces(places: PooledPlace[]) {
 }
 
 export type Pooled = ReturnType<typeof poolPlaces>;
+
+/** The problems that anyone reported, commonest first. */
+export const commonestProblems = (facts: FactCount[]): FactCount[] =>
+  facts
+    .filter(({ fact, count }) => factOf(fact).problem && count > 0)
+    .sort((a, b) => b.count - a.count);

@@ -1,10 +1,11 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { G, Path, Svg } from 'react-native-svg';
 import type { Point } from '@rental/domain';
 import { HAS_BUILT_IN_MAP } from '../../platform/map/built-in';
+import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -26,6 +27,9 @@ const useStyles = themed((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
+  card: { padding: 0 },
+  banner: { height: 112, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  padded: { padding: SPACE.l },
   large: { flex: 1, marginTop: SPACE.xs },
 }));
 
@@ -52,30 +56,46 @@ function Sketch() {
   );
 }
 
-interface Props {
+interface Spot {
   /** What is there. */
   name: string;
   at: Point & { approximate: boolean };
-  style: StyleProp<ViewStyle>;
 }
 
-/** Opens a map of one spot. A browser fetches its large map engine only then. */
-export function SmallMap({ name, at: { lat, lon, approximate }, style }: Props) {
+function useMapOf({ name, at: { lat, lon, approximate } }: Spot) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [state, setState] = useState<'closed' | 'open' | 'failed'>('closed');
   const camera = useMemo(
     () => ({ lat, lon, zoom: approximate ? 13 : 16 }),
     [lat, lon, approximate],
   );
-  const map = { label: t('place.map'), camera, markers: [{ ...PIN, lat, lon, label: name }] };
+  return { label: t('place.map'), camera, markers: [{ ...PIN, lat, lon, label: name }] };
+}
+
+export function MapSheet({ onClose, ...spot }: Spot & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const map = useMapOf(spot);
+  const [failed, setFailed] = useState(false);
+  return (
+    <Sheet tall title={spot.name} onClose={onClose}>
+      <Column>
+        {spot.at.approximate && <Notice>{t('place.approximate')}</Notice>}
+        {failed && <Notice tone="warning">{t('place.noMap')}</Notice>}
+      </Column>
+      <Map {...map} withSurroundings onFail={() => setFailed(true)} style={styles.large} />
+    </Sheet>
+  );
+}
+
+/** Opens a map of one spot. A browser fetches its large map engine only then. */
+export function SmallMap({ style, ...spot }: Spot & { style: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const map = useMapOf(spot);
+  const [open, setOpen] = useState(false);
   return (
     <>
-      <Touch
-        label={t('place.openMap')}
-        onPress={() => setState('open')}
-        style={[styles.frame, style]}
-      >
+      <Touch label={t('place.openMap')} onPress={() => setOpen(true)} style={[styles.frame, style]}>
         <View style={styles.picture}>
           <Sketch />
         </View>
@@ -87,15 +107,18 @@ export function SmallMap({ name, at: { lat, lon, approximate }, style }: Props) 
           <Icon glyph={Maximize} size={14} color="text" />
         </View>
       </Touch>
-      {state !== 'closed' && (
-        <Sheet tall title={name} onClose={() => setState('closed')}>
-          <Column>
-            {approximate && <Notice>{t('place.approximate')}</Notice>}
-            {state === 'failed' && <Notice tone="warning">{t('place.noMap')}</Notice>}
-          </Column>
-          <Map {...map} withSurroundings onFail={() => setState('failed')} style={styles.large} />
-        </Sheet>
-      )}
+      {open && <MapSheet {...spot} onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+/** A card that opens with a small map. */
+export function MapCard({ children, ...spot }: Spot & { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Card gap="none" style={styles.card}>
+      <SmallMap {...spot} style={[styles.banner, !children && { borderRadius: RADIUS.card }]} />
+      {children ? <View style={styles.padded}>{children}</View> : null}
+    </Card>
   );
 }

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
-import { prepareToOpen } from '../../data/places';
+import { linkToPlace } from '../../data/places';
 import { i18n } from '../../i18n';
 import { formatBand } from '../../i18n/format';
 import { Card } from '../../ui/card';
@@ -106,17 +106,12 @@ export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps)
   );
 }
 
-const linkTo = (place: Place): Press => ({
-  to: { screen: 'Place', params: { id: place.id } },
-  onPress: () => prepareToOpen(place),
-});
-
 export const PlaceLink = observer(function PlaceLink(props: Props) {
   const { id } = props.place;
   return (
     <PlaceCard
       {...props}
-      {...linkTo(props.place)}
+      {...linkToPlace(props.place)}
       outlined={isPointedAt(id)}
       onHoverIn={() => pointAt(id)}
       onHoverOut={() => pointAt()}
@@ -132,7 +127,7 @@ export function PlaceRow({ place, withDistrict }: { place: Place; withDistrict?:
       detail={typeAndCount(place, withDistrict ? districtLabel(place) : undefined)}
       quote={place.quote}
       score={place.avgOverall}
-      {...linkTo(place)}
+      {...linkToPlace(place)}
     />
   );
 }

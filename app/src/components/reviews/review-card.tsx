@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   lines: { rowGap: 0 },
   sideBySide: { flexDirection: 'row' },
   side: { width: 168, paddingBottom: SPACE.m },
+  shrinks: { flexShrink: 1 },
   story: { flexGrow: 1 },
   endsInButtons: { paddingBottom: SPACE.xs },
 });
@@ -95,14 +96,17 @@ function Author({ review }: { review: ShownReview }) {
 /** These stand beside the tenancy's years instead of among the chips. */
 const NO_CHIPS = { dues: undefined, rooms: undefined, floorArea: undefined };
 
-function Story({ review }: { review: ShownReview }) {
+function Story({ review, about }: Pick<Props, 'review' | 'about'>) {
   const { t } = useTranslation();
   const date = formatMonth(review.createdAt);
   const answers = answersOf({ ...review.facts, ...NO_CHIPS }, review.tenancyStartYear);
   return (
     <>
       <Row wrap spread>
-        <StarRow label={t('ratings.overall.name')} value={review.overall} />
+        <Row wrap style={styles.shrinks}>
+          <StarRow label={t('ratings.overall.name')} value={review.overall} />
+          {about}
+        </Row>
         <Text variant="caption" color="muted">
           {review.editedAt ? t('place.edited', { date }) : date}
         </Text>
@@ -121,6 +125,8 @@ function Story({ review }: { review: ShownReview }) {
 
 interface Props {
   review: ShownReview;
+  /** Names its place, in a list of several places' reviews. */
+  about?: ReactNode;
   /** Follows the text, as its photos do. */
   children?: ReactNode;
   /** What can be done with it. */
@@ -128,12 +134,15 @@ interface Props {
 }
 
 /** A review as readers see it: the tenant's words first, and who they were after or beside them. */
-export function ReviewCard({ review, children, actions }: Props) {
+export function ReviewCard({ review, about, children, actions }: Props) {
   const style = actions ? styles.endsInButtons : null;
   return useIsWide() ? (
     <Card role="article" gap="xl" style={[styles.sideBySide, style]}>
       <Stack gap="s" style={styles.side}>
-        <Author review={review} />
+        <Stack gap="xs">
+          {about}
+          <Author review={review} />
+        </Stack>
         <Divider />
         <PartRatingTable review={review} />
       </Stack>
@@ -147,7 +156,7 @@ export function ReviewCard({ review, children, actions }: Props) {
     </Card>
   ) : (
     <Card role="article" gap="s" style={style}>
-      <Story review={review} />
+      <Story review={review} about={about} />
       {children}
       <PartRatings review={review} />
       <Author review={review} />

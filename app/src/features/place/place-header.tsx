@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
 import { DistrictTrail } from '../../components/districts/district-trail';
 import { answerText } from '../../components/facts/fact-texts';
-import { SmallMap } from '../../components/map/small-map';
+import { MapCard, SmallMap } from '../../components/map/small-map';
 import { SaveButton } from '../../components/places/save-button';
-import { Card } from '../../ui/card';
+import { ShareButton } from '../../components/places/share-button';
 import { Hero } from '../../ui/hero';
 import { Icon } from '../../ui/icon';
 import { Beside, Row, Stack } from '../../ui/layout';
@@ -16,7 +16,6 @@ import { dotted, Heading, Text } from '../../ui/text';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { PlaceMenu } from './place-menu';
 import { PlaceScores } from './place-scores';
-import { ShareButton } from './share-button';
 import { WriteButton } from './write-button';
 
 interface Props {
@@ -27,9 +26,6 @@ const TYPE_ICONS = { home: House, business: Store, office: Briefcase };
 
 const styles = StyleSheet.create({
   square: { width: 108, height: 108, borderRadius: RADIUS.card },
-  card: { padding: 0 },
-  banner: { height: 112, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  padded: { padding: SPACE.l },
 });
 
 function Kind({ place: { type, size, floor } }: Props) {
@@ -52,7 +48,7 @@ export function PlaceActions({ place }: Props) {
   return (
     <>
       <SaveButton placeId={place.id} />
-      <ShareButton place={place} />
+      <ShareButton title={placeTitle(place)} path={`/places/${place.id}`} />
       <PlaceMenu place={place} />
     </>
   );
@@ -100,13 +96,8 @@ export function WideHeader({ place, wroteOne }: Props & { wroteOne: boolean }) {
 
 export function MapAndScores({ place }: Props) {
   return (
-    <Card gap="none" style={styles.card}>
-      <SmallMap
-        name={placeTitle(place)}
-        at={place}
-        style={[styles.banner, place.reviewCount === 0 && { borderRadius: RADIUS.card }]}
-      />
-      <PlaceScores place={place} style={styles.padded} />
-    </Card>
+    <MapCard name={placeTitle(place)} at={place}>
+      {place.reviewCount > 0 && <PlaceScores place={place} />}
+    </MapCard>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building-2';
 import Info from 'lucide-react-native/icons/info';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -6,15 +7,24 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import type { PlaceCard } from '@rental/domain';
 import { session } from '../../data/session';
-import { MoreMenu } from './more-menu';
+import { MoreMenu } from '../../ui/more-menu';
 
-export const PlaceMenu = observer(function PlaceMenu({ place: { id } }: { place: PlaceCard }) {
+export const PlaceMenu = observer(function PlaceMenu({
+  place: { id, buildingId },
+}: {
+  place: PlaceCard;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <MoreMenu
       label={t('community.placeMenu')}
       entries={[
+        buildingId !== null && {
+          icon: Building,
+          label: t('building.page'),
+          onPress: () => navigation.navigate('Building', { id: buildingId }),
+        },
         {
           icon: Info,
           label: t('info.pages.scores'),

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import type { ViewProps } from 'react-native';
 import { AVERAGE_OF, RATING_NAMES, type PlaceCard } from '@rental/domain';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { ScoreBadge, ScoreBar, spokenScore } from '../../ui/score';
 import { Text } from '../../ui/text';
 
-export function PlaceScores({ place, style }: { place: PlaceCard } & Pick<ViewProps, 'style'>) {
+export function PlaceScores({ place }: { place: PlaceCard }) {
   const { t } = useTranslation();
   const { avgOverall, reviewCount: count } = place;
   if (avgOverall === null) return null;
   const overall = t('ratings.overall.name');
   return (
-    <Row wrap gap="l" style={style}>
+    <Row wrap gap="l">
       <Stack gap="xs" style={{ alignItems: 'center' }}>
         <Stack accessible role="img" aria-label={`${overall}: ${spokenScore(avgOverall)}`}>
           <ScoreBadge size="large" score={avgOverall} />

@@ -7,6 +7,8 @@ import { EndlessList } from '../../components/loading/endless-list';
 import { PagedList } from '../../components/loading/pages';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { CompareLink } from '../../components/places/compare-link';
+import { PlaceReview } from '../../components/reviews/place-review';
+import { ReviewsHeading, type ReviewView } from '../../components/reviews/reviews-heading';
 import { failedWith } from '../../data/failure';
 import { rememberedCard } from '../../data/places';
 import { useApi } from '../../data/queries';
@@ -19,9 +21,7 @@ import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
 import { NoReviews } from './no-reviews';
 import { MapAndScores, PhoneHeader, PlaceActions, WideHeader } from './place-header';
-import { PlaceReview } from './place-review';
 import { PlaceSummary } from './place-summary';
-import { ReviewsHeading, type ReviewView } from './reviews-heading';
 import { usePlaceReviews } from './use-place-reviews';
 import { WriteBar } from './write-button';
 

@@ -1,43 +1,47 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isEarlyScore, type PlaceSummary } from '@rental/domain';
-import { FactCounts } from '../../components/facts/fact-counts';
-import { PlaceRow } from '../../components/places/place-card';
+import type { PlaceSummary } from '@rental/domain';
+import { unitText } from '../../components/buildings/building-texts';
+import { SameEstate } from '../../components/buildings/same-estate';
+import { linkToPlace } from '../../data/places';
 import { Button } from '../../ui/button';
 import { ListCard, SectionHeading } from '../../ui/card';
 import { Stack } from '../../ui/layout';
-import { NamedScore } from '../../ui/score';
+import { ScoreRow } from '../../ui/list-row';
+import { dotted } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 
-const UNITS_AT_FIRST = 3;
-
+/** A place's neighbours: those next door, and then the other blocks of its estate. */
 export function SameBuilding({ building }: { building: NonNullable<PlaceSummary['building']> }) {
   const { t } = useTranslation();
-  const [all, setAll] = useState(false);
-  const { otherUnits, reviewCount, avgBuilding, facts } = building;
-  const shown = all ? otherUnits : otherUnits.slice(0, UNITS_AT_FIRST);
+  const { id, otherUnits } = building;
   return (
-    <Stack gap="l" style={{ paddingVertical: SPACE.m }}>
-      <SectionHeading
-        title={t('insights.building')}
-        note={t('insights.otherUnits', { count: otherUnits.length })}
-      />
-      {avgBuilding !== null && (
-        <NamedScore
-          score={avgBuilding}
-          label={t('insights.buildingScore', { count: reviewCount })}
-          detail={isEarlyScore(reviewCount) ? t('insights.early') : undefined}
-        />
+    <Stack gap="l" style={{ paddingTop: SPACE.l }}>
+      {otherUnits.length > 0 && (
+        <>
+          <SectionHeading title={t('building.same.building')}>
+            <Button
+              kind="plain"
+              label={t('building.page')}
+              to={{ screen: 'Building', params: { id } }}
+            />
+          </SectionHeading>
+          <ListCard>
+            {otherUnits.map((place) => (
+              <ScoreRow
+                key={place.id}
+                label={dotted(
+                  unitText(place.type, place.unit),
+                  t('common.reviewCount', { count: place.reviewCount }),
+                )}
+                quote={place.quote}
+                score={place.avgOverall}
+                {...linkToPlace(place)}
+              />
+            ))}
+          </ListCard>
+        </>
       )}
-      <FactCounts counts={facts} />
-      <ListCard>
-        {shown.map((place) => (
-          <PlaceRow key={place.id} place={place} />
-        ))}
-        {shown.length < otherUnits.length && (
-          <Button kind="plain" label={t('common.showMore')} onPress={() => setAll(true)} />
-        )}
-      </ListCard>
+      <SameEstate building={building} />
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { PlaceDetail, PublicReview } from '@rental/domain';
 import type { Pages } from '../../components/loading/pages';
 import { useApiPages } from '../../data/queries';
-import type { ReviewView } from './reviews-heading';
+import type { ReviewView } from '../../components/reviews/reviews-heading';
 
 /** The newest reviews came with the place. Others load once the reader scrolls or asks for them. */
 export function usePlaceReviews(

@@ -1,11 +1,5 @@
 import { sql } from 'kysely';
-import {
-  BUILDING_PROBLEMS,
-  groupBy,
-  poolPlaces,
-  TOTALS,
-  type Pooled,
-} from '@rental/domain';
+import { BUILDING_PROBLEMS, groupBy, poolPlaces, TOTALS, type Pooled } from '@rental/domain';
 import { deleteRows, upsertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
@@ -57,7 +51,11 @@ async function storeReviews(trx: Db, ids: string[]) {
   const wanted = placesIn(trx, ids)
     .innerJoin('reviews', 'reviews.placeId', 'places.id')
     .select(['whole.id as buildingId', 'reviews.id as reviewId'])
-    .select([sql`reviews.newest_rank`.as('newestRank'), HELPFUL_RANK.as('helpfulRank'), 'reviews.verified'])
+    .select([
+      sql`reviews.newest_rank`.as('newestRank'),
+      HELPFUL_RANK.as('helpfulRank'),
+      'reviews.verified',
+    ])
     .select(
       sql`array(select fact from unnest(${BUILDING_PROBLEMS}::text[]) as fact
         where reviews.facts ->> fact = 'yes')`.as('problems'),

@@ -69,7 +69,11 @@ async function storeBuildings(trx: Db, places: PlaceToGroup[], changedId?: strin
       })),
     ),
   );
-  await setEstate(trx, sql`id = any(${changed.map(({ id }) => id)})`, survivingBuilding(sql.ref('buildings.matchedEstateId')));
+  await setEstate(
+    trx,
+    sql`id = any(${changed.map(({ id }) => id)})`,
+    survivingBuilding(sql.ref('buildings.matchedEstateId')),
+  );
 
   const ids = places.map(({ id }) => id);
   for (const [from, into] of [...buildingIds.redirects, ...estateIds.redirects])

@@ -47,7 +47,9 @@ export const readableBuilding = (db: Reader, id: Id) =>
       sql<boolean>`(select true from places where ${isInBuilding(sql.ref('buildings.id'))} limit 1)`,
     );
 
-const findId = prepare((db, { id }: Slots<{ id: string }>) => readableBuilding(db, id).select('id'));
+const findId = prepare((db, { id }: Slots<{ id: string }>) =>
+  readableBuilding(db, id).select('id'),
+);
 
 /** The id that a link to a building leads to, or `not_found`. */
 export async function requireBuilding(db: Reader, id: string): Promise<string> {

@@ -1,11 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import {
-  notFound,
-  REVIEWS_PER_PAGE,
-  type Api,
-  type InputOf,
-} from '@rental/domain';
+import { notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';

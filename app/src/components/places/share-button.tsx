@@ -1,17 +1,16 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { placeTitle, type PlaceCard } from '@rental/domain';
-import { useAction } from '../../components/actions/use-action';
+import { useAction } from '../actions/use-action';
 import { serverUrl } from '../../platform/server-url';
 import { shareLink } from '../../platform/share';
 import { IconButton } from '../../ui/button';
 import { toast } from '../../ui/toast';
 
-export function ShareButton({ place }: { place: PlaceCard }) {
+export function ShareButton({ title, path }: { title: string; path: string }) {
   const { t } = useTranslation();
   const share = useAction(async () => {
-    const outcome = await shareLink(placeTitle(place), `${serverUrl()}/places/${place.id}`);
+    const outcome = await shareLink(title, serverUrl() + path);
     if (outcome === 'copied') toast(t('insights.linkCopied'));
   });
-  return <IconButton label={t('insights.shareLink')} icon={Share2} onPress={share.run} />;
+  return <IconButton worded label={t('insights.shareLink')} icon={Share2} onPress={share.run} />;
 }

@@ -3,9 +3,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '@rental/domain';
-import { PhotoStrip } from '../../components/photos/photo-strip';
-import { ReviewCard } from '../../components/reviews/review-card';
-import { useAction } from '../../components/actions/use-action';
+import { PhotoStrip } from '../photos/photo-strip';
+import { ReviewCard } from './review-card';
+import { useAction } from '../actions/use-action';
 import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
 import { session } from '../../data/session';
@@ -13,7 +13,9 @@ import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
+import { Touch } from '../../ui/touch';
 import { HelpfulButton } from './helpful-button';
 import { ReviewMenu } from './review-menu';
 
@@ -32,7 +34,28 @@ function HiddenReview({ id }: { id: string }) {
   );
 }
 
-export const PlaceReview = observer(function PlaceReview({ review }: { review: PublicReview }) {
+interface Props {
+  review: PublicReview;
+  /** Names its place and leads there, among the neighbours' reviews. */
+  unit?: string;
+}
+
+function UnitLink({ review: { placeId: id }, unit }: Required<Props>) {
+  // A full target around one line, which does not make that line taller.
+  return (
+    <Touch
+      label={unit}
+      to={{ screen: 'Place', params: { id } }}
+      style={{ marginVertical: -14, paddingVertical: 14, maxWidth: '100%' }}
+    >
+      <Text variant={useIsWide() ? 'cardTitle' : 'label'} color="accent">
+        {unit}
+      </Text>
+    </Touch>
+  );
+}
+
+export const PlaceReview = observer(function PlaceReview({ review, unit }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, placeId } = review;
@@ -64,7 +87,11 @@ export const PlaceReview = observer(function PlaceReview({ review }: { review: P
     </Row>
   );
   return (
-    <ReviewCard review={review} actions={actions}>
+    <ReviewCard
+      review={review}
+      about={unit && <UnitLink review={review} unit={unit} />}
+      actions={actions}
+    >
       <PhotoStrip photos={review.photos} />
     </ReviewCard>
   );

@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ComponentProps } from 'react';
-import { IconButton } from '../../ui/button';
-import { MenuRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
+import { IconButton } from './button';
+import { MenuRow } from './list-row';
+import { Sheet } from './sheet';
 
 interface Props {
   label: string;

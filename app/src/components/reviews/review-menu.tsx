@@ -4,10 +4,10 @@ import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../components/actions/use-action';
+import { useAction } from '../actions/use-action';
 import { change } from '../../data/change';
 import { session } from '../../data/session';
-import { MoreMenu } from './more-menu';
+import { MoreMenu } from '../../ui/more-menu';
 
 export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
   const { t } = useTranslation();

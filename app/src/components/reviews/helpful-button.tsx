@@ -1,7 +1,7 @@
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '@rental/domain';
-import { useChoice } from '../../components/actions/use-choice';
+import { useChoice } from '../actions/use-choice';
 import { change } from '../../data/change';
 import { session } from '../../data/session';
 import { Icon } from '../../ui/icon';

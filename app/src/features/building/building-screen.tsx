@@ -1,0 +1,141 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { commonestProblems, type BuildingReview } from '@rental/domain';
+import { unitsWord, unitText } from '../../components/buildings/building-texts';
+import { SameEstate } from '../../components/buildings/same-estate';
+import { NotFound } from '../../components/info/not-found-screen';
+import { EndlessList } from '../../components/loading/endless-list';
+import { Loaded } from '../../components/loading/loaded';
+import { PagedList } from '../../components/loading/pages';
+import { PlaceReview } from '../../components/reviews/place-review';
+import { ReviewsHeading, type ReviewView } from '../../components/reviews/reviews-heading';
+import { failedWith } from '../../data/failure';
+import { useApi, useApiPages } from '../../data/queries';
+import type { ScreenProps } from '../../routes';
+import { TwoColumns } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ActionBar, Screen, ScrollScreen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { useIsWide } from '../../ui/theme';
+import { TitleBar } from '../../ui/title-bar';
+import {
+  MapAndScores,
+  PhoneActions,
+  PhoneHeader,
+  WideHeader,
+  WriteButton,
+} from './building-header';
+import { Problems } from './problems';
+import { Units } from './units';
+
+/** How far the list scrolls before the name has gone. */
+const NAME_ENDS_AT = 48;
+
+export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { id } = route.params;
+  const [view, setView] = useState<ReviewView>({ sort: 'newest' });
+  const [nameGone, setNameGone] = useState(false);
+  const detail = useApi('getBuilding', { id }, { staleTime: 0 });
+  const pages = useApiPages('listBuildingReviews', { id, ...view }, { staleTime: 0 });
+  const gone = failedWith(detail.error, 'not_found', 'invalid_input');
+  const building = gone ? undefined : detail.data;
+  const title = building?.title ?? t('building.kinds.building');
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // One that was joined to another answers as that one.
+  useEffect(() => {
+    if (building && building.id !== id) navigation.setParams({ id: building.id });
+  }, [building, id, navigation]);
+
+  if (!building)
+    return (
+      <ScrollScreen bar={<TitleBar title={title} />}>
+        {gone ? <NotFound /> : <Loaded query={detail}>{() => null}</Loaded>}
+      </ScrollScreen>
+    );
+
+  const { facts, reviewCount } = building;
+  const summary = (
+    <>
+      <Problems facts={facts} />
+      <Units building={building} />
+      <SameEstate building={building} />
+    </>
+  );
+  const heading = (
+    <ReviewsHeading
+      title={t(`building.reviews.${unitsWord(building)}`)}
+      count={reviewCount}
+      problem={commonestProblems(facts)[0]}
+      view={view}
+      onChange={setView}
+    />
+  );
+  const reviews = {
+    pages,
+    empty:
+      view.verified || view.problem ? (
+        <Notice>{t('building.noneLikeThat')}</Notice>
+      ) : (
+        <EmptyState
+          icon={MessageSquareText}
+          title={t('place.noReviews')}
+          body={t('building.noReviewsBody')}
+        />
+      ),
+    renderItem: (review: BuildingReview) => (
+      <PlaceReview review={review} unit={unitText(review.placeType, review.unit, review.block)} />
+    ),
+  };
+
+  if (wide)
+    return (
+      <ScrollScreen wide hero={<WideHeader building={building} />}>
+        <TwoColumns
+          aside={
+            <>
+              <MapAndScores building={building} />
+              {summary}
+            </>
+          }
+        >
+          {heading}
+          <PagedList {...reviews} />
+        </TwoColumns>
+      </ScrollScreen>
+    );
+
+  return (
+    <Screen
+      bar={
+        <TitleBar title={nameGone ? title : undefined}>
+          <PhoneActions building={building} />
+        </TitleBar>
+      }
+      footer={
+        <ActionBar
+          title={t(`building.invite.${building.kind}`)}
+          detail={t('building.inviteDetail')}
+        >
+          <WriteButton building={building} />
+        </ActionBar>
+      }
+    >
+      <EndlessList
+        {...reviews}
+        firstRows={1}
+        onScroll={(offset) => setNameGone(offset > NAME_ENDS_AT)}
+        hero={<PhoneHeader building={building} />}
+        header={
+          <>
+            {summary}
+            {heading}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
