@@ -51,4 +51,5 @@ export * from './review';
 export * from './tally';
 export * from './totals';
 export * from './group-by';
+export * from './search';
 export * from './text';

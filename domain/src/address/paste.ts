@@ -1,28 +1,28 @@
 import type { DistrictIndex, FoundDistrict } from '../districts/by-name';
 import { commonDistrict, findWhereabouts, type Phrase } from '../districts/whereabouts';
+import { fold } from '../text';
 import { ownWords } from './own-district';
 import { parseAddress, type AddressPart, type ParsedAddress } from './parse';
 import { tidyAddress } from './tidy';
 import { isDistrictLevel } from './words';
 
-/** A part's words, with a number after them that may belong to the name: Evka 3, Pruva 34. */
-export function wordsWithNumber({ text, details }: ParsedAddress, part: AddressPart): string[] {
-  const words = [...part.words];
-  let { end } = part;
-  for (const { guessed, start, value } of details) {
-    if (part.label || !guessed || text.slice(end, start) !== ' ') continue;
-    words.push(value);
-    end = start + value.length;
+/** The words that may name districts: all but streets and buildings. A lone number may be one: Evka 3. */
+export function loosePhrases({ text, parts, details }: ParsedAddress): Phrase[] {
+  const numbers = details
+    .filter(({ guessed }) => guessed)
+    .map(({ start, value }): AddressPart => ({ words: [fold(value)], starts: [start], end: start + value.length }));
+  const phrases: Phrase[] = [];
+  let previous: AddressPart | undefined;
+  for (const part of [...parts, ...numbers].sort((a, b) => a.end - b.end)) {
+    const { words, label } = part;
+    const goesOn = previous && !previous.label && text.slice(previous.end, part.starts[0]) === ' ';
+    if (isDistrictLevel(label)) phrases.push({ words, level: label });
+    else if (!label && goesOn) phrases.at(-1)?.words.push(...words);
+    else if (!label) phrases.push({ words: [...words] });
+    previous = part;
   }
-  return words;
+  return phrases;
 }
-
-/** The parts that may name districts: all but streets and buildings. */
-export const loosePhrases = (address: ParsedAddress, parts = address.parts): Phrase[] =>
-  parts.flatMap((part) => {
-    if (isDistrictLevel(part.label)) return { words: part.words, level: part.label };
-    return part.label ? [] : { words: wordsWithNumber(address, part) };
-  });
 
 /** The districts that best fit a free-form address. */
 export function findDistricts(index: DistrictIndex, text: string): FoundDistrict[] {

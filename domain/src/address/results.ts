@@ -13,10 +13,13 @@ export const districtResult = (district: Located): GeoResult => ({
   county: district.county || null,
   suburb: district.neighbourhood || null,
   precision: district.county ? 'county' : 'city',
+  addressText: null,
+  buildingId: null,
 });
 
 export const streetResult = (street: Located & { name: string; door?: string }): GeoResult => ({
   ...districtResult(street),
   formatted: `${[street.name, street.door].filter(Boolean).join(' ')}, ${districtLabel(street)}`,
   precision: street.door ? 'address' : 'street',
+  addressText: street.door ? `${street.name} No:${street.door}` : street.name,
 });

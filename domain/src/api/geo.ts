@@ -18,6 +18,8 @@ const geoResult = reply.object({
   county: reply.text.nullable(),
   suburb: reply.text.nullable(),
   precision: reply.oneOf(PRECISIONS),
+  addressText: reply.text.nullable().meta({ description: 'What a place here has as its address' }),
+  buildingId: reply.id.nullable().meta({ description: 'Set for a known building or estate' }),
 });
 export type GeoResult = InferType<typeof geoResult>;
 

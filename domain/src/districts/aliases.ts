@@ -6,7 +6,7 @@ const inIstanbul = (county: string, neighbourhood?: string) => ({
   neighbourhood,
 });
 
-/** Names in everyday use that are on no official list, with the districts that each means, the main one first. */
+/** Names that everyone knows, most of them on no official list, with the districts that each means, the main one first. */
 export const DISTRICT_ALIASES: [alias: string, district: DistrictChoice][] = [
   ['Afyon', { city: 'Afyonkarahisar' }],
   ['Antep', { city: 'Gaziantep' }],
@@ -28,6 +28,7 @@ export const DISTRICT_ALIASES: [alias: string, district: DistrictChoice][] = [
   ['Nişantaşı', inIstanbul('Şişli', 'Teşvikiye')],
   ['Nişantaşı', inIstanbul('Şişli', 'Harbiye')],
   ['Nişantaşı', inIstanbul('Şişli', 'Meşrutiyet')],
+  ['Alsancak', { city: 'İzmir', county: 'Konak', neighbourhood: 'Alsancak' }],
   ['Tunalı', { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kavaklıdere' }],
 ];
 

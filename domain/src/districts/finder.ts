@@ -1,3 +1,4 @@
+import { CENTRAL_COUNTIES } from './aliases';
 import type { DistrictIndex, FoundDistrict } from './by-name';
 import type { DistrictLevel } from './list';
 import { LEVEL_WORDS } from './names';
@@ -7,6 +8,11 @@ const BREADTH: Record<DistrictLevel, number> = { city: 2, county: 1, neighbourho
 
 export const broadestFirst = (a: FoundDistrict, b: FoundDistrict) =>
   BREADTH[b.level] - BREADTH[a.level];
+
+const LARGEST_CITIES = [...new Set(['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya', ...Object.keys(CENTRAL_COUNTIES)])].reverse();
+
+export const largestCityFirst = (a: FoundDistrict, b: FoundDistrict) =>
+  LARGEST_CITIES.indexOf(b.city) - LARGEST_CITIES.indexOf(a.city);
 
 export function districtsWithin(districts: FoundDistrict[], outer: FoundDistrict[]) {
   const wanted = new Set<FoundDistrict | undefined>(outer);

@@ -12,7 +12,7 @@ export interface Whereabouts {
   groups: FoundDistrict[][];
   /** A city or county was named, so that no other city will do. */
   firm: boolean;
-  /** The words that name none of these districts. */
+  /** The words that say nothing of the likeliest district. */
   strays: string[];
 }
 
@@ -111,7 +111,9 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
     seen.add(district);
     if (!groups.get(score)?.push(district)) groups.set(score, [district]);
   }
-  const used = [...new Set(possible.map(({ mention }) => mention))];
+  const first = best[0]?.district;
+  const chain = [first, first?.parent, first?.parent?.parent];
+  const used = mentions.filter(({ districts }) => districts.some((each) => chain.includes(each)));
   const strays = phrases.flatMap((phrase) =>
     phrase.words.filter(
       (_word, start) =>

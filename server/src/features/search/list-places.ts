@@ -13,10 +13,12 @@ import type { Reader } from '../../infra/database/tables';
 import { boxText, STORED_CARD, isInBox } from '../places/place-queries';
 import { estimatePlacesIn } from './estimate-places';
 import { passesFilters, type PlaceFilters } from './filters';
+import { passesAnyMatch } from './matches';
 
-/** A search, less its text. */
 export interface Criteria extends Partial<District>, PlaceFilters {
   box?: Box;
+  /** From `packMatches`. */
+  matches?: string;
   sort: PlaceSort;
 }
 
@@ -33,27 +35,28 @@ export const isAfter = (rank: RawBuilder<number>, position: Slots<Partial<Positi
     ? sql<boolean>`(${rank}, id) < (${position.rank}::bigint, ${position.id})`
     : sql.lit(true);
 
+export const isWithinEdges = ({ west, south, east, north }: Slots<Partial<Box>>) =>
+  west ? sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}` : sql.lit(true);
+
 /** A crowded box is given by its edges, and a sparse one as text. */
-type Values = Partial<District & Position & Box & { sparseBox: string }> & PlaceFilters;
+type Values = Partial<District & Position & Box & { sparseBox: string; matches: string }> & PlaceFilters;
 
 // Plans are made without the box, so each kind of box is written to rule out the other's index.
 function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
-  const { sparseBox, west, south, east, north } = given;
+  const { sparseBox, matches } = given;
   const sorted = db
     .selectFrom('places')
     .orderBy(sparseBox ? sql`${rank} + 0` : rank, 'desc')
     .orderBy('id', 'desc');
   let page = sorted
     .where(passesFilters(given))
+    .where(isWithinEdges(given))
     .where(isAfter(rank, given))
     .limit(pageLimit(PLACES_PER_PAGE));
   for (const level of DISTRICT_LEVELS) {
     if (given[level]) page = page.where(level, '=', given[level]);
   }
-  if (west)
-    page = page.where(
-      sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}`,
-    );
+  if (matches) page = page.where(passesAnyMatch(matches));
   if (sparseBox)
     page = sorted.where(
       sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`,
@@ -78,5 +81,3 @@ export async function listPlaces(
   const area = sparse ? { sparseBox: boxText(box) } : box;
   return PAGES[sort](db, Object.assign(filters, area, after));
 }
-
-export type ListedPlace = Awaited<ReturnType<typeof listPlaces>>[number];

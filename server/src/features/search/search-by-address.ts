@@ -1,72 +1,37 @@
-import { invalidField, PLACES_PER_PAGE, type Page } from '@rental/domain';
-import { wholeList } from '../../infra/database/paging';
+import { commonDistrict, PLACES_PER_PAGE, type District, type SearchResults } from '@rental/domain';
+import { toPage } from '../../infra/database/paging';
 import type { Cursors } from '../../infra/database/sealed-cursors';
 import type { Reader } from '../../infra/database/tables';
-import { parseCard } from '../../infra/photo-links';
-import { attemptsAt } from './attempts';
-import type { Criteria, ListedPlace } from './list-places';
-import { runScan, type ScanPosition } from './run-scan';
-import { finds, type Scan } from './scans';
+import type { PhotoLinks } from '../../infra/photo-links';
+import { districtsChosenBy } from '../places/districts';
+import { listMatches } from './list-matches';
+import type { Criteria } from './list-places';
+import { surroundingsOf } from './surroundings';
+import { understand } from './understand';
 
-/** Where a page starts among an attempt's scans. */
-interface Progress extends ScanPosition {
-  step: number;
+/** The district that was typed or chosen, or a narrower one in it that holds all that was found. */
+function districtMeant(typed: Partial<District>, found: Partial<District> = {}) {
+  const isWithin = Object.keys(commonDistrict([typed, found])).length === Object.keys(typed).length;
+  const { city, county = null, neighbourhood = null } = isWithin ? found : typed;
+  return city ? { city, county, neighbourhood } : null;
 }
 
-const CURSOR = /^(\d)\.(\d{1,3})\.(\d{1,4})(?:\.(.+))?$/;
-
-const writeCursor = (cursors: Cursors, attempt: number, { step, block, after }: Progress) =>
-  `${attempt}.${step}.${block}${after ? `.${cursors.write(after)}` : ''}`;
-
-/** A page ends early rather than pass over more places that earlier scans have shown. */
-const MOST_REPEATS = 500;
-
-async function collect(
-  db: Reader,
-  scans: Scan[],
-  criteria: Criteria,
-  from: Progress,
-  count: number,
-) {
-  const items: ListedPlace[] = [];
-  let at = from;
-  let repeats = 0;
-  for (let scan; (scan = scans[at.step]) && items.length < count && repeats < MOST_REPEATS;) {
-    const earlier = scans.slice(0, at.step);
-    const { places, next } = await runScan(db, scan, criteria, at, count - items.length);
-    const unseen = places.filter((place) => !earlier.some((each) => finds(each, parseCard(place))));
-    items.push(...unseen);
-    repeats += places.length - unseen.length;
-    at = next ? { ...next, step: at.step } : { step: at.step + 1, block: 0 };
-  }
-  return { items, next: at.step < scans.length ? at : undefined };
-}
-
-/** Best matches first, and equally good ones in the order of `criteria.sort`. */
 export async function searchByAddress(
   db: Reader,
   text: string,
   criteria: Criteria,
-  cursors: Cursors,
-  cursor?: string,
-): Promise<Page<ListedPlace>> {
-  const attempts = attemptsAt(db, text, criteria);
+  { cursors, cursor, links }: { cursors: Cursors; cursor?: string; links: PhotoLinks },
+): Promise<SearchResults> {
+  const after = cursors.read(cursor);
+  const { plan, best } = await understand(db, text, districtsChosenBy(criteria));
+  const matches = best && !best.relation ? await listMatches(db, best, criteria, after) : [];
+  const { items, nextCursor } = toPage(matches, PLACES_PER_PAGE, cursors.write);
+  const page = { items: items.map(links.card), nextCursor, corrected: items.length > 0 && Boolean(best?.corrected) };
+  if (after) return page;
 
-  async function pageOf(attempt: number, from: Progress) {
-    const scans = (await attempts[attempt]?.()) ?? [];
-    const { items, next } = await collect(db, scans, criteria, from, PLACES_PER_PAGE);
-    return { items, nextCursor: next ? writeCursor(cursors, attempt, next) : null };
-  }
-
-  if (cursor !== undefined) {
-    const [, attempt, step, block, after] = CURSOR.exec(cursor) ?? [];
-    if (!attempt) throw invalidField('cursor');
-    const from = { step: Number(step), block: Number(block), after: cursors.read(after) };
-    return pageOf(Number(attempt), from);
-  }
-  for (const attempt of attempts.keys()) {
-    const page = await pageOf(attempt, { step: 0, block: 0 });
-    if (page.items.length > 0) return page;
-  }
-  return wholeList([]);
+  const shownIds = nextCursor ? undefined : items.map(({ id }) => id);
+  const { buildings = [], near = [] } = best ? await surroundingsOf(db, plan, best, shownIds) : {};
+  const isWhole = best?.ids && best.relation !== 'similar';
+  const district = districtMeant(plan.district, isWhole ? best.district : undefined);
+  return { buildings, district, near: near.map(links.card), ...page };
 }

@@ -22,7 +22,7 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, inpu
     sort,
   };
   const cursors = sealedCursors(secret);
-  if (q) return pageOfCards(await searchByAddress(db, q, criteria, cursors, cursor), links);
+  if (q) return searchByAddress(db, q, criteria, { cursors, cursor, links });
 
   const places = await listPlaces(db, criteria, cursors.read(cursor));
   return pageOfCards(toPage(places, PLACES_PER_PAGE, cursors.write), links);

@@ -1,0 +1,5 @@
+export * from './listing';
+export * from './match';
+export * from './plan';
+export * from './terms';
+export * from './typos';
