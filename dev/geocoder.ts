@@ -3,7 +3,7 @@ import neighbourhoods from '@rental/data/neighbourhoods.json';
 import {
   districtLabel,
   districtResult,
-  districtsAmong,
+  findDistricts,
   indexDistricts,
   parseAddress,
   streetResult,
@@ -42,7 +42,7 @@ const streetTerm = (text: string) => toTerm(parseAddress(text).street?.words ?? 
 /** The app's `Geocoder` without a server: the sample streets, then the District list. */
 export const localGeocoder = {
   search(text: string): Promise<GeoResult[]> {
-    const districts = districtsAmong(index, parseAddress(text).parts);
+    const districts = findDistricts(index, text);
     const streets = SAMPLE_STREETS.filter(
       (street) =>
         streetTerm(street.name) === streetTerm(text) &&

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { localGeocoder } from '../../dev/geocoder';
 import { addStreets } from '../../dev/demo/streets';
+import { updatePlace } from '../src/features/places/update-place';
 import { testServer } from './support/test-server';
 
 const server = await testServer();
@@ -27,11 +28,7 @@ test('approximate and unlisted places teach nothing', async () => {
   const address = { addressText: 'Gizli Sk. No:1', neighbourhood: 'Erenköy' };
   await server.addPlace({ ...address, approximate: true });
   const { id } = await server.addPlace(address);
-  await server.db
-    .updateTable('places')
-    .set({ withdrawnAt: new Date() })
-    .where('id', '=', id)
-    .execute();
+  await server.db.transaction().execute((trx) => updatePlace(trx, id, { withdrawnAt: new Date() }));
   expect(await Promise.all(texts.map(geocode))).toEqual(before);
 });
 
@@ -50,6 +47,8 @@ test('pins teach a door, its street and its neighbourhood, and outvote a stray o
   });
   for (const q of ['Tütüncümehmet Cd. 9, Kadıköy', 'Tütüncü Mehmet Cd. eczanenin üstü, Kadıköy']) {
     expect(await best(q)).toEqual({
+      addressText: 'Tütüncü Mehmet Cd.',
+      buildingId: null,
       formatted: 'Tütüncü Mehmet Cd., Göztepe, Kadıköy, İstanbul',
       ...{ city: 'İstanbul', county: 'Kadıköy', suburb: 'Göztepe' },
       ...{ lat: 40.972, lon: 29.06, precision: 'street' },
@@ -66,4 +65,34 @@ test('the stand-in answers as a server with the sample streets does', async () =
   await addStreets(server);
   for (const q of ['örnek sokağı, Moda', 'Örnek Martı Sk. Ankara', 'Bilinmeyen Sk. Şişli'])
     expect((await localGeocoder.search(q))[0]).toEqual(await best(q));
+});
+
+test('known streets, buildings and estates are suggested as they are typed, with their pins', async () => {
+  const pin = { lat: 40.9911, lon: 29.0311 };
+  const { buildingId } = await server.addPlace({ addressText: 'Sardunya Sk. No:4 Palmiye Sitesi B Blok', unit: '7', ...pin });
+  expect(await best('sardun')).toMatchObject({ addressText: 'Sardunya Sk.', precision: 'street', ...pin });
+  expect(await best('palmiy')).toMatchObject({ formatted: 'Palmiye Sitesi, Caferağa, Kadıköy, İstanbul', ...pin });
+  expect(await best('palmiye b blok')).toMatchObject({
+    addressText: 'Sardunya Sk. No:4 Palmiye Sitesi B Blok',
+    precision: 'address',
+    buildingId,
+  });
+});
+
+test.each([
+  ['Ataköy', 'Bakırköy'],
+  ['Bahçeşehir', 'Başakşehir'],
+  ['Alsancak', 'Konak'],
+  ['Batıkent', 'Yenimahalle'],
+  ['Florya', 'Bakırköy'],
+  ['K.Çekmece', 'Küçükçekmece'],
+  ['Evka 3', 'Bornova'],
+])("%s is first the big city's, in %s", async (q, county) => {
+  expect(await best(q)).toMatchObject({ county });
+});
+
+test('a namesake that has places comes before them', async () => {
+  const district = { city: 'Ankara', county: 'Etimesgut' };
+  await server.addPlace({ ...district, neighbourhood: 'Alsancak', addressText: '2101. Sk. No:1' });
+  expect(await best('Alsancak')).toMatchObject(district);
 });

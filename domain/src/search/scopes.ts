@@ -20,9 +20,9 @@ export const within = (chosen: Scope, scope: Scope): Scope =>
   );
 
 /** Where to look for a name, likeliest first. People get the neighbourhood wrong, but not the city. */
-export function scopesOf({ groups, completions, firm, labelled, strays }: Surroundings, chosen: Scope): Scope[] {
+export function scopesOf({ groups, completions, firm, doubtful }: Surroundings, chosen: Scope): Scope[] {
   const counties = [...new Set(groups[0]?.flatMap(({ neighbourhood, parent }) => (neighbourhood && parent) || []))];
-  const mayBeAnywhere = groups.length === 0 || Boolean(chosen[0]?.city) || (!labelled && strays.length > 0);
+  const mayBeAnywhere = groups.length === 0 || Boolean(chosen[0]?.city) || doubtful;
   const [best = [], ...others] = groups.slice(0, MOST_GROUPS);
   const isNew = !others.some((group) => group[0] === counties[0]);
   return [

@@ -10,10 +10,10 @@ import { LISTING_WORDS } from './listing';
 export interface Surroundings extends Whereabouts {
   /** The districts whose names the last word may be the start of. */
   completions: FoundDistrict[];
-  /** Those, if no other word is left over. */
+  /** With one of those, no word is left over. */
   completed: boolean;
-  /** A word such as "Mah." said that a district was meant. */
-  labelled: boolean;
+  /** The words may be no district's at all: many everyday words are some village's name. */
+  doubtful: boolean;
 }
 
 /** A run of the typed words that may be the name of a street, building or estate. */
@@ -45,6 +45,7 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
     .map((phrase) => ({ ...phrase, words: withoutPatter(phrase.words) }))
     .filter(({ words }) => words.length > 0);
   const open = address.unfinished && !address.parts.at(-1)?.label ? loose.at(-1) : undefined;
+  const hasLevelWord = loose.some(({ level }) => level);
   const lastWord = open?.words.at(-1);
 
   function surroundings(all: Phrase[], endsOpen = Boolean(open)): Surroundings {
@@ -58,7 +59,7 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
       strays: strays.filter((word) => !(endsOpen && word === lastWord && isFragment(word))),
       completions: (isBegun && begun.groups[0]) || [],
       completed: begun?.strays.length === 0,
-      labelled: phrases.some(({ level }) => level),
+      doubtful: !hasLevelWord && (strays.length > 0 || (endsOpen && isFragment(lastWord ?? ''))),
     };
   }
 
@@ -71,9 +72,8 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
       if (names.has(term)) continue;
       const where = surroundings([{ words: before }, ...loose]);
       const complete = !before.some((word) => where.strays.includes(word));
-      // What precedes a name may be a stray word that happens to be some village's name.
-      const strays = [...where.strays, ...before];
-      names.set(term, { words, term, complete, door: address.door, unfinished: false, where: { ...where, strays } });
+      where.doubtful ||= !hasLevelWord && before.length > 0;
+      names.set(term, { words, term, complete, door: address.door, unfinished: false, where });
     }
     return [...names.values()];
   }
@@ -117,5 +117,5 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
       .sort((a, b) => a.where.strays.length - b.where.strays.length || b.words.length - a.words.length);
   }
 
-  return { isListing, whole, surroundings, loose, labelledNames, looseNames };
+  return { isListing, whole, labelledNames, looseNames };
 }
