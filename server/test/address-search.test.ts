@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { DefaultQueryCompiler } from 'kysely';
+import { expect, test, vi } from 'vitest';
 import { PLACE_SORTS, placeTitle } from '@rental/domain';
 import { aPlace } from '../../test/support/samples';
 import { invalid, testServer } from './support/test-server';
@@ -222,6 +223,22 @@ test.each([
     expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(26);
     expect(second).toEqual({ items: expect.any(Array), nextCursor: null, corrected: false });
   }
+});
+
+test('addresses of any length are stored and found by the same statements', async () => {
+  const compiled = vi.spyOn(DefaultQueryCompiler.prototype, 'compileQuery');
+  const statements = () => new Set(compiled.mock.results.map(({ value }) => value.sql)).size;
+  async function addAndFind(length) {
+    const addressText = Array.from({ length }, (_, index) => `Uzun ${'Yol '.repeat(index % 3)}${index} Sk.`).join(' ');
+    await server.addPlace({ addressText: `${addressText} No:1` });
+    for (const endpoint of ['searchPlaces', 'geocode']) await visitor.call(endpoint, { q: addressText });
+  }
+  for (const length of [1, 2, 3]) await addAndFind(length);
+  const atFirst = statements();
+  for (let length = 4; length <= 11; length++) await addAndFind(length);
+  expect(atFirst).toBeGreaterThan(0);
+  expect(statements()).toBe(atFirst);
+  compiled.mockRestore();
 });
 
 test('a forged cursor is refused', async () => {

@@ -1,5 +1,5 @@
 import type { DistrictIndex, FoundDistrict } from '../districts/by-name';
-import { commonDistrict, findWhereabouts, type Phrase } from '../districts/whereabouts';
+import { commonDistrict, findWhereabouts, type Phrase, type Whereabouts } from '../districts/whereabouts';
 import { fold } from '../text';
 import { ownWords } from './own-district';
 import { parseAddress, type AddressPart, type ParsedAddress } from './parse';
@@ -24,22 +24,26 @@ export function loosePhrases({ text, parts, details }: ParsedAddress): Phrase[] 
   return phrases;
 }
 
-/** The districts that best fit a free-form address. */
-export function findDistricts(index: DistrictIndex, text: string): FoundDistrict[] {
-  const address = parseAddress(text);
+/** The districts that best fit an address, given what its loose words say. */
+export function districtsOfAddress(index: DistrictIndex, address: ParsedAddress, { groups }: Whereabouts) {
   const { street } = address;
-  const best = (phrases: Phrase[]) => findWhereabouts(index, phrases).groups[0] ?? [];
-  const phrases = loosePhrases(address);
-  const apart = best(phrases);
-  if (!street?.label || apart[0]?.neighbourhood) return apart;
+  const [apart = []] = groups;
+  if (!street?.label || street.words.length === 1 || apart[0]?.neighbourhood) return apart;
 
   // Nothing parts them from the street in "Şişli Lale Sk." or "Caferağa Lale Sk. 7 Kadıköy".
-  const leading = best([{ words: street.words.slice(0, -1) }, ...phrases]).filter((district) =>
+  const phrases = [{ words: street.words.slice(0, -1) }, ...loosePhrases(address)];
+  const leading = (findWhereabouts(index, phrases).groups[0] ?? []).filter((district) =>
     apart.length > 0
       ? apart.some((outer) => outer === district.parent || outer === district.parent?.parent)
       : ownWords(address, street, district).from > 0,
   );
   return leading.length > 0 ? leading : apart;
+}
+
+/** The districts that best fit a free-form text. */
+export function findDistricts(index: DistrictIndex, text: string): FoundDistrict[] {
+  const address = parseAddress(text);
+  return districtsOfAddress(index, address, findWhereabouts(index, loosePhrases(address)));
 }
 
 /** The fields of Add place, from one pasted address. A level that the text leaves open stays out. */

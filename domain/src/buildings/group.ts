@@ -1,4 +1,6 @@
-import type { District } from '../districts/list';
+import { parseUnit, spellBlock } from '../address/tidy';
+import { districtLabel, type District } from '../districts/list';
+import { groupBy } from '../group-by';
 import type { Point } from '../geo';
 import { buildingAddressOf, matchKeys, type BuildingAddress, type PinnedAddress } from './identify';
 import { contradict, estateName, isSameBuilding, isSameEstate } from './same-building';
@@ -20,6 +22,10 @@ interface Cluster<Member> {
   addresses: BuildingAddress[];
 }
 
+/** The oldest of each spelling. */
+const spellings = (addresses: BuildingAddress[]) =>
+  [...groupBy(addresses, (each) => each.addressText + each.neighbourhood).values()].flatMap(([first]) => first ?? []);
+
 /** Joins each cluster to all the earlier ones that it belongs with. */
 function join<Member>(
   clusters: Cluster<Member>[],
@@ -27,7 +33,7 @@ function join<Member>(
 ): Cluster<Member>[] {
   const joined = new Set<Cluster<Member>>();
   const byKey = new Map<string, Set<Cluster<Member>>>();
-  const keysOf = ({ addresses }: Cluster<Member>) => addresses.flatMap(matchKeys);
+  const keysOf = ({ addresses }: Cluster<Member>) => spellings(addresses).flatMap(matchKeys);
   const age = new Map(clusters.map((cluster, index) => [cluster, index]));
 
   for (let cluster of clusters) {
@@ -88,23 +94,30 @@ function describeEstate(addresses: BuildingAddress[]): BuildingDescription {
   return { kind: 'estate', name, addressText, block: null, ...where };
 }
 
-const spellings = (addresses: BuildingAddress[]) =>
-  [
-    ...new Map(
-      [...addresses].reverse().map((each) => [each.addressText + each.neighbourhood, each]),
-    ).values(),
-  ].reverse();
+/** Equal for places whose addresses say the very same of their building. A unit decides how 12/3 is read. */
+const spellingOf = ({ addressText, unit, ...district }: PinnedAddress) =>
+  [addressText, districtLabel(district), addressText.includes('/') ? unit : spellBlock(parseUnit(unit))].join('|');
+
+/** Reads one spelling once, however many flats have it. */
+function clustersOf<Place extends PinnedAddress>([first, ...others]: Place[]) {
+  if (!first) return [];
+  const address = buildingAddressOf(first);
+  const keys = matchKeys(address);
+  const unpinned = { ...address, approximate: true };
+  const all = [first, ...others];
+  return (isSameBuilding(unpinned, unpinned) ? [all] : all.map((place) => [place])).map((places) => ({
+    members: places.map((place) => ({ place, keys })),
+    addresses: places.map(({ lat, lon, approximate = false }) => ({ ...address, lat, lon, approximate })),
+  }));
+}
 
 /** Sorts places, given oldest first, into buildings, and those into estates. */
 export function groupIntoBuildings<Place extends PinnedAddress>(places: Place[]) {
-  const singles = places.map((place) => {
-    const address = buildingAddressOf(place);
-    return { members: [{ place, keys: matchKeys(address) }], addresses: [address] };
-  });
+  const singles = [...groupBy(places, spellingOf).values()].flatMap(clustersOf);
   // An address without a door must not link two that have different ones.
   const buildings = join(
     singles,
-    (a, b) => !anyPair(contradict)(a, b) && anyPair(isSameBuilding)(a, b),
+    (a, b) => !anyPair(contradict)(spellings(a), spellings(b)) && anyPair(isSameBuilding)(a, b),
   ).map(({ members, addresses }) => ({
     description: describeBuilding(addresses),
     members,

@@ -1,4 +1,5 @@
 import type { Point } from '../geo';
+import { groupBy } from '../group-by';
 import { DISTRICT_ALIASES } from './aliases';
 import {
   districtLabel,
@@ -46,13 +47,10 @@ export function indexDistricts(
     }
     return district;
   }
-  function addInformal(name: string, meant: DistrictChoice) {
-    const namesakes = named(nameKey(meant.neighbourhood ?? meant.county ?? meant.city ?? ''));
-    const district = namesakes.find(
+  const find = (meant: DistrictChoice) =>
+    named(nameKey(meant.neighbourhood ?? meant.county ?? meant.city ?? '')).filter(
       (each) => each.city === meant.city && districtLabel(each) === districtLabel(meant),
     );
-    if (district) add(name, district);
-  }
 
   for (const { name: city, counties, ...centre } of cities) {
     const inCity = add(city, { level: 'city', city, ...centre });
@@ -71,19 +69,18 @@ export function indexDistricts(
       }
     }
   }
-  // Well-known names come ahead of any village that has one officially.
-  const villages = DISTRICT_ALIASES.map(
-    ([alias]) => [alias, named(nameKey(alias)).splice(0)] as const,
-  );
-  for (const [alias, meant] of DISTRICT_ALIASES) addInformal(alias, meant);
-  const wellKnown = new Map(
-    villages.map(([alias]) => [nameKey(alias), [...named(nameKey(alias))]]),
-  );
-  for (const [alias, namesakes] of villages) for (const village of namesakes) add(alias, village);
+  const wellKnown = new Map<string, FoundDistrict[]>();
+  for (const [key, aliases] of groupBy(DISTRICT_ALIASES, ([alias]) => nameKey(alias))) {
+    const meant = aliases.flatMap(([, district]) => find(district));
+    wellKnown.set(key, meant);
+    // Ahead of any village that has the name officially.
+    index.set(key, [...new Set([...meant, ...named(key)])]);
+  }
   for (const [city, counties] of Object.entries(areas))
     for (const [county, inCounty] of Object.entries(counties))
       for (const [area, names] of Object.entries(inCounty))
-        for (const neighbourhood of names) addInformal(area, { city, county, neighbourhood });
+        for (const neighbourhood of names)
+          for (const each of find({ city, county, neighbourhood })) add(area, each);
 
   const keysByStart = new Map<string, string[]>();
   for (const key of index.keys()) {

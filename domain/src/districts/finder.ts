@@ -9,7 +9,9 @@ const BREADTH: Record<DistrictLevel, number> = { city: 2, county: 1, neighbourho
 export const broadestFirst = (a: FoundDistrict, b: FoundDistrict) =>
   BREADTH[b.level] - BREADTH[a.level];
 
-const LARGEST_CITIES = [...new Set(['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya', ...Object.keys(CENTRAL_COUNTIES)])].reverse();
+const LARGEST_CITIES = [
+  ...new Set(['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya', ...Object.keys(CENTRAL_COUNTIES)]),
+].reverse();
 
 export const largestCityFirst = (a: FoundDistrict, b: FoundDistrict) =>
   LARGEST_CITIES.indexOf(b.city) - LARGEST_CITIES.indexOf(a.city);

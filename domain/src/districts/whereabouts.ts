@@ -36,6 +36,9 @@ const contains = (
   { phrase, start, end }: Pick<Mention, 'phrase' | 'start' | 'end'>,
 ) => outer.phrase === phrase && outer.start <= start && outer.end >= end;
 
+/** Bounds the work that a long and odd text can cause. */
+const MOST_MENTIONS = 12;
+
 /** The longest ones only: Fatih Sultan Mehmet Mah. does not mention Fatih. */
 function findMentions(
   phrases: Phrase[],
@@ -56,7 +59,8 @@ function findMentions(
       }
     }
   }
-  return mentions;
+  // An address ends with its district.
+  return mentions.slice(-MOST_MENTIONS);
 }
 
 export const districtKey = (words: string[]): string => words.join('').replace(/\//g, '');
@@ -66,30 +70,26 @@ const breadth = ({ level, county }: FoundDistrict) =>
   level === 'city' ? 2 : Number(level === 'county' && county !== 'Merkez');
 
 function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whereabouts {
-  const wide = mentions.flatMap((mention) =>
-    mention.districts.flatMap((district) => (district.neighbourhood ? [] : { district, mention })),
-  );
-  const mentionOf = (district: FoundDistrict | undefined, ...used: unknown[]) =>
-    wide.find((each) => each.district === district && !used.includes(each.mention))?.mention;
+  const wide = new Map<FoundDistrict | undefined, Mention[]>();
+  for (const mention of mentions)
+    for (const district of mention.districts)
+      if (!district.neighbourhood) wide.set(district, [...(wide.get(district) ?? []), mention]);
+  const mentionOf = (district: FoundDistrict | undefined, one: Mention, another?: Mention) =>
+    wide.get(district)?.find((each) => each !== one && each !== another);
 
   // First by how many levels agree, then the broadest, then a labelled or well-known name.
-  const scored = mentions
-    .flatMap((mention) =>
-      mention.districts.map((district) => {
-        const above = mentionOf(district.parent, mention);
-        const top = mentionOf(district.parent?.parent, mention, above);
-        const agreeing = Number(Boolean(above)) + Number(Boolean(top));
-        const surety =
-          Number(mention.labelled) + Number(index.knownAs(mention.key).includes(district));
-        return {
-          district,
-          mention,
-          agreeing,
-          score: agreeing * 9 + breadth(district) * 3 + surety,
-        };
-      }),
-    )
-    .sort((a, b) => b.score - a.score);
+  const scored: { district: FoundDistrict; mention: Mention; agreeing: number; score: number }[] = [];
+  for (const mention of mentions) {
+    const wellKnown = index.knownAs(mention.key);
+    for (const district of mention.districts) {
+      const above = mentionOf(district.parent, mention);
+      const top = mentionOf(district.parent?.parent, mention, above);
+      const agreeing = Number(Boolean(above)) + Number(Boolean(top));
+      const surety = Number(mention.labelled) + Number(wellKnown.includes(district));
+      scored.push({ district, mention, agreeing, score: agreeing * 9 + breadth(district) * 3 + surety });
+    }
+  }
+  scored.sort((a, b) => b.score - a.score);
 
   const best = scored.filter(({ score }) => score === scored[0]?.score);
   const firm = best.some(({ district, agreeing }) => agreeing + breadth(district) > 0);
@@ -99,7 +99,7 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
   );
   const possible = scored.filter(({ district, mention }) =>
     district.level === 'city'
-      ? cities.has(district.city) && !wide.some((each) => each.district.parent === district)
+      ? cities.has(district.city) && ![...wide.keys()].some((each) => each?.parent === district)
       : // Fatih is a county of İstanbul, but also a neighbourhood in most cities.
         !firm || cities.has(district.city) || (isLoneCounty && mention === best.at(-1)?.mention),
   );

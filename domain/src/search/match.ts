@@ -1,5 +1,5 @@
 import type { NameKind } from '../address/names';
-import { DISTRICT_LEVELS, type District } from '../districts/list';
+import type { District } from '../districts/list';
 
 /** How a place is close to what was asked for. */
 export const RELATIONS = ['building', 'estate', 'street', 'similar'] as const;
@@ -35,9 +35,11 @@ export interface Candidate {
   nearby?: Pick<Candidate, 'matches' | 'relation'>[];
 }
 
+const step = (name?: string) => (name ? `${name}|` : '');
+
 /** Starts with the path of every district that holds it. The country's is empty. */
-export const districtPath = (district: Partial<District>): string =>
-  DISTRICT_LEVELS.map((level) => (district[level] ? `${district[level]}|` : '')).join('');
+export const districtPath = ({ city, county, neighbourhood }: Partial<District>): string =>
+  step(city) + step(county) + step(neighbourhood);
 
 export function districtOfPath(path: string): Partial<District> {
   const [city, county, neighbourhood] = path.split('|');

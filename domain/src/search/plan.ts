@@ -1,5 +1,6 @@
 import { blockKey, entranceKey, initialsOf, toTerm, type NameKind } from '../address/names';
 import { parseAddress, type AddressPart, type ParsedAddress } from '../address/parse';
+import { districtsOfAddress } from '../address/paste';
 import type { NameLabel } from '../address/words';
 import type { DistrictIndex } from '../districts/by-name';
 import { commonDistrict } from '../districts/whereabouts';
@@ -36,13 +37,29 @@ type Reader = ReturnType<typeof nameReader>;
 /** From the most exact that the address allows down to its street. */
 function questionsOf(address: ParsedAddress, reader: Reader): Question[] {
   const { door, phase: likelyPhase } = address;
-  const [street, building, estate] = [address.street, address.building, address.estate].map((part) => (part?.label ? part : undefined));
+  const [street, building, estate] = [address.street, address.building, address.estate].map(
+    (part) => (part?.label ? part : undefined),
+  );
   const block = blockKey(address) || undefined;
-  const atDoor = { likelyPhase, likelyBlock: block, likelyEntrance: entranceKey(address) || undefined };
+  const atDoor = {
+    likelyPhase,
+    likelyBlock: block,
+    likelyEntrance: entranceKey(address) || undefined,
+  };
   const named = building ?? estate;
-  const names = new Map([street, building, estate].map((part) => [part, part ? reader.labelledNames(part) : []]));
-  const ask = (part: AddressPart | undefined, conditions: Question['conditions'], relation?: Relation) =>
-    (names.get(part) ?? []).map((name) => ({ name, relation, conditions: { kinds: part?.label && KINDS[part.label], ...conditions } }));
+  const names = new Map(
+    [street, building, estate].map((part) => [part, part ? reader.labelledNames(part) : []]),
+  );
+  const ask = (
+    part: AddressPart | undefined,
+    conditions: Question['conditions'],
+    relation?: Relation,
+  ) =>
+    (names.get(part) ?? []).map((name) => ({
+      name,
+      relation,
+      conditions: { kinds: part?.label && KINDS[part.label], ...conditions },
+    }));
 
   const word = (street ?? (building && estate))?.words.at(-1);
   // Within a county, a building that was stored without its street is still the one meant.
@@ -63,7 +80,9 @@ function questionsOf(address: ParsedAddress, reader: Reader): Question[] {
     ...((door ?? named ?? block) ? ask(street, {}, 'street') : []),
     ...loose.flatMap((name): Question[] => {
       if (name.door) return [{ name, conditions: { kinds: STREETS }, relation: 'street' }];
-      return block ? [{ name, conditions: { kinds: ['estate', 'building'] }, relation: 'estate' }] : [];
+      return block
+        ? [{ name, conditions: { kinds: ['estate', 'building'] }, relation: 'estate' }]
+        : [];
     }),
   ];
 }
@@ -92,55 +111,103 @@ export function planSearch(index: DistrictIndex, text: string, chosen: Scope = [
   const asked = complete.filter(({ relation }) => !relation);
   const labelled = [address.street, address.building, address.estate].find((part) => part?.label);
 
-  function nearbyOf({ name, conditions: { kinds = ALL_KINDS }, relation }: Question): Candidate['nearby'] {
-    const streets = relation === 'street' ? [] : questions.filter((each) => each.relation === 'street');
+  function nearbyOf({
+    name,
+    conditions: { kinds = ALL_KINDS },
+    relation,
+  }: Question): Candidate['nearby'] {
+    const streets =
+      relation === 'street' ? [] : questions.filter((each) => each.relation === 'street');
     const otherKinds = ALL_KINDS.filter((kind) => !kinds.includes(kind));
     return [
       ...streets.map((each) => ({ matches: matchesOf(each), relation: each.relation })),
-      ...(otherKinds.length > 0 ? [{ matches: [{ term: name.term, kinds: otherKinds }], relation: 'similar' as const }] : []),
+      ...(otherKinds.length > 0
+        ? [{ matches: [{ term: name.term, kinds: otherKinds }], relation: 'similar' as const }]
+        : []),
     ];
   }
 
-  function candidatesOf(question: Question, matches = matchesOf(question), corrected = false): Candidate[] {
+  function candidatesOf(
+    question: Question,
+    matches = matchesOf(question),
+    corrected = false,
+  ): Candidate[] {
     const common = { matches, corrected, relation: question.relation, nearby: nearbyOf(question) };
-    return matches.length > 0 ? (scopes.get(question.name) ?? []).map((districts) => ({ districts, ...common })) : [];
+    return matches.length > 0
+      ? (scopes.get(question.name) ?? []).map((districts) => ({ districts, ...common }))
+      : [];
   }
 
   const allOf = (districts: Scope = []): Candidate => ({
-    matches: [{ term: '', door: whole.strays.length === 0 && !address.details.some(({ guessed }) => guessed) ? address.door : undefined }],
+    matches: [
+      {
+        term: '',
+        door:
+          whole.strays.length === 0 && !address.details.some(({ guessed }) => guessed)
+            ? address.door
+            : undefined,
+      },
+    ],
     districts: within(chosen, districts),
   });
   const exact = complete.flatMap((each) => candidatesOf(each));
   const begun = asked
     .filter(({ name }) => name.unfinished)
-    .flatMap((each) => candidatesOf(each, [{ term: each.name.term, begun: true, ...each.conditions }]));
-  const isDistrict = !labelled && whole.strays.length === 0 && whole.groups.length > 0;
+    .flatMap((each) =>
+      candidatesOf(each, [{ term: each.name.term, begun: true, ...each.conditions }]),
+    );
+  const isDistrict =
+    !labelled && !address.block && whole.strays.length === 0 && whole.groups.length > 0;
   const district = isDistrict ? [allOf(whole.groups[0])] : [];
   // "Ankara" is the city before it is Ankara Cd., but "Moda" is as much a street as a neighbourhood.
-  const namesakes = isDistrict && whole.groups[0]?.[0]?.neighbourhood ? exact.slice(0, 1).filter(({ relation }) => !relation) : [];
+  const namesakes =
+    isDistrict && whole.groups[0]?.[0]?.neighbourhood
+      ? exact.slice(0, 1).filter(({ relation }) => !relation)
+      : [];
   const completing = !labelled && whole.completed ? [allOf(whole.completions)] : [];
   const alone = (candidates: Candidate[]) => candidates.map((each) => [each]);
   const usable = (ranks: Candidate[][]) =>
-    ranks.map((rank) => rank.filter(({ districts }) => districts.length > 0)).filter((rank) => rank.length > 0);
+    ranks
+      .map((rank) => rank.filter(({ districts }) => districts.length > 0))
+      .filter((rank) => rank.length > 0);
 
-  const suspects = [...new Set(asked.filter(({ name }) => labelled ?? name.door ?? name.term.length > 3).map(({ name }) => name.term))]
+  const suspects = [
+    ...new Set(
+      asked
+        .filter(({ name }) => labelled ?? name.door ?? name.term.length > 3)
+        .map(({ name }) => name.term),
+    ),
+  ]
     .filter((term) => !/[a-z]\d+$/.test(term))
     .slice(0, MOST_NAMES_TO_CORRECT);
 
   function unlikely(corrections: Map<string, string[]>): Candidate[][] {
     const termsFor = ({ name }: Question) => corrections.get(name.term) ?? [];
     const similar = (question: Question, terms: string[]): Candidate[] =>
-      [scopes.get(question.name)?.[0] ?? [], widestScope(question.name.where, chosen)].map((districts) => ({
-        districts: terms.length > 0 ? districts : [],
-        matches: terms.map((term) => ({ term })),
-        relation: 'similar',
-      }));
+      [scopes.get(question.name)?.[0] ?? [], widestScope(question.name.where, chosen)].map(
+        (districts) => ({
+          districts: terms.length > 0 ? districts : [],
+          matches: terms.map((term) => ({ term })),
+          relation: 'similar',
+        }),
+      );
     const likeliest = asked.slice(0, MOST_NAMES_TO_CORRECT);
     // Basın Sitesi and Belediye Evleri are neighbourhoods.
-    const asDistrict = address.estate?.label && !address.street && index.named(toTerm([...address.estate.words, ...foldedWords(address.estate.labelText ?? '')]));
+    const asDistrict =
+      address.estate?.label &&
+      !address.street &&
+      index.named(
+        toTerm([...address.estate.words, ...foldedWords(address.estate.labelText ?? '')]),
+      );
     return usable(
       alone([
-        ...asked.flatMap((each) => candidatesOf(each, termsFor(each).map((term) => ({ term, ...each.conditions })), true)),
+        ...asked.flatMap((each) =>
+          candidatesOf(
+            each,
+            termsFor(each).map((term) => ({ term, ...each.conditions })),
+            true,
+          ),
+        ),
         ...questions.filter(({ name }) => !name.complete).flatMap((each) => candidatesOf(each)),
         allOf(asDistrict ? within(widestScope(whole, chosen), asDistrict) : []),
         allOf(isListing && !labelled ? whole.groups[0] : []),
@@ -150,7 +217,8 @@ export function planSearch(index: DistrictIndex, text: string, chosen: Scope = [
     );
   }
 
-  const where = [whole, ...complete.map(({ name }) => name.where)].find(({ groups }) => groups.length > 0);
+  const isSure = isDistrict || isListing || whole.firm;
+  const named = labelled || isSure ? districtsOfAddress(index, address, whole) : [];
   return {
     /** The candidates of one rank are equally good. */
     likely: usable([
@@ -165,9 +233,13 @@ export function planSearch(index: DistrictIndex, text: string, chosen: Scope = [
     flat: unitKey(address.unit),
     door: asked[0]?.name.door ?? address.door,
     /** The districts that the text names, then their lesser namesakes, then those that it begins to name. */
-    districts: [...(where?.groups.slice(0, where.firm ? 1 : undefined) ?? []), isDistrict && whole.firm ? [] : whole.completions],
+    districts: [
+      named,
+      ...(whole.firm ? [] : whole.groups.slice(1)),
+      isDistrict && whole.firm ? [] : whole.completions,
+    ],
     isDistrict,
-    district: commonDistrict(within(chosen, where?.groups[0] ?? [{}])),
+    district: commonDistrict(within(chosen, named.length > 0 ? named : [{}])),
   };
 }
 

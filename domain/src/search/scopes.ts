@@ -12,16 +12,24 @@ const MOST_NAMESAKES = 3;
 const overlap = (a: Partial<District>, b: Partial<District>) =>
   DISTRICT_LEVELS.every((level) => !a[level] || !b[level] || a[level] === b[level]);
 
-const depth = (district: Partial<District>) => DISTRICT_LEVELS.filter((level) => district[level]).length;
+const depth = (district: Partial<District>) =>
+  DISTRICT_LEVELS.filter((level) => district[level]).length;
 
-export const within = (chosen: Scope, scope: Scope): Scope =>
-  chosen.flatMap((outer) =>
+export function within(chosen: Scope, scope: Scope): Scope {
+  if (chosen.some(({ city }) => !city)) return scope;
+  return chosen.flatMap((outer) =>
     scope.filter((each) => overlap(each, outer)).map((each) => (depth(each) < depth(outer) ? outer : each)),
   );
+}
 
 /** Where to look for a name, likeliest first. People get the neighbourhood wrong, but not the city. */
-export function scopesOf({ groups, completions, firm, doubtful }: Surroundings, chosen: Scope): Scope[] {
-  const counties = [...new Set(groups[0]?.flatMap(({ neighbourhood, parent }) => (neighbourhood && parent) || []))];
+export function scopesOf(
+  { groups, completions, firm, doubtful }: Surroundings,
+  chosen: Scope,
+): Scope[] {
+  const counties = [
+    ...new Set(groups[0]?.flatMap(({ neighbourhood, parent }) => (neighbourhood && parent) || [])),
+  ];
   const mayBeAnywhere = groups.length === 0 || Boolean(chosen[0]?.city) || doubtful;
   const [best = [], ...others] = groups.slice(0, MOST_GROUPS);
   const isNew = !others.some((group) => group[0] === counties[0]);

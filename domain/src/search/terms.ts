@@ -1,4 +1,12 @@
-import { blockKey, entranceKey, initialsOf, streetKind, toTerm, wordRuns, type NameKind } from '../address/names';
+import {
+  blockKey,
+  entranceKey,
+  initialsOf,
+  streetKind,
+  toTerm,
+  wordRuns,
+  type NameKind,
+} from '../address/names';
 import { afterDistrict } from '../address/own-district';
 import type { AddressPart } from '../address/parse';
 import { parseBuilding } from '../address/tidy';
@@ -25,7 +33,9 @@ export interface AddressTerm {
 }
 
 /** Every term that finds a place: Dr. Esat Işık Cd. is also "esat ışık", and "ışık". */
-export function addressTerms(place: District & { addressText: string; unit: string | null }): AddressTerm[] {
+export function addressTerms(
+  place: District & { addressText: string; unit: string | null },
+): AddressTerm[] {
   const address = parseBuilding(place);
   const { parts, street, estate, door = '', phase = '' } = address;
   const common = {
@@ -49,7 +59,9 @@ export function addressTerms(place: District & { addressText: string; unit: stri
     const kind = kindOf(part);
     const bare = bareWords(words);
     const wholes = [words, bare, bareWords(afterDistrict(words, place))].map(toTerm);
-    const runs = [words, bare].flatMap((each) => wordRuns(each.length).map((run) => toTerm(each.slice(...run))));
+    const runs = [words, bare].flatMap((each) =>
+      wordRuns(each.length).map((run) => toTerm(each.slice(...run))),
+    );
     // In "Bağdat Cd. Örnek Sk. No:12" the door is not Bağdat's, but an old name in brackets shares it.
     const hasDoor = part === street || aside || kind === 'building' || kind === 'estate';
     return [...new Set([...wholes, ...runs, initialsOf(words) ?? []].flat())].map((term) => ({

@@ -3,7 +3,12 @@ import type { AddressPart, ParsedAddress } from '../address/parse';
 import { loosePhrases } from '../address/paste';
 import { bareWords, LABEL_WORDS } from '../address/words';
 import type { DistrictIndex, FoundDistrict } from '../districts/by-name';
-import { completeWhereabouts, findWhereabouts, type Phrase, type Whereabouts } from '../districts/whereabouts';
+import {
+  completeWhereabouts,
+  findWhereabouts,
+  type Phrase,
+  type Whereabouts,
+} from '../districts/whereabouts';
 import { LISTING_WORDS } from './listing';
 
 /** Where the words around a name say that it is. */
@@ -29,7 +34,7 @@ export interface TypedName {
 }
 
 /** Bounds the work that a long and odd text can cause. */
-const MOST_NAMES = 10;
+const mostNames = (runs: number) => (runs > 36 ? 3 : 8);
 
 const LABELS = [...LABEL_WORDS.keys()];
 
@@ -40,7 +45,8 @@ const isFragment = (word: string) =>
 /** Reads the names out of an address, each with the district that its other words give. */
 export function nameReader(index: DistrictIndex, address: ParsedAddress) {
   const isListing = address.details.some(({ role }) => role === 'listing');
-  const withoutPatter = (words: string[]) => words.filter((word) => !(isListing && LISTING_WORDS.has(word)));
+  const withoutPatter = (words: string[]) =>
+    words.filter((word) => !(isListing && LISTING_WORDS.has(word)));
   const loose = loosePhrases(address)
     .map((phrase) => ({ ...phrase, words: withoutPatter(phrase.words) }))
     .filter(({ words }) => words.length > 0);
@@ -65,17 +71,24 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
 
   /** A label says where a name ends, but not where it starts: Kadıköy Esat Işık Cd. */
   function labelledNames({ words: all }: AddressPart): TypedName[] {
-    const names = new Map<string, TypedName>();
+    const names: TypedName[] = [];
     for (const [start] of wordRuns(all.length).filter(([, end]) => end === all.length)) {
       const [before, words] = [withoutPatter(all.slice(0, start)), all.slice(start)];
       const term = toTerm(bareWords(words));
-      if (names.has(term)) continue;
-      const where = surroundings([{ words: before }, ...loose]);
+      if (names.some((longer) => longer.term === term)) continue;
+      const where = before.length > 0 ? surroundings([{ words: before }, ...loose]) : whole;
       const complete = !before.some((word) => where.strays.includes(word));
-      where.doubtful ||= !hasLevelWord && before.length > 0;
-      names.set(term, { words, term, complete, door: address.door, unfinished: false, where });
+      const name = { words, term, door: address.door, unfinished: false };
+      if (complete) names.push({ complete, where, ...name });
+      // What precedes it may be stray words, even if they happen to name some village.
+      if (before.length > 0)
+        names.push({
+          complete: false,
+          where: whole.groups.length > 0 ? whole : { ...where, doubtful: true },
+          ...name,
+        });
     }
-    return [...names.values()];
+    return names;
   }
 
   const whole = surroundings(loose);
@@ -85,17 +98,36 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
     const ownDoor = /^\d{1,4}(?!\d)/.exec(phrase.words[end] ?? '')?.[0];
     const isGuess = address.details.some(({ role, guessed }) => role === 'door' && guessed);
     const door = isGuess || !address.door ? ownDoor : address.door;
-    const around = [phrase.words.slice(0, start), phrase.words.slice(end + Number(Boolean(door && door === ownDoor)))];
+    const around = [
+      phrase.words.slice(0, start),
+      phrase.words.slice(end + Number(Boolean(door && door === ownDoor))),
+    ];
     const endsText = phrase === open && around[1]?.length === 0;
-    const others = loose.flatMap((each) => (each === phrase ? around.map((part) => ({ words: part })) : each));
+    const others = loose.flatMap((each) =>
+      each === phrase ? around.map((part) => ({ words: part })) : each,
+    );
     const where = surroundings(others, Boolean(open) && !endsText);
     const complete = where.completed || !around.flat().some((word) => where.strays.includes(word));
 
     // Beside words that mean nothing, a district's name or a number is not taken for a street's.
     const isUnknown = words.some((word) => whole.strays.includes(word) && /[a-z]/.test(word));
-    const isLikely = where.completed || where.strays.length === 0 || isUnknown || (!whole.firm && /[a-z]/.test(words.join(''))) || ownDoor;
+    const isLikely =
+      where.completed ||
+      where.strays.length === 0 ||
+      isUnknown ||
+      (!whole.firm && /[a-z]/.test(words.join(''))) ||
+      ownDoor;
     if (!isLikely || (!complete && !door && words.length < where.strays.length)) return [];
-    return [{ words, door, complete, where, term: toTerm(bareWords(words)), unfinished: endsText && !door }];
+    return [
+      {
+        words,
+        door,
+        complete,
+        where,
+        term: toTerm(bareWords(words)),
+        unfinished: endsText && !door,
+      },
+    ];
   }
 
   /** Any run of the words without a label, those that explain the most first. */
@@ -112,9 +144,11 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
       );
     return runs
       .sort((a, b) => b.promise - a.promise)
-      .slice(0, MOST_NAMES)
+      .slice(0, mostNames(runs.length))
       .flatMap(({ phrase, start, end }) => looseName(phrase, start, end))
-      .sort((a, b) => a.where.strays.length - b.where.strays.length || b.words.length - a.words.length);
+      .sort(
+        (a, b) => a.where.strays.length - b.where.strays.length || b.words.length - a.words.length,
+      );
   }
 
   return { isListing, whole, labelledNames, looseNames };

@@ -39,7 +39,9 @@ export function respell(index: DistrictIndex, text: string): string | undefined 
     .filter((word) => index.named(word).length === 0);
   for (const word of unknown.slice(-MOST_WORDS_TRIED)) {
     // What only lacks its last letter is still being typed.
-    const meant = oneSlipFrom(word).find((each) => isCommon(each) && !(each.startsWith(word) && fold(text).endsWith(word)));
+    const meant = oneSlipFrom(word).find(
+      (each) => isCommon(each) && !(each.startsWith(word) && fold(text).endsWith(word)),
+    );
     if (meant) return fold(text).replace(word, meant);
   }
   return undefined;
