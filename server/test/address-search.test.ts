@@ -52,14 +52,21 @@ for (const [name, fields] of Object.entries(PLACES)) {
 }
 
 const search = (q, filters = {}) => visitor.call('searchPlaces', { q, ...filters });
-const named = (places) => places.map(({ id, relation }) => [relation, names.get(id)].filter(Boolean).join(':')).join(' ');
+const named = (places) =>
+  places.map(({ id, relation }) => [relation, names.get(id)].filter(Boolean).join(':')).join(' ');
 const found = async (q, filters) => named((await search(q, filters)).items);
 
 test.each([
   [['BURSA', "Bursa'da", 'burs'], 'bursa gokay gmk general'],
-  [['KADIKÖY', 'kadikoy', 'Kadıköy/İstanbul'.normalize('NFD')], 'huzur lale doctor avenue longer long twelve'],
+  [
+    ['KADIKÖY', 'kadikoy', 'Kadıköy/İstanbul'.normalize('NFD')],
+    'huzur lale doctor avenue longer long twelve',
+  ],
   [['cumhuriyet şişli', 'halit aga sk istanbul'], 'sisli'],
-  [['kagithane', 'kağıthane lale sk', 'lale kağıt', 'lale çağlayan mah', 'lale çağlayan'], 'kagithane'],
+  [
+    ['kagithane', 'kağıthane lale sk', 'lale kağıt', 'lale çağlayan mah', 'lale çağlayan'],
+    'kagithane',
+  ],
   [['igdir'], 'igdir'],
   [['Caferağa Mah.', 'caferaga mh', 'Caferağa Mahallesi', 'Moda'], 'avenue longer long twelve'],
   [['Mahmutbey', 'mahmutbey mah', 'Mahmutbey Mah. No:7'], 'mahmutbey'],
@@ -96,18 +103,45 @@ test.each([
   [['Ord. Prof. Dr. Fahrettin Kerim Gökay'], 'gokay'],
   [['bornova 6253 12', 'Evka 3', 'evka 3 6253 sk'], 'bornova'],
   [['yıldız iş hanı'], 'han'],
-  [['pruva 34', 'https://ilan.example/ilan/emlak-konut-kiralik-pruva-34-sitesinde-3-plus1-daire-1234567890/detay'], 'pruva'],
-  [['Yeldeğirmeni’nde ferah, deniz manzaralı kiralık 2+1 daire 35.000 TL', 'ilan.example.com/istanbul-kadikoy-rasimpasa-kiralik/daire/123456-789'], 'huzur lale'],
-  [['%', '_', "' OR 1=1", 'a & !b:*', '\\', '{}', 'Bilinmeyen Sk. Kadıköy', 'bilinmeyen kadıköy'], ''],
+  [
+    [
+      'pruva 34',
+      'https://ilan.example/ilan/emlak-konut-kiralik-pruva-34-sitesinde-3-plus1-daire-1234567890/detay',
+    ],
+    'pruva',
+  ],
+  [
+    [
+      'Yeldeğirmeni’nde ferah, deniz manzaralı kiralık 2+1 daire 35.000 TL',
+      'ilan.example.com/istanbul-kadikoy-rasimpasa-kiralik/daire/123456-789',
+    ],
+    'huzur lale',
+  ],
+  [
+    ['%', '_', "' OR 1=1", 'a & !b:*', '\\', '{}', 'Bilinmeyen Sk. Kadıköy', 'bilinmeyen kadıköy'],
+    '',
+  ],
 ])('%j finds "%s"', async (texts, expected) => {
   for (const text of texts) {
     const { items, corrected } = await search(text);
-    expect.soft([text, named(items), corrected].join(' | ')).toBe([text, expected, false].join(' | '));
+    expect
+      .soft([text, named(items), corrected].join(' | '))
+      .toBe([text, expected, false].join(' | '));
   }
 });
 
 test.each([
-  [['ornk sk 120', 'orenk sk 120', 'ormek 120 moda', 'örnekk sk 120', 'örnek sk 120 kadıkyö', 'örnek sokka 120'], 'long'],
+  [
+    [
+      'ornk sk 120',
+      'orenk sk 120',
+      'ormek 120 moda',
+      'örnekk sk 120',
+      'örnek sk 120 kadıkyö',
+      'örnek sokka 120',
+    ],
+    'long',
+  ],
   [['gul sk 5'], 'gur'],
   [['Fahretin Kerim Gökay Cd. 1'], 'gokay'],
   [['ankra'], 'ankara'],
@@ -115,7 +149,9 @@ test.each([
 ])('%j finds "%s", and says that it was corrected', async (texts, expected) => {
   for (const text of texts) {
     const { items, corrected } = await search(text);
-    expect.soft([text, named(items), corrected].join(' | ')).toBe([text, expected, true].join(' | '));
+    expect
+      .soft([text, named(items), corrected].join(' | '))
+      .toBe([text, expected, true].join(' | '));
   }
 });
 
@@ -147,7 +183,9 @@ test.each([
   ['1453/2 Sokak No:5 Karşıyaka', 'numbered'],
 ])('every keystroke of %s finds it', async (text, name) => {
   for (let length = 1; length <= text.length; length++)
-    expect.soft((await found(text.slice(0, length))).split(' '), text.slice(0, length)).toContain(name);
+    expect
+      .soft((await found(text.slice(0, length))).split(' '), text.slice(0, length))
+      .toContain(name);
 });
 
 test.each([
@@ -158,7 +196,11 @@ test.each([
   ['Bilinmeyen Sk. 3', {}, ''],
 ])('%s with %j is understood to be in "%s"', async (text, filters, expected) => {
   const { district } = await search(text, filters);
-  expect(Object.values(district ?? {}).join(' ').trim()).toBe(expected);
+  expect(
+    Object.values(district ?? {})
+      .join(' ')
+      .trim(),
+  ).toBe(expected);
 });
 
 test.each([
@@ -174,7 +216,8 @@ test.each([
 
 test('a door finds its building and all its flats, the typed one first', async () => {
   const member = await server.member();
-  for (let unit = 1; unit <= 8; unit++) await member.call('createPlace', aPlace({ addressText: 'Moda Cd. No:12', unit }));
+  for (let unit = 1; unit <= 8; unit++)
+    await member.call('createPlace', aPlace({ addressText: 'Moda Cd. No:12', unit }));
   for (const text of ['Moda Cd. No:12 D:1', 'moda cd 12/1', 'moda cad 12 daire 1']) {
     const { items, buildings } = await search(text);
     expect(items.map(({ unit }) => unit).join('')).toBe('18765432');
@@ -183,7 +226,8 @@ test('a door finds its building and all its flats, the typed one first', async (
 });
 
 test('an estate leads its blocks, and one block has the others near it', async () => {
-  for (const block of 'AB') names.set((await server.addPlace({ addressText: `Çınar Sitesi ${block} Blok` })).id, block);
+  for (const block of 'AB')
+    names.set((await server.addPlace({ addressText: `Çınar Sitesi ${block} Blok` })).id, block);
   const shown = async (text) => {
     const { buildings, items, near } = await search(text);
     return [buildings.map(({ title }) => title).join(), named(items), named(near)];
@@ -201,7 +245,12 @@ test('a corrected place is found by its new address, and a withdrawn one by none
   expect([await found('eski sk'), await found('yepyeni sk')]).toEqual(['', 'moved']);
   await moderator.call('decidePlace', { id, version, action: 'withdraw_place', reason: 'other' });
   for (const text of ['yepyeni sk', 'yepyni sk', 'yepyeni sk 3'])
-    expect(await search(text)).toMatchObject({ items: [], near: [], buildings: [], district: null });
+    expect(await search(text)).toMatchObject({
+      items: [],
+      near: [],
+      buildings: [],
+      district: null,
+    });
 });
 
 test.each([
@@ -212,14 +261,23 @@ test.each([
   const ids = await server.insertPlaces(
     Array.from({ length: count }, (_, index) => ({
       ...at(`${name} Sk. ${index + 1}`, `Konya Meram ${index % 2 ? 'Yaka' : 'Lalebahçe'}`),
-      ...{ lat: 37.8, lon: 32.4, createdAt: new Date(index % 7), type: index % (count / 26) ? 'home' : 'office' },
+      ...{
+        lat: 37.8,
+        lon: 32.4,
+        createdAt: new Date(index % 7),
+        type: index % (count / 26) ? 'home' : 'office',
+      },
     })),
   );
   await server.addReview(ids.at(-1));
   for (const sort of PLACE_SORTS) {
     expect((await search(`${name} sk meram`, { sort })).items[0].id).toBe(ids.at(-1));
     const first = await search(name.slice(0, 4), { sort, type: 'office' });
-    const second = await search(name.slice(0, 4), { sort, type: 'office', cursor: first.nextCursor });
+    const second = await search(name.slice(0, 4), {
+      sort,
+      type: 'office',
+      cursor: first.nextCursor,
+    });
     expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(26);
     expect(second).toEqual({ items: expect.any(Array), nextCursor: null, corrected: false });
   }
@@ -229,9 +287,13 @@ test('addresses of any length are stored and found by the same statements', asyn
   const compiled = vi.spyOn(DefaultQueryCompiler.prototype, 'compileQuery');
   const statements = () => new Set(compiled.mock.results.map(({ value }) => value.sql)).size;
   async function addAndFind(length) {
-    const addressText = Array.from({ length }, (_, index) => `Uzun ${'Yol '.repeat(index % 3)}${index} Sk.`).join(' ');
+    const addressText = Array.from(
+      { length },
+      (_, index) => `Uzun ${'Yol '.repeat(index % 3)}${index} Sk.`,
+    ).join(' ');
     await server.addPlace({ addressText: `${addressText} No:1` });
-    for (const endpoint of ['searchPlaces', 'geocode']) await visitor.call(endpoint, { q: addressText });
+    for (const endpoint of ['searchPlaces', 'geocode'])
+      await visitor.call(endpoint, { q: addressText });
   }
   for (const length of [1, 2, 3]) await addAndFind(length);
   const atFirst = statements();
@@ -249,7 +311,9 @@ test('a forged cursor is refused', async () => {
 
 test('no jumble of address words is an error', async () => {
   const word = fc.constantFrom(
-    ...'örnek sk cd mah no : 12 / a blok d kat , moda ist apt 19 mayıs ili ( ş 99999999999 sitesi'.split(' '),
+    ...'örnek sk cd mah no : 12 / a blok d kat , moda ist apt 19 mayıs ili ( ş 99999999999 sitesi'.split(
+      ' ',
+    ),
   );
   await fc.assert(
     fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 12 }), async (words) => {

@@ -69,9 +69,20 @@ test('the stand-in answers as a server with the sample streets does', async () =
 
 test('known streets, buildings and estates are suggested as they are typed, with their pins', async () => {
   const pin = { lat: 40.9911, lon: 29.0311 };
-  const { buildingId } = await server.addPlace({ addressText: 'Sardunya Sk. No:4 Palmiye Sitesi B Blok', unit: '7', ...pin });
-  expect(await best('sardun')).toMatchObject({ addressText: 'Sardunya Sk.', precision: 'street', ...pin });
-  expect(await best('palmiy')).toMatchObject({ formatted: 'Palmiye Sitesi, Caferağa, Kadıköy, İstanbul', ...pin });
+  const { buildingId } = await server.addPlace({
+    addressText: 'Sardunya Sk. No:4 Palmiye Sitesi B Blok',
+    unit: '7',
+    ...pin,
+  });
+  expect(await best('sardun')).toMatchObject({
+    addressText: 'Sardunya Sk.',
+    precision: 'street',
+    ...pin,
+  });
+  expect(await best('palmiy')).toMatchObject({
+    formatted: 'Palmiye Sitesi, Caferağa, Kadıköy, İstanbul',
+    ...pin,
+  });
   expect(await best('palmiye b blok')).toMatchObject({
     addressText: 'Sardunya Sk. No:4 Palmiye Sitesi B Blok',
     precision: 'address',

@@ -1,5 +1,10 @@
 import type { DistrictIndex, FoundDistrict } from '../districts/by-name';
-import { commonDistrict, findWhereabouts, type Phrase, type Whereabouts } from '../districts/whereabouts';
+import {
+  commonDistrict,
+  findWhereabouts,
+  type Phrase,
+  type Whereabouts,
+} from '../districts/whereabouts';
 import { fold } from '../text';
 import { ownWords } from './own-district';
 import { parseAddress, type AddressPart, type ParsedAddress } from './parse';
@@ -10,7 +15,11 @@ import { isDistrictLevel } from './words';
 export function loosePhrases({ text, parts, details }: ParsedAddress): Phrase[] {
   const numbers = details
     .filter(({ guessed }) => guessed)
-    .map(({ start, value }): AddressPart => ({ words: [fold(value)], starts: [start], end: start + value.length }));
+    .map(({ start, value }): AddressPart => ({
+      words: [fold(value)],
+      starts: [start],
+      end: start + value.length,
+    }));
   const phrases: Phrase[] = [];
   let previous: AddressPart | undefined;
   for (const part of [...parts, ...numbers].sort((a, b) => a.end - b.end)) {
@@ -25,7 +34,11 @@ export function loosePhrases({ text, parts, details }: ParsedAddress): Phrase[] 
 }
 
 /** The districts that best fit an address, given what its loose words say. */
-export function districtsOfAddress(index: DistrictIndex, address: ParsedAddress, { groups }: Whereabouts) {
+export function districtsOfAddress(
+  index: DistrictIndex,
+  address: ParsedAddress,
+  { groups }: Whereabouts,
+) {
   const { street } = address;
   const [apart = []] = groups;
   if (!street?.label || street.words.length === 1 || apart[0]?.neighbourhood) return apart;

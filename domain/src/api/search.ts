@@ -21,10 +21,20 @@ const onFirstPage = (what: string) => ({ description: `With q, on the first page
 
 const searchResults = pageOf(placeCard, PLACES_PER_PAGE).shape({
   corrected: reply.flag.optional().meta({ description: 'With q: a typo was forgiven' }),
-  near: reply.list(nearPlace, PLACES_PER_PAGE).optional().meta(onFirstPage('places close to what was asked for')),
-  buildings: reply.list(namedBuilding, MOST_NAMED_BUILDINGS).optional().meta(onFirstPage('the buildings or estates that it names')),
+  near: reply
+    .list(nearPlace, PLACES_PER_PAGE)
+    .optional()
+    .meta(onFirstPage('places close to what was asked for')),
+  buildings: reply
+    .list(namedBuilding, MOST_NAMED_BUILDINGS)
+    .optional()
+    .meta(onFirstPage('the buildings or estates that it names')),
   district: reply
-    .object({ city: reply.text, county: reply.text.nullable(), neighbourhood: reply.text.nullable() })
+    .object({
+      city: reply.text,
+      county: reply.text.nullable(),
+      neighbourhood: reply.text.nullable(),
+    })
     .nullable()
     .optional()
     .meta(onFirstPage('where it was understood to be')),

@@ -24,7 +24,9 @@ interface Cluster<Member> {
 
 /** The oldest of each spelling. */
 const spellings = (addresses: BuildingAddress[]) =>
-  [...groupBy(addresses, (each) => each.addressText + each.neighbourhood).values()].flatMap(([first]) => first ?? []);
+  [...groupBy(addresses, (each) => each.addressText + each.neighbourhood).values()].flatMap(
+    ([first]) => first ?? [],
+  );
 
 /** Joins each cluster to all the earlier ones that it belongs with. */
 function join<Member>(
@@ -96,7 +98,11 @@ function describeEstate(addresses: BuildingAddress[]): BuildingDescription {
 
 /** Equal for places whose addresses say the very same of their building. A unit decides how 12/3 is read. */
 const spellingOf = ({ addressText, unit, ...district }: PinnedAddress) =>
-  [addressText, districtLabel(district), addressText.includes('/') ? unit : spellBlock(parseUnit(unit))].join('|');
+  [
+    addressText,
+    districtLabel(district),
+    addressText.includes('/') ? unit : spellBlock(parseUnit(unit)),
+  ].join('|');
 
 /** Reads one spelling once, however many flats have it. */
 function clustersOf<Place extends PinnedAddress>([first, ...others]: Place[]) {
@@ -105,10 +111,17 @@ function clustersOf<Place extends PinnedAddress>([first, ...others]: Place[]) {
   const keys = matchKeys(address);
   const unpinned = { ...address, approximate: true };
   const all = [first, ...others];
-  return (isSameBuilding(unpinned, unpinned) ? [all] : all.map((place) => [place])).map((places) => ({
-    members: places.map((place) => ({ place, keys })),
-    addresses: places.map(({ lat, lon, approximate = false }) => ({ ...address, lat, lon, approximate })),
-  }));
+  return (isSameBuilding(unpinned, unpinned) ? [all] : all.map((place) => [place])).map(
+    (places) => ({
+      members: places.map((place) => ({ place, keys })),
+      addresses: places.map(({ lat, lon, approximate = false }) => ({
+        ...address,
+        lat,
+        lon,
+        approximate,
+      })),
+    }),
+  );
 }
 
 /** Sorts places, given oldest first, into buildings, and those into estates. */

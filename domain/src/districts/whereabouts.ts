@@ -78,7 +78,8 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
     wide.get(district)?.find((each) => each !== one && each !== another);
 
   // First by how many levels agree, then the broadest, then a labelled or well-known name.
-  const scored: { district: FoundDistrict; mention: Mention; agreeing: number; score: number }[] = [];
+  const scored: { district: FoundDistrict; mention: Mention; agreeing: number; score: number }[] =
+    [];
   for (const mention of mentions) {
     const wellKnown = index.knownAs(mention.key);
     for (const district of mention.districts) {
@@ -86,7 +87,12 @@ function rank(index: DistrictIndex, phrases: Phrase[], mentions: Mention[]): Whe
       const top = mentionOf(district.parent?.parent, mention, above);
       const agreeing = Number(Boolean(above)) + Number(Boolean(top));
       const surety = Number(mention.labelled) + Number(wellKnown.includes(district));
-      scored.push({ district, mention, agreeing, score: agreeing * 9 + breadth(district) * 3 + surety });
+      scored.push({
+        district,
+        mention,
+        agreeing,
+        score: agreeing * 9 + breadth(district) * 3 + surety,
+      });
     }
   }
   scored.sort((a, b) => b.score - a.score);

@@ -18,7 +18,9 @@ const depth = (district: Partial<District>) =>
 export function within(chosen: Scope, scope: Scope): Scope {
   if (chosen.some(({ city }) => !city)) return scope;
   return chosen.flatMap((outer) =>
-    scope.filter((each) => overlap(each, outer)).map((each) => (depth(each) < depth(outer) ? outer : each)),
+    scope
+      .filter((each) => overlap(each, outer))
+      .map((each) => (depth(each) < depth(outer) ? outer : each)),
   );
 }
 

@@ -14,7 +14,8 @@ function identity({ addressText, precision, city, county, suburb }: GeoResult) {
 
 /** Buildings first. Where both know a door or street, the map's position is trusted over a pin. */
 function combine(imported: GeoResult[], pinned: GeoResult[]): GeoResult[] {
-  const twinOf = (result: GeoResult) => imported.find((each) => identity(each) === identity(result));
+  const twinOf = (result: GeoResult) =>
+    imported.find((each) => identity(each) === identity(result));
   const buildings = pinned.filter(({ buildingId }) => buildingId);
   const twins = buildings.map(twinOf);
   return [
@@ -31,11 +32,16 @@ export const geocode: Handler<'geocode'> = async ({ db }, { q }) => {
   const { plan, best } = await understand(db, q);
   const imported = await importedStreets(db, plan);
   // A street that the map has as it was typed is no typo.
-  const pinned = best && !(best.corrected && imported.length > 0) ? await pinnedAddresses(db, best) : [];
+  const pinned =
+    best && !(best.corrected && imported.length > 0) ? await pinnedAddresses(db, best) : [];
   const streets = combine(imported, pinned);
 
   // A street in another neighbourhood than the typed one may be only a namesake.
   const { neighbourhood } = plan.district;
-  const leading = streets.filter(({ suburb }) => !plan.isDistrict && (!suburb || suburb === (neighbourhood ?? suburb)));
-  return wholeList([...new Set([...leading, ...(await locateDistricts(db, plan.districts)), ...streets])]);
+  const leading = streets.filter(
+    ({ suburb }) => !plan.isDistrict && (!suburb || suburb === (neighbourhood ?? suburb)),
+  );
+  return wholeList([
+    ...new Set([...leading, ...(await locateDistricts(db, plan.districts)), ...streets]),
+  ]);
 };

@@ -48,8 +48,13 @@ export async function importedStreets(db: Reader, plan: SearchPlan) {
     .flat()
     .filter(({ relation }) => relation !== 'similar')
     .map(({ matches, districts }) => ({
-      matches: matches.filter((match) => isWorthTrying(match) && (match.kinds?.includes('road') ?? !match.beside)),
-      districts: districts.length > MOST_DISTRICTS ? [{}] : districts.map(({ city, county, neighbourhood }) => ({ city, county, neighbourhood })),
+      matches: matches.filter(
+        (match) => isWorthTrying(match) && (match.kinds?.includes('road') ?? !match.beside),
+      ),
+      districts:
+        districts.length > MOST_DISTRICTS
+          ? [{}]
+          : districts.map(({ city, county, neighbourhood }) => ({ city, county, neighbourhood })),
     }));
   const [found] = await firstStreets(db, { candidates: JSON.stringify(candidates) });
   const results = found?.streets.map(streetResult) ?? [];

@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
-import { broadestFirst, districtResult, largestCityFirst, MAX_GEO_RESULTS, type FoundDistrict, type GeoResult, type Point } from '@rental/domain';
+import {
+  broadestFirst,
+  districtResult,
+  largestCityFirst,
+  MAX_GEO_RESULTS,
+  type FoundDistrict,
+  type GeoResult,
+  type Point,
+} from '@rental/domain';
 import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import { IS_LISTED } from '../places/place-queries';
@@ -37,9 +45,13 @@ export async function locateDistricts(db: Reader, groups: FoundDistrict[][]): Pr
   const results = [...districts].sort(broadestFirst).map(districtResult);
   if (!results.some(({ suburb }) => suburb)) return results;
 
-  const rows = await likeliest(db, { results: JSON.stringify(results, ['city', 'county', 'suburb']) });
+  const rows = await likeliest(db, {
+    results: JSON.stringify(results, ['city', 'county', 'suburb']),
+  });
   return rows.flatMap(({ position, lat, lon }) => {
     const result = results[position - 1];
-    return result && lat && lon ? { ...result, lat, lon, precision: 'neighbourhood' } : (result ?? []);
+    return result && lat && lon
+      ? { ...result, lat, lon, precision: 'neighbourhood' }
+      : (result ?? []);
   });
 }

@@ -80,10 +80,18 @@ export function requireDistrict(typed: District): District {
 }
 
 /** A choice that lacks the levels above it stands for all of its namesakes. */
-export function districtsChosenBy({ city, county, neighbourhood }: Partial<District>): Partial<District>[] {
+export function districtsChosenBy({
+  city,
+  county,
+  neighbourhood,
+}: Partial<District>): Partial<District>[] {
   const chosen = { city, county, neighbourhood };
   if ((city || !county) && (county || !neighbourhood)) return [chosen];
   return districtIndex()
     .named(nameKey(neighbourhood ?? county ?? ''))
-    .filter((each) => each.neighbourhood === neighbourhood && DISTRICT_LEVELS.every((level) => !chosen[level] || chosen[level] === each[level]));
+    .filter(
+      (each) =>
+        each.neighbourhood === neighbourhood &&
+        DISTRICT_LEVELS.every((level) => !chosen[level] || chosen[level] === each[level]),
+    );
 }

@@ -14,9 +14,16 @@ declare module '../../infra/database/tables' {
 /** Lets places be found by their addresses, while they are listed. The caller holds their locks. */
 export async function indexPlaces(trx: Db, ids: string[]) {
   const anyId = sql<string>`any(${ids})`;
-  const places = await trx.selectFrom('places').select(ADDRESS_COLUMNS).where('id', '=', anyId).where(IS_LISTED).execute();
+  const places = await trx
+    .selectFrom('places')
+    .select(ADDRESS_COLUMNS)
+    .where('id', '=', anyId)
+    .where(IS_LISTED)
+    .execute();
   await trx.deleteFrom('addressTerms').where('placeId', '=', anyId).execute();
-  const terms = places.flatMap((place) => addressTerms(place).map((term) => ({ placeId: place.id, ...term })));
+  const terms = places.flatMap((place) =>
+    addressTerms(place).map((term) => ({ placeId: place.id, ...term })),
+  );
   await insertRows(trx, 'addressTerms', terms);
 }
 

@@ -49,7 +49,12 @@ const TERMS_IN_DISTRICT = sql`
     and district || term >= path || match.term and district || term < ${past(sql`path || match.term`)}`;
 
 const firstFound = prepareSql(
-  ({ ranks, scopes, door, flat }: Slots<{ ranks: string; scopes: string; door: number; flat: string }>) => sql<Found>`
+  ({
+    ranks,
+    scopes,
+    door,
+    flat,
+  }: Slots<{ ranks: string; scopes: string; door: number; flat: string }>) => sql<Found>`
     select rank::int, found.*
     from rows from (jsonb_to_recordset(${ranks}::text::jsonb) as (matches jsonb, most int))
       with ordinality as ranks (matches, most, rank)
@@ -78,7 +83,9 @@ export async function findBest(db: Reader, ranks: Candidate[][], { door = '', fl
   const scopes = [...new Set(ranks.flat().map(({ districts }) => districts))];
   const packed = ranks.map((rank) => ({
     most: rank[0]?.relation ? MOST_NEAR : CROWDED,
-    matches: rank.flatMap(({ matches, districts }) => matches.map((match) => ({ scope: scopes.indexOf(districts), ...match }))),
+    matches: rank.flatMap(({ matches, districts }) =>
+      matches.map((match) => ({ scope: scopes.indexOf(districts), ...match })),
+    ),
   }));
   const [found] = await firstFound(db, {
     ranks: JSON.stringify(packed),

@@ -17,15 +17,19 @@ type Values = { ids: string; idsOfFlat: string | null } & PlaceFilters & Partial
 const SORTED = forEachSort((column) =>
   prepare((db, given: Slots<Values>) => {
     const rank = sql<number>`${column} + case when id = any(${given.idsOfFlat}::text::uuid[]) then ${TYPED_FLAT} else 0 end`;
-    return db
-      .selectFrom('places')
-      .select([...STORED_CARD, rank.as('rank')])
-      .where(sql<boolean>`id = any(${given.ids}::text::uuid[])`)
-      // As one expression, which no index can serve, so that the places are read by their ids.
-      .where(sql<boolean>`(${passesFilters(given)} and ${isWithinEdges(given)} and ${isAfter(rank, given)}) is true`)
-      .orderBy('rank', 'desc')
-      .orderBy('id', 'desc')
-      .limit(pageLimit(PLACES_PER_PAGE));
+    return (
+      db
+        .selectFrom('places')
+        .select([...STORED_CARD, rank.as('rank')])
+        .where(sql<boolean>`id = any(${given.ids}::text::uuid[])`)
+        // As one expression, which no index can serve, so that the places are read by their ids.
+        .where(
+          sql<boolean>`(${passesFilters(given)} and ${isWithinEdges(given)} and ${isAfter(rank, given)}) is true`,
+        )
+        .orderBy('rank', 'desc')
+        .orderBy('id', 'desc')
+        .limit(pageLimit(PLACES_PER_PAGE))
+    );
   }),
 );
 

@@ -36,10 +36,13 @@ export const isAfter = (rank: RawBuilder<number>, position: Slots<Partial<Positi
     : sql.lit(true);
 
 export const isWithinEdges = ({ west, south, east, north }: Slots<Partial<Box>>) =>
-  west ? sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}` : sql.lit(true);
+  west
+    ? sql<boolean>`lat between ${south} and ${north} and lon between ${west} and ${east}`
+    : sql.lit(true);
 
 /** A crowded box is given by its edges, and a sparse one as text. */
-type Values = Partial<District & Position & Box & { sparseBox: string; matches: string }> & PlaceFilters;
+type Values = Partial<District & Position & Box & { sparseBox: string; matches: string }> &
+  PlaceFilters;
 
 // Plans are made without the box, so each kind of box is written to rule out the other's index.
 function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {

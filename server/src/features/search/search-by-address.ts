@@ -26,7 +26,11 @@ export async function searchByAddress(
   const { plan, best } = await understand(db, text, districtsChosenBy(criteria));
   const matches = best && !best.relation ? await listMatches(db, best, criteria, after) : [];
   const { items, nextCursor } = toPage(matches, PLACES_PER_PAGE, cursors.write);
-  const page = { items: items.map(links.card), nextCursor, corrected: items.length > 0 && Boolean(best?.corrected) };
+  const page = {
+    items: items.map(links.card),
+    nextCursor,
+    corrected: items.length > 0 && Boolean(best?.corrected),
+  };
   if (after) return page;
 
   const shownIds = nextCursor ? undefined : items.map(({ id }) => id);

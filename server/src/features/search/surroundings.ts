@@ -1,5 +1,11 @@
 import { sql } from 'kysely';
-import { MOST_NAMED_BUILDINGS, PLACES_PER_PAGE, type NamedBuilding, type Relation, type SearchPlan } from '@rental/domain';
+import {
+  MOST_NAMED_BUILDINGS,
+  PLACES_PER_PAGE,
+  type NamedBuilding,
+  type Relation,
+  type SearchPlan,
+} from '@rental/domain';
 import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import type { StoredCard } from '../../infra/photo-links';
@@ -24,8 +30,13 @@ export async function namedBuildings(db: Reader, best: Best): Promise<NamedBuild
   if (!best.namesBuilding || best.relation === 'similar') return [];
   const all = await buildingsOf(db, { ids: best.closest });
   const standsForBlocks = (id: string | null) =>
-    id && (best.namesEstate || best.relation === 'estate' || all.filter(({ estateId }) => estateId === id).length > 1);
-  return all.filter(({ kind, id, estateId }) => (kind === 'estate' ? standsForBlocks(id) : !standsForBlocks(estateId)));
+    id &&
+    (best.namesEstate ||
+      best.relation === 'estate' ||
+      all.filter(({ estateId }) => estateId === id).length > 1);
+  return all.filter(({ kind, id, estateId }) =>
+    kind === 'estate' ? standsForBlocks(id) : !standsForBlocks(estateId),
+  );
 }
 
 interface Neighbours {
@@ -39,11 +50,12 @@ interface Neighbours {
 
 const MOST = sql.lit(PLACES_PER_PAGE);
 
-const nearPlaces = prepareSql(({ buildingId, estateId, ids, relations, shownIds }: Slots<Neighbours>) => {
-  const mostReviewedIn = (id: typeof buildingId) => sql`
+const nearPlaces = prepareSql(
+  ({ buildingId, estateId, ids, relations, shownIds }: Slots<Neighbours>) => {
+    const mostReviewedIn = (id: typeof buildingId) => sql`
     select id, card, photo_id from places where listed and building_id = ${id} and id <> all(${shownIds})
     order by review_count desc, id desc limit ${MOST}`;
-  return sql<StoredCard & { id: string; relation: Relation }>`
+    return sql<StoredCard & { id: string; relation: Relation }>`
     select *, 'building' as relation from (${mostReviewedIn(buildingId)}) as place
     union all
     select place.*, 'estate'
@@ -53,14 +65,29 @@ const nearPlaces = prepareSql(({ buildingId, estateId, ids, relations, shownIds 
     select place.*, relation from unnest(${ids}::uuid[], ${relations}::text[]) as other (id, relation),
       lateral (select id, card, photo_id from places where id = other.id offset 0) as place
     limit ${MOST}`;
-});
+  },
+);
 
 /** The places close to those that were asked for, closest first. */
-async function placesNear(db: Reader, plan: SearchPlan, best: Best, buildings: NamedBuilding[], shownIds: string[]) {
+async function placesNear(
+  db: Reader,
+  plan: SearchPlan,
+  best: Best,
+  buildings: NamedBuilding[],
+  shownIds: string[],
+) {
   const districts = best.district.neighbourhood ? [best.district] : best.districts;
-  const further = await findBest(db, best.nearby?.map((each) => [{ districts, ...each }]) ?? [], plan);
+  const further = await findBest(
+    db,
+    best.nearby?.map((each) => [{ districts, ...each }]) ?? [],
+    plan,
+  );
   const others = [best, further]
-    .flatMap((found) => (found?.relation ? found.closest.map((id) => ({ id, relation: found.relation as Relation })) : []))
+    .flatMap((found) =>
+      found?.relation
+        ? found.closest.map((id) => ({ id, relation: found.relation as Relation }))
+        : [],
+    )
     .filter(({ id }) => !shownIds.includes(id));
   const [only] = buildings.length === 1 ? buildings : [];
   if (!only && others.length === 0) return [];
@@ -76,7 +103,12 @@ async function placesNear(db: Reader, plan: SearchPlan, best: Best, buildings: N
 }
 
 /** What a first page shows around its items. `shownIds` are all of those, unless they fill more pages. */
-export async function surroundingsOf(db: Reader, plan: SearchPlan, best: Best, shownIds?: string[]) {
+export async function surroundingsOf(
+  db: Reader,
+  plan: SearchPlan,
+  best: Best,
+  shownIds?: string[],
+) {
   const named = await namedBuildings(db, best);
   const buildings = named.length <= MOST_NAMED_BUILDINGS ? named : [];
   return { buildings, near: shownIds ? await placesNear(db, plan, best, buildings, shownIds) : [] };

@@ -15,8 +15,12 @@ const knownTerms = prepareSql(
 async function correctionsOf(db: Reader, terms: string[]) {
   const slips = terms.map((term) => [term, oneSlipFrom(term)] as const);
   const spellings = slips.flatMap(([, each]) => each).join();
-  const known = new Set(spellings && (await knownTerms(db, { spellings })).map(({ spelling }) => spelling));
-  return new Map(slips.map(([term, each]) => [term, each.filter((spelling) => known.has(spelling))]));
+  const known = new Set(
+    spellings && (await knownTerms(db, { spellings })).map(({ spelling }) => spelling),
+  );
+  return new Map(
+    slips.map(([term, each]) => [term, each.filter((spelling) => known.has(spelling))]),
+  );
 }
 
 async function understandAsSpelt(db: Reader, text: string, chosen?: Partial<District>[]) {
