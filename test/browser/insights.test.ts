@@ -48,38 +48,38 @@ test("results open with the district's summary, which leads to the county's rank
   product,
   page,
 }) => {
-  const place = await product.addPlace();
-  for (const rent of [10, 11, 12, 13, 50])
-    await product.addReview(place.id, {
-      rent: rent * 1000,
-      currency: 'TRY',
-      tenancyEnd: '2024-01',
-      facts: { noise: 'yes' },
-    });
+  for (const [door, rent] of [10, 11, 12, 13, 50].entries()) {
+    const place = await product.addPlace({ addressText: `Lale Sk. No:${door + 1}` });
+    const facts = { noise: 'yes', rooms: '2+1' };
+    await product.addReview(place.id, { rent: rent * 1000, currency: 'TRY', tenancyEnd: null, facts });
+  }
   await product.addReview((await product.addPlace({ neighbourhood: 'Göztepe' })).id, {
     overall: 5,
   });
   await expect
-    .poll(
-      async () =>
-        (await product.visitor.call('getDistrictSummary', { city: 'İstanbul' })).items[0]
-          ?.reviewCount,
-    )
-    .toBe(6);
+    .poll(() => product.visitor.call('getDistrictSummary', { city: 'İstanbul' }))
+    .toMatchObject({ items: [{ reviewCount: 6, typicalRents: [{ count: 5 }] }] });
 
   await user.open('/');
   await chooseArea(user);
-  await user.sees('1 place · 5 reviews');
+  await user.sees('5 places · 5 reviews');
   await expect(user.control('Compare neighbourhoods')).toBeInViewport();
   await user.tap('Details');
   await user.seesLabel('Noise: 5 of 5 tenants');
-  await user.seesLabel('2024: ₺12,000');
+  await user.sees('2+1 · 5 rents');
   await expectAccessible(page);
   await user.tap('Compare neighbourhoods');
   await user.sees('1. Caferağa');
   await expectAccessible(page);
+  await user.type('Monthly budget (optional)', '40 bin');
+  await user.seesNo('2. Göztepe');
+  await user.sees('1. Caferağa');
+  await user.type('Monthly budget (optional)', '9.000');
+  await user.tap('Show all neighbourhoods');
   await user.tap(/^2\. Göztepe/);
   await user.sees('1 place · 1 review · Early score');
+  await user.tap('2+1');
+  await user.sees('No places yet');
 });
 
 test('a current tenant publishes later, and then early', async ({ user, product }) => {

@@ -40,13 +40,13 @@ test('a visitor checks a rise offline, copies a message and saves a reminder', a
   );
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    user.tap('Remind me every year'),
+    user.tap(/^Remind me every year/),
   ]);
   const calendar = readFileSync(await download.path(), 'utf8');
   expect(calendar).toContain('DTSTART;VALUE=DATE:20271201\r\nRRULE:FREQ=YEARLY');
   expect(calendar).not.toMatch(/₺|[^\r\n]{76}/);
 
-  await user.tap('Know your rights');
+  await user.tap(/^Know your rights/);
   await user.sees('TBK 344');
   await expectAccessible(page);
 });
@@ -79,4 +79,23 @@ test('a rate that is not out gives an estimate, and the tenancy goes on into a r
   await user.findsValue(/^Monthly rent/, '26,130');
   await user.sees(/choose a later month/);
   expect(sent.join()).not.toMatch(/26,?130|2022-10/);
+});
+
+test('old figures come with today’s money, and a kept deposit leads to the law', async ({ user, page, product }) => {
+  const [shop, other] = [await product.addPlace({ type: 'business' }), await product.addPlace()];
+  await product.addReview(shop.id, {
+    tenancyEnd: '2025-03',
+    rent: 35_100,
+    currency: 'TRY',
+    facts: { deposit: 'none', withholding: 'net', dues: { amount: 2000, currency: 'TRY' } },
+  });
+  await user.open(`/compare/${shop.id},${other.id}`);
+  await user.sees('About ₺56,000');
+  await user.sees('in today’s money · withholding tax comes on top');
+
+  await user.open(`/places/${shop.id}`);
+  await user.sees('Rent about ₺53,000 and dues about ₺2,800 in today’s money');
+  await user.sees(/adjusted for inflation.*not a market price/);
+  await user.tap('Deposit rights');
+  await expect(page.getByRole('heading', { name: 'The deposit' })).toBeInViewport();
 });

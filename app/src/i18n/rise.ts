@@ -83,7 +83,7 @@ export const rise = texts(
     notes: {
       law: 'A rise is limited by the 12-month average of consumer prices (Code of Obligations, article 344). If your lease names a lower one, that applies. This is information, not legal advice.',
       fromFirst:
-        'Each year is raised by the most allowed. If a rise of yours was smaller, work from your latest rent.',
+        'This assumes the highest rise every year. If one of yours was smaller, so is the result: work from your latest rent.',
       fiveYears:
         'Your lease has completed five years. After every five, a judge may set the rent anew, and above this figure too. We cannot tell what that would be.',
       merchant:
@@ -215,7 +215,7 @@ export const rise = texts(
     notes: {
       law: 'Artış, TÜFE’nin 12 aylık ortalamasını geçemez (Türk Borçlar Kanunu, madde 344). Sözleşmenizde daha düşük bir artış yazıyorsa o geçerlidir. Bilgi amaçlıdır, hukuki danışmanlık değildir.',
       fromFirst:
-        'Her yıl en yüksek artışın yapıldığını varsaydık. Daha düşük zam yapılan bir yıl olduysa son kiranızdan hesaplayın.',
+        'Her yıl en yüksek artışın yapıldığını varsaydık. Daha az zam yapıldıysa sonuç da düşer; son kiranızdan hesaplayın.',
       fiveYears:
         'Sözleşmeniz beş yılını doldurmuş oluyor. Her beş yılın sonunda hâkim kirayı bu tutarın üstünde de belirleyebilir. Bunun ne kadar olacağını hesaplayamayız.',
       merchant:

@@ -50,7 +50,7 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
   const budget = parseBudget(settled);
 
   const controls = (
-    <Stack gap="xs">
+    <Stack gap="s">
       <ChipChoice
         label={t('common.placeType')}
         options={PLACE_TYPES.map((value) => ({ value, label: t(`common.types.${value}`) }))}

@@ -82,6 +82,7 @@ export const RiseResultScreen = observer(function RiseResultScreen({
         )}
         {answer.afterFiveYears && <Notice tone="warning">{t('rise.notes.fiveYears')}</Notice>}
         {answer.unlessMerchant && <Notice tone="warning">{t('rise.notes.merchant')}</Notice>}
+        {answer.steps.length > 1 && <Notice>{t('rise.notes.fromFirst')}</Notice>}
         <Steps {...answered} />
         {question.type !== 'home' && <Notice>{t('rise.notes.premises')}</Notice>}
       </TwoColumns>

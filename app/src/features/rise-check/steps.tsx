@@ -88,9 +88,7 @@ export function Steps({ question, answer }: Answered) {
         ))}
       </View>
       <Text variant="note" color="muted">
-        {[steps.length > 1 && t('rise.notes.fromFirst'), t('rise.notes.law')]
-          .filter(Boolean)
-          .join(' ')}
+        {t('rise.notes.law')}
       </Text>
     </Stack>
   );

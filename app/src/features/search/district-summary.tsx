@@ -14,6 +14,8 @@ import { Row, Stack } from '../../ui/layout';
 import { NamedScore } from '../../ui/score';
 import { Bone } from '../../ui/states';
 import { dotted } from '../../ui/text';
+import { useIsWide } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
 import { CommonestRent, TypicalRents } from './typical-rents';
 
 const PROBLEMS_SHOWN = 3;
@@ -22,6 +24,7 @@ const FOLDED_HEIGHT = 96;
 /** The chosen district in figures, for one type of place: the chosen one, or else homes. */
 export const DistrictSummary = observer(function DistrictSummary() {
   const { t } = useTranslation();
+  const wide = useIsWide();
   // Folded, so that the first results stay in view.
   const [open, setOpen] = useState(false);
   const { city = '', county, neighbourhood } = filters.district;
@@ -38,6 +41,7 @@ export const DistrictSummary = observer(function DistrictSummary() {
   );
   if (!summary) return null;
   const { type, placeCount, reviewCount, problems, typicalRents } = summary;
+  const hasRent = typicalRents.length > 0;
   const [commonest] = problems;
   const counts = dotted(
     t('insights.district.places', { count: placeCount }),
@@ -46,15 +50,15 @@ export const DistrictSummary = observer(function DistrictSummary() {
   );
 
   return (
-    <Stack gap="none">
+    <Stack gap="none" style={{ paddingTop: SPACE.xs }}>
       <Strip>
         <NamedScore
           score={summary.avgOverall}
           label={t(`insights.district.title.${type}`)}
           detail={counts}
         />
-        {typicalRents.length > 0 && <CommonestRent rents={typicalRents} />}
-        {commonest && (
+        {hasRent && <CommonestRent rents={typicalRents} />}
+        {commonest && (wide || !hasRent) && (
           <Figure
             color="problem"
             value={verdictText(commonest.fact, 'bad')}

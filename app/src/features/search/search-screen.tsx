@@ -66,7 +66,7 @@ const PhoneSearch = observer(function PhoneSearch() {
             )}
             <FilterChips />
             <RoomsFilter />
-            {!searching && <RiseCheckBanner />}
+            {!searching && !filters.narrowed && <RiseCheckBanner />}
             {searching ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
             {places.data?.length !== 0 && (
               <SectionHeading title={t(searching ? 'search.results' : 'search.tenantsTell')}>

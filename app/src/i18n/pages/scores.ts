@@ -31,7 +31,7 @@ export const scores = texts<Page>(
         points: [
           'A building’s score combines the units at one address. It leaves each unit’s own scores as they are.',
           'A district’s score is marked as early while it rests on fewer than three reviews.',
-          'Rents are what tenants say they last paid, not asking prices. A median needs five reviews, and never mixes currencies or types of place.',
+          'Rents are what tenants say they last paid, not asking prices. A typical rent is the median of the last three years’ lira rents for one size of place, in today’s money. It needs five buildings.',
         ],
       },
     ],
@@ -65,7 +65,7 @@ export const scores = texts<Page>(
         points: [
           'Bina puanı aynı adresteki bağımsız bölümleri birleştirir. Her bölümün kendi puanı olduğu gibi kalır.',
           'Üçten az yoruma dayanan bölge puanı, erken sonuç olarak işaretlenir.',
-          'Kiralar ilan fiyatı değil, kiracıların son ödediğini belirttiği tutarlardır. Ortanca için en az beş yorum gerekir; para birimleri ve yer türleri birbirine karıştırılmaz.',
+          'Kiralar ilan fiyatı değil, kiracıların son ödediğini belirttiği tutarlardır. Tipik kira, aynı büyüklükteki yerlerde son üç yılda lira olarak ödenen kiraların bugünün parasıyla ortancasıdır. En az beş binadan bilgi gerekir.',
         ],
       },
     ],
