@@ -39,6 +39,12 @@ export interface RentBand extends Band {
 export const rentBandOf = ({ rent, currency, rentYear }: Rent): RentBand | null =>
   rent && currency && rentYear ? { ...bandOf(rent), currency, year: rentYear } : null;
 
+export const moneyOfBand = ({ low, currency, year }: RentBand) => ({
+  amount: middleOfBand(low),
+  currency,
+  year,
+});
+
 /** A review's last and first rent as readers get them. */
 export function rentsForReaders(review: Rent & { facts: Facts }) {
   const { rent, facts } = review;

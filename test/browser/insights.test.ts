@@ -51,7 +51,12 @@ test("results open with the district's summary, which leads to the county's rank
   for (const [door, rent] of [10, 11, 12, 13, 50].entries()) {
     const place = await product.addPlace({ addressText: `Lale Sk. No:${door + 1}` });
     const facts = { noise: 'yes', rooms: '2+1' };
-    await product.addReview(place.id, { rent: rent * 1000, currency: 'TRY', tenancyEnd: null, facts });
+    await product.addReview(place.id, {
+      rent: rent * 1000,
+      currency: 'TRY',
+      tenancyEnd: null,
+      facts,
+    });
   }
   await product.addReview((await product.addPlace({ neighbourhood: 'Göztepe' })).id, {
     overall: 5,

@@ -81,7 +81,11 @@ test('a rate that is not out gives an estimate, and the tenancy goes on into a r
   expect(sent.join()).not.toMatch(/26,?130|2022-10/);
 });
 
-test('old figures come with today’s money, and a kept deposit leads to the law', async ({ user, page, product }) => {
+test('old figures come with today’s money, and a kept deposit leads to the law', async ({
+  user,
+  page,
+  product,
+}) => {
   const [shop, other] = [await product.addPlace({ type: 'business' }), await product.addPlace()];
   await product.addReview(shop.id, {
     tenancyEnd: '2025-03',

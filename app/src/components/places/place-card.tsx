@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { districtLabel, placeTitle, type PlaceCard as Place } from '@rental/domain';
+import { districtLabel, moneyOfBand, placeTitle, type PlaceCard as Place } from '@rental/domain';
 import { linkToPlace } from '../../data/places';
 import { i18n } from '../../i18n';
 import { formatBand } from '../../i18n/format';
@@ -15,6 +15,8 @@ import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch, type Press, type TouchProps } from '../../ui/touch';
 import { FactChips } from '../facts/fact-chips';
+import { answerText } from '../facts/fact-texts';
+import { useTodaysMoney } from '../facts/todays-money';
 import { PhotoFrame, thumbnailOf } from '../photos/photo-frame';
 import { VerifiedMark } from '../reviews/verified-mark';
 import { isPointedAt, pointAt } from './pointed-place';
@@ -34,18 +36,29 @@ export const typeAndCount = ({ type, reviewCount }: Place, district?: string): s
     i18n.t('common.reviewCount', { count: reviewCount }),
   );
 
-function RentAndMark({ place: { rentBand, verified } }: { place: Place }) {
+function RentAndMark({ place: { size, rentBand, verified } }: { place: Place }) {
   const { t } = useTranslation();
-  if (!rentBand && !verified) return null;
+  const today = useTodaysMoney()(rentBand && moneyOfBand(rentBand));
+  if (!size && !rentBand && !verified) return null;
   return (
-    <Row wrap spread>
-      {rentBand && (
-        <Text variant="detail" color="muted">
-          <Text variant="label">{formatBand(rentBand)}</Text> ({rentBand.year})
+    <Stack gap="none">
+      <Row wrap spread>
+        {(size || rentBand) && (
+          <Text variant="detail" color="muted">
+            <Text variant="label">
+              {dotted(size && answerText(size), rentBand && formatBand(rentBand))}
+            </Text>
+            {rentBand && ` (${rentBand.year})`}
+          </Text>
+        )}
+        {verified && <VerifiedMark>{t('search.verified')}</VerifiedMark>}
+      </Row>
+      {today ? (
+        <Text variant="note" color="muted">
+          {today}
         </Text>
-      )}
-      {verified && <VerifiedMark>{t('search.verified')}</VerifiedMark>}
-    </Row>
+      ) : null}
+    </Stack>
   );
 }
 

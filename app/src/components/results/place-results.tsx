@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { adAfter } from '@rental/domain';
+import { adAfter, moneyOfBand } from '@rental/domain';
 import { filters } from '../../data/filters';
+import { AdjustedNote, useTodaysMoney } from '../facts/todays-money';
 import { EndlessList, type ListProps } from '../loading/endless-list';
 import { PlaceLink } from '../places/place-card';
 import { AdCard } from './ad-card';
@@ -15,6 +16,10 @@ export const PlaceResults = observer(function PlaceResults({
 }: ListProps & { places: PlaceSearch }) {
   const { city } = filters.district;
   const ads = useAds(city);
+  const today = useTodaysMoney();
+  const firstAdjusted = places.data?.find(
+    ({ rentBand }) => rentBand && today(moneyOfBand(rentBand)),
+  );
   return (
     <EndlessList
       {...list}
@@ -26,6 +31,7 @@ export const PlaceResults = observer(function PlaceResults({
         return (
           <>
             <PlaceLink place={place} withoutCity={place.city === city} />
+            {place === firstAdjusted && <AdjustedNote />}
             {ad && <AdCard key={ad.id} ad={ad} />}
           </>
         );

@@ -23,7 +23,7 @@ const GLYPHS = { above: CircleAlert, within: CircleCheck, unasked: Info };
 const useStyles = themed((colors) => ({
   bar: { alignItems: 'stretch', gap: 2, borderRadius: RADIUS.fact, overflow: 'hidden' },
   part: { maxWidth: '100%', paddingHorizontal: SPACE.s, paddingVertical: 6 },
-  before: { backgroundColor: colors.sunken },
+  before: { backgroundColor: colors.divider },
   rise: { backgroundColor: colors.accent },
   excess: { backgroundColor: colors.problem },
 }));
@@ -86,11 +86,12 @@ export function Verdict({ answer, currency }: Props) {
   const verdict = verdictOf(answer);
   const kind = estimated ? 'estimate' : 'ceiling';
   const color = verdict === 'above' || estimated ? 'warning' : 'muted';
+  const money = (amount = 0) => formatMoney(estimated ? Math.round(amount) : amount, currency);
   const values = {
     date: formatDay(renewal.date),
-    rent: formatMoney(renewal.maxRent, currency),
-    monthly: formatMoney(demand?.monthly ?? 0, currency),
-    yearly: formatMoney(demand?.yearly ?? 0, currency),
+    rent: money(renewal.maxRent),
+    monthly: money(demand?.monthly),
+    yearly: money(demand?.yearly),
   };
   return (
     <Hero
