@@ -39,7 +39,7 @@ type Deletions = Awaited<ReturnType<typeof findDeletions>>;
 /** Deletes again what people deleted after the backup was made. Gives how many reviews it held. */
 export async function repeatDeletions(trx: Db, { notes, photos, complete }: Deletions, now: Date) {
   const noted = (...columns: string[]) =>
-    sql<boolean>`${noteAbout(...columns.map(sql.ref))} in (select unnest(${notes}::text[]))`;
+    sql<boolean>`${noteAbout(...columns.map((name) => sql.ref(name)))} in (select unnest(${notes}::text[]))`;
 
   for (const { id, reviewId } of await trx
     .selectFrom('photos')
