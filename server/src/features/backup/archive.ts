@@ -3,8 +3,12 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+import { MB } from '@rental/domain';
 
 // A backup is a gzipped tar. It is streamed both ways, so that its rows never lie unpacked on a disk.
+
+/** Each chunk is a trip to zlib's thread, and the default size makes very many. */
+const chunkSize = MB / 4;
 
 export interface Entry {
   name: string;
@@ -14,7 +18,9 @@ export interface Entry {
 export async function writeArchive(file: string, entries: AsyncIterable<Entry>) {
   const tar = pack();
   async function fill() {
-    for await (const { name, content } of entries) {
+    // Reads a little ahead, so that the database works while gzip does.
+    const ahead: typeof entries = Readable.from(entries, { highWaterMark: 4 });
+    for await (const { name, content } of ahead) {
       await new Promise<void>((resolve, reject) =>
         tar.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve())),
       );
@@ -23,7 +29,7 @@ export async function writeArchive(file: string, entries: AsyncIterable<Entry>) 
   }
   const filled = fill().catch((error: Error) => tar.destroy(error));
   // Most of the bytes are photos, on which more effort gains nothing.
-  const gzip = createGzip({ level: 3 });
+  const gzip = createGzip({ level: 3, chunkSize });
   await pipeline(tar, gzip, createWriteStream(file, { mode: 0o600, flush: true })).finally(
     () => filled,
   );
@@ -34,7 +40,7 @@ export async function* readArchive(file: string) {
   const tar = extract();
   const read = pipeline(
     createReadStream(file),
-    createGunzip(),
+    createGunzip({ chunkSize }),
     tar as unknown as NodeJS.WritableStream,
   );
   // A failure also ends the loop below, and that is where it is thrown.
