@@ -8,6 +8,8 @@ const ofReview = (table: string, condition = 'true') =>
 const queued = (queue: string, table = 'reviews') =>
   `exists (select from queue_items where subject_id = ${table}.id and queue = '${queue}')`;
 
+const personOf = (column: string) => `(select person_id from users where users.id = ${column})`;
+
 /** What always holds, each with the query for the rows that break it. */
 const INVARIANTS = {
   "a place's count and averages are those of its published reviews": `select id from places
@@ -23,11 +25,27 @@ const INVARIANTS = {
   'helpfulCount is the number of votes': `select id from reviews
     where helpful_count <> ${ofReview('helpful_votes')}`,
   'nobody votes on or reports their own review': `select id from reviews
-    where ${ofReview('helpful_votes', 'user_id = author_id')} + ${ofReview('reports', 'reporter_id = author_id')} > 0`,
-  'an author has one review that counts per place': `select place_id as id from reviews
-    where not superseded group by place_id, author_id having count(*) > 1`,
-  'a published review has too few open reports to be hidden': `select id from reviews
-    where status = 'published' and ${ofReview('reports', `status = 'open' and source = 'user'`)} >= ${REPORTS_TO_HIDE}`,
+    where ${ofReview('helpful_votes', `${personOf('user_id')} = ${personOf('author_id')}`)} + ${ofReview('reports', `${personOf('reporter_id')} = ${personOf('author_id')}`)} > 0`,
+  'a person has one review that counts per place': `select place_id as id from reviews
+    where not superseded group by place_id, ${personOf('author_id')} having count(*) > 1`,
+  'a person has one vote per review': `select review_id as id from helpful_votes
+    group by review_id, ${personOf('user_id')} having count(*) > 1`,
+  'a person has one open report per review': `select subject_id as id from reports
+    where status = 'open' and reporter_id is not null
+    group by subject_id, source, ${personOf('reporter_id')} having count(*) > 1`,
+  'a report counts only if it is from a user whom moderators have not overruled': `select report.id
+    from reports report where status = 'open' and counts and (source <> 'user' or exists (
+      select from reports earlier where (subject_id, source, status) = (report.subject_id, 'user', 'dismissed')
+        and ${personOf('earlier.reporter_id')} = ${personOf('report.reporter_id')}))`,
+  'a review that reports hid still has them for moderators to read': `select id from reviews
+    where status = 'hidden' and removal_reason is null
+      and ${ofReview('reports', `status = 'open' and counts`)} < ${REPORTS_TO_HIDE}`,
+  'a published review has too few open reports that count to be hidden': `select id from reviews
+    where status = 'published' and ${ofReview(
+      'reports',
+      `status = 'open' and counts
+      and reporter_id in (select id from users where deleted_at is null)`,
+    )} >= ${REPORTS_TO_HIDE}`,
   'a review is appealed exactly when it has an open appeal': `select id from reviews
     where (status = 'appealed')::int <> ${ofReview('appeals', `status = 'open'`)}`,
   'a removal has a reason, and only a removal is final': `select id from reviews

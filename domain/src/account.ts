@@ -10,6 +10,9 @@ export const DEFAULT_DISPLAY_NAME = 'Kiracı';
 /** Stands on a deleted account's reviews until they are purged. */
 export const FORMER_USER_NAME = 'Former user';
 
+/** Of the community rules. Raise it when they ask something new, so that acceptance is noted again. */
+export const RULES_VERSION = 1;
+
 /** The plain spelling of an address. Addresses that share one reach the same person. */
 export function mailboxOf(email: string): string {
   const [tagged = '', host] = email.toLowerCase().split('@');

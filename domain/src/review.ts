@@ -21,6 +21,9 @@ export const BLOCK_DAYS_AFTER_DELETING: Record<ReviewStatus, number> = {
   removed: Infinity,
 };
 
+export const REVIEW_OBSTACLES = ['reviewed_from_another_account', 'review_blocked'] as const;
+export type ReviewObstacle = (typeof REVIEW_OBSTACLES)[number];
+
 /** The months that an author can choose for publishing later. */
 export const publishMonths = (now: Date) => ({
   from: addMonths(currentMonth(now), 1),

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { DERIVED } from './derived';
+import { rehashMailboxes } from './features/accounts/mailbox-hashes';
 import { drain } from './http/connections';
 import { createServer } from './http/server';
 import { outdated, rebuild } from './infra/derived/rebuild';
@@ -29,6 +30,7 @@ export async function startServer(services: Services, jobs = JOBS): Promise<Runn
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.settings;
   const { db, log } = services;
   await rebuild(db, await outdated(db, DERIVED), (progress) => log.info(progress, 'rebuilding'));
+  await rehashMailboxes(services);
   const server = await createServer(services);
   const metrics =
     METRICS_PORT !== undefined &&

@@ -9,6 +9,8 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     moderators_only: 'Only moderators can do this.',
     not_found: 'This does not exist, or is no longer available.',
     already_reviewed: 'You have already reviewed this place. You can edit that review.',
+    reviewed_from_another_account:
+      'Another account with your mailbox has reviewed this place, and a person reviews a place once. If you deleted that account, try again after 24 hours.',
     key_reused: 'This draft was already sent for another place.',
     review_blocked:
       'You deleted a review of this place while it was hidden or removed, so you cannot post another.',
@@ -49,6 +51,8 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     moderators_only: 'Bunu yalnızca moderatörler yapabilir.',
     not_found: 'Aradığınız içerik yok ya da kaldırılmış.',
     already_reviewed: 'Bu yere daha önce yorum yazdınız. O yorumu düzenleyebilirsiniz.',
+    reviewed_from_another_account:
+      'Aynı posta kutusuna bağlı başka bir hesap bu yere yorum yazmış. Herkes bir yere tek yorum yazabilir. O hesabı sildiyseniz 24 saat sonra yeniden deneyin.',
     key_reused: 'Bu taslak daha önce başka bir yer için gönderilmiş.',
     review_blocked:
       'Bu yerdeki gizlenen ya da kaldırılan yorumunuzu sildiğiniz için yenisini yazamazsınız.',
@@ -97,6 +101,8 @@ export const fieldErrors = texts<Record<FieldErrorCode, string>>(
     invalid_email: 'Enter an address like name@example.com.',
     turkish_letter: 'An e-mail address cannot hold the Turkish letter “{{letter}}”.',
     invalid_code: 'Enter every digit of the code in the e-mail.',
+    reserved_name:
+      'Readers could take this name for a moderator, an owner or a badge. Choose another.',
     not_one_amount: 'Enter one figure, such as 12,500.',
     not_positive: 'It must be more than 0.',
     month_in_future: 'This month is in the future.',
@@ -121,6 +127,7 @@ export const fieldErrors = texts<Record<FieldErrorCode, string>>(
     invalid_email: 'ad@example.com gibi bir adres girin.',
     turkish_letter: 'E-posta adresinde Türkçe “{{letter}}” harfi kullanılamaz.',
     invalid_code: 'E-postadaki kodun tüm rakamlarını girin.',
+    reserved_name: 'Bu ad moderatör, mülk sahibi ya da rozet sanılabilir. Başka bir ad seçin.',
     not_one_amount: '12.500 gibi tek bir tutar yazın.',
     not_positive: 'Sıfırdan büyük olmalı.',
     month_in_future: 'İleri bir tarih seçilemez.',

@@ -7,7 +7,7 @@ export const API_PREFIX = '/api/v1';
 /** A `writer` is a signed-in user who is not suspended. */
 export type Access = 'public' | 'user' | 'writer' | 'moderator';
 
-/** How often one account may call an endpoint, or one network where nobody is signed in. */
+/** How often one person may call an endpoint, or one network where nobody is signed in. */
 export interface Limit {
   max: number;
   window: number;

@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   link_invalid: 404,
   already_reviewed: 409,
+  reviewed_from_another_account: 409,
   key_reused: 409,
   review_blocked: 409,
   account_suspended: 409,
@@ -55,6 +56,7 @@ export type FieldErrorCode =
   | 'invalid_email'
   | 'turkish_letter'
   | 'invalid_code'
+  | 'reserved_name'
   | 'not_one_amount'
   | 'not_positive'
   | 'month_in_future'

@@ -1,4 +1,5 @@
-import { REVIEWS_PER_PAGE } from '../limits';
+import { array } from 'yup';
+import { LONGEST_LIST, REVIEWS_PER_PAGE } from '../limits';
 import { PLACE_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, changesTo, choice, cursor, fields, uuid } from './fields';
@@ -6,6 +7,13 @@ import { MODERATOR_LIMIT, note, reasonForAction, version } from './moderation-fi
 import { mergePreview, moderatorReview, placeCase } from './moderation-views';
 import { placeFields } from './places';
 import { pageOf } from './replies';
+
+/** Reviews that count instead of those proposed. In a query, commas separate them. */
+const keep = array(uuid)
+  .transform((given: unknown) =>
+    typeof given === 'string' ? (given.match(/[\w-]+/g) ?? []) : given,
+  )
+  .max(LONGEST_LIST);
 
 export const placeModerationEndpoints = {
   getPlaceCase: {
@@ -56,7 +64,7 @@ export const placeModerationEndpoints = {
     path: '/moderation/places/{id}/merge',
     summary: 'See what merging a place into another would do',
     access: 'moderator',
-    input: fields({ id: uuid, into: uuid }),
+    input: fields({ id: uuid, into: uuid, keep }),
     output: mergePreview,
     errors: ['not_found'],
   },
@@ -66,8 +74,8 @@ export const placeModerationEndpoints = {
     summary: 'Merge a place into another for good, and get the place that remains',
     access: 'moderator',
     limit: MODERATOR_LIMIT,
-    input: fields({ id: uuid, into: uuid, note }),
+    input: fields({ id: uuid, into: uuid, keep, note }),
     output: placeCase,
-    errors: ['not_found', 'cannot_merge', 'merge_reveals_unit'],
+    errors: ['not_found', 'cannot_merge', 'merge_reveals_unit', 'own_review'],
   },
 } as const satisfies Endpoints;

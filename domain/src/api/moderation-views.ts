@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { LONGEST_LIST } from '../limits';
+import { LONGEST_LIST, REVIEWS_PER_PAGE } from '../limits';
 import {
   LOGGED_ACTIONS,
   PLACE_DECISIONS,
@@ -119,6 +119,27 @@ export const placeCase = placeCard.shape({
 });
 export type PlaceCase = InferType<typeof placeCase>;
 
+/** One person's reviews of the two places, of which one at most can count. */
+const mergeConflict = reply.object({
+  reviews: reply.list(
+    moderatorReview.pick([
+      'id',
+      'placeId',
+      'title',
+      'body',
+      'overall',
+      'status',
+      'verified',
+      'createdAt',
+    ]),
+    REVIEWS_PER_PAGE,
+  ),
+  /** They are barred from the other place, so none counts unless the moderator picks it. */
+  barred: reply.flag,
+  keptId: reply.id.nullable(),
+});
+export type MergeConflict = InferType<typeof mergeConflict>;
+
 export const mergePreview = reply.object({
   from: placeCard,
   into: placeCard,
@@ -128,7 +149,8 @@ export const mergePreview = reply.object({
   /** Reviews in Reports or Appeals that the merge would set aside. It waits for them. */
   decideFirst: reply.list(reply.object({ id: reply.id, title: reply.text }), LONGEST_LIST),
   movedReviews: reply.count,
-  /** Reviews that stop counting, because their author reviewed both places. */
+  conflicts: reply.list(mergeConflict, LONGEST_LIST),
+  /** How many reviews the conflicts set aside. */
   supersededReviews: reply.count,
   /** Of the merged place. */
   reviewCount: reply.count,

@@ -43,7 +43,14 @@ export const reviewEndpoints = {
     }),
     output: ownReview,
     creates: true,
-    errors: ['not_found', 'already_reviewed', 'key_reused', 'review_blocked', 'review_deleted'],
+    errors: [
+      'not_found',
+      'already_reviewed',
+      'reviewed_from_another_account',
+      'key_reused',
+      'review_blocked',
+      'review_deleted',
+    ],
   },
   editReview: {
     method: 'PATCH',

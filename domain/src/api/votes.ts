@@ -1,3 +1,4 @@
+import { REVIEW_OBSTACLES } from '../review';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { byId } from './fields';
 import { reply } from './replies';
@@ -11,6 +12,8 @@ const reactions = reply.object({
   reported: reply.list(reply.id, MOST_MARKS),
   hidden: reply.list(reply.id, MOST_MARKS),
   ownReviewId: reply.id.nullable(),
+  /** The refusal that a new review of mine would meet. */
+  obstacle: reply.oneOf(REVIEW_OBSTACLES).nullable(),
 });
 
 const vote = {

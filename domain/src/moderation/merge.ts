@@ -4,24 +4,48 @@ import type { ReviewStatus } from '../review';
 export const revealsUnit = (from: { unit: string | null }, to: { unit: string | null }): boolean =>
   from.unit === null && to.unit !== null;
 
-// A merge must not undo a removal. Nor may a pending review displace another, which would betray it.
-const PRECEDENCE: Record<ReviewStatus, number> = {
-  pending: 0,
-  published: 1,
-  hidden: 1,
-  appealed: 2,
-  removed: 2,
-};
+interface Written {
+  personId: string;
+  placeId: string;
+}
 
-/** Of the reviews of two merging places, those that give way to another by the same author. */
-export function displacedByMerge<
-  Review extends { authorId: string; status: ReviewStatus; createdAt: string },
->(reviews: Review[]): Review[] {
-  const weakestFirst = [...reviews].sort(
-    (a, b) =>
-      PRECEDENCE[a.status] - PRECEDENCE[b.status] ||
-      Date.parse(a.createdAt) - Date.parse(b.createdAt),
-  );
-  const kept = new Map(weakestFirst.map((review) => [review.authorId, review]));
-  return reviews.filter((review) => kept.get(review.authorId) !== review);
+interface MergingReview extends Written {
+  id: string;
+  status: ReviewStatus;
+  verified: boolean;
+  createdAt: string;
+}
+
+// A pending review comes last: were it to displace another, that would betray it.
+const MERITS: ((review: MergingReview) => number | boolean)[] = [
+  ({ status }) => status !== 'pending',
+  ({ status }) => status === 'published',
+  ({ verified }) => verified,
+  ({ createdAt }) => Date.parse(createdAt),
+];
+
+const byMerit = (a: MergingReview, b: MergingReview) =>
+  MERITS.map((merit) => Number(merit(b)) - Number(merit(a))).find(Boolean) ?? 0;
+
+/**
+ * The people who reviewed both of two merging places, or reviewed one and are barred from the other.
+ * Each keeps the review that the moderator `picked`, or else their best, or if barred none.
+ */
+export function mergeConflicts<Review extends MergingReview>(
+  reviews: Review[],
+  bars: Written[],
+  picked: string[] = [],
+) {
+  const byPerson = new Map<string, Review[]>();
+  for (const review of [...reviews].sort(byMerit))
+    byPerson.set(review.personId, [...(byPerson.get(review.personId) ?? []), review]);
+
+  return [...byPerson].flatMap(([personId, theirs]) => {
+    const reviewedOther = ({ placeId }: Written) =>
+      theirs.some((review) => review.placeId !== placeId);
+    const barred = bars.some((bar) => bar.personId === personId && reviewedOther(bar));
+    if (!barred && !theirs.some(reviewedOther)) return [];
+    const kept = theirs.find(({ id }) => picked.includes(id)) ?? (barred ? undefined : theirs[0]);
+    return { reviews: theirs, barred, keptId: kept?.id ?? null };
+  });
 }

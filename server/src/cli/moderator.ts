@@ -18,10 +18,11 @@ moderatorCommand
   .description('make an account a moderator, even one that has not signed in yet')
   .argument('<email>', 'the address that the person signs in with', readEmail)
   .action((address: string) =>
-    withServices(async ({ db, now, settings }) => {
+    withServices(async (services) => {
+      const { db, settings } = services;
       if (storeReviewCodeFor(settings, address))
         throw new OperatorError(`${address} is STORE_REVIEW_EMAIL, which may not moderate.`);
-      await findOrCreateUser(db, address, 'tr', now());
+      await findOrCreateUser(services, db, { email: address });
       await setRole(db, address, 'moderator');
       console.log(`${address} is a moderator.`);
     }),

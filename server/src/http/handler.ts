@@ -19,7 +19,7 @@ export interface Exchange {
 export type Spend = (trx: Db, subject?: string) => Promise<void>;
 
 export type Caller<Name extends EndpointName> = Exchange &
-  (Api[Name]['access'] extends 'public' ? unknown : { user: User }) &
+  (Api[Name]['access'] extends 'public' ? unknown : { user: User & { personId: string } }) &
   (Api[Name] extends { limit: { spentByHandler: true } } ? { spend: Spend } : unknown);
 
 type Answer<Name extends EndpointName> = Api[Name] extends { produces: string }

@@ -62,7 +62,10 @@ function addRoute(server: FastifyInstance, services: Services, name: string, end
     async handler(request, reply) {
       const user = access === 'public' ? undefined : await admit(services, request, access);
       const valid: unknown = validate(input, gatherInput(endpoint, request), services.now());
-      const spend: Spend = async (trx, subject = user?.id ?? hashNetwork(services, request)) => {
+      const spend: Spend = async (
+        trx,
+        subject = user?.personId ?? hashNetwork(services, request),
+      ) => {
         if (limit) await spendLimit(trx, { name, ...limit }, subject, services.now());
       };
       if (limit && !limit.spentByHandler) await spend(services.db);

@@ -88,9 +88,17 @@ export const ACTIONS = {
     return author.send('appealReview', { id, text: APPEAL });
   },
   async leave({ pick, users, member }) {
-    const newcomer = await member();
-    const [leaver] = users.splice(users.indexOf(pick(users)), 1, newcomer);
-    return leaver.send('deleteMe');
+    const leaver = pick(users);
+    const reply = await leaver.send('deleteMe');
+    // Some come straight back.
+    const newcomer = await member(pick([{}, { email: leaver.email }]));
+    users.splice(users.indexOf(leaver), 1, newcomer);
+    return reply;
+  },
+  async openAlias({ pick, users, member }) {
+    const alias = await member({ email: pick(users).email.replace('@', '+again@') });
+    users.push(alias);
+    return alias.send('getMe');
   },
 
   save: ({ pick, users, places }) => pick(users).send('savePlace', { id: pick(places).id }),

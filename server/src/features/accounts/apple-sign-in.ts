@@ -36,13 +36,14 @@ export const signInWithApple: Handler<'signInWithApple'> = async (
       .select(USER_COLUMNS)
       .where('subject', '=', subject)
       .executeTakeFirst();
-    const user = known ?? (await findOrCreateUser(trx, email, locale, now()));
+    const user =
+      known ?? (await findOrCreateUser(services, trx, { email, appleSubject: subject }, locale));
     await trx
       .insertInto('appleAccounts')
       .values({ subject, userId: user.id, refreshToken })
       .onConflict((conflict) => conflict.column('subject').doUpdateSet({ refreshToken }))
       .execute();
-    await spend(trx, user.id);
+    await spend(trx, user.personId);
     return startSession(services, trx, user);
   });
 };

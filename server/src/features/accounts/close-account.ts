@@ -3,8 +3,9 @@ import { FORMER_USER_NAME } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { forgetLimitsOf } from '../../infra/rate-limits';
 import { cancelMailTo } from '../outbox/outbox';
+import { personOf } from './people';
 
-/** Cuts an account off from its person at once. What it wrote is purged later. */
+/** Cuts an account off from its address and devices at once. What it wrote is purged later. */
 export async function closeAccount(trx: Db, userId: string, deletedAt: Date) {
   await trx
     .updateTable('users')
@@ -16,6 +17,11 @@ export async function closeAccount(trx: Db, userId: string, deletedAt: Date) {
       role: 'user',
     })
     .where('id', '=', userId)
+    .execute();
+  await trx
+    .updateTable('people')
+    .set({ leftAt: deletedAt })
+    .where('id', '=', personOf(userId))
     .execute();
   await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
   await sql`

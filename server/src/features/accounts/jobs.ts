@@ -1,9 +1,11 @@
-import { HOUR, MINUTE } from '@rental/domain';
+import { DAY, HOUR, MINUTE } from '@rental/domain';
 import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { before } from '../../infra/time';
 import { revokeAppleTokens } from './apple-sign-in';
+import { forgetPeopleWhoLeft } from './mailbox-hashes';
 import { UNUSED_CODES } from './request-code';
+import { resetReservedNames } from './reserved-names';
 import { SESSION_IDLE_LIMIT } from './sessions';
 
 async function dropExpiredSignIns({ db, now }: Services) {
@@ -19,5 +21,7 @@ async function dropExpiredSignIns({ db, now }: Services) {
 
 export const accountJobs: Job[] = [
   { name: 'drop-expired-sign-ins', every: HOUR, run: dropExpiredSignIns },
+  { name: 'forget-people-who-left', every: HOUR, run: forgetPeopleWhoLeft },
+  { name: 'reset-reserved-names', every: DAY, run: resetReservedNames },
   { name: 'revoke-apple-tokens', every: MINUTE, run: revokeAppleTokens },
 ];

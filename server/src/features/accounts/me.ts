@@ -1,15 +1,18 @@
-import { DEFAULT_DISPLAY_NAME, Refusal } from '@rental/domain';
+import { DEFAULT_DISPLAY_NAME, invalidField, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { isReservedName } from './reserved-names';
 import { USER_COLUMNS } from './users';
 
 export const getMe: Handler<'getMe'> = (_services, _input, { user }) => user;
 
 export const updateMe: Handler<'updateMe'> = ({ db }, changes, { user }) => {
   if (Object.keys(changes).length === 0) return user;
-  // A name stands on all of its owner's reviews, so choosing one is writing.
   const { displayName = user.displayName } = changes;
-  if (user.suspended && ![user.displayName, DEFAULT_DISPLAY_NAME].includes(displayName))
-    throw new Refusal('account_suspended');
+  if (![user.displayName, DEFAULT_DISPLAY_NAME].includes(displayName)) {
+    // A name stands on all of its owner's reviews, so choosing one is writing.
+    if (user.suspended) throw new Refusal('account_suspended');
+    if (isReservedName(displayName)) throw invalidField('displayName', 'reserved_name');
+  }
   return db
     .updateTable('users')
     .set(changes)

@@ -6,6 +6,7 @@ import { randomToken } from '../../infra/secret';
 import type { Services } from '../../infra/services';
 import { after } from '../../infra/time';
 import { authenticate, findSignedInUser } from './authenticate';
+import { recordAcceptanceOfRules } from './users';
 
 export const SESSION_IDLE_LIMIT = 60 * DAY;
 
@@ -34,6 +35,7 @@ async function issueTokens(
 }
 
 export async function startSession(services: Services, trx: Db, user: User): Promise<SignedIn> {
+  await recordAcceptanceOfRules(trx, user.id, services.now());
   const { id } = await trx
     .insertInto('sessions')
     .values({ userId: user.id, lastUsedAt: services.now() })

@@ -4,15 +4,23 @@ import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
+    people: {
+      id: Generated<string>;
+      mailboxHash: string | null;
+      secretId: string | null;
+      leftAt: Timestamp | null;
+    };
     users: {
       id: Generated<string>;
+      personId: string;
       email: string | null;
       displayName: string;
       role: Generated<Role>;
       locale: Locale;
       pushToken: string | null;
       createdAt: Timestamp;
-      suspendedAt: Timestamp | null;
+      rulesVersion: number | null;
+      rulesAcceptedAt: Timestamp | null;
       deletedAt: Timestamp | null;
     };
     appleAccounts: { subject: string; userId: string; refreshToken: string };

@@ -25,8 +25,8 @@ export const verifyCode: Handler<'verifyCode'> = async (
 
     await trx.deleteFrom('signInCodes').where('id', '=', match.id).execute();
     if (storeReviewCodeFor(services.settings, email)) await setRole(trx, email, 'user');
-    const user = await findOrCreateUser(trx, email, match.locale, codes.now);
-    await spend(trx, user.id);
+    const user = await findOrCreateUser(services, trx, { email }, match.locale);
+    await spend(trx, user.personId);
     return startSession(services, trx, user);
   });
 

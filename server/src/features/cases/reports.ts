@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
-import type { ReportStatus, Subject } from '@rental/domain';
+import type { ReportSource, ReportStatus, Subject } from '@rental/domain';
 import type { Db, Tables } from '../../infra/database/tables';
+import { isSamePerson } from '../accounts/people';
 import { openCase, updateCase } from './cases';
 
 export const OWN_REPORT_COLUMNS = ['id', 'reason', 'note', 'status', 'createdAt'] as const;
@@ -10,13 +11,27 @@ export const openReportsOn = (column: string) =>
   sql<number>`(select count(*) from reports
     where reports.subject_id = ${sql.ref(column)} and status = 'open')`;
 
-/** Gives nothing if this reporter has an open report on the subject, or reported this revision. */
+/** For a query of `reports`: this person's that keep them from reporting `revision`. */
+export const rulesOutAnother = (reporterId: string, source: ReportSource, revision: unknown) =>
+  sql<boolean>`(${isSamePerson('reporterId', reporterId)} and source = ${source}
+    and (reports.status = 'open' or reports.revision = ${revision}))`;
+
+/** Gives nothing if this person has an open report on the subject, or reported this revision. */
 export async function fileReport(
   trx: Db,
   subject: Subject,
   report: Omit<Insertable<Tables['reports']>, 'subjectId'>,
 ) {
   await openCase(trx, subject);
+  if (report.reporterId) {
+    const earlier = await trx
+      .selectFrom('reports')
+      .select('id')
+      .where('subjectId', '=', subject.subjectId)
+      .where(rulesOutAnother(report.reporterId, report.source, report.revision ?? null))
+      .executeTakeFirst();
+    if (earlier) return undefined;
+  }
   const filed = await trx
     .insertInto('reports')
     .values({ ...report, subjectId: subject.subjectId })
@@ -49,6 +64,21 @@ export async function withdrawReports(
     .execute();
   if (withdrawn.length > 0) await updateCase(trx, subject);
   return withdrawn;
+}
+
+/** An open report stays, without who sent it or their words, so that moderators see why it waits. */
+export async function forgetReporter(trx: Db, subject: Subject, reporterId: string) {
+  await openCase(trx, subject);
+  const theirs = { subjectId: subject.subjectId, reporterId };
+  await trx
+    .updateTable('reports')
+    .set({ reporterId: null, note: null })
+    .where((eb) => eb.and({ ...theirs, status: 'open' }))
+    .execute();
+  await trx
+    .deleteFrom('reports')
+    .where((eb) => eb.and(theirs))
+    .execute();
 }
 
 /** Part of a decision, which the caller then records. */

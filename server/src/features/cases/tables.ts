@@ -40,6 +40,7 @@ declare module '../../infra/database/tables' {
       reason: ReportReason;
       note: string | null;
       status: Generated<ReportStatus>;
+      counts: Generated<boolean>;
       createdAt: Timestamp;
     };
     appeals: {

@@ -3,6 +3,7 @@ import type { Caller } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import type { Services } from '../../infra/services';
 import { apiUrlOf, sign, verify } from '../../infra/signed-links';
+import { IS_SUSPENDED } from '../accounts/people';
 import { lockOwnReview } from '../reviews/lock-review';
 import type { UploadKind } from './tables';
 
@@ -52,11 +53,11 @@ export async function readSlot(db: Db, id: string) {
     .selectFrom('uploads')
     .innerJoin('reviews', 'reviews.id', 'uploads.reviewId')
     .innerJoin('users', 'users.id', 'reviews.authorId')
-    .select(['reviewId', 'completed', 'suspendedAt'])
+    .select(['reviewId', 'completed', IS_SUSPENDED.as('suspended')])
     .where('uploads.id', '=', id)
     .where('users.deletedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound);
-  if (slot.suspendedAt) throw new Refusal('account_suspended');
+  if (slot.suspended) throw new Refusal('account_suspended');
   return slot;
 }
 

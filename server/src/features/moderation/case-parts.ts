@@ -17,7 +17,9 @@ export const accountFacts = (now: Date) =>
     sql<number>`greatest(0, date_part('day', ${now}::timestamptz - users.created_at))`.as(
       'accountAgeDays',
     ),
-    sql<string | null>`(select id from suspensions where user_id = users.id)`.as('suspensionId'),
+    sql<string | null>`(select id from suspensions where person_id = users.person_id)`.as(
+      'suspensionId',
+    ),
   ] as const;
 
 const pastReports = <Status extends ReportStatus>(status: Status) =>

@@ -4,10 +4,11 @@ import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { moveReports } from '../cases/reports';
+import { addUnlistedCopy } from '../places/copy-place';
 import { lockPlace } from '../places/lock-place';
 import { survivorOf } from '../places/place-queries';
 import { redirectPlace } from '../places/update-place';
-import { moveReviews, supersedeReview } from '../reviews/move-reviews';
+import { moveReviews, moveScheduledReviews, supersedeReview } from '../reviews/move-reviews';
 import { moveSavedPlaces } from '../shortlist/saved-places';
 import { planMerge } from './merge-plan';
 import { readPlaceCase } from './place-case';
@@ -31,10 +32,23 @@ async function lockForMerge(trx: Db, fromId: string, intoId: string) {
 export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
   db.transaction().execute(async (trx) => {
     await lockForMerge(trx, input.id, input.into);
-    const plan = await planMerge(trx, input.id, input.into);
-    const { from, into, refusal, decideFirst, supersededIds } = plan;
+    const plan = await planMerge(trx, input, now());
+    const { from, into, refusal, decideFirst, supersededIds, leftWithoutUnit } = plan;
     if (refusal) throw new Refusal(refusal, { reviewId: decideFirst[0]?.id });
+    const { personId } = caller.user;
+    const picked = plan.conflicts
+      .flatMap(({ reviews }) => reviews)
+      .filter(({ id }) => input.keep?.includes(id));
+    if (picked.some((review) => review.personId === personId)) throw new Refusal('own_review');
 
+    if (leftWithoutUnit[0]) {
+      const placeId = await addUnlistedCopy(trx, from.id, leftWithoutUnit[0].authorId, now());
+      await moveScheduledReviews(
+        trx,
+        leftWithoutUnit.map(({ id }) => id),
+        placeId,
+      );
+    }
     // In order of id, as the expiry of proofs locks their cases.
     for (const id of supersededIds.sort()) await supersedeReview(trx, id, now());
     await moveReviews(trx, from.id, into.id);

@@ -1,20 +1,28 @@
 import { sql } from 'kysely';
 import {
-  displacedByMerge,
   distanceMetres,
+  mergeConflicts,
   notFound,
   revealsUnit,
+  type Api,
+  type InputOf,
   type MergePreview,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { personOf } from '../accounts/people';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
+import { isBarInForce } from '../reviews/earlier-reviews';
 
 const IN_DISPUTE = sql<boolean>`(select count(*) from queue_items
   where subject_id = reviews.id and queue in ('reports', 'appeals')) > 0`;
 
-/** What a merge would do. Only `supersededIds` depends on pending reviews. */
-export async function planMerge(db: Db, fromId: string, intoId: string) {
+/** What a merge would do. Only `supersededIds` and `leftWithoutUnit` depend on pending reviews. */
+export async function planMerge(
+  db: Db,
+  { id: fromId, into: intoId, keep }: InputOf<Api['previewMerge']>,
+  now: Date,
+) {
   const places = db.selectFrom('places').select([...CARD_COLUMNS, 'mergedInto', 'withdrawnAt']);
   const from = await places.where('id', '=', fromId).executeTakeFirstOrThrow(notFound);
   const into = await places
@@ -22,16 +30,29 @@ export async function planMerge(db: Db, fromId: string, intoId: string) {
     .executeTakeFirstOrThrow(notFound);
   const reviews = await db
     .selectFrom('reviews')
-    .select(['id', 'placeId', 'authorId', 'status', 'title', 'createdAt'])
-    .select(IN_DISPUTE.as('inDispute'))
+    .select(['id', 'placeId', 'authorId', 'status', 'verified', 'title', 'body', 'overall'])
+    .select(['createdAt', personOf(sql.ref('authorId')).as('personId'), IN_DISPUTE.as('inDispute')])
     .where('placeId', 'in', [from.id, into.id])
     .where(sql<boolean>`not superseded`)
+    .execute();
+  const bars = await db
+    .selectFrom('reviewBlocks')
+    .select(['personId', 'placeId'])
+    .where('placeId', 'in', [from.id, into.id])
+    .where(isBarInForce(now))
     .execute();
 
   const known = (list: typeof reviews) => list.filter(({ status }) => status !== 'pending');
   const moved = reviews.filter(({ placeId }) => placeId === from.id);
   const exposed = revealsUnit(from, into) ? moved : [];
-  const displaced = displacedByMerge(reviews.filter((review) => !exposed.includes(review)));
+  const merging = reviews.filter((review) => !exposed.includes(review));
+  const conflicts = mergeConflicts(known(merging), bars, keep);
+  const setAsideBy = (all: typeof conflicts) =>
+    all.flatMap(({ reviews, keptId }) => reviews.filter(({ id }) => id !== keptId));
+  const displaced = setAsideBy(conflicts);
+  const displacedPending = setAsideBy(mergeConflicts(merging, bars)).filter(
+    ({ status }) => status === 'pending',
+  );
 
   let refusal: MergePreview['refusal'] = null;
   if (from.id === into.id || from.mergedInto || from.withdrawnAt || into.withdrawnAt)
@@ -47,14 +68,16 @@ export async function planMerge(db: Db, fromId: string, intoId: string) {
     refusal,
     decideFirst,
     movedReviews: known(moved).length,
-    supersededReviews: known(displaced).length,
-    // Refusing for a pending review's sake would betray it, so it is set aside instead.
-    supersededIds: [...displaced, ...exposed].map(({ id }) => id),
+    conflicts,
+    supersededReviews: displaced.length,
+    supersededIds: [...displaced, ...displacedPending].map(({ id }) => id),
+    // Refusing for a pending review's sake would betray it, so it stays out of the merge instead.
+    leftWithoutUnit: exposed,
   };
 }
 
-export const previewMerge: Handler<'previewMerge'> = async ({ db }, input, { links }) => {
-  const { from, into, supersededIds, ...plan } = await planMerge(db, input.id, input.into);
+export const previewMerge: Handler<'previewMerge'> = async ({ db, now }, input, { links }) => {
+  const { from, into, supersededIds, ...plan } = await planMerge(db, input, now());
   const merged = await db
     .selectFrom('reviews')
     .select([

@@ -4,6 +4,7 @@ import type { Handler } from '../../http/handler';
 import { pageLimit, readCursor, toPage } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
+import { isSamePerson } from '../accounts/people';
 import { versionOf } from '../cases/cases';
 import { openReportsOn } from '../cases/reports';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
@@ -30,7 +31,7 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
       'editedAt',
       PHOTOS,
       PROOF_STATE,
-      sql<boolean>`author_id = ${moderatorId}`.as('own'),
+      isSamePerson('authorId', moderatorId).as('own'),
       openReportsOn('reviews.id').as('openReports'),
     ])
     .where(OPEN_TO_MODERATORS);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { QueueItem, SubjectType } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { isSamePerson } from '../accounts/people';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { PLACE } from '../reviews/review-columns';
 
@@ -18,7 +19,7 @@ export const SUMMARIES: Record<
     db
       .selectFrom('reviews')
       .select(['id', 'id as reviewId', 'title', 'status', PLACE])
-      .select(sql<boolean>`author_id = ${moderatorId}`.as('own'))
+      .select(isSamePerson('authorId', moderatorId).as('own'))
       .where(sql<boolean>`id = any(${ids})`)
       .execute(),
 

@@ -2,6 +2,7 @@ import type { NotNull } from 'kysely';
 import type { Sanctions } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { personOf } from '../accounts/people';
 
 export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
   const mine = db.selectFrom('reviews').where('authorId', '=', userId);
@@ -10,7 +11,7 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
     db
       .selectFrom('suspensions')
       .select(['reason', 'createdAt'])
-      .where('userId', '=', userId)
+      .where('personId', '=', personOf(userId))
       .executeTakeFirst(),
     mine
       .innerJoin('events', 'events.subjectId', 'reviews.id')

@@ -5,7 +5,9 @@ declare module '../../infra/database/tables' {
   interface Tables {
     suspensions: {
       id: Generated<string>;
-      userId: string;
+      personId: string;
+      /** The account that led to it, while that lasts. */
+      userId: string | null;
       reviewId: string | null;
       reason: string;
       createdAt: Timestamp;

@@ -3,6 +3,7 @@ import type { Handler } from '../../http/handler';
 import { inBatches } from '../../infra/database/in-batches';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
+import { personOf } from '../accounts/people';
 import { USER_COLUMNS } from '../accounts/users';
 import { APPEAL_COLUMNS } from '../cases/appeals';
 import { OWN_REPORT_COLUMNS } from '../cases/reports';
@@ -54,7 +55,10 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
     ),
     placesBarredFrom: inBatches(
       db,
-      db.selectFrom('reviewBlocks').select(['placeId', 'expiresAt']).where('authorId', '=', userId),
+      db
+        .selectFrom('reviewBlocks')
+        .select(['placeId', 'expiresAt'])
+        .where('personId', '=', personOf(userId)),
       'placeId',
     ),
     shortlist: inBatches(db, savedPlaces(db, userId).select([...ADDRESS_COLUMNS, 'savedAt']), 'id'),
@@ -103,7 +107,7 @@ export const exportMyData: Handler<'exportMyData'> = async (
     exportedAt: now().toISOString(),
     account: await db
       .selectFrom('users')
-      .select([...USER_COLUMNS, 'email', 'pushToken'])
+      .select([...USER_COLUMNS, 'email', 'pushToken', 'rulesVersion', 'rulesAcceptedAt'])
       .where('id', '=', id)
       .executeTakeFirstOrThrow(),
     notificationSettings: await notificationSettingsOf(db, id),

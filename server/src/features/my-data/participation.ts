@@ -1,20 +1,21 @@
+import { sql } from 'kysely';
 import type { Db } from '../../infra/database/tables';
-import { withdrawReports } from '../cases/reports';
+import { forgetReporter } from '../cases/reports';
 import { lockReview } from '../reviews/lock-review';
-import { deleteVote } from '../votes/votes';
+import { deleteVotes } from '../votes/votes';
 
 export const reviewsIn = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userId: string) =>
   db.selectFrom(table).select('reviewId').where('userId', '=', userId);
 
 /**
- * Takes back a user's votes and reports, each in a transaction of its own, so that a run
- * cut short can be run again. A review that they helped to hide still waits for a moderator.
+ * Takes back a user's votes and takes their name off their reports, each in a transaction of its
+ * own, so that a run cut short can be run again.
  */
 export async function withdrawParticipation(db: Db, userId: string) {
   for (const { reviewId } of await reviewsIn(db, 'helpfulVotes', userId).execute()) {
     await db.transaction().execute(async (trx) => {
       await lockReview(trx, reviewId);
-      await deleteVote(trx, reviewId, userId);
+      await deleteVotes(trx, reviewId, sql`user_id = ${userId}`);
     });
   }
   const reported = await db
@@ -27,5 +28,5 @@ export async function withdrawParticipation(db: Db, userId: string) {
     )
     .execute();
   for (const subject of reported)
-    await db.transaction().execute((trx) => withdrawReports(trx, subject, { reporterId: userId }));
+    await db.transaction().execute((trx) => forgetReporter(trx, subject, userId));
 }

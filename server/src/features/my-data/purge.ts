@@ -4,22 +4,15 @@ import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
 import { eraseAccount } from '../accounts/close-account';
 import { releasePlace } from '../places/release-place';
-import { eraseReview } from '../reviews/delete-review';
-import { lockReview } from '../reviews/lock-review';
+import { eraseReviews, reviewsBy } from './erase-reviews';
 import { withdrawParticipation } from './participation';
 
 /** With backups kept for 28 days, this still meets the promise of 30. */
 export const PURGE_AFTER = DAY;
 
 /** Small steps, each whole in itself, with the account last: a purge that is killed resumes. */
-async function purgeAccount(db: Db, userId: string) {
-  for (const { id } of await db
-    .selectFrom('reviews')
-    .select('id')
-    .where('authorId', '=', userId)
-    .execute()) {
-    await db.transaction().execute(async (trx) => eraseReview(trx, await lockReview(trx, id)));
-  }
+async function purgeAccount(db: Db, userId: string, now: Date) {
+  await eraseReviews(db, await reviewsBy(db, userId), now);
   await withdrawParticipation(db, userId);
   for (const { id } of await db
     .selectFrom('places')
@@ -42,7 +35,7 @@ export const purgeAccounts: Job = {
       .execute();
     for (const { id } of due) {
       // One account that fails must not hold up the others.
-      await purgeAccount(db, id).catch((err: unknown) => log.error({ err }, 'purge failed'));
+      await purgeAccount(db, id, now()).catch((err: unknown) => log.error({ err }, 'purge failed'));
     }
   },
 };

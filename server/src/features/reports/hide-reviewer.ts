@@ -6,21 +6,23 @@ import { lockOthersReview } from '../reviews/lock-public-review';
 export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOthersReview(trx, id, user.id);
-    await trx
+    const added = await trx
       .insertInto('hiddenReviews')
       .values({ reviewId: id, userId: user.id })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .returning('userId')
+      .executeTakeFirst();
+    if (!added) return;
+    await spend(trx);
     // A suspended account may shield itself, but not fill the queue.
     if (user.suspended) return;
-    const filed = await fileReport(trx, subjectOf('review', id), {
+    await fileReport(trx, subjectOf('review', id), {
       revision: review.revision,
       source: 'hidden_reviewer',
       reporterId: user.id,
       reason: 'other',
       createdAt: now(),
     });
-    if (filed) await spend(trx);
   });
 
 export const unhideReviewer: Handler<'unhideReviewer'> = ({ db }, { id: reviewId }, { user }) =>

@@ -1,20 +1,8 @@
-import { Refusal, REPORTS_TO_HIDE, subjectOf } from '@rental/domain';
+import { Refusal, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import type { Db } from '../../infra/database/tables';
 import { fileReport } from '../cases/reports';
-import { changeStatus } from '../reviews/change-status';
-import type { ReviewRow } from '../reviews/tables';
 import { lockOthersReview } from '../reviews/lock-public-review';
-
-async function autoHide(trx: Db, review: ReviewRow, createdAt: Date) {
-  const open = await trx
-    .selectFrom('reports')
-    .select('id')
-    .where((eb) => eb.and({ subjectId: review.id, source: 'user', status: 'open' }))
-    .execute();
-  if (open.length >= REPORTS_TO_HIDE)
-    await changeStatus(trx, review, { action: 'auto_hide', createdAt });
-}
+import { autoHide, countsTowardHiding } from './auto-hide';
 
 export const reportReview: Handler<'reportReview'> = (
   { db, now },
@@ -29,6 +17,7 @@ export const reportReview: Handler<'reportReview'> = (
       revision: review.revision,
       source: 'user',
       reporterId: user.id,
+      counts: await countsTowardHiding(trx, id, user, createdAt),
       createdAt,
     });
     if (!report) throw new Refusal('already_reported');

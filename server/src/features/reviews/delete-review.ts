@@ -3,6 +3,7 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { after } from '../../infra/time';
+import { personOf } from '../accounts/people';
 import { eraseCase } from '../cases/cases';
 import { eraseEventsBy } from '../cases/events';
 import { releaseFiles } from '../files/loose-files';
@@ -16,10 +17,10 @@ export async function blockReposting(trx: Db, { authorId, placeId, status }: Rev
   const expiresAt = Number.isFinite(days) ? after(now, days * DAY) : null;
   await trx
     .insertInto('reviewBlocks')
-    .values({ authorId, placeId, expiresAt })
+    .values({ personId: personOf(authorId), placeId, expiresAt })
     .onConflict((conflict) =>
       conflict
-        .columns(['authorId', 'placeId'])
+        .columns(['personId', 'placeId'])
         .doUpdateSet({ expiresAt })
         .where('reviewBlocks.expiresAt', 'is not', null),
     )

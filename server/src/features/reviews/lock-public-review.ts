@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { areSamePerson } from '../accounts/people';
 import { readablePlace } from '../places/place-queries';
 import { lockReview } from './lock-review';
 
@@ -13,6 +14,6 @@ export async function lockPublicReview(trx: Db, id: string) {
 
 export async function lockOthersReview(trx: Db, id: string, readerId: string) {
   const review = await lockPublicReview(trx, id);
-  if (review.authorId === readerId) throw new Refusal('own_review');
+  if (await areSamePerson(trx, review.authorId, readerId)) throw new Refusal('own_review');
   return review;
 }

@@ -3,6 +3,7 @@ import { currentMonth, MINUTE, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
+import { IS_SUSPENDED } from '../accounts/people';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { changeStatus } from './change-status';
 import { lockOwnReview, lockReview } from './lock-review';
@@ -27,7 +28,7 @@ const dueReviews = (db: Db, now: Date) =>
     .select('reviews.id')
     // One that a merge set aside would reach no reader, only the moderators.
     .where(sql<boolean>`status = 'pending' and not superseded`)
-    .where(sql<boolean>`suspended_at is null and deleted_at is null`)
+    .where(sql<boolean>`not ${IS_SUSPENDED} and deleted_at is null`)
     .where('publishMonth', '<=', currentMonth(now));
 
 export const publishDueReviews: Job = {

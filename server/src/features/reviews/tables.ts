@@ -42,6 +42,6 @@ declare module '../../infra/database/tables' {
       replacedAt: Timestamp;
     };
     deletedReviewKeys: { authorId: string; idempotencyKey: string };
-    reviewBlocks: { authorId: string; placeId: string; expiresAt: Timestamp | null };
+    reviewBlocks: { personId: string; placeId: string; expiresAt: Timestamp | null };
   }
 }

@@ -1,33 +1,36 @@
+import type { Expression } from 'kysely';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import { isSamePerson } from '../accounts/people';
 import { lockOthersReview } from '../reviews/lock-public-review';
 import { addToHelpfulCount } from '../reviews/update-review';
 
-/** Takes a user's vote, if there is one, off a locked review. */
-export async function deleteVote(trx: Db, reviewId: string, userId: string) {
+/** Takes the votes that match off a locked review. */
+export async function deleteVotes(trx: Db, reviewId: string, matching: Expression<boolean>) {
   const deleted = await trx
     .deleteFrom('helpfulVotes')
-    .where((eb) => eb.and({ reviewId, userId }))
+    .where('reviewId', '=', reviewId)
+    .where(matching)
     .returning('userId')
     .execute();
-  return addToHelpfulCount(trx, reviewId, -deleted.length);
+  return {
+    found: deleted.length > 0,
+    ...(await addToHelpfulCount(trx, reviewId, -deleted.length)),
+  };
 }
 
-export const addVote: Handler<'addVote'> = ({ db, now }, { id }, { user, spend }) =>
+export const addVote: Handler<'addVote'> = ({ db }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
     await lockOthersReview(trx, id, user.id);
-    const added = await trx
-      .insertInto('helpfulVotes')
-      .values({ reviewId: id, userId: user.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('userId')
-      .execute();
-    if (added.length > 0) await spend(trx);
-    return { ...(await addToHelpfulCount(trx, id, added.length)), voted: true };
+    // A person has one vote, which passes to the account that they last cast it from.
+    const { found } = await deleteVotes(trx, id, isSamePerson('userId', user.id));
+    if (!found) await spend(trx);
+    await trx.insertInto('helpfulVotes').values({ reviewId: id, userId: user.id }).execute();
+    return { ...(await addToHelpfulCount(trx, id, 1)), voted: true };
   });
 
 export const removeVote: Handler<'removeVote'> = ({ db }, { id }, { user }) =>
   db.transaction().execute(async (trx) => {
     await lockOthersReview(trx, id, user.id);
-    return { ...(await deleteVote(trx, id, user.id)), voted: false };
+    return { ...(await deleteVotes(trx, id, isSamePerson('userId', user.id))), voted: false };
   });
