@@ -29,6 +29,8 @@ export const profile = texts(
     setAside: {
       twoReviews:
         'Two places that you reviewed were merged, and your other review was kept as the one that counts. Only you can see this one.',
+      barred:
+        'The place was merged with one where you had deleted a hidden or removed review, so this one does not count. Only you can see it.',
       unit: 'The place was merged into one that shows a unit, which you had left out. So this review will not be published, and only you can see it. You can write a new one.',
     },
     placeWithdrawn:
@@ -80,6 +82,8 @@ export const profile = texts(
     setAside: {
       twoReviews:
         'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bu yorumu yalnızca siz görebilirsiniz.',
+      barred:
+        'Bu yer, gizlenen ya da kaldırılan yorumunuzu sildiğiniz bir yerle birleştirildi. Bu yüzden bu yorum sayılmıyor; onu yalnızca siz görebilirsiniz.',
       unit: 'Bu yer, daire bilgisi olan bir kayıtla birleştirildi. Siz daire belirtmediğiniz için yorumunuz yayımlanmayacak; onu yalnızca siz görebilirsiniz. İsterseniz yeni bir yorum yazabilirsiniz.',
     },
     placeWithdrawn: 'Bu yer yayından kaldırıldığı için yorumunuz görünmüyor. Gerekçe: {{reason}}',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnlessSuspended } from '../../components/account/cannot-write';
 import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { missingAddress } from '../../data/filters';
 import type { Address } from './address';
@@ -25,10 +26,12 @@ function AddPlace({ suggested }: { suggested: Partial<Address> }) {
   return (
     <SignedInScreen reason={t('addPlace.signIn')}>
       {(user) => (
-        <AddressForm
-          initial={entered?.accountId === user.id ? entered.address : suggested}
-          onDone={(address) => pin({ accountId: user.id, address, saver })}
-        />
+        <UnlessSuspended>
+          <AddressForm
+            initial={entered?.accountId === user.id ? entered.address : suggested}
+            onDone={(address) => pin({ accountId: user.id, address, saver })}
+          />
+        </UnlessSuspended>
       )}
     </SignedInScreen>
   );

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, DEFAULT_DISPLAY_NAME, LENGTHS, type User } from '@rental/domain';
+import { failureMessage } from '../../components/actions/messages';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
 import { change } from '../../data/change';
+import { failedWith } from '../../data/failure';
 import { session } from '../../data/session';
 import { formatName } from '../../i18n/format';
 import { Button } from '../../ui/button';
@@ -16,7 +18,7 @@ import { toast } from '../../ui/toast';
 
 function NameSheet({ name, onClose }: { name: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: { displayName: name },
     resolver: schemaResolver(api.updateMe.input),
   });
@@ -24,7 +26,12 @@ function NameSheet({ name, onClose }: { name: string; onClose: () => void }) {
     handleSubmit(async ({ displayName: typed }) => {
       // The translated default must not become a name of its own, which would stand out.
       const displayName = typed === t('common.tenant') ? DEFAULT_DISPLAY_NAME : typed;
-      session.updateUser(await change('updateMe', { displayName }));
+      try {
+        session.updateUser(await change('updateMe', { displayName }));
+      } catch (error) {
+        if (!failedWith(error, 'invalid_input')) throw error;
+        return setError('displayName', { message: failureMessage(error) }, { shouldFocus: true });
+      }
       toast(t('profile.nameSaved'));
       onClose();
     })(),

@@ -84,7 +84,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
             onPress={() => navigation.navigate('Appeal', { placeId: place.id })}
           />
         )}
-        {!review.superseded && (
+        {!review.superseded && !review.final && (
           <Button
             kind="plain"
             icon={Pencil}

@@ -7,11 +7,16 @@ import { Text } from '../../ui/text';
 /** Why a merge set a review aside, and its text, which shows nowhere else. */
 export function SetAside({ review: { placeId, place, status, body } }: { review: OwnReview }) {
   const { t } = useTranslation();
-  const isOnlyOne = useApi('listMyReviews', { placeId }).data?.items.length === 0;
-  const cause = isOnlyOne && status === 'pending' && place.unit !== null ? 'unit' : 'twoReviews';
+  const mine = useApi('getMyMarks', { id: placeId }).data;
+  function cause() {
+    if (mine?.ownReviewId !== null) return 'twoReviews';
+    if (mine.obstacle === 'review_blocked') return 'barred';
+    // Only merges made by version 0.1.0 set a review aside for its unit.
+    return !mine.obstacle && status === 'pending' && place.unit !== null ? 'unit' : 'twoReviews';
+  }
   return (
     <>
-      <Notice tone="neutral">{t(`profile.setAside.${cause}`)}</Notice>
+      <Notice tone="neutral">{t(`profile.setAside.${cause()}`)}</Notice>
       <Text selectable>{body}</Text>
     </>
   );

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, LENGTHS } from '@rental/domain';
+import { UnlessSuspended } from '../../components/account/cannot-write';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
@@ -29,18 +30,22 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   );
 
   return (
-    <ScrollScreen footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}>
-      <Notice>{t('report.lead')}</Notice>
-      <Card gap="l">
-        <ReasonField control={control} name="reason" />
-        <FormText
-          control={control}
-          name="note"
-          label={t('common.optional', { label: t('report.note') })}
-          length={LENGTHS.note}
-          multiline
-        />
-      </Card>
-    </ScrollScreen>
+    <UnlessSuspended>
+      <ScrollScreen
+        footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}
+      >
+        <Notice>{t('report.lead')}</Notice>
+        <Card gap="l">
+          <ReasonField control={control} name="reason" />
+          <FormText
+            control={control}
+            name="note"
+            label={t('common.optional', { label: t('report.note') })}
+            length={LENGTHS.note}
+            multiline
+          />
+        </Card>
+      </ScrollScreen>
+    </UnlessSuspended>
   );
 }

@@ -2,9 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnReview, User } from '@rental/domain';
+import { CannotWrite, UnlessSuspended } from '../../components/account/cannot-write';
 import { LoadFailure } from '../../components/loading/loaded';
 import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { keepUnlisted } from '../../data/added-places';
+import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
 import { ScrollScreen } from '../../ui/screen';
 import { Skeleton } from '../../ui/states';
@@ -20,6 +22,7 @@ function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & {
     staleTime: 'static',
     gcTime: 0,
   });
+  const obstacle = useApi('getMyMarks', { id: placeId }).data?.obstacle;
   useEffect(() => keepUnlisted(user.id, placeId), [user.id, placeId]);
 
   const editing = Boolean(data?.draft.reviewId);
@@ -39,6 +42,8 @@ function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & {
         {error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}
       </ScrollScreen>
     );
+  if (data.review?.final) return <CannotWrite why={t('account.removedForGood')} />;
+  if (obstacle && !data.review) return <CannotWrite why={t(`errors.${obstacle}`)} />;
   return <Composer key={dataUpdatedAt} {...data} user={user} onSent={showPlace} onGone={refetch} />;
 }
 
@@ -46,7 +51,11 @@ export function WriteReviewScreen(props: ScreenProps<'WriteReview'>) {
   const { t } = useTranslation();
   return (
     <SignedInScreen reason={t('write.signIn')}>
-      {(user) => <DraftLoader user={user} {...props} />}
+      {(user) => (
+        <UnlessSuspended>
+          <DraftLoader user={user} {...props} />
+        </UnlessSuspended>
+      )}
     </SignedInScreen>
   );
 }

@@ -17,7 +17,10 @@ export const place = texts(
     stays: 'Stays',
     swap: 'Swap',
     moved: 'Reviews that move: {{reviews, number}}',
-    superseded: 'Reviews that stop counting, as their author reviewed both: {{reviews, number}}',
+    whichCounts: 'One person reviewed both places. Which review counts?',
+    barredAuthor: 'This author is barred from the other place. Does their review count?',
+    countNone: 'Count none',
+    superseded: 'Reviews that stop counting: {{reviews, number}}',
     decideFirst:
       'The merge would set aside a review that waits for a decision. Decide on it first.',
     result: 'Afterwards: {{result}}',
@@ -41,7 +44,10 @@ export const place = texts(
     stays: 'Kalacak kayıt',
     swap: 'Diğeri kalsın',
     moved: 'Taşınacak yorum: {{reviews, number}}',
-    superseded: 'Yazarı iki yeri de yorumladığı için sayılmayacak yorum: {{reviews, number}}',
+    whichCounts: 'Aynı kişi iki yere de yorum yazmış. Hangisi geçerli olsun?',
+    barredAuthor: 'Bu yazarın diğer yere yorum yazması yasak. Yorumu geçerli olsun mu?',
+    countNone: 'Hiçbiri sayılmasın',
+    superseded: 'Artık sayılmayacak yorum: {{reviews, number}}',
     decideFirst:
       'Birleştirirseniz karar bekleyen bir yorum yayın dışı kalır. Önce o yorumu karara bağlayın.',
     result: 'Sonuç: {{result}}',

@@ -17,6 +17,7 @@ export const privacy = texts<Page>(
         heading: 'What we keep, and why',
         points: [
           'Your e-mail address or Apple identifier, to sign you in and, unless you switch that off, to mail your notifications, which never name a place. Readers, owners and moderators never see your e-mail address.',
+          'A fingerprint of your mailbox, made with a secret key, so that addresses such as name+1@ and name+2@ count as one person. Also when you accepted the community rules.',
           'Your reviews with their earlier versions, the places that you add or save, and your votes, reports and appeals, to run and moderate the service.',
           'Your language, inbox and notification settings, and a device token if you allow notifications.',
           'Your network address, for a short time, to limit abuse. If you send a notice, what you write in it.',
@@ -43,6 +44,8 @@ export const privacy = texts<Page>(
         points: [
           'In Profile you can edit or delete a review, download your data and delete your account.',
           'A deleted account is signed out and renamed at once, and erased after 24 hours. It leaves the backups within 30 days. The moderation log keeps what was decided, without your text or account.',
+          'If you have several published reviews, deleting your account erases them at once, because a shared “Former user” would link them.',
+          'Your mailbox’s fingerprint outlives the account by 29 days, or by a year if you were suspended. With it we keep only that suspension and the places from which moderation barred you, so that a new account does not escape them.',
           'Your device keeps your drafts, and for 7 days the pages that you opened.',
           'For your other rights under Turkey’s data protection law (KVKK, no. 6698), use the address on the Contact page.',
         ],
@@ -64,6 +67,7 @@ export const privacy = texts<Page>(
         heading: 'Neleri, neden saklarız?',
         points: [
           'Giriş yapabilmeniz ve siz kapatmadıkça bildirimlerinizi gönderebilmemiz için e-posta adresinizi ya da Apple kimliğinizi. E-postalarda yorum yazdığınız yerin adı geçmez. Okuyanlar, mülk sahipleri ve moderatörler e-posta adresinizi göremez.',
+          'ad+1@ ve ad+2@ gibi adresler tek kişi sayılsın diye posta kutunuzun gizli bir anahtarla üretilen özetini. Topluluk kurallarını ne zaman kabul ettiğinizi.',
           'Hizmeti sunmak ve denetlemek için yorumlarınızı ve önceki hâllerini, eklediğiniz ve kaydettiğiniz yerleri, oylarınızı, şikâyetlerinizi ve itirazlarınızı.',
           'Dilinizi, bildirimlerinizi ve bildirim ayarlarınızı; bildirimlere izin verirseniz cihaz belirtecinizi.',
           'Kötüye kullanımı sınırlamak için kısa süreliğine IP adresinizi. Başvuru gönderirseniz başvuruda yazdıklarınızı.',
@@ -90,6 +94,8 @@ export const privacy = texts<Page>(
         points: [
           'Profil’den yorumlarınızı düzenleyebilir ya da silebilir, verilerinizi indirebilir, hesabınızı silebilirsiniz.',
           'Silinen hesabın oturumları hemen kapanır ve adı değişir; verileri 24 saat sonra silinir, 30 gün içinde yedeklerden de çıkar. Moderasyon kaydında metniniz ve hesabınız olmadan yalnızca kararlar kalır.',
+          'Yayında birden fazla yorumunuz varsa, ortak “Eski kullanıcı” adı onları birbirine bağlamasın diye hesabınızı sildiğiniz anda silinir.',
+          'Posta kutunuzun özeti hesap silindikten sonra 29 gün, hesabınız askıdaysa bir yıl saklanır. Yeni bir hesapla aşılmasın diye bu özetle birlikte yalnızca askı kararı ve yorum yazmanızın engellendiği yerler tutulur.',
           'Taslaklarınız cihazınızda durur. Açtığınız sayfalar da 7 gün boyunca cihazınızda saklanır.',
           '6698 sayılı KVKK kapsamındaki diğer haklarınız için İletişim sayfasındaki adrese yazabilirsiniz.',
         ],

@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
-import { districtLabel, placeTitle, type MergePreview, type PlaceCard } from '@rental/domain';
+import {
+  districtLabel,
+  placeTitle,
+  type MergeConflict,
+  type MergePreview,
+  type PlaceCard,
+} from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
 import { useAction } from '../../../components/actions/use-action';
 import { change } from '../../../data/change';
@@ -20,6 +27,7 @@ import { toast } from '../../../ui/toast';
 import { NoteField } from '../case/note-field';
 import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
+import { Conflict } from './merge-conflict';
 
 const scoreOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
   [
@@ -81,12 +89,22 @@ export function MergeSheet({
   const t = useTexts();
   const [pair, setPair] = useState(first);
   const [note, setNote] = useState('');
-  const query = useApi('previewMerge', pair, AS_SEEN);
+  const [keep, setKeep] = useState<string[]>([]);
+  const query = useApi(
+    'previewMerge',
+    { ...pair, keep },
+    { ...AS_SEEN, placeholderData: keepPreviousData },
+  );
   const merge = useAction(async () => {
-    await change('mergePlace', { ...pair, note });
+    await change('mergePlace', { ...pair, keep, note });
     onClose();
     toast(t('log.merge_place'));
   });
+
+  function pick({ reviews }: MergeConflict, id: string | null) {
+    const others = keep.filter((kept) => !reviews.some((review) => review.id === kept));
+    setKeep(id ? [...others, id] : others);
+  }
 
   return (
     <Sheet title={t('place.preview')} onClose={onClose}>
@@ -108,6 +126,13 @@ export function MergeSheet({
               </Row>
               <Side fate="stays" place={preview.into} />
             </Stack>
+            {preview.conflicts.map((conflict) => (
+              <Conflict
+                key={conflict.reviews[0]?.id}
+                {...conflict}
+                onPick={(id) => pick(conflict, id)}
+              />
+            ))}
             {preview.refusal ? (
               <Obstacle preview={preview} onLeave={onClose} />
             ) : (
@@ -125,7 +150,12 @@ export function MergeSheet({
                 </Stack>
                 <NoteField note={note} setNote={setNote} />
                 <Notice tone="warning">{t('deciding.forGood')}</Notice>
-                <Button label={t('place.merge')} busy={merge.busy} onPress={merge.run} />
+                <Button
+                  label={t('place.merge')}
+                  busy={merge.busy}
+                  disabled={query.isPlaceholderData}
+                  onPress={merge.run}
+                />
               </>
             )}
           </>
