@@ -10,11 +10,10 @@ import { EmptyState } from '../../ui/states';
 import { reasonText } from '../reviews/reason-text';
 
 /** Stands in for a form that the server would refuse, so that nobody fills it in for nothing. */
-export function CannotWrite({ why, header }: { why: string; header?: ReactNode }) {
+export function CannotWrite({ why }: { why: string }) {
   const { t } = useTranslation();
   return (
     <ScrollScreen>
-      {header}
       <EmptyState icon={PenOff} title={t('account.cannotWrite')} body={why}>
         <Button
           kind="secondary"
@@ -32,10 +31,8 @@ export function CannotWrite({ why, header }: { why: string; header?: ReactNode }
 }
 
 export const UnlessSuspended = observer(function UnlessSuspended({
-  header,
   children,
 }: {
-  header?: ReactNode;
   children: ReactNode;
 }) {
   const { t } = useTranslation();
@@ -45,5 +42,5 @@ export const UnlessSuspended = observer(function UnlessSuspended({
   const why = data?.suspension
     ? t('profile.suspended', { reason: reasonText(data.suspension.reason) })
     : t('errors.account_suspended');
-  return <CannotWrite why={why} header={header} />;
+  return <CannotWrite why={why} />;
 });
