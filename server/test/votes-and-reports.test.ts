@@ -23,6 +23,7 @@ test('a vote counts once, can be taken back, and is not for the author', async (
     reported: [],
     hidden: [],
     ownReviewId: null,
+    obstacle: null,
   });
   expect(await author.call('getMyMarks', { id: placeId })).toMatchObject({
     voted: [],
@@ -68,7 +69,7 @@ test("a day's 301st vote is refused, and a retry is free", async () => {
   await server.db
     .updateTable('rateLimits')
     .set({ used: 299 })
-    .where('subject', '=', voter.user.id)
+    .where('subject', '=', voter.user.personId)
     .execute();
   for (const { id } of [second, first]) await voter.call('addVote', { id });
   expect(await voter.send('addVote', { id: (await newReview()).id })).toMatchObject(
