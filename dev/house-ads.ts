@@ -20,6 +20,7 @@ export function houseAds() {
           imageUrl: null,
         })),
       ),
+    countTap: () => Promise.resolve(),
     report: (id: string, reason: AdReportReason) => Promise.resolve(reports.push({ id, reason })),
   };
 }

@@ -20,6 +20,7 @@ export interface Accounts {
 
 export interface AdSource {
   load(audience: { city?: string; locale: Locale }): Promise<Ad[]>;
+  countTap(): Promise<unknown>;
   report(id: string, reason: AdReportReason): Promise<unknown>;
 }
 

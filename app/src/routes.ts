@@ -52,6 +52,7 @@ export type StackParams = {
   ModeratePlace: { id: string };
   CorrectPlace: { id: string };
   Suspensions: undefined;
+  Stats: undefined;
   NotFound: undefined;
 };
 

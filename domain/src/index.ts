@@ -26,6 +26,7 @@ export * from './api/review-views';
 export * from './api/reviews';
 export * from './api/sanctions';
 export * from './api/search';
+export * from './api/stats';
 export * from './api/system';
 export * from './api/validate';
 export * from './buildings';

@@ -9,12 +9,14 @@ import { mailNoticeOutcomes } from './features/notices/notice-outcomes';
 import { mailNews } from './features/notifications/mail-news';
 import { sendOutbox } from './features/outbox/send-outbox';
 import { publishDueReviews } from './features/reviews/publish-review';
+import { noteLongestWait } from './features/stats/note-longest-wait';
 import { vacuumEmbedded } from './infra/database/vacuum';
 import type { Job } from './infra/job-loop';
 
 export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
+  noteLongestWait,
   publishDueReviews,
   followPrices,
   ...recomputeJobs,

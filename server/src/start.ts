@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { SECOND } from '@rental/domain';
 import { DERIVED } from './derived';
 import { rehashMailboxes } from './features/accounts/mailbox-hashes';
 import { drain } from './http/connections';
@@ -36,8 +37,14 @@ export async function startServer(services: Services, jobs = JOBS): Promise<Runn
     METRICS_PORT !== undefined &&
     (await import('./http/metrics')).createMetricsServer(server, services);
   const stopJobs = await startJobLoop(services, jobs);
+  const saveCounts = () =>
+    services.counters.save().catch((err: unknown) => log.warn({ err }, 'counts were not saved'));
+  // No job, since each instance has counts of its own.
+  const saving = setInterval(() => void saveCounts(), 10 * SECOND);
   const stop = async () => {
+    clearInterval(saving);
     await Promise.all([drain(server), metrics && drain(metrics), stopJobs()]);
+    await saveCounts();
     await db.destroy();
   };
   try {

@@ -5,4 +5,5 @@ export { CorrectPlaceScreen } from '../features/moderation/place/correct-place-s
 export { ModeratePlaceScreen } from '../features/moderation/place/place-case';
 export { QueueScreen } from '../features/moderation/queue/queue-screen';
 export { ModerateReviewScreen } from '../features/moderation/review/review-case';
+export { StatsScreen } from '../features/moderation/stats-screen';
 export { SuspensionsScreen } from '../features/moderation/suspensions-screen';

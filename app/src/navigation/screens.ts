@@ -141,5 +141,11 @@ export const SCREENS: {
     component: forModerators('SuspensionsScreen'),
     moderatorsOnly: true,
   },
+  Stats: {
+    path: 'moderation/stats',
+    title: 'community.stats',
+    component: forModerators('StatsScreen'),
+    moderatorsOnly: true,
+  },
   NotFound: { path: '*', title: 'common.appName', component: NotFoundScreen },
 };

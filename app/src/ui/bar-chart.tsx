@@ -6,7 +6,7 @@ import { Text } from './text';
 
 interface Props {
   /** `share` runs from 0 to 1, and `spoken` is all that a screen reader says of a bar. */
-  bars: { name: number; value: string; share: number; spoken: string }[];
+  bars: { name: number | string; value: string; share: number; spoken: string }[];
   /** Follows each name. */
   unit?: ReactNode;
 }

@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { LOCALES } from '../account';
 import { LONGEST_LIST } from '../limits';
 import { requestsPerDay, type Endpoints } from './endpoint';
-import { byId, choice, fields, uuid } from './fields';
+import { byId, choice, fields, nothing, uuid } from './fields';
 import { districtName } from './places';
 import { pageOf, reply } from './replies';
 
@@ -44,6 +44,14 @@ export const adEndpoints = {
     input: byId,
     produces: 'image/jpeg',
     errors: ['not_found'],
+  },
+  countAdTap: {
+    method: 'POST',
+    path: '/ads/taps',
+    summary: "Add one to the day's count of taps on ads",
+    access: 'public',
+    limit: requestsPerDay(1000),
+    input: nothing,
   },
   reportAd: {
     method: 'POST',

@@ -15,6 +15,7 @@ import { appealEndpoints } from './appeals';
 import { noticeEndpoints } from './notices';
 import { reportEndpoints } from './reports';
 import { sanctionEndpoints } from './sanctions';
+import { statsEndpoints } from './stats';
 import { voteEndpoints } from './votes';
 import { moderationEndpoints } from './moderation';
 import { notificationEndpoints } from './notifications';
@@ -43,6 +44,7 @@ export const api = {
   ...districtEndpoints,
   ...shortlistEndpoints,
   ...myDataEndpoints,
+  ...statsEndpoints,
 };
 
 export type Api = typeof api;

@@ -12,6 +12,7 @@ import { importMapCommand } from './import-map';
 import { moderatorCommand } from './moderator';
 import { rebuildCommand } from './rebuild';
 import { localCommand, serveCommand } from './serve';
+import { statsCommand } from './stats';
 
 program
   .name('rental-reviews')
@@ -24,6 +25,7 @@ program
   .addCommand(checkCommand)
   .addCommand(moderatorCommand)
   .addCommand(adsCommand)
+  .addCommand(statsCommand)
   .addCommand(cpiCommand)
   .addCommand(importMapCommand)
   .addCommand(rebuildCommand)

@@ -10,6 +10,7 @@ import * as reviews from '../features/reviews/handlers';
 import * as search from '../features/search/handlers';
 import * as media from '../features/media/handlers';
 import * as map from '../features/map/handlers';
+import * as stats from '../features/stats/handlers';
 import * as ads from '../features/ads/handlers';
 import * as appeals from '../features/appeals/handlers';
 import * as notices from '../features/notices/handlers';
@@ -32,6 +33,7 @@ export const handlers: Handlers = {
   ...media,
   ...map,
   ...ads,
+  ...stats,
   ...appeals,
   ...notices,
   ...reports,

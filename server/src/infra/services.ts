@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { createCounters, type Counters } from '../features/stats/counters';
 import { accessTokens, type AccessTokens } from './access-tokens';
 import { migrate } from './database/migrate';
 import { openDatabase, type Database } from './database/open';
@@ -17,6 +18,7 @@ export interface Services extends Database {
   sendMail: Mailer;
   secret: string;
   tokens: AccessTokens;
+  counters: Counters;
   now: () => Date;
   log: Logger;
 }
@@ -46,6 +48,7 @@ export async function openServices(
     sendMail: SMTP_URL ? smtpMailer(SMTP_URL, MAIL_FROM) : terminalMailer,
     secret,
     tokens: await accessTokens(secret, now),
+    counters: createCounters(db, now),
     now,
     log,
   };

@@ -69,6 +69,7 @@ export const EXPECTED_ACCESS = {
 
   listAds: 'public',
   getAdImage: 'public',
+  countAdTap: 'public',
   reportAd: 'public',
 
   getQueues: 'moderator',
@@ -82,6 +83,7 @@ export const EXPECTED_ACCESS = {
 
   suspendAccount: 'moderator',
   listSuspensions: 'moderator',
+  getStats: 'moderator',
   reinstateAccount: 'moderator',
 
   getPlaceCase: 'moderator',

@@ -59,13 +59,19 @@ export function AdCard({ ad: { id, title, text, link, imageUrl } }: { ad: Ad }) 
     toast(t('ads.reported'));
   });
 
+  function open() {
+    // A count that is lost is no concern of the reader's.
+    adSource.countTap().catch(() => undefined);
+    return own ? linkTo(link) : visit.run();
+  }
+
   if (broken) return null;
   return (
     <View>
       <Touch
         role="link"
         label={[t('ads.label'), advertiser, title, text].filter(Boolean).join('. ')}
-        onPress={() => (own ? linkTo(link) : visit.run())}
+        onPress={open}
         style={styles.card}
       >
         <Row top gap="m">

@@ -4,8 +4,9 @@ import { actions, log } from './actions';
 import { place } from './place';
 import { queue } from './queue';
 import { deciding, proof, review } from './review';
+import { stats } from './stats';
 
-const areas = { actions, deciding, log, place, proof, queue, review };
+const areas = { actions, deciding, log, place, proof, queue, review, stats };
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {

@@ -1,1 +1,1 @@
-export { getAdImage, listAds, reportAd } from './show-ads';
+export { countAdTap, getAdImage, listAds, reportAd } from './show-ads';

@@ -46,3 +46,5 @@ export const reportAd: Handler<'reportAd'> = ({ db }, { id, reason }) =>
       )
       .execute();
   });
+
+export const countAdTap: Handler<'countAdTap'> = ({ counters }) => counters.count('adTaps');

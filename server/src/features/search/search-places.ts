@@ -1,4 +1,4 @@
-import { parseBox, PLACES_PER_PAGE } from '@rental/domain';
+import { parseBox, PLACES_PER_PAGE, type Page } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { toPage } from '../../infra/database/paging';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
@@ -7,13 +7,18 @@ import { resolveDistrict } from '../places/districts';
 import { listPlaces, type Criteria } from './list-places';
 import { searchByAddress } from './search-by-address';
 
-export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, input, { links }) => {
+export const searchPlaces: Handler<'searchPlaces'> = async (
+  { db, secret, counters },
+  input,
+  { links },
+) => {
   const { q, city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
+  const district = resolveDistrict(input);
   const criteria: Criteria = {
     city,
     county,
     neighbourhood,
-    ...resolveDistrict(input),
+    ...district,
     type,
     rooms: input.rooms,
     // A minimum of 0 is no minimum, so it keeps the unrated places.
@@ -22,8 +27,14 @@ export const searchPlaces: Handler<'searchPlaces'> = async ({ db, secret }, inpu
     sort,
   };
   const cursors = sealedCursors(secret);
-  if (q) return searchByAddress(db, q, criteria, { cursors, cursor, links });
+  function countIfEmpty<Found extends Page<unknown>>(page: Found) {
+    // Only a city on the list is kept, never what was typed. Moving the map is no search.
+    if (page.items.length === 0 && !page.nextCursor && !cursor && !bbox)
+      counters.count('emptySearches', district.city);
+    return page;
+  }
+  if (q) return countIfEmpty(await searchByAddress(db, q, criteria, { cursors, cursor, links }));
 
   const places = await listPlaces(db, criteria, cursors.read(cursor));
-  return pageOfCards(toPage(places, PLACES_PER_PAGE, cursors.write), links);
+  return pageOfCards(countIfEmpty(toPage(places, PLACES_PER_PAGE, cursors.write)), links);
 };

@@ -1,3 +1,4 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import List from 'lucide-react-native/icons/list';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -20,6 +21,11 @@ export function QueueHeader({ queue, tabs }: { queue: Queue; tabs: ReactNode }) 
   const idle = !queue.current;
   const actions = (
     <Row gap="none">
+      <IconButton
+        label={t('translation:community.stats')}
+        icon={ChartBar}
+        to={{ screen: 'Stats' }}
+      />
       <IconButton
         label={t('translation:community.suspensions')}
         icon={UserX}

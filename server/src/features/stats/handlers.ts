@@ -1,0 +1,1 @@
+export { readStats as getStats } from './read-stats';
