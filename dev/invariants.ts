@@ -38,7 +38,8 @@ const INVARIANTS = {
       select from reports earlier where (subject_id, source, status) = (report.subject_id, 'user', 'dismissed')
         and ${personOf('earlier.reporter_id')} = ${personOf('report.reporter_id')}))`,
   'a review that reports hid still has them for moderators to read': `select id from reviews
-    where status = 'hidden' and removal_reason is null
+    where status = 'hidden' and 'auto_hide' = (select action from events
+        where subject_id = reviews.id and action in ('hide', 'auto_hide') order by id desc limit 1)
       and ${ofReview('reports', `status = 'open' and counts`)} < ${REPORTS_TO_HIDE}`,
   'a published review has too few open reports that count to be hidden': `select id from reviews
     where status = 'published' and ${ofReview(
