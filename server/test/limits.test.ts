@@ -30,6 +30,7 @@ const SPECIAL_INPUTS = {
   },
   signInWithApple: () => apple.credential(),
   refreshSession: ({ caller: { refreshToken } }) => ({ refreshToken }),
+  createReview: () => ({ place: aPlace({ unit: '99' }) }),
   editReview: () => ({ title: 'Other words' }),
   sendNotice: ({ other }) => ({ reviewId: other.id }),
   unsubscribe: ({ caller }) => unsubscribeQuery(server.services, caller.user.id),

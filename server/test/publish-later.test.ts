@@ -42,7 +42,10 @@ test('nobody else can see or infer a pending review, or the place added for it, 
 
   const author = await server.member();
   const added = [
-    await author.call('createPlace', aPlace({ addressText: 'Gizli Sk. No:3', unit: '2' })),
+    await author.call(
+      'createPlace',
+      aPlace({ addressText: 'Gizli Sk. No:3', unit: '2', concealed: true }),
+    ),
     await author.call('createPlace', aPlace({ addressText: 'Saklıbahçe Sk. 1', concealed: true })),
   ];
   for (const place of [known, ...added]) {

@@ -57,6 +57,9 @@ export const placeFields = {
   approximate: strictBoolean(),
 };
 
+/** A new address, sent with its first review. */
+export const newPlace = fields(placeFields).default(undefined).optional();
+
 const placeDetail = placeCard.shape({
   /** The newest, from all of its published reviews. */
   photos: reply.list(photo.shape({ reviewId: reply.id }), PHOTOS_IN_STRIP),
@@ -71,13 +74,13 @@ export const placeEndpoints = {
   createPlace: {
     method: 'POST',
     path: '/places',
-    summary: 'Add a place. A retry with the same key gives the same place',
+    summary: 'List a place without a review. A retry with the same key gives the place as it is',
     access: 'writer',
     limit: changesPerDay(30),
     input: fields({
       idempotencyKey,
       ...placeFields,
-      /** Keeps the place out of every list until it has a published review. */
+      /** Nobody else can find or open the place until its creator's review of it is published. */
       concealed: strictBoolean(),
     }),
     output: placeCard,
@@ -86,12 +89,18 @@ export const placeEndpoints = {
   listNearbyPlaces: {
     method: 'GET',
     path: '/places/nearby',
-    summary: 'List every place within 30 m, those of the same type and unit first',
+    summary:
+      'List the places within 30 m or, given the address, in its building; the likely same first',
     access: 'public',
     input: fields({
       ...pointInTurkey(queryNumber()),
       type: choice(PLACE_TYPES),
       unit: placeFields.unit,
+      addressText: line(LENGTHS.address),
+      city: districtName,
+      county: districtName,
+      neighbourhood: districtName,
+      approximate: choice(['true', 'false']),
     }),
     output: pageOf(nearbyPlace, LONGEST_LIST),
   },

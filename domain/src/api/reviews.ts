@@ -5,6 +5,7 @@ import { REVIEW_SORTS } from '../review';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { facts } from './fact-fields';
 import { byId, changesTo, choice, cursor, fields, idempotencyKey, uuid } from './fields';
+import { newPlace } from './places';
 import { pageOf } from './replies';
 import { publishMonth, reviewContentFields } from './review-content';
 import { ownReview, publicReview } from './review-views';
@@ -36,7 +37,9 @@ export const reviewEndpoints = {
     limit: changesPerDay(20),
     input: fields({
       idempotencyKey,
-      placeId: uuid,
+      placeId: uuid.optional(),
+      /** Instead of `placeId`. If its building, type and unit are listed already, that place is used. */
+      place: newPlace,
       ...reviewContentFields,
       facts: facts.optional() as Schema<Facts | undefined>,
       publishMonth,

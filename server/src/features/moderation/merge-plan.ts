@@ -23,7 +23,10 @@ export async function planMerge(
   { id: fromId, into: intoId, keep }: InputOf<Api['previewMerge']>,
   now: Date,
 ) {
-  const places = db.selectFrom('places').select([...CARD_COLUMNS, 'mergedInto', 'withdrawnAt']);
+  const places = db
+    .selectFrom('places')
+    .select([...CARD_COLUMNS, 'mergedInto', 'withdrawnAt'])
+    .where('concealed', '=', false);
   const from = await places.where('id', '=', fromId).executeTakeFirstOrThrow(notFound);
   const into = await places
     .where('id', '=', survivorOf(db, intoId))

@@ -1,13 +1,7 @@
 import type { Handler } from '../../http/handler';
-import type { Db } from '../../infra/database/tables';
-import { CARD_COLUMNS, hasReviews, survivorOf } from './place-queries';
+import { CARD_COLUMNS, survivorOfAny } from './place-queries';
 import { followAddress } from './recalc-place';
 import { requireAddress } from './require-address';
-import { updatePlace } from './update-place';
-
-const wasModerated = async (db: Db, placeId: string) =>
-  (await db.selectFrom('events').select('id').where('subjectId', '=', placeId).execute()).length >
-  0;
 
 export const createPlace: Handler<'createPlace'> = (
   { db, now },
@@ -35,15 +29,12 @@ export const createPlace: Handler<'createPlace'> = (
     if (created) {
       await spend(trx);
       await followAddress(trx, id);
-    } else if (!(await hasReviews(trx, id)) && !(await wasModerated(trx, id))) {
-      // After a lost reply its author may have moved the pin before trying again.
-      await updatePlace(trx, id, fields);
     }
     return links.card(
       await trx
         .selectFrom('places')
         .select(CARD_COLUMNS)
-        .where('id', '=', survivorOf(trx, id))
+        .where('id', '=', survivorOfAny(trx, id))
         .executeTakeFirstOrThrow(),
     );
   });

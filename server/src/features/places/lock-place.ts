@@ -1,19 +1,30 @@
 import { notFound } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 
+export interface LockedPlace {
+  id: string;
+  withdrawnAt: string | null;
+  concealed: boolean;
+  createdBy: string | null;
+}
+
 /**
  * Locks a place, or the one it was merged into. Whatever changes a review takes this lock first:
  * without it simultaneous writers miscount, and taking it later deadlocks.
  */
-export async function lockPlace(
-  trx: Db,
-  id: string,
-): Promise<{ id: string; withdrawnAt: string | null }> {
+export async function lockAnyPlace(trx: Db, id: string): Promise<LockedPlace> {
   const place = await trx
     .selectFrom('places')
-    .select(['id', 'mergedInto', 'withdrawnAt'])
+    .select(['id', 'mergedInto', 'withdrawnAt', 'concealed', 'createdBy'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
-  return place.mergedInto ? lockPlace(trx, place.mergedInto) : place;
+  return place.mergedInto ? lockAnyPlace(trx, place.mergedInto) : place;
+}
+
+/** The same for an id that a caller gave. A concealed place is not found. */
+export async function lockPlace(trx: Db, id: string) {
+  const place = await lockAnyPlace(trx, id);
+  if (place.concealed) throw notFound();
+  return place;
 }

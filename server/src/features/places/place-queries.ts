@@ -37,11 +37,15 @@ export const isInBox = (box: string | Expression<string>) =>
   sql<boolean>`point(places.lon, places.lat) <@ ${box}::text::box`;
 
 /** The id of the place itself, or of the one it was merged into. */
-export const survivorOf = (db: Reader, id: string | Expression<string>) =>
+export const survivorOfAny = (db: Reader, id: string | Expression<string>) =>
   db
     .selectFrom('places as asked')
     .select((eb) => eb.fn.coalesce('asked.mergedInto', 'asked.id').as('id'))
     .where('asked.id', '=', id);
+
+/** The same for an id that a caller gave. That of a concealed place leads nowhere. */
+export const survivorOf = (db: Reader, id: string | Expression<string>) =>
+  survivorOfAny(db, id).where(sql<boolean>`not asked.concealed`);
 
 /** The place that a reader who follows a link to `id` gets. */
 export const readablePlace = (db: Reader, id: string | Expression<string>) =>

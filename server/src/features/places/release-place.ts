@@ -2,7 +2,8 @@ import type { Db } from '../../infra/database/tables';
 import { leaveBuilding } from '../buildings/assign-buildings';
 import { eraseCase } from '../cases/cases';
 import { markTotalsStale } from './mark-stale';
-import { survivorOf } from './place-queries';
+import { lockAnyPlace } from './lock-place';
+import { hasReviews, survivorOfAny } from './place-queries';
 import { recalcFreePlaces } from './recalc-place';
 import { updatePlace } from './update-place';
 
@@ -18,28 +19,30 @@ export async function releasePlace(trx: Db, id: string) {
   // A merged place's reviews have moved, and others' links and drafts still lead through it.
   const reviews = await trx
     .selectFrom('reviews')
-    .select('status')
-    .where('placeId', '=', survivorOf(trx, id))
+    .select(['status', 'placeId'])
+    .where('placeId', '=', survivorOfAny(trx, id))
     .execute();
-  if (reviews.length === 0) {
-    await markTotalsStale(trx, [id]);
-    const merged = await trx
-      .selectFrom('places')
-      .select('id')
-      .where('mergedInto', '=', id)
-      .execute();
-    for (const place of [...merged, { id }]) {
-      const neighbours = await leaveBuilding(trx, place.id);
-      await trx.deleteFrom('places').where('id', '=', place.id).execute();
-      await recalcFreePlaces(trx, neighbours);
-      await eraseCase(trx, place.id);
-    }
-    return;
-  }
-  await updatePlace(trx, id, {
-    createdBy: null,
-    idempotencyKey: null,
-    // A listed place that stayed although it looks empty would betray a pending review.
-    ...(reviews.every(({ status }) => status === 'pending') && { concealed: true }),
-  });
+  const anonymous = { createdBy: null, idempotencyKey: null };
+  if (reviews.some(({ status }) => status !== 'pending')) return updatePlace(trx, id, anonymous);
+
+  const merged = await trx.selectFrom('places').select('id').where('mergedInto', '=', id).execute();
+  for (const place of merged) await deletePlace(trx, place.id);
+  if (!reviews.some(({ placeId }) => placeId === id)) return deletePlace(trx, id);
+  // It must seem to go as well, or its staying would betray the scheduled reviews.
+  await updatePlace(trx, id, { ...anonymous, concealed: true });
+  await eraseCase(trx, id);
+}
+
+/** An address that was never public goes with its last review. The caller holds its lock. */
+export async function forgetConcealedPlace(trx: Db, id: string) {
+  const { concealed } = await lockAnyPlace(trx, id);
+  if (concealed && !(await hasReviews(trx, id))) await releasePlace(trx, id);
+}
+
+async function deletePlace(trx: Db, id: string) {
+  await markTotalsStale(trx, [id]);
+  const neighbours = await leaveBuilding(trx, id);
+  await trx.deleteFrom('places').where('id', '=', id).execute();
+  await recalcFreePlaces(trx, neighbours);
+  await eraseCase(trx, id);
 }

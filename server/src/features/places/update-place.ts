@@ -16,15 +16,5 @@ export async function updatePlace(trx: Db, id: string, changes: Updateable<Table
 export async function redirectPlace(trx: Db, fromId: string, intoId: string) {
   const mergedInto = intoId;
   await trx.updateTable('places').set({ mergedInto }).where('mergedInto', '=', fromId).execute();
-  await updatePlace(trx, fromId, { mergedInto });
-}
-
-/** An empty place would tell its owner that its creator's review is on the way. */
-export async function concealIfAddedBy(trx: Db, id: string, createdBy: string) {
-  const addedForReview = await trx
-    .selectFrom('places')
-    .select('id')
-    .where((eb) => eb.and({ id, createdBy, reviewCount: 0 }))
-    .executeTakeFirst();
-  if (addedForReview) await updatePlace(trx, id, { concealed: true });
+  await updatePlace(trx, fromId, { mergedInto, concealed: false });
 }

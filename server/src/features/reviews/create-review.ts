@@ -1,17 +1,20 @@
 import { notFound, Refusal, rentYear, subjectOf, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
+import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { logEvent } from '../cases/events';
-import { lockPlace } from '../places/lock-place';
+import { lockAnyPlace } from '../places/lock-place';
+import { lockPlaceToReview } from '../places/place-to-review';
 import { recalcPlace } from '../places/recalc-place';
-import { concealIfAddedBy } from '../places/update-place';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { findEarlierReview } from './earlier-reviews';
 import { readOwnReview } from './own-reviews';
 import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
 
-const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: string, now: Date) =>
+type NewReview = Omit<InputOf<Api['createReview']>, 'place'> & { placeId: string };
+
+const insertReview = (trx: Db, input: NewReview, authorId: string, now: Date) =>
   trx
     .insertInto('reviews')
     .values({
@@ -22,15 +25,34 @@ const insertReview = (trx: Db, input: InputOf<Api['createReview']>, authorId: st
       createdAt: now,
       publishedAt: input.publishMonth ? null : now,
     })
-    // One key sent to two places at once: each request holds only its own place's lock.
-    .onConflict((conflict) => conflict.constraint('reviews_key_unique').doNothing())
     .returning(['id', 'title', 'body', 'revision'])
-    .executeTakeFirstOrThrow(() => new Refusal('key_reused'));
+    .executeTakeFirstOrThrow();
 
-export const createReview: Handler<'createReview'> = (services, input, { user, links, spend }) =>
+/** The place of the review that was stored under this key. Requests with one key take turns. */
+async function placeOfKey(trx: Db, authorId: string, idempotencyKey: string) {
+  await lockName(trx, `review ${authorId} ${idempotencyKey}`);
+  const stored = await trx
+    .selectFrom('reviews')
+    .select('placeId')
+    .where('authorId', '=', authorId)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return stored?.placeId;
+}
+
+export const createReview: Handler<'createReview'> = (
+  services,
+  { place, ...input },
+  { user, links, spend },
+) =>
   services.db.transaction().execute(async (trx) => {
     const now = services.now();
-    const { id: placeId, withdrawnAt } = await lockPlace(trx, input.placeId);
+    // A retry must not look its address up again, since that may lead elsewhere by now.
+    const storedAt = await placeOfKey(trx, user.id, input.idempotencyKey);
+    const { id: placeId, withdrawnAt } =
+      storedAt && (place || storedAt === input.placeId)
+        ? await lockAnyPlace(trx, storedAt)
+        : await lockPlaceToReview(trx, { place, placeId: input.placeId }, user.id, now);
 
     const attempt = { authorId: user.id, placeId, idempotencyKey: input.idempotencyKey, now };
     const [earlier] = await findEarlierReview(trx, attempt);
@@ -46,8 +68,7 @@ export const createReview: Handler<'createReview'> = (services, input, { user, l
       createdAt: now,
     });
     if (holdsPersonalData(review)) await flagPersonalData(trx, review, now);
-    if (input.publishMonth) await concealIfAddedBy(trx, placeId, user.id);
-    else await alertShortlists(trx, review.id, now);
+    if (!input.publishMonth) await alertShortlists(trx, review.id, now);
     await recalcPlace(trx, placeId);
     return readOwnReview(trx, review.id, links);
   });

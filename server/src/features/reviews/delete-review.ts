@@ -8,6 +8,7 @@ import { eraseCase } from '../cases/cases';
 import { eraseEventsBy } from '../cases/events';
 import { releaseFiles } from '../files/loose-files';
 import { recalcPlace } from '../places/recalc-place';
+import { forgetConcealedPlace } from '../places/release-place';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
@@ -47,4 +48,5 @@ export const deleteReview: Handler<'deleteReview'> = (services, { id }, { user }
     await noteDeletion(trx, id);
     await blockReposting(trx, review, services.now());
     await eraseReview(trx, review);
+    await forgetConcealedPlace(trx, review.placeId);
   });

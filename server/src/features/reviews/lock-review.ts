@@ -1,13 +1,13 @@
 import { notFound } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
-import { lockPlace } from '../places/lock-place';
+import { lockAnyPlace } from '../places/lock-place';
 import type { ReviewRow } from './tables';
 
 /** Locks the review's place and then the review, the order that every writer keeps. */
 export async function lockReview(trx: Db, id: string): Promise<ReviewRow> {
   const review = trx.selectFrom('reviews').where('id', '=', id);
   const { placeId } = await review.select('placeId').executeTakeFirstOrThrow(notFound);
-  await lockPlace(trx, placeId);
+  await lockAnyPlace(trx, placeId);
   return review.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
 }
 

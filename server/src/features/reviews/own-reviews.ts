@@ -5,7 +5,7 @@ import { newestFirst } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
-import { survivorOf } from '../places/place-queries';
+import { survivorOfAny } from '../places/place-queries';
 import { PHOTOS, REVIEW_COLUMNS } from '../places/public-reviews';
 import { PLACE, PROOF_STATE, toInsiderView } from './review-columns';
 
@@ -46,7 +46,7 @@ export const listMyReviews: Handler<'listMyReviews'> = async (
   let query = ownReviews(db).where('authorId', '=', user.id);
   if (placeId)
     query = query
-      .where('placeId', '=', survivorOf(db, placeId))
+      .where('placeId', '=', survivorOfAny(db, placeId))
       .where(sql<boolean>`not superseded`);
   const { items, nextCursor } = await newestFirst(query, {
     table: 'reviews',

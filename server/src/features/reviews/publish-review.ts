@@ -6,11 +6,14 @@ import type { Job } from '../../infra/job-loop';
 import { IS_SUSPENDED } from '../accounts/people';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { changeStatus } from './change-status';
+import { joinListedPlace } from './join-listed-place';
 import { lockOwnReview, lockReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
 
-async function publish(trx: Db, review: ReviewRow, at: Date) {
+async function publish(trx: Db, scheduled: ReviewRow, at: Date) {
+  const review = await joinListedPlace(trx, scheduled, at);
+  if (review.superseded && !scheduled.superseded) return;
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
   await alertShortlists(trx, review.id, at);
 }

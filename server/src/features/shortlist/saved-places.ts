@@ -5,14 +5,14 @@ import { lockName } from '../../infra/database/locks';
 import { wholeList } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 import { lockPlace } from '../places/lock-place';
-import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
+import { CARD_COLUMNS, IS_LISTED, survivorOf } from '../places/place-queries';
 
 export const savedPlaces = (db: Db, userId: string) =>
   db
     .selectFrom('savedPlaces')
     .innerJoin('places', 'places.id', 'savedPlaces.placeId')
     .where('userId', '=', userId)
-    .where('withdrawnAt', 'is', null)
+    .where(IS_LISTED)
     .orderBy('savedAt', 'desc');
 
 export const listSavedPlaces: Handler<'listSavedPlaces'> = async (

@@ -1,0 +1,39 @@
+import { invalidField, notFound, type Api, type InputOf } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { lockAnyPlace, type LockedPlace } from './lock-place';
+import { followAddress } from './recalc-place';
+import { requireAddress } from './require-address';
+import { lockAwaitedAs, lockListedAs, lockListedTwin } from './same-place';
+
+type Target = Pick<InputOf<Api['createReview']>, 'place' | 'placeId'>;
+
+async function lockById(trx: Db, id: string, authorId: string) {
+  const place = await lockAnyPlace(trx, id);
+  if (!place.concealed) return place;
+  if (place.createdBy !== authorId) throw notFound();
+  return (await lockListedTwin(trx, place.id)) ?? place;
+}
+
+/** Locks the place of a new review. A new address is concealed until it has a published review. */
+export async function lockPlaceToReview(
+  trx: Db,
+  { place, placeId }: Target,
+  authorId: string,
+  createdAt: Date,
+): Promise<LockedPlace> {
+  if (place && placeId) throw invalidField('place', 'invalid');
+  if (placeId) return lockById(trx, placeId, authorId);
+  if (!place) throw invalidField('placeId', 'required');
+
+  const wanted = { ...place, ...requireAddress(place) };
+  const known = (await lockAwaitedAs(trx, wanted, authorId)) ?? (await lockListedAs(trx, wanted));
+  if (known) return known;
+
+  const added = await trx
+    .insertInto('places')
+    .values({ ...wanted, concealed: true, card: '', createdBy: authorId, createdAt })
+    .returning(['id', 'withdrawnAt', 'concealed', 'createdBy'])
+    .executeTakeFirstOrThrow();
+  await followAddress(trx, added.id);
+  return added;
+}
