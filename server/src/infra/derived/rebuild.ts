@@ -49,6 +49,8 @@ export async function rebuild(
       done += size;
       if (tenths(done) > tenths(done - size)) report?.({ name, done, total });
     });
+    // What was locked when its turn came.
+    await recomputeMarked(db, derivation);
     const analyze = sql`analyze ${sql.join(tables.map((table) => sql.table(table)))}`;
     if (total > 0) await withoutTimeLimit(db, (trx) => analyze.execute(trx));
     await recordVersion(db, derivation);
