@@ -37,10 +37,12 @@ type Review = Record<RatingName, number> & Rent & { facts: Facts };
 
 function totalsOfOne(review: Review): Totals {
   const { facts, rent, currency, rentYear } = review;
-  const chosen = Object.entries(facts).filter(([, answer]) => typeof answer === 'string');
+  const chosen = Object.entries(facts).flatMap(([fact, answer]) =>
+    typeof answer === 'string' ? `${fact}.${answer}` : [],
+  );
   return {
     reviews: 1,
-    answers: Object.fromEntries(chosen.map((entry) => [entry.join('.'), 1])),
+    answers: Object.fromEntries(chosen.map((name) => [name, 1])),
     rents: rent ? { [`${currency} ${rentYear} ${middleOfBand(rent)}`]: 1 } : {},
     ...review,
   };

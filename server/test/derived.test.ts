@@ -8,7 +8,7 @@ import { testServer } from './support/test-server';
 const server = await testServer();
 const { db, visitor } = server;
 
-await server.insertPlaces(Array(30).fill({ lat: 40.98, lon: 29.02 }));
+for (let count = 0; count < 30; count++) await server.addPlace();
 const [best, office] = [await server.addPlace(), await server.addPlace({ type: 'office' })];
 await server.addReview(best.id, { overall: 5, rent: 20_000, currency: 'TRY' });
 await server.addReview(office.id, { overall: 2 });

@@ -55,7 +55,7 @@ export async function testServer(settings = {}) {
     visitor: apiClient(url),
     member,
     ...seeding(member),
-    /** Far quicker than `addPlace`, for rows of `places` by the thousand. Gives their ids. */
+    /** Far quicker than `addPlace`, for rows of `places` by the thousand, which get no building. Gives their ids. */
     async insertPlaces(places) {
       const common = {
         ...CAFERAGA,
