@@ -62,7 +62,8 @@ const INVARIANTS = {
   'nothing deleted has a case or a notification': `select subject_id as id from (
       select subject_type, subject_id from cases
       union select subject_type, subject_id from notifications where subject_id is not null
-      except select 'review', id from reviews except select 'place', id from places) orphans`,
+      except select 'review', id from reviews except select 'place', id from places
+      except select 'building', id from buildings) orphans`,
   'a merged place is empty and points at one that is not merged': `select merged.id
     from places merged join places target on target.id = merged.merged_into
     where target.merged_into is not null

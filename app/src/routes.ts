@@ -51,6 +51,7 @@ export type StackParams = {
   ModerateReview: { id: string };
   ModeratePlace: { id: string };
   CorrectPlace: { id: string };
+  ModerateBuilding: { id: string };
   Suspensions: undefined;
   Stats: undefined;
   NotFound: undefined;

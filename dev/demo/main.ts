@@ -4,6 +4,7 @@ import { runServer } from '../../server/src/cli/run-server';
 import { openServices } from '../../server/src/infra/services';
 import { readSettings } from '../../server/src/infra/settings';
 import { addAds } from './ads';
+import { addBuildings } from './buildings';
 import { addPhotos, addRenter, addUnreviewedFlat, busiestHomes, DEMO_RENTER } from './extras';
 import { addBadgesAndVotes, fillQueue } from './moderation';
 import { addPlacesAndReviews, type Sample } from './places';
@@ -32,13 +33,14 @@ if (!existsSync(settings.DATA_DIR)) {
   await addPhotos(stage, others, 0.1);
   await addRenter(stage, featured);
   await addUnreviewedFlat(stage, featured.at(-1) as Sample);
-  await addBadgesAndVotes(stage, featured);
+  const neighbours = await addBuildings(stage);
+  await addBadgesAndVotes(stage, [...featured, ...neighbours.slice(0, 8)]);
   await addStreets(stage);
   await fillQueue(stage, others);
   await addAds(stage);
   await stage.stop();
   await rename(unfinished, settings.DATA_DIR);
-  console.log(`${samples.length} sample reviews written.`);
+  console.log(`${samples.length + neighbours.length} sample reviews written.`);
 }
 
 await runServer(await openServices(settings));

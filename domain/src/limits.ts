@@ -30,6 +30,7 @@ export const DUPLICATE_RADIUS_METRES = 30;
 export const PLACES_PER_PAGE = 20;
 export const REVIEWS_PER_PAGE = 10;
 export const PHOTOS_IN_STRIP = 30;
+export const NEARBY_BUILDINGS = 8;
 export const QUEUE_ITEMS_PER_PAGE = 20;
 export const SUSPENSIONS_PER_PAGE = 20;
 export const NOTIFICATIONS_PER_PAGE = 30;

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { NEIGHBOURS_IN_SUMMARY } from '@rental/domain';
+import { DAY, NEIGHBOURS_IN_SUMMARY } from '@rental/domain';
+import { withLinkPreview } from '../src/features/places/link-preview';
 import { derivedRows, rebuiltFromNothing } from './support/derived';
 import { refused, testServer } from './support/test-server';
 
@@ -126,4 +127,44 @@ test('what moderators take down leaves the list at once, and the totals with the
     expect(await visitor.send(name, { id })).toMatchObject(refused(404, 'not_found'));
   await server.runJobs();
   expect(await derivedRows(server.db)).toEqual(await rebuiltFromNothing(server.db));
+});
+
+test('a saved building or estate brings news once, follows a join, and goes with the account', async () => {
+  const [a, b, annex] = await Promise.all(
+    ['Meşe Sitesi A Blok', 'Meşe Sitesi B Blok', 'Ek Sk. No:1'].map((addressText) =>
+      server.addPlace({ addressText }),
+    ),
+  );
+  const { estateId } = await read(a.buildingId);
+  const [keen, other] = [await server.member(), await server.member()];
+  const saved = async (member) =>
+    (await member.call('listSavedBuildings')).items.map(({ id }) => id);
+  const news = async (member) =>
+    (await member.call('listNotifications')).items.map(({ reviewId }) => reviewId);
+  await keen.call('savePlace', a);
+  for (const id of [annex.buildingId, a.buildingId, estateId, estateId])
+    await keen.call('saveBuilding', { id });
+  await other.call('saveBuilding', { id: annex.buildingId });
+
+  await moderator.call('joinBuildings', { id: annex.buildingId, into: a.buildingId, version: 1 });
+  const [inA, inB] = [await server.addReview(a.id), await server.addReview(b.id)];
+  expect(await saved(keen)).toEqual([estateId, a.buildingId]);
+  expect([await news(keen), await news(other)]).toEqual([[inB.id, inA.id], [inA.id]]);
+
+  await other.call('unsaveBuilding', { id: a.buildingId });
+  expect(await saved(other)).toEqual([]);
+  expect((await keen.call('exportMyData')).savedBuildings).toHaveLength(2);
+  await keen.call('deleteMe');
+  server.advanceClock(2 * DAY);
+  await server.runJobs();
+  expect(await server.db.selectFrom('savedBuildings').selectAll().execute()).toEqual([]);
+});
+
+test("a building's link has a preview", async () => {
+  const { id, buildingId } = await server.addPlace({ addressText: 'Söğüt Sk. No:9', unit: '4' });
+  await server.addReview(id);
+  await server.runJobs();
+  const page = await withLinkPreview(server.services, '</head>', buildingId, 'buildings');
+  expect(page).toContain('"og:title" content="Söğüt Sk. No:9"');
+  expect(page).toContain('Bina 3,0 / 5 · Konum 2,0 / 5 · 1 kiracı yorumu · Caferağa');
 });

@@ -2,10 +2,7 @@ import { expect, test } from 'vitest';
 import { DAY } from '@rental/domain';
 import { aPlace } from '../../test/support/samples';
 import { BUILDING_COLUMNS, readableBuilding } from '../src/features/buildings/building-queries';
-import { joinBuildings, movePlace, renameBuilding } from '../src/features/buildings/corrections';
 import { findBuilding } from '../src/features/buildings/find-building';
-import { recalcFreePlaces } from '../src/features/places/recalc-place';
-import { derivedRows, rebuiltFromNothing } from './support/derived';
 import { testServer } from './support/test-server';
 
 const server = await testServer();
@@ -71,29 +68,6 @@ test('a corrected place leaves the building to its neighbours, and a restored on
   expect(await read(own)).toBeUndefined();
   await moderate('decidePlace', first, { action: 'restore_place' });
   expect(await buildingOf(first)).toBe(own);
-});
-
-test("moderators' corrections hold for later places and through a rebuild", async () => {
-  const [corner, side, moved] = [
-    await add('Köşe Cd. No:1'),
-    await add('Yan Sk. No:2'),
-    await add('Yan Sk. No:8'),
-  ];
-  const { buildingId } = corner;
-  await db.transaction().execute(async (trx) => {
-    await renameBuilding(trx, buildingId, 'Köşe Han');
-    await movePlace(trx, moved.id, side.buildingId);
-    await recalcFreePlaces(trx, [
-      moved.id,
-      ...(await joinBuildings(trx, side.buildingId, buildingId)),
-    ]);
-  });
-  const later = await add('Yan Sk. No:2 D:5');
-  await server.runJobs();
-  const rows = await derivedRows(db);
-  expect(await rebuiltFromNothing(db)).toEqual(rows);
-  for (const place of [side, moved, later]) expect(await buildingOf(place)).toBe(buildingId);
-  expect(await read(side.buildingId)).toMatchObject({ id: buildingId, title: 'Köşe Han' });
 });
 
 test('a purge leaves no building that only its places described', async () => {

@@ -31,13 +31,26 @@ async function expectJobsToCatchUp() {
       from places left join reviews on place_id = places.id and counted
       where listed and neighbourhood = ${CAFERAGA.neighbourhood} group by type order by type`),
   );
+  for (const pooled of await select(sql`
+    select whole_id as id, count(distinct places.id) as place_count, count(reviews.id) as review_count,
+      round(avg(building), 1) as avg_building
+    from places join buildings on buildings.id = building_id
+    join unnest(array[building_id, estate_id]) as whole_id on whole_id is not null
+    left join reviews on place_id = places.id and counted where listed group by whole_id`))
+    expect(await server.visitor.call('getBuilding', { id: pooled.id })).toMatchObject(pooled);
   expect(await derivedRows(server.db)).toEqual(await rebuiltFromNothing(server.db));
 }
+
+let worlds = 0;
 
 async function newWorld() {
   // Lifts the daily limits.
   server.advanceClock(DAY);
-  const places = await Promise.all([null, null, '3'].map((unit) => server.addPlace({ unit })));
+  const places = await Promise.all(
+    [{}, {}, { unit: '3' }, { addressText: `Gül Sitesi A${++worlds} Blok` }].map((fields) =>
+      server.addPlace(fields),
+    ),
+  );
   const reviews = await Promise.all([places[0], ...places].map(({ id }) => server.addReview(id)));
   const moderator = await server.member({ role: 'moderator' });
   const [{ id, author }, withFiles] = reviews;

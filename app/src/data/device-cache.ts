@@ -23,6 +23,7 @@ export const KEPT_ON_DEVICE: EndpointName[] = [
   'listBuildingReviews',
   'getDistrictSummary',
   'listSavedPlaces',
+  'listSavedBuildings',
   'listMyReviews',
   'getMyMarks',
   'getConfig',

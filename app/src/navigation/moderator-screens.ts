@@ -1,6 +1,7 @@
 // A chunk of the web app that only moderators load.
 import '../i18n/moderation';
 
+export { ModerateBuildingScreen } from '../features/moderation/building/building-case';
 export { CorrectPlaceScreen } from '../features/moderation/place/correct-place-screen';
 export { ModeratePlaceScreen } from '../features/moderation/place/place-case';
 export { QueueScreen } from '../features/moderation/queue/queue-screen';

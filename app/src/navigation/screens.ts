@@ -135,6 +135,13 @@ export const SCREENS: {
     component: forModerators('CorrectPlaceScreen'),
     moderatorsOnly: true,
   },
+  ModerateBuilding: {
+    path: 'moderation/buildings/:id',
+    title: 'building.moderate',
+    component: forModerators('ModerateBuildingScreen'),
+    bar: 'wide',
+    moderatorsOnly: true,
+  },
   Suspensions: {
     path: 'moderation/suspensions',
     title: 'community.suspensions',

@@ -17,6 +17,14 @@ const SCENES = {
     { windows: '*oo oo* o*o *oo' },
     { windows: '*o o* oo', far: true },
   ],
+  wideEstate: [
+    { windows: 'oo oo', pitched: true, far: true },
+    { windows: 'ooo ooo', pitched: true, far: true },
+    { windows: 'o* oo *o' },
+    { windows: '*oo oo* o*o *oo' },
+    { windows: '*o o* oo' },
+    { windows: 'oo oo', pitched: true, far: true, shop: true },
+  ],
   street: [
     { windows: 'ooo ooo', pitched: true, far: true },
     { windows: 'oo *o oo' },

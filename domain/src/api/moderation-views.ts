@@ -62,7 +62,7 @@ const moderatorReport = reply.object({
 });
 export type ModeratorReport = InferType<typeof moderatorReport>;
 
-const historyEntry = reply.object({
+export const historyEntry = reply.object({
   /** Rises with time. */
   id: reply.count,
   action: reply.oneOf(LOGGED_ACTIONS),
@@ -106,6 +106,8 @@ export type ReviewCase = InferType<typeof reviewCase>;
 
 export const placeCase = placeCard.shape({
   withdrawn: reply.flag,
+  /** A moderator chose its building. */
+  moved: reply.flag,
   /** Goes up with every notice, decision, correction and merge. */
   version: reply.count,
   actions: reply.list(reply.oneOf(PLACE_DECISIONS), PLACE_DECISIONS.length),

@@ -2,11 +2,13 @@ import { QUEUE_ITEMS_PER_PAGE, SUSPENSIONS_PER_PAGE } from '../limits';
 import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, choice, cursor, fields, nothing, uuid } from './fields';
+import { buildingModerationEndpoints } from './moderation-buildings';
 import { MODERATOR_LIMIT, note, reason, reasonForAction, version } from './moderation-fields';
 import { placeModerationEndpoints } from './moderation-places';
 import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
 import { pageOf } from './replies';
 
+export type * from './moderation-buildings';
 export type * from './moderation-views';
 
 const queue = {
@@ -113,4 +115,5 @@ export const moderationEndpoints = {
     errors: ['not_found', 'account_suspended'],
   },
   ...placeModerationEndpoints,
+  ...buildingModerationEndpoints,
 } as const satisfies Endpoints;

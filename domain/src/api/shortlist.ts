@@ -1,3 +1,4 @@
+import { buildingCard } from './building-views';
 import { requestsPerDay, type Endpoints } from './endpoint';
 import { byId, nothing } from './fields';
 import { placeCard } from './place-views';
@@ -28,6 +29,31 @@ export const shortlistEndpoints = {
     method: 'DELETE',
     path: '/me/shortlist/{id}',
     summary: 'Take a place off my shortlist',
+    access: 'user',
+    limit: requestsPerDay(1000),
+    input: byId,
+  },
+  listSavedBuildings: {
+    method: 'GET',
+    path: '/me/buildings',
+    summary: 'List the buildings and estates that I saved, latest first',
+    access: 'user',
+    input: nothing,
+    output: pageOf(buildingCard, MAX_SAVED_PLACES),
+  },
+  saveBuilding: {
+    method: 'PUT',
+    path: '/me/buildings/{id}',
+    summary: 'Save a building or an estate, and hear of new reviews of any of its places',
+    access: 'user',
+    limit: requestsPerDay(1000),
+    input: byId,
+    errors: ['not_found', 'too_many_saved'],
+  },
+  unsaveBuilding: {
+    method: 'DELETE',
+    path: '/me/buildings/{id}',
+    summary: 'Take a building or an estate off my shortlist',
     access: 'user',
     limit: requestsPerDay(1000),
     input: byId,

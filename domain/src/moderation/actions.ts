@@ -45,6 +45,9 @@ export const LOGGED_ACTIONS = [
   ...PLACE_DECISIONS,
   'correct_place',
   'merge_place',
+  'move_place',
+  'rename_building',
+  'join_buildings',
 ] as const;
 export type LoggedAction = (typeof LOGGED_ACTIONS)[number];
 

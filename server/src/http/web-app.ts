@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { api, API_PREFIX, notFound } from '@rental/domain';
-import { withLinkPreview } from '../features/places/link-preview';
+import { PREVIEWED, withLinkPreview } from '../features/places/link-preview';
 import type { Services } from '../infra/services';
 import { WEB_APP_FOLDER } from '../paths';
 import { pageHeaders } from './security-headers';
@@ -28,15 +28,16 @@ export function serveWebApp(server: FastifyInstance, services: Services, root = 
         response.setHeader('vary', 'accept-encoding');
       },
     });
-    scope.get<{ Params: { id: string } }>('/places/:id', async ({ params, log }, reply) => {
-      const page = await readFile(join(root, 'index.html'), 'utf8');
-      reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
-      // With the database down, the app can still explain itself and show what it has kept.
-      return withLinkPreview(services, page, params.id).catch((err: unknown) => {
-        log.error({ err }, 'link preview failed');
-        return page;
+    for (const kind of PREVIEWED)
+      scope.get<{ Params: { id: string } }>(`/${kind}/:id`, async ({ params, log }, reply) => {
+        const page = await readFile(join(root, 'index.html'), 'utf8');
+        reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+        // With the database down, the app can still explain itself and show what it has kept.
+        return withLinkPreview(services, page, params.id, kind).catch((err: unknown) => {
+          log.error({ err }, 'link preview failed');
+          return page;
+        });
       });
-    });
     // A mail program without one-click opens the List-Unsubscribe link in a browser.
     scope.get(API_PREFIX + api.unsubscribe.path, ({ url }, reply) =>
       reply.redirect(api.unsubscribe.path + url.replace(/^[^?]*/, '')),

@@ -20,6 +20,21 @@ const asAnyone =
 const onPlace = (name, input) => (world) =>
   world.moderator.send(name, { id: world.pick(world.places).id, ...input(world) });
 
+/** The building that a place is or was in, or now and then its estate. */
+async function pickBuilding({ pick, places, moderator }) {
+  const { buildingId } = pick(places);
+  const { body } = await moderator.send('getBuilding', { id: buildingId });
+  const id = pick([buildingId, buildingId, body.estateId ?? buildingId]);
+  const { body: seen } = await moderator.send('getBuildingCase', { id });
+  return { id: seen.id ?? id, version: seen.version ?? 1 };
+}
+
+const onBuilding = (name, input) => async (world) =>
+  world.moderator.send(name, { ...(await pickBuilding(world)), ...(await input(world)) });
+
+const onShortlist = (name) => async (world) =>
+  world.pick(world.users).send(name, { id: (await pickBuilding(world)).id });
+
 const upload =
   (kind) =>
   ({ pick, reviews }) => {
@@ -103,6 +118,8 @@ export const ACTIONS = {
 
   save: ({ pick, users, places }) => pick(users).send('savePlace', { id: pick(places).id }),
   unsave: ({ pick, users, places }) => pick(users).send('unsavePlace', { id: pick(places).id }),
+  saveBuilding: onShortlist('saveBuilding'),
+  unsaveBuilding: onShortlist('unsaveBuilding'),
   vote: asAnyone('addVote'),
   unvote: asAnyone('removeVote'),
   hideReviewer: asAnyone('hideReviewer'),
@@ -136,8 +153,25 @@ export const ACTIONS = {
   },
   reinstate: ({ moderator, suspensions }) =>
     moderator.send('reinstateAccount', { id: suspensions.pop() ?? crypto.randomUUID() }),
+  renameBuilding: onBuilding('renameBuilding', ({ pick }) => ({ name: pick(['Köşe Han', null]) })),
+  joinBuildings: onBuilding('joinBuildings', async (world) => ({
+    into: (await pickBuilding(world)).id,
+  })),
+  async movePlace(world) {
+    const { pick, places, moderator } = world;
+    const { id } = pick(places);
+    const { version = 1 } = (await moderator.send('getPlaceCase', { id })).body;
+    const buildingId = pick([(await pickBuilding(world)).id, null]);
+    return moderator.send('movePlace', { id, version, buildingId });
+  },
   correctPlace: onPlace('correctPlace', ({ pick }) =>
-    pick([{ lat: 41 }, { unit: null }, { type: 'office' }, { neighbourhood: 'Göztepe' }]),
+    pick([
+      { lat: 41 },
+      { unit: null },
+      { type: 'office' },
+      { neighbourhood: 'Göztepe' },
+      { addressText: 'Gül Sitesi B Blok' },
+    ]),
   ),
   decidePlace: onPlace('decidePlace', ({ pick }) => ({
     action: pick(['withdraw_place', 'restore_place', 'dismiss_notices', 'uphold_notices']),

@@ -31,6 +31,9 @@ export const EXPECTED_ACCESS = {
   listSavedPlaces: 'user',
   savePlace: 'user',
   unsavePlace: 'user',
+  listSavedBuildings: 'user',
+  saveBuilding: 'user',
+  unsaveBuilding: 'user',
 
   listPlaceReviews: 'public',
   getBuilding: 'public',
@@ -92,4 +95,8 @@ export const EXPECTED_ACCESS = {
   decidePlace: 'moderator',
   previewMerge: 'moderator',
   mergePlace: 'moderator',
+  movePlace: 'moderator',
+  getBuildingCase: 'moderator',
+  renameBuilding: 'moderator',
+  joinBuildings: 'moderator',
 };

@@ -7,23 +7,22 @@ import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { dotted, Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
-import { Touch, type Press } from '../../ui/touch';
+import { Touch } from '../../ui/touch';
 import { FactChips } from '../facts/fact-chips';
 import { BuildingScores } from './building-scores';
 import { coverageText } from './building-texts';
 
 const PROBLEMS_ON_CARD = 2;
 
-/** A building or an estate in a list. It leads to its page, unless told what else to do. */
-export function BuildingCard({ building, ...press }: { building: Pooled } & Press) {
+/** A building or an estate in a list. */
+export function BuildingCard({ building }: { building: Pooled }) {
   const { t } = useTranslation();
   const { id, kind, title, reviewCount, facts } = building;
   return (
     <Touch
       label={null}
-      to={press.onPress ? undefined : { screen: 'Building', params: { id } }}
+      to={{ screen: 'Building', params: { id } }}
       style={{ borderRadius: RADIUS.card }}
-      {...press}
     >
       <Card>
         <Row gap="m">

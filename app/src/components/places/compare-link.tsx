@@ -8,7 +8,7 @@ import { InviteRow } from '../../ui/list-row';
 /** Sets a place beside the ones that were saved last. */
 export function CompareLink({ placeId }: { placeId: string }) {
   const { t } = useTranslation();
-  const ids = [...new Set([placeId, ...useShortlist().ids])].slice(0, MAX_COMPARED_PLACES);
+  const ids = [...new Set([placeId, ...useShortlist('place').ids])].slice(0, MAX_COMPARED_PLACES);
   if (ids.length < 2) return null;
   return (
     <ListCard tone="soft">

@@ -23,6 +23,8 @@ interface Props {
   count: number;
   /** Offered as a filter. */
   problem?: FactCount;
+  /** Leaves out a phone's line of filters. */
+  compact?: boolean;
   view: ReviewView;
   onChange: (view: ReviewView) => void;
 }
@@ -53,7 +55,7 @@ function Filter({ problem, view, onChange }: Props) {
 export function ReviewsHeading(props: Props) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { title = t('search.tenantsTell'), count, view, onChange } = props;
+  const { title = t('search.tenantsTell'), count, compact, view, onChange } = props;
   if (count === 0) return null;
   if (count === 1)
     return <SectionHeading title={t('place.oneReview')} note={t('place.onePerson')} />;
@@ -72,7 +74,7 @@ export function ReviewsHeading(props: Props) {
           />
         </Row>
       </SectionHeading>
-      {!wide && <Filter {...props} />}
+      {!wide && !compact && <Filter {...props} />}
     </Stack>
   );
 }

@@ -1,5 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, type BuildingCard } from '@rental/domain';
@@ -7,7 +9,9 @@ import { BuildingScores } from '../../components/buildings/building-scores';
 import { coverageText } from '../../components/buildings/building-texts';
 import { DistrictTrail } from '../../components/districts/district-trail';
 import { MapCard, MapSheet } from '../../components/map/small-map';
+import { SaveButton } from '../../components/places/save-button';
 import { ShareButton } from '../../components/places/share-button';
+import { session } from '../../data/session';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Hero } from '../../ui/hero';
@@ -40,9 +44,22 @@ export function WriteButton({ building, kind }: Props & { kind?: 'lamp' }) {
   );
 }
 
-function Actions({ building: { id, title } }: Props) {
-  return <ShareButton title={title} path={`/buildings/${id}`} />;
-}
+const Actions = observer(function Actions({ building: { id, title } }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SaveButton kind="building" id={id} />
+      <ShareButton title={title} path={`/buildings/${id}`} />
+      {session.user?.role === 'moderator' && (
+        <IconButton
+          label={t('building.moderate')}
+          icon={ShieldCheck}
+          to={{ screen: 'ModerateBuilding', params: { id } }}
+        />
+      )}
+    </>
+  );
+});
 
 export function PhoneActions({ building }: Props) {
   const { t } = useTranslation();
@@ -66,7 +83,7 @@ export function PhoneHeader({ building }: Props) {
       scene={building.kind === 'estate' ? 'estate' : 'corner'}
       overlap={
         building.reviewCount > 0 && (
-          <Card style={{ padding: SPACE.m }}>
+          <Card style={{ padding: SPACE.m, marginBottom: SPACE.m }}>
             <BuildingScores building={building} />
           </Card>
         )
@@ -83,7 +100,7 @@ export function WideHeader({ building }: Props) {
   return (
     <Hero
       wide
-      scene={building.kind === 'estate' ? 'estate' : 'corner'}
+      scene={building.kind === 'estate' ? 'wideEstate' : 'corner'}
       above={<DistrictTrail district={building} />}
       title={building.title}
       lead={dotted(restOfAddress(building), coverageText(building))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { commonestProblems, type BuildingReview } from '@rental/domain';
 import { unitsWord, unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
+import { AdjustedNote, useTodaysMoney } from '../../components/facts/todays-money';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { Loaded } from '../../components/loading/loaded';
@@ -31,10 +32,13 @@ import { Units } from './units';
 
 /** How far the list scrolls before the name has gone. */
 const NAME_ENDS_AT = 48;
+/** On a phone, where the filters would push the first review off the screen. */
+const FEWEST_TO_FILTER = 20;
 
 export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const today = useTodaysMoney();
   const { id } = route.params;
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
   const [nameGone, setNameGone] = useState(false);
@@ -58,8 +62,10 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
     );
 
   const { facts, reviewCount } = building;
+  const filtered = Boolean(view.verified ?? view.problem);
   const summary = (
     <>
+      {today(building.dues) && <AdjustedNote />}
       <Problems facts={facts} />
       <Units building={building} />
       <SameEstate building={building} />
@@ -70,22 +76,22 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       title={t(`building.reviews.${unitsWord(building)}`)}
       count={reviewCount}
       problem={commonestProblems(facts)[0]}
+      compact={reviewCount < FEWEST_TO_FILTER && !filtered}
       view={view}
       onChange={setView}
     />
   );
   const reviews = {
     pages,
-    empty:
-      view.verified || view.problem ? (
-        <Notice>{t('building.noneLikeThat')}</Notice>
-      ) : (
-        <EmptyState
-          icon={MessageSquareText}
-          title={t('place.noReviews')}
-          body={t('building.noReviewsBody')}
-        />
-      ),
+    empty: filtered ? (
+      <Notice>{t('building.noneLikeThat')}</Notice>
+    ) : (
+      <EmptyState
+        icon={MessageSquareText}
+        title={t('place.noReviews')}
+        body={t('building.noReviewsBody')}
+      />
+    ),
     renderItem: (review: BuildingReview) => (
       <PlaceReview review={review} unit={unitText(review.placeType, review.unit, review.block)} />
     ),

@@ -47,7 +47,7 @@ function Kind({ place: { type, size, floor } }: Props) {
 export function PlaceActions({ place }: Props) {
   return (
     <>
-      <SaveButton placeId={place.id} />
+      <SaveButton kind="place" id={place.id} />
       <ShareButton title={placeTitle(place)} path={`/places/${place.id}`} />
       <PlaceMenu place={place} />
     </>

@@ -70,7 +70,9 @@ export function PlaceSummary({ query }: { query: UseQueryResult<Summary> }) {
       {[summary.rent, ...summary.amounts].some((cost) => cost?.currency === 'TRY') && (
         <AdjustedNote />
       )}
-      {summary.building && <SameBuilding building={summary.building} />}
+      {summary.building && (
+        <SameBuilding building={summary.building} unreviewed={!summary.histogram.some(Boolean)} />
+      )}
     </Stack>
   );
 }

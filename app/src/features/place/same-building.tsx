@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { PlaceSummary } from '@rental/domain';
+import { BuildingScores } from '../../components/buildings/building-scores';
 import { unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
+import { FactCounts } from '../../components/facts/fact-counts';
 import { linkToPlace } from '../../data/places';
 import { Button } from '../../ui/button';
 import { ListCard, SectionHeading } from '../../ui/card';
@@ -10,8 +12,14 @@ import { ScoreRow } from '../../ui/list-row';
 import { dotted } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 
+interface Props {
+  building: NonNullable<PlaceSummary['building']>;
+  /** The place has no review of its own, so what the neighbours add up to is all there is to say. */
+  unreviewed: boolean;
+}
+
 /** A place's neighbours: those next door, and then the other blocks of its estate. */
-export function SameBuilding({ building }: { building: NonNullable<PlaceSummary['building']> }) {
+export function SameBuilding({ building, unreviewed }: Props) {
   const { t } = useTranslation();
   const { id, otherUnits } = building;
   return (
@@ -25,6 +33,12 @@ export function SameBuilding({ building }: { building: NonNullable<PlaceSummary[
               to={{ screen: 'Building', params: { id } }}
             />
           </SectionHeading>
+          {unreviewed && building.reviewCount > 0 && (
+            <>
+              <BuildingScores building={building} />
+              <FactCounts counts={building.facts} />
+            </>
+          )}
           <ListCard>
             {otherUnits.map((place) => (
               <ScoreRow

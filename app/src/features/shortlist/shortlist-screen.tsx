@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED_PLACES } from '@rental/domain';
 import { LoadFailure } from '../../components/loading/loaded';
+import { refresh } from '../../data/change';
 import { session } from '../../data/session';
 import { useShortlist } from '../../data/shortlist';
 import type { ScreenProps } from '../../routes';
@@ -14,11 +15,13 @@ import { ScrollScreen } from '../../ui/screen';
 import { EmptyState, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
+import { SavedBuilding } from './saved-building';
 import { SavedPlace } from './saved-place';
 
 export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
   const { t } = useTranslation();
-  const { ids, cardOf, loading, account } = useShortlist();
+  const { ids, cardOf, loading, account } = useShortlist('place');
+  const buildings = useShortlist('building');
   const [ticked, setTicked] = useState<string[]>();
   // The latest come ticked, so that comparing them takes one tap.
   const chosen = ticked?.filter((id) => ids.includes(id)) ?? ids.slice(0, MAX_COMPARED_PLACES);
@@ -45,10 +48,10 @@ export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
   );
 
   function ending() {
-    if (loading) return <Skeleton />;
-    if (account.error && !account.data)
-      return <LoadFailure error={account.error} onRetry={account.refetch} />;
-    if (ids.length === 0) {
+    if (loading || buildings.loading) return <Skeleton />;
+    const failed = [account, buildings.account].find(({ error, data }) => error && !data);
+    if (failed) return <LoadFailure error={failed.error} onRetry={() => refresh(['shortlist'])} />;
+    if (ids.length + buildings.ids.length === 0) {
       return (
         <EmptyState icon={Bookmark} title={t('shortlist.empty')} body={t('shortlist.emptyBody')}>
           <Button
@@ -81,6 +84,9 @@ export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
           chosen={chosen.includes(id)}
           onChoose={() => toggle(id)}
         />
+      ))}
+      {buildings.ids.map((id) => (
+        <SavedBuilding key={id} id={id} card={buildings.cardOf(id)} />
       ))}
       {ending()}
     </ScrollScreen>

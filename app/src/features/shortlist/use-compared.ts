@@ -12,7 +12,7 @@ export interface Compared {
 
 /** Reads each place as its own screen does, so that one failure costs only that place. */
 export function useCompared(ids: string[]) {
-  const { cardOf } = useShortlist();
+  const { cardOf } = useShortlist('place');
   const places = useQueries({
     queries: ids.map((id) => ({ ...queryOf('getPlace', { id }), staleTime: 0 })),
   });

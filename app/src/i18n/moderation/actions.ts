@@ -21,6 +21,9 @@ export const actions = texts(
     uphold_notices: 'Resolved',
     withdraw_place: 'Withdraw place',
     restore_place: 'Bring place back',
+    move_place: 'Move to another building',
+    rename_building: 'Rename',
+    join_buildings: 'Join',
   },
   {
     dismiss: 'Yayında tut',
@@ -40,6 +43,9 @@ export const actions = texts(
     uphold_notices: 'Gereği yapıldı',
     withdraw_place: 'Yeri yayından kaldır',
     restore_place: 'Yeri yayına al',
+    move_place: 'Başka binaya taşı',
+    rename_building: 'Adını değiştir',
+    join_buildings: 'Birleştir',
   },
 );
 
@@ -76,6 +82,9 @@ export const log = texts<Record<LoggedAction, string>>(
     restore_place: 'Place brought back',
     correct_place: 'Place corrected',
     merge_place: 'Places merged',
+    move_place: 'Place moved to another building',
+    rename_building: 'Name changed',
+    join_buildings: 'Buildings joined',
   },
   {
     create: 'Yorum yazıldı',
@@ -106,5 +115,8 @@ export const log = texts<Record<LoggedAction, string>>(
     restore_place: 'Yer yayına alındı',
     correct_place: 'Yer düzeltildi',
     merge_place: 'Yerler birleştirildi',
+    move_place: 'Yer başka binaya taşındı',
+    rename_building: 'Adı değiştirildi',
+    join_buildings: 'Binalar birleştirildi',
   },
 );

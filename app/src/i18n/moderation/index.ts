@@ -1,12 +1,13 @@
 import { LOCALES } from '@rental/domain';
 import { i18n } from '..';
 import { actions, log } from './actions';
+import { building } from './building';
 import { place } from './place';
 import { queue } from './queue';
 import { deciding, proof, review } from './review';
 import { stats } from './stats';
 
-const areas = { actions, deciding, log, place, proof, queue, review, stats };
+const areas = { actions, building, deciding, log, place, proof, queue, review, stats };
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { LONGEST_LIST, notFound } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { prepare, type Slots } from '../../infra/database/prepare';
+import type { Reader } from '../../infra/database/tables';
 import { readWithEstate } from '../buildings/building-card';
 
 const findBlocks = prepare((db, { id }: Slots<{ id: string }>) =>
@@ -20,9 +21,11 @@ const findBlocks = prepare((db, { id }: Slots<{ id: string }>) =>
     .limit(sql.lit(LONGEST_LIST)),
 );
 
-export const getBuilding: Handler<'getBuilding'> = async ({ db }, { id }) => {
+export async function readBuilding(db: Reader, id: string) {
   const building = await readWithEstate(db, id);
   if (!building) throw notFound();
   const blocks = building.kind === 'estate' ? await findBlocks(db, { id: building.id }) : [];
   return { blocks, ...building };
-};
+}
+
+export const getBuilding: Handler<'getBuilding'> = ({ db }, { id }) => readBuilding(db, id);

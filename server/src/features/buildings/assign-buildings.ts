@@ -4,6 +4,7 @@ import { upsertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import { liftTimeouts } from '../../infra/database/timeouts';
 import { markStale, type Derivation } from '../../infra/derived/derivation';
+import { eraseCase } from '../cases/cases';
 import { BUILDING_OF_PLACE, survivingBuilding } from './building-queries';
 import { joinBuildings } from './corrections';
 import { keepIds } from './keep-ids';
@@ -12,16 +13,21 @@ import { oldestFirst, placesToGroup, relatedPlaces, type PlaceToGroup } from './
 import { setEstate } from './set-estate';
 
 /** Deletes those of some buildings that nothing refers to, by their own ids or by ones joined to them. */
-const deleteUnused = (trx: Db, ids: (string | null)[]) =>
-  sql`
-    delete from buildings
-    where id = any(array(select coalesce(merged_into, id) from buildings where id = any(${ids})))
-      and not exists (
-        select from buildings as joined where (joined.id = buildings.id or joined.merged_into = buildings.id) and (
-          exists (select from place_buildings where matched_id = joined.id or moved_to = joined.id)
-          or exists (select from buildings as block where block.matched_estate_id = joined.id or block.estate_id = joined.id)))`.execute(
-    trx,
-  );
+async function deleteUnused(trx: Db, ids: (string | null)[]) {
+  const deleted = await sql<{ id: string; matchedEstateId: string | null }>`
+    with unused as (
+      select array_agg(id) as ids from buildings
+      where id = any(array(select coalesce(merged_into, id) from buildings where id = any(${ids})))
+        and not exists (
+          select from buildings as joined where (joined.id = buildings.id or joined.merged_into = buildings.id) and (
+            exists (select from place_buildings where matched_id = joined.id or moved_to = joined.id)
+            or exists (select from buildings as block where block.matched_estate_id = joined.id or block.estate_id = joined.id))))
+    delete from buildings using unused where id = any(ids) or merged_into = any(ids)
+    returning id, matched_estate_id`.execute(trx);
+  for (const { id } of deleted.rows) await eraseCase(trx, id);
+  const estateIds = deleted.rows.flatMap(({ matchedEstateId }) => matchedEstateId ?? []);
+  if (estateIds.length > 0) await deleteUnused(trx, estateIds);
+}
 
 /** Stores the buildings and estates of some places, among which are all that are related to any of them. */
 async function storeBuildings(trx: Db, places: PlaceToGroup[], changedId?: string) {
@@ -116,9 +122,13 @@ export async function assignBuilding(trx: Db, id: string): Promise<string[]> {
 /** The same for a place that is about to be deleted. A building that only it described goes with it. */
 export async function leaveBuilding(trx: Db, id: string): Promise<string[]> {
   const [place, ...others] = await withRelated(trx, id);
-  await trx.deleteFrom('placeBuildings').where('placeId', '=', id).execute();
+  const left = await trx
+    .deleteFrom('placeBuildings')
+    .where('placeId', '=', id)
+    .returning('movedTo')
+    .executeTakeFirst();
   const outdated = await storeBuildings(trx, others);
-  for (const former of [place.matchedId, place.matchedEstateId]) await deleteUnused(trx, [former]);
+  await deleteUnused(trx, [place.matchedId, left?.movedTo ?? null, place.matchedEstateId]);
   return outdated;
 }
 

@@ -38,14 +38,21 @@ export const partsOf = (id: Id) =>
 export const isInBuilding = (id: Id) =>
   sql<boolean>`places.listed and places.building_id = any(${partsOf(id)})`;
 
+/** A condition on `buildings`. */
+export const HAS_LISTED_PLACE = sql<boolean>`(select true from places where ${isInBuilding(sql.ref('buildings.id'))} limit 1)`;
+
+/** An array of a building's id and its estate's, with those of all that were joined to either. */
+export const idsLeadingTo = (id: Id) => sql`array(
+  select found.id from buildings as part, unnest(array[part.id, part.estate_id]) as whole_id, lateral (
+    select whole_id as id union all select id from buildings where merged_into = whole_id
+  ) as found where part.id = ${id})`;
+
 /** The building or estate that a reader who follows a link gets. Without a listed place there is none. */
 export const readableBuilding = (db: Reader, id: Id) =>
   db
     .selectFrom('buildings')
     .where('buildings.id', '=', survivingBuilding(id))
-    .where(
-      sql<boolean>`(select true from places where ${isInBuilding(sql.ref('buildings.id'))} limit 1)`,
-    );
+    .where(HAS_LISTED_PLACE);
 
 const findId = prepare((db, { id }: Slots<{ id: string }>) =>
   readableBuilding(db, id).select('id'),

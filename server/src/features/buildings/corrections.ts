@@ -7,7 +7,7 @@ import { setEstate } from './set-estate';
 
 // These lie on top of what the addresses give, so a rebuild leaves them as they are.
 
-async function lockBuildings(trx: Db, ids: string[]) {
+export async function lockBuildings(trx: Db, ids: string[]) {
   const found = await trx
     .selectFrom('buildings')
     .select(['city', 'county'])

@@ -57,4 +57,5 @@ async function waitsOfReview(db: Db, id: string): Promise<Wait[]> {
 export const WAITS: Record<SubjectType, (db: Db, id: string) => Promise<Wait[]>> = {
   review: waitsOfReview,
   place: whileReported,
+  building: whileReported,
 };

@@ -22,7 +22,7 @@ const NOTICES_BECOME: Partial<Record<PlaceDecision, ReportStatus>> = {
   withdraw_place: 'upheld',
 };
 
-async function lockAsSeen(
+export async function lockAsSeen(
   trx: Db,
   { id, version }: { id: string; version?: number },
   viewer: Viewer,

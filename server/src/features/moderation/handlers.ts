@@ -1,3 +1,5 @@
+export { getBuildingCase } from './building-case';
+export { joinBuildings, movePlace, renameBuilding } from './correct-building';
 export { correctPlace, decidePlace } from './decide-place';
 export { decideReview, takeDownPhoto } from './decide-review';
 export { mergePlace } from './merge-place';

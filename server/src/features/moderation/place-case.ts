@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   DUPLICATE_RADIUS_METRES,
   isSameUnit,
@@ -35,6 +36,9 @@ export async function readPlaceCase(db: Db, id: string, viewer: Viewer): Promise
     .select(CARD_COLUMNS)
     .select([
       'withdrawnAt',
+      sql<boolean>`exists (select from place_buildings where place_id = places.id and moved_to is not null)`.as(
+        'moved',
+      ),
       versionOf('places.id').as('version'),
       reportsOn(db, placeId, viewer).as('notices'),
       historyOf(db, placeId, viewer).as('history'),

@@ -31,4 +31,7 @@ export const SUMMARIES: Record<
       .execute();
     return places.map((place) => ({ id: place.id, place }));
   },
+
+  // Nothing is reported about a building, so none ever waits.
+  building: () => Promise.resolve([]),
 };

@@ -5,6 +5,7 @@ import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
 import { personOf } from '../accounts/people';
 import { USER_COLUMNS } from '../accounts/users';
+import { BUILDING_COLUMNS } from '../buildings/building-queries';
 import { APPEAL_COLUMNS } from '../cases/appeals';
 import { OWN_REPORT_COLUMNS } from '../cases/reports';
 import { sanctionsOf } from '../moderation/sanctions';
@@ -13,6 +14,7 @@ import { notificationSettingsOf } from '../notifications/settings';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';
+import { savedBuildings } from '../shortlist/saved-buildings';
 import { savedPlaces } from '../shortlist/saved-places';
 import { reviewsIn } from './participation';
 
@@ -62,6 +64,11 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       'placeId',
     ),
     shortlist: inBatches(db, savedPlaces(db, userId).select([...ADDRESS_COLUMNS, 'savedAt']), 'id'),
+    savedBuildings: inBatches(
+      db,
+      savedBuildings(db, userId).select([...BUILDING_COLUMNS, 'savedAt']),
+      'id',
+    ),
     votes: inBatches(db, reviewsIn(db, 'helpfulVotes', userId), 'reviewId'),
     hiddenReviews: inBatches(db, reviewsIn(db, 'hiddenReviews', userId), 'reviewId'),
     reports: inBatches(

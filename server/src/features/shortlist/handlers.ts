@@ -1,1 +1,2 @@
 export { listSavedPlaces, savePlace, unsavePlace } from './saved-places';
+export { listSavedBuildings, saveBuilding, unsaveBuilding } from './saved-buildings';

@@ -13,6 +13,7 @@ import { MenuRow } from '../../../ui/list-row';
 import { Tag } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { BuildingOfPlace } from '../building/building-of-place';
 import { CaseFrame, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ReportList } from '../case/report-list';
@@ -86,6 +87,7 @@ export function PlaceCaseView({ id, ...frame }: CaseProps) {
           second={
             <>
               <Duplicates place={place} />
+              {place.buildingId !== null && <BuildingOfPlace place={place} id={place.buildingId} />}
               <History entries={place.history} />
             </>
           }

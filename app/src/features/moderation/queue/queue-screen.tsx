@@ -12,6 +12,7 @@ import { Screen } from '../../../ui/screen';
 import { EmptyState, Skeleton } from '../../../ui/states';
 import { themed, useIsWide } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
+import { BuildingCaseView } from '../building/building-case';
 import { PlaceCaseView } from '../place/place-case';
 import { ProofsOpen } from '../review/proof-card';
 import { ReviewCaseView } from '../review/review-case';
@@ -27,7 +28,7 @@ const useStyles = themed((colors) => ({
   idle: { paddingVertical: SPACE.l },
 }));
 
-const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView };
+const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView, building: BuildingCaseView };
 
 const refreshQueues = () => void refresh(['queues']);
 
