@@ -7,7 +7,7 @@ const ANKARA_CENTRE = { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kız
 export async function addStreet(product, doors) {
   const member = await product.member();
   for (let door = doors; door >= 1; door--)
-    await member.call('createPlace', aPlace({ addressText: `Örnek Sk. ${door}` }));
+    await member.call('createPlace', aPlace({ addressText: `Örnek Sk. No:${door}` }));
 }
 
 /** Clusters follow a change within moments, not at once. */
@@ -63,7 +63,7 @@ export function findingChecks(test, expect) {
     const office = await product.addPlace({
       ...ANKARA_CENTRE,
       type: 'office',
-      addressText: 'Ofis Sk. 2',
+      addressText: 'Ofis Sk. No:2',
     });
     await product.addReview(office.id, { overall: 5 });
     for (const unit of ['1', '2']) await product.addPlace({ unit });
@@ -78,7 +78,7 @@ export function findingChecks(test, expect) {
     await chooseType(user, 'Office');
     await user.seesNoLabel('2 places');
     await user.tap('Office, 5.0 out of 5');
-    await user.tap(/^Ofis Sk\. 2/);
+    await user.tap(/^Ofis Sk\. No:2/);
     await user.seesLabel('Overall: 5.0 out of 5');
   });
 
@@ -97,21 +97,21 @@ export function findingChecks(test, expect) {
   test('the address box finds places and suggests districts', async ({ user, product }) => {
     await product.addPlace({ addressText: 'Ihlamur Sokağı No:12' });
     await product.addPlace({
-      addressText: 'Uzak Sk. 3',
+      addressText: 'Uzak Sk. No:3',
       county: 'Şişli',
       neighbourhood: 'Teşvikiye',
     });
     await user.open('/');
-    await user.sees('Uzak Sk. 3');
+    await user.sees('Uzak Sk. No:3');
     await user.type('Search by address', 'ihlamur sk 12');
-    await user.seesNo('Uzak Sk. 3');
+    await user.seesNo('Uzak Sk. No:3');
     await user.sees('Ihlamur Sokağı No:12');
 
     await user.type('Search by address', 'sisli');
     await user.tap('Şişli, İstanbul');
     await user.seesLabel('Area: Şişli, İstanbul');
     await user.findsValue('Search by address', '');
-    await user.sees('Uzak Sk. 3');
+    await user.sees('Uzak Sk. No:3');
     await user.seesNo('Ihlamur Sokağı No:12');
   });
 

@@ -26,7 +26,7 @@ test('an ad follows every 8th result across pages, and its request says nothing 
   await page.setViewportSize({ width: 360, height: 5000 });
   const asked = page.waitForRequest('**/api/v1/ads?*');
   await user.open('/', { as: await product.member() });
-  await user.sees('Örnek Sk. 25');
+  await user.sees('Örnek Sk. No:25');
   const cards = page.getByRole('link', { name: /^(Ad\.|Örnek)/ });
   await expect(cards).toHaveCount(28);
   const labels = await cards.evaluateAll((all) =>
@@ -55,7 +55,7 @@ for (const [part, url] of [
       route.fulfill({ status: 500, json: { code: 'server_error' } }),
     );
     await Promise.all([page.waitForResponse(url), user.open('/')]);
-    const top = async (door) => (await page.getByText(`Örnek Sk. ${door}`).boundingBox()).y;
+    const top = async (door) => (await page.getByText(`Örnek Sk. No:${door}`).boundingBox()).y;
     await expect
       .poll(async () => (await top(9)) - (await top(8)))
       .toBe((await top(8)) - (await top(7)));

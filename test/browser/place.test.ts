@@ -34,7 +34,7 @@ test('a wide screen searches from any page, and a place links to its districts',
 }) => {
   const place = await product.addPlace();
   await product.addReview(place.id);
-  await product.addPlace({ addressText: 'Uzak Sk. 3', neighbourhood: 'Göztepe' });
+  await product.addPlace({ addressText: 'Uzak Sk. No:3', neighbourhood: 'Göztepe' });
   await page.setViewportSize({ width: 1280, height: 800 });
   await user.open('/about/rules');
   await user.type('Search by address', 'örnek 12');
@@ -45,7 +45,7 @@ test('a wide screen searches from any page, and a place links to its districts',
 
   await user.tap('Kadıköy');
   await user.seesLabel('Area: Kadıköy, İstanbul');
-  await user.sees('Uzak Sk. 3');
+  await user.sees('Uzak Sk. No:3');
   await user.seesLabel('Map of places');
   await expectAccessible(page);
 });

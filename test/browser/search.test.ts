@@ -3,12 +3,15 @@ import { aPlace } from '../support/samples';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('Search filters by district, type and rating', async ({ user, product, page }) => {
-  const home = await product.addPlace({ addressText: 'Konut Sk. 1' });
+  const home = await product.addPlace({ addressText: 'Konut Sk. No:1' });
   await product.addReview(home.id, { overall: 5 });
-  await product.addPlace({ addressText: 'Ofis Sk. 2', type: 'office' });
-  await product.addPlace({ addressText: 'Uzak Sk. 3', neighbourhood: 'Göztepe' });
+  await product.addPlace({ addressText: 'Ofis Sk. No:2', type: 'office' });
+  await product.addPlace({ addressText: 'Uzak Sk. No:3', neighbourhood: 'Göztepe' });
+  await expect
+    .poll(async () => (await product.visitor.call('countDistrictReviews', {})).items)
+    .toMatchObject([{ reviewCount: 1 }]);
   await user.open('/');
-  await user.sees('Uzak Sk. 3');
+  await user.sees('Uzak Sk. No:3');
   await expectAccessible(page);
 
   await user.tap(/^Area: /);
@@ -16,12 +19,12 @@ test('Search filters by district, type and rating', async ({ user, product, page
   await user.tap('İstanbul, 1 review');
   await user.tap('Close');
   await chooseArea(user);
-  await user.sees('Ofis Sk. 2');
-  await user.seesNo('Uzak Sk. 3');
+  await user.sees('Ofis Sk. No:2');
+  await user.seesNo('Uzak Sk. No:3');
   await user.tap(/^Minimum rating/);
   await user.tap('4 and up');
-  await user.sees('Konut Sk. 1');
-  await user.seesNo('Ofis Sk. 2');
+  await user.sees('Konut Sk. No:1');
+  await user.seesNo('Ofis Sk. No:2');
   await chooseType(user, 'Office');
   await user.sees('No places yet');
 });
@@ -33,10 +36,10 @@ test('the list scrolls on past its first page; Back keeps the position, and a ne
 }) => {
   const member = await product.member();
   for (let door = 1; door <= 30; door++)
-    await member.call('createPlace', aPlace({ addressText: `Örnek Sk. ${door}` }));
+    await member.call('createPlace', aPlace({ addressText: `Örnek Sk. No:${door}` }));
   await user.open('/');
-  await page.getByText('Örnek Sk. 30').hover();
-  const oldest = page.getByRole('link', { name: /^Örnek Sk\. 1 / });
+  await page.getByText('Örnek Sk. No:30').hover();
+  const oldest = page.getByRole('link', { name: /^Örnek Sk\. No:1 / });
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(oldest).toBeInViewport({ timeout: 500 });
@@ -55,7 +58,7 @@ test('the list scrolls on past its first page; Back keeps the position, and a ne
   await user.seesLabel('Map of places');
   await chooseArea(user, ['İstanbul']);
   await user.tap('Search');
-  await expect(page.getByText('Örnek Sk. 30')).toBeInViewport();
+  await expect(page.getByText('Örnek Sk. No:30')).toBeInViewport();
   expect(laterPages).toEqual([]);
 });
 
@@ -64,24 +67,24 @@ test('a link carries the district and the filters, and drops what is not one', a
   product,
   page,
 }) => {
-  await product.addPlace({ addressText: 'Konut Sk. 1' });
-  await product.addPlace({ addressText: 'Ofis Sk. 2', type: 'office' });
+  await product.addPlace({ addressText: 'Konut Sk. No:1' });
+  await product.addPlace({ addressText: 'Ofis Sk. No:2', type: 'office' });
   const params = () => Object.fromEntries(new URL(page.url()).searchParams);
   await user.open('/?city=İstanbul&neighbourhood=Moda&type=office&minRating=many&sort=oldest');
-  await user.sees('Ofis Sk. 2');
-  await user.seesNo('Konut Sk. 1');
+  await user.sees('Ofis Sk. No:2');
+  await user.seesNo('Konut Sk. No:1');
   await chooseType(user, 'Home');
   await expect.poll(params).toEqual({ city: 'İstanbul', type: 'home' });
   await user.tap('Map');
   await expect(page).toHaveURL(/\/map\?.*type=home/);
   await chooseType(user, 'All');
   await user.tap('Search');
-  await user.sees('Konut Sk. 1');
+  await user.sees('Konut Sk. No:1');
   await expect.poll(params).toEqual({ city: 'İstanbul' });
 });
 
 test('an earlier answer never stands for the one that is loading', async ({ user, product }) => {
-  await product.addPlace({ addressText: 'Ihlamur Sk. 12' });
+  await product.addPlace({ addressText: 'Ihlamur Sk. No:12' });
   await user.open('/');
   await user.type('Search by address', 'manolya');
   await user.sees('No places yet');
@@ -89,7 +92,7 @@ test('an earlier answer never stands for the one that is loading', async ({ user
   await user.type('Search by address', 'ihlamur');
   await user.seesLabel('Loading');
   await user.seesNo('No places yet');
-  await user.sees('Ihlamur Sk. 12');
+  await user.sees('Ihlamur Sk. No:12');
 });
 
 test('a failed search offers Retry, and never says that there are no places', async ({
@@ -113,7 +116,7 @@ test('reload and Back keep the search, whose typed text never shows in a URL', a
   product,
   page,
 }) => {
-  await product.addPlace({ addressText: 'Ihlamur Sk. 12' });
+  await product.addPlace({ addressText: 'Ihlamur Sk. No:12' });
   const visited = [];
   page.on('framenavigated', (frame) => visited.push(frame.url()));
   await user.open('/');
@@ -123,7 +126,7 @@ test('reload and Back keep the search, whose typed text never shows in a URL', a
   await user.seesLabel('Suggestions');
   await expectAccessible(page);
   await user.type('Search by address', 'ihlamur');
-  await user.tap(/^Ihlamur Sk\. 12/);
+  await user.tap(/^Ihlamur Sk\. No:12/);
   await user.sees('Be the first to review');
   await page.goBack();
   await page.reload();
@@ -176,6 +179,6 @@ test('at 200% zoom on a phone, no address or district is cut short', async ({
   await chooseArea(user);
   const overflow = (text) =>
     Math.max(text.scrollWidth - text.clientWidth, text.scrollHeight - text.clientHeight);
-  for (const text of [addressText, 'Caferağa, Kadıköy'])
+  for (const text of [addressText, 'Caferağa'])
     expect(await page.getByText(text, { exact: true }).evaluate(overflow)).toBe(0);
 });

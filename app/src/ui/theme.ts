@@ -40,6 +40,10 @@ export const useInk = (color: Color): string =>
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
+const ROOMY_PHONE = 380;
+
+export const useIsNarrow = (): boolean => useWindowDimensions().width < ROOMY_PHONE;
+
 const NARROWEST_PHONE = 280;
 
 /** A browser tells no text size: its zoom makes the window narrower instead. */

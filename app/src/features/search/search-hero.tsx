@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Brand } from '../../ui/brand';
 import { Facades } from '../../ui/facades';
 import { Column, Row, Stack } from '../../ui/layout';
 import { Teal } from '../../ui/teal';
 import { Heading } from '../../ui/text';
-import { useHasLargeText } from '../../ui/theme';
+import { useHasLargeText, useIsNarrow } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 
 const HALF_A_BOX = 26;
-const ROOMY_PHONE = 380;
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-end', paddingRight: SPACE.l },
@@ -25,7 +24,7 @@ const styles = StyleSheet.create({
 export function SearchHero({ searching, children }: { searching: boolean; children: ReactNode }) {
   const { t } = useTranslation();
   const largeText = useHasLargeText();
-  const roomy = useWindowDimensions().width >= ROOMY_PHONE;
+  const narrow = useIsNarrow();
   return (
     <View>
       {!searching && (
@@ -34,7 +33,7 @@ export function SearchHero({ searching, children }: { searching: boolean; childr
             <Row gap="xs" style={styles.line}>
               <Stack fill gap="s" style={styles.words}>
                 <Brand />
-                <Heading level={1} variant="heading" style={roomy && styles.title}>
+                <Heading level={1} variant="heading" style={!narrow && styles.title}>
                   {t('search.title')}
                 </Heading>
               </Stack>
