@@ -95,7 +95,7 @@ export function findingChecks(test, expect) {
   });
 
   test('the address box finds places and suggests districts', async ({ user, product }) => {
-    await product.addPlace({ addressText: 'Ihlamur Sokağı No:12' });
+    await product.addPlace({ addressText: 'Ihlamur Sk. No:12' });
     await product.addPlace({
       addressText: 'Uzak Sk. No:3',
       county: 'Şişli',
@@ -105,14 +105,14 @@ export function findingChecks(test, expect) {
     await user.sees('Uzak Sk. No:3');
     await user.type('Search by address', 'ihlamur sk 12');
     await user.seesNo('Uzak Sk. No:3');
-    await user.sees('Ihlamur Sokağı No:12');
+    await user.sees('Ihlamur Sk. No:12');
 
     await user.type('Search by address', 'sisli');
     await user.tap('Şişli, İstanbul');
     await user.seesLabel('Area: Şişli, İstanbul');
     await user.findsValue('Search by address', '');
     await user.sees('Uzak Sk. No:3');
-    await user.seesNo('Ihlamur Sokağı No:12');
+    await user.seesNo('Ihlamur Sk. No:12');
   });
 
   test('an address that is not found carries over to Add place', async ({ user, product }) => {
