@@ -6,6 +6,9 @@ const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 export default defineConfig({
   cacheDir: '.cache/vite',
   test: {
+    // A worker then loads the server, and compiles Postgres, once rather than for each file.
+    isolate: false,
+    silent: 'passed-only',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     setupFiles: ['test/support/seed-properties.ts'],

@@ -57,5 +57,3 @@ export function rentsForReaders(review: Rent & { facts: Facts }) {
       : facts,
   };
 }
-
-export * from './highlights';

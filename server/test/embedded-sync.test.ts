@@ -1,24 +1,31 @@
-import { readdirSync, statSync } from 'node:fs';
+import fs, { readdirSync, statSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { aReview } from '../../test/support/samples';
 import { testServer } from './support/test-server';
 
-const synced = vi.hoisted(() => []);
-vi.mock('node:fs', async (original) => {
-  const fs = await original();
-  function fsyncSync(descriptor) {
-    fs.fsyncSync(descriptor);
-    synced.push(fs.fstatSync(descriptor).ino);
+/** Gives a list that collects the inode of each file that is synced. */
+function watchSyncs() {
+  const synced = [];
+  const { fsyncSync } = fs;
+  function use(replacement) {
+    fs.fsyncSync = replacement;
+    syncBuiltinESMExports();
   }
-  return { ...fs, fsyncSync };
-});
+  use((descriptor) => {
+    fsyncSync(descriptor);
+    synced.push(fs.fstatSync(descriptor).ino);
+  });
+  onTestFinished(() => use(fsyncSync));
+  return synced;
+}
 
 const server = await testServer({ DATABASE_URL: undefined });
 
 test('the embedded database has its log on the disk before it acknowledges a review', async () => {
   const [place, author] = [await server.addPlace(), await server.member()];
-  synced.length = 0;
+  const synced = watchSyncs();
   await author.call('createReview', aReview(place.id));
 
   const log = join(server.services.settings.DATA_DIR, 'database/pg_wal');

@@ -101,12 +101,14 @@ test('its author can move the month or publish early, but not unpublish', async 
   );
 });
 
-test('its month publishes no review whose author left or was suspended, or that a merge set aside', async () => {
+test('its month publishes no review whose author left or was suspended, and none under a unit that a merge added', async () => {
   server.setClock('2026-12-31T20:55Z');
   const [flat, building] = [await server.addPlace({ unit: '3' }), await server.addPlace()];
   const facts = { dues: { amount: 900, currency: 'TRY' } };
   const add = ({ id }) => server.addReview(id, { publishMonth: '2027-01', facts });
-  const [due, left, suspended, setAside] = await Promise.all([flat, flat, flat, building].map(add));
+  const [due, left, suspended, withoutUnit] = await Promise.all(
+    [flat, flat, flat, building].map(add),
+  );
   const moderator = await server.member({ role: 'moderator' });
   await left.author.call('deleteMe');
   const spam = await suspended.author.call('createReview', aReview((await server.addPlace()).id));
@@ -118,7 +120,10 @@ test('its month publishes no review whose author left or was suspended, or that 
   expect((await moderator.call('listPlaceReviews', { id: flat.id })).items).toMatchObject([
     { id: due.id },
   ]);
-  expect((await moderator.send('getReviewCase', { id: setAside.id })).status).toBe(404);
+  expect(await moderator.call('getReviewCase', { id: withoutUnit.id })).toMatchObject({
+    status: 'published',
+    place: { unit: null },
+  });
   expect((await moderator.call('getPlaceSummary', { id: flat.id })).amounts).toMatchObject([
     { year: 2027 },
   ]);

@@ -96,7 +96,8 @@ test('nobody but its author can tell whether a scheduled review exists', async (
   async function schedule(target) {
     const facts = { damp: 'yes' };
     const fields = { publishMonth: '2029-01', rent: 9_000, currency: 'TRY', facts, ...target };
-    const author = await secretive.member();
+    // Accounts are counted, so each server gets one.
+    const [, author] = await Promise.all(worlds.map((world) => world.member()));
     const { status, body } = await author.send('createReview', aReview(undefined, fields));
     // A moderator may have withdrawn the place.
     if (status === 404) return;
@@ -150,9 +151,9 @@ test('nobody but its author can tell whether a scheduled review exists', async (
     );
     world.places.push({ id, buildingId });
     await world.users[0].call('savePlace', { id });
-    if (world === secretive) await schedule({ placeId: id });
     await creator.call('deleteMe');
-    await setClock(world, START + 3000 * MINUTE);
   }
+  await schedule({ placeId: secretive.places.at(-1).id });
+  for (const world of worlds) await setClock(world, START + 3000 * MINUTE);
   await expectNoDifference();
 });

@@ -20,7 +20,7 @@ import type { CountedReview } from './counted-reviews';
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
 /** Of each kind of amount, the one from the latest tenancy, whoever posted last. */
-function latestAmounts(reviews: Omit<CountedReview, 'photos'>[]) {
+function latestAmounts(reviews: CountedReview[]) {
   const tenancies = reviews.map((review) => {
     const { currency, rentYear, tenancyStart, tenancyEnd, publishedAt } = review;
     // A current tenant's figures are later than those of anyone who left in the same year.
@@ -45,17 +45,14 @@ function latestAmounts(reviews: Omit<CountedReview, 'photos'>[]) {
 }
 
 /** All that is stored about a place's published reviews: its own columns, and its row of totals. */
-export function sumUpPlace(
-  place: CardPlace & { photoId?: null },
-  reviews: (Omit<CountedReview, 'photos'> & Partial<CountedReview>)[],
-) {
+export function sumUpPlace(place: CardPlace, reviews: CountedReview[]) {
   const totals = totalsOf(reviews);
   const summary = {
     histogram: STARS.map((stars) => reviews.filter(({ overall }) => overall === stars).length),
     verifiedCount: reviews.filter(({ verified }) => verified).length,
     facts: factCountsOf(totals.answers, place.type),
     photos: reviews
-      .flatMap(({ id, photos = [] }) => photos.map((photo) => ({ ...photo, reviewId: id })))
+      .flatMap(({ id, photos }) => photos.map((photo) => ({ ...photo, reviewId: id })))
       .slice(0, PHOTOS_IN_STRIP),
     ...latestAmounts(reviews),
   };
