@@ -145,3 +145,25 @@ describe('the queue, log and inbox of version 0.1.0', async () => {
     ).toEqual([]);
   });
 });
+
+describe('aliases that version 0.1.0 took for strangers', async () => {
+  const DATA_DIR = scratchFolder();
+  await WAYS['data folder'](join(RELEASES, '0.1.0'), DATA_DIR);
+  await withDatabase(readSettings({ DATA_DIR }), ({ db }) =>
+    sql`
+      insert into users (email, display_name, locale, created_at)
+      select email, 'Kiracı', 'tr', now()
+      from unnest('{de.niz@gmail.com,deniz+1@googlemail.com,d.eniz+2@gmail.com,de.niz@rental.test}'::text[]) as email;
+      insert into suspensions (user_id, reason, created_at)
+      select id, 'spam', now() from users where email like '%+%'`.execute(db),
+  );
+  const server = await testServer({ DATA_DIR, DATABASE_URL: undefined });
+
+  test.each([
+    ['de.niz@gmail.com', true],
+    ['deniz+new@gmail.com', true],
+    ['de.niz@rental.test', false],
+  ])('share their suspension with %s: %s', async (email, suspended) => {
+    expect((await server.member({ email })).user.suspended).toBe(suspended);
+  });
+});

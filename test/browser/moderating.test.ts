@@ -196,13 +196,13 @@ test('a suggested duplicate is merged after a preview, and redirects', async ({
   await user.tap('Close');
   await expectAccessible(page);
 
-  await user.tap(/^Örnek Sokağı 12: Likely the same/);
+  await user.tap(/^Örnek Sk\. No:12: Likely the same/);
   await user.sees(/Decide on it first\.$/);
   await user.tap('The older one');
   await user.tap('Dismiss');
   await user.seesNo('Dismiss');
   await user.tap('Back');
-  await user.tap(/^Örnek Sokağı 12: Likely the same/);
+  await user.tap(/^Örnek Sk\. No:12: Likely the same/);
   await user.sees('Afterwards: 2 reviews · 3.5 out of 5');
   await user.sees('Reviews that stop counting: 1');
   await user.tap('The older one');

@@ -21,7 +21,7 @@ export function Conflict({
   const t = useTexts();
   const question = t(barred ? 'place.barredAuthor' : 'place.whichCounts');
   return (
-    <Card gap="s">
+    <Card tone="paper" gap="s">
       <Text variant="label">{question}</Text>
       <Stack gap="s" role="radiogroup" aria-label={question}>
         {reviews.map(({ id, title, body, overall, status, verified, createdAt }) => (
