@@ -1,7 +1,6 @@
 import type { Db } from '../../infra/database/tables';
-import { indexPlaces } from './index-place';
 import { ADDRESS_COLUMNS } from './place-queries';
-import { recalcPlace } from './recalc-place';
+import { followAddress } from './recalc-place';
 
 /** Adds a place at another's address, which stays unlisted until it has a published review. */
 export async function addUnlistedCopy(
@@ -20,7 +19,6 @@ export async function addUnlistedCopy(
     .insertInto('places')
     .values({ ...original, id, card: '', concealed: true, createdBy, createdAt })
     .execute();
-  await indexPlaces(trx, [id]);
-  await recalcPlace(trx, id);
+  await followAddress(trx, id);
   return id;
 }
