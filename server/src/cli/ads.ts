@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { currentDay } from '@rental/domain';
 import { AD_OPTIONS, addAd, type NewAd } from '../features/ads/add-ad';
-import { today } from '../features/ads/today';
 import { OperatorError } from '../infra/operator-error';
 import type { Services } from '../infra/services';
 import { withServices } from './with-services';
@@ -36,7 +36,9 @@ async function printAds({ db, now }: Services) {
     .execute();
 
   const entries = ads.map(({ id, title, text, link, locale, city, lastDay, reports }) => {
-    const end = lastDay ? `${lastDay < today(now()) ? 'ended' : 'until'} ${lastDay}` : 'no end';
+    const end = lastDay
+      ? `${lastDay < currentDay(now()) ? 'ended' : 'until'} ${lastDay}`
+      : 'no end';
     const reported = reports.map(({ reason, count }) => `${count} ${reason}`).join(', ');
     const audience = [locale, city ?? 'every city', end].join(', ');
     return [`${id}  ${audience}`, title, text, link, reported && `Reports: ${reported}`]

@@ -1,8 +1,7 @@
-import { check, choice, fields, line, LOCALES, rule } from '@rental/domain';
+import { currentDay, check, choice, fields, line, LOCALES, rule } from '@rental/domain';
 import { OperatorError } from '../../infra/operator-error';
 import type { Services } from '../../infra/services';
 import { resolveDistrict } from '../places/districts';
-import { today } from './today';
 
 /** Three times the size at which the app shows it. */
 const IMAGE_EDGE = 216;
@@ -60,7 +59,7 @@ async function squareJpeg(image: string | Buffer) {
 
 /** Gives the new ad's id. */
 export async function addAd({ db, now }: Services, { image, ...given }: NewAd): Promise<string> {
-  const { value, errors } = check(newAdOn(today(now())), given, now());
+  const { value, errors } = check(newAdOn(currentDay(now())), given, now());
   if (errors) throw new OperatorError(errors.map(({ field }) => complaint(field)).join('\n'));
   const { until, ...ad } = value;
   const { id } = await db

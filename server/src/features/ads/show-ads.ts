@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import { DAY, notFound, SECOND } from '@rental/domain';
+import { currentDay, DAY, notFound, SECOND } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import { apiUrlOf } from '../../infra/signed-links';
 import { resolveDistrict } from '../places/districts';
-import { today } from './today';
 
 export const listAds: Handler<'listAds'> = async (services, input, { request }) => {
   const { city = null } = resolveDistrict(input);
@@ -13,7 +12,7 @@ export const listAds: Handler<'listAds'> = async (services, input, { request }) 
     .select((eb) => ['id', 'title', 'text', 'link', eb('image', 'is not', null).as('hasImage')])
     .where('locale', '=', input.locale ?? 'tr')
     .where((eb) => eb('city', 'is', null).or('city', '=', city))
-    .where((eb) => eb('lastDay', 'is', null).or('lastDay', '>=', today(services.now())))
+    .where((eb) => eb('lastDay', 'is', null).or('lastDay', '>=', currentDay(services.now())))
     .orderBy('city', (order) => order.nullsLast())
     .orderBy('createdAt', 'desc')
     .execute();
