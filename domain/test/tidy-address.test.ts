@@ -65,7 +65,7 @@ test('a floor and a flat leave the text, and fill their own fields if those are 
   });
 });
 
-test.each(['...', 'kadıköy', 'Caferağa, 34710 Kadıköy/İstanbul', 'Kat 2 D:3'])(
+test.each(['...', 'شارع 5', 'kadıköy', 'Caferağa, 34710 Kadıköy/İstanbul', 'Kat 2 D:3'])(
   '%s names no street or building',
   (typed) => expect(tidy(typed).addressText).toBe(''),
 );

@@ -23,7 +23,7 @@ const SHORTHANDS: Record<string, string> = {
   DOOR: '\\d{1,5}(?!\\d)(?:[a-z]{1,2}END| [a-z]END(?!\\.? ?\\d|\\. ?[a-z]))?(?: ?[/-] ?(?:[a-z]{0,2}\\d+(?:[a-z]END)?|[a-z]{1,2}END))*',
   FLAT: '(?:[a-z]-?)?\\d{1,4}(?!\\d)(?:[/-]\\d{1,3}(?!\\d)|[/-]?[a-z]END)?',
   BLOCK: '(?:blok|block|blogu|blk|bl)END\\.?',
-  LETTERED: '(?!(?:LABEL|no)END)[a-z]{1,2}(?:[-/ ]?\\d{1,3}(?:[-/]?[a-z])?)?',
+  LETTERED: '(?!no(?:END)|LABEL(?:END)(?!-?\\d))[a-z]{1,2}(?:[-/ ]?\\d{1,3}(?:[-/]?[a-z])?)?',
   LEVEL: '(?:yuksek giris|zemin|giris|bahce|bodrum|cati|teras|asma)',
   IN_WORDS: '(?:(?:on ?)?(?:bir|iki|uc|dor[td]|bes|alti|yedi|sekiz|dokuz)|on)',
   PREMISES: '(?:dukkan|magaza|ofis|buro|isyeri|shop|office)',
@@ -85,7 +85,7 @@ const RULES = [
 
   rule(
     'unit',
-    /START(?:ic ?kapi|daire|dai|flat|unit)GAP(?:(?:no|numarasi)GAP)?-?(FLAT|IN_WORDS\b|[a-z]\b(?![.:]))NOT_A_NAME/,
+    /START(?:ic ?kapi|bagimsiz bolum|daire|dai|flat|unit)GAP(?:(?:no|numarasi)GAP)?-?(FLAT|IN_WORDS\b|[a-z]\b(?![.:]))NOT_A_NAME/,
   ),
   rule(
     'unit',
@@ -96,7 +96,7 @@ const RULES = [
     'unit',
     /NUMBER_START(?!AFTER_NO)(?:(\d{1,3})(?! daire)ORDINAL(?:daire)|(\d{1,3}(?! PREMISES)ORDINAL(?:PREMISES)))\b/,
   ),
-  rule('unit', /, ?(?:apt|apartment)GAP(FLAT)/),
+  rule('unit', /(?:, ?|(?<=\d) )(?:apt|apartment|kapi)GAP(FLAT)/),
   rule(
     'unit',
     /NUMBER_START(?<=\bap[artmni]*[., ]+)(?<!\b(?:STREET)\b.*)(FLAT)(?!.*\b(?:STREET)\b)NOT_A_NAME/,
@@ -110,6 +110,7 @@ const RULES = [
     /NUMBER_START(?<=\b(?:STREET)[., ]+)(?<!#.*)(\d{1,3})(?= [^#]*[a-z|][^#]*#)(?!.*\b(?:STREET)\b)NOT_A_NAME/,
   ),
   rule('noise', /\b(?:(?:posta kodu|pk)GAP)?(\d{5,})\b(?:NOT_A_NAME)/, true),
+  rule('door', /NUMBER_START(?<=[a-z].*\|[, ]*)(?<!#.*)(?=\d+\/\d)(DOOR)(?!.*#)NOT_A_NAME/),
   // A number alone: after a street, before one as in English, or after any name.
   rule('door', /NUMBER_START(?<!#.*)(?<=\b(?:STREET)END.*)(DOOR)(?![\d.]*\d|.*#)NOT_A_NAME/),
   rule(

@@ -30,6 +30,9 @@ export const afterDistrict = (words: string[], district: DistrictChoice): string
 
 /** How many of a street's or building's first words are surely the district's, and not its own. */
 function districtBefore({ words }: AddressPart, district: DistrictChoice): number {
+  // Only neighbourhoods come in numbered parts: Ataköy 5. Kısım.
+  const pastPart = words.slice(0, -1).indexOf('kisim') + 1;
+  if (pastPart > 2) return pastPart;
   const own = afterDistrict(words, district);
   const count = words.length - own.length;
   const [next = ''] = own;
@@ -60,7 +63,7 @@ export function ownWords(address: ParsedAddress, part: AddressPart, district: Di
     from + repeated < words.length &&
     !label &&
     !(
-      (address.door ?? address.street) &&
+      (address.door ?? address.street ?? address.building ?? address.estate) &&
       repeated > countRepeated(words, districtKeys(district, 'city'), 'last')
     );
   return isName ? { from: 0, to: words.length } : { from, to: words.length - repeated };

@@ -1,4 +1,4 @@
-import { cleanLine } from '../text';
+import { cleanLine, withLatinDigits } from '../text';
 import { capitalise, toUpper } from './capitalise';
 import { takeDetails, type Detail, type DetailRole } from './details';
 import { isStreetKind, LABEL_WORDS, TITLES, type NameLabel } from './words';
@@ -40,7 +40,7 @@ export interface ParsedAddress {
 }
 
 const WORD =
-  /(?:is|ticaret) (?:hani|merkezi)\b|[a-z]+(?:'[a-z]+)?|\d+(?: ?\/ ?\d+|-\d+)*(?:['. ]*(?:[iu]?n?c[iu]|no'?lu|numarali)\b|'[a-z]+)?|[,;:/()]| - |[|#]+/g;
+  /(?:is|ticaret) (?:hani|merkezi)\b|kume evleri?\b|[a-z]+(?:'[a-z]+)?|\d+(?: ?\/ ?\d+|-\d+)*(?:['. ]*(?:[iu]?n?c[iu]|no'?lu|numarali)\b|'[a-z]+)?|[,;:/()]| - |[|#]+/g;
 
 function toKey(word: string): string {
   const key = /^\d/.test(word)
@@ -109,7 +109,7 @@ function splitDoor(typed: string, unit: string | undefined) {
     : { door, entrance: suffix, unit };
 }
 
-/** Some programs lower İ to an i with a second dot. */
+/** Some programs lower İ to an i with a second dot, and some lose the space in "Sokak No:3". */
 const clean = (text: string) =>
   cleanLine(
     text
@@ -119,11 +119,12 @@ const clean = (text: string) =>
   )
     .replace(/(?<=i)\u0307/g, '')
     .replace(/[‐-―]/g, '-')
+    .replace(/(?<=[a-zÀ-ž]{2})(?=no ?[.:] ?\d)/gi, ' ')
     .replace(/[`\\]/g, (mark) => (mark === '`' ? "'" : '/'));
 
 /** Splits an address, or the start of one, into its names and numbers. `flat` is one given beside it. */
 export function parseAddress(typed: string, flat?: string): ParsedAddress {
-  const text = clean(typed);
+  const text = clean(withLatinDigits(typed));
   const { details, rest } = takeDetails(text);
   const parts = splitNames(text, rest);
   const names = parts.filter(({ aside }) => !aside);

@@ -107,9 +107,10 @@ export function tidyAddress<Address extends TypedAddress>(
 ): Address & { floor: string | null; unit: string | null } {
   const address = parseAddress(typed.addressText ?? '', parseUnit(typed.unit).flat);
   const unit = typed.unit ?? address.unit;
+  const text = spellAddress(address, typed);
   return {
     ...typed,
-    addressText: typed.addressText && spellAddress(address, typed),
+    addressText: typed.addressText && (/[a-z]/.test(fold(text)) ? text : ''),
     floor: typed.floor ?? (address.floor ? capitalise(address.floor, address.text) : null),
     unit: unit ? spellUnit(unit) : null,
   };

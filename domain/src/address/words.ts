@@ -16,16 +16,16 @@ const labels = spellings<NameLabel>;
 export const LABEL_WORDS = new Map<string, NameLabel>([
   ...LEVEL_WORDS,
   ...labels('sokak', 'sk sok sokak sokagi sokakta sokaginda'),
-  ...labels('cadde', 'cd cad cadd cadde caddesi caddede caddesinde avenue ave'),
+  ...labels('cadde', 'cd cad cadd cade cadde caddesi caddede caddesinde avenue ave'),
   ...labels('bulvar', 'blv blvr bul bulv bulvar bulvari bulvarinda boulevard blvd'),
   ...labels('cikmaz', 'ck cik ckm cikm cikmaz cikmazi'),
-  ...labels('road', 'yolu yanyol karayolu asfalti meydani yokusu gecidi'),
+  ...labels('road', 'yolu yanyol karayolu asfalti meydani yokusu gecidi kumeevler kumeevleri'),
   // English has one word for a sokak and a cadde.
   ...labels('street', 'street st road'),
   ...labels('building', 'ap apt apart apartman apartmani apartmaninda apartment apartments'),
   ...labels('building', 'rezidans rezidansi residence plaza tower towers binasi avm'),
   ...labels('building', 'ishani han hani pasaji carsisi ismerkezi ticaretmerkezi'),
-  ...labels('estate', 'sit site sitesi sitesinde konutlari konutlarinda evleri evlerinde'),
+  ...labels('estate', 'sit site sitesi sitesinde knt konutlari konutlarinda evleri evlerinde'),
   ...labels('estate', 'konaklari villalari bloklari lojmanlari'),
 ]);
 

@@ -63,8 +63,8 @@ const middle = (numbers: number[]) => numbers.sort((a, b) => a - b)[(numbers.len
 
 /** The fullest address, and of equally full ones the oldest, at the middle of the exact pins. */
 function describe(addresses: BuildingAddress[]) {
-  const fullness = ({ street, door, building, estate }: BuildingAddress) =>
-    [street, door, door, building, estate].filter(Boolean).length;
+  const fullness = ({ street, door, building, estate, block }: BuildingAddress) =>
+    [street, door, door, block, building, estate].filter(Boolean).length;
   const fullest = addresses.reduce((best, each) => (fullness(each) > fullness(best) ? each : best));
   const exact = addresses.filter(({ approximate }) => !approximate);
   const pins = exact.length > 0 ? exact : [fullest];

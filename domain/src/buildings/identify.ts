@@ -77,10 +77,17 @@ export function buildingAddressOf(place: PinnedAddress): BuildingAddress {
   };
 }
 
+/** Two spellings of a street agree on this many letters at their start or at their end. */
+export const KEY_LETTERS = 4;
+
 /** Two addresses in one building or estate always share one of these. */
 export function matchKeys({ city, county, street, building, estate, door }: BuildingAddress) {
   const keysOf = (name?: Name) => (name ? [...name.keys, name.initials ?? []].flat() : []);
-  const doors = door ? (street ? keysOf(street) : ['']).map((key) => `${key} ${door}`) : [];
+  const ends = keysOf(street).flatMap((key) => [
+    key.slice(0, KEY_LETTERS),
+    key.slice(-KEY_LETTERS),
+  ]);
+  const doors = door ? (street ? ends : ['']).map((key) => `${key} ${door}`) : [];
   const keys = new Set([...doors, ...keysOf(building), ...keysOf(estate)]);
   return [...keys].map((key) => `${key}|${county}|${city}`);
 }

@@ -153,3 +153,5 @@ export function nameReader(index: DistrictIndex, address: ParsedAddress) {
 
   return { isListing, whole, labelledNames, looseNames };
 }
+
+export type NameReader = ReturnType<typeof nameReader>;

@@ -7,6 +7,7 @@ import { signTestJwt } from '../../../dev/test-jwt';
 import { scratchDatabase } from '../../../scripts/postgres';
 import { blankDataDir } from '../../../test/support/data-dir';
 import { CAFERAGA, seeding } from '../../../test/support/samples';
+import { buildingsByCounty } from '../../src/features/buildings/assign-buildings';
 import { addressIndex } from '../../src/features/places/index-place';
 import { placeTotals } from '../../src/features/places/recalc-place';
 import { insertRows } from '../../src/infra/database/bulk';
@@ -68,6 +69,8 @@ export async function testServer(settings = {}) {
       const ids = rows.map(({ id }) => id);
       await services.db.transaction().execute(async (trx) => {
         await insertRows(trx, 'places', rows);
+        for (const key of new Set(rows.map(({ city, county }) => `${city}|${county}`)))
+          await buildingsByCounty.recompute(trx, [key]);
         for (const { recompute } of [placeTotals, addressIndex]) await recompute(trx, ids);
       });
       return ids;

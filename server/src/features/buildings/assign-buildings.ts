@@ -134,7 +134,7 @@ export async function leaveBuilding(trx: Db, id: string): Promise<string[]> {
 
 export const buildingsByCounty: Derivation = {
   name: 'buildings',
-  version: '1',
+  version: '2',
   tables: ['buildings', 'placeBuildings'],
   allKeys: sql`select concat_ws('|', city, county) from places`,
   batchSize: 1,
