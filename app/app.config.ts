@@ -25,14 +25,16 @@ const TEAL = '#0B6660';
 const TEXTS = {
   tr: {
     name: 'Kiracı Yorumları',
-    location: 'Konumunuz yalnızca haritayı bulunduğunuz yere getirmek için kullanılır.',
+    location:
+      'Konumunuz yalnızca haritayı bulunduğunuz yere getirmek ve isterseniz eklediğiniz yeri işaretlemek için kullanılır.',
     photos: 'Yorumunuza eklemek istediğiniz fotoğrafları seçebilmeniz için kullanılır.',
     camera: 'Uygulama kameranızı kullanmaz. Fotoğrafları arşivinizden siz seçersiniz.',
     motion: 'Uygulama hareket ve fitness verilerinizi okumaz. İzin vermeniz gerekmez.',
   },
   en: {
     name: 'Rental Reviews',
-    location: 'Your location is used only to centre the map on where you are.',
+    location:
+      'Your location is used only to centre the map on where you are and, if you ask, to pin a place that you add.',
     photos: 'This lets you choose the photos that you add to your review.',
     camera: 'The app does not use your camera. You choose photos from your library.',
     motion: 'The app does not read your motion and fitness data. You need not allow this.',

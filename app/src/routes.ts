@@ -32,8 +32,10 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Place: { id: string };
   Building: { id: string };
-  PlacePin: undefined;
-  WriteReview: { placeId: string };
+  AddUnit: { buildingId: string };
+  /** `when` is the story with the choice of a month open. */
+  WriteReview: { placeId: string; step?: 'ratings' | 'facts' | 'story' | 'when' };
+  ReviewSent: { placeId: string };
   SignIn: undefined;
   Info: { page: InfoPage };
   Ranking: { city: string; county: string; type?: PlaceType; size?: Size };

@@ -1,10 +1,11 @@
-import { publishMonths } from '@rental/domain';
+import { currentMonth, publishMonths } from '@rental/domain';
 import { localFileStore } from '../../dev/file-store';
-import { photoWidthsOf, reviewsOf, submit } from '../../test/acceptance/sending-steps';
-import { enterCode, fillReview, startWriting } from '../../test/acceptance/steps';
+import { photoWidthsOf, PUBLISHED, reviewsOf, submit } from '../../test/acceptance/sending-steps';
+import { enterCode, fillReview, FIRST_STEP, startWriting } from '../../test/acceptance/steps';
 import { photos } from '../../test/support/picked-files';
-import { BODY } from '../../test/support/samples';
-import { discardAllDrafts } from '../src/data/drafts/drafts';
+import { aReview, BODY } from '../../test/support/samples';
+import { newDraft } from '../src/data/drafts/draft';
+import { changeDraft, discardAllDrafts } from '../src/data/drafts/drafts';
 import { store } from '../src/platform/store';
 import { leftOnPhone } from './support/device';
 import { network, noConnection } from './support/network';
@@ -55,7 +56,7 @@ phoneTest('each photo shows its progress, and has its own Retry', async ({ user,
   await user.findsEnabled('Retry photo 1');
   expect(fileStore.stored.size).toBe(2);
   await user.tap('Retry photo 1');
-  await user.sees('1 review');
+  await user.sees(PUBLISHED);
   expect(fileStore.stored.size).toBe(3);
   expect(await leftOnPhone()).toEqual([]);
 });
@@ -86,8 +87,7 @@ phoneTest(
     await user.sees('Post it as a new review?');
     expect(await reviewsOf(author)).toEqual([]);
     await user.tap('Post as new');
-    await user.seesNo('Your ratings');
-    await user.sees('1 review');
+    await user.sees(PUBLISHED);
     expect(await photoWidthsOf(author)).toEqual([[101]]);
   },
 );
@@ -112,11 +112,12 @@ phoneTest(
   async ({ user, product }) => {
     const place = await product.addPlace();
     const publishMonth = publishMonths(new Date()).to;
-    const { author } = await product.addReview(place.id, { publishMonth, title: 'For later' });
+    const author = await product.member();
     await user.open(`/places/${place.id}`, { as: author });
-    await user.sees('Edit');
+    await user.tap('Write review');
+    await user.sees(FIRST_STEP);
+    await author.call('createReview', aReview(place.id, { publishMonth, title: 'For later' }));
     await user.goOffline();
-    await user.tap('Edit');
     await fillReview(user);
     await user.goOnline();
     await user.tap('Submit');
@@ -138,3 +139,20 @@ phoneTest("discarding an account's drafts takes their files too", async ({ user,
   await discardAllDrafts(author.user.id);
   expect(await leftOnPhone()).toEqual([]);
 });
+
+phoneTest(
+  'an edit of a scheduled review is sent after its month has come',
+  async ({ user, product }) => {
+    const place = await product.addPlace();
+    const { author } = await product.addReview(place.id);
+    const [published] = await reviewsOf(author);
+    const asItWaited = { ...published, status: 'pending', publishMonth: currentMonth(new Date()) };
+    await changeDraft(newDraft(author.user.id, place, asItWaited), ({ payload }) => ({
+      payload: { ...payload, title: 'Changed last month' },
+    }));
+    await user.open('/profile', { as: author });
+    await user.tap('Send');
+    await user.sees('Your changes are saved.');
+    expect(await reviewsOf(author)).toMatchObject([{ title: 'Changed last month' }]);
+  },
+);

@@ -6,6 +6,7 @@ import { markerOf } from 'react-native-maps';
 import { localGeocoder } from '../../dev/geocoder';
 import { houseAds } from '../../dev/house-ads';
 import { addStreet, findingChecks, mapCounts, reachPin } from '../../test/acceptance/finding';
+import { FIRST_STEP } from '../../test/acceptance/steps';
 import { store } from '../src/platform/store';
 import { returnToApp } from './support/device';
 import { phoneTest } from './support/phone';
@@ -101,7 +102,6 @@ phoneTest(
     await user.type('Address', 'ornek sk 12');
     await user.tap('Örnek Sk., Caferağa, Kadıköy, İstanbul');
     await user.sees('Will be shown as “Örnek Sk. No:12”');
-    await user.tap('Continue to the map');
     await user.sees(/^We found the street/);
     const { region } = (await user.seesLabel('Map for placing the pin')).props;
     expect(region).toMatchObject({ latitude: 40.985, longitude: 29.026 });
@@ -114,7 +114,7 @@ phoneTest('without a geocoder the pin is placed by hand', async ({ user, product
   await reachPin(user, product, { geocoder });
   await user.dragPin();
   await user.tap('Confirm pin');
-  await user.sees('Your ratings');
+  await user.sees(FIRST_STEP);
 });
 
 phoneTest(
@@ -132,14 +132,16 @@ phoneTest(
   },
 );
 
-phoneTest('going back from the pin keeps the address and the pin', async ({ user, product }) => {
+phoneTest('going back from the review keeps the address and the pin', async ({ user, product }) => {
   await reachPin(user, product);
   await user.dragPin();
   const { coordinate } = markerOf(await user.seesLabel('The pin'));
+  await user.tap('Confirm pin');
+  await user.sees(FIRST_STEP);
   if (Platform.OS === 'android')
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   else await user.tap('Back');
-  await user.findsValue('Address', 'Bilinmeyen Sk. 4');
-  await user.tap('Continue to the map');
+  await user.seesNo(FIRST_STEP);
+  await user.findsValue('Address', 'Bilinmeyen Sk. No:4');
   expect(markerOf(await user.seesLabel('The pin')).coordinate).toEqual(coordinate);
 });

@@ -13,7 +13,6 @@ phoneTest(
     await enterCode(user, product, 'tenant@rental.test');
     await user.type('Address', 'Örnek Sk. No:12');
     await pickDistrict(user);
-    await user.tap('Continue to the map');
     await user.dragPin();
     await user.tap('Confirm pin');
     await fillReview(user);

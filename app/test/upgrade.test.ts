@@ -3,7 +3,9 @@ import { dirname, join } from 'node:path';
 import { open } from '@op-engineering/op-sqlite';
 import { Paths } from 'expo-file-system';
 import { reviewsOf, submit } from '../../test/acceptance/sending-steps';
+import { goToStep } from '../../test/acceptance/steps';
 import { pdf, photo } from '../../test/support/picked-files';
+import { aPlace } from '../../test/support/samples';
 import { leftOnPhone } from './support/device';
 import { phoneTest } from './support/phone';
 
@@ -26,10 +28,16 @@ async function putOnPhone(draft) {
   }
 }
 
-for (const release of readdirSync(STORED)) {
-  phoneTest(`a draft stored as ${release} opens and is sent whole`, async ({ user, product }) => {
-    const place = await product.addPlace();
+const CASES = readdirSync(STORED).flatMap((release) => [
+  { release, concealed: false },
+  { release, concealed: true },
+]);
+
+for (const { release, concealed } of CASES) {
+  const name = `a draft stored as ${release} for ${concealed ? 'an unlisted' : 'a listed'} place`;
+  phoneTest(`${name} opens and is sent whole`, async ({ user, product }) => {
     const author = await product.member();
+    const place = await author.call('createPlace', aPlace({ concealed }));
     const draft = JSON.parse(
       readFileSync(join(STORED, release), 'utf8')
         .replaceAll('ACCOUNT_ID', author.user.id)
@@ -39,6 +47,7 @@ for (const release of readdirSync(STORED)) {
 
     await user.open('/profile', { as: author });
     await user.tap('Edit draft');
+    await goToStep(user, 3);
     await user.findsValue('Title', draft.payload.title);
     await submit(user);
     expect(await reviewsOf(author)).toMatchObject([

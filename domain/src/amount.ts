@@ -1,4 +1,4 @@
-import { fold } from './text';
+import { cleanLine, fold, withLatinDigits } from './text';
 
 export const CURRENCIES = ['TRY', 'USD', 'EUR'] as const;
 export type Currency = (typeof CURRENCIES)[number];
@@ -20,7 +20,11 @@ const MULTIPLIERS: Record<string, number> = { bin: 1e3, k: 1e3, milyon: 1e6, mil
 
 const FIGURE = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3}){0,3}|\d{1,13})(?:[.,](\d{1,2}))?$/;
 const WITH_MULTIPLIER = /^(.+?) ?(bin|k|milyon|million)$/;
-const SPOKEN_THOUSANDS = /^(\d{1,3}) ?bin (\d{3})$/;
+const SPOKEN_THOUSANDS = /^(\d{1,3}) ?bin ?(\d{3})$/;
+
+/** Words that say "a month" or "about", and leave the figure as it is. */
+const ASIDES =
+  /[~≈]|\/ ?(?:ay|month|mo)\b|(?<![a-z])(?:aylik|ayda|monthly|(?:per|a) month|yaklasik|ortalama|civari(?:nda)?|kadar|about|around)(?![a-z]):?/g;
 
 /** Whole cents, so that "1,15 bin" comes out exact. */
 function parseCents(text: string): number | null {
@@ -36,11 +40,13 @@ function parseCents(text: string): number | null {
  * amount. A separator before exactly three digits groups thousands.
  */
 export function parseAmount(text: string): Amount | null {
-  const folded = fold(text).replace(/\s+/g, ' ').trim();
+  const pieces = fold(withLatinDigits(text)).replace(/[٫٬]/g, ',').split(ASIDES).map(cleanLine);
+  const [folded = '', another] = pieces.filter(Boolean);
+  if (another) return null;
   const currency = CURRENCIES.find((code) => folded.search(CURRENCY_NAMES[code]) >= 0);
   const bare = (currency ? folded.replace(CURRENCY_NAMES[currency], '') : folded).trim();
   // Leases close a round sum with a dash: 15.000,-
-  const cents = parseCents(bare.replace(/[.,]-$/, '').replace(SPOKEN_THOUSANDS, '$1$2'));
+  const cents = parseCents(bare.replace(/[.,]?-$/, '').replace(SPOKEN_THOUSANDS, '$1$2'));
   if (cents === null) return null;
   return { amount: cents / 100, ...(currency && { currency }) };
 }

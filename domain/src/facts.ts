@@ -18,6 +18,8 @@ export interface Fact {
   likeRent?: true;
   /** An amount that dates from the tenancy's start rather than from its last year. */
   atStart?: true;
+  /** An amount that not every tenant pays. */
+  mayBeZero?: true;
 }
 
 export const ROOMS = ['1+0', '1+1', '2+1', '3+1', '4+'] as const;
@@ -46,7 +48,7 @@ const PROBLEM = { ...YES_OR_NO, problem: true } as const;
 
 /** The quick facts. This drives the form, validation, display and summaries. */
 export const FACTS = {
-  dues: { types: PLACE_TYPES, about: 'building' },
+  dues: { types: PLACE_TYPES, about: 'building', mayBeZero: true },
   firstRent: { types: PLACE_TYPES, about: 'unit', likeRent: true, atStart: true, rare: true },
   rooms: { types: HOMES, about: 'unit', answers: ROOMS },
   floorArea: { types: PREMISES, about: 'unit', answers: FLOOR_AREAS },

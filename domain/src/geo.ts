@@ -12,6 +12,9 @@ export interface Box {
 
 export const TURKEY: Box = { west: 25.5, south: 35.7, east: 45, north: 42.3 };
 
+export const isInTurkey = ({ lat, lon }: Point): boolean =>
+  lat >= TURKEY.south && lat <= TURKEY.north && lon >= TURKEY.west && lon <= TURKEY.east;
+
 const METRES_PER_DEGREE = 111_195;
 const lonScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
 

@@ -1,4 +1,4 @@
-import { cleanText } from './text';
+import { cleanText, withLatinDigits } from './text';
 
 export const PERSONAL_DATA_KINDS = ['phone', 'email', 'iban', 'national_id'] as const;
 export type PersonalDataKind = (typeof PERSONAL_DATA_KINDS)[number];
@@ -8,7 +8,7 @@ export interface PersonalData {
   text: string;
 }
 
-const GAP = '[ .()/\\-‐–]{0,3}';
+const GAP = '[ ._()/\\-‐–]{0,3}';
 const PHONE_FORMS = [
   `(?:\\+ ?|(?<![.,])00)[1-9](?:${GAP}\\d){9,13}`,
   `(?:90|0)${GAP}[2-58]\\d{2}(?:${GAP}\\d){7}`,
@@ -20,7 +20,24 @@ const PHONE_FORMS = [
 
 const DATE = /(?<![\d.])(?:0?[1-9]|[12]\d|3[01])([./-])(?:0?[1-9]|1[0-2])\1(?:19|20)\d{2}(?!\d)/g;
 
-function hasNationalIdCheckDigits(text: string): boolean {
+/** Three rising round figures, as in "500 750 1000", are prices. */
+function isRunOfPrices(text: string): boolean {
+  const [, ...figures] = /^(\d{3})\D+(\d{3})\D+(\d{4})$/.exec(text) ?? [];
+  const prices = figures.map(Number);
+  return (
+    prices.length > 0 &&
+    prices.every((price, index) => price % 5 === 0 && price > (prices[index - 1] ?? 0))
+  );
+}
+
+/** The letter O among digits is a common way round a filter. */
+const withZeros = (text: string) =>
+  text.replace(/(?<![A-Za-zÇĞİÖŞÜçğıöşü\d])[\dOo]{2,}(?![A-Za-zÇĞİÖŞÜçğıöşü\d@])/g, (run) =>
+    run.replace(/o/gi, '0'),
+  );
+
+function hasNationalIdCheckDigits(spaced: string): boolean {
+  const text = spaced.replace(/\D/g, '');
   const sum = (...positions: number[]) =>
     positions.reduce((total, position) => total + Number(text[position]), 0);
   const odd = sum(0, 2, 4, 6, 8);
@@ -41,20 +58,25 @@ const DETECTORS: Detector[] = [
   {
     kind: 'email',
     hint: /@|at[)\]]/i,
-    pattern: /[\wçğıöşüİ.+-]{1,64}(?:@| ?[([]at[)\]] ?)[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/gi,
+    pattern: /[\wçğıöşüİ.+-]{1,64} ?(?:@|[([]at[)\]]) ?[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/gi,
   },
   { kind: 'iban', pattern: /TR(?:[\s-]{0,2}\d){24}/gi },
+  { kind: 'iban', pattern: /(?<!\d)\d{2}([ -]?)(?:\d{4}\1){5}\d{2}(?!\d)/g },
   {
     kind: 'national_id',
-    pattern: /(?<![\d+])[1-9]\d{10}(?!\d)/g,
+    pattern: /(?<![\d+])[1-9]\d{2}([ ._-]?)\d{3}\1\d{3}\1\d{2}(?!\d)/g,
     confirm: hasNationalIdCheckDigits,
   },
-  { kind: 'phone', pattern: new RegExp(`(?<!\\d)(?:${PHONE_FORMS.join('|')})(?!\\d)`, 'g') },
+  {
+    kind: 'phone',
+    pattern: new RegExp(`(?<!\\d)(?:${PHONE_FORMS.join('|')})(?!\\d)`, 'g'),
+    confirm: (text) => !isRunOfPrices(text),
+  },
 ];
 
 export function findPersonalData(text: string): PersonalData[] {
   const found: PersonalData[] = [];
-  let rest = cleanText(text).normalize('NFKC').replace(DATE, '|');
+  let rest = withZeros(withLatinDigits(cleanText(text).normalize('NFKC'))).replace(DATE, '|');
   for (const detector of DETECTORS) {
     if (detector.hint?.test(rest) === false) continue;
     rest = rest.replace(detector.pattern, (match) => {

@@ -15,6 +15,10 @@ test.each([
   '0 5 3 2 0 0 0 0 0 0 0',
   '0532\u00A0000\u00A00000',
   '216 000 00 00',
+  '0532_000_00_00',
+  'O532 OOO 00 00',
+  '532 417 2863',
+  '٠٥٣٢ ٠٠٠ ٠٠ ٠٠',
 ])('%s is a phone number', (text) => {
   expect(kindsIn(text)).toEqual(['phone']);
 });
@@ -22,12 +26,19 @@ test.each([
 test.each([
   ["ornek@example.com'a yazın", 'email'],
   ['TR00 0000 0000 0000 0000 0000 00', 'iban'],
+  ['TC: 100 000 001 46', 'national_id'],
+  ['00 0000 0000 0000 0000 0000 00', 'iban'],
+  ['000000000000000000000000', 'iban'],
+  ['ornek @ example.com', 'email'],
   ['TC: 10000000146', 'national_id'],
 ])('%s is an %s', (text, kind) => {
   expect(kindsIn(text)).toEqual([kind]);
 });
 
 test.each([
+  'Aidat sırasıyla 500 750 1000 oldu',
+  '500/750/1250 TL',
+  '1500 1800 2200 2600 3000 3500',
   '12.500 TL',
   '5.000.000 TL',
   '15000 18000 22000',

@@ -12,8 +12,15 @@ import {
   truncatedJpeg,
 } from '../support/picked-files';
 import { BODY } from '../support/samples';
-import { inspectServed, moderatorOf, photoWidthsOf, reviewsOf, submit } from './sending-steps';
-import { fillReview, pickMonth, startWriting } from './steps';
+import {
+  EDIT_SAVED,
+  inspectServed,
+  moderatorOf,
+  photoWidthsOf,
+  reviewsOf,
+  submit,
+} from './sending-steps';
+import { fillReview, goToStep, pickMonth, startWriting } from './steps';
 
 export function fileChecks(test, expect) {
   test('4. Photo limit', async ({ user, product }) => {
@@ -109,6 +116,7 @@ export function fileChecks(test, expect) {
     product,
   }) => {
     await startWriting(user, product);
+    await goToStep(user, 3);
     await user.type('Your review', BODY);
     await user.pick('Add photos', [
       docx('lease.jpg'),
@@ -132,16 +140,20 @@ export function fileChecks(test, expect) {
     const { author } = await startWriting(user, product);
     await fillReview(user);
     await user.pick('Add photos', await photos(6));
+    await user.tap('Change the order');
     await user.tap('Move photo 6 earlier');
     await submit(user);
     expect(await photoWidthsOf(author)).toEqual([[101, 102, 103, 104, 106, 105]]);
 
-    await user.tap(/^(Write|Edit).* review$/);
+    await user.tap('Edit');
+    await goToStep(user, 3);
     await user.tap('Remove photo 3');
     await user.pick('Add photos', [await photo(200)]);
+    await user.tap('Change the order');
     await user.tap('Move photo 6 earlier');
     await user.tap('Move photo 1 later');
-    await submit(user);
+    await user.tap('Submit');
+    await user.sees(EDIT_SAVED);
     expect(await photoWidthsOf(author)).toEqual([[102, 101, 104, 106, 200, 105]]);
 
     await user.open('/');
@@ -178,8 +190,10 @@ export function fileChecks(test, expect) {
     await user.sees('Verified tenant');
 
     await user.tap('Edit');
+    await goToStep(user, 2);
     await pickMonth(user, 'Tenancy start', 2021, 'May');
     await user.sees(/^Changing the tenancy start clears/);
+    await user.tap('Next');
     await user.pick('Attach a PDF', [pdf(1)]);
     await user.sees('PDF, 1 MB');
     await user.tap('Submit');

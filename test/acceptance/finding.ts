@@ -1,5 +1,5 @@
 import { aPlace, CAFERAGA } from '../support/samples';
-import { chooseArea, chooseType, pickDistrict } from './steps';
+import { chooseArea, chooseType, FIRST_STEP, pickDistrict } from './steps';
 
 const [lat, lon] = [39.9199, 32.8543];
 const ANKARA_CENTRE = { city: 'Ankara', county: 'Çankaya', neighbourhood: 'Kızılay', lat, lon };
@@ -26,7 +26,6 @@ export async function reachPin(user, product, ports) {
   await user.open('/add', { as: await product.member(), ports });
   await user.type('Address', 'Bilinmeyen Sk. 4');
   await pickDistrict(user);
-  await user.tap('Continue to the map');
   await user.seesLabel('The pin');
 }
 
@@ -119,14 +118,12 @@ export function findingChecks(test, expect) {
     await user.open('/', { as: await product.member() });
     await user.type('Search by address', 'Bilinmeyen Sk. 4 Moda');
     await user.tap('Add this place');
-    await user.findsValue('Address', 'Bilinmeyen Sk. 4 Moda');
-    await user.tap('Caferağa, Kadıköy, İstanbul');
-    await user.tap('Continue to the map');
+    await user.findsValue('Address', 'Bilinmeyen Sk. No:4');
+    await user.seesLabel('Neighbourhood: Caferağa');
     await user.sees(/^We only know the area/);
-    await user.tap('Confirm as approximate');
-    await user.sees('Your ratings');
-    await user.open('/');
-    await user.sees('New');
+    await user.tap('List it without a review');
+    await user.tap('List it');
+    await user.sees('Be the first to review');
     const { items } = await product.visitor.call('searchPlaces');
     expect(items).toMatchObject([{ ...CAFERAGA, approximate: true }]);
   });
@@ -137,11 +134,12 @@ export function findingChecks(test, expect) {
   }) => {
     await user.open('/add', { as: await product.member() });
     await user.type('Address', 'moda cad no 12 daire 3 kadıköy istanbul');
+    await user.seesLabel('County: Kadıköy');
+    await user.findsValue('Unit (optional)', '3');
     await pickDistrict(user);
     await user.sees('Will be shown as “Moda Cd. No:12, D:3”');
-    await user.tap('Continue to the map');
     await user.tap(/^Confirm/);
-    await user.sees('Your ratings');
+    await user.sees(FIRST_STEP);
     await user.sees('Moda Cd. No:12, D:3');
   });
 

@@ -1,6 +1,7 @@
 import { pdf, photos } from '../support/picked-files';
 import { aReview, BODY } from '../support/samples';
 import {
+  EDIT_SAVED,
   moderatorOf,
   OFFLINE,
   photoWidthsOf,
@@ -8,7 +9,7 @@ import {
   SAVED_AS_DRAFT,
   submit,
 } from './sending-steps';
-import { enterCode, fillReview, startWriting } from './steps';
+import { enterCode, fillReview, goToStep, startWriting } from './steps';
 
 export function offlineChecks(test, expect) {
   test('12. Offline draft', async ({ user, product }) => {
@@ -68,6 +69,7 @@ export function offlineChecks(test, expect) {
     product,
   }) => {
     const { author, place } = await startWriting(user, product);
+    await goToStep(user, 3);
     await user.type('Title', 'Only mine');
     await user.pick('Add photos', await photos(1));
     await user.findsEnabled('Remove photo 1');
@@ -79,17 +81,22 @@ export function offlineChecks(test, expect) {
     await enterCode(user, product, 'flatmate@rental.test');
     await user.sees('You have not written a review yet');
     await user.seesNo('Only mine');
-    await user.open(`/places/${place.id}/review`);
+    await user.open(`/places/${place.id}/review?step=story`);
     await user.findsValue('Title', '');
 
     await user.open('/profile', { as: await product.member(author) });
     await user.tap('Edit draft');
+    await goToStep(user, 3);
     await user.findsValue('Title', 'Only mine');
     await user.seesLabel('Photo 1 of 1');
+    await goToStep(user, 1);
     await user.tap('Discard');
     await user.tap('Discard draft');
+    await user.seesNo(/^You are continuing a draft/);
+    await goToStep(user, 3);
     await user.findsValue('Title', '');
-    await user.tap('Back');
+    await goToStep(user, 1);
+    await user.tap('Close');
     await user.seesNo('Drafts');
   });
 
@@ -115,7 +122,7 @@ export function offlineChecks(test, expect) {
     expect(await reviewsOf(author)).toMatchObject([{ title: 'From my laptop' }]);
     await user.tap('Submit');
     await user.tap('Replace it');
-    await user.seesNo('Your ratings');
+    await user.sees('1 review');
     expect(await reviewsOf(author)).toMatchObject([{ id, title: 'A fair deal' }]);
   });
 
@@ -125,7 +132,7 @@ export function offlineChecks(test, expect) {
   }) => {
     const place = await product.addPlace();
     const { id, author } = await product.addReview(place.id);
-    await user.open(`/places/${place.id}/review`, { as: author });
+    await user.open(`/places/${place.id}/review?step=story`, { as: author });
     await user.type('Title', 'Worth keeping');
     await author.call('deleteReview', { id });
     await user.tap('Submit');
@@ -134,13 +141,90 @@ export function offlineChecks(test, expect) {
     expect(await reviewsOf(author)).toMatchObject([{ title: 'Worth keeping' }]);
   });
 
+  test('offline after a restart, Edit opens my review and not a blank form', async ({
+    user,
+    product,
+  }) => {
+    const place = await product.addPlace();
+    const kept = { rent: 12_500, currency: 'TRY', tenancyEnd: '2024-05' };
+    const { author } = await product.addReview(place.id, kept);
+    await user.open(`/places/${place.id}`, { as: author });
+    await user.findsEnabled('Edit');
+    await user.tap('My review');
+    await user.sees('Published');
+    await user.goOffline();
+    await user.open(`/places/${place.id}/review?step=story`);
+    await user.findsValue('Your review', BODY);
+    await user.type('Title', 'Written offline');
+    await user.goOnline();
+    await user.tap('Submit');
+    await user.sees(EDIT_SAVED);
+    expect(await reviewsOf(author)).toMatchObject([{ ...kept, title: 'Written offline' }]);
+  });
+
+  test('changes make a draft only while they differ, and ask before undoing newer ones', async ({
+    user,
+    product,
+  }) => {
+    const place = await product.addPlace();
+    const { id, author } = await product.addReview(place.id);
+    await user.open(`/places/${place.id}/review?step=story`, { as: author });
+    await user.type('Title', 'From my phone');
+    await user.sees('Draft saved');
+    await user.type('Title', 'A fair deal');
+    await user.seesNo('Draft saved');
+    await user.open('/profile');
+    await user.sees('Published');
+    await user.seesNo('Unsent changes');
+
+    await user.tap('Edit');
+    await goToStep(user, 3);
+    await user.type('Title', 'From my phone');
+    await author.call('editReview', { id, title: 'From my laptop' });
+    await user.open('/profile');
+    await user.tap('Send');
+    await user.sees('Overwrite the newer version?');
+    expect(await reviewsOf(author)).toMatchObject([{ title: 'From my laptop' }]);
+    await user.tap('Overwrite it');
+    await user.sees(EDIT_SAVED);
+    expect(await reviewsOf(author)).toMatchObject([{ title: 'From my phone' }]);
+  });
+
+  test('a place is added offline, corrected in its draft, and sent with the review', async ({
+    user,
+    product,
+  }) => {
+    const author = await product.member();
+    await user.open('/add', { as: author });
+    await user.sees('Where did you rent?');
+    await user.goOffline();
+    await user.type('Address', 'Caferağa Mah. Lale Sk. No:77 Kadıköy/İstanbul');
+    await user.tap('Confirm as approximate');
+    await fillReview(user);
+    await user.tap('Submit');
+    await user.sees(SAVED_AS_DRAFT);
+
+    await user.open('/profile');
+    await user.tap('Edit draft');
+    await user.tap('Edit the address');
+    await user.type('Address', 'Lale Sk. No:7');
+    await user.tap('Confirm as approximate');
+    await goToStep(user, 3);
+    await user.goOnline();
+    expect((await product.visitor.call('searchPlaces')).items).toEqual([]);
+    await submit(user);
+    expect((await product.visitor.call('searchPlaces')).items).toMatchObject([
+      { addressText: 'Lale Sk. No:7', neighbourhood: 'Caferağa', reviewCount: 1 },
+    ]);
+  });
+
   test('a draft follows its place into a merge', async ({ user, product }) => {
     const { place, author } = await startWriting(user, product);
     await fillReview(user);
     const survivor = await product.addPlace({ addressText: 'Örnek Sokağı 12' });
     await (await moderatorOf(product)).call('mergePlace', { id: place.id, into: survivor.id });
 
-    await user.open(`/places/${survivor.id}/review`);
+    await user.open(`/places/${survivor.id}/review?step=story`);
     await user.findsValue('Your review', BODY);
     await submit(user);
     expect(await reviewsOf(author)).toMatchObject([{ placeId: survivor.id }]);

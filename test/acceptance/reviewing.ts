@@ -1,5 +1,14 @@
 import { BODY, CAFERAGA } from '../support/samples';
-import { chooseArea, enterCode, fillReview, pickDistrict, RATINGS, startWriting } from './steps';
+import { PUBLISHED, submit } from './sending-steps';
+import {
+  chooseArea,
+  enterCode,
+  fillReview,
+  goToStep,
+  pickDistrict,
+  RATINGS,
+  startWriting,
+} from './steps';
 
 /** Written once: Chromium and both Jest presets each supply their own `test` and `user`. */
 export function reviewingChecks(test, expect) {
@@ -20,13 +29,11 @@ export function reviewingChecks(test, expect) {
     await user.tap('Home');
     await user.type('Address', 'Örnek Sk. No:12');
     await pickDistrict(user);
-    await user.tap('Continue to the map');
     await user.dragPin();
     await user.tap('Confirm pin');
     await fillReview(user);
-    await user.tap('Submit');
+    await submit(user);
 
-    await user.sees('1 review');
     for (const [name, stars] of Object.entries(RATINGS))
       await user.seesLabel(`${name}: ${stars}.0 out of 5`);
     const { items } = await product.visitor.call('searchPlaces', CAFERAGA);
@@ -46,7 +53,7 @@ export function reviewingChecks(test, expect) {
     await user.slowNetwork(800);
     await user.doubleTap('Submit');
     await user.findsDisabled('Submit');
-    await user.sees('1 review');
+    await user.sees(PUBLISHED);
     expect((await author.call('listMyReviews')).items).toMatchObject([{ placeId: place.id }]);
   });
 
@@ -55,6 +62,7 @@ export function reviewingChecks(test, expect) {
     const { id, author } = await product.addReview(place.id, { title: 'My first words' });
     await user.open(`/places/${place.id}/review`, { as: author });
     await user.sees(/you are editing that review/);
+    await goToStep(user, 3);
     await user.findsValue('Title', 'My first words');
 
     await user.type('Title', 'On second thought');

@@ -12,10 +12,15 @@ export const photoWidthsOf = async (author) =>
 export const inspectServed = async ({ url }) =>
   inspect(Buffer.from(await (await fetch(url)).arrayBuffer()));
 
+export const PUBLISHED = 'Your review is published';
+
+/** Sends a place's first review, and goes on to read it. */
 export async function submit(user) {
   await user.tap('Submit');
-  await user.seesNo('Your ratings');
+  await user.tap('See my review');
   await user.sees('1 review');
 }
+
+export const EDIT_SAVED = 'Your changes are saved.';
 
 export const moderatorOf = (product) => product.member({ email: 'moderator@rental.test' });

@@ -43,11 +43,19 @@ export async function pickMonth(user, field, year, month) {
   await user.tap(month);
 }
 
+export const FIRST_STEP = 'What was renting here like?';
+
+export const goToStep = (user, number) => user.tap(new RegExp(`^Step ${number}: `));
+
+/** As a current tenant. It ends on the last step. */
 export async function fillReview(user, { body = BODY } = {}) {
   for (const [name, stars] of Object.entries(RATINGS)) await user.rate(name, stars);
+  await user.tap('Next');
+  await pickMonth(user, 'Tenancy start', 2022, 'March');
+  await user.tap('I still rent here');
+  await user.tap('Next');
   await user.type('Title', 'A fair deal');
   await user.type('Your review', body);
-  await pickMonth(user, 'Tenancy start', 2022, 'March');
 }
 
 /** Opens Write review on a new place, signed in as a new member. */

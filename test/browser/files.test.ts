@@ -1,5 +1,5 @@
 import { fileChecks } from '../acceptance/files';
-import { photoWidthsOf, submit } from '../acceptance/sending-steps';
+import { photoWidthsOf, PUBLISHED, submit } from '../acceptance/sending-steps';
 import { fillReview, startWriting } from '../acceptance/steps';
 import { canvas, file, heicContainer, inspect, pdf, photos } from '../support/picked-files';
 import { expect, expectAccessible, test } from './fixtures';
@@ -33,7 +33,7 @@ test('a browser explains HEIC, whitens transparency and retries a failed upload'
   await user.findsEnabled('Retry photo 1');
   await expectAccessible(page);
   await user.tap('Retry photo 1');
-  await user.sees('1 review');
+  await user.sees(PUBLISHED);
   expect(await photoWidthsOf(author)).toEqual([[50, 101]]);
   expect(await inspect((await uploads())[0])).toMatchObject({ topLeft: [1, 1, 1] });
 });

@@ -1,4 +1,4 @@
-import { chooseArea, fillReview, pickMonth, startWriting } from '../acceptance/steps';
+import { chooseArea, fillReview, goToStep, pickMonth, startWriting } from '../acceptance/steps';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('quick facts are answered in the form and counted on the place', async ({
@@ -9,14 +9,19 @@ test('quick facts are answered in the form and counted on the place', async ({
   const { place } = await startWriting(user, product);
   await product.addReview(place.id, { facts: { deposit: 'none' } });
   await fillReview(user);
-  await user.tap(/^Quick facts/);
-  await user.seesNo('Foot traffic');
+  await goToStep(user, 2);
+  await user.tap('More questions');
+  await user.sees('How is it heated?');
+  await user.seesNo('How busy is the street?');
   await user.type('Monthly dues', '1-2 bin');
-  await user.sees(/^Monthly dues: Enter one figure/);
+  await user.tap('Next');
+  await user.tap(/^Monthly dues: Enter one figure/);
   await user.type('Monthly dues', '1,5 bin');
   await user.tap('All');
   await expectAccessible(page);
+  await user.tap('Next');
   await user.tap('Submit');
+  await user.tap('See my review');
   await user.seesLabel('Deposit not returned in full: 1 of 2 tenants');
   await expect(page.getByRole('article').first()).toContainText(/Deposit returned.*Dues\s₺1,500/);
   await user.sees('Deposit not returned');
@@ -75,13 +80,12 @@ test('a current tenant publishes later, and then early', async ({ user, product 
   const year = new Date().getFullYear() + 1;
   await pickMonth(user, 'Publish', year, 'June');
   await user.sees(/an owner may still guess/);
-  await user.sees(/^Send your proof from Profile once the review is published/);
   await user.tap('Submit');
+  await user.sees(/^Send your proof from Profile once the review is published/);
   await user.sees(`Your review will be published in June ${year}.`);
   expect(await reviewCount()).toBe(0);
 
-  await user.sees('No published reviews');
-  await user.tap('My review');
+  await user.tap('See my review');
   await user.sees('Scheduled');
   await user.open('/profile');
   await user.tap('Publish now');

@@ -38,19 +38,21 @@ test('with only a keyboard, a tenant signs in, adds a place, reviews it and find
   await keys.tap('Sign in');
   await enterCode(keys, product, 'tenant@rental.test');
   await keys.type('Address', 'Örnek Sk. No:12');
-  await keys.tap('Continue to the map');
   await keys.press(user.control('The pin'), 'ArrowRight', 3);
   await keys.tap('Confirm pin');
 
   for (const [name, stars] of Object.entries(RATINGS))
     await keys.press(page.getByRole('slider', { name }), 'ArrowRight', stars);
+  await keys.tap('Next');
+  await pickMonth(keys, 'Tenancy start', 2022, 'March');
+  await keys.tap('I still rent here');
+  await expect(user.control('Tenancy start: March 2022')).toBeFocused();
+  await keys.press(user.control('All'), 'Space');
+  await keys.tap('Next');
   await keys.type('Title', 'A fair deal');
   await keys.type('Your review', BODY);
-  await pickMonth(keys, 'Tenancy start', 2022, 'March');
-  await expect(user.control('Tenancy start: March 2022')).toBeFocused();
-  await keys.tap(/^Quick facts/);
-  await keys.press(user.control('All'), 'Space');
   await keys.tap('Submit');
+  await keys.tap('See my review');
   for (const [name, stars] of Object.entries(RATINGS))
     await user.seesLabel(`${name}: ${stars}.0 out of 5`);
   await user.sees('Deposit returned');

@@ -1,6 +1,6 @@
 import { offlineChecks } from '../acceptance/offline';
 import { OFFLINE, photoWidthsOf } from '../acceptance/sending-steps';
-import { fillReview, startWriting } from '../acceptance/steps';
+import { fillReview, goToStep, startWriting } from '../acceptance/steps';
 import { photos } from '../support/picked-files';
 import { BODY } from '../support/samples';
 import { browserUser, expect, expectAccessible, test } from './fixtures';
@@ -11,14 +11,16 @@ offlineChecks(test, expect);
 
 test('two tabs share one draft', async ({ user, product, context }) => {
   const { place, author } = await startWriting(user, product);
-  await user.sees('Your ratings');
+  await fillReview(user);
   const otherPage = await context.newPage();
   const other = browserUser(otherPage, product);
-  await other.open(`/places/${place.id}/review`);
+  await other.open(`/places/${place.id}/review?step=story`);
   await other.pick('Add photos', await photos(1));
   await user.seesLabel('Photo 1 of 1');
-  await fillReview(user);
+  await user.type('Title', 'From the first tab');
+  await other.findsValue('Title', 'From the first tab');
   await other.findsValue('Your review', BODY);
+  await goToStep(user, 1);
 
   await other.open('/profile');
   await other.sees('1 photo to send');

@@ -1,5 +1,15 @@
 import { reviewingChecks } from '../acceptance/reviewing';
-import { enterCode, fillReview, pickDistrict, pickMonth, startWriting } from '../acceptance/steps';
+import { PUBLISHED, reviewsOf } from '../acceptance/sending-steps';
+import {
+  enterCode,
+  fillReview,
+  FIRST_STEP,
+  goToStep,
+  pickDistrict,
+  pickMonth,
+  startWriting,
+} from '../acceptance/steps';
+import { photos } from '../support/picked-files';
 import { BODY } from '../support/samples';
 import { expect, expectAccessible, test } from './fixtures';
 
@@ -21,7 +31,7 @@ test('a reader who starts to write signs in and lands in the form', async ({
   await user.sees('An e-mail address cannot hold the Turkish letter “İ”.');
   await expectAccessible(page);
   await enterCode(user, product, 'tenant@rental.test');
-  await user.sees('Your ratings');
+  await user.sees(FIRST_STEP);
   await expectAccessible(page);
 });
 
@@ -42,7 +52,7 @@ test('a server error shows a toast and keeps the input, also over a reload', asy
   await page.reload();
   await user.findsValue('Your review', BODY);
   await user.tap('Submit');
-  await user.sees('1 review');
+  await user.sees(PUBLISHED);
 });
 
 test('the form reads rents, checks months and warns of personal data', async ({
@@ -51,18 +61,96 @@ test('the form reads rents, checks months and warns of personal data', async ({
 }) => {
   await startWriting(user, product);
   await fillReview(user, { body: `${BODY} Call 0532 000 00 00.` });
-  await user.type('Monthly rent (optional)', '15-20 bin');
-  await user.sees(/^Monthly rent: Enter one figure/);
-  await user.type('Monthly rent (optional)', '17,5 bin');
-  await user.sees('Understood as ₺17,500');
-  await pickMonth(user, 'Tenancy end', 2021, 'May');
-  await user.sees('The end cannot be before the start.');
+  await goToStep(user, 2);
+  await user.type('Last monthly rent', '15-20 bin');
+  await user.type('Monthly dues', '0');
+  await user.sees(/^Last monthly rent: Enter one figure/);
+  await user.type('Last monthly rent', '$1500');
+  await user.tap('More questions');
+  await user.type('First rent', '1000');
+  await user.sees('First rent: $1,000');
+  await user.type('Last monthly rent', '17,5 bin');
+  await user.sees('Last monthly rent: ₺17,500');
   await pickMonth(user, 'Tenancy end', 2024, 'May');
+  await pickMonth(user, 'Tenancy start', 2025, 'May');
+  await user.sees('Tenancy end: The end cannot be before the start.');
+  await pickMonth(user, 'Tenancy start', 2022, 'May');
+  await user.tap('Next');
   await user.tap('Submit');
   await user.sees(/a phone number \(0532 000 00 00\)/);
   await user.tap('Post anyway');
-  await user.sees('1 review');
-  await user.sees('2022–2024 · ₺16–18k (2024)');
+  await user.tap('See my review');
+  await user.sees(/^2022–2024.*₺16–18k\s\(2024\).*No\sdues/);
+});
+
+test('Next never blocks, and Submit leads to what is missing', async ({ user, product, page }) => {
+  await startWriting(user, product);
+  await user.tap('Next');
+  await user.tap('Next');
+  await user.findsDisabled('Submit');
+  await expectAccessible(page);
+  await user.control('Submit').click({ force: true });
+  await user.sees('Overall: This is required.');
+});
+
+test('unticked problems count as no only beside a tick', async ({ user, product }) => {
+  for (const [taps, expected] of [
+    [
+      ['Damp', 'Damp'],
+      [undefined, undefined],
+    ],
+    [['Damp'], ['yes', 'no']],
+    [
+      ['Damp', 'None of these'],
+      ['no', 'no'],
+    ],
+  ]) {
+    const { author } = await startWriting(user, product);
+    await fillReview(user);
+    await user.tap('Back');
+    for (const name of [...taps, 'Next', 'Submit']) await user.tap(name);
+    await user.sees(PUBLISHED);
+    const [{ facts }] = await reviewsOf(author);
+    expect([facts.damp, facts.noise]).toEqual(expected);
+  }
+});
+
+test('the preview is what readers get, with its photos and its month', async ({
+  user,
+  product,
+  page,
+}) => {
+  await startWriting(user, product);
+  await fillReview(user);
+  await user.pick('Add photos', await photos(2));
+  const year = new Date().getFullYear() + 1;
+  await pickMonth(user, 'Publish', year, 'June');
+  await user.tap('How others will see it');
+  const card = page.getByRole('article');
+  await expect(card).toContainText(`June ${year}`);
+  await expect(card.locator('img')).toHaveCount(2);
+  for (const name of ['Close', /^Publish: /, 'Right away', 'How others will see it'])
+    await user.tap(name);
+  const previewed = await card.textContent();
+  for (const name of ['Close', 'Submit', 'See my review']) await user.tap(name);
+  await expect(card).toContainText(previewed);
+});
+
+test('a current tenant of a listed flat can wait, or show only the building', async ({
+  user,
+  product,
+}) => {
+  const flat = await product.addPlace({ unit: '5', floor: '2' });
+  const author = await product.member();
+  await user.open(`/places/${flat.id}/review`, { as: author });
+  await fillReview(user);
+  for (const name of ['Submit', 'Publish later', 'Right away']) await user.tap(name);
+  expect(await reviewsOf(author)).toEqual([]);
+  for (const name of ['Submit', 'Show only the building']) await user.tap(name);
+  await user.sees(PUBLISHED);
+  expect(await reviewsOf(author)).toMatchObject([
+    { place: { addressText: flat.addressText, unit: null, floor: null } },
+  ]);
 });
 
 test('a place within 30 m with the same unit is offered first', async ({ user, product, page }) => {
@@ -73,7 +161,6 @@ test('a place within 30 m with the same unit is offered first', async ({ user, p
   await pickDistrict(user);
   await user.type('Unit (optional)', 'DAİRE 03');
   await expectAccessible(page);
-  await user.tap('Continue to the map');
   await user.seesLabel('The pin');
   await user.tap(/^Confirm/);
   await user.sees('Is this the same place?');

@@ -56,7 +56,6 @@ test('a rate that is not out gives an estimate, and the tenancy goes on into a r
   page,
   product,
 }) => {
-  const place = await product.addPlace();
   const sent = [];
   page.on('request', (request) => sent.push(request.url() + request.postData()));
   await user.open('/rent-rise', { as: await product.member() });
@@ -74,9 +73,12 @@ test('a rate that is not out gives an estimate, and the tenancy goes on into a r
 
   await user.tap('Write review');
   await expect(page).toHaveURL(/\/add$/);
-  await user.open(`/places/${place.id}/review`);
+  await user.type('Address', 'Caferağa Mah. Lale Sk. No:7 Kadıköy');
+  await user.tap(/^Confirm/);
+  await user.tap('Next');
   await user.sees('October 2022');
-  await user.findsValue(/^Monthly rent/, '26,130');
+  await user.findsValue('Last monthly rent', '26,130');
+  await user.tap('Next');
   await user.sees(/choose a later month/);
   expect(sent.join()).not.toMatch(/26,?130|2022-10/);
 });

@@ -1,6 +1,7 @@
-import type { Query } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { DAY, type EndpointName } from '@rental/domain';
+import { version } from '../../package.json';
 import { files } from '../platform/files';
 import { clearPictureCache } from '../platform/picture';
 import { store } from '../platform/store';
@@ -49,14 +50,28 @@ async function forget(prefix: string) {
 function keep(path: string, data: unknown) {
   const savedAt = Date.now();
   return store.set({
-    [`replies/${path}`]: { data, savedAt },
+    [`replies/${path}`]: { data, savedAt, version },
     [`reply-stamps/${path}`]: { path, savedAt },
   });
 }
 
-async function restore(path: string, query: Query) {
-  const kept = await store.get<{ data: unknown; savedAt: number }>(`replies/${path}`);
-  if (kept && !isExpired(kept.savedAt) && query.state.data === undefined)
+function pathsOf(queryKey: QueryKey) {
+  const [owner, , { id = '' }] = queryKey as [string, string, { id?: string }];
+  const subject = `${owner}/${id}/`;
+  return { owner, id, subject, path: subject + hashKey(queryKey) };
+}
+
+export async function deviceCopyOf<Data>(queryKey: QueryKey) {
+  const kept = await store
+    .get<{ data: Data; savedAt: number; version?: string }>(`replies/${pathsOf(queryKey).path}`)
+    .catch(ignore);
+  // Another release's replies may lack fields that the screens need.
+  return kept?.version === version && !isExpired(kept.savedAt) ? kept : undefined;
+}
+
+async function restore(query: Query) {
+  const kept = await deviceCopyOf(query.queryKey);
+  if (kept && query.state.data === undefined)
     query.setState({ data: kept.data, dataUpdatedAt: kept.savedAt });
 }
 
@@ -69,15 +84,13 @@ export async function withDeviceCopy<Data, Context>(
   context: unknown,
   query: Query,
 ): Promise<Data> {
-  const [owner, , { id = '' }] = query.queryKey as [string, string, { id?: string }];
-  const subject = `${owner}/${id}/`;
-  const path = subject + query.queryHash;
+  const { owner, id, subject, path } = pathsOf(query.queryKey);
   try {
     const data = await fetch(context as Context);
     if (owner === PUBLIC || owner === session.user?.id) keep(path, data).catch(ignore);
     return data;
   } catch (error) {
-    if (isUnreachable(error)) await restore(path, query).catch(ignore);
+    if (isUnreachable(error)) await restore(query);
     if (failedWith(error, 'not_found')) {
       query.setState({ data: undefined });
       await forget(id ? subject : path).catch(ignore);
@@ -94,6 +107,8 @@ async function forgetPictures() {
 /** Deletes what the last run left behind, what is too old, and the oldest of too many. */
 export async function sweepDeviceCache() {
   files.releaseAll();
+  // Release 0.1.0 noted here each address that was added.
+  await store.remove('added-places/');
   const stamps = await store.list<Stamp>('reply-stamps/');
   stamps.sort((a, b) => b.savedAt - a.savedAt);
   for (const [rank, { path, savedAt }] of stamps.entries())

@@ -28,8 +28,13 @@ export const drafts = texts(
       },
       replace: {
         title: 'Replace your earlier review?',
-        body: 'You have already reviewed this place. This draft would replace its text and ratings, and keep its photos.',
+        body: 'You have already reviewed this place. This draft would replace its text, ratings, dates and rent, and keep its photos.',
         yes: 'Replace it',
+      },
+      overwrite: {
+        title: 'Overwrite the newer version?',
+        body: 'Your review has changed since you began this draft, perhaps on another device. Sending the draft undoes those changes.',
+        yes: 'Overwrite it',
       },
       repost: {
         title: 'Post it as a new review?',
@@ -81,8 +86,13 @@ export const drafts = texts(
       },
       replace: {
         title: 'Önceki yorumunuz değiştirilsin mi?',
-        body: 'Bu yere daha önce yorum yazdınız. Bu taslak o yorumun metninin ve puanlarının yerini alır; fotoğrafları kalır.',
+        body: 'Bu yere daha önce yorum yazdınız. Bu taslak o yorumun metninin, puanlarının, tarihlerinin ve kirasının yerini alır; fotoğrafları kalır.',
         yes: 'Değiştir',
+      },
+      overwrite: {
+        title: 'Yorumun yeni hâli değiştirilsin mi?',
+        body: 'Bu taslağa başladıktan sonra yorumunuz, belki başka bir cihazda, değişmiş. Taslağı gönderirseniz o değişiklikler kaybolur.',
+        yes: 'Taslağı gönder',
       },
       repost: {
         title: 'Yeni yorum olarak gönderilsin mi?',

@@ -50,16 +50,6 @@ export const insights = texts(
       unknown: 'Not given',
     },
     form: {
-      facts: 'Quick facts',
-      factsHint: 'Optional: dues, deposit, damp and more, a tap each',
-      when: 'When to publish',
-      publish: 'Publish',
-      now: 'Right away',
-      suggestion:
-        'You still rent here. If you fear the owner’s reaction, choose a later month, such as after your deposit is back.',
-      later:
-        'Until then nobody else can see your review. Once it is published, an owner may still guess who wrote it.',
-      scheduled: 'Your review will be published in {{month}}.',
       publishNow: 'Publish now',
       publishNowBody: 'Everyone will be able to read it. An owner may still guess who wrote it.',
     },
@@ -118,16 +108,6 @@ export const insights = texts(
       unknown: 'Bilgi yok',
     },
     form: {
-      facts: 'Kısa bilgiler',
-      factsHint: 'İsteğe bağlı: aidat, depozito, rutubet ve diğerleri',
-      when: 'Ne zaman yayımlansın?',
-      publish: 'Yayın zamanı',
-      now: 'Hemen',
-      suggestion:
-        'Hâlâ burada kiracısınız. Mülk sahibinin tepkisinden çekiniyorsanız ileri bir ay, örneğin depozitonuzu aldıktan sonrasını seçebilirsiniz.',
-      later:
-        'O zamana kadar yorumunuzu sizden başka kimse göremez. Yayımlandığında mülk sahibi kimin yazdığını yine de tahmin edebilir.',
-      scheduled: 'Yorumunuz {{month}} başında yayımlanacak.',
       publishNow: 'Şimdi yayımla',
       publishNowBody:
         'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',

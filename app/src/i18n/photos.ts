@@ -3,7 +3,9 @@ import { texts } from './texts';
 export const photos = texts(
   {
     title: 'Photos',
-    hint: 'Up to {{max}}. Where and when they were taken is removed. Leave out faces and names.',
+    hint: 'Location data is removed',
+    addShort: 'Add',
+    reorder: 'Change the order',
     add: 'Add photos',
     nth: 'Photo {{number}} of {{total}}',
     open: 'Open photo {{number}} of {{total}}',
@@ -17,7 +19,9 @@ export const photos = texts(
   },
   {
     title: 'Fotoğraflar',
-    hint: 'En fazla {{max}} tane. Konum ve tarih bilgileri silinir. Yüzler ve isimler görünmesin.',
+    hint: 'Konum bilgisi silinir',
+    addShort: 'Ekle',
+    reorder: 'Sırayı değiştir',
     add: 'Fotoğraf ekle',
     nth: 'Fotoğraf {{number}}/{{total}}',
     open: 'Fotoğrafı aç: {{number}}/{{total}}',

@@ -1,7 +1,6 @@
 // One chunk of the web app, which loads after the first screen.
-export { listAddedPlaces } from '../data/added-places';
 export { AddPlaceScreen } from '../features/add-place/add-place-screen';
-export { PinScreen } from '../features/add-place/pin-screen';
+export { AddUnitScreen } from '../features/add-place/add-unit-screen';
 export { InfoScreen } from '../features/info/info-screen';
 export { MapScreen } from '../features/map/map-screen';
 export { AppealScreen } from '../features/profile/appeal-screen';
@@ -18,4 +17,5 @@ export { RightsScreen } from '../features/rights/rights-screen';
 export { RiseCheckScreen } from '../features/rise-check/rise-check-screen';
 export { RiseResultScreen } from '../features/rise-check/rise-result-screen';
 export { SignInScreen } from '../features/sign-in/sign-in-screen';
+export { ReviewSentScreen } from '../features/write-review/review-sent-screen';
 export { WriteReviewScreen } from '../features/write-review/write-review-screen';

@@ -55,11 +55,22 @@ export const SCREENS: {
     component: BuildingScreen,
     bar: 'own',
   },
-  PlacePin: { path: 'add/pin', title: 'addPlace.title', component: later('PinScreen') },
+  AddUnit: {
+    path: 'buildings/:buildingId/review',
+    title: 'write.title',
+    component: later('AddUnitScreen'),
+  },
   WriteReview: {
     path: 'places/:placeId/review',
     title: 'write.title',
+    bar: 'own',
     component: later('WriteReviewScreen'),
+  },
+  ReviewSent: {
+    path: 'places/:placeId/review/sent',
+    title: 'profile.myReview',
+    bar: 'own',
+    component: later('ReviewSentScreen'),
   },
   SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen'), bar: 'own' },
   Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen'), bar: 'own' },

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 type Outcome = Promise<'offered' | 'copied'>;
@@ -19,3 +19,6 @@ export async function copyText(text: string): Outcome {
   await setStringAsync(text);
   return 'copied';
 }
+
+/** Empty too if the person does not allow the paste. */
+export const clipboardText = (): Promise<string> => getStringAsync();

@@ -21,3 +21,11 @@ async function share(data: ShareData, text: string) {
 export const shareLink: typeof Phone.shareLink = (title, url) => share({ title, url }, url);
 export const shareText: typeof Phone.shareText = (text) => share({ text }, text);
 export const copyText: typeof Phone.copyText = copy;
+
+export const clipboardText: typeof Phone.clipboardText = async () => {
+  try {
+    return await navigator.clipboard.readText();
+  } catch {
+    return '';
+  }
+};

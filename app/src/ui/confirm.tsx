@@ -1,38 +1,54 @@
 import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../i18n';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-interface Question {
+interface Question<Value> {
   title: string;
   body: string;
+  answers: { value: Value; label: string; kind: 'primary' | 'secondary' | 'danger' }[];
+}
+
+type Asked = Question<unknown> & { answer: (index: number) => void };
+
+const asked = observable.box<Asked | null>(null, { deep: false });
+const show = action((question: Asked | null) => asked.set(question));
+
+/** Gives nothing if the question is closed. Not from an open sheet: iOS presents only one at a time. */
+export async function choose<Value>(question: Question<Value>): Promise<Value | undefined> {
+  const index = await new Promise<number>((answer) => show({ ...question, answer }));
+  show(null);
+  return question.answers[index]?.value;
+}
+
+interface YesOrNo extends Omit<Question<boolean>, 'answers'> {
   yes: string;
   no?: string;
   /** Saying yes loses or exposes something. */
   risky?: boolean;
 }
 
-type Asked = Question & { answer: (yes: boolean) => void };
-
-const asked = observable.box<Asked | null>(null, { deep: false });
-const show = action((question: Asked | null) => asked.set(question));
-
-/** Asks a yes-or-no question. Not from an open sheet: iOS presents only one at a time. */
-export const confirm = (question: Question): Promise<boolean> =>
-  new Promise<boolean>((answer) => show({ ...question, answer })).finally(() => show(null));
+export const confirm = ({ yes, no = i18n.t('common.cancel'), risky, ...words }: YesOrNo) =>
+  choose({
+    ...words,
+    answers: [
+      { value: true, label: yes, kind: risky ? 'danger' : 'primary' },
+      { value: false, label: no, kind: 'secondary' },
+    ],
+  }).then(Boolean);
 
 export const ConfirmHost = observer(function ConfirmHost() {
-  const { t } = useTranslation();
   const question = asked.get();
   if (!question) return null;
-  const { title, body, yes, no = t('common.cancel'), risky, answer } = question;
+  const { title, body, answers, answer } = question;
   return (
-    <Sheet title={title} onClose={() => answer(false)}>
+    <Sheet title={title} onClose={() => answer(-1)}>
       <Text>{body}</Text>
-      <Button label={yes} kind={risky ? 'danger' : 'primary'} onPress={() => answer(true)} />
-      <Button label={no} kind="secondary" onPress={() => answer(false)} />
+      {answers.map(({ label, kind }, index) => (
+        <Button key={label} label={label} kind={kind} onPress={() => answer(index)} />
+      ))}
     </Sheet>
   );
 });

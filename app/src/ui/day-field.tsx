@@ -5,13 +5,13 @@ import { daysIn, monthOf, toDay, type Day, type Month } from '@rental/domain';
 import { formatDay, formatMonth } from '../i18n/format';
 import { Button } from './button';
 import { PickerField, type FieldProps } from './field';
-import { Grid, YearThenMonth } from './month-field';
+import { Grid, YearThenMonth } from './month-sheet';
 import { Sheet } from './sheet';
 
 interface Props extends FieldProps {
   value: Day | null;
   onChange: (day: Day) => void;
-  /** The months on offer, as `MonthField` takes them. */
+  /** The months on offer, as `MonthSheet` takes them. */
   from: Month;
   to: Month;
 }

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row, Stack } from './layout';
@@ -91,11 +91,16 @@ export function Screen({ bar, footer, white, wide, children }: Props) {
 }
 
 /** A screen that scrolls as a whole. Its `hero` runs from edge to edge, and scrolls with it. */
-export function ScrollScreen({ hero, children, ...screen }: Props & { hero?: ReactNode }) {
+export function ScrollScreen({
+  hero,
+  ref,
+  children,
+  ...screen
+}: Props & { hero?: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   return (
     <Screen {...screen}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={ref} keyboardShouldPersistTaps="handled">
         {hero}
         <Column gap="l" wide={screen.wide} style={styles.content}>
           {children}

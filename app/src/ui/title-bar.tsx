@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { Column, Row, Stack } from './layout';
 import { LightStatusBar, Teal } from './teal';
 import { Heading, Text } from './text';
-import { useIsWide } from './theme';
+import { useHasLargeText, useIsWide } from './theme';
 import { SPACE } from './tokens';
 
 interface Props {
@@ -21,6 +21,8 @@ interface Props {
   wide?: boolean;
   /** Takes the Back button's place. */
   start?: ReactNode;
+  /** A second line, from edge to edge. */
+  below?: ReactNode;
   /** Buttons at the far end. */
   children?: ReactNode;
 }
@@ -34,7 +36,7 @@ export function BackButton() {
 }
 
 /** Our own, because the stock header does not grow with the text size. */
-export function TitleBar({ title, detail, plain, wide, start, children }: Props) {
+export function TitleBar({ title, detail, plain, wide, start, below, children }: Props) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const belowTopBar = useIsWide();
@@ -53,7 +55,7 @@ export function TitleBar({ title, detail, plain, wide, start, children }: Props)
           paddingVertical: belowTopBar && title ? SPACE.l : SPACE.xs,
         }}
       >
-        <Row gap="none">
+        <Row gap="none" wrap={useHasLargeText()}>
           {start ?? <BackButton />}
           <Stack fill gap="none">
             {title !== undefined && (
@@ -70,6 +72,7 @@ export function TitleBar({ title, detail, plain, wide, start, children }: Props)
           {children}
         </Row>
       </Column>
+      {below}
     </Ground>
   );
 }

@@ -1,6 +1,6 @@
 import type { AnySchema, Schema } from 'yup';
 import { CURRENCIES } from '../amount';
-import { FACT_NAMES, factOf, type Facts, type Size } from '../facts';
+import { FACT_NAMES, factOf, type Fact, type Facts, type Size } from '../facts';
 import { MAX_RENT } from '../limits';
 import { choice, fields, money, tidied } from './fields';
 
@@ -8,15 +8,16 @@ import { choice, fields, money, tidied } from './fields';
 export const sizeChoice = <Value extends Size>(sizes: readonly Value[]) =>
   tidied((text) => text.replace(' ', '+')).oneOf(sizes);
 
-const amount = fields({
-  amount: money(MAX_RENT).required(),
-  currency: choice(CURRENCIES).required('currency_required'),
-}).default(undefined);
+const amount = ({ mayBeZero }: Fact) =>
+  fields({
+    amount: (mayBeZero ? money(MAX_RENT).min(0) : money(MAX_RENT)).required(),
+    currency: choice(CURRENCIES).required('currency_required'),
+  }).default(undefined);
 
 const shape = Object.fromEntries<AnySchema>(
   FACT_NAMES.map((name) => {
-    const { answers } = factOf(name);
-    return [name, answers ? choice(answers) : amount];
+    const fact = factOf(name);
+    return [name, fact.answers ? choice(fact.answers) : amount(fact)];
   }),
 );
 

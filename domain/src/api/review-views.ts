@@ -46,6 +46,7 @@ export const ownReview = reviewBase.shape({
   status: reply.oneOf(REVIEW_STATUSES),
   /** While it is pending: when it will appear. */
   publishMonth: reply.text.nullable(),
+  publishedAt: reply.timestamp.nullable(),
   removalReason: reply.text.nullable(),
   /** An appeal was denied, so the removal stands for good. */
   final: reply.flag,

@@ -10,10 +10,10 @@ import { EmptyState } from '../../ui/states';
 import { reasonText } from '../reviews/reason-text';
 
 /** Stands in for a form that the server would refuse, so that nobody fills it in for nothing. */
-export function CannotWrite({ why }: { why: string }) {
+export function CannotWrite({ why, bar }: { why: string; bar?: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <ScrollScreen>
+    <ScrollScreen bar={bar}>
       <EmptyState icon={PenOff} title={t('account.cannotWrite')} body={why}>
         <Button
           kind="secondary"
@@ -31,8 +31,10 @@ export function CannotWrite({ why }: { why: string }) {
 }
 
 export const UnlessSuspended = observer(function UnlessSuspended({
+  bar,
   children,
 }: {
+  bar?: ReactNode;
   children: ReactNode;
 }) {
   const { t } = useTranslation();
@@ -42,5 +44,5 @@ export const UnlessSuspended = observer(function UnlessSuspended({
   const why = data?.suspension
     ? t('profile.suspended', { reason: reasonText(data.suspension.reason) })
     : t('errors.account_suspended');
-  return <CannotWrite why={why} />;
+  return <CannotWrite why={why} bar={bar} />;
 });

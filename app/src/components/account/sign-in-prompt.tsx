@@ -37,15 +37,17 @@ export function SignInPrompt({ reason }: { reason: string }) {
 
 interface Props {
   reason: string;
+  /** For a screen that draws its own. */
+  bar?: ReactNode;
   children: (user: User) => ReactNode;
 }
 
 /** A screen for signed-in people. It starts afresh when the account changes. */
-export const SignedInScreen = observer(function SignedInScreen({ reason, children }: Props) {
+export const SignedInScreen = observer(function SignedInScreen({ reason, bar, children }: Props) {
   const { t } = useTranslation();
   if (session.user) return <Fragment key={session.user.id}>{children(session.user)}</Fragment>;
   return (
-    <ScrollScreen hero={<StreetHero title={t('signIn.promptTitle')} lead={reason} />}>
+    <ScrollScreen bar={bar} hero={<StreetHero title={t('signIn.promptTitle')} lead={reason} />}>
       <Card gap="l">
         {PROMISES.map(([name, glyph]) => (
           <Row key={name} gap="m">

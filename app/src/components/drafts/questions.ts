@@ -1,10 +1,10 @@
-import { findPersonalData } from '@rental/domain';
+import { findPersonalData, placeTitle, withoutUnit } from '@rental/domain';
 import type { Draft } from '../../data/drafts/draft';
 import { discardDraft } from '../../data/drafts/drafts';
-import type { ReviewForm } from '../../data/drafts/review-form';
+import { stillAhead, type ReviewForm } from '../../data/drafts/review-form';
 import { i18n } from '../../i18n';
 import type { drafts } from '../../i18n/drafts';
-import { confirm } from '../../ui/confirm';
+import { choose, confirm } from '../../ui/confirm';
 
 export const ask = (question: keyof typeof drafts.en.ask): Promise<boolean> =>
   confirm({
@@ -30,3 +30,25 @@ export async function mayPost({ title, body }: ReviewForm): Promise<boolean> {
     risky: true,
   });
 }
+
+/** A flat number and "still renting" together tell everyone where the author lives. */
+export const wouldTellHome = ({ place, payload, reviewId, shows }: Draft): boolean =>
+  place.unit !== null &&
+  payload.tenancyEnd === null &&
+  stillAhead(payload.publishMonth) === null &&
+  reviewId === null &&
+  shows === undefined;
+
+export const askWhatToShow = ({ place }: Draft) =>
+  choose({
+    title: i18n.t('write.flat.title'),
+    body: i18n.t('write.flat.body', {
+      unit: placeTitle(place),
+      building: placeTitle(withoutUnit(place)),
+    }),
+    answers: (['building', 'later', 'unit'] as const).map((value) => ({
+      value,
+      label: i18n.t(`write.flat.${value}`),
+      kind: value === 'building' ? 'primary' : 'secondary',
+    })),
+  });

@@ -11,6 +11,7 @@ import type { InferType, Schema } from 'yup';
 import { check, textLength, type Bounds, type Checked } from '@rental/domain';
 import { formatNumber } from '../../i18n/format';
 import { TextField, type TextFieldProps } from '../../ui/field';
+import { TextCell, type TextCellProps } from '../../ui/field-group';
 import { fieldMessage } from '../actions/messages';
 
 /** Lets a check from `domain` validate a form, with its errors translated. */
@@ -63,4 +64,17 @@ export function FormText<Form extends FieldValues, Value>({
       {...props}
     />
   );
+}
+
+/** A form's text within a `FieldGroup`, below which its error belongs. */
+export function FormCell<Form extends FieldValues, Value>({
+  control,
+  name,
+  ...props
+}: TextCellProps & Pick<Props<Form, Value>, 'control' | 'name'>) {
+  const {
+    field: { ref, value = '', onChange, onBlur },
+    fieldState: { invalid },
+  } = useController({ control, name });
+  return <TextCell onChangeText={onChange} {...{ ref, value, onBlur, invalid }} {...props} />;
 }

@@ -1,13 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { TURKEY, type Point } from '@rental/domain';
+import { isInTurkey, type Point } from '@rental/domain';
 import { useAction } from '../actions/use-action';
 import { askPosition, locationAccess, type LocationAccess } from '../../platform/location';
 import { toast } from '../../ui/toast';
-
-const isAbroad = ({ lat, lon }: Point) =>
-  lat < TURKEY.south || lat > TURKEY.north || lon < TURKEY.west || lon > TURKEY.east;
 
 interface Outcomes {
   onFound: (position: Point) => void;
@@ -36,7 +33,7 @@ export function useLocateMe({ onFound, onDenied }: Outcomes) {
       setAccess('blocked');
       onDenied();
     } else if (answer === null) toast(t('map.noPosition'));
-    else if (isAbroad(answer)) toast(t('map.abroad'));
+    else if (!isInTurkey(answer)) toast(t('map.abroad'));
     else {
       setPosition(answer);
       onFound(answer);

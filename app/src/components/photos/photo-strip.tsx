@@ -9,7 +9,7 @@ import { Touch } from '../../ui/touch';
 import { PhotoFrame, thumbnailOf } from './photo-frame';
 import { PhotoViewer } from './photo-viewer';
 
-const FRAME = { size: 114, height: 74 };
+export const FRAME = { size: 114, height: 74 };
 /** The rest are fetched only in the viewer. */
 const MAX_THUMBNAILS = 10;
 

@@ -1,4 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canSendProof, type OwnReview } from '@rental/domain';
@@ -12,14 +13,14 @@ import { randomId } from '../../platform/random-id';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { toast } from '../../ui/toast';
-import { PickButton } from '../files/pick-button';
+import { usePicker } from '../files/use-picker';
 import { EarlyProofWarning, ProofAdvice, ProofOutcome } from '../files/proof-texts';
 import { UploadProgress } from '../files/upload-progress';
 
-function SendProof({ review }: { review: OwnReview }) {
+/** Sends the chosen PDF at once. */
+export function ProofButton({ review, label }: { review: OwnReview; label: string }) {
   const { t } = useTranslation();
   const { fileStore } = usePorts();
-  const [open, setOpen] = useState(false);
   const [progress, setProgress] = useState<number>();
 
   async function send(picked: Blob) {
@@ -37,6 +38,19 @@ function SendProof({ review }: { review: OwnReview }) {
     }
   }
 
+  const { choose, busy, refusals } = usePicker({ pick: pickDocument, take: send });
+  return (
+    <>
+      {progress !== undefined && <UploadProgress name={t('proof.title')} share={progress} />}
+      {refusals}
+      <Button label={label} icon={Paperclip} busy={busy} onPress={choose} />
+    </>
+  );
+}
+
+function SendProof({ review }: { review: OwnReview }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
   if (!open) {
     const label = t(review.proof ? 'proof.sendAnother' : 'proof.send');
     return (
@@ -49,8 +63,7 @@ function SendProof({ review }: { review: OwnReview }) {
     <>
       <ProofAdvice />
       {review.status === 'pending' && <EarlyProofWarning />}
-      {progress !== undefined && <UploadProgress name={t('proof.title')} share={progress} />}
-      <PickButton label={t('proof.chooseAndSend')} icon={FileUp} pick={pickDocument} take={send} />
+      <ProofButton review={review} label={t('proof.chooseAndSend')} />
     </>
   );
 }

@@ -77,7 +77,8 @@ function Author({ review }: { review: ShownReview }) {
     end === null ? t('place.currentTenant', { start }) : [...new Set([start, end])].join('–'),
     size && answerText(size),
     paid && `${rentText(paid)} (${year})`,
-    facts.dues && t('place.dues', { amount: answerText(facts.dues) }),
+    facts.dues &&
+      t(facts.dues.amount > 0 ? 'place.dues' : 'place.noDues', { amount: answerText(facts.dues) }),
   ];
   return (
     <Stack gap="none">
@@ -88,7 +89,7 @@ function Author({ review }: { review: ShownReview }) {
       <Text variant="detail" color="muted">
         {wide ? tenancy.filter(Boolean).join('\n') : dotted(...tenancy)}
       </Text>
-      <CostsToday rent={paid} dues={facts.dues && { ...facts.dues, year }} />
+      <CostsToday rent={paid} dues={facts.dues?.amount ? { ...facts.dues, year } : null} />
     </Stack>
   );
 }

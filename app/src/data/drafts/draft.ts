@@ -1,4 +1,12 @@
-import { placeAddress, type OwnReview, type Photo, type PlaceAddress } from '@rental/domain';
+import { compareStructural } from 'mobx';
+import {
+  placeAddress,
+  withoutUnit,
+  type OwnReview,
+  type Photo,
+  type PlaceAddress,
+  type Point,
+} from '@rental/domain';
 import { randomId } from '../../platform/random-id';
 import { BLANK_FORM, formOf, type ReviewForm } from './review-form';
 
@@ -16,12 +24,22 @@ export interface DraftFile {
 
 export type DraftPhoto = DraftFile | Photo;
 
+export type Pin = Point & { approximate: boolean };
+
 /** A review on its way to the server. Later releases must still open what this one stores. */
 export interface Draft {
   /** Also the review's idempotency key. */
   localId: string;
   accountId: string;
   place: PlaceAddress;
+  /** Set for a new address, which the server first hears of with the review. Its id is the device's own. */
+  pin?: Pin;
+  /** The address was corrected, perhaps after a send whose reply was lost. */
+  corrected?: boolean;
+  /** What a current tenant chose to publish under. */
+  shows?: 'unit' | 'building';
+  /** What the draft started from, to tell its own changes from those made elsewhere. */
+  base?: { form: ReviewForm; photoIds: string[] };
   /** Set when the draft changes a review that the server already has. */
   reviewId: string | null;
   payload: ReviewForm;
@@ -38,12 +56,30 @@ export const photoKey = (photo: DraftPhoto): string => (isOnDevice(photo) ? phot
 export const filesOf = ({ photos, proof }: Draft): DraftFile[] =>
   photos.filter(isOnDevice).concat(proof ?? []);
 
+export const baseOf = (review?: OwnReview) => ({
+  form: review ? formOf(review) : BLANK_FORM,
+  photoIds: review?.photos.map(({ id }) => id) ?? [],
+});
+
+export const hasChanges = ({ pin, base, payload, photos, proof }: Draft): boolean =>
+  pin !== undefined ||
+  proof !== null ||
+  !compareStructural({ form: payload, photoIds: photos.map(photoKey) }, base);
+
+/** The server is told an address, and finds or adds its place. */
+export const goesByAddress = ({ pin, shows }: Draft): boolean =>
+  pin !== undefined || shows === 'building';
+
+export const shownPlace = ({ place, shows }: Pick<Draft, 'place' | 'shows'>): PlaceAddress =>
+  shows === 'building' ? withoutUnit(place) : place;
+
 export const newDraft = (accountId: string, place: PlaceAddress, review?: OwnReview): Draft => ({
   localId: randomId(),
   accountId,
   place: placeAddress.cast(place, { stripUnknown: true }),
   reviewId: review?.id ?? null,
-  payload: review ? formOf(review) : BLANK_FORM,
+  base: baseOf(review),
+  payload: baseOf(review).form,
   photos: review?.photos ?? [],
   removedPhotoIds: [],
   proof: null,

@@ -1,8 +1,9 @@
 import { action, computed, observable } from 'mobx';
+import type { PlaceAddress } from '@rental/domain';
 import { files } from '../../platform/files';
 import { otherTabs } from '../../platform/other-tabs';
 import { store } from '../../platform/store';
-import { filesOf, type Draft } from './draft';
+import { filesOf, hasChanges, newDraft, type Draft } from './draft';
 import { BLANK_FORM } from './review-form';
 
 /**
@@ -27,7 +28,11 @@ export const draftKey = ({ accountId, place }: Draft) => `${draftFolder(accountI
 /** A field that the form gained after a draft was stored starts blank. */
 const upgrade = (draft: Draft): Draft => ({
   ...draft,
-  payload: { ...BLANK_FORM, ...draft.payload },
+  payload: {
+    ...BLANK_FORM,
+    ...draft.payload,
+    facts: { ...BLANK_FORM.facts, ...draft.payload.facts },
+  },
 });
 
 async function write(key: string, draft: Draft | null) {
@@ -36,7 +41,7 @@ async function write(key: string, draft: Draft | null) {
   const unwanted = before ? filesOf(before).filter(({ name }) => !wanted.includes(name)) : [];
   hold(key, draft);
   try {
-    await (draft ? store.set({ [key]: draft }) : store.remove(key));
+    await (draft && hasChanges(draft) ? store.set({ [key]: draft }) : store.remove(key));
   } catch {
     return markWrite(key, true);
   }
@@ -55,7 +60,7 @@ otherTabs.listen((key) => {
 /** Newest first. Complete once `loadDrafts` has run. */
 export const draftsOf = (accountId: string): Draft[] =>
   [...draftsInMemory.values()]
-    .filter((draft): draft is Draft => draft?.accountId === accountId)
+    .filter((draft): draft is Draft => draft?.accountId === accountId && hasChanges(draft))
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 
 export async function loadDrafts(accountId: string): Promise<Draft[]> {
@@ -78,6 +83,12 @@ export const latestPart = <Part extends keyof Draft>(draft: Draft, part: Part): 
 export const isOnlyInMemory = (draft: Draft): boolean =>
   failedWrites.has(draftKey(draft)) && savedVersionOf(draft) !== undefined;
 
+export const isStored = (draft: Draft): boolean =>
+  computed(() => {
+    const saved = savedVersionOf(draft);
+    return saved !== undefined && hasChanges(saved) && !isOnlyInMemory(draft);
+  }).get();
+
 /** Saves a change to the draft's latest version. It shows at once, and the promise never rejects. */
 export function changeDraft(draft: Draft, change: (current: Draft) => Partial<Draft>) {
   const current = latest(draft);
@@ -86,6 +97,16 @@ export function changeDraft(draft: Draft, change: (current: Draft) => Partial<Dr
 }
 
 export const discardDraft = (draft: Draft) => write(draftKey(draft), null);
+
+/** For a new address that turns out to be listed. A draft that the place already has is left alone. */
+export async function moveDraft(draft: Draft, to: PlaceAddress) {
+  const moved = { ...draft, place: newDraft(draft.accountId, to).place, pin: undefined };
+  if (savedVersionOf(moved)) return;
+  // Dropped from memory first, or its files would be deleted with it.
+  hold(draftKey(draft), null);
+  await write(draftKey(moved), moved);
+  await discardDraft(draft);
+}
 
 /** Files first, so that a broken database cannot keep a lease on a phone. */
 export async function discardAllDrafts(accountId: string) {

@@ -1,5 +1,6 @@
 import {
   check,
+  currentMonth,
   fields,
   parseAmount,
   publishMonth,
@@ -66,13 +67,28 @@ export function rentOf({ rent, currency }: Pick<ReviewForm, 'rent' | 'currency'>
   return parsed && { rent: parsed.amount, currency: parsed.currency ?? currency };
 }
 
+/** Other rents are taken to be in this currency too. */
+export const currencyOf = (form: Pick<ReviewForm, 'rent' | 'currency'>): Currency =>
+  rentOf(form)?.currency ?? form.currency;
+
+/** A draft may outlast the month that it was to wait for. */
+export const stillAhead = (month: Month | null): Month | null =>
+  month !== null && month > currentMonth(new Date()) ? month : null;
+
 export function checkForm(form: ReviewForm): Checked<Submission> {
   const rent = rentOf(form);
-  const { facts, errors: unread } = readFacts(form.facts, form.currency);
+  const { facts, errors: unread } = readFacts(form.facts, currencyOf(form));
   if (!rent && form.rent.trim() !== '') unread.unshift({ field: 'rent', code: 'not_one_amount' });
   const checked = check(
     submission,
-    { ...form, facts, rent: null, currency: null, ...rent },
+    {
+      ...form,
+      facts,
+      rent: null,
+      currency: null,
+      ...rent,
+      publishMonth: stillAhead(form.publishMonth),
+    },
     new Date(),
   );
   return unread.length === 0 ? checked : { errors: [...(checked.errors ?? []), ...unread] };

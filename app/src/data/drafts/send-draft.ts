@@ -4,7 +4,8 @@ import { call } from '../call';
 import { refresh } from '../change';
 import { OUTDATES } from '../topics';
 import { Failure } from '../failure';
-import { forReview, type Draft } from './draft';
+import { keepOwnReview } from '../own-review';
+import { baseOf, forReview, type Draft } from './draft';
 import { changeDraft, discardDraft, draftKey, latest, savedVersionOf } from './drafts';
 import { checkForm } from './review-form';
 import { sendFiles, type FileOptions } from './send-files';
@@ -30,7 +31,10 @@ async function send(draft: Draft, ask: Ask, options: FileOptions): Promise<Sent 
   try {
     // Another tab may have finished first.
     if (!savedVersionOf(draft)) return { review, complete: true };
-    await changeDraft(draft, (current) => forReview(current, review));
+    await changeDraft(draft, (current) => ({
+      ...forReview(current, review),
+      base: baseOf(review),
+    }));
     const complete = await sendFiles(latest(draft), review.id, options);
     if (!complete) return { review, complete };
 
@@ -45,6 +49,7 @@ async function send(draft: Draft, ask: Ask, options: FileOptions): Promise<Sent 
   } finally {
     // Once, for the text and all of its files.
     void refresh(OUTDATES.createReview);
+    keepOwnReview(review.placeId);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DUPLICATE_RADIUS_METRES, type NearbyPlace } from '@rental/domain';
+import type { NearbyPlace } from '@rental/domain';
 import { PlaceCard } from '../../components/places/place-card';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
@@ -20,15 +20,18 @@ export function NearbySheet({ places, onChoose, onClose, children }: Props) {
       .filter((place) => place.likelySame === likelySame)
       .map((place) => <PlaceCard key={place.id} place={place} onPress={() => onChoose(place)} />);
   const [likely, others] = [cards(true), cards(false)];
-  const nearby = t('addPlace.nearby', { metres: DUPLICATE_RADIUS_METRES });
+  const nearby = t('addPlace.nearby');
 
   return (
-    <Sheet title={likely.length > 0 ? t('addPlace.samePlace') : nearby} onClose={onClose}>
+    <Sheet
+      title={likely.length > 0 ? t('addPlace.samePlace') : nearby}
+      onClose={onClose}
+      footer={children}
+    >
       <Text color="muted">{t('addPlace.nearbyHelp')}</Text>
       {likely}
       {likely.length > 0 && others.length > 0 && <Heading level={3}>{nearby}</Heading>}
       {others}
-      {children}
     </Sheet>
   );
 }

@@ -33,13 +33,7 @@ export function WriteButton({ building, kind }: Props & { kind?: 'lamp' }) {
       kind={kind}
       icon={Pencil}
       label={t('write.title')}
-      to={{
-        screen: 'Tabs',
-        params: {
-          screen: 'Add',
-          params: { address: `${building.addressText}, ${districtLabel(building)}` },
-        },
-      }}
+      to={{ screen: 'AddUnit', params: { buildingId: building.id } }}
     />
   );
 }

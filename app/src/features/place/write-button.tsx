@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { keepOwnReview } from '../../data/own-review';
 import { session } from '../../data/session';
 import { Button } from '../../ui/button';
 import { ActionBar } from '../../ui/screen';
@@ -13,6 +15,9 @@ interface Props {
 export function WriteButton({ placeId, wroteOne, kind }: Props & { kind?: 'lamp' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useEffect(() => {
+    if (wroteOne) keepOwnReview(placeId);
+  }, [wroteOne, placeId]);
   return (
     <Button
       kind={kind}

@@ -11,7 +11,7 @@ import { askToDiscard } from '../../components/drafts/questions';
 import { useSendDraft } from '../../components/drafts/use-send-draft';
 import { fileMessage } from '../../components/files/file-message';
 import { UploadProgress } from '../../components/files/upload-progress';
-import { filesOf, type Draft } from '../../data/drafts/draft';
+import { filesOf, shownPlace, type Draft } from '../../data/drafts/draft';
 import { checkForm } from '../../data/drafts/review-form';
 import { transfers } from '../../data/drafts/send-files';
 import { Button, ButtonRow } from '../../ui/button';
@@ -47,8 +47,11 @@ const UnsentFiles = observer(function UnsentFiles({ draft }: { draft: Draft }) {
 export const DraftCard = observer(function DraftCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { send, sending } = useSendDraft(draft);
-  const { place, payload, reviewId } = draft;
+  const { payload, reviewId } = draft;
+  const place = shownPlace(draft);
+  const { send, sending } = useSendDraft(draft, {
+    onLater: () => navigation.navigate('WriteReview', { placeId: place.id, step: 'when' }),
+  });
 
   return (
     <Card role="article" gap="s">

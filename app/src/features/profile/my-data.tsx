@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@rental/domain';
 import { useAction } from '../../components/actions/use-action';
-import { forgetAddedPlaces } from '../../data/added-places';
 import { call } from '../../data/call';
 import { discardAllDrafts } from '../../data/drafts/drafts';
 import { session } from '../../data/session';
@@ -27,7 +26,6 @@ export function MyData({ user }: { user: User }) {
     if (!(await confirm({ ...question, risky: true }))) return;
     await call('deleteMe', {});
     session.set(null);
-    await forgetAddedPlaces(user.id);
     await discardAllDrafts(user.id);
     toast(t('account.deleted'));
   });

@@ -23,7 +23,7 @@ export function PublishEarly({ review: { id, status, publishMonth } }: { review:
     <>
       <Notice tone={publishMonth ? 'neutral' : 'warning'}>
         {publishMonth
-          ? t('insights.form.scheduled', { month: formatMonth(publishMonth) })
+          ? t('write.scheduled', { month: formatMonth(publishMonth) })
           : NEWS.hold[currentLocale()]}
       </Notice>
       <Button kind="secondary" label={label} busy={publish.busy} onPress={publish.run} />

@@ -1,48 +1,58 @@
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { districtLabel, placeTitle, type OwnReview, type User } from '@rental/domain';
 import { NotStoredWarning } from '../../components/drafts/not-stored-warning';
-import { askToDiscard } from '../../components/drafts/questions';
 import { useSendDraft } from '../../components/drafts/use-send-draft';
-import { savedVersionOf } from '../../data/drafts/drafts';
-import { IconButton } from '../../ui/button';
-import { Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { PageTitle, ScrollScreen } from '../../ui/screen';
+import { shownPlace, type Draft } from '../../data/drafts/draft';
+import { latestPart, savedVersionOf } from '../../data/drafts/drafts';
+import { Button } from '../../ui/button';
+import { Stack } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
 import { BadgeWarning } from './badge-warning';
-import { FactsSection } from './facts-section';
+import { DraftNotes } from './draft-notes';
+import { FactsStep } from './facts-step';
 import type { Opened } from './open-draft';
 import { PhotosSection } from './photos-section';
 import { Preview } from './preview';
 import { ProofSection } from './proof-section';
-import { PublishSection } from './publish-section';
-import { RatingsSection } from './ratings-section';
-import { StorySection } from './story-section';
+import { RatingsStep } from './ratings-step';
+import { StepBar } from './step-bar';
+import { STEPS, type Step } from './steps';
+import { StoryFields } from './story-fields';
 import { SubmitBar } from './submit-bar';
-import { TenancySection } from './tenancy-section';
+import { TenancyFields } from './tenancy-fields';
 import { useDraftForm } from './use-draft-form';
+import { PublishMonthSheet, WhoSeesWhat } from './who-sees-what';
 
 interface Props extends Opened {
   user: User;
-  onSent: (review: OwnReview) => void;
+  step: Step;
+  choosingMonth: boolean;
+  onStep: (step: Step | 'when') => void;
+  onSent: (review: OwnReview, draft: Draft) => void;
   /** The draft was discarded, or sent from Profile or another tab. */
   onGone: () => unknown;
 }
 
 export const Composer = observer(function Composer(props: Props) {
-  const { draft, place, review, resumed, user, onSent, onGone } = props;
+  const { draft, review, user, step, choosingMonth, onStep, onSent, onGone } = props;
   const { t } = useTranslation();
-  const control = useDraftForm(draft);
-  const { send, sending, sentFromHere } = useSendDraft(draft, onSent);
+  const { control, trigger, setFocus, setValue } = useDraftForm(draft);
+  const chooseMonth = () => onStep('when');
+  const { send, sending, sentFromHere } = useSendDraft(draft, { onSent, onLater: chooseMonth });
   const [preparing, onPreparing] = useState(false);
+  const scroller = useRef<ScrollView>(null);
   const locked = sending || preparing;
   const files = { draft, locked, onPreparing, onRetry: send };
-  // A month left in an older draft must stay within reach, so that it can be cleared.
-  const canWait = !review || review.status === 'pending' || draft.payload.publishMonth !== null;
+  const place = shownPlace({ place: props.place, shows: latestPart(draft, 'shows') });
+  const next = STEPS[STEPS.indexOf(step) + 1];
 
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
   useEffect(() => {
     if (sentFromHere) return;
     return reaction(
@@ -51,38 +61,71 @@ export const Composer = observer(function Composer(props: Props) {
     );
   }, [draft, sentFromHere, onGone]);
 
-  const footer = (
-    <>
-      <NotStoredWarning draft={draft} />
-      <SubmitBar control={control} busy={locked} onSubmit={send} />
-    </>
-  );
+  function showMissing(at: Step) {
+    onStep(at);
+    scroller.current?.scrollTo({ y: 0 });
+    void trigger();
+  }
+
   return (
-    <ScrollScreen footer={footer}>
-      <PageTitle title={placeTitle(place)} lead={districtLabel(place)} />
-      {draft.reviewId !== null && <Notice>{t('write.editing')}</Notice>}
-      {resumed && (
-        <Row>
-          <Stack fill>
-            <Notice tone="neutral">{t('drafts.resumed')}</Notice>
-          </Stack>
-          <IconButton
-            label={t('drafts.discard')}
-            icon={Trash}
-            disabled={locked}
-            onPress={() => askToDiscard(draft)}
-          />
-        </Row>
+    <ScrollScreen
+      white
+      ref={scroller}
+      bar={
+        <StepBar
+          title={placeTitle(place)}
+          district={districtLabel(place)}
+          {...{ draft, step, onStep }}
+        />
+      }
+      footer={
+        <>
+          <NotStoredWarning draft={draft} />
+          {next ? (
+            <Button label={t('write.next')} endIcon={ArrowRight} onPress={() => onStep(next)} />
+          ) : (
+            <SubmitBar control={control} busy={locked} onSubmit={send} onMissing={showMissing} />
+          )}
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <Heading variant="title">{t(`write.steps.${step}.title`)}</Heading>
+        {step === 'facts' && (
+          <Text variant="detail" color="muted">
+            {t('write.steps.facts.lead')}
+          </Text>
+        )}
+      </Stack>
+      {step === 'ratings' && (
+        <>
+          <DraftNotes {...props} locked={locked} />
+          <RatingsStep control={control} />
+        </>
       )}
-      <RatingsSection control={control} />
-      <StorySection control={control} />
-      <TenancySection control={control} />
-      <BadgeWarning control={control} review={review} />
-      <FactsSection control={control} type={place.type} />
-      <PhotosSection {...files} />
-      {canWait && <PublishSection control={control} />}
-      <ProofSection control={control} review={review} {...files} />
-      <Preview control={control} displayName={user.displayName} />
+      {step === 'facts' && (
+        <>
+          <TenancyFields control={control} />
+          <BadgeWarning control={control} review={review} />
+          <FactsStep
+            control={control}
+            type={place.type}
+            onAnswer={(fact, answer) => setValue(`facts.${fact}`, answer)}
+          />
+        </>
+      )}
+      {step === 'story' && (
+        <>
+          <StoryFields control={control} onTitleDone={() => setFocus('body')} />
+          <Stack gap="xs">
+            <PhotosSection {...files} />
+            <ProofSection control={control} review={review} {...files} />
+            <WhoSeesWhat control={control} review={review} onChooseMonth={chooseMonth} />
+            <Preview displayName={user.displayName} {...{ control, draft, review }} />
+          </Stack>
+        </>
+      )}
+      {choosingMonth && <PublishMonthSheet control={control} onClose={() => onStep('story')} />}
     </ScrollScreen>
   );
 });

@@ -1,19 +1,25 @@
-import type { InfiniteData } from '@tanstack/react-query';
-import type { OwnReview, Page, PlaceAddress } from '@rental/domain';
+import type { OwnReview, PlaceAddress } from '@rental/domain';
 import { call } from '../../data/call';
 import { withCarriedTenancy } from '../../data/carried-tenancy';
-import { asNewReview, forReview, newDraft, type Draft } from '../../data/drafts/draft';
+import {
+  asNewReview,
+  forReview,
+  goesByAddress,
+  hasChanges,
+  newDraft,
+  type Draft,
+} from '../../data/drafts/draft';
 import {
   changeDraft,
+  discardDraft,
   draftsOf,
   latest,
   loadDrafts,
   savedVersionOf,
 } from '../../data/drafts/drafts';
-import { fetchOwnReview } from '../../data/drafts/send-text';
+import { fetchOwnReview, keptOwnReview } from '../../data/own-review';
 import { rememberedCard } from '../../data/places';
-import { itemsOf, readApi } from '../../data/queries';
-import { keyOf, queryClient } from '../../data/query-client';
+import { readApi } from '../../data/queries';
 
 export interface Opened {
   draft: Draft;
@@ -24,29 +30,20 @@ export interface Opened {
   resumed: boolean;
 }
 
-function reviewSeenInProfile(placeId: string) {
-  const key = [...keyOf('listMyReviews', {}), 'pages'];
-  const seen = queryClient.getQueryData<InfiniteData<Page<OwnReview>>>(key);
-  return seen && itemsOf(seen).find((review) => review.placeId === placeId && !review.superseded);
-}
-
 async function draftMergedInto(place: PlaceAddress, drafts: Draft[]) {
-  const nearby = drafts.filter((draft) => draft.place.city === place.city);
+  const nearby = drafts.filter((draft) => !goesByAddress(draft) && draft.place.city === place.city);
   const places = await Promise.all(
     nearby.map((draft) => call('getPlace', { id: draft.place.id }).catch(() => draft.place)),
   );
   return nearby.find((_draft, index) => places[index]?.id === place.id);
 }
 
-async function findPlaceAndDraft(accountId: string, placeId: string) {
-  const drafts = await loadDrafts(accountId).catch(() => draftsOf(accountId));
-  const saved = drafts.find((draft) => draft.place.id === placeId);
-  const place: PlaceAddress = await readApi('getPlace', { id: placeId }).catch((error: unknown) => {
-    const known = saved?.place ?? rememberedCard(placeId) ?? reviewSeenInProfile(placeId)?.place;
-    if (!known) throw error;
-    return known;
-  });
-  return { place, saved: saved ?? (await draftMergedInto(place, drafts)) };
+async function readOwnReview(placeId: string) {
+  try {
+    return { review: await fetchOwnReview(placeId), fresh: true };
+  } catch {
+    return { review: await keptOwnReview(placeId), fresh: false };
+  }
 }
 
 /**
@@ -54,15 +51,26 @@ async function findPlaceAndDraft(accountId: string, placeId: string) {
  * Offline it may not know of that review, so sending asks before it replaces one.
  */
 export async function openDraft(accountId: string, placeId: string): Promise<Opened> {
-  const [{ place, saved }, { review, fresh }] = await Promise.all([
-    findPlaceAndDraft(accountId, placeId),
-    fetchOwnReview(placeId).then(
-      (review) => ({ review, fresh: true }),
-      () => ({ review: reviewSeenInProfile(placeId), fresh: false }),
-    ),
+  const drafts = await loadDrafts(accountId).catch(() => draftsOf(accountId));
+  const own = drafts.find((draft) => draft.place.id === placeId);
+  if (own && goesByAddress(own))
+    return { draft: own, place: own.place, resumed: own.payload.overall !== null };
+
+  const ownReview = readOwnReview(placeId);
+  const [{ review, fresh }, place] = await Promise.all([
+    ownReview,
+    // Also fails for a place whose only review is scheduled.
+    readApi('getPlace', { id: placeId }).catch(async (error: unknown) => {
+      const known = own?.place ?? rememberedCard(placeId) ?? (await ownReview).review?.place;
+      if (!known) throw error;
+      return known;
+    }),
   ]);
+  const saved = own ?? (await draftMergedInto(place, drafts));
   if (!saved || !savedVersionOf(saved)) {
     const draft = newDraft(accountId, place, review);
+    // One whose changes were all taken back.
+    if (savedVersionOf(draft) && !hasChanges(latest(draft))) await discardDraft(draft);
     if (!review) draft.payload = withCarriedTenancy(draft.payload);
     return { draft, place, review, resumed: false };
   }

@@ -5,19 +5,20 @@ import { observer } from 'mobx-react-lite';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { canSendProof, MB, type OwnReview } from '@rental/domain';
-import { PickButton } from '../../components/files/pick-button';
-import { EarlyProofWarning, ProofAdvice, ProofOutcome } from '../../components/files/proof-texts';
+import { usePicker } from '../../components/files/use-picker';
+import { EarlyProofWarning, ProofOutcome } from '../../components/files/proof-texts';
 import { attachProof } from '../../data/drafts/attach';
 import type { DraftFile } from '../../data/drafts/draft';
 import { changeDraft, latestPart } from '../../data/drafts/drafts';
+import { stillAhead } from '../../data/drafts/review-form';
 import { clearsBadge } from '../../data/drafts/send-text';
 import { formatNumber } from '../../i18n/format';
 import { pickDocument } from '../../platform/pickers';
-import { IconButton } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { Button, IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
+import { Cell, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { TOUCH_SIZE } from '../../ui/tokens';
 import { FileRetry, FileState } from './file-state';
 import type { FileSectionProps, SectionProps } from './form-control';
 
@@ -30,6 +31,9 @@ function AttachedProof({ proof, draft, locked, onRetry }: FileSectionProps & { p
         <Icon glyph={FileText} size={28} color="accent" />
         <Stack fill gap="xs">
           <Text>{t('proof.attached', { size })}</Text>
+          <Text variant="caption" color="muted">
+            {t('proof.advice')}
+          </Text>
           <FileState file={proof} name={t('proof.title')} />
         </Stack>
         <IconButton
@@ -57,25 +61,33 @@ export const ProofSection = observer(function ProofSection({
   });
   // With a new start the old proof no longer counts, and another may go with this edit.
   const standing = clearsBadge(review, tenancyStart) ? undefined : review;
+  const { choose, busy, refusals } = usePicker({
+    pick: pickDocument,
+    take: (file) => attachProof(props.draft, file),
+    onBusy: props.onPreparing,
+  });
 
   return (
-    <Card title={t('common.optional', { label: t('proof.title') })}>
-      {standing && <ProofOutcome review={standing} />}
-      {publishMonth ? <EarlyProofWarning /> : null}
-      {proof && <AttachedProof proof={proof} {...props} />}
-      {!proof && (!standing || canSendProof(standing)) && (
-        <>
-          <ProofAdvice />
-          <PickButton
+    <Stack gap="xs">
+      <Row wrap style={{ minHeight: TOUCH_SIZE, rowGap: 0 }}>
+        <Icon glyph={Paperclip} size={18} color="accent" />
+        <Cell min={160}>
+          <Text variant="detail">{t('common.optional', { label: t('proof.title') })}</Text>
+        </Cell>
+        {!proof && (!standing || canSendProof(standing)) && (
+          <Button
+            kind="plain"
             label={t('proof.attach')}
-            icon={Paperclip}
-            pick={pickDocument}
-            take={(file) => attachProof(props.draft, file)}
             disabled={props.locked}
-            onBusy={props.onPreparing}
+            busy={busy}
+            onPress={choose}
           />
-        </>
-      )}
-    </Card>
+        )}
+      </Row>
+      {refusals}
+      {standing && <ProofOutcome review={standing} />}
+      {proof && <AttachedProof proof={proof} {...props} />}
+      {proof && stillAhead(publishMonth) !== null && <EarlyProofWarning />}
+    </Stack>
   );
 });

@@ -8,11 +8,12 @@ import { checkForm } from '../../data/drafts/review-form';
 
 /** A form that saves every change to its draft, and shows those made in another tab. */
 export function useDraftForm(draft: Draft) {
-  const { control, getValues, reset, subscribe } = useForm({
+  const form = useForm({
     defaultValues: draft.payload,
     resolver: resolverOf(checkForm),
     mode: 'onTouched',
   });
+  const { getValues, reset, subscribe } = form;
 
   useEffect(
     () =>
@@ -37,5 +38,5 @@ export function useDraftForm(draft: Draft) {
     [draft, getValues, reset],
   );
 
-  return control;
+  return form;
 }

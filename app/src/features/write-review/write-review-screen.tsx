@@ -3,56 +3,74 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnReview, User } from '@rental/domain';
 import { CannotWrite, UnlessSuspended } from '../../components/account/cannot-write';
-import { LoadFailure } from '../../components/loading/loaded';
 import { SignedInScreen } from '../../components/account/sign-in-prompt';
-import { keepUnlisted } from '../../data/added-places';
+import { announceSent } from '../../components/drafts/use-send-draft';
+import { LoadFailure } from '../../components/loading/loaded';
+import type { Draft } from '../../data/drafts/draft';
 import { useApi } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
 import { ScrollScreen } from '../../ui/screen';
 import { Skeleton } from '../../ui/states';
+import { TitleBar } from '../../ui/title-bar';
 import { Composer } from './composer';
 import { openDraft } from './open-draft';
+import { showReview } from './show-review';
+import { STEPS } from './steps';
 
 function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & { user: User }) {
   const { t } = useTranslation();
-  const { placeId } = route.params;
+  const { placeId, step } = route.params;
   const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
     queryKey: [user.id, 'openDraft', placeId, route.key],
     queryFn: () => openDraft(user.id, placeId),
     staleTime: 'static',
     gcTime: 0,
   });
-  const obstacle = useApi('getMyMarks', { id: placeId }).data?.obstacle;
-  useEffect(() => keepUnlisted(user.id, placeId), [user.id, placeId]);
+  const isListed = data !== undefined && !data.draft.pin;
+  const obstacle = useApi('getMyMarks', { id: placeId }, { enabled: isListed }).data?.obstacle;
 
-  const editing = Boolean(data?.draft.reviewId);
-  useEffect(
-    () => navigation.setOptions({ title: t(editing ? 'write.editTitle' : 'write.title') }),
-    [editing, navigation, t],
-  );
+  const title = t(data?.draft.reviewId ? 'write.editTitle' : 'write.title');
+  useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
-  function showPlace(review: OwnReview) {
+  function finish(review: OwnReview, draft: Draft) {
+    const isNew = draft.reviewId === null && review.editedAt === null;
     // Someone who went elsewhere during the uploads stays there.
-    if (navigation.isFocused()) navigation.popTo('Place', { id: review.placeId });
+    const isHere = navigation.isFocused();
+    if (isNew && isHere) return navigation.replace('ReviewSent', { placeId: review.placeId });
+    announceSent(review, draft);
+    if (isHere) navigation.dispatch(showReview(review));
   }
 
+  const bar = <TitleBar plain title={title} />;
   if (!data || error || isFetching)
     return (
-      <ScrollScreen>
+      <ScrollScreen white bar={bar}>
         {error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}
       </ScrollScreen>
     );
-  if (data.review?.final) return <CannotWrite why={t('account.removedForGood')} />;
-  if (obstacle && !data.review) return <CannotWrite why={t(`errors.${obstacle}`)} />;
-  return <Composer key={dataUpdatedAt} {...data} user={user} onSent={showPlace} onGone={refetch} />;
+  if (data.review?.final) return <CannotWrite why={t('account.removedForGood')} bar={bar} />;
+  if (obstacle && !data.review) return <CannotWrite why={t(`errors.${obstacle}`)} bar={bar} />;
+  return (
+    <Composer
+      key={dataUpdatedAt}
+      {...data}
+      user={user}
+      step={step === 'when' ? 'story' : (STEPS.find((each) => each === step) ?? 'ratings')}
+      choosingMonth={step === 'when'}
+      onStep={(step) => navigation.setParams({ step })}
+      onSent={finish}
+      // A new address goes with its draft.
+      onGone={data.draft.pin ? () => navigation.goBack() : refetch}
+    />
+  );
 }
 
 export function WriteReviewScreen(props: ScreenProps<'WriteReview'>) {
   const { t } = useTranslation();
   return (
-    <SignedInScreen reason={t('write.signIn')}>
+    <SignedInScreen reason={t('write.signIn')} bar={<TitleBar />}>
       {(user) => (
-        <UnlessSuspended>
+        <UnlessSuspended bar={<TitleBar title={t('write.title')} />}>
           <DraftLoader user={user} {...props} />
         </UnlessSuspended>
       )}

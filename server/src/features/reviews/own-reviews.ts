@@ -22,6 +22,7 @@ export const ownReviews = (db: Reader) =>
       'final',
       'superseded',
       'createdAt',
+      'publishedAt',
       'editedAt',
       PHOTOS,
       PROOF_STATE,

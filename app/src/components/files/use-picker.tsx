@@ -2,24 +2,19 @@ import { useState } from 'react';
 import { announce } from '../../platform/accessibility';
 import { files } from '../../platform/files';
 import type { Picked } from '../../platform/pickers';
-import { Button } from '../../ui/button';
-import type { Glyph } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { fileMessage } from './file-message';
 
-interface Props {
-  label: string;
-  icon: Glyph;
+interface Picking {
   pick: () => Promise<Picked[]>;
   /** Called for one file after another. It rejects to refuse one. */
   take: (file: Blob) => Promise<void>;
-  disabled?: boolean;
   onBusy?: (busy: boolean) => void;
 }
 
-/** Opens a picker, and says of each file that could not be taken why not. */
-export function PickButton({ pick, take, onBusy, ...button }: Props) {
+/** Opens a picker. `refusals` says of each file that could not be taken why not. */
+export function usePicker({ pick, take, onBusy }: Picking) {
   const [busy, setBusy] = useState(false);
   const [refusals, setRefusals] = useState<string[]>([]);
 
@@ -51,18 +46,17 @@ export function PickButton({ pick, take, onBusy, ...button }: Props) {
     for (const message of messages) announce(message);
   }
 
-  return (
-    <Stack gap="s">
-      {refusals.length > 0 && (
-        <Stack gap="s" role="alert" aria-live="polite">
-          {refusals.map((message, index) => (
-            <Notice key={index} tone="danger">
-              {message}
-            </Notice>
-          ))}
-        </Stack>
-      )}
-      <Button kind="secondary" {...button} busy={busy} onPress={choose} />
-    </Stack>
-  );
+  return {
+    choose,
+    busy,
+    refusals: refusals.length > 0 && (
+      <Stack gap="s" role="alert" aria-live="polite">
+        {refusals.map((message, index) => (
+          <Notice key={index} tone="danger">
+            {message}
+          </Notice>
+        ))}
+      </Stack>
+    ),
+  };
 }

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toMonth, yearOf, type Month } from '@rental/domain';
-import { formatMonth, monthNames } from '../i18n/format';
+import { monthNames } from '../i18n/format';
 import { Button } from './button';
 import { Chip, type ChoiceProps } from './chip';
-import { PickerField, type FieldProps } from './field';
 import { Row } from './layout';
 import { Sheet } from './sheet';
 import { SPACE } from './tokens';
 
-interface Props extends FieldProps {
+interface Props {
+  label: string;
   value: Month | null;
   onChange: (month: Month | null) => void;
   /** The months on offer. Years are listed starting from `from`'s, which may be the later one. */
@@ -83,27 +83,15 @@ export function YearThenMonth({ label, value, onChange, from, to, noneLabel }: P
   );
 }
 
-export function MonthField(props: Props) {
-  const { label, hint, error, value, noneLabel } = props;
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+/** Choosing closes it. */
+export function MonthSheet({ onClose, ...props }: Props & { onClose: () => void }) {
   function choose(month: Month | null) {
+    onClose();
     props.onChange(month);
-    setOpen(false);
   }
   return (
-    <>
-      <PickerField
-        {...{ label, hint, error }}
-        value={value && formatMonth(value)}
-        placeholder={noneLabel ?? t('common.choose')}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <YearThenMonth {...props} onChange={choose} />
-        </Sheet>
-      )}
-    </>
+    <Sheet title={props.label} onClose={onClose}>
+      <YearThenMonth key={props.label} {...props} onChange={choose} />
+    </Sheet>
   );
 }
