@@ -21,9 +21,11 @@ test("a flat without reviews leads to its building's and its estate's", async ({
   await expectAccessible(page);
   await user.tap('All that tenants reported');
   await user.sees('No pests');
+  await page.setViewportSize({ width: 1280, height: 800 });
   await user.tap('Damp (1)');
   await user.sees('Mould every winter');
   await user.seesNo('The newer block');
+  await expectAccessible(page);
 
   await user.tap(/B Blok 1 review$/);
   await user.tap('D:7 5.0');

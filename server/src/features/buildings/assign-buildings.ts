@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { buildingAddressOf, groupIntoBuildings, matchKeys } from '@rental/domain';
 import { upsertRows } from '../../infra/database/bulk';
@@ -63,18 +64,16 @@ async function storeBuildings(trx: Db, places: PlaceToGroup[], changedId?: strin
       })),
     ],
   );
-  await upsertRows(
-    trx,
-    'placeBuildings',
-    ['placeId'],
-    buildings.flatMap((each) =>
-      each.members.map(({ place, keys }) => ({
-        placeId: place.id,
-        matchedId: buildingIds.idOf(each),
-        keys,
-      })),
-    ),
-  );
+  // An upsert locks even the rows that it leaves alone, and an estate may have thousands.
+  const memberships = buildings.flatMap((each) => {
+    const matchedId = buildingIds.idOf(each);
+    return each.members
+      .filter(
+        ({ place, keys }) => place.matchedId !== matchedId || !isDeepStrictEqual(place.keys, keys),
+      )
+      .map(({ place, keys }) => ({ placeId: place.id, matchedId, keys }));
+  });
+  await upsertRows(trx, 'placeBuildings', ['placeId'], memberships);
   await setEstate(
     trx,
     sql`id = any(${changed.map(({ id }) => id)})`,
