@@ -10,7 +10,7 @@ phoneTest(
     const reader = await product.member();
     await user.open('/map', { as: reader });
     await user.tap('4 places');
-    await user.tap(/^Gül Sitesi A Blok\W*Building/);
+    await user.tap('Gül Sitesi A Blok');
     await user.seesLabel('Damp: 1 of 2 tenants');
     await user.sees('Dry on the top floor');
 

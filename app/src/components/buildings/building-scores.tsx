@@ -3,9 +3,7 @@ import type { BuildingCard } from '@rental/domain';
 import { Figure, Strip } from '../../ui/figure';
 import { Row } from '../../ui/layout';
 import { NamedScore, type BADGE_WIDTHS } from '../../ui/score';
-import { useHasLargeText } from '../../ui/theme';
 import { answerText } from '../facts/fact-texts';
-import { useTodaysMoney } from '../facts/todays-money';
 
 interface Props {
   building: BuildingCard;
@@ -14,18 +12,16 @@ interface Props {
 
 export function BuildingScores({ building: { avgBuilding, avgLocation, dues }, size }: Props) {
   const { t } = useTranslation();
-  const today = useTodaysMoney();
-  const largeText = useHasLargeText();
   return (
     <Strip>
-      <Row wrap={largeText} gap="m">
+      <Row wrap>
         <NamedScore size={size} score={avgBuilding} label={t('ratings.building.name')} />
         <NamedScore size={size} score={avgLocation} label={t('ratings.location.name')} />
       </Row>
       {dues && (
         <Figure
           value={answerText(dues)}
-          note={today(dues)}
+
           label={t('building.dues', { year: dues.year })}
         />
       )}

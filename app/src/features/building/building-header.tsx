@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { districtLabel, type BuildingCard } from '@rental/domain';
 import { BuildingScores } from '../../components/buildings/building-scores';
 import { coverageText } from '../../components/buildings/building-texts';
@@ -17,6 +18,8 @@ import { Card } from '../../ui/card';
 import { Hero } from '../../ui/hero';
 import { dotted, Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
+
+const FULL_SCORES_FROM = 380;
 
 interface Props {
   building: BuildingCard;
@@ -62,7 +65,7 @@ export function PhoneActions({ building }: Props) {
     <>
       <IconButton label={t('place.openMap')} icon={MapIcon} onPress={() => setMapOpen(true)} />
       {mapOpen && (
-        <MapSheet name={building.title} at={building} onClose={() => setMapOpen(false)} />
+        <MapSheet name={building.addressText} at={building} onClose={() => setMapOpen(false)} />
       )}
       <Actions building={building} />
     </>
@@ -70,7 +73,12 @@ export function PhoneActions({ building }: Props) {
 }
 
 export function PhoneHeader({ building }: Props) {
-  const lines = [restOfAddress(building), districtLabel(building), coverageText(building)];
+  const narrow = useWindowDimensions().width < FULL_SCORES_FROM;
+  const lines = [
+    building.kind === 'building' && restOfAddress(building),
+    districtLabel(building),
+    coverageText(building),
+  ];
   return (
     <Hero
       title={building.title}
@@ -78,7 +86,7 @@ export function PhoneHeader({ building }: Props) {
       overlap={
         building.reviewCount > 0 && (
           <Card style={{ padding: SPACE.m, marginBottom: SPACE.m }}>
-            <BuildingScores building={building} />
+            <BuildingScores building={building} size={narrow ? 'small' : 'medium'} />
           </Card>
         )
       }

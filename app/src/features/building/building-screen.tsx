@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { commonestProblems, type BuildingReview } from '@rental/domain';
 import { unitsWord, unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
-import { AdjustedNote, useTodaysMoney } from '../../components/facts/todays-money';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { Loaded } from '../../components/loading/loaded';
@@ -27,18 +26,20 @@ import {
   WideHeader,
   WriteButton,
 } from './building-header';
+import { DuesToday } from './dues-today';
 import { Problems } from './problems';
 import { Units } from './units';
 
 /** How far the list scrolls before the name has gone. */
 const NAME_ENDS_AT = 48;
+/** The list may be endless, so the note cannot wait for its end. */
+const REVIEWS_BEFORE_NOTE = 2;
 /** On a phone, where the filters would push the first review off the screen. */
 const FEWEST_TO_FILTER = 20;
 
 export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const today = useTodaysMoney();
   const { id } = route.params;
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
   const [nameGone, setNameGone] = useState(false);
@@ -65,7 +66,6 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
   const filtered = Boolean(view.verified ?? view.problem);
   const summary = (
     <>
-      {today(building.dues) && <AdjustedNote />}
       <Problems facts={facts} />
       <Units building={building} />
       <SameEstate building={building} />
@@ -81,6 +81,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       onChange={setView}
     />
   );
+  const lastBeforeNote = pages.data?.slice(0, REVIEWS_BEFORE_NOTE).pop();
   const reviews = {
     pages,
     empty: filtered ? (
@@ -93,7 +94,11 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       />
     ),
     renderItem: (review: BuildingReview) => (
-      <PlaceReview review={review} unit={unitText(review.placeType, review.unit, review.block)} />
+      <>
+        {' '}
+        <PlaceReview review={review} unit={unitText(review.placeType, review.unit, review.block)} />
+        {review === lastBeforeNote && <DuesToday dues={building.dues} reviews={pages.data} />}
+      </>
     ),
   };
 
