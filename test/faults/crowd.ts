@@ -32,7 +32,9 @@ export function startCrowd({ instances, mail }) {
   async function writeReview(among = instances) {
     const author = await signIn(among);
     const authorId = author.user.id;
-    const place = await author.call('createPlace', aPlace({ lat: 40.98 + Math.random() / 100 }));
+    // Few enough doors for tenants to meet in a building, but no thousand flats behind one.
+    const addressText = `Örnek Sk. No:${randomInt(1, 50)}`;
+    const place = await author.call('createPlace', aPlace({ addressText, lat: 40.98 + Math.random() / 100 }));
     acknowledged.push(['places', { createdBy: authorId }]);
     const { id } = await author.call(
       'createReview',
