@@ -49,12 +49,15 @@ function bareProxy(url, requests) {
   return { send, close: () => all.forEach((socket) => socket.destroy()) };
 }
 
+/** An edit past its author's daily limit is refused inside its transaction, so it is work done too. */
+const SERVED = ['200', '429'];
+
 async function servedPerSecond(send) {
   let served = 0;
   const end = performance.now() + 2 * SECOND;
   await Promise.all(
     Array.from({ length: 32 }, async () => {
-      while (performance.now() < end) if ((await send()) === '200') served++;
+      while (performance.now() < end) if (SERVED.includes(await send())) served++;
     }),
   );
   return Math.round(served / 2);
@@ -66,7 +69,7 @@ export async function overload({ instances: [instance] }, crowd, { overloadSecon
   const { send, close } = bareProxy(instance.url, requestsFor(crowd.reviews));
   const capacity = Math.max(await servedPerSecond(send), await servedPerSecond(send));
 
-  const outcomes = { 200: 0, 503: 0, unanswered: 0, unsent: 0 };
+  const outcomes = { 200: 0, 429: 0, 503: 0, unanswered: 0, unsent: 0 };
   const offered = [];
   const started = performance.now();
   for (let seconds = 0; seconds < overloadSeconds; await sleep(5)) {
@@ -77,8 +80,8 @@ export async function overload({ instances: [instance] }, crowd, { overloadSecon
   const kilobytes = Number(execFileSync('ps', ['-o', 'rss=', '-p', instance.pid]));
   await Promise.all(offered).finally(close);
 
-  const { 200: served, 503: refused, unanswered, unsent, ...others } = outcomes;
+  const { 200: served, 429: limited, 503: refused, unanswered, unsent, ...others } = outcomes;
   assert.deepEqual(Object.keys(others), []);
   assert(served > 0, 'Nothing was served.');
-  return `serves ${capacity}/s; of ${offered.length} offered in ${overloadSeconds} s, ${served} were served, ${refused} got 503, ${unanswered} timed out and ${unsent} found no connection; ${Math.round(kilobytes / 1024)} MB resident`;
+  return `serves ${capacity}/s; of ${offered.length} offered in ${overloadSeconds} s, ${served} were served, ${limited} met the edit limit, ${refused} got 503, ${unanswered} timed out and ${unsent} found no connection; ${Math.round(kilobytes / 1024)} MB resident`;
 }
