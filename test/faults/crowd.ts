@@ -34,7 +34,10 @@ export function startCrowd({ instances, mail }) {
     const authorId = author.user.id;
     // Few enough doors for tenants to meet in a building, but no thousand flats behind one.
     const addressText = `Örnek Sk. No:${randomInt(1, 50)}`;
-    const place = await author.call('createPlace', aPlace({ addressText, lat: 40.98 + Math.random() / 100 }));
+    const place = await author.call(
+      'createPlace',
+      aPlace({ addressText, lat: 40.98 + Math.random() / 100 }),
+    );
     acknowledged.push(['places', { createdBy: authorId }]);
     const { id } = await author.call(
       'createReview',
