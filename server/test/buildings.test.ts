@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY } from '@rental/domain';
-import { aPlace } from '../../test/support/samples';
+import { aPlace, aReview } from '../../test/support/samples';
 import { BUILDING_COLUMNS, readableBuilding } from '../src/features/buildings/building-queries';
 import { findBuilding } from '../src/features/buildings/find-building';
 import { testServer } from './support/test-server';
@@ -43,10 +43,11 @@ test('an address finds its building and estate, and writes nothing', async () =>
 test('an unlisted place shapes no building until its review is published', async () => {
   const [byDoor, byName] = [await add('Sümbül Sk. No:2'), await add('Sümbül Sk. Deniz Apt.')];
   const before = await allBuildings();
-  const unlisted = await add('Sümbül Sk. No:2 Deniz Apt.', { concealed: true });
+  const author = await server.member();
+  const unlisted = await author.call('createPlace', aPlace({ addressText: 'Sümbül Sk. No:2 Deniz Apt.', concealed: true }));
   expect([unlisted.buildingId, await allBuildings()]).toEqual([null, before]);
 
-  await server.addReview(unlisted.id);
+  await author.call('createReview', aReview(unlisted.id));
   for (const place of [byName, unlisted]) expect(await buildingOf(place)).toBe(byDoor.buildingId);
   expect(await read(byName.buildingId)).toMatchObject({
     id: byDoor.buildingId,
@@ -68,6 +69,12 @@ test('a corrected place leaves the building to its neighbours, and a restored on
   expect(await read(own)).toBeUndefined();
   await moderate('decidePlace', first, { action: 'restore_place' });
   expect(await buildingOf(first)).toBe(own);
+});
+
+test('a place that 0.1.0 stored with its flat in the text can still be corrected', async () => {
+  const [id] = await server.insertPlaces([{ addressText: 'Eski Sk. No:12/3', lat: 41, lon: 29 }]);
+  await moderate('correctPlace', { id }, { lat: 40.99 });
+  expect(await server.visitor.call('getPlace', { id })).toMatchObject({ addressText: 'Eski Sk. No:12', unit: '3' });
 });
 
 test('a purge leaves no building that only its places described', async () => {

@@ -1,7 +1,7 @@
 import {
   Refusal,
   revealsUnit,
-  subjectOf,
+  subjectOf, tidyAddress,
   type PlaceDecision,
   type ReportStatus,
 } from '@rental/domain';
@@ -80,7 +80,7 @@ export const correctPlace: Handler<'correctPlace'> = (
     const placeId = stored.id;
     const corrected = requireAddress({ ...stored, ...changes });
     // With or without reviews: a refusal that depended on them would betray a pending one.
-    if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
+    if (revealsUnit(tidyAddress(stored), corrected)) throw new Refusal('merge_reveals_unit');
     await updatePlace(trx, placeId, { ...changes, ...corrected });
     await recordChange(trx, subjectOf('place', placeId), {
       action: 'correct_place',

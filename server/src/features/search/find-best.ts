@@ -2,10 +2,13 @@ import { sql } from 'kysely';
 import { commonDistrict, districtOfPath, districtPath, type Candidate } from '@rental/domain';
 import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
-import { matchRows, PASSES_MATCH, past } from './matches';
+import { matchingTerms } from './matches';
 
 /** From here on, walking the sorted list of places until a page of them match beats sorting the matches. */
-const CROWDED = 2500;
+const CROWDED = 600;
+
+/** Only sorting can put the typed flat first, so it must reach across the largest building. */
+const MOST_FLATS = 2500;
 
 /** Of the places that are only near, this many are looked at. */
 const MOST_NEAR = 200;
@@ -28,26 +31,6 @@ interface Found {
   lastDistrict: string;
 }
 
-const COLUMNS = sql`place_id, whole, term, kind, door, entrance, phase, block, flat, beside, district`;
-const IN_DISTRICT = sql`district >= path and district < ${past(sql`path`)}`;
-const IS_NEIGHBOURHOOD = sql`path like '%|%|%|'`;
-
-// Plans are made without the values, so each branch is written for one index, and only one of them runs.
-const TERMS_IN_DISTRICT = sql`
-  select ${COLUMNS} from address_terms
-  where match.door is not null and door <> '' and term || ' ' || door = match.term || ' ' || match.door and ${IN_DISTRICT}
-  union all
-  select ${COLUMNS} from address_terms
-  where match.door is null and match.begun is null and term = match.term and ${IN_DISTRICT}
-  union all
-  select ${COLUMNS} from address_terms
-  where match.begun and not ${IS_NEIGHBOURHOOD}
-    and term >= match.term and term < ${past(sql`match.term`)} and ${IN_DISTRICT}
-  union all
-  select ${COLUMNS} from address_terms
-  where match.begun and ${IS_NEIGHBOURHOOD} and term <> ''
-    and district || term >= path || match.term and district || term < ${past(sql`path || match.term`)}`;
-
 const firstFound = prepareSql(
   ({
     ranks,
@@ -67,10 +50,8 @@ const firstFound = prepareSql(
         bool_and(kind = 'estate' and not by_door and not by_block) as names_estate
       from (
         select stored.*, match.door is not null as by_door, match.block is not null as by_block
-        from ${matchRows(sql`matches`)},
-          jsonb_array_elements_text((select ${scopes}::text::jsonb) -> match.scope) as path,
-          lateral (${TERMS_IN_DISTRICT} offset 0) as stored
-        where ${PASSES_MATCH} limit most
+        from ${matchingTerms(sql`matches`, sql`jsonb_array_elements_text((select ${scopes}::text::jsonb) -> match.scope)`)}
+        limit most
       ) as terms
       having count(*) > 0
     ) as found
@@ -81,8 +62,9 @@ const firstFound = prepareSql(
 export async function findBest(db: Reader, ranks: Candidate[][], { door = '', flat = '' }) {
   if (ranks.length === 0) return undefined;
   const scopes = [...new Set(ranks.flat().map(({ districts }) => districts))];
+  const mostSorted = flat ? MOST_FLATS : CROWDED;
   const packed = ranks.map((rank) => ({
-    most: rank[0]?.relation ? MOST_NEAR : CROWDED,
+    most: rank[0]?.relation ? MOST_NEAR : mostSorted,
     matches: rank.flatMap(({ matches, districts }) =>
       matches.map((match) => ({ scope: scopes.indexOf(districts), ...match })),
     ),
