@@ -44,7 +44,10 @@ test('an unlisted place shapes no building until its review is published', async
   const [byDoor, byName] = [await add('Sümbül Sk. No:2'), await add('Sümbül Sk. Deniz Apt.')];
   const before = await allBuildings();
   const author = await server.member();
-  const unlisted = await author.call('createPlace', aPlace({ addressText: 'Sümbül Sk. No:2 Deniz Apt.', concealed: true }));
+  const unlisted = await author.call(
+    'createPlace',
+    aPlace({ addressText: 'Sümbül Sk. No:2 Deniz Apt.', unit: '5', concealed: true }),
+  );
   expect([unlisted.buildingId, await allBuildings()]).toEqual([null, before]);
 
   await author.call('createReview', aReview(unlisted.id));
@@ -74,7 +77,10 @@ test('a corrected place leaves the building to its neighbours, and a restored on
 test('a place that 0.1.0 stored with its flat in the text can still be corrected', async () => {
   const [id] = await server.insertPlaces([{ addressText: 'Eski Sk. No:12/3', lat: 41, lon: 29 }]);
   await moderate('correctPlace', { id }, { lat: 40.99 });
-  expect(await server.visitor.call('getPlace', { id })).toMatchObject({ addressText: 'Eski Sk. No:12', unit: '3' });
+  expect(await server.visitor.call('getPlace', { id })).toMatchObject({
+    addressText: 'Eski Sk. No:12',
+    unit: '3',
+  });
 });
 
 test('a purge leaves no building that only its places described', async () => {

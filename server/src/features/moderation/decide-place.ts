@@ -1,7 +1,8 @@
 import {
   Refusal,
   revealsUnit,
-  subjectOf, tidyAddress,
+  subjectOf,
+  tidyAddress,
   type PlaceDecision,
   type ReportStatus,
 } from '@rental/domain';

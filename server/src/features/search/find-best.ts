@@ -62,7 +62,7 @@ const firstFound = prepareSql(
 export async function findBest(db: Reader, ranks: Candidate[][], { door = '', flat = '' }) {
   if (ranks.length === 0) return undefined;
   const scopes = [...new Set(ranks.flat().map(({ districts }) => districts))];
-  const mostSorted = flat ? MOST_FLATS : CROWDED;
+  const mostSorted = door || flat ? MOST_FLATS : CROWDED;
   const packed = ranks.map((rank) => ({
     most: rank[0]?.relation ? MOST_NEAR : mostSorted,
     matches: rank.flatMap(({ matches, districts }) =>

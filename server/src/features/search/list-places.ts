@@ -60,10 +60,9 @@ function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
     if (given[level]) page = page.where(level, '=', given[level]);
   }
   if (matches) page = page.where(passesAnyMatch(matches));
-  if (sparseBox)
-    page = sorted.where(
-      sql<boolean>`id = any(array${page.where(isInBox(sparseBox)).select('id')})`,
-    );
+  if (sparseBox) page = page.where(isInBox(sparseBox));
+  // Most rows are passed over, so the ids come from an index alone and only a page of rows is read.
+  if (sparseBox ?? matches) page = sorted.where(sql<boolean>`id = any(array${page.select('id')})`);
   return page.select([...STORED_CARD, rank.as('rank')]);
 }
 
