@@ -7,10 +7,13 @@ function findChromium(): string {
   return path;
 }
 
-/** The flags give the map WebGL on a computer without a graphics card. */
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
   args: [
+    // No host but this computer can be reached, even by a request that a test forgot to answer.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    '--no-proxy-server',
+    // WebGL for the map, on a computer without a graphics card.
     '--use-angle=swiftshader',
     '--enable-unsafe-swiftshader',
     '--disable-gpu-compositing',

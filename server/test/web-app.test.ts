@@ -71,6 +71,8 @@ test("the policy lets a map style load its tiles, from the operator's list if th
     /connect-src 'self' blob: data: ([^;]+)/.exec(
       (await get('/', settings)).headers['content-security-policy'],
     )[1];
+  expect(await allowed({})).toBe('https://tiles.openfreemap.org');
+  expect(await allowed({ MAP_STYLE_URL, MAP_DARK_STYLE_URL: 'http://dark.rental.test/' })).toBe('https://maps.rental.test http://dark.rental.test https:');
   expect(await allowed({ MAP_STYLE_URL })).toBe('https://maps.rental.test https:');
   expect(await allowed({ MAP_STYLE_URL, MAP_ORIGINS: 'https://*.tiles.test' })).toBe(
     'https://maps.rental.test https://*.tiles.test',

@@ -96,6 +96,8 @@ export async function expectAccessible(page) {
 
 export const test = base.extend({
   settings: [{}, { option: true }],
+  /** A third party whose requests the test answers itself. */
+  answeredLocally: ['', { option: true }],
   host: [
     async ({ browserName: _ }, use) => {
       const host = startServerHost();
@@ -110,10 +112,11 @@ export const test = base.extend({
     await product.stop();
   },
   /** Every test also holds that the page neither throws nor contacts a third party. */
-  async user({ page, product }, use) {
+  async user({ page, product, answeredLocally }, use) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
     page.on('request', (request) => {
+      if (new URL(request.url()).origin === answeredLocally) return;
       if (/^https?:\/\/(?!127\.0\.0\.1:)/.test(request.url())) faults.push(request.url());
     });
     await use(browserUser(page, product));

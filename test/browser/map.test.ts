@@ -81,6 +81,14 @@ test('a wide screen lists the places in view beside the map', async ({ user, pro
   await user.sees('No places yet');
 });
 
+test('without its outline the Map tab is a list, until it is tried again', async ({ user, page }) => {
+  await page.route('**/outline.json', (route) => route.abort(), { times: 1 });
+  await user.open('/map');
+  await user.sees(/^The map could not be loaded/);
+  await user.tap('Try the map again');
+  await user.sees('© OpenStreetMap, GeoNames');
+});
+
 test('without WebGL the Map tab is a list', async ({ user, product, page }) => {
   await product.addPlace();
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
@@ -149,15 +157,13 @@ const styled = test.extend({
 });
 
 styled(
-  'MAP_STYLE_URL replaces the outline, and the list stands in while it is down',
+  'MAP_STYLE_URL replaces the outline, which stands in while it is down',
   async ({ user, page }) => {
-    const asked = [];
-    page.on('request', (request) => asked.push(request.url()));
     await page.route('**/style.json', (route) => route.abort(), { times: 1 });
     await user.open('/map');
-    await user.sees(/^The map could not be loaded/);
-    await user.tap('Try the map again');
+    await user.sees('© OpenStreetMap, GeoNames');
+    await user.tap('Streets did not load: Retry');
     await user.sees('Sample streets');
-    expect(asked.filter((url) => url.endsWith('outline.json'))).toEqual([]);
+    await user.seesNo(/^(Show|Hide) streets/);
   },
 );

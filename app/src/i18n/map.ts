@@ -18,6 +18,10 @@ export const map = texts(
     tryAgain: 'Try the map again',
     unspoken: 'TalkBack cannot read the pins on the map, so the places are listed instead.',
     showAnyway: 'Show the map anyway',
+    showStreets: 'Show streets',
+    streetsSource: 'Connects to OpenFreeMap',
+    hideStreets: 'Hide streets',
+    noStreets: 'Streets did not load',
   },
   {
     label: 'Yerleri gösteren harita',
@@ -36,5 +40,9 @@ export const map = texts(
     tryAgain: 'Haritayı tekrar dene',
     unspoken: 'TalkBack haritadaki işaretleri okuyamıyor; yerleri liste olarak gösteriyoruz.',
     showAnyway: 'Haritayı yine de göster',
+    showStreets: 'Sokakları göster',
+    streetsSource: 'OpenFreeMap’e bağlanır',
+    hideStreets: 'Sokakları gizle',
+    noStreets: 'Sokaklar yüklenemedi',
   },
 );

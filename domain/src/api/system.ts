@@ -20,6 +20,7 @@ export const systemEndpoints = {
     output: reply.object({
       appleSignIn: reply.flag,
       mapStyleUrl: reply.text.nullable(),
+      mapDarkStyleUrl: reply.text.nullable(),
       contactEmail: reply.text.nullable(),
       operatorName: reply.text.nullable(),
       operatorAddress: reply.text.nullable(),

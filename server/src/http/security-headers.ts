@@ -1,4 +1,5 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
+import { OPEN_FREE_MAP } from '@rental/domain';
 import type { Settings } from '../infra/settings';
 
 /** For replies that are data: a browser must never run, frame or keep one. */
@@ -8,11 +9,12 @@ export const DATA_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-const originOf = (url?: string) => (url ? [new URL(url).origin] : []);
+const originOf = (url = '') => (URL.canParse(url) ? [new URL(url).origin] : []);
 
 /** A map style names its own tile, font and sprite hosts, which only the operator can list. */
-function mapOrigins({ MAP_STYLE_URL, MAP_ORIGINS = 'https:' }: Settings) {
-  return MAP_STYLE_URL ? [...originOf(MAP_STYLE_URL), ...MAP_ORIGINS.split(/[\s,]+/)] : [];
+function mapOrigins({ MAP_STYLE_URL, MAP_DARK_STYLE_URL, MAP_ORIGINS = 'https:' }: Settings) {
+  if (!MAP_STYLE_URL) return [OPEN_FREE_MAP];
+  return [...originOf(MAP_STYLE_URL), ...originOf(MAP_DARK_STYLE_URL), ...MAP_ORIGINS.split(/[\s,]+/)];
 }
 
 export function pageHeaders(settings: Settings): FastifyHelmetOptions {

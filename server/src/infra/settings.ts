@@ -39,6 +39,7 @@ const schema = yup.object({
   OPERATOR_ADDRESS: lines,
   TRUST_PROXY: addresses,
   MAP_STYLE_URL: url('https', 'http'),
+  MAP_DARK_STYLE_URL: url('https', 'http'),
   MAP_ORIGINS: yup
     .string()
     .matches(

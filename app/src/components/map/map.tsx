@@ -1,14 +1,15 @@
 import { lazy, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useApi } from '../../data/queries';
 import type { MapCanvasProps } from '../../platform/map/types';
 import { useColors, useIsDark } from '../../ui/theme';
 import { DARK, LIGHT } from '../../ui/tokens';
+import { StreetControls } from './street-controls';
+import { useStreets } from './use-streets';
 
 const MapCanvas = lazy(() => import('../../platform/map/map-canvas'));
 
-interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
+interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'onStreetsFail' | 'colors' | 'onFail'> {
   style: StyleProp<ViewStyle>;
   onFail?: () => void;
 }
@@ -17,7 +18,7 @@ interface Props extends Omit<MapCanvasProps, 'styleUrl' | 'colors' | 'onFail'> {
 export function Map({ style, onFail, ...props }: Props) {
   const colors = useIsDark() ? DARK : LIGHT;
   const { sunken } = useColors();
-  const config = useApi('getConfig', {}, { staleTime: 'static' });
+  const streets = useStreets();
   const [failed, setFailed] = useState(false);
 
   function fail() {
@@ -32,10 +33,12 @@ export function Map({ style, onFail, ...props }: Props) {
         <Suspense>
           <MapCanvas
             {...props}
-            styleUrl={config.isPending ? undefined : (config.data?.mapStyleUrl ?? null)}
+            styleUrl={streets.styleUrl}
+            onStreetsFail={streets.fail}
             colors={colors}
             onFail={fail}
           />
+          <StreetControls {...streets} />
         </Suspense>
       </ErrorBoundary>
     </View>

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { MAP_EXTENT, type Box } from '@rental/domain';
 import { controlsCss } from './controls-css';
 import { boxWithNames, keepNamesClear, showOutline } from './outline-map';
+import { showStreets, watchForFailure } from './street-map';
 import type { Camera, MapCanvasProps } from './types';
 import { WebMarker } from './web-marker';
 
@@ -36,6 +37,7 @@ export default function MapCanvas(props: MapCanvasProps) {
   const widens = props.withSurroundings === true && styleUrl === null;
 
   const fail = useEffectEvent(props.onFail);
+  const failStreets = useEffectEvent(props.onStreetsFail);
   const reportPress = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
     if (originalEvent.target instanceof HTMLCanvasElement)
       props.onPress?.({ lat: lngLat.lat, lon: lngLat.lng });
@@ -69,11 +71,6 @@ export default function MapCanvas(props: MapCanvasProps) {
     if (!still) opened.addControl(new NavigationControl({ showCompass: false }), 'bottom-left');
     opened.on('click', (event) => reportPress(event));
     opened.on('moveend', () => reportView(opened));
-    // A missing tile or icon leaves a usable map; a missing style or source does not.
-    opened.on('error', (event) => {
-      const styled = opened.getLayersOrder().length > 0;
-      if (!styled || ('sourceId' in event && !('tile' in event))) fail();
-    });
     move(opened, camera);
     setMap(opened);
     return opened;
@@ -89,8 +86,10 @@ export default function MapCanvas(props: MapCanvasProps) {
     }
   }, [i18n.language]);
   useEffect(() => {
-    if (map && styleUrl === null) showOutline(map, colors);
-    else if (styleUrl) map?.setStyle(styleUrl, { diff: false });
+    if (!map || styleUrl === undefined) return;
+    if (styleUrl) return showStreets(map, styleUrl, () => failStreets());
+    showOutline(map, colors);
+    return watchForFailure(map, () => fail());
   }, [map, styleUrl, colors]);
   useEffect(() => {
     if (!map) return;

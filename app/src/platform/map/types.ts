@@ -34,5 +34,7 @@ export interface MapCanvasProps {
   onFail: () => void;
   /** The web's street map: undefined until known, and null for the bundled outline in `colors`. */
   styleUrl: string | null | undefined;
+  /** The style at `styleUrl` could not be shown. */
+  onStreetsFail: () => void;
   colors: MapColors;
 }
