@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { importMap } from '../src/features/geo/import/import-map';
 import { testServer } from './support/test-server';
 
@@ -62,14 +62,15 @@ function load(content, say = () => undefined) {
 const gazetteer = async () =>
   (await db.selectFrom('gazetteer').selectAll().execute()).map((row) => JSON.stringify(row)).sort();
 const best = async (q) => (await server.visitor.call('geocode', { q })).items[0];
+const one = (why, ...examples) => ({ why, count: 1, examples });
 
 test('an import shows progress, and reports what it could not match', async () => {
   const progress = [];
   expect(await load(asLines(FEATURES), (line) => progress.push(line))).toEqual([
-    { what: 'county', total: 1, unmatched: 0, examples: [] },
-    { what: 'neighbourhood', total: 3, unmatched: 1, examples: ['Uydurma Mahallesi'] },
-    { what: 'road', total: 6, unmatched: 2, examples: ['Uzak Sokak', '\uFFFD'] },
-    { what: 'house number', total: 4, unmatched: 1, examples: [] },
+    { what: 'county', total: 1, leftOut: [] },
+    { what: 'neighbourhood', total: 3, leftOut: [one('unlisted', 'Uydurma Mahallesi')] },
+    { what: 'road', total: 6, leftOut: [one('incomplete', '\uFFFD'), one('outside', 'Uzak Sokak')] },
+    { what: 'house number', total: 4, leftOut: [one('incomplete')] },
   ]);
   expect(progress).toContain('Reading the file: 100%');
 });
@@ -139,4 +140,42 @@ test('a later map replaces the districts that it covers, and no others', async (
   expect(await best('yeni sk')).toMatchObject({ suburb: 'Osmanağa', precision: 'street' });
   expect(await best('ornek cd osmanaga kadikoy')).toMatchObject({ precision: 'neighbourhood' });
   expect(await best('ornek cd caferaga')).toMatchObject({ precision: 'street', lat: 40.982 });
+});
+
+describe('without county boundaries', () => {
+  const square = (name, lat, lon) =>
+    boundary(8, name, ring(lon - 0.004, lat - 0.004, lon + 0.004, lat + 0.004));
+  // In Yenimahalle, although Pursaklar has a Yunus Emre too.
+  const YUNUS_EMRE = [
+    square('Yunus Emre Mahallesi', 39.97, 32.814),
+    road('Deneme Sokağı', [32.813, 39.97], [32.815, 39.97]),
+  ];
+  const leftOut = async (...features) => (await load(asLines([BOUNDARIES[0], ...features])))[1].leftOut;
+
+  test('a name that two counties around have waits for its county, and so do its streets', async () => {
+    expect(await leftOut(...YUNUS_EMRE)).toEqual([one('uncertain', 'Yunus Emre Mahallesi')]);
+    expect((await gazetteer()).join()).not.toContain('Ankara');
+
+    const county = boundary(6, 'Yenimahalle', ring(32.6, 39.92, 32.83, 40.05));
+    expect(await leftOut(...YUNUS_EMRE, county)).toEqual([]);
+    expect(await best('deneme sk')).toMatchObject({ county: 'Yenimahalle', precision: 'street' });
+  });
+
+  test('a file with nothing certain is refused with the reason', async () => {
+    await expect(load(asLines(YUNUS_EMRE))).rejects.toThrow(/no certain county.*Yunus Emre/);
+  });
+
+  test.each([
+    ['far from its town', 'uncertain', [square('Poyraz Mahallesi', 39.9, 32)]],
+    ['outside the one county that has it', 'elsewhere', [square('Zühtüpaşa', 41.02, 29.05), BOUNDARIES[3]]],
+    ['that is only an everyday one', 'unlisted', [square('Moda', 40.98, 29.025)]],
+  ])('a name %s is %s', async (_case, why, features) => {
+    expect(await leftOut(...features)).toEqual([one(why, features[0].properties.name)]);
+  });
+
+  test('two boundaries cannot both be the only one of their name', async () => {
+    const [real, other] = [square('Zühtüpaşa', 40.985, 29.04), square('Zühtüpaşa', 41.05, 29.1)];
+    expect(await leftOut(real, real)).toEqual([]);
+    expect(await leftOut(real, other)).toMatchObject([{ why: 'uncertain', count: 2 }]);
+  });
 });
