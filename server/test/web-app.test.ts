@@ -34,7 +34,7 @@ test.each(['/', '/profile', '/places/unknown', '/search?q=No.5'])(
       'x-content-type-options': 'nosniff',
     });
     expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
-    expect(headers['content-security-policy']).not.toMatch(/http|\*/);
+    expect(headers['content-security-policy']).not.toMatch(/http(?!s:\/\/tiles\.openfreemap\.org;)|\*/);
   },
 );
 
