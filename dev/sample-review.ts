@@ -1,37 +1,28 @@
 import {
+  currentMonth,
   factOf,
   FACTS,
   factsFor,
   RATING_NAMES,
   sizeFactOf,
-  toMonth,
   type Facts,
   type PlaceType,
   type RatingName,
 } from '@rental/domain';
 import type { Random } from './random';
 import { PHRASES, type Mood } from './sample-phrases';
+import { priceIn, sampleFlat, sampleTenancy } from './sample-tenancy';
 
-const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, office: 48_000 };
-const YEARLY_RISE = 1.4;
-
-/** Positions among a size fact's answers, commonest first, and what each does to the rent. */
-const SIZE_STEPS = [2, 1, 3, 0];
-const rentFactorOf = (sizeStep: number) => 0.56 + 0.22 * sizeStep;
-export const sampleSizeStep = (random: Random) => random.pick(SIZE_STEPS, 2);
+const DUES_PER_RENT = 0.06;
 
 const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good');
 
-function sampleFacts(random: Random, type: PlaceType, overall: number, rent: number): Facts {
+function sampleFacts(random: Random, type: PlaceType, overall: number, costs: { firstRent: number; dues: number }): Facts {
   const answered = factsFor(type).filter(() => random.chance(0.6));
   return Object.fromEntries(
     answered.map((name): [string, unknown] => {
       const { answers, headline, problem = false, likeRent } = factOf(name);
-      if (!answers)
-        return [
-          name,
-          { amount: Math.round((rent * (likeRent ? 0.45 : 0.06)) / 50) * 50, currency: 'TRY' },
-        ];
+      if (!answers) return [name, { amount: likeRent ? costs.firstRent : costs.dues, currency: 'TRY' }];
       const wentWell = random.chance(overall / 5 - 0.05);
       return [
         name,
@@ -52,7 +43,7 @@ export function sampleReview(
   type: PlaceType,
   quality: number,
   writtenAt: Date,
-  sizeStep = sampleSizeStep(random),
+  flat = sampleFlat(random, type),
 ) {
   const stars = () => Math.min(5, Math.max(1, Math.round(quality + random.spread() * 2)));
   const parts = { owner: stars(), building: stars(), location: stars(), fees: stars() };
@@ -60,22 +51,23 @@ export function sampleReview(
   const ratings = { overall, ...parts };
   const about = (name: RatingName) => random.pick(PHRASES[type][name][moodOf(ratings[name])]);
 
-  const yearsAgo = random.between(0, 3);
-  const lastYear = writtenAt.getUTCFullYear() - yearsAgo;
-  const rent =
-    (RENT_TODAY[type] * rentFactorOf(sizeStep) * (1 + random.spread() * 0.4)) /
-    YEARLY_RISE ** yearsAgo;
-  const size = { [sizeFactOf(type)]: FACTS[sizeFactOf(type)].answers[sizeStep] };
+  const thisMonth = currentMonth(writtenAt);
+  const tenancy = sampleTenancy(random, flat, thisMonth);
+  const lastMonth = tenancy.tenancyEnd ?? thisMonth;
+  const costs = {
+    firstRent: priceIn(tenancy.tenancyStart, flat.rentToday),
+    dues: priceIn(lastMonth, flat.rentToday * DUES_PER_RENT),
+  };
+  const size = { [sizeFactOf(type)]: FACTS[sizeFactOf(type)].answers[flat.sizeStep] };
   const givesRent = random.chance(0.85);
 
   return {
     ...ratings,
     title: about('overall'),
     body: RATING_NAMES.slice(1).map(about).join(' '),
-    tenancyStart: toMonth(lastYear - random.between(1, 4), random.between(1, 12)),
-    tenancyEnd: yearsAgo === 0 ? null : toMonth(lastYear, random.between(1, 12)),
-    rent: givesRent ? Math.round(rent / 250) * 250 : null,
-    facts: random.chance(0.7) ? { ...sampleFacts(random, type, overall, rent), ...size } : {},
+    ...tenancy,
+    rent: givesRent ? priceIn(lastMonth, flat.rentToday) : null,
+    facts: random.chance(0.7) ? { ...sampleFacts(random, type, overall, costs), ...size } : {},
     currency: givesRent ? ('TRY' as const) : null,
   };
 }

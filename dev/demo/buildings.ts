@@ -1,20 +1,24 @@
-import { BUILDING_PROBLEMS, factsFor, type Facts } from '@rental/domain';
-import { SAMPLE_AREAS } from '../geocoder';
+import { BUILDING_PROBLEMS, currentMonth, factsFor, type Month, type Facts } from '@rental/domain';
+import { priceIn } from '../sample-tenancy';
+import { addressOn, NAMED_STREETS } from './map/plan';
 import type { Sample } from './places';
 import type { Stage } from './stage';
 
-const [CAFERAGA, GOZTEPE, , TESVIKIYE, KAVAKLIDERE] = SAMPLE_AREAS;
-const YEARLY_RISE = 1.4;
+function streetOf(neighbourhood: string, name: string) {
+  const street = NAMED_STREETS.find((each) => each.district.neighbourhood === neighbourhood && each.name === name);
+  if (!street) throw new Error(`${name} is not on the demo's map of ${neighbourhood}.`);
+  return street;
+}
 
-const ESTATE = 'Örnek Çınaraltı Sk. No:120 Örnek Çınar Sitesi';
-const OF_ESTATE = { area: GOZTEPE, dues: 4500, type: 'home' } as const;
+const ESTATE = 'Örnek Çınar Sitesi';
+const OF_ESTATE = { street: streetOf('Göztepe', 'Örnek Çınaraltı Sk.'), door: 56, dues: 4500, type: 'home' } as const;
 const NEW_BUILD: Facts = { heating: 'central', buildingAge: '2000_to_2018' };
 
 /** A unit that is named twice has had two tenants. `faults` are what most of them complain of. */
 const BUILDINGS = [
   {
     ...OF_ESTATE,
-    address: `${ESTATE} A Blok`,
+    name: `${ESTATE} A Blok`,
     units: [3, 3, 8, 11, 16],
     quality: 4,
     faults: ['noise'],
@@ -22,7 +26,8 @@ const BUILDINGS = [
   },
   {
     ...OF_ESTATE,
-    address: `${ESTATE} B Blok`,
+    name: `${ESTATE} B Blok`,
+    standsAt: 58,
     units: [2, 7, 7, 9, 14, 14],
     quality: 2.4,
     faults: ['liftTrouble', 'damp'],
@@ -30,15 +35,17 @@ const BUILDINGS = [
   },
   {
     ...OF_ESTATE,
-    address: `${ESTATE} C Blok`,
+    name: `${ESTATE} C Blok`,
+    standsAt: 60,
     units: [1, 5, 12],
     quality: 4.3,
     faults: ['liftTrouble'],
     facts: NEW_BUILD,
   },
   {
-    area: CAFERAGA,
-    address: 'Örnek Ihlamur Sk. No:101 Örnek Deniz Apt.',
+    street: streetOf('Caferağa', 'Örnek Ihlamur Sk.'),
+ door: 55,
+ name: 'Örnek Deniz Apt.',
     type: 'home',
     units: [1, 2, 4, 4, 5, 8],
     quality: 3,
@@ -47,8 +54,9 @@ const BUILDINGS = [
     facts: { heating: 'combi', buildingAge: 'before_2000' },
   },
   {
-    area: KAVAKLIDERE,
-    address: 'Örnek Papatya Sk. No:96',
+    street: streetOf('Kavaklıdere', 'Örnek Papatya Sk.'),
+ door: 58,
+ name: '',
     type: 'home',
     units: [2, 3, 6, 9, 10],
     quality: 4.5,
@@ -57,8 +65,9 @@ const BUILDINGS = [
     facts: { heating: 'central', buildingAge: 'after_2018' },
   },
   {
-    area: TESVIKIYE,
-    address: 'Örnek Martı Sk. No:110 Örnek İş Hanı',
+    street: streetOf('Teşvikiye', 'Örnek Martı Sk.'),
+ door: 57,
+ name: 'Örnek İş Hanı',
     type: 'office',
     units: [12, 21, 21, 34],
     quality: 3.4,
@@ -71,12 +80,12 @@ const BUILDINGS = [
 type Building = (typeof BUILDINGS)[number];
 
 /** Neighbours mostly agree on what the building is like. */
-function sharedFacts({ random }: Stage, building: Building, yearsAgo: number): Facts {
+function sharedFacts({ random }: Stage, building: Building, month: Month): Facts {
   const faults: readonly string[] = building.faults;
   const problems = BUILDING_PROBLEMS.filter((fact) => factsFor(building.type).includes(fact)).map(
     (fact) => [fact, faults.includes(fact) && random.chance(0.85) ? 'yes' : 'no'],
   );
-  const amount = Math.round(building.dues / YEARLY_RISE ** yearsAgo / 50) * 50;
+  const amount = priceIn(month, building.dues);
   return {
     ...(Object.fromEntries(problems) as Facts),
     ...building.facts,
@@ -89,29 +98,27 @@ export async function addBuildings(stage: Stage): Promise<Sample[]> {
   const { random } = stage;
   const samples: Sample[] = [];
   for (const [index, building] of BUILDINGS.entries()) {
-    const { area, address: addressText, type, units, quality } = building;
-    if (!area) throw new Error(`${addressText} is in no sample area.`);
-    const pin = { lat: area.lat + 0.003, lon: area.lon + index * 0.0005 };
+    const { street, door, name, type, units, quality } = building;
+    const address = addressOn(street, door, name);
+    // An estate's blocks share a door number, and stand on the lots beside it.
+    const pin = street.pinOf('standsAt' in building ? building.standsAt : door);
     const placeIds: Record<number, string> = {};
     for (const [order, unit] of units.entries()) {
       stage.setDaysAgo(200 - order * 30 - index * 7);
       const email = `neighbour${samples.length + 1}@rental.test`;
       const author = await stage.member({ email });
       const place = {
-        ...area,
+        ...address,
         ...pin,
-        addressText,
         type,
         unit: String(unit),
         idempotencyKey: random.uuid(),
       };
       const id = (placeIds[unit] ??= (await author.call('createPlace', place)).id);
-      // Under one id for the whole building, so that neighbours repeat no phrase either.
-      const content = stage.reviewOf({ id: addressText, type }, quality);
-      const thisYear = stage.services.now().getUTCFullYear();
-      const yearsAgo = content.tenancyEnd ? thisYear - Number(content.tenancyEnd.slice(0, 4)) : 0;
-      const facts = { ...content.facts, ...sharedFacts(stage, building, yearsAgo) };
-      const review = await author.call('createReview', { ...content, facts, placeId: id });
+      const content = stage.reviewOf({ id, type }, quality, address.addressText);
+      const lastMonth = content.tenancyEnd ?? currentMonth(stage.services.now());
+      const facts = { ...content.facts, ...sharedFacts(stage, building, lastMonth) };
+      const review = await author.call('createReview', { ...content, facts });
       samples.push({ review, email });
     }
   }

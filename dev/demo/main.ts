@@ -6,6 +6,7 @@ import { readSettings } from '../../server/src/infra/settings';
 import { addAds } from './ads';
 import { addBuildings } from './buildings';
 import { addPhotos, addRenter, addUnreviewedFlat, busiestHomes, DEMO_RENTER } from './extras';
+import { serveMap } from './map/serve-map';
 import { addBadgesAndVotes, fillQueue } from './moderation';
 import { addPlacesAndReviews, type Sample } from './places';
 import { openStage } from './stage';
@@ -43,6 +44,6 @@ if (!existsSync(settings.DATA_DIR)) {
   console.log(`${samples.length + neighbours.length} sample reviews written.`);
 }
 
-await runServer(await openServices(settings));
+await runServer(await openServices({ ...settings, ...(!MAP_STYLE_URL && serveMap()) }));
 console.log('This is the demo: every street, tenant and review in it is invented.');
 console.log(`Sign in as ${DEMO_RENTER} to see a shortlist and a review that waits for its month.`);

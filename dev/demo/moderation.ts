@@ -67,7 +67,7 @@ const placeAddedTwice: Step = async (stage, { review }) => {
     lon: place.lon,
     idempotencyKey: stage.random.uuid(),
   });
-  await tenant.call('createReview', stage.reviewOf(twin, 3));
+  await tenant.call('createReview', { ...stage.reviewOf(place, 3), placeId: twin.id });
   const text = 'Bu adres iki kez eklenmiş, yorumlar iki kayda bölünüyor.';
   await tenant.call('sendNotice', { placeId: twin.id, reason: 'other', text });
 };

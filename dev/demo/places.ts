@@ -1,23 +1,31 @@
 import type { OwnReview, PlaceType } from '@rental/domain';
-import { SAMPLE_STREETS } from '../geocoder';
 import type { Random } from '../random';
+import { addressOn, LAST_DOOR, NAMED_STREETS } from './map/plan';
 import type { Stage } from './stage';
 
 const TYPES: PlaceType[] = ['home', 'home', 'home', 'home', 'business', 'office'];
-const BUILDINGS = 56;
+const BUILDINGS = 84;
+/** The last doors of each street are left for the buildings in which many neighbours have written. */
+const DOORS = LAST_DOOR - 6;
+/** A flat changes tenant every few years, so most have one review. */
+const REVIEW_COUNTS = [1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 2, 2, 3, 4];
 
 /** Added to a building's quality, so that Kadıköy's neighbourhoods are worth comparing. */
 const LEANINGS: Record<string, number> = { Caferağa: 0.4, Göztepe: 0.1, Acıbadem: -0.2 };
 
-function sampleBuilding(random: Random) {
-  const { name, lat, lon, ...district } = random.pick(SAMPLE_STREETS, 2);
-  const building = {
-    ...district,
-    addressText: `${name} No:${random.between(1, 90)}`,
-    lat,
-    lon: lon + random.spread() * 0.003,
-  };
-  return Array.from({ length: random.between(1, 3) }, (_, index) => {
+type Address = ReturnType<typeof addressOn>;
+
+function sampleAddresses(random: Random) {
+  const addresses = new Map<string, Address>();
+  while (addresses.size < BUILDINGS) {
+    const address = addressOn(random.pick(NAMED_STREETS, 1.6), random.between(1, DOORS));
+    addresses.set(address.neighbourhood + address.addressText, address);
+  }
+  return addresses.values();
+}
+
+function sampleUnits(random: Random, building: Address) {
+  return Array.from({ length: random.pick([1, 2, 3], 2) }, (_, index) => {
     const type = random.pick(TYPES);
     const position =
       type === 'business'
@@ -36,12 +44,12 @@ export interface Sample {
 export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
   const { random } = stage;
   const samples: Sample[] = [];
-  for (let building = 0; building < BUILDINGS; building++) {
+  for (const building of sampleAddresses(random)) {
     const quality = 1.6 + random.next() * 2.7;
-    for (const place of sampleBuilding(random)) {
+    for (const place of sampleUnits(random, building)) {
       const leaning = LEANINGS[place.neighbourhood] ?? 0;
       let placeId: string | undefined;
-      const count = random.pick([1, 2, 3, 4, 5, 6], 1.2);
+      const count = random.pick(REVIEW_COUNTS);
       const ages = Array.from({ length: count }, () => 3 + random.next() * 300).sort(
         (a, b) => b - a,
       );

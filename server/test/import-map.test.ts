@@ -168,7 +168,7 @@ describe('without county boundaries', () => {
   test.each([
     ['far from its town', 'uncertain', [square('Poyraz Mahallesi', 39.9, 32)]],
     ['outside the one county that has it', 'elsewhere', [square('Zühtüpaşa', 41.02, 29.05), BOUNDARIES[3]]],
-    ['that is only an everyday one', 'unlisted', [square('Taksim', 41.037, 28.985)]],
+    ['that is only an everyday one', 'unlisted', [square('Florya', 40.975, 28.79)]],
   ])('a name %s is %s', async (_case, why, features) => {
     expect(await leftOut(...features)).toEqual([one(why, features[0].properties.name)]);
   });

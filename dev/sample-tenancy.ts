@@ -1,0 +1,37 @@
+import cpi from '@rental/data/cpi.json';
+import { addMonths, inflationOf, roughly, yearOf, type Month, type PlaceType } from '@rental/domain';
+import type { Random } from './random';
+
+const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, office: 48_000 };
+
+/** Positions among a size fact's answers, commonest first. */
+const SIZE_STEPS = [2, 1, 3, 0];
+
+const FIRST_INDEXED_YEAR = 2005;
+const inflation = inflationOf(cpi);
+
+/** What one of today's prices was in some month, by the consumer price index. */
+export const priceIn = (month: Month, today: number) =>
+  roughly(today / (inflation(Math.max(yearOf(month), FIRST_INDEXED_YEAR)) ?? 1));
+
+export interface Flat {
+  sizeStep: number;
+  rentToday: number;
+  /** The start of its earliest tenancy so far. */
+  takenFrom?: Month;
+}
+
+export function sampleFlat(random: Random, type: PlaceType): Flat {
+  const sizeStep = random.pick(SIZE_STEPS, 2);
+  const rentToday = RENT_TODAY[type] * (0.56 + 0.22 * sizeStep) * (1 + random.spread() * 0.4);
+  return { sizeStep, rentToday };
+}
+
+/** A tenancy that ends before the flat's others begin. The first may still be running. */
+export function sampleTenancy(random: Random, { takenFrom }: Flat, thisMonth: Month) {
+  const isCurrent = !takenFrom && random.chance(0.3);
+  const emptyFor = isCurrent ? 0 : random.between(1, takenFrom ? 3 : 30);
+  const lastMonth = addMonths(takenFrom ?? thisMonth, -emptyFor);
+  const tenancyStart = addMonths(lastMonth, -random.between(12, 36));
+  return { tenancyStart, tenancyEnd: isCurrent ? null : lastMonth };
+}
