@@ -20,7 +20,6 @@ const decided =
   (action: ReviewDecision, reason?: string): Step =>
   async (stage, { review: { id } }) => {
     const moderator = await stage.member({ email: LOCAL_MODERATOR, role: 'moderator' });
-    await moderator.call('updateMe', { displayName: 'Örnek moderatör (sample)' });
     const { version } = await moderator.call('getReviewCase', { id });
     return moderator.call('decideReview', { id, version, action, reason });
   };
