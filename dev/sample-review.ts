@@ -17,12 +17,18 @@ const DUES_PER_RENT = 0.06;
 
 const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good');
 
-function sampleFacts(random: Random, type: PlaceType, overall: number, costs: { firstRent: number; dues: number }): Facts {
+function sampleFacts(
+  random: Random,
+  type: PlaceType,
+  overall: number,
+  costs: { firstRent: number; dues: number },
+): Facts {
   const answered = factsFor(type).filter(() => random.chance(0.6));
   return Object.fromEntries(
     answered.map((name): [string, unknown] => {
       const { answers, headline, problem = false, likeRent } = factOf(name);
-      if (!answers) return [name, { amount: likeRent ? costs.firstRent : costs.dues, currency: 'TRY' }];
+      if (!answers)
+        return [name, { amount: likeRent ? costs.firstRent : costs.dues, currency: 'TRY' }];
       const wentWell = random.chance(overall / 5 - 0.05);
       return [
         name,

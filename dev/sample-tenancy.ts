@@ -1,5 +1,12 @@
 import cpi from '@rental/data/cpi.json';
-import { addMonths, inflationOf, roughly, yearOf, type Month, type PlaceType } from '@rental/domain';
+import {
+  addMonths,
+  inflationOf,
+  roughly,
+  yearOf,
+  type Month,
+  type PlaceType,
+} from '@rental/domain';
 import type { Random } from './random';
 
 const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, office: 48_000 };

@@ -5,13 +5,20 @@ import type { Sample } from './places';
 import type { Stage } from './stage';
 
 function streetOf(neighbourhood: string, name: string) {
-  const street = NAMED_STREETS.find((each) => each.district.neighbourhood === neighbourhood && each.name === name);
+  const street = NAMED_STREETS.find(
+    (each) => each.district.neighbourhood === neighbourhood && each.name === name,
+  );
   if (!street) throw new Error(`${name} is not on the demo's map of ${neighbourhood}.`);
   return street;
 }
 
 const ESTATE = 'Örnek Çınar Sitesi';
-const OF_ESTATE = { street: streetOf('Göztepe', 'Örnek Çınaraltı Sk.'), door: 56, dues: 4500, type: 'home' } as const;
+const OF_ESTATE = {
+  street: streetOf('Göztepe', 'Örnek Çınaraltı Sk.'),
+  door: 56,
+  dues: 4500,
+  type: 'home',
+} as const;
 const NEW_BUILD: Facts = { heating: 'central', buildingAge: '2000_to_2018' };
 
 /** A unit that is named twice has had two tenants. `faults` are what most of them complain of. */
@@ -44,8 +51,8 @@ const BUILDINGS = [
   },
   {
     street: streetOf('Caferağa', 'Örnek Ihlamur Sk.'),
- door: 55,
- name: 'Örnek Deniz Apt.',
+    door: 55,
+    name: 'Örnek Deniz Apt.',
     type: 'home',
     units: [1, 2, 4, 4, 5, 8],
     quality: 3,
@@ -55,8 +62,8 @@ const BUILDINGS = [
   },
   {
     street: streetOf('Kavaklıdere', 'Örnek Papatya Sk.'),
- door: 58,
- name: '',
+    door: 58,
+    name: '',
     type: 'home',
     units: [2, 3, 6, 9, 10],
     quality: 4.5,
@@ -66,8 +73,8 @@ const BUILDINGS = [
   },
   {
     street: streetOf('Teşvikiye', 'Örnek Martı Sk.'),
- door: 57,
- name: 'Örnek İş Hanı',
+    door: 57,
+    name: 'Örnek İş Hanı',
     type: 'office',
     units: [12, 21, 21, 34],
     quality: 3.4,

@@ -14,7 +14,11 @@ export function freshReviews(random: Random, now: () => Date) {
   const said = new Set<string>();
   const flats: Record<string, Flat> = {};
 
-  return function reviewOf({ id, type }: { id: string; type: PlaceType }, quality: number, page = id) {
+  return function reviewOf(
+    { id, type }: { id: string; type: PlaceType },
+    quality: number,
+    page = id,
+  ) {
     const isFresh = (phrase: string) => !said.has(page + phrase);
     const flat = (flats[id] ??= sampleFlat(random, type));
     for (let tries = 0; tries < MOST_TRIES; tries++) {

@@ -12,7 +12,8 @@ function covers({ geometry }, { lat, lon }) {
   for (const ring of geometry.coordinates)
     for (let corner = 1; corner < ring.length; corner++) {
       const [[x1, y1], [x2, y2]] = [ring[corner - 1], ring[corner]];
-      if (y1 > lat !== y2 > lat && lon < x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1)) inside = !inside;
+      if (y1 > lat !== y2 > lat && lon < x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1))
+        inside = !inside;
     }
   return inside;
 }
@@ -21,7 +22,9 @@ test("both ends of each of the demo's streets are drawn houses on dry land", () 
   const sea = drawSea();
   const houses = drawTowns().features.filter(({ properties }) => properties.kind === 'house');
   const astray = NAMED_STREETS.filter(({ pinOf }) =>
-    [1, LAST_DOOR].map(pinOf).some((pin) => covers(sea, pin) || !houses.some((house) => covers(house, pin))),
+    [1, LAST_DOOR]
+      .map(pinOf)
+      .some((pin) => covers(sea, pin) || !houses.some((house) => covers(house, pin))),
   );
   expect(astray.map(({ name, district }) => `${name} ${district.neighbourhood}`)).toEqual([]);
 });

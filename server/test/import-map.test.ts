@@ -69,7 +69,11 @@ test('an import shows progress, and reports what it could not match', async () =
   expect(await load(asLines(FEATURES), (line) => progress.push(line))).toEqual([
     { what: 'county', total: 1, leftOut: [] },
     { what: 'neighbourhood', total: 3, leftOut: [one('unlisted', 'Uydurma Mahallesi')] },
-    { what: 'road', total: 6, leftOut: [one('incomplete', '\uFFFD'), one('outside', 'Uzak Sokak')] },
+    {
+      what: 'road',
+      total: 6,
+      leftOut: [one('incomplete', '\uFFFD'), one('outside', 'Uzak Sokak')],
+    },
     { what: 'house number', total: 4, leftOut: [one('incomplete')] },
   ]);
   expect(progress).toContain('Reading the file: 100%');
@@ -150,7 +154,8 @@ describe('without county boundaries', () => {
     square('Yunus Emre Mahallesi', 39.97, 32.814),
     road('Deneme Sokağı', [32.813, 39.97], [32.815, 39.97]),
   ];
-  const leftOut = async (...features) => (await load(asLines([BOUNDARIES[0], ...features])))[1].leftOut;
+  const leftOut = async (...features) =>
+    (await load(asLines([BOUNDARIES[0], ...features])))[1].leftOut;
 
   test('a name that two counties around have waits for its county, and so do its streets', async () => {
     expect(await leftOut(...YUNUS_EMRE)).toEqual([one('uncertain', 'Yunus Emre Mahallesi')]);
@@ -167,7 +172,11 @@ describe('without county boundaries', () => {
 
   test.each([
     ['far from its town', 'uncertain', [square('Poyraz Mahallesi', 39.9, 32)]],
-    ['outside the one county that has it', 'elsewhere', [square('Zühtüpaşa', 41.02, 29.05), BOUNDARIES[3]]],
+    [
+      'outside the one county that has it',
+      'elsewhere',
+      [square('Zühtüpaşa', 41.02, 29.05), BOUNDARIES[3]],
+    ],
     ['that is only an everyday one', 'unlisted', [square('Florya', 40.975, 28.79)]],
   ])('a name %s is %s', async (_case, why, features) => {
     expect(await leftOut(...features)).toEqual([one(why, features[0].properties.name)]);

@@ -34,7 +34,9 @@ test.each(['/', '/profile', '/places/unknown', '/search?q=No.5'])(
       'x-content-type-options': 'nosniff',
     });
     expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
-    expect(headers['content-security-policy']).not.toMatch(/http(?!s:\/\/tiles\.openfreemap\.org;)|\*/);
+    expect(headers['content-security-policy']).not.toMatch(
+      /http(?!s:\/\/tiles\.openfreemap\.org;)|\*/,
+    );
   },
 );
 
@@ -72,7 +74,9 @@ test("the policy lets a map style load its tiles, from the operator's list if th
       (await get('/', settings)).headers['content-security-policy'],
     )[1];
   expect(await allowed({})).toBe('https://tiles.openfreemap.org');
-  expect(await allowed({ MAP_STYLE_URL, MAP_DARK_STYLE_URL: 'http://dark.rental.test/' })).toBe('https://maps.rental.test http://dark.rental.test https:');
+  expect(await allowed({ MAP_STYLE_URL, MAP_DARK_STYLE_URL: 'http://dark.rental.test/' })).toBe(
+    'https://maps.rental.test http://dark.rental.test https:',
+  );
   expect(await allowed({ MAP_STYLE_URL })).toBe('https://maps.rental.test https:');
   expect(await allowed({ MAP_STYLE_URL, MAP_ORIGINS: 'https://*.tiles.test' })).toBe(
     'https://maps.rental.test https://*.tiles.test',

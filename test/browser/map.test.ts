@@ -81,7 +81,10 @@ test('a wide screen lists the places in view beside the map', async ({ user, pro
   await user.sees('No places yet');
 });
 
-test('without its outline the Map tab is a list, until it is tried again', async ({ user, page }) => {
+test('without its outline the Map tab is a list, until it is tried again', async ({
+  user,
+  page,
+}) => {
   await page.route('**/outline.json', (route) => route.abort(), { times: 1 });
   await user.open('/map');
   await user.sees(/^The map could not be loaded/);

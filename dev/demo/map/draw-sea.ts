@@ -11,6 +11,16 @@ export function drawSea(): Feature<Polygon> {
     .filter(({ properties }) => properties?.kind === 'land')
     .flatMap(({ geometry }) => geometry.coordinates.flatMap((rings) => rings.slice(0, 1)));
   const { west, south, east, north } = MAP_EXTENT;
-  const edge = [[west, south], [east, south], [east, north], [west, north], [west, south]];
-  return { type: 'Feature', properties: { kind: 'sea' }, geometry: { type: 'Polygon', coordinates: [edge, ...shores] } };
+  const edge = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return {
+    type: 'Feature',
+    properties: { kind: 'sea' },
+    geometry: { type: 'Polygon', coordinates: [edge, ...shores] },
+  };
 }

@@ -1,6 +1,16 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { seededRandom, type Random } from '../../random';
-import { BLOCK_METRES, LOT_WIDTH, lotAt, LOTS_PER_BLOCK, NAMED_STREETS, STREET_BLOCKS, TOWNS, type Spot, type Town } from './plan';
+import {
+  BLOCK_METRES,
+  LOT_WIDTH,
+  lotAt,
+  LOTS_PER_BLOCK,
+  NAMED_STREETS,
+  STREET_BLOCKS,
+  TOWNS,
+  type Spot,
+  type Town,
+} from './plan';
 
 const OUTSKIRTS_METRES = 3000;
 /** Houses are most of the file, so they are drawn only around the sample areas. */
@@ -14,13 +24,15 @@ const metresBetween = (a: Spot, b: Spot = [0, 0]) =>
   Math.hypot((a[0] - b[0]) * BLOCK_METRES.wide, (a[1] - b[1]) * BLOCK_METRES.deep);
 
 function extentOf({ areas }: Town) {
-  const radius = OUTSKIRTS_METRES + Math.max(...areas.map(({ crossing }) => metresBetween(crossing)));
+  const radius =
+    OUTSKIRTS_METRES + Math.max(...areas.map(({ crossing }) => metresBetween(crossing)));
   const across = (block: number) => range(-Math.floor(radius / block), Math.floor(radius / block));
   const isInTown = (spot: Spot) => metresBetween(spot) < radius;
   return { columns: across(BLOCK_METRES.wide), rows: across(BLOCK_METRES.deep), isInTown };
 }
 
-const positionsOf = (town: Town, spots: Spot[]) => spots.map(town.pointAt).map(({ lat, lon }) => [lon, lat]);
+const positionsOf = (town: Town, spots: Spot[]) =>
+  spots.map(town.pointAt).map(({ lat, lon }) => [lon, lat]);
 
 const line = (town: Town, spots: Spot[], properties: object): Feature => ({
   type: 'Feature',
@@ -30,8 +42,18 @@ const line = (town: Town, spots: Spot[], properties: object): Feature => ({
 
 function rectangle(town: Town, [x, y]: Spot, [wide, deep]: Spot, properties: object): Feature {
   const [west, east, south, north] = [x - wide / 2, x + wide / 2, y - deep / 2, y + deep / 2];
-  const ring: Spot[] = [[west, south], [east, south], [east, north], [west, north], [west, south]];
-  return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates: [positionsOf(town, ring)] } };
+  const ring: Spot[] = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return {
+    type: 'Feature',
+    properties,
+    geometry: { type: 'Polygon', coordinates: [positionsOf(town, ring)] },
+  };
 }
 
 function* roadsOf(town: Town) {
@@ -42,14 +64,31 @@ function* roadsOf(town: Town) {
     const within = spots.filter(isInTown);
     return within.length > 1 ? [line(town, within, { kind })] : [];
   }
-  for (const x of columns) yield* road(rows.map((y) => [x, y]), 0, x, 9);
-  for (const y of rows) yield* road(columns.map((x) => [x, y]), 1, y, 14);
+  for (const x of columns)
+    yield* road(
+      rows.map((y) => [x, y]),
+      0,
+      x,
+      9,
+    );
+  for (const y of rows)
+    yield* road(
+      columns.map((x) => [x, y]),
+      1,
+      y,
+      14,
+    );
 }
 
 function* namesOf(town: Town) {
   const label = ([column, row]: Spot, name: string) =>
-    line(town, range(column, column + STREET_BLOCKS).map((x) => [x, row]), { kind: 'name', name });
-  for (const street of NAMED_STREETS) if (street.town === town) yield label(street.start, street.name);
+    line(
+      town,
+      range(column, column + STREET_BLOCKS).map((x) => [x, row]),
+      { kind: 'name', name },
+    );
+  for (const street of NAMED_STREETS)
+    if (street.town === town) yield label(street.start, street.name);
   for (const { crossing } of town.areas) yield label(crossing, 'Örnek Çarşı Cd.');
 }
 
@@ -65,10 +104,14 @@ function* blocksOf(town: Town, random: Random) {
   const { columns, rows, isInTown } = extentOf(town);
   for (const x of columns)
     for (const y of rows.filter((row) => isInTown([x, row]))) {
-      const metresToArea = Math.min(...town.areas.map(({ crossing }) => metresBetween(crossing, [x, y])));
+      const metresToArea = Math.min(
+        ...town.areas.map(({ crossing }) => metresBetween(crossing, [x, y])),
+      );
       const isBuiltUp = metresToArea < HOUSES_METRES;
-      const isPark = !hasDoors(town, [x, y]) && random.chance(isBuiltUp ? 2 * PARK_SHARE : PARK_SHARE);
-      if (isPark) yield rectangle(town, [x + 0.5, y + 0.5], [1, 1], { kind: 'park', name: 'Örnek Parkı' });
+      const isPark =
+        !hasDoors(town, [x, y]) && random.chance(isBuiltUp ? 2 * PARK_SHARE : PARK_SHARE);
+      if (isPark)
+        yield rectangle(town, [x + 0.5, y + 0.5], [1, 1], { kind: 'park', name: 'Örnek Parkı' });
       else if (isBuiltUp) yield* housesOf(town, [x, y], random);
     }
 }
@@ -81,6 +124,10 @@ const hasDoors = (town: Town, [x, y]: Spot) =>
 
 export function drawTowns(): FeatureCollection {
   const random = seededRandom(1);
-  const features = TOWNS.flatMap((town) => [...blocksOf(town, random), ...roadsOf(town), ...namesOf(town)]);
+  const features = TOWNS.flatMap((town) => [
+    ...blocksOf(town, random),
+    ...roadsOf(town),
+    ...namesOf(town),
+  ]);
   return { type: 'FeatureCollection', features };
 }

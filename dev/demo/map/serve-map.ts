@@ -27,5 +27,9 @@ export function serveMap() {
       );
     }
   });
-  return { MAP_STYLE_URL: `${FOLDER}/light.json`, MAP_DARK_STYLE_URL: `${FOLDER}/dark.json`, MAP_ORIGINS: '' };
+  return {
+    MAP_STYLE_URL: `${FOLDER}/light.json`,
+    MAP_DARK_STYLE_URL: `${FOLDER}/dark.json`,
+    MAP_ORIGINS: '',
+  };
 }

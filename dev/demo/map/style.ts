@@ -1,15 +1,41 @@
 import { DARK, LIGHT } from '../../../app/src/ui/tokens';
 
 export const THEMES = {
-  light: { ...LIGHT, land: '#EFEBE3', house: '#E2DCCF', park: '#CFE4C5', street: '#FFFFFF', avenue: '#FDF2D3', avenueEdge: '#EBD7A2' },
-  dark: { ...DARK, land: '#202426', house: '#2B3033', park: '#213A2C', street: '#3B4145', avenue: '#55503F', avenueEdge: '#686048' },
+  light: {
+    ...LIGHT,
+    land: '#EFEBE3',
+    house: '#E2DCCF',
+    park: '#CFE4C5',
+    street: '#FFFFFF',
+    avenue: '#FDF2D3',
+    avenueEdge: '#EBD7A2',
+  },
+  dark: {
+    ...DARK,
+    land: '#202426',
+    house: '#2B3033',
+    park: '#213A2C',
+    street: '#3B4145',
+    avenue: '#55503F',
+    avenueEdge: '#686048',
+  },
 };
 
 const from = (source: string, kind: string) => ({ source, filter: ['==', ['get', 'kind'], kind] });
 const fadeIn = (zoom: number) => ['interpolate', ['linear'], ['zoom'], zoom, 0, zoom + 1, 1];
 
 /** A width on the ground. In Turkey a pixel is about a metre at zoom 16. */
-const metres = (width: number) => ['interpolate', ['exponential', 2], ['zoom'], 10, width / 40, 16, width, 20, width * 16];
+const metres = (width: number) => [
+  'interpolate',
+  ['exponential', 2],
+  ['zoom'],
+  10,
+  width / 40,
+  16,
+  width,
+  20,
+  width * 16,
+];
 
 const fill = (source: string, kind: string, color: string, minzoom = 0) => ({
   type: 'fill',
@@ -33,8 +59,17 @@ export function demoStyle(colors: (typeof THEMES)['light'], folder: string) {
     ...from(source, kind),
     minzoom: zooms[0],
     maxzoom: zooms[1],
-    layout: { 'text-field': ['get', 'name'], 'text-font': ['sans-serif'], 'text-size': 12, ...layout },
-    paint: { 'text-color': colors.muted, 'text-halo-color': colors.surface, 'text-halo-width': kind === 'park' ? 0 : 1.2 },
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': ['sans-serif'],
+      'text-size': 12,
+      ...layout,
+    },
+    paint: {
+      'text-color': colors.muted,
+      'text-halo-color': colors.surface,
+      'text-halo-width': kind === 'park' ? 0 : 1.2,
+    },
   });
   const layers = [
     { type: 'background', paint: { 'background-color': colors.land } },
@@ -56,9 +91,17 @@ export function demoStyle(colors: (typeof THEMES)['light'], folder: string) {
   return {
     version: 8,
     sources: {
-      outline: { type: 'geojson', data: '/vendor/outline.json', attribution: '© OpenStreetMap, GeoNames' },
+      outline: {
+        type: 'geojson',
+        data: '/vendor/outline.json',
+        attribution: '© OpenStreetMap, GeoNames',
+      },
       shore: { type: 'geojson', data: `${folder}/sea.json` },
-      towns: { type: 'geojson', data: `${folder}/towns.json`, attribution: 'Örnek sokaklar (sample)' },
+      towns: {
+        type: 'geojson',
+        data: `${folder}/towns.json`,
+        attribution: 'Örnek sokaklar (sample)',
+      },
     },
     layers: layers.map((layer, index) => ({ id: `layer-${index}`, ...layer })),
   };

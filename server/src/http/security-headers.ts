@@ -14,7 +14,11 @@ const originOf = (url = '') => (URL.canParse(url) ? [new URL(url).origin] : []);
 /** A map style names its own tile, font and sprite hosts, which only the operator can list. */
 function mapOrigins({ MAP_STYLE_URL, MAP_DARK_STYLE_URL, MAP_ORIGINS = 'https:' }: Settings) {
   if (!MAP_STYLE_URL) return [OPEN_FREE_MAP];
-  return [...originOf(MAP_STYLE_URL), ...originOf(MAP_DARK_STYLE_URL), ...MAP_ORIGINS.split(/[\s,]+/)];
+  return [
+    ...originOf(MAP_STYLE_URL),
+    ...originOf(MAP_DARK_STYLE_URL),
+    ...MAP_ORIGINS.split(/[\s,]+/),
+  ];
 }
 
 export function pageHeaders(settings: Settings): FastifyHelmetOptions {

@@ -73,7 +73,12 @@ export function StreetControls({ offered, wanted, failed, toggle, retry }: Stree
       )}
       {failed && (
         <View role="alert" style={styles.fitted}>
-          <Pill icon={RotateCw} label={t('map.noStreets')} detail={t('common.retry')} onPress={retry} />
+          <Pill
+            icon={RotateCw}
+            label={t('map.noStreets')}
+            detail={t('common.retry')}
+            onPress={retry}
+          />
         </View>
       )}
     </View>

@@ -1,5 +1,13 @@
 import { sql } from 'kysely';
-import { distanceMetres, districtLabel, districtsNamedBy, foldedWords, groupBy, spellingsOf, type FoundDistrict } from '@rental/domain';
+import {
+  distanceMetres,
+  districtLabel,
+  districtsNamedBy,
+  foldedWords,
+  groupBy,
+  spellingsOf,
+  type FoundDistrict,
+} from '@rental/domain';
 import type { Db } from '../../../infra/database/tables';
 import { districtIndex } from '../../places/districts';
 import type { Boundary } from './map-items';
@@ -27,7 +35,8 @@ function namesakes({ is, name }: Boundary): FoundDistrict[] {
       ({ level, neighbourhood }) =>
         level === is &&
         // An everyday name such as Batıkent leads to neighbourhoods that have other boundaries.
-        (!neighbourhood || spellingsOf(neighbourhood).some((own) => spelling.join('').includes(own))),
+        (!neighbourhood ||
+          spellingsOf(neighbourhood).some((own) => spelling.join('').includes(own))),
     ),
   );
 }
@@ -47,7 +56,10 @@ function matchCounty(boundary: Boundary): Verdict {
 
 function matchInCounty(boundary: Boundary, county: FoundDistrict): Verdict {
   const named = namesakes(boundary);
-  return verdictOf(named.find(({ parent }) => parent === county), named);
+  return verdictOf(
+    named.find(({ parent }) => parent === county),
+    named,
+  );
 }
 
 /**
