@@ -66,7 +66,7 @@ const hasMatchingTerm = (matches: Expression<unknown>) => sql<boolean>`(
   limit 1)`;
 
 /** With more matches than this, a page turns up so soon that collecting them all would cost more. */
-const MOST_COLLECTED = sql.lit(12_000);
+const MOST_COLLECTED = sql.lit(6000);
 
 /** Whether a row of `places` passes any of `packMatches`. */
 export function passesAnyMatch(packed: Expression<string>) {
