@@ -13,9 +13,12 @@ import { updatePlace } from './update-place';
  */
 export async function releasePlace(trx: Db, id: string) {
   // Merged places first, the order in which `lockPlace` follows an old link.
-  for (const column of ['mergedInto', 'id'] as const) {
-    await trx.selectFrom('places').select('id').where(column, '=', id).forUpdate().execute();
-  }
+  const lockBy = (column: 'mergedInto' | 'id') =>
+    trx.selectFrom('places').select('id').where(column, '=', id).forUpdate().execute();
+  const merged = await lockBy('mergedInto');
+  // It may have gone with the place that it was merged into.
+  if ((await lockBy('id')).length === 0) return;
+
   // A merged place's reviews have moved, and others' links and drafts still lead through it.
   const reviews = await trx
     .selectFrom('reviews')
@@ -25,7 +28,6 @@ export async function releasePlace(trx: Db, id: string) {
   const anonymous = { createdBy: null, idempotencyKey: null };
   if (reviews.some(({ status }) => status !== 'pending')) return updatePlace(trx, id, anonymous);
 
-  const merged = await trx.selectFrom('places').select('id').where('mergedInto', '=', id).execute();
   for (const place of merged) await deletePlace(trx, place.id);
   if (!reviews.some(({ placeId }) => placeId === id)) return deletePlace(trx, id);
   // It must seem to go as well, or its staying would betray the scheduled reviews.
