@@ -42,6 +42,8 @@ import { testServer } from './support/test-server';
 
 const { TEST_DATABASE_URL } = process.env;
 const RELEASED_BACKUP = 'server/test/releases/0.1.0/backup.tar.gz';
+/** Under another secret, a server would hash every mailbox anew. */
+const JWT_SECRET = randomUUID();
 const folder = scratchFolder();
 
 async function everyRow(db) {
@@ -63,7 +65,7 @@ const JOURNEYS = TEST_DATABASE_URL
   : [['embedded', 'embedded']];
 
 describe.each(JOURNEYS)('a backup from %s, restored into %s', async (from, to) => {
-  const source = await testServer(await emptyInstallation(from));
+  const source = await testServer({ ...(await emptyInstallation(from)), JWT_SECRET });
   const { place, verified, waiting } = await addCommunity(
     source,
     await source.member({ role: 'moderator' }),
@@ -78,7 +80,7 @@ describe.each(JOURNEYS)('a backup from %s, restored into %s', async (from, to) =
   const attempts = [];
   for (const each of [`${file}.cut`, file, file])
     attempts.push(await runCommand(['restore', each], target));
-  const restored = await testServer(target);
+  const restored = await testServer({ ...target, JWT_SECRET });
 
   test('is private, and holds no proof', () => {
     const paths = [];

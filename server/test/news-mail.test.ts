@@ -194,11 +194,11 @@ test.each([
   ['setNotificationSettings', { muted: [], mail: false }],
 ])('%s cancels mail that still waits', async (name, input) => {
   const review = await newReview();
-  await decide(review, 'uphold');
+  for (const action of ['uphold', 'restore']) await decide(review, action);
   await mailNews.run(server.services);
-  expect(await waitingFor(review.author)).toHaveLength(1);
+  expect(await waitingFor(review.author)).toHaveLength(2);
   await review.author.call(name, input);
-  await decide(review, 'restore');
+  await decide(review, 'uphold');
   await deliver();
   expect(mailsTo(review.author)).toEqual([]);
 });

@@ -89,7 +89,7 @@ test('writing, finding and leaving', async () => {
     '/places?bbox=29,40.9,29.1,41&type=home&minRating=4&sort=most_reviewed': found,
     '/places?q=ornek+sok+12': found,
     '/places/nearby?lat=40.985&lon=29.026&type=home&unit=Daire+3': found,
-    [`/places/${placeId}`]: { ...PLACE, ...averages, floor: '0', unit: 'D:3', reviews },
+    [`/places/${placeId}`]: { ...PLACE, ...averages, floor: '0', unit: '3', reviews },
     [`/places/${placeId}/reviews`]: reviews,
     '/map?bbox=29.02,40.98,29.03,40.99&zoom=17': { clusters: [], places: [{ id: placeId }] },
     '/geocode?q=Moda+Kadıköy': { items: [{ suburb: 'Caferağa', precision: 'neighbourhood' }] },

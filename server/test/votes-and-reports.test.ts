@@ -110,7 +110,7 @@ test('the personal-data flag follows the text', async () => {
   expect(await queued()).not.toContain(review.id);
 });
 
-test('"Hide this reviewer" leaves the author\'s other reviews alone, and can be undone', async () => {
+test('"Hide this review" leaves the author\'s other reviews alone, and can be undone', async () => {
   const { id, placeId, author } = await newReview();
   const other = await author.call('createReview', aReview((await server.addPlace()).id));
   const reader = await member();

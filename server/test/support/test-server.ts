@@ -5,12 +5,13 @@ import { afterAll } from 'vitest';
 import { apiClient, signedInClient } from '../../../dev/api-client';
 import { signTestJwt } from '../../../dev/test-jwt';
 import { scratchDatabase } from '../../../scripts/postgres';
-import { blankDataDir } from '../../../test/support/data-dir';
+import { migratedDataDir } from '../../../test/support/data-dir';
 import { CAFERAGA, seeding } from '../../../test/support/samples';
 import { buildingsByCounty } from '../../src/features/buildings/assign-buildings';
 import { addressIndex } from '../../src/features/places/index-place';
 import { placeTotals } from '../../src/features/places/recalc-place';
 import { insertRows } from '../../src/infra/database/bulk';
+import { vacuumEmbedded } from '../../src/infra/database/vacuum';
 import { createLog } from '../../src/infra/log';
 import { openServices } from '../../src/infra/services';
 import { readSettings } from '../../src/infra/settings';
@@ -24,7 +25,7 @@ import { startServer } from '../../src/start';
 export async function testServer(settings = {}) {
   const { TEST_DATABASE_URL } = process.env;
   const database = TEST_DATABASE_URL ? await scratchDatabase(TEST_DATABASE_URL) : undefined;
-  const DATA_DIR = database ? mkdtempSync(join(tmpdir(), 'rental-test-')) : blankDataDir();
+  const DATA_DIR = database ? mkdtempSync(join(tmpdir(), 'rental-test-')) : migratedDataDir();
 
   // Every reading is a millisecond on, so that no two things happen at the same moment.
   let time = Date.parse('2026-06-15T09:00:00Z');
@@ -73,13 +74,15 @@ export async function testServer(settings = {}) {
           await buildingsByCounty.recompute(trx, [key]);
         for (const { recompute } of [placeTotals, addressIndex]) await recompute(trx, ids);
       });
+      await vacuumEmbedded.run(services);
       return ids;
     },
     /** Access tokens lapse as the clock moves: `member(client)` signs the same person in again. */
     advanceClock: (milliseconds) => void (time += milliseconds),
     setClock: (moment) => void (time = Date.parse(moment)),
+    /** All but the vacuum, which changes no reply and takes longer than the others together. */
     async runJobs() {
-      for (const job of JOBS) await job.run(services);
+      for (const job of JOBS) if (job !== vacuumEmbedded) await job.run(services);
     },
   };
 }
