@@ -274,7 +274,10 @@ describe('a merge', () => {
 
   test('leaves a scheduled review that would gain a unit to appear without one', async () => {
     const addressText = 'Yalnız Sk. No:1';
-    const [building, flat] = [await addPlace({ addressText }), await addPlace({ addressText, unit: '3' })];
+    const [building, flat] = [
+      await addPlace({ addressText }),
+      await addPlace({ addressText, unit: '3' }),
+    ];
     const { id, author } = await server.addPendingReview(building.id);
     expect((await merge(building, flat)).status).toBe(200);
     const listed = async () =>

@@ -69,7 +69,7 @@ test('hiding a reviewer hides only that review, and can be undone', async ({
   await user.open(`/places/${placeId}`, { as: await product.member() });
   await user.tap('More about this review');
   await expectAccessible(page);
-  await user.tap(/^Hide this reviewer/);
+  await user.tap(/^Hide this review/);
   await user.sees('You hid this review.');
 
   await user.open(`/places/${next.id}`);

@@ -3,7 +3,7 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /**
  * A signed-in user's report, a notice sent without an account, the server's own flag for personal
- * data, or a reader's "Hide this reviewer". Only the first can count toward hiding a review.
+ * data, or a reader's "Hide this review". Only the first can count toward hiding a review.
  */
 export const REPORT_SOURCES = ['user', 'notice', 'flag', 'hidden_reviewer'] as const;
 export type ReportSource = (typeof REPORT_SOURCES)[number];

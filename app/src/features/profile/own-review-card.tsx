@@ -24,7 +24,7 @@ import { StarRow } from '../../ui/stars';
 import { Heading } from '../../ui/text';
 import { toast } from '../../ui/toast';
 import { PublishEarly } from './publish-early';
-import { ReviewStanding } from './review-standing';
+import { ReviewState } from './review-state';
 import { SetAside } from './set-aside';
 
 export function OwnReviewCard({ review }: { review: OwnReview }) {
@@ -70,7 +70,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
         <SetAside review={review} />
       ) : (
         <>
-          <ReviewStanding review={review} />
+          <ReviewState review={review} />
           {review.status === 'pending' && <PublishEarly review={review} />}
           <ProofStatus review={review} />
         </>

@@ -19,7 +19,7 @@ import { LanguageSetting } from './language-setting';
 import { MyData } from './my-data';
 import { MyReviews } from './my-reviews';
 import { NotificationSetting } from './notification-setting';
-import { SuspensionNotice } from './review-standing';
+import { SuspensionNotice } from './review-state';
 import { UnreadNews } from './unread-news';
 
 export const ProfileScreen = observer(function ProfileScreen() {

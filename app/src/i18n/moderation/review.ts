@@ -41,7 +41,7 @@ export const review = texts(
     sources: {
       notice: 'Notice sent without an account',
       flag: 'Found by the server',
-      hidden_reviewer: 'A reader hid this reviewer',
+      hidden_reviewer: 'A reader hid this review',
     },
     outcomes: { upheld: 'Upheld', dismissed: 'Dismissed' },
     earlierText: 'About an earlier text',
@@ -66,7 +66,7 @@ export const review = texts(
     sources: {
       notice: 'Hesapsız gönderilen başvuru',
       flag: 'Otomatik olarak tespit edildi',
-      hidden_reviewer: 'Bir okur bu yorumcuyu gizledi',
+      hidden_reviewer: 'Bir okur bu yorumu gizledi',
     },
     outcomes: { upheld: 'Haklı bulundu', dismissed: 'Reddedildi' },
     earlierText: 'Önceki metinle ilgili',

@@ -11,7 +11,7 @@ function situationOf({ status, final }: OwnReview) {
 }
 
 /** Why readers do not see a review, or one of its photos, and what its author can do next. */
-export function ReviewStanding({ review }: { review: OwnReview }) {
+export function ReviewState({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
   const standing = useApi('getMyStanding', {}).data;
   const situation = situationOf(review);
