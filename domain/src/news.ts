@@ -110,6 +110,11 @@ export const NEWS = {
     en: 'A place that you saved has a new review.',
     tr: 'Kaydettiğiniz bir yere yeni yorum yazıldı.',
   },
+  saved_address_reviewed: {
+    type: 'saved_place_reviewed',
+    en: 'An address or neighbourhood that you follow has a new review.',
+    tr: 'Takip ettiğiniz bir adrese ya da mahalleye yeni yorum yazıldı.',
+  },
   queue_waiting: {
     type: 'queue_waiting',
     en: 'Something in the Queue is waiting for a decision.',

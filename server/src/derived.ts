@@ -6,6 +6,7 @@ import { districtTotals } from './features/districts/district-totals';
 import { mapCells } from './features/map/map-cells';
 import { addressIndex } from './features/places/index-place';
 import { placeTotals } from './features/places/recalc-place';
+import { savedAddressIndex } from './features/shortlist/saved-address-keys';
 import { recomputeMarked, type Derivation } from './infra/derived/derivation';
 import type { Job } from './infra/job-loop';
 
@@ -18,6 +19,7 @@ export const DERIVED: Derivation[] = [
   mapCells,
   districtTotals,
   queueItems,
+  savedAddressIndex,
 ];
 
 export const recomputeJobs = DERIVED.map((derivation): Job => ({

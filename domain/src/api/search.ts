@@ -3,7 +3,7 @@ import type { InferType } from 'yup';
 import { LENGTHS, PLACES_PER_PAGE } from '../limits';
 import { PLACE_SORTS } from '../place';
 import { RELATIONS } from '../search/match';
-import { namedBuilding } from './building-views';
+import { buildingCard } from './building-views';
 import type { Endpoints } from './endpoint';
 import { sizeChoice } from './fact-fields';
 import { choice, cursor, fields, line } from './fields';
@@ -26,7 +26,7 @@ const searchResults = pageOf(placeCard, PLACES_PER_PAGE).shape({
     .optional()
     .meta(onFirstPage('places close to what was asked for')),
   buildings: reply
-    .list(namedBuilding, MOST_NAMED_BUILDINGS)
+    .list(buildingCard, MOST_NAMED_BUILDINGS)
     .optional()
     .meta(onFirstPage('the buildings or estates that it names')),
   district: reply

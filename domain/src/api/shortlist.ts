@@ -1,11 +1,22 @@
+import { LENGTHS } from '../limits';
 import { buildingCard } from './building-views';
 import { requestsPerDay, type Endpoints } from './endpoint';
-import { byId, nothing } from './fields';
+import { byId, fields, line, nothing } from './fields';
 import { placeCard } from './place-views';
-import { pageOf } from './replies';
+import { districtName } from './places';
+import { pageOf, reply } from './replies';
 
 export const MAX_SAVED_PLACES = 100;
 export const MAX_COMPARED_PLACES = 3;
+
+const savedAddress = reply.object({
+  id: reply.id,
+  /** Null for a whole neighbourhood. */
+  addressText: reply.text.nullable(),
+  city: reply.text,
+  county: reply.text,
+  neighbourhood: reply.text.nullable(),
+});
 
 export const shortlistEndpoints = {
   listSavedPlaces: {
@@ -54,6 +65,38 @@ export const shortlistEndpoints = {
     method: 'DELETE',
     path: '/me/buildings/{id}',
     summary: 'Take a building or an estate off my shortlist',
+    access: 'user',
+    limit: requestsPerDay(1000),
+    input: byId,
+  },
+  listSavedAddresses: {
+    method: 'GET',
+    path: '/me/addresses',
+    summary: 'List the addresses and neighbourhoods that I saved, latest first',
+    access: 'user',
+    input: nothing,
+    output: pageOf(savedAddress, MAX_SAVED_PLACES),
+  },
+  saveAddress: {
+    method: 'POST',
+    path: '/me/addresses',
+    summary: 'Hear of new reviews at an address or, without a text, in a neighbourhood. A repeat gives the same one',
+    access: 'user',
+    limit: requestsPerDay(1000),
+    input: fields({
+      addressText: line(LENGTHS.address).nullable(),
+      city: districtName.required(),
+      county: districtName.required(),
+      neighbourhood: districtName.nullable(),
+    }),
+    output: savedAddress,
+    creates: true,
+    errors: ['too_many_saved'],
+  },
+  unsaveAddress: {
+    method: 'DELETE',
+    path: '/me/addresses/{id}',
+    summary: 'Take an address or a neighbourhood off my shortlist',
     access: 'user',
     limit: requestsPerDay(1000),
     input: byId,

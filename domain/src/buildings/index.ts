@@ -1,3 +1,4 @@
 export * from './group';
 export * from './identify';
 export * from './pool';
+export * from './sought';

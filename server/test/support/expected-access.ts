@@ -34,6 +34,9 @@ export const EXPECTED_ACCESS = {
   listSavedBuildings: 'user',
   saveBuilding: 'user',
   unsaveBuilding: 'user',
+  listSavedAddresses: 'user',
+  saveAddress: 'user',
+  unsaveAddress: 'user',
 
   listPlaceReviews: 'public',
   getBuilding: 'public',

@@ -14,6 +14,7 @@ import { notificationSettingsOf } from '../notifications/settings';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';
+import { savedAddresses } from '../shortlist/saved-addresses';
 import { savedBuildings } from '../shortlist/saved-buildings';
 import { savedPlaces } from '../shortlist/saved-places';
 import { reviewsIn } from './participation';
@@ -69,6 +70,7 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       savedBuildings(db, userId).select([...BUILDING_COLUMNS, 'savedAt']),
       'id',
     ),
+    savedAddresses: inBatches(db, savedAddresses(db, userId).select('savedAt'), 'id'),
     votes: inBatches(db, reviewsIn(db, 'helpfulVotes', userId), 'reviewId'),
     hiddenReviews: inBatches(db, reviewsIn(db, 'hiddenReviews', userId), 'reviewId'),
     reports: inBatches(

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import {
   MOST_NAMED_BUILDINGS,
   PLACES_PER_PAGE,
+  type BuildingCard,
   type NamedBuilding,
   type Relation,
   type SearchPlan,
@@ -9,13 +10,13 @@ import {
 import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import type { StoredCard } from '../../infra/photo-links';
-import { BUILDING_COLUMNS } from '../buildings/building-queries';
+import { BUILDING_CARD, buildingCardOf } from '../buildings/building-card';
 import { findBest, type Best } from './find-best';
 
 const buildingsOf = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('buildings')
-    .select(BUILDING_COLUMNS)
+    .select(BUILDING_CARD)
     .where(
       sql<boolean>`id = any(array(
         select unnest(array[building_id, (select estate_id from buildings where id = building_id)])
@@ -26,9 +27,9 @@ const buildingsOf = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
 );
 
 /** The buildings that a text names. Several blocks of one estate give way to the estate. */
-export async function namedBuildings(db: Reader, best: Best): Promise<NamedBuilding[]> {
+export async function namedBuildings(db: Reader, best: Best): Promise<BuildingCard[]> {
   if (!best.namesBuilding || best.relation === 'similar') return [];
-  const all = await buildingsOf(db, { ids: best.closest });
+  const all = (await buildingsOf(db, { ids: best.closest })).map(buildingCardOf);
   const standsForBlocks = (id: string | null) =>
     id &&
     (best.namesEstate ||
