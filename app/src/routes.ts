@@ -43,6 +43,7 @@ export type StackParams = {
   RiseResult: undefined;
   Rights: { topic?: RightsTopic } | undefined;
   Shortlist: undefined;
+  Checklist: undefined;
   Compare: { ids: string };
   Report: { id: string };
   Notice: { reviewId?: string; placeId?: string } | undefined;

@@ -33,7 +33,11 @@ test.each([
   ['Nergis Sk. No:7', { addressText: 'Nergis Sk. No:9' }, false],
   ['Papatya Sk. No:7', { addressText: 'Papağan Sk. No:7' }, false],
   ['Park Sitesi C Blok', { addressText: 'Park Sitesi B Blok' }, false],
-  ['Sümbül Sk. 7', { addressText: 'Sümbül Sk. 7', county: 'Şişli', neighbourhood: 'Harbiye' }, false],
+  [
+    'Sümbül Sk. 7',
+    { addressText: 'Sümbül Sk. 7', county: 'Şişli', neighbourhood: 'Harbiye' },
+    false,
+  ],
 ])('following %s, a review of %j is news: %s', async (addressText, place, told) => {
   const reader = await following({ ...CAFERAGA, addressText });
   const review = await reviewAt(place);
@@ -43,13 +47,22 @@ test.each([
 test('one review is told once, by a mail that names no address, and never to its author', async () => {
   const where = { addressText: 'Çam Sk. No:1', neighbourhood: 'Göztepe' };
   const all = [where, { addressText: 'Çam Sk.' }, { neighbourhood: 'göztepe' }];
-  const [reader, saver, author] = [await following(...all), await following(...all), await following(...all)];
+  const [reader, saver, author] = [
+    await following(...all),
+    await following(...all),
+    await following(...all),
+  ];
   const elsewhere = await following({ neighbourhood: 'Erenköy' });
   const place = await server.addPlace(where);
   await saver.call('savePlace', { id: place.id });
 
   const { id } = await author.call('createReview', aReview(place.id));
-  expect(await Promise.all([reader, saver, author, elsewhere].map(news))).toEqual([[id], [id], [], []]);
+  expect(await Promise.all([reader, saver, author, elsewhere].map(news))).toEqual([
+    [id],
+    [id],
+    [],
+    [],
+  ]);
   await server.runJobs();
   await server.runJobs();
   const mails = mailbox.mails.filter(({ to }) => to[0].address === reader.email);
@@ -67,7 +80,10 @@ test('a scheduled review is news only once it is published', async () => {
 });
 
 test('an address is kept once and without its flat, and only its owner sees or ends it', async () => {
-  const reader = await following({ addressText: 'ıhlamur sok 41 d 2' }, { addressText: 'Ihlamur Sk. No:41' });
+  const reader = await following(
+    { addressText: 'ıhlamur sok 41 d 2' },
+    { addressText: 'Ihlamur Sk. No:41' },
+  );
   const { items } = await reader.call('listSavedAddresses');
   expect(items).toMatchObject([{ addressText: 'Ihlamur Sk. No:41', neighbourhood: null }]);
 
@@ -85,15 +101,23 @@ test('what could never bring news is refused, and so is one too many', async () 
   const reader = await server.member();
   const save = (address) => reader.send('saveAddress', { ...KADIKOY, ...address });
   expect(await save({})).toMatchObject(invalid('neighbourhood', 'required'));
-  expect(await save({ neighbourhood: 'Yok' })).toMatchObject(invalid('neighbourhood', 'unknown_district'));
+  expect(await save({ neighbourhood: 'Yok' })).toMatchObject(
+    invalid('neighbourhood', 'unknown_district'),
+  );
   expect(await save({ addressText: 'daire 3' })).toMatchObject(invalid('addressText', 'no_street'));
-  for (let door = 1; door <= MAX_SAVED_PLACES; door++) await save({ addressText: `Uzun Sk. ${door}` });
+  for (let door = 1; door <= MAX_SAVED_PLACES; door++)
+    await save({ addressText: `Uzun Sk. ${door}` });
   expect(await save({ addressText: 'Kısa Sk. 1' })).toMatchObject(refused(409, 'too_many_saved'));
 });
 
 test('a purge leaves nothing of what was followed', async () => {
   const reader = await following({ addressText: 'Zambak Sk.' });
-  const keys = () => server.db.selectFrom('savedAddressKeys').select('key').where('key', 'like', 'zambak%').execute();
+  const keys = () =>
+    server.db
+      .selectFrom('savedAddressKeys')
+      .select('key')
+      .where('key', 'like', 'zambak%')
+      .execute();
   expect(await keys()).toHaveLength(1);
   await reader.call('deleteMe');
   server.advanceClock(2 * DAY);

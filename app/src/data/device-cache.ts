@@ -25,6 +25,7 @@ export const KEPT_ON_DEVICE: EndpointName[] = [
   'getDistrictSummary',
   'listSavedPlaces',
   'listSavedBuildings',
+  'listSavedAddresses',
   'listMyReviews',
   'getMyMarks',
   'getConfig',

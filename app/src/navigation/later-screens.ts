@@ -1,6 +1,7 @@
 // One chunk of the web app, which loads after the first screen.
 export { AddPlaceScreen } from '../features/add-place/add-place-screen';
 export { AddUnitScreen } from '../features/add-place/add-unit-screen';
+export { ChecklistScreen } from '../features/checklist/checklist-screen';
 export { InfoScreen } from '../features/info/info-screen';
 export { MapScreen } from '../features/map/map-screen';
 export { AppealScreen } from '../features/profile/appeal-screen';

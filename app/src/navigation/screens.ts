@@ -85,6 +85,7 @@ export const SCREENS: {
     title: 'shortlist.title',
     component: later('ShortlistScreen'),
   },
+  Checklist: { path: 'checklist', title: 'viewing.title', component: later('ChecklistScreen') },
   Compare: {
     path: 'compare/:ids',
     title: 'shortlist.compare',

@@ -14,6 +14,8 @@ type Props = Press & { label: string };
 
 const useStyles = themed((colors) => ({
   row: { paddingVertical: SPACE.s },
+  words: { flexShrink: 1 },
+  oneLine: { alignItems: 'baseline', rowGap: 0 },
   box: {
     width: SPACE.xl,
     height: SPACE.xl,
@@ -29,17 +31,34 @@ const useStyles = themed((colors) => ({
 
 const CHEVRON = <Icon glyph={ChevronRight} size={18} />;
 
-function TickRow({ checked, ...touch }: Props & { role: 'radio' | 'checkbox'; checked: boolean }) {
+interface TickProps extends Props {
+  checked: boolean;
+  detail?: string;
+}
+
+function TickRow({ checked, label, detail, ...touch }: TickProps & { role: 'radio' | 'checkbox' }) {
   const styles = useStyles();
   return (
-    <Touch aria-checked={checked} style={styles.row} {...touch}>
+    <Touch
+      label={detail ? `${label} ${detail}` : label}
+      aria-checked={checked}
+      style={styles.row}
+      {...touch}
+    >
       <Row gap="m">
         <View
           style={[styles.box, touch.role === 'radio' && styles.round, checked && styles.ticked]}
         >
           {checked && <Icon glyph={Check} size={16} color="onAccent" />}
         </View>
-        <Text>{touch.label}</Text>
+        <Stack gap="none" style={styles.words}>
+          <Text>{label}</Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="problem">
+              {detail}
+            </Text>
+          )}
+        </Stack>
       </Row>
     </Touch>
   );
@@ -49,7 +68,7 @@ export function OptionRow({ selected, ...props }: Props & { selected: boolean })
   return <TickRow role="radio" checked={selected} {...props} />;
 }
 
-export function CheckRow(props: Props & { checked: boolean; 'aria-label'?: string }) {
+export function CheckRow(props: TickProps & { 'aria-label'?: string }) {
   return <TickRow role="checkbox" {...props} />;
 }
 
@@ -105,18 +124,29 @@ export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touc
 
 interface ScoreRowProps extends Props, Pick<TouchProps, 'onPressIn'> {
   detail?: string;
+  /** Follows the label on its line. */
+  note?: string;
   quote?: string | null;
   score: number | null;
 }
 
 /** A line that leads to something with a score: a place, or a neighbourhood. */
-export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProps) {
+export function ScoreRow({ label, detail, note, quote, score, ...touch }: ScoreRowProps) {
+  const styles = useStyles();
+  const described = Boolean(detail ?? note);
   return (
-    <Touch label={null} style={useStyles().row} {...touch}>
+    <Touch label={null} style={styles.row} {...touch}>
       <Row gap="m" backwards>
         {CHEVRON}
         <Stack fill gap="none">
-          <Text variant="cardTitle">{label}</Text>
+          <Row wrap gap="xs" style={styles.oneLine}>
+            <Text variant="cardTitle">{label}</Text>
+            {note !== undefined && (
+              <Text variant="detail" color="muted">
+                · {note}
+              </Text>
+            )}
+          </Row>
           {detail !== undefined && (
             <Text variant="detail" color="muted">
               {detail}
@@ -124,8 +154,8 @@ export function ScoreRow({ label, detail, quote, score, ...touch }: ScoreRowProp
           )}
           {quote ? (
             <Text
-              variant={detail ? 'label' : 'detail'}
-              color={detail ? 'text' : 'muted'}
+              variant={described ? 'label' : 'detail'}
+              color={described ? 'text' : 'muted'}
               numberOfLines={1}
             >
               “{quote}”

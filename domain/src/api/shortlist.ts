@@ -80,7 +80,8 @@ export const shortlistEndpoints = {
   saveAddress: {
     method: 'POST',
     path: '/me/addresses',
-    summary: 'Hear of new reviews at an address or, without a text, in a neighbourhood. A repeat gives the same one',
+    summary:
+      'Hear of new reviews at an address or, without a text, in a neighbourhood. A repeat gives the same one',
     access: 'user',
     limit: requestsPerDay(1000),
     input: fields({

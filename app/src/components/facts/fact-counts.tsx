@@ -17,6 +17,13 @@ function faredBadly({ fact, count, total }: FactCount): number {
   return problem ? count : total - count;
 }
 
+/** What went badly for anyone, commonest first, with the count of those for whom it did. */
+export const problemsAmong = (counts: FactCount[]): FactCount[] =>
+  counts
+    .map((counted) => ({ ...counted, count: faredBadly(counted) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
+
 /** Warns when at least half fared badly, and reassures when at most a quarter did. */
 export function FactIcon({ counted }: { counted: FactCount }) {
   const share = faredBadly(counted) / counted.total;
@@ -43,10 +50,7 @@ function Problem({ fact, count, total }: FactCount) {
 /** What several tenants answered: the problems, commonest first, and then what nobody faulted. */
 export function FactCounts({ counts }: { counts: FactCount[] }) {
   if (counts.length === 0) return null;
-  const problems = counts
-    .map((counted) => ({ ...counted, count: faredBadly(counted) }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count);
+  const problems = problemsAmong(counts);
   const unfaulted = counts
     .filter((counted) => faredBadly(counted) === 0)
     .map(({ fact, answer }) => ({ fact, answer: factOf(fact).problem ? 'no' : answer }));

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { commonestProblems, type BuildingReview } from '@rental/domain';
 import { unitsWord, unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
+import { problemsAmong } from '../../components/facts/fact-counts';
+import { FollowButton } from '../../components/following/follow-button';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { Loaded } from '../../components/loading/loaded';
 import { PagedList } from '../../components/loading/pages';
 import { PlaceReview } from '../../components/reviews/place-review';
 import { ReviewsHeading, type ReviewView } from '../../components/reviews/reviews-heading';
+import { AskAtViewing } from '../../components/viewing/ask-at-viewing';
 import { failedWith } from '../../data/failure';
 import { useApi, useApiPages } from '../../data/queries';
 import type { ScreenProps } from '../../routes';
@@ -36,6 +39,8 @@ const NAME_ENDS_AT = 48;
 const REVIEWS_BEFORE_NOTE = 2;
 /** On a phone, where the filters would push the first review off the screen. */
 const FEWEST_TO_FILTER = 20;
+/** On a phone. The list may be endless, so the questions cannot wait for its end. */
+const REVIEWS_BEFORE_QUESTIONS = 3;
 
 export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
   const { t } = useTranslation();
@@ -69,6 +74,18 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       <Problems facts={facts} />
       <Units building={building} />
       <SameEstate building={building} />
+    </>
+  );
+  const beforeViewing = (
+    <>
+      <AskAtViewing
+        subject={id}
+        address={title}
+        type={building.types[0] ?? 'home'}
+        problems={problemsAmong(facts).map(({ fact }) => fact)}
+        from={reviewCount === 1 ? 'review' : 'reviews'}
+      />
+      <FollowButton kind="building" id={id} />
     </>
   );
   const heading = (
@@ -110,6 +127,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
             <>
               <MapAndScores building={building} />
               {summary}
+              {beforeViewing}
             </>
           }
         >
@@ -119,6 +137,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       </ScrollScreen>
     );
 
+  const lastBeforeQuestions = pages.data?.slice(0, REVIEWS_BEFORE_QUESTIONS).pop();
   return (
     <Screen
       bar={
@@ -137,6 +156,18 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
     >
       <EndlessList
         {...reviews}
+        empty={
+          <>
+            {reviews.empty}
+            {beforeViewing}
+          </>
+        }
+        renderItem={(review) => (
+          <>
+            {reviews.renderItem(review)}
+            {review === lastBeforeQuestions && beforeViewing}
+          </>
+        )}
         firstRows={1}
         onScroll={(offset) => setNameGone(offset > NAME_ENDS_AT)}
         hero={<PhoneHeader building={building} />}

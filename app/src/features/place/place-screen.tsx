@@ -19,6 +19,7 @@ import { Notice } from '../../ui/notice';
 import { Screen, ScrollScreen } from '../../ui/screen';
 import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
+import { BeforeViewing } from './before-viewing';
 import { NoReviews } from './no-reviews';
 import { MapAndScores, PhoneHeader, PlaceActions, WideHeader } from './place-header';
 import { PlaceSummary } from './place-summary';
@@ -72,6 +73,12 @@ export const PlaceScreen = observer(function PlaceScreen({
       standIn={detail.data ? null : place?.photo}
     />
   );
+  const afterReviews = (
+    <>
+      <PlaceSummary query={summary} />
+      {place && !summary.isLoading && <BeforeViewing place={place} summary={summary.data} />}
+    </>
+  );
   const heading = <ReviewsHeading count={place?.reviewCount ?? 0} view={view} onChange={setView} />;
 
   if (wide)
@@ -85,7 +92,7 @@ export const PlaceScreen = observer(function PlaceScreen({
                 <MapAndScores place={place} />
                 {photos}
                 <CompareLink placeId={id} />
-                <PlaceSummary query={summary} />
+                {afterReviews}
               </>
             )
           }
@@ -129,13 +136,13 @@ export const PlaceScreen = observer(function PlaceScreen({
         empty={
           <Stack>
             {empty}
-            <PlaceSummary query={summary} />
+            {afterReviews}
           </Stack>
         }
         renderItem={(review) => (
           <>
             <PlaceReview review={review} />
-            {review === lastBeforeSummary && <PlaceSummary query={summary} />}
+            {review === lastBeforeSummary && afterReviews}
           </>
         )}
       />

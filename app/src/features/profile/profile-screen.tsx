@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -59,6 +60,13 @@ export const ProfileScreen = observer(function ProfileScreen() {
             label={t('shortlist.title')}
             detail={t('shortlist.about')}
             to={{ screen: 'Shortlist' }}
+          />
+          <InviteRow
+            tone="soft"
+            icon={ListChecks}
+            label={t('viewing.title')}
+            detail={t('viewing.about')}
+            to={{ screen: 'Checklist' }}
           />
           {user && (
             <InviteRow

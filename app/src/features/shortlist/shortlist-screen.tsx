@@ -3,6 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED_PLACES } from '@rental/domain';
+import { useSavedAddresses } from '../../components/following/use-following';
 import { LoadFailure } from '../../components/loading/loaded';
 import { refresh } from '../../data/change';
 import { session } from '../../data/session';
@@ -15,6 +16,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { EmptyState, Skeleton } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
+import { SavedAddresses } from './saved-addresses';
 import { SavedBuilding } from './saved-building';
 import { SavedPlace } from './saved-place';
 
@@ -22,6 +24,8 @@ export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
   const { t } = useTranslation();
   const { ids, cardOf, loading, account } = useShortlist('place');
   const buildings = useShortlist('building');
+  const followed = useSavedAddresses();
+  const addresses = followed.data?.items ?? [];
   const [ticked, setTicked] = useState<string[]>();
   // The latest come ticked, so that comparing them takes one tap.
   const chosen = ticked?.filter((id) => ids.includes(id)) ?? ids.slice(0, MAX_COMPARED_PLACES);
@@ -48,10 +52,10 @@ export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
   );
 
   function ending() {
-    if (loading || buildings.loading) return <Skeleton />;
-    const failed = [account, buildings.account].find(({ error, data }) => error && !data);
+    if (loading || buildings.loading || followed.isLoading) return <Skeleton />;
+    const failed = [account, buildings.account, followed].find(({ error, data }) => error && !data);
     if (failed) return <LoadFailure error={failed.error} onRetry={() => refresh(['shortlist'])} />;
-    if (ids.length + buildings.ids.length === 0) {
+    if (ids.length + buildings.ids.length + addresses.length === 0) {
       return (
         <EmptyState icon={Bookmark} title={t('shortlist.empty')} body={t('shortlist.emptyBody')}>
           <Button
@@ -88,6 +92,7 @@ export function ShortlistScreen({ navigation }: ScreenProps<'Shortlist'>) {
       {buildings.ids.map((id) => (
         <SavedBuilding key={id} id={id} card={buildings.cardOf(id)} />
       ))}
+      <SavedAddresses addresses={addresses} />
       {ending()}
     </ScrollScreen>
   );

@@ -17,7 +17,9 @@ export async function indexSavedAddresses(trx: Db, ids: string[]) {
     .forNoKeyUpdate()
     .execute();
   await trx.deleteFrom('savedAddressKeys').where('savedId', '=', anyOfThem).execute();
-  const rows = saved.flatMap((each) => keysOfSought(each).map((key) => ({ key, savedId: each.id })));
+  const rows = saved.flatMap((each) =>
+    keysOfSought(each).map((key) => ({ key, savedId: each.id })),
+  );
   await insertRows(trx, 'savedAddressKeys', rows);
 }
 
