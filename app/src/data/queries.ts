@@ -57,6 +57,26 @@ export function itemsOf<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return [...new Map(items.map((item) => [(item as { id?: unknown }).id ?? item, item])).values()];
 }
 
+export function pagesQueryOf<Name extends ListName>(name: Name, input: Input<Name>) {
+  type Reply = Output<Name> & Page<ItemOf<Name>>;
+  return {
+    queryKey: [...keyOf(name, input), 'pages'] as QueryKey,
+    async queryFn({ pageParam }: { pageParam: { cursor?: string } }) {
+      const pageAt = (from: object) => call(name, { ...input, ...from }) as Promise<Reply>;
+      let page = await pageAt(pageParam);
+      // A search may run out of candidates before it has found anything.
+      while (page.items.length === 0 && page.nextCursor)
+        page = await pageAt({ cursor: page.nextCursor });
+      return page as Reply;
+    },
+    // A map's area tells where someone is.
+    persister: 'bbox' in input ? undefined : persisterOf(name),
+    initialPageParam: {},
+    getNextPageParam: ({ nextCursor }: Page<unknown>) =>
+      nextCursor ? { cursor: nextCursor } : null,
+  };
+}
+
 /** An endless list. `data` is the items of all the pages so far, from `input.cursor` on. */
 export function useApiPages<Name extends ListName>(
   name: Name,
@@ -66,20 +86,7 @@ export function useApiPages<Name extends ListName>(
   useAccountKeys();
   return useInfiniteQuery<Page<ItemOf<Name>>, Error, ItemOf<Name>[], QueryKey, { cursor?: string }>(
     {
-      queryKey: [...keyOf(name, input), 'pages'],
-      async queryFn({ pageParam }) {
-        const pageAt = (from: object) =>
-          call(name, { ...input, ...from }) as Promise<Page<ItemOf<Name>>>;
-        let page = await pageAt(pageParam);
-        // A search may run out of candidates before it has found anything.
-        while (page.items.length === 0 && page.nextCursor)
-          page = await pageAt({ cursor: page.nextCursor });
-        return page;
-      },
-      // A map's area tells where someone is.
-      persister: 'bbox' in input ? undefined : persisterOf(name),
-      initialPageParam: {},
-      getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
+      ...pagesQueryOf(name, input),
       select: itemsOf<ItemOf<Name>>,
       ...options,
     },

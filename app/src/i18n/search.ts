@@ -32,6 +32,20 @@ export const search = texts(
     clearFilters: 'Clear filters',
     clearFiltersAbout: 'See every type and rating',
     addThisPlace: 'Add this place',
+    corrected: 'Nothing is spelt quite like that. These are one letter away, so check the address.',
+    near: {
+      building: 'In the same building',
+      estate: 'In the same estate',
+      street: 'On the same street',
+      similar: 'Similar addresses',
+    },
+    allNear: 'All {{count}} places',
+    rentingIn: 'Renting in {{name}}',
+    scoreOf: { city: 'City', county: 'County', neighbourhood: 'Area' },
+    ask: 'Ask a former tenant',
+    askAbout: 'Know one? Send them a link to review it',
+    askMessage:
+      'You used to rent here, didn’t you? Would you tell the next tenant what it was like? Your name need not show.',
   },
   {
     title: 'Evi, dükkânı, ofisi eski kiracısından dinleyin.',
@@ -64,5 +78,19 @@ export const search = texts(
     clearFilters: 'Filtreleri temizle',
     clearFiltersAbout: 'Her türden ve puandan yeri görün',
     addThisPlace: 'Bu yeri ekle',
+    corrected: 'Tam yazdığınız gibi bir adres yok. Bunlar bir harf farklı; adresi kontrol edin.',
+    near: {
+      building: 'Aynı binada',
+      estate: 'Aynı sitede',
+      street: 'Aynı sokakta',
+      similar: 'Benzer adresler',
+    },
+    allNear: '{{count}} yerin tümü',
+    rentingIn: '{{name}} genelinde',
+    scoreOf: { city: 'İl', county: 'İlçe', neighbourhood: 'Mahalle' },
+    ask: 'Eski kiracıya sor',
+    askAbout: 'Tanıyorsanız yorum bağlantısı yollayın',
+    askMessage:
+      'Burada kiracıydın, değil mi? Nasıl bir yer olduğunu sonraki kiracıya anlatır mısın? Adını vermen gerekmiyor.',
   },
 );

@@ -16,6 +16,8 @@ interface FigureProps {
 
 const useStyles = themed((colors) => ({
   part: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
+  whole: { flexShrink: 0 },
+  even: { flexBasis: 0, flexGrow: 3 },
   strip: { alignItems: 'stretch' },
   divided: { paddingLeft: SPACE.m, borderLeftWidth: 1, borderColor: colors.divider },
 }));
@@ -47,14 +49,21 @@ export function Figures({ figures, small }: { figures: FigureProps[]; small?: bo
   );
 }
 
-/** Two or three scores or figures side by side, with a line between each two. */
-export function Strip({ children }: { children: ReactNode }) {
+/** Two or three scores or figures side by side, with a line between each two. A `firm` one keeps its first whole, and the others share the rest. */
+export function Strip({ firm, children }: { firm?: boolean; children: ReactNode }) {
   const styles = useStyles();
   const largeText = useHasLargeText();
   return (
     <Row gap="m" wrap={largeText} style={styles.strip}>
       {Children.toArray(children).map((part, index) => (
-        <View key={index} style={[styles.part, index > 0 && !largeText && styles.divided]}>
+        <View
+          key={index}
+          style={[
+            styles.part,
+            firm && !largeText && (index > 0 ? styles.even : styles.whole),
+            index > 0 && !largeText && styles.divided,
+          ]}
+        >
           {part}
         </View>
       ))}

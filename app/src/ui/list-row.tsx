@@ -133,17 +133,18 @@ interface ScoreRowProps extends Props, Pick<TouchProps, 'onPressIn'> {
 /** A line that leads to something with a score: a place, or a neighbourhood. */
 export function ScoreRow({ label, detail, note, quote, score, ...touch }: ScoreRowProps) {
   const styles = useStyles();
+  const largeText = useHasLargeText();
   const described = Boolean(detail ?? note);
   return (
     <Touch label={null} style={styles.row} {...touch}>
       <Row gap="m" backwards>
-        {CHEVRON}
+        {!largeText && CHEVRON}
         <Stack fill gap="none">
           <Row wrap gap="xs" style={styles.oneLine}>
             <Text variant="cardTitle">{label}</Text>
             {note !== undefined && (
               <Text variant="detail" color="muted">
-                · {note}
+                {largeText ? note : `· ${note}`}
               </Text>
             )}
           </Row>

@@ -1,3 +1,4 @@
+export * from './address-in';
 export * from './listing';
 export * from './match';
 export * from './plan';

@@ -1,3 +1,4 @@
+import { parseAddress } from '../address/parse';
 import { LENGTHS } from '../limits';
 import { cleanLine } from '../text';
 
@@ -12,11 +13,25 @@ const wordsOfPath = (path: string) =>
     .replace(/[-_]/g, ' ')
     .replace(/\//g, ', ');
 
+/** As much of a listing as the search box takes. */
+export const LONGEST_PASTE = 4000;
+
+/** Room for a district before the street. */
+const BEFORE_ADDRESS = 70;
+
+/** A long listing from a little before its address, which often comes last. */
+function fromAddress(text: string): string {
+  const { street, estate, building } = parseAddress(text);
+  const end = [street, estate, building].find((part) => part?.label)?.end ?? 0;
+  return end > BEFORE_ADDRESS ? text.slice(text.indexOf(' ', end - BEFORE_ADDRESS) + 1) : text;
+}
+
 /** Pasted text as a search that fits the limit: each link gives way to the words in it. Nothing is fetched. */
-export const searchText = (pasted: string): string =>
-  [...cleanLine(pasted.replace(LINK, (_link, path: string) => wordsOfPath(path)))]
-    .slice(0, LENGTHS.query.max)
-    .join('');
+export function searchText(pasted: string): string {
+  const { max } = LENGTHS.query;
+  const text = cleanLine(pasted.replace(LINK, (_link, path: string) => wordsOfPath(path)));
+  return [...(text.length > max ? fromAddress(text) : text)].slice(0, max).join('');
+}
 
 /** What listings say of every flat. Many are also the names of villages and streets. */
 export const LISTING_WORDS = new Set(

@@ -22,6 +22,8 @@ export interface ListProps {
   question?: string;
   /** How many rows fill the first screen, where that is fewer than usual. */
   firstRows?: number;
+  /** What can be offered when not even the first page loads. */
+  afterFailure?: ReactNode;
   onScroll?: (offset: number) => void;
 }
 
@@ -76,7 +78,10 @@ export function EndlessList<Item extends { id: string }>(props: ListProps & Page
       }
       // The first rows replace the skeleton. Were it the footer, they would push it down the page.
       ListEmptyComponent={
-        <Column style={styles.row}>{pages.data ? empty : awaited(refresh.run, 4)}</Column>
+        <Column style={styles.row}>
+          {pages.data ? empty : awaited(refresh.run, 4)}
+          {!pages.data && Boolean(pages.error) && props.afterFailure}
+        </Column>
       }
       ListFooterComponent={
         pages.data && pages.hasNextPage ? (

@@ -4,15 +4,22 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filters, missingAddress } from '../../data/filters';
 import { Button } from '../../ui/button';
-import { ListCard } from '../../ui/card';
+import { Divider, ListCard } from '../../ui/card';
 import { Cell, Row, Stack } from '../../ui/layout';
 import { InviteRow } from '../../ui/list-row';
 import { Heading, Text } from '../../ui/text';
 
-export const NoPlaces = observer(function NoPlaces({ typed }: { typed: string }) {
+interface Props {
+  typed: string;
+  /** What there is instead. */
+  children?: ReactNode;
+}
+
+export const NoPlaces = observer(function NoPlaces({ typed, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { district, type, narrowed } = filters;
@@ -33,24 +40,27 @@ export const NoPlaces = observer(function NoPlaces({ typed }: { typed: string })
         </Cell>
         <Button icon={Plus} label={t('search.addThisPlace')} onPress={addPlace} />
       </Row>
-      {(narrowed || district.city !== undefined) && (
+      {narrowed ? (
         <ListCard tone="soft">
-          {narrowed && (
-            <InviteRow
-              icon={FunnelX}
-              label={t('search.clearFilters')}
-              detail={t('search.clearFiltersAbout')}
-              onPress={() => filters.set({ type: undefined, minRating: undefined })}
-            />
-          )}
-          {district.city !== undefined && (
-            <InviteRow
-              icon={MapPin}
-              label={t('search.searchEverywhere')}
-              detail={t('search.searchEverywhereAbout')}
-              onPress={() => filters.set({ district: {} })}
-            />
-          )}
+          <InviteRow
+            icon={FunnelX}
+            label={t('search.clearFilters')}
+            detail={t('search.clearFiltersAbout')}
+            onPress={() => filters.set({ type: undefined, minRating: undefined })}
+          />
+        </ListCard>
+      ) : (
+        children && <Divider />
+      )}
+      {children}
+      {district.city !== undefined && (
+        <ListCard tone="soft">
+          <InviteRow
+            icon={MapPin}
+            label={t('search.searchEverywhere')}
+            detail={t('search.searchEverywhereAbout')}
+            onPress={() => filters.set({ district: {} })}
+          />
         </ListCard>
       )}
     </Stack>

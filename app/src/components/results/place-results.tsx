@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
 import { adAfter, moneyOfBand } from '@rental/domain';
 import { filters } from '../../data/filters';
 import { AdjustedNote, useTodaysMoney } from '../facts/todays-money';
@@ -9,11 +10,22 @@ import { NoPlaces } from './no-places';
 import { useAds } from './use-ads';
 import type { PlaceSearch } from './use-place-search';
 
+interface Props extends ListProps {
+  places: PlaceSearch;
+  /** Before the first place, and after the last. */
+  opening?: ReactNode;
+  ending?: ReactNode;
+  empty?: ReactNode;
+}
+
 /** Places as cards, with the ads among them. */
 export const PlaceResults = observer(function PlaceResults({
   places,
+  opening,
+  ending,
+  empty = <NoPlaces typed={places.typed} />,
   ...list
-}: ListProps & { places: PlaceSearch }) {
+}: Props) {
   const { city } = filters.district;
   const ads = useAds(city);
   const today = useTodaysMoney();
@@ -25,14 +37,16 @@ export const PlaceResults = observer(function PlaceResults({
       {...list}
       pages={places}
       question={places.question}
-      empty={<NoPlaces typed={places.typed} />}
+      empty={empty}
       renderItem={(place, index) => {
         const ad = adAfter(index, ads);
         return (
           <>
+            {index === 0 && opening}
             <PlaceLink place={place} withoutCity={place.city === city} />
             {place === firstAdjusted && <AdjustedNote />}
             {ad && <AdCard key={ad.id} ad={ad} />}
+            {place === places.data?.at(-1) && !places.hasNextPage && ending}
           </>
         );
       }}

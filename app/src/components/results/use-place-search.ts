@@ -1,6 +1,8 @@
-import { cleanLine, type Rooms } from '@rental/domain';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { cleanLine, searchText, type Rooms, type SearchResults } from '@rental/domain';
 import { filters } from '../../data/filters';
-import { useApiPages } from '../../data/queries';
+import { itemsOf, pagesQueryOf } from '../../data/queries';
 import { useSettled } from '../forms/use-settled';
 
 interface Wanted {
@@ -12,29 +14,45 @@ interface Wanted {
   rooms?: Rooms;
 }
 
+const joinPages = (found: { pages: SearchResults[] }) => ({
+  ...found.pages[0],
+  items: itemsOf(found),
+});
+
 /** The places that pass the filters. Call it in an observer. */
 export function usePlaceSearch({ typed = '', bbox, rooms }: Wanted) {
   const { district, type, minRating, sort } = filters;
   const settled = useSettled(typed);
+  const text = useMemo(() => searchText(settled), [settled]);
   const input = {
     ...(bbox ? { bbox } : district),
-    q: settled || undefined,
+    q: text || undefined,
     type,
     rooms,
     minRating,
     sort,
   };
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useApiPages(
-    'searchPlaces',
-    input,
-  );
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery<
+    SearchResults,
+    Error,
+    ReturnType<typeof joinPages>,
+    QueryKey,
+    { cursor?: string }
+  >({ ...pagesQueryOf('searchPlaces', input), select: joinPages });
   // Until typing pauses, the answer in hand is to an earlier text.
   const current = settled === cleanLine(typed);
+  const found = current ? data : undefined;
   return {
-    typed: settled,
+    typed: text,
     /** Changes whenever this becomes another list. */
     question: JSON.stringify(input),
-    data: current ? data : undefined,
+    data: found?.items,
+    corrected: found?.corrected ?? false,
+    near: found?.near ?? [],
+    // A building with one place would only repeat that place's card.
+    buildings:
+      found?.buildings?.filter(({ kind, placeCount }) => kind === 'estate' || placeCount > 1) ?? [],
+    district: found?.district,
     error: current ? error : null,
     ...{ hasNextPage, isFetching, fetchNextPage, refetch },
   };

@@ -2,21 +2,20 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactCounts } from '../../components/facts/fact-counts';
-import { tenantsText, verdictText } from '../../components/facts/fact-texts';
+import { FollowRow } from '../../components/following/follow-row';
 import { PartFailure } from '../../components/loading/loaded';
 import { PartScores } from '../../components/places/part-scores';
 import { filters } from '../../data/filters';
-import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';
-import { Figure, Strip } from '../../ui/figure';
+import { ListCard } from '../../ui/card';
 import { FoldToggle } from '../../ui/fold';
 import { Row, Stack } from '../../ui/layout';
-import { NamedScore } from '../../ui/score';
 import { Bone } from '../../ui/states';
 import { dotted } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { CommonestRent, TypicalRents } from './typical-rents';
+import { DistrictFigures, useDistrictSummary } from './district-figures';
+import { TypicalRents } from './typical-rents';
 
 const PROBLEMS_SHOWN = 3;
 const FOLDED_HEIGHT = 96;
@@ -28,21 +27,11 @@ export const DistrictSummary = observer(function DistrictSummary() {
   // Folded, so that the first results stay in view.
   const [open, setOpen] = useState(false);
   const { city = '', county, neighbourhood } = filters.district;
-  const query = useApi(
-    'getDistrictSummary',
-    { city, county, neighbourhood },
-    { enabled: city !== '' },
-  );
+  const { query, summary } = useDistrictSummary(filters.district);
   if (query.isLoading) return <Bone width="100%" height={FOLDED_HEIGHT} />;
   if (!query.data) return <PartFailure title={t('place.noSummary')} query={query} />;
-
-  const summary = query.data.items.find(
-    ({ type, reviewCount }) => reviewCount > 0 && type === (filters.type ?? type),
-  );
   if (!summary) return null;
   const { type, placeCount, reviewCount, problems, typicalRents } = summary;
-  const hasRent = typicalRents.length > 0;
-  const [commonest] = problems;
   const counts = dotted(
     t('insights.district.places', { count: placeCount }),
     t('common.reviewCount', { count: reviewCount }),
@@ -51,21 +40,12 @@ export const DistrictSummary = observer(function DistrictSummary() {
 
   return (
     <Stack gap="none" style={{ paddingTop: SPACE.xs }}>
-      <Strip>
-        <NamedScore
-          score={summary.avgOverall}
-          label={t(`insights.district.title.${type}`)}
-          detail={counts}
-        />
-        {hasRent && <CommonestRent rents={typicalRents} />}
-        {commonest && (wide || !hasRent) && (
-          <Figure
-            color="problem"
-            value={verdictText(commonest.fact, 'bad')}
-            label={tenantsText(commonest)}
-          />
-        )}
-      </Strip>
+      <DistrictFigures
+        summary={summary}
+        roomy={wide}
+        label={t(`insights.district.title.${type}`)}
+        detail={counts}
+      />
       <Row wrap spread style={{ rowGap: 0 }}>
         <FoldToggle label={t('search.details')} open={open} onChange={setOpen} />
         {county !== undefined && (
@@ -81,6 +61,11 @@ export const DistrictSummary = observer(function DistrictSummary() {
           <TypicalRents rents={typicalRents} />
           <PartScores averages={summary} />
           <FactCounts counts={problems.slice(0, PROBLEMS_SHOWN)} />
+          {county !== undefined && neighbourhood !== undefined && (
+            <ListCard tone="soft">
+              <FollowRow sought={{ addressText: null, city, county, neighbourhood }} />
+            </ListCard>
+          )}
         </Stack>
       )}
     </Stack>

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LENGTHS } from '@rental/domain';
+import { LONGEST_PASTE } from '@rental/domain';
 import { filters } from '../../data/filters';
 import { SearchField } from '../../ui/search-field';
 
@@ -15,7 +15,7 @@ export const SearchBox = observer(function SearchBox(props: Props) {
       placeholder={t('search.boxHint')}
       value={filters.query}
       onChangeText={(query) => filters.set({ query })}
-      maxLength={LENGTHS.query.max}
+      maxLength={LONGEST_PASTE}
       {...props}
     />
   );

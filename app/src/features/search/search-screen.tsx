@@ -6,29 +6,30 @@ import type { ListHandle } from '../../components/loading/endless-list';
 import { BesideMap } from '../../components/map/beside-map';
 import { RiseCheckBanner, RiseCheckChip } from '../../components/rents/invites';
 import { FilterBar, FilterChips, PlaceSortMenu } from '../../components/results/filter-chips';
-import { PlaceResults } from '../../components/results/place-results';
 import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
 import { usePlaceSearch } from '../../components/results/use-place-search';
 import { filters } from '../../data/filters';
 import type { TabProps } from '../../routes';
-import { SectionHeading } from '../../ui/card';
-import { Row, Stack } from '../../ui/layout';
+import { Cell, Row, Stack } from '../../ui/layout';
 import { PageTitle, Screen } from '../../ui/screen';
 import { SearchFieldShortcut } from '../../ui/search-field';
 import { Heading } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
-import { SPACE } from '../../ui/tokens';
+import { SPACE, TOUCH_SIZE } from '../../ui/tokens';
 import { DistrictSuggestions } from './district-suggestions';
 import { DistrictSummary } from './district-summary';
 import { RoomsFilter } from './rooms-filter';
 import { SearchBox } from './search-box';
 import { SearchHero } from './search-hero';
+import { SearchResults } from './search-results';
 
 /** How far the list scrolls before the search box has gone. */
 const BOX_ENDS_AT = 190;
 
 const styles = StyleSheet.create({
   controls: { paddingTop: SPACE.s },
+  heading: { marginTop: -SPACE.xs, marginBottom: -SPACE.m, rowGap: 0 },
+  title: { minHeight: TOUCH_SIZE, rowGap: SPACE.s },
   pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
 });
 
@@ -37,6 +38,7 @@ const PhoneSearch = observer(function PhoneSearch() {
   const { query } = filters;
   const searching = query !== '';
   const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
+  const found = places.data?.length !== 0;
   const list = useRef<ListHandle>(null);
   const box = useRef<TextInput>(null);
   const [boxGone, setBoxGone] = useState(false);
@@ -48,10 +50,10 @@ const PhoneSearch = observer(function PhoneSearch() {
 
   return (
     <>
-      <PlaceResults
+      <SearchResults
         ref={list}
         places={places}
-        onScroll={(offset) => setBoxGone(offset > BOX_ENDS_AT)}
+        onScroll={(offset) => setBoxGone(offset > (searching ? 0 : BOX_ENDS_AT))}
         hero={
           <SearchHero searching={searching}>
             <SearchBox ref={box} />
@@ -67,11 +69,16 @@ const PhoneSearch = observer(function PhoneSearch() {
             <FilterChips />
             <RoomsFilter />
             {!searching && !filters.narrowed && <RiseCheckBanner />}
-            {searching ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
-            {places.data?.length !== 0 && (
-              <SectionHeading title={t(searching ? 'search.results' : 'search.tenantsTell')}>
+            {!searching && found && <DistrictSummary />}
+            {found && (
+              <Row wrap style={styles.heading}>
+                <Cell min={180}>
+                  <DistrictSuggestions typed={query}>
+                    <Heading>{t(searching ? 'search.results' : 'search.tenantsTell')}</Heading>
+                  </DistrictSuggestions>
+                </Cell>
                 <PlaceSortMenu />
-              </SectionHeading>
+              </Row>
             )}
           </Stack>
         }
@@ -93,17 +100,24 @@ const WideSearch = observer(function WideSearch() {
   const { query, district } = filters;
   const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
   const [mapFailed, setMapFailed] = useState(false);
+  const found = places.data?.length !== 0;
   const area = district.neighbourhood ?? district.county ?? district.city;
   const list = (
-    <PlaceResults
+    <SearchResults
       places={places}
       header={
         <Stack gap="s">
-          <Row wrap spread>
+          <Row wrap spread gap="l" style={styles.title}>
             <PageTitle title={area ?? t(query ? 'search.results' : 'search.title')} />
-            <RiseCheckChip />
+            {query && found ? (
+              <Cell min={180}>
+                <DistrictSuggestions typed={query} />
+              </Cell>
+            ) : (
+              <RiseCheckChip />
+            )}
           </Row>
-          {query ? <DistrictSuggestions typed={query} /> : <DistrictSummary />}
+          {!query && found && <DistrictSummary />}
           <FilterBar />
           <RoomsFilter />
         </Stack>
@@ -113,7 +127,7 @@ const WideSearch = observer(function WideSearch() {
   if (mapFailed) return list;
   return (
     <BesideMap
-      found={query || district.neighbourhood ? places.data : undefined}
+      found={query || district.neighbourhood ? (found ? places.data : places.near) : undefined}
       onFail={() => setMapFailed(true)}
     >
       {list}
