@@ -61,7 +61,7 @@ export async function removeFromShortlist(kind: SavedKind, id: string) {
 /** The ids of all that is saved, and the cards that the account's list brings along. */
 export function useShortlist<Kind extends SavedKind>(kind: Kind) {
   type Card = Output<(typeof KINDS)[Kind]['list']> extends Page<infer Item> ? Item : never;
-  const account = useApi(KINDS[kind as SavedKind].list, {}, { enabled: session.user !== null });
+  const account = useApi(KINDS[kind].list, {}, { enabled: session.user !== null });
   const device = useQuery({ ...onDevice(kind), queryFn: () => savedOnDevice(kind), staleTime: 0 });
   const cards = account.data?.items ?? [];
   return {

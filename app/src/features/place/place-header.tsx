@@ -13,7 +13,7 @@ import { Hero } from '../../ui/hero';
 import { Icon } from '../../ui/icon';
 import { Beside, Row, Stack } from '../../ui/layout';
 import { dotted, Heading, Text } from '../../ui/text';
-import { RADIUS, SPACE } from '../../ui/tokens';
+import { RADIUS } from '../../ui/tokens';
 import { PlaceMenu } from './place-menu';
 import { PlaceScores } from './place-scores';
 import { WriteButton } from './write-button';
