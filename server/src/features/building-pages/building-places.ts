@@ -10,14 +10,18 @@ import { pageOfCards } from '../places/card';
 const findPlaces = prepareSql(
   ({ buildingId, rank, id }: Slots<{ buildingId: string } & Partial<Position>>) => {
     const rest = id ? sql`and (review_count, id) < (${rank}::bigint, ${id})` : sql``;
-    const onePage = sql`order by review_count desc, id desc limit ${pageLimit(PLACES_PER_PAGE)}`;
-    // The best of each block's best, so that no block is read to its end.
+    const order = sql`order by review_count desc, id desc`;
+    const ofPart = sql`select id, review_count from places where listed and building_id = part_id ${rest} ${order}`;
+    const limit = pageLimit(PLACES_PER_PAGE);
+    // Each block whose first place comes earlier leaves a block one line less of the page to fill.
     return sql<StoredCard & Position>`
+      with parts as (
+        select part_id, row_number() over (${order}) - 1 as earlier
+        from unnest(${partsOf(survivingBuilding(buildingId))}) as part_id, lateral (${ofPart} limit 1) as first
+        ${order} limit ${limit})
       select id, card, photo_id, review_count as rank from places where id = any(array(
-        select id from unnest(${partsOf(survivingBuilding(buildingId))}) as part_id, lateral (
-          select id, review_count from places where listed and building_id = part_id ${rest} ${onePage}
-        ) as best ${onePage}))
-      ${onePage}`;
+        select id from parts, lateral (${ofPart} limit ${limit} - earlier) as best ${order} limit ${limit}))
+      ${order}`;
   },
 );
 

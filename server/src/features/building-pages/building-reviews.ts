@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { REVIEWS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, toPage, type Position } from '../../infra/database/paging';
+import { hiddenLimit, pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
 import { requireBuilding, survivingBuilding } from '../buildings/building-queries';
@@ -20,21 +20,28 @@ const reviewsBy = (rank: `sorted.${'newest' | 'helpful'}Rank`) =>
       .where('reviews.id', '=', sql.ref<string>('sorted.reviewId'))
       .where(IS_LISTED)
       .limit(sql.lit(1));
-    let page = db
+    let inOrder = db
       .selectFrom('buildingReviews as sorted')
+      .selectAll()
+      .where('buildingId', '=', survivingBuilding(given.buildingId))
+      .orderBy(rank, 'desc')
+      .orderBy('reviewId', 'desc')
+      .limit(hiddenLimit(sql.lit(null)));
+    if (given.id)
+      inOrder = inOrder.where(
+        sql<boolean>`(${sql.ref(rank)}, sorted.review_id) < (${given.rank}::bigint, ${given.id})`,
+      );
+
+    let page = db
+      .selectFrom(inOrder.as('sorted'))
       .crossJoinLateral(ifStillPublic.as('review'))
       .selectAll('review')
       .select(sql.ref<number>(rank).as('rank'))
-      .where('sorted.buildingId', '=', survivingBuilding(given.buildingId))
       .orderBy(rank, 'desc')
       .orderBy('sorted.reviewId', 'desc')
       .limit(pageLimit(REVIEWS_PER_PAGE));
     if (given.verified) page = page.where(sql<boolean>`sorted.verified`);
     if (given.problem) page = page.where(sql<boolean>`${given.problem} = any(sorted.problems)`);
-    if (given.id)
-      page = page.where(
-        sql<boolean>`(${sql.ref(rank)}, sorted.review_id) < (${given.rank}::bigint, ${given.id})`,
-      );
     return page;
   });
 

@@ -2,7 +2,7 @@ import { sql, type Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { notFound, REVIEWS_PER_PAGE, type Api, type InputOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { pageLimit, toPage, type Position } from '../../infra/database/paging';
+import { hiddenLimit, pageLimit, toPage, type Position } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
 import { sealedCursors } from '../../infra/database/sealed-cursors';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
@@ -25,7 +25,7 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
       .where('reviews.placeId', '=', sql.ref<string>('places.id'))
       .orderBy('rank', 'desc')
       .orderBy('reviews.id', 'desc')
-      .limit(pageLimit(REVIEWS_PER_PAGE));
+      .limit(hiddenLimit(pageLimit(REVIEWS_PER_PAGE)));
     if (given.verified) page = page.where(sql<boolean>`verified`);
     if (given.id)
       page = page.where(sql<boolean>`(${rank}, reviews.id) < (${given.rank}::bigint, ${given.id})`);

@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { invalidField, type Page } from '@rental/domain';
 
 /** Where a page ended: the last row's sort value, and its id to break ties. */
@@ -20,6 +20,12 @@ export function readCursor(cursor: string | undefined): Position | undefined {
 
 /** One extra row shows whether more follow. A literal, because plans are made without the values. */
 export const pageLimit = (size: number) => sql.lit(size + 1);
+
+/**
+ * A limit, or with null none, that the planner cannot see. Where it expects fewer rows than a page,
+ * it may otherwise sort them all instead of reading an index in order, however many there really are.
+ */
+export const hiddenLimit = (limit: Expression<number | null>) => sql<number>`(select ${limit}::int)`;
 
 export function toPage<Row extends Position>(
   rows: Row[],
