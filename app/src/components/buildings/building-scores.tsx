@@ -18,11 +18,15 @@ export function BuildingScores({ building, size }: Props) {
   return (
     <Strip>
       <Row wrap>
-{POOLED_RATINGS.map((name) => (
-<Stack key={name} style={{ flexGrow: 1 }}>
-<NamedScore size={size} score={building[AVERAGE_OF[name]]} label={t(`ratings.${name}.name`)} />
-</Stack>
-))}
+        {POOLED_RATINGS.map((name) => (
+          <Stack key={name} style={{ flexGrow: 1 }}>
+            <NamedScore
+              size={size}
+              score={building[AVERAGE_OF[name]]}
+              label={t(`ratings.${name}.name`)}
+            />
+          </Stack>
+        ))}
       </Row>
       {dues && (
         <Figure

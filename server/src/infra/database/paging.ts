@@ -25,7 +25,8 @@ export const pageLimit = (size: number) => sql.lit(size + 1);
  * A limit, or with null none, that the planner cannot see. Where it expects fewer rows than a page,
  * it may otherwise sort them all instead of reading an index in order, however many there really are.
  */
-export const hiddenLimit = (limit: Expression<number | null>) => sql<number>`(select ${limit}::int)`;
+export const hiddenLimit = (limit: Expression<number | null>) =>
+  sql<number>`(select ${limit}::int)`;
 
 export function toPage<Row extends Position>(
   rows: Row[],
