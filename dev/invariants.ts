@@ -63,13 +63,29 @@ const INVARIANTS = {
       select subject_type, subject_id from cases
       union select subject_type, subject_id from notifications where subject_id is not null
       except select 'review', id from reviews except select 'place', id from places
-      except select 'building', id from buildings) orphans`,
+      except select 'building', id from buildings except select 'claim', id from claims
+      except select 'answer', id from answers) orphans`,
   'a merged place is empty and points at one that is not merged': `select merged.id
     from places merged join places target on target.id = merged.merged_into
     where target.merged_into is not null
       or exists (select from reviews where place_id = merged.id)
       or exists (select from reports where subject_id = merged.id)
+      or exists (select from claims where place_id = merged.id)
       or exists (select from review_blocks where place_id = merged.id)`,
+  'a claim is accepted exactly when its proof is, and waits in Proofs while that does': `select claims.id
+    from claims left join proof_documents on claim_id = claims.id
+    where (accepted, ${queued('proofs', 'claims')}) <> ((status = 'accepted') is true, (status = 'submitted') is true)`,
+  'an answer has an accepted claim, and a person one answer per review': `select review_id as id
+    from answers join claims on claims.id = claim_id
+    group by review_id, ${personOf('user_id')} having count(*) > 1 or not every(accepted)`,
+  'readers get an answer exactly when a moderator has accepted its latest words': `select answers.id
+    from answers join reviews on reviews.id = review_id
+    where (answers.status = 'published' and answered) <> (select action in ('accept_answer', 'keep_answer')
+      from events where subject_id = answers.id and action ~ '^edit$|_answer$' order by id desc limit 1)`,
+  'Reports holds exactly the waiting and the reported answers, less those to superseded reviews': `select answers.id
+    from answers join reviews on reviews.id = review_id
+    where ${queued('reports', 'answers')} <> (not superseded and (answers.status = 'waiting'
+      or exists (select from reports where subject_id = answers.id and status = 'open')))`,
   'a review keeps to the photo limit': `select id from reviews
     where ${ofReview('photos')} > ${PHOTO.perReview}`,
   'a badge stands for an accepted proof': `select id from reviews

@@ -55,6 +55,8 @@ export type StackParams = {
   ModeratePlace: { id: string };
   CorrectPlace: { id: string };
   ModerateBuilding: { id: string };
+  ModerateClaim: { id: string };
+  ModerateAnswer: { id: string };
   Suspensions: undefined;
   Stats: undefined;
   NotFound: undefined;

@@ -5,6 +5,8 @@ export const NOTIFICATION_TYPES = [
   'report_outcome',
   'appeal_decided',
   'proof_decided',
+  'review_answered',
+  'claim_decided',
   'saved_place_reviewed',
   'queue_waiting',
 ] as const;
@@ -84,6 +86,46 @@ export const NEWS = {
     type: 'appeal_decided',
     en: 'Your appeal was denied.',
     tr: 'İtirazınız reddedildi.',
+  },
+  review_answered: {
+    type: 'review_answered',
+    en: 'The owner or manager has answered your review.',
+    tr: 'Mülk sahibi ya da yönetim yorumunuza yanıt verdi.',
+  },
+  accept_claim: {
+    type: 'claim_decided',
+    en: 'Your document was accepted. You can now answer reviews.',
+    tr: 'Belgeniz onaylandı. Artık yorumlara yanıt verebilirsiniz.',
+  },
+  reject_claim: {
+    type: 'claim_decided',
+    en: 'The document that you sent as an owner or manager was not accepted.',
+    tr: 'Mülk sahibi ya da yönetici olarak gönderdiğiniz belge onaylanmadı.',
+  },
+  expire_claim: {
+    type: 'claim_decided',
+    en: 'The document that you sent as an owner or manager was deleted before it was checked. You can send it again.',
+    tr: 'Mülk sahibi ya da yönetici olarak gönderdiğiniz belge incelenemeden silindi. Yeniden gönderebilirsiniz.',
+  },
+  revoke_claim: {
+    type: 'claim_decided',
+    en: 'Your right to answer for a property was revoked, and your answers there were deleted.',
+    tr: 'Bir mülk için yanıt verme yetkiniz geri alındı; oradaki yanıtlarınız silindi.',
+  },
+  accept_answer: {
+    type: 'claim_decided',
+    en: 'Your answer is published.',
+    tr: 'Yanıtınız yayımlandı.',
+  },
+  reject_answer: {
+    type: 'claim_decided',
+    en: 'Your answer was not accepted. You can edit it and send it again.',
+    tr: 'Yanıtınız onaylanmadı. Düzenleyip yeniden gönderebilirsiniz.',
+  },
+  remove_answer: {
+    type: 'claim_decided',
+    en: 'A moderator removed your answer.',
+    tr: 'Yanıtınız bir moderatör tarafından kaldırıldı.',
   },
   accept_proof: {
     type: 'proof_decided',

@@ -13,7 +13,7 @@ export const rentYear = (
 ): number | null => (rent === null ? null : yearOf(tenancyEnd ?? currentMonth(enteredAt)));
 
 /** How long deleting a review bars its author from reviewing that place again. */
-export const BLOCK_DAYS_AFTER_DELETING: Record<ReviewStatus, number> = {
+const BLOCK_DAYS: Record<ReviewStatus, number> = {
   pending: 0,
   published: 0,
   hidden: 30,
@@ -21,7 +21,11 @@ export const BLOCK_DAYS_AFTER_DELETING: Record<ReviewStatus, number> = {
   removed: Infinity,
 };
 
-export const REVIEW_OBSTACLES = ['reviewed_from_another_account', 'review_blocked'] as const;
+/** A notice goes with its review, so deleting and posting again must not be a way around it. */
+export const blockDaysAfterDeleting = (status: ReviewStatus, underNotice: boolean): number =>
+  BLOCK_DAYS[status === 'published' && underNotice ? 'hidden' : status];
+
+export const REVIEW_OBSTACLES = ['reviewed_from_another_account', 'review_blocked', 'own_property'] as const;
 export type ReviewObstacle = (typeof REVIEW_OBSTACLES)[number];
 
 /** The months that an author can choose for publishing later. */

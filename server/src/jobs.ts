@@ -5,9 +5,10 @@ import { followPrices } from './features/districts/recent-years';
 import { mediaJobs } from './features/media/jobs';
 import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
-import { mailNoticeOutcomes } from './features/notices/notice-outcomes';
+import { mailNoticeOutcomes } from './features/notices/mail-outcomes';
 import { mailNews } from './features/notifications/mail-news';
 import { sendOutbox } from './features/outbox/send-outbox';
+import { dropEmptyClaims } from './features/owners/erase-claims';
 import { publishDueReviews } from './features/reviews/publish-review';
 import { noteLongestWait } from './features/stats/note-longest-wait';
 import { vacuumEmbedded } from './infra/database/vacuum';
@@ -16,6 +17,7 @@ import type { Job } from './infra/job-loop';
 export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
+  dropEmptyClaims,
   noteLongestWait,
   publishDueReviews,
   followPrices,

@@ -1,6 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { api, DAY, LONGEST_LIST, type Endpoint } from '@rental/domain';
 import { startAppleServer } from '../../test/support/apple-server';
+import { owning } from '../../test/support/owning';
 import { aPlace, aReview, BODY } from '../../test/support/samples';
 import { unsubscribeQuery } from '../src/features/notifications/unsubscribe';
 import { toJsonSchema } from '../src/http/json-schema';
@@ -34,6 +35,15 @@ const SPECIAL_INPUTS = {
   editReview: () => ({ title: 'Other words' }),
   sendNotice: ({ other }) => ({ reviewId: other.id }),
   unsubscribe: ({ caller }) => unsubscribeQuery(server.services, caller.user.id),
+  createClaim: ({ other }) => ({ placeId: other.placeId }),
+  async uploadClaimProof({ caller, other: { placeId } }) {
+    const { id, uploadUrl } = await caller.call('createClaim', { placeId });
+    return { id, signature: new URL(uploadUrl).searchParams.get('signature') };
+  },
+  async saveAnswer({ caller, other }) {
+    await owning(server).acceptedClaim({ placeId: other.placeId }, caller);
+  },
+  reportAnswer: async ({ other }) => ({ id: (await owning(server).publishedAnswer(other)).id }),
   uploadPhoto: (scene) => uploadUrlFor('Photo', scene),
   uploadProof: (scene) => uploadUrlFor('Proof', scene),
 };

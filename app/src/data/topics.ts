@@ -12,6 +12,7 @@ export type Topic =
   | 'scores'
   | 'myReviews'
   | 'myReactions'
+  | 'myClaims'
   | 'shortlist'
   | 'inbox'
   | 'account'
@@ -24,8 +25,11 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   exportMyData: null,
   geocode: null,
   getAdImage: null,
+  getAnswerCase: 'cases',
   getBuilding: 'scores',
   getBuildingCase: 'cases',
+  getClaimCase: 'cases',
+  getClaimProof: null,
   getConfig: null,
   getDistrictSummary: 'scores',
   getHealth: null,
@@ -33,6 +37,7 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   getMe: 'account',
   getMyMarks: 'myReactions',
   getMyStanding: 'account',
+  getNotice: null,
   getNotificationSettings: 'account',
   getPhoto: null,
   getPlace: 'reviews',
@@ -40,6 +45,7 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   getPlaceSummary: 'scores',
   getProof: null,
   getQueues: 'queues',
+  getReview: 'reviews',
   getReviewCase: 'cases',
   getStats: null,
   listAds: null,
@@ -47,6 +53,8 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   listBuildingPlaces: 'scores',
   listBuildingReviews: 'reviews',
   listCpi: null,
+  listMyAnswers: 'myClaims',
+  listMyClaims: 'myClaims',
   listMyReviews: 'myReviews',
   listNearbyPlaces: 'scores',
   listNotifications: 'inbox',
@@ -65,6 +73,7 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
 
 const PLACES: Topic[] = ['reviews', 'scores', 'shortlist'];
 const MY_REVIEW: Topic[] = [...PLACES, 'myReviews', 'myReactions'];
+const MY_CLAIM: Topic[] = ['myClaims', 'myReactions', 'reviews'];
 const DECISION: Topic[] = [...PLACES, 'queues', 'cases'];
 
 /** What each write outdates. */
@@ -73,10 +82,15 @@ export const OUTDATES: Record<Write, Topic[]> = {
   appealReview: ['myReviews'],
   correctPlace: DECISION,
   countAdTap: [],
+  createClaim: [],
   createPlace: ['scores'],
   createReview: MY_REVIEW,
+  decideAnswer: DECISION,
+  decideClaim: DECISION,
   decidePlace: DECISION,
   decideReview: DECISION,
+  deleteAnswer: MY_CLAIM,
+  deleteClaim: MY_CLAIM,
   deleteMe: PLACES,
   deletePhoto: MY_REVIEW,
   deleteReview: MY_REVIEW,
@@ -93,12 +107,14 @@ export const OUTDATES: Record<Write, Topic[]> = {
   removeVote: ['myReactions', 'reviews'],
   renameBuilding: DECISION,
   reportAd: [],
+  reportAnswer: [],
   // The third report hides the review.
   reportReview: [...PLACES, 'myReactions'],
   requestCode: [],
   requestPhotoUpload: [],
   requestProofUpload: [],
   saveAddress: ['shortlist'],
+  saveAnswer: MY_CLAIM,
   saveBuilding: ['shortlist'],
   savePlace: ['shortlist'],
   sendNotice: [],
@@ -114,6 +130,7 @@ export const OUTDATES: Record<Write, Topic[]> = {
   unsavePlace: ['shortlist'],
   unsubscribe: ['account'],
   updateMe: ['account', 'reviews'],
+  uploadClaimProof: MY_CLAIM,
   uploadPhoto: MY_REVIEW,
   uploadProof: ['myReviews'],
   verifyCode: [],

@@ -12,6 +12,7 @@ export * from './inbox';
 export * from './info';
 export * from './insights';
 export * from './map';
+export * from './owners';
 export * from './photos';
 export * from './place';
 export * from './profile';

@@ -22,6 +22,10 @@ export const reasons = texts<Record<ReasonCode, string>>(
     repeated_violations: 'Repeatedly breaking the community rules.',
     false_reports: 'Repeated unfounded reports.',
     no_such_place: 'There is no such place.',
+    claim_matches: 'The document supports the claim.',
+    no_ownership_shown: 'The document shows neither ownership nor management.',
+    no_longer_theirs: 'The property or its management has changed hands.',
+    identifies_tenant: 'It could reveal who the tenant is.',
   },
   {
     within_rules: 'Topluluk kurallarına uygun.',
@@ -43,5 +47,9 @@ export const reasons = texts<Record<ReasonCode, string>>(
     repeated_violations: 'Topluluk kuralları defalarca ihlal edildi.',
     false_reports: 'Tekrarlanan asılsız şikâyetler.',
     no_such_place: 'Böyle bir yer yok.',
+    claim_matches: 'Belge beyanı doğruluyor.',
+    no_ownership_shown: 'Belge mülkiyeti ya da yöneticiliği göstermiyor.',
+    no_longer_theirs: 'Mülk ya da yönetim el değiştirdi.',
+    identifies_tenant: 'Kiracının kim olduğunu belli edebilir.',
   },
 );

@@ -2,6 +2,8 @@
 import '../i18n/moderation';
 
 export { ModerateBuildingScreen } from '../features/moderation/building/building-case';
+export { ModerateAnswerScreen } from '../features/moderation/owner/answer-case';
+export { ModerateClaimScreen } from '../features/moderation/owner/claim-case';
 export { CorrectPlaceScreen } from '../features/moderation/place/correct-place-screen';
 export { ModeratePlaceScreen } from '../features/moderation/place/place-case';
 export { QueueScreen } from '../features/moderation/queue/queue-screen';

@@ -154,6 +154,20 @@ export const SCREENS: {
     bar: 'wide',
     moderatorsOnly: true,
   },
+  ModerateClaim: {
+    path: 'moderation/claims/:id',
+    title: 'owners.moderateClaim',
+    component: forModerators('ModerateClaimScreen'),
+    bar: 'wide',
+    moderatorsOnly: true,
+  },
+  ModerateAnswer: {
+    path: 'moderation/answers/:id',
+    title: 'owners.moderateAnswer',
+    component: forModerators('ModerateAnswerScreen'),
+    bar: 'wide',
+    moderatorsOnly: true,
+  },
   Suspensions: {
     path: 'moderation/suspensions',
     title: 'community.suspensions',

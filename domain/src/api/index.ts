@@ -13,6 +13,7 @@ import { mediaEndpoints } from './media';
 import { adEndpoints } from './ads';
 import { appealEndpoints } from './appeals';
 import { noticeEndpoints } from './notices';
+import { ownerEndpoints } from './owners';
 import { reportEndpoints } from './reports';
 import { sanctionEndpoints } from './sanctions';
 import { statsEndpoints } from './stats';
@@ -35,6 +36,7 @@ export const api = {
   ...adEndpoints,
   ...appealEndpoints,
   ...noticeEndpoints,
+  ...ownerEndpoints,
   ...reportEndpoints,
   ...sanctionEndpoints,
   ...voteEndpoints,

@@ -4,11 +4,13 @@ import type { Endpoints } from './endpoint';
 import { byId, choice, cursor, fields, nothing, uuid } from './fields';
 import { buildingModerationEndpoints } from './moderation-buildings';
 import { MODERATOR_LIMIT, note, reason, reasonForAction, version } from './moderation-fields';
+import { ownerModerationEndpoints } from './moderation-owners';
 import { placeModerationEndpoints } from './moderation-places';
 import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
 import { pageOf } from './replies';
 
 export type * from './moderation-buildings';
+export type * from './moderation-owners';
 export type * from './moderation-views';
 
 const queue = {
@@ -30,7 +32,7 @@ export const moderationEndpoints = {
   listReportQueue: {
     ...queue,
     path: '/moderation/reports',
-    summary: 'List what was reported: hidden reviews first, then the oldest',
+    summary: 'List what was reported, and answers that wait: hidden reviews first, then the oldest',
   },
   listAppealQueue: {
     ...queue,
@@ -40,7 +42,7 @@ export const moderationEndpoints = {
   listProofQueue: {
     ...queue,
     path: '/moderation/proofs',
-    summary: 'List the reviews with a waiting proof, oldest first',
+    summary: 'List the reviews and claims with a waiting proof, oldest first',
   },
   getReviewCase: {
     method: 'GET',
@@ -114,6 +116,7 @@ export const moderationEndpoints = {
     input: byId,
     errors: ['not_found', 'account_suspended'],
   },
+  ...ownerModerationEndpoints,
   ...placeModerationEndpoints,
   ...buildingModerationEndpoints,
 } as const satisfies Endpoints;

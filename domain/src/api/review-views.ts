@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { CURRENCIES } from '../amount';
 import { PHOTO } from '../media';
+import { ANSWERS_PER_REVIEW, CLAIM_ROLES } from '../owners';
 import { REVIEW_STATUSES } from '../review';
 import { facts } from './fact-fields';
 import { photo, proofState } from './media-views';
@@ -30,6 +31,14 @@ export const reviewBase = reply.object({
   editedAt: reply.timestamp.nullable(),
 });
 
+export const publicAnswer = reply.object({
+  id: reply.id,
+  role: reply.oneOf(CLAIM_ROLES),
+  text: reply.text,
+  writtenAt: reply.timestamp,
+});
+export type PublicAnswer = InferType<typeof publicAnswer>;
+
 /** Years for months, days for moments and bands for rents: finer ones would point to a person. */
 export const publicReview = reviewBase.shape({
   displayName: reply.text,
@@ -37,6 +46,9 @@ export const publicReview = reviewBase.shape({
   rentBand,
   tenancyStartYear: reply.count,
   tenancyEndYear: reply.count.nullable(),
+  /** The tenancy ended in a year before the one in which the present owner came. */
+  previousOwner: reply.flag,
+  answers: reply.list(publicAnswer, ANSWERS_PER_REVIEW),
 });
 export type PublicReview = InferType<typeof publicReview>;
 

@@ -6,6 +6,7 @@ import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { facts } from './fact-fields';
 import { byId, changesTo, choice, cursor, fields, idempotencyKey, uuid } from './fields';
 import { newPlace } from './places';
+import { placeAddress } from './place-views';
 import { pageOf } from './replies';
 import { publishMonth, reviewContentFields } from './review-content';
 import { ownReview, publicReview } from './review-views';
@@ -18,6 +19,15 @@ export const reviewEndpoints = {
     access: 'public',
     input: fields({ id: uuid, sort: choice(REVIEW_SORTS), verified: choice(['true']), cursor }),
     output: pageOf(publicReview, REVIEWS_PER_PAGE),
+    errors: ['not_found'],
+  },
+  getReview: {
+    method: 'GET',
+    path: '/reviews/{id}',
+    summary: 'Read one published review, with the address of its place',
+    access: 'public',
+    input: byId,
+    output: publicReview.shape({ place: placeAddress }),
     errors: ['not_found'],
   },
   listMyReviews: {
@@ -51,7 +61,7 @@ export const reviewEndpoints = {
       'already_reviewed',
       'reviewed_from_another_account',
       'key_reused',
-      'review_blocked',
+      'review_blocked', 'own_property',
       'review_deleted',
     ],
   },
@@ -63,7 +73,7 @@ export const reviewEndpoints = {
     limit: changesPerDay(50),
     input: fields({ id: uuid, ...changesTo(reviewContentFields), publishMonth }),
     output: ownReview,
-    errors: ['not_found', 'wrong_status'],
+    errors: ['not_found', 'wrong_status', 'own_property'],
   },
   publishReview: {
     method: 'POST',

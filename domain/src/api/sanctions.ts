@@ -11,6 +11,8 @@ export const sanctions = reply.object({
   photosTakenDown: reply.list(sanction.shape({ reviewId: reply.id }), LONGEST_LIST),
   /** My reviews that nobody can reach, because their place was withdrawn. */
   placesWithdrawn: reply.list(sanction.shape({ reviewId: reply.id }), LONGEST_LIST),
+  /** My reviews with an open notice. Deleting one bars me from its place for a while. */
+  underNotice: reply.list(reply.id, LONGEST_LIST),
 });
 export type Sanctions = InferType<typeof sanctions>;
 

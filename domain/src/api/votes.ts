@@ -1,3 +1,4 @@
+import { CLAIM_ROLES } from '../owners';
 import { REVIEW_OBSTACLES } from '../review';
 import { changesPerDay, requestsPerDay, type Endpoints } from './endpoint';
 import { byId } from './fields';
@@ -14,6 +15,8 @@ const reactions = reply.object({
   ownReviewId: reply.id.nullable(),
   /** The refusal that a new review of mine would meet. */
   obstacle: reply.oneOf(REVIEW_OBSTACLES).nullable(),
+  /** As what I may answer its reviews. */
+  answersAs: reply.oneOf(CLAIM_ROLES).nullable(),
 });
 
 const vote = {
@@ -38,6 +41,7 @@ export const voteEndpoints = {
     summary: 'Mark a review as helpful',
     access: 'writer',
     limit: changesPerDay(300),
+    errors: [...vote.errors, 'own_property'],
   },
   removeVote: {
     ...vote,

@@ -1,4 +1,5 @@
 import type { ProofStatus } from '../media';
+import { ANSWER_DECISIONS, CLAIM_DECISIONS } from '../owners';
 import { statusAfter, type ReviewState } from './status';
 
 const PROOF_DECISIONS = ['accept_proof', 'reject_proof', 'revoke_badge'] as const;
@@ -48,6 +49,9 @@ export const LOGGED_ACTIONS = [
   'move_place',
   'rename_building',
   'join_buildings',
+  ...CLAIM_DECISIONS,
+  'write_answer',
+  ...ANSWER_DECISIONS,
 ] as const;
 export type LoggedAction = (typeof LOGGED_ACTIONS)[number];
 

@@ -1,5 +1,5 @@
 /** What a case, a log entry or a notification can be about. */
-export const SUBJECT_TYPES = ['review', 'place', 'building'] as const;
+export const SUBJECT_TYPES = ['review', 'place', 'building', 'claim', 'answer'] as const;
 export type SubjectType = (typeof SUBJECT_TYPES)[number];
 
 export interface Subject {

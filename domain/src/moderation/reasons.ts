@@ -16,6 +16,10 @@ const PROOF_FAULTS = [
   'altered_document',
 ] as const;
 
+const CLAIM_FAULTS = ['address_mismatch', 'no_ownership_shown', 'altered_document'] as const;
+
+const ANSWER_FAULTS = ['identifies_tenant', 'personal_data', 'abusive', 'spam', 'unfounded_accusation', 'off_topic'] as const;
+
 const READY_REASONS = {
   dismiss: ['within_rules'],
   restore: ['within_rules'],
@@ -30,6 +34,13 @@ const READY_REASONS = {
   suspend_author: ['repeated_violations', 'abusive', 'spam', 'not_a_tenant'],
   suspend_reporter: ['false_reports', 'abusive'],
   withdraw_place: ['no_such_place', 'personal_data', 'spam'],
+  accept_claim: ['claim_matches'],
+  reject_claim: ['unreadable', ...CLAIM_FAULTS],
+  revoke_claim: ['no_longer_theirs', 'repeated_violations', ...CLAIM_FAULTS],
+  accept_answer: ['within_rules'],
+  keep_answer: ['within_rules'],
+  reject_answer: ANSWER_FAULTS,
+  remove_answer: ANSWER_FAULTS,
 } as const satisfies Partial<Record<LoggedAction, readonly string[]>>;
 
 /** A reason stored as a code, so that whoever reads it gets it in their own language. */
@@ -52,6 +63,9 @@ const NEED_A_REASON: unknown[] = [
   'suspend_author',
   'suspend_reporter',
   'withdraw_place',
+  'revoke_claim',
+  'reject_answer',
+  'remove_answer',
 ] satisfies LoggedAction[];
 
 export const needsReason = (action: unknown): boolean => NEED_A_REASON.includes(action);

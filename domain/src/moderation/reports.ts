@@ -15,9 +15,3 @@ export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 export const APPEAL_STATUSES = ['open', 'granted', 'denied'] as const;
 export type AppealStatus = (typeof APPEAL_STATUSES)[number];
-
-export const NOTICE_LENGTH = { min: 20, max: 3000 } as const;
-
-/** Short enough to copy by hand. Moderators see it beside the notice. */
-export const noticeReference = (id: string): string =>
-  `${id.slice(0, 4)}-${id.slice(4, 8)}`.toUpperCase();

@@ -14,6 +14,7 @@ import * as stats from '../features/stats/handlers';
 import * as ads from '../features/ads/handlers';
 import * as appeals from '../features/appeals/handlers';
 import * as notices from '../features/notices/handlers';
+import * as owners from '../features/owners/handlers';
 import * as reports from '../features/reports/handlers';
 import * as votes from '../features/votes/handlers';
 import * as moderation from '../features/moderation/handlers';
@@ -36,6 +37,7 @@ export const handlers: Handlers = {
   ...stats,
   ...appeals,
   ...notices,
+  ...owners,
   ...reports,
   ...votes,
   ...moderation,

@@ -4,6 +4,8 @@ import type { InboxItem } from '@rental/domain';
 
 export type NewsTarget = Pick<InboxItem, 'type' | 'placeId'>;
 
+const READ_AT_THE_PLACE: NewsTarget['type'][] = ['saved_place_reviewed', 'review_answered', 'claim_decided'];
+
 /** Goes to what a notification is about. */
 export function useOpenNews() {
   const navigation = useNavigation();
@@ -11,7 +13,7 @@ export function useOpenNews() {
     ({ type, placeId }: NewsTarget) => {
       if (type === 'queue_waiting') navigation.navigate('Tabs', { screen: 'Queue' }, { pop: true });
       else if (!placeId) navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
-      else if (type === 'saved_place_reviewed') navigation.navigate('Place', { id: placeId });
+      else if (READ_AT_THE_PLACE.includes(type)) navigation.navigate('Place', { id: placeId });
       else navigation.navigate('MyReview', { placeId });
     },
     [navigation],

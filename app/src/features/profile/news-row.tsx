@@ -2,6 +2,8 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Reply from 'lucide-react-native/icons/reply';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { placeTitle, type InboxItem } from '@rental/domain';
@@ -16,6 +18,8 @@ const ICONS = {
   report_outcome: Flag,
   appeal_decided: Scale,
   proof_decided: BadgeCheck,
+  review_answered: Reply,
+  claim_decided: KeyRound,
   saved_place_reviewed: MessageSquareText,
   queue_waiting: ListChecks,
 };

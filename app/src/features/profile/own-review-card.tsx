@@ -5,7 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import {
-  BLOCK_DAYS_AFTER_DELETING,
+  blockDaysAfterDeleting,
   canAppeal,
   districtLabel,
   placeTitle,
@@ -14,6 +14,7 @@ import {
 import { ProofStatus } from '../../components/reviews/proof-status';
 import { StatusTag } from '../../components/reviews/status-tag';
 import { useAction } from '../../components/actions/use-action';
+import { call } from '../../data/call';
 import { change } from '../../data/change';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -32,8 +33,9 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
   const navigation = useNavigation();
   const { id, place } = review;
 
-  function deletionWarning() {
-    const days = BLOCK_DAYS_AFTER_DELETING[review.status];
+  async function deletionWarning() {
+    const { underNotice } = await call('getMyStanding', {});
+    const days = blockDaysAfterDeleting(review.status, underNotice.includes(id));
     if (days === 0) return t('profile.deleteBody');
     const block =
       days === Infinity ? t('profile.blockedForGood') : t('profile.blockedForDays', { days });
@@ -43,7 +45,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
   const remove = useAction(async () => {
     const question = {
       title: t('profile.deleteTitle'),
-      body: deletionWarning(),
+      body: await deletionWarning(),
       yes: t('profile.deleteAction'),
     };
     if (!(await confirm({ ...question, risky: true }))) return;

@@ -2,12 +2,13 @@ import { LOCALES } from '@rental/domain';
 import { i18n } from '..';
 import { actions, log } from './actions';
 import { building } from './building';
+import { owner } from './owner';
 import { place } from './place';
 import { queue } from './queue';
 import { deciding, proof, review } from './review';
 import { stats } from './stats';
 
-const areas = { actions, building, deciding, log, place, proof, queue, review, stats };
+const areas = { actions, building, deciding, log, owner, place, proof, queue, review, stats };
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {

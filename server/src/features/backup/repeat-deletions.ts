@@ -8,6 +8,8 @@ import { before } from '../../infra/time';
 import { closeAccount } from '../accounts/close-account';
 import { erasePhoto } from '../media/photos';
 import { PURGE_AFTER } from '../my-data/purge';
+import { eraseAnswers } from '../owners/answers';
+import { eraseClaims } from '../owners/erase-claims';
 import { recalcPlace } from '../places/recalc-place';
 import { blockReposting, eraseReview } from '../reviews/delete-review';
 import { holdScheduledReviews } from '../reviews/hold-reviews';
@@ -60,6 +62,9 @@ export async function repeatDeletions(trx: Db, { notes, photos, complete }: Dele
     await blockReposting(trx, review, now);
     await eraseReview(trx, review);
   }
+
+  await eraseAnswers(trx, noted('id'));
+  await eraseClaims(trx, sql`${noted('id')} or ${noted('userId')}`);
 
   // Dated back, since the account may long have been purged.
   for (const { id } of await trx.selectFrom('users').select('id').where(noted('id')).execute())

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Expression, type Insertable, type Selectable } from 'kysely';
 import type { ReportSource, ReportStatus, Subject } from '@rental/domain';
 import type { Db, Tables } from '../../infra/database/tables';
 import { isSamePerson } from '../accounts/people';
@@ -10,6 +10,10 @@ export const OWN_REPORT_COLUMNS = ['id', 'reason', 'note', 'status', 'createdAt'
 export const openReportsOn = (column: string) =>
   sql<number>`(select count(*) from reports
     where reports.subject_id = ${sql.ref(column)} and status = 'open')`;
+
+export const isUnderNotice = (subjectId: string | Expression<unknown>) =>
+  sql<boolean>`exists (select from reports
+    where subject_id = ${subjectId} and source = 'notice' and reports.status = 'open')`;
 
 /** For a query of `reports`: this person's that keep them from reporting `revision`. */
 export const rulesOutAnother = (reporterId: string, source: ReportSource, revision: unknown) =>
@@ -64,6 +68,11 @@ export async function withdrawReports(
     .execute();
   if (withdrawn.length > 0) await updateCase(trx, subject);
   return withdrawn;
+}
+
+/** The matching reports on a locked review stay open, but no longer help to hide it. */
+export async function discountReports(trx: Db, subjectId: string, matching: Expression<boolean>) {
+  await trx.updateTable('reports').set({ counts: false }).where('subjectId', '=', subjectId).where(matching).execute();
 }
 
 /** An open report stays, without who sent it or their words, so that moderators see why it waits. */

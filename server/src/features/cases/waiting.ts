@@ -53,9 +53,32 @@ async function waitsOfReview(db: Db, id: string): Promise<Wait[]> {
   return waits;
 }
 
+async function waitsOfClaim(db: Db, claimId: string): Promise<Wait[]> {
+  const proof = await db
+    .selectFrom('proofDocuments')
+    .select('submittedAt')
+    .where((eb) => eb.and({ claimId, status: 'submitted' }))
+    .executeTakeFirst();
+  return [{ queue: 'proofs', since: proof?.submittedAt ?? null }];
+}
+
+async function waitsOfAnswer(db: Db, id: string): Promise<Wait[]> {
+  const answer = await db
+    .selectFrom('answers')
+    .innerJoin('reviews', 'reviews.id', 'reviewId')
+    .select(['answers.status', 'writtenAt', firstOpenReport(id)])
+    .where('answers.id', '=', id)
+    .where(OPEN_TO_MODERATORS)
+    .executeTakeFirst();
+  const unreadSince = answer?.status === 'waiting' ? answer.writtenAt : null;
+  return [{ queue: 'reports', since: answer?.reportedAt ?? unreadSince }];
+}
+
 /** In which queues each type of subject waits, worked out from its own rows. */
 export const WAITS: Record<SubjectType, (db: Db, id: string) => Promise<Wait[]>> = {
   review: waitsOfReview,
   place: whileReported,
   building: whileReported,
+  claim: waitsOfClaim,
+  answer: waitsOfAnswer,
 };

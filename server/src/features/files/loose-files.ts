@@ -14,7 +14,7 @@ function keysInUse(db: Db, ownerId: string) {
       db
         .selectFrom('proofDocuments')
         .select('storageKey')
-        .where('reviewId', '=', ownerId)
+        .where('subjectId', '=', ownerId)
         .where('storageKey', 'is not', null)
         .unionAll([photos.select('storageKey'), photos.select('thumbnailKey as storageKey')])
         .as('used'),

@@ -6,26 +6,33 @@ import { recordAction } from '../reviews/record-action';
 import type { ReviewRow } from '../reviews/tables';
 import { setVerified } from '../reviews/update-review';
 
-/** The caller holds `lockReview`. */
-export async function decideProof(trx: Db, review: ReviewRow, event: CaseEvent<ProofDecision>) {
-  const verified = event.action === 'accept_proof';
-  const revoked = event.action === 'revoke_badge';
-  if (revoked) await releaseFiles(trx, review.id);
+/** Decides the proof of a locked review or claim. */
+export async function settleProof(trx: Db, subjectId: string, verdict: 'accept' | 'reject' | 'revoke', event: CaseEvent) {
+  const accepted = verdict === 'accept';
+  const revoked = verdict === 'revoke';
+  if (revoked) await releaseFiles(trx, subjectId);
   await trx
     .updateTable('proofDocuments')
     .set({
-      status: verified ? 'accepted' : 'rejected',
-      reason: verified ? null : event.reason,
+      status: accepted ? 'accepted' : 'rejected',
+      reason: accepted ? null : event.reason,
       decidedBy: event.actorId,
       decidedAt: event.createdAt,
       // The file goes at once, so that a second decision cannot prolong its life.
       storageKey: revoked ? null : undefined,
     })
-    .where('reviewId', '=', review.id)
-    // Expiry does not take the review's lock, so it may have come first.
+    .where('subjectId', '=', subjectId)
+    // Expiry does not take the subject's lock, so it may have come first.
     .where('status', '=', revoked ? 'accepted' : 'submitted')
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
-  await setVerified(trx, review, verified);
+}
+
+const VERDICTS = { accept_proof: 'accept', reject_proof: 'reject', revoke_badge: 'revoke' } as const;
+
+/** The caller holds `lockReview`. */
+export async function decideProof(trx: Db, review: ReviewRow, event: CaseEvent<ProofDecision>) {
+  await settleProof(trx, review.id, VERDICTS[event.action], event);
+  await setVerified(trx, review, event.action === 'accept_proof');
   await recordAction(trx, review, event);
 }

@@ -21,10 +21,10 @@ async function askForProofsAgain(trx: Db, createdAt: Date) {
   const untold = await trx
     .selectFrom('proofDocuments as proof')
     .innerJoin('reviews', 'reviews.id', 'reviewId')
-    .select(['reviewId', 'authorId'])
+    .select(['reviews.id as reviewId', 'authorId'])
     .where(
       sql<boolean>`proof.status = 'expired' and not final and not superseded and not exists (
-        select from notifications where subject_id = reviews.id and action = 'expire_proof'
+        select from notifications where notifications.subject_id = reviews.id and action = 'expire_proof'
           and created_at >= greatest(submitted_at, published_at))`,
     )
     .forKeyShare('reviews')
@@ -36,25 +36,41 @@ async function askForProofsAgain(trx: Db, createdAt: Date) {
     });
 }
 
+async function askClaimantsAgain(trx: Db, createdAt: Date) {
+  const untold = await trx
+    .selectFrom('proofDocuments as proof')
+    .innerJoin('claims', 'claims.id', 'claimId')
+    .select(['claims.id', 'userId'])
+    .where(
+      sql<boolean>`proof.status = 'expired' and not exists (
+        select from notifications where notifications.subject_id = claims.id and action = 'expire_claim')`,
+    )
+    .orderBy('claims.id')
+    .forKeyShare('claims')
+    .execute();
+  for (const { id, userId } of untold)
+    await notify(trx, [userId], subjectOf('claim', id), { action: 'expire_claim', createdAt });
+}
+
 /** Gives up the files of the proofs that match, or of all. A proof that was still waiting expires. */
 export async function dropProofFiles(trx: Db, matching = sql<boolean>`true`) {
   const proofs = await trx
     .selectFrom('proofDocuments')
-    .select(['reviewId', 'status'])
+    .select(['subjectId', 'claimId', 'status'])
     .where('storageKey', 'is not', null)
     .where(matching)
-    .orderBy('reviewId')
+    .orderBy('subjectId')
     .forNoKeyUpdate()
     .execute();
-  for (const { reviewId, status } of proofs) {
+  for (const { subjectId, claimId, status } of proofs) {
     const waiting = status === 'submitted';
-    await releaseFiles(trx, reviewId);
+    await releaseFiles(trx, subjectId);
     await trx
       .updateTable('proofDocuments')
       .set({ storageKey: null, status: waiting ? 'expired' : status })
-      .where('reviewId', '=', reviewId)
+      .where('subjectId', '=', subjectId)
       .execute();
-    if (waiting) await updateCase(trx, subjectOf('review', reviewId));
+    if (waiting) await updateCase(trx, subjectOf(claimId ? 'claim' : 'review', subjectId));
   }
 }
 
@@ -64,5 +80,6 @@ export async function expireProofs({ db, now }: Services) {
       and coalesce(decided_at, submitted_at) <= ${before(now(), days * DAY)}`;
     await db.transaction().execute((trx) => dropProofFiles(trx, overdue));
   }
-  await db.transaction().execute((trx) => askForProofsAgain(trx, now()));
+  for (const ask of [askForProofsAgain, askClaimantsAgain])
+    await db.transaction().execute((trx) => ask(trx, now()));
 }

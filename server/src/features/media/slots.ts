@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import { MINUTE, notFound, Refusal } from '@rental/domain';
 import type { Caller } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
@@ -9,7 +10,20 @@ import type { UploadKind } from './tables';
 
 const UPLOAD_URL_LIFETIME = 15 * MINUTE;
 
-const grantOf = (kind: UploadKind, id: string) => `upload ${kind} ${id}`;
+/** A claim takes one file in its life, so it is its own slot. */
+type SlotKind = UploadKind | 'claim';
+type SignedUrl = { id: string; signature: string };
+
+const grantOf = (kind: SlotKind, id: string) => `upload ${kind} ${id}`;
+
+export function uploadUrlOf(services: Services, request: FastifyRequest, kind: SlotKind, id: string) {
+  const expiresAt = services.now().getTime() + UPLOAD_URL_LIFETIME;
+  const signature = sign(services, grantOf(kind, id), expiresAt);
+  return `${apiUrlOf(services, request)}/uploads/${kind}s/${id}?signature=${signature}`;
+}
+
+export const verifyUploadUrl = (services: Services, kind: SlotKind, { id, signature }: SignedUrl) =>
+  verify(services, signature, grantOf(kind, id));
 
 /** Builds the handler that issues upload URLs. `refuseIfFull` spares a doomed upload its bytes. */
 export const slotIssuer =
@@ -38,12 +52,7 @@ export const slotIssuer =
           .returningAll()
           .executeTakeFirstOrThrow();
       }
-      const signature = sign(
-        services,
-        grantOf(kind, slot.id),
-        requestedAt.getTime() + UPLOAD_URL_LIFETIME,
-      );
-      const uploadUrl = `${apiUrlOf(services, request)}/uploads/${kind}s/${slot.id}?signature=${signature}`;
+      const uploadUrl = uploadUrlOf(services, request, kind, slot.id);
       return { id: slot.id, uploadUrl, uploaded: slot.completed };
     });
 
@@ -64,10 +73,10 @@ export async function readSlot(db: Db, id: string) {
 export function openSlot(
   services: Services,
   kind: UploadKind,
-  { id, signature }: { id: string; signature: string },
+  url: SignedUrl,
 ) {
-  verify(services, signature, grantOf(kind, id));
-  return readSlot(services.db, id);
+  verifyUploadUrl(services, kind, url);
+  return readSlot(services.db, url.id);
 }
 
 export async function completeSlot(trx: Db, id: string) {

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { ProofStatus } from '@rental/domain';
 import type { Timestamp } from '../../infra/database/tables';
 
@@ -24,7 +24,10 @@ declare module '../../infra/database/tables' {
       order: number;
     };
     proofDocuments: {
-      reviewId: string;
+      /** Whichever of the next two is set. */
+      subjectId: GeneratedAlways<string>;
+      reviewId: string | null;
+      claimId: string | null;
       id: string;
       storageKey: string | null;
       sizeBytes: number;

@@ -1,4 +1,6 @@
+export { decideAnswer, getAnswerCase } from './answer-case';
 export { getBuildingCase } from './building-case';
+export { decideClaim, getClaimCase } from './claim-case';
 export { joinBuildings, movePlace, renameBuilding } from './correct-building';
 export { correctPlace, decidePlace } from './decide-place';
 export { decideReview, takeDownPhoto } from './decide-review';
@@ -6,7 +8,7 @@ export { mergePlace } from './merge-place';
 export { previewMerge } from './merge-plan';
 export { listReviewsToModerate } from './moderator-reviews';
 export { getPlaceCase } from './place-case';
-export { getProof } from './proofs';
+export { getClaimProof, getProof } from './proofs';
 export { getQueues, listAppealQueue, listProofQueue, listReportQueue } from './queues';
 export { getReviewCase } from './review-case';
 export { getMyStanding } from './sanctions';

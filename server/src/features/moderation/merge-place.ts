@@ -1,9 +1,10 @@
-import { notFound, Refusal, subjectOf } from '@rental/domain';
+import { isSameUnit, notFound, Refusal, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { moveReports } from '../cases/reports';
+import { moveClaims } from '../owners/decisions';
 import { addUnlistedCopy } from '../places/copy-place';
 import { lockPlace } from '../places/lock-place';
 import { survivorOf } from '../places/place-queries';
@@ -49,6 +50,7 @@ export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
         placeId,
       );
     }
+    await moveClaims(trx, from.id, into.id, isSameUnit(from, into));
     // In order of id, as the expiry of proofs locks their cases.
     for (const id of supersededIds.sort()) await supersedeReview(trx, id, now());
     await moveReviews(trx, from.id, into.id);

@@ -1,13 +1,14 @@
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Sanctions } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { personOf } from '../accounts/people';
+import { isUnderNotice } from '../cases/reports';
 
 export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
   const mine = db.selectFrom('reviews').where('authorId', '=', userId);
   const columns = ['reviews.id as reviewId', 'events.reason', 'events.createdAt'] as const;
-  const [suspension, photosTakenDown, placesWithdrawn] = await Promise.all([
+  const [suspension, photosTakenDown, placesWithdrawn, noticed] = await Promise.all([
     db
       .selectFrom('suspensions')
       .select(['reason', 'createdAt'])
@@ -28,8 +29,10 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
       .whereRef('events.createdAt', '=', 'places.withdrawnAt')
       .$narrowType<{ reason: NotNull }>()
       .execute(),
+    mine.select('id').where(isUnderNotice(sql.ref('reviews.id'))).execute(),
   ]);
-  return { suspension: suspension ?? null, photosTakenDown, placesWithdrawn };
+  const underNotice = noticed.map(({ id }) => id);
+  return { suspension: suspension ?? null, photosTakenDown, placesWithdrawn, underNotice };
 }
 
 export const getMyStanding: Handler<'getMyStanding'> = ({ db }, _input, { user }) =>

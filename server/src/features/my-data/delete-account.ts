@@ -1,6 +1,7 @@
 import type { Handler } from '../../http/handler';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { closeAccount } from '../accounts/close-account';
+import { eraseClaimsBy } from '../owners/erase-claims';
 import { eraseReviews, reviewsBy } from './erase-reviews';
 
 export const deleteMe: Handler<'deleteMe'> = async (services, _input, { user }) => {
@@ -15,6 +16,7 @@ export const deleteMe: Handler<'deleteMe'> = async (services, _input, { user }) 
     reviews.filter((review) => review !== staying),
     now(),
   );
+  await eraseClaimsBy(db, user.id);
 
   await deletingTransaction(services, async (trx) => {
     await noteDeletion(trx, user.id);

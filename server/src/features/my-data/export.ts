@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import type { Handler } from '../../http/handler';
 import { inBatches } from '../../infra/database/in-batches';
 import type { Db } from '../../infra/database/tables';
@@ -11,6 +12,8 @@ import { OWN_REPORT_COLUMNS } from '../cases/reports';
 import { sanctionsOf } from '../moderation/sanctions';
 import { inboxOf } from '../notifications/inbox';
 import { notificationSettingsOf } from '../notifications/settings';
+import { answersWithClaims } from '../owners/answers';
+import { sentClaims } from '../owners/claim-queries';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
 import { toInsiderView } from '../reviews/review-columns';
@@ -26,6 +29,9 @@ async function* reviewsOf(db: Db, userId: string, links: PhotoLinks) {
   for await (const reviews of inBatches(db, query, 'createdAt', 'id'))
     yield reviews.map((review) => toInsiderView(review, links));
 }
+
+const subjectIf = (type: 'review' | 'answer') =>
+  sql<string | null>`case when subject_type = ${type} then cases.subject_id end`.as(`${type}Id`);
 
 /** What grows with use. None of it is read until the reply reaches it. */
 function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
@@ -77,7 +83,8 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       db,
       db
         .selectFrom('reports')
-        .select([...OWN_REPORT_COLUMNS, 'subjectId as reviewId'])
+        .innerJoin('cases', 'cases.subjectId', 'reports.subjectId')
+        .select([...OWN_REPORT_COLUMNS, subjectIf('review'), subjectIf('answer')])
         .where('reporterId', '=', userId)
         .where('source', '=', 'user'),
       'id',
@@ -87,6 +94,8 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       db.selectFrom('appeals').select(APPEAL_COLUMNS).where('reviewId', 'in', reviewIds),
       'id',
     ),
+    claims: inBatches(db, sentClaims(db).where('userId', '=', userId), 'id'),
+    answers: inBatches(db, answersWithClaims(db).where('userId', '=', userId), 'id'),
     notifications: inBatches(db, inboxOf(db, userId), 'createdAt', 'id'),
   };
 }

@@ -3,6 +3,7 @@ import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
 import { eraseAccount } from '../accounts/close-account';
+import { eraseClaimsBy } from '../owners/erase-claims';
 import { releasePlace } from '../places/release-place';
 import { eraseReviews, reviewsBy } from './erase-reviews';
 import { withdrawParticipation } from './participation';
@@ -13,6 +14,7 @@ export const PURGE_AFTER = DAY;
 /** Small steps, each whole in itself, with the account last: a purge that is killed resumes. */
 async function purgeAccount(db: Db, userId: string, now: Date) {
   await eraseReviews(db, await reviewsBy(db, userId), now);
+  await eraseClaimsBy(db, userId);
   await withdrawParticipation(db, userId);
   for (const { id } of await db
     .selectFrom('places')

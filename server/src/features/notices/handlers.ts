@@ -1,1 +1,2 @@
+export { getNotice } from './notice-outcomes';
 export { sendNotice } from './send-notice';

@@ -1,36 +1,34 @@
-import { noticeReference, SECOND, type Locale } from '@rental/domain';
-import type { Job } from '../../infra/job-loop';
-import type { Mail } from '../../infra/mail';
-import { queueMail } from '../outbox/outbox';
+import { sql } from 'kysely';
+import { notFound, type NoticeOutcome } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import type { Reader } from '../../infra/database/tables';
 
-// Nobody confirmed the address, so the mail repeats nothing that was typed.
-const OUTCOME_MAIL: Record<Locale, (reference: string, upheld: boolean) => Omit<Mail, 'to'>> = {
-  tr: (reference, upheld) => ({
-    subject: 'Kiracı Yorumları başvurunuz sonuçlandı',
-    text: `Bir moderatör başvurunuzu inceledi ve ${upheld ? 'haklı bularak gereğini yaptı' : 'topluluk kurallarına aykırı bir durum görmedi'}.\n\nBaşvuru numarası: ${reference}\n\nE-posta adresiniz bu başvurudan silindi.`,
-  }),
-  en: (reference, upheld) => ({
-    subject: 'The outcome of your notice to Rental Reviews',
-    text: `A moderator has read your notice and ${upheld ? 'acted on it' : 'found nothing against the community rules'}.\n\nReference: ${reference}\n\nYour e-mail address has been erased from the notice.`,
-  }),
-};
+/** For a row of `reports` that was upheld: what had been taken down is back. */
+const IS_REVERSED = sql<boolean>`(
+  select (array_agg(action order by id))[1] <> 'uphold_notices'
+    and (array_agg(action order by id desc))[1] in ('restore', 'grant', 'restore_place')
+  from events where subject_id = reports.subject_id and created_at >= reports.created_at
+    and action in ('uphold', 'restore', 'grant', 'uphold_notices', 'withdraw_place', 'restore_place'))`;
 
-/** Tells those who sent a notice what was decided. */
-export const mailNoticeOutcomes: Job = {
-  name: 'mail-notice-outcomes',
-  every: 5 * SECOND,
-  run: ({ db, now }) =>
-    db.transaction().execute(async (trx) => {
-      const decided = await trx
-        .deleteFrom('noticeContacts')
-        .using('reports')
-        .whereRef('reports.id', '=', 'reportId')
-        .where('status', '!=', 'open')
-        .returning(['reportId', 'email', 'locale', 'status'])
-        .execute();
-      for (const { reportId, email, locale, status } of decided) {
-        const mail = OUTCOME_MAIL[locale](noticeReference(reportId), status === 'upheld');
-        await queueMail(trx, { to: email, ...mail }, now());
-      }
-    }),
+/** Of the notice whose id is in `column`. Its report goes only when its subject is deleted. */
+export const outcomeOf = (column: string) =>
+  sql<NoticeOutcome>`coalesce((
+    select case when status = 'upheld' and ${IS_REVERSED} then 'reversed' else status end
+    from reports where id = ${sql.ref(column)}), 'deleted')`;
+
+/** A reference is the start of an id. */
+export function findNotice(db: Reader, reference: string) {
+  const start = reference.replace('-', '');
+  return db
+    .selectFrom('notices')
+    .select(['createdAt', outcomeOf('notices.id').as('outcome')])
+    .where((eb) => eb.between('id', start.padEnd(32, '0'), start.padEnd(32, 'f')))
+    .executeTakeFirst();
+}
+
+/** A reference can be guessed, so the reply names neither the subject nor the sender. */
+export const getNotice: Handler<'getNotice'> = async ({ db }, { reference }) => {
+  const notice = await findNotice(db, reference);
+  if (!notice) throw notFound();
+  return { ...notice, reference };
 };

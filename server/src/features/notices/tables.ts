@@ -1,7 +1,17 @@
-import type { Locale } from '@rental/domain';
+import type { Generated } from 'kysely';
+import type { Locale, NoticeOutcome } from '@rental/domain';
+import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
-    noticeContacts: { reportId: string; email: string; locale: Locale };
+    notices: { id: string; fingerprint: string | null; createdAt: Timestamp };
+    noticeContacts: {
+      noticeId: string;
+      email: string;
+      locale: Locale;
+      /** The outcome that the sender last heard of. */
+      told: Generated<NoticeOutcome>;
+      toldAt: Timestamp | null;
+    };
   }
 }

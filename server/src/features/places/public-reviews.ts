@@ -1,6 +1,6 @@
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { DAY, ISTANBUL_OFFSET, RATING_NAMES, rentsForReaders } from '@rental/domain';
+import { DAY, ISTANBUL_OFFSET, RATING_NAMES, rentsForReaders, type PublicAnswer } from '@rental/domain';
 import type { Reader, Tables } from '../../infra/database/tables';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 
@@ -34,10 +34,24 @@ export const PHOTOS = jsonArrayFrom(
 const dayOf = <Day>(column: string) =>
   sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
 
+/** Most reviews have never had an answer, and cost no lookup. */
+const ANSWERS = sql<PublicAnswer[]>`coalesce(case when answered then (
+  select json_agg(json_build_object(
+    'id', id, 'role', role, 'text', text, 'writtenAt', ${dayOf('writtenAt')}) order by written_at)
+  from answers where review_id = reviews.id and status = 'published') end, '[]')`.as('answers');
+
+/**
+ * Compares years, which readers know anyway: months would let an owner narrow down a tenancy's end.
+ * Of several owners the earliest counts, so that taking on a partner disowns nothing. It goes by
+ * `places.id`, so that a page of one place's reviews looks up the claims once.
+ */
+const PREVIOUS_OWNER = sql<boolean>`(date_part('year', tenancy_end) < (
+  select min(coalesce(owned_since, 0)) from claims where place_id = places.id and accepted)) is true`.as('previousOwner');
+
 /** Votes first, then the day that readers see. Spelled as in the index `reviews_most_helpful`. */
 export const HELPFUL_RANK = sql<number>`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(ISTANBUL_OFFSET)}) / ${sql.lit(DAY)}`;
 
-/** The reviews that readers get. Pass the rows through `forReaders`. */
+/** The reviews that readers get, for a query that has their `places`. Pass the rows through `forReaders`. */
 export const publicReviews = (db: Reader) =>
   db
     .selectFrom('reviews')
@@ -45,6 +59,8 @@ export const publicReviews = (db: Reader) =>
     .select(REVIEW_COLUMNS)
     .select([
       PHOTOS,
+      ANSWERS,
+      PREVIOUS_OWNER,
       'users.displayName',
       sql<number>`date_part('year', tenancy_start)`.as('tenancyStartYear'),
       sql<number | null>`date_part('year', tenancy_end)`.as('tenancyEndYear'),

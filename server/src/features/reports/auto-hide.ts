@@ -3,6 +3,7 @@ import { DAY, REPORTS_TO_HIDE, type User } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { after } from '../../infra/time';
 import { isSamePerson } from '../accounts/people';
+import { hasClaimed } from '../places/claims-on';
 import { changeStatus } from '../reviews/change-status';
 import type { ReviewRow } from '../reviews/tables';
 
@@ -11,10 +12,12 @@ const ACCOUNT_IS_NEW_FOR = 30 * DAY;
 /**
  * Whether a report filed now is one of the three that hide a review. Once a moderator has cleared
  * it, neither those who were overruled nor accounts opened for the purpose may hide it again.
+ * The place's owner or manager never may.
  */
 export async function countsTowardHiding(trx: Db, reviewId: string, reporter: User, now: Date) {
-  const { overruled, cameAfterClearing } = await trx
+  const { claimant, overruled, cameAfterClearing } = await trx
     .selectNoFrom([
+      hasClaimed(reporter.id, sql`(select place_id from reviews where id = ${reviewId})`).as('claimant'),
       sql<boolean>`exists (select from reports where subject_id = ${reviewId} and source = 'user'
         and status = 'dismissed' and ${isSamePerson('reporterId', reporter.id)})`.as('overruled'),
       sql<boolean>`exists (select from events where subject_id = ${reviewId}
@@ -24,7 +27,7 @@ export async function countsTowardHiding(trx: Db, reviewId: string, reporter: Us
     ])
     .executeTakeFirstOrThrow();
   const isNew = now < after(reporter.createdAt, ACCOUNT_IS_NEW_FOR);
-  return !overruled && !(cameAfterClearing && isNew);
+  return !claimant && !overruled && !(cameAfterClearing && isNew);
 }
 
 /** Hides a locked review that enough people, who still have their accounts, have reported. */

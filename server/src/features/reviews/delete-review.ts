@@ -1,4 +1,4 @@
-import { BLOCK_DAYS_AFTER_DELETING, DAY } from '@rental/domain';
+import { blockDaysAfterDeleting, DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
@@ -6,14 +6,17 @@ import { after } from '../../infra/time';
 import { personOf } from '../accounts/people';
 import { eraseCase } from '../cases/cases';
 import { eraseEventsBy } from '../cases/events';
+import { isUnderNotice } from '../cases/reports';
 import { releaseFiles } from '../files/loose-files';
 import { recalcPlace } from '../places/recalc-place';
 import { forgetConcealedPlace } from '../places/release-place';
+import { answersTo } from './answers-to';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-export async function blockReposting(trx: Db, { authorId, placeId, status }: ReviewRow, now: Date) {
-  const days = BLOCK_DAYS_AFTER_DELETING[status];
+export async function blockReposting(trx: Db, { id, authorId, placeId, status }: ReviewRow, now: Date) {
+  const { noticed } = await trx.selectNoFrom(isUnderNotice(id).as('noticed')).executeTakeFirstOrThrow();
+  const days = blockDaysAfterDeleting(status, noticed);
   if (days === 0) return;
   const expiresAt = Number.isFinite(days) ? after(now, days * DAY) : null;
   await trx
@@ -28,8 +31,9 @@ export async function blockReposting(trx: Db, { authorId, placeId, status }: Rev
     .execute();
 }
 
-/** Erases a locked review. Its revisions, photos, proof, votes and appeals follow by cascade. */
+/** Erases a locked review. Its revisions, photos, proof, votes, appeals and answers follow by cascade. */
 export async function eraseReview(trx: Db, { id, authorId, placeId, idempotencyKey }: ReviewRow) {
+  for (const { subjectId } of await answersTo(trx, id)) await eraseCase(trx, subjectId);
   await releaseFiles(trx, id);
   await trx.deleteFrom('reviews').where('id', '=', id).execute();
   await eraseCase(trx, id);

@@ -2,6 +2,7 @@ import { sql, type Expression } from 'kysely';
 import type { ReviewObstacle } from '@rental/domain';
 import { prepareSql, type Slots } from '../../infra/database/prepare';
 import { isSamePerson, personOf } from '../accounts/people';
+import { hasClaimed } from '../places/claims-on';
 
 type Attempt = { authorId: string; placeId: string; idempotencyKey: string; now: Date };
 
@@ -22,6 +23,7 @@ export const obstacleToReviewing = (
     and ${isSamePerson('authorId', userId)} and author_id <> ${userId}) then 'reviewed_from_another_account'
   when exists (select from review_blocks where place_id = ${placeId}
     and person_id = ${personOf(userId)} and ${isBarInForce(now)}) then 'review_blocked'
+  when ${hasClaimed(userId, placeId)} then 'own_property'
   end`;
 
 /** The first reason, if any, for which an author's earlier review rules out storing a new one. */

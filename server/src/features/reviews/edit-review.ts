@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Refusal, rentYear, reviewContent, validate, type ReviewContent } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
+import { refuseClaimant } from '../places/claims-on';
 import { recalcPlace } from '../places/recalc-place';
 import { lockOwnReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
@@ -16,6 +17,8 @@ export const editReview: Handler<'editReview'> = (
 ) =>
   deletingTransaction(services, async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
+    // A merge can bring someone's review under their claim.
+    await refuseClaimant(trx, user.id, stored.placeId);
     const editedAt = services.now();
     const pending = stored.status === 'pending';
     if (publishMonth && !pending) throw new Refusal('wrong_status');

@@ -4,6 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import { updateCase } from '../cases/cases';
 import { notify } from '../notifications/notify';
 import { recalcPlace } from '../places/recalc-place';
+import { answersTo } from './answers-to';
 
 /** Sets a review aside in a merge: from now on only its author sees it. */
 export async function supersedeReview(trx: Db, id: string, createdAt: Date) {
@@ -14,7 +15,7 @@ export async function supersedeReview(trx: Db, id: string, createdAt: Date) {
     .returning('authorId')
     .executeTakeFirstOrThrow();
   const subject = subjectOf('review', id);
-  await updateCase(trx, subject);
+  for (const each of [subject, ...(await answersTo(trx, id))]) await updateCase(trx, each);
   await notify(trx, [authorId], subject, { action: 'supersede', createdAt });
 }
 

@@ -1,4 +1,4 @@
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Tables } from '../../infra/database/tables';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
@@ -15,12 +15,15 @@ export const PLACE = jsonObjectFrom(
   .$notNull()
   .as('place');
 
-export const PROOF_STATE = jsonObjectFrom(
+/** Of the review or claim whose id is in `column`. */
+export const proofStateOf = (column: string) => jsonObjectFrom(
   ofReview
     .selectFrom('proofDocuments as proof')
     .select(['proof.id', 'proof.status', 'reason', 'sizeBytes', 'submittedAt', 'decidedAt'])
-    .whereRef('proof.reviewId', '=', 'reviews.id'),
-).as('proof');
+    .where('proof.subjectId', '=', sql.ref<string>(column)),
+);
+
+export const PROOF_STATE = proofStateOf('reviews.id').as('proof');
 
 interface Tenancy {
   tenancyStart: string;

@@ -21,6 +21,7 @@ interface ReviewsTable extends Record<RatingName, number> {
   removalReason: string | null;
   final: Generated<boolean>;
   superseded: Generated<boolean>;
+  answered: Generated<boolean>;
   helpfulCount: Generated<number>;
   revision: Generated<number>;
   createdAt: Timestamp;

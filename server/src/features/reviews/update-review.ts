@@ -20,3 +20,7 @@ export async function addToHelpfulCount(trx: Db, id: string, change: number) {
   if (change !== 0) await markBuildingStale(trx, placeId);
   return { helpfulCount };
 }
+
+export async function markAnswered(trx: Db, id: string) {
+  await trx.updateTable('reviews').set({ answered: true }).where('id', '=', id).execute();
+}

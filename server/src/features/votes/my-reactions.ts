@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Handler } from '../../http/handler';
 import { isSamePerson } from '../accounts/people';
 import { rulesOutAnother } from '../cases/reports';
+import { claimToAnswerWith } from '../places/claims-on';
 import { survivorOf } from '../places/place-queries';
 import { obstacleToReviewing } from '../reviews/earlier-reviews';
 
@@ -25,6 +26,7 @@ export const getMyMarks: Handler<'getMyMarks'> = ({ db, now }, { id }, { user })
         'ownReviewId',
       ),
       obstacleToReviewing(user.id, survivorOf(db, id), now()).as('obstacle'),
+      claimToAnswerWith(db, user.id, survivorOf(db, id)).select('role').as('answersAs'),
     ])
     .where('placeId', '=', survivorOf(db, id))
     .executeTakeFirstOrThrow();

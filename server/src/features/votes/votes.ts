@@ -2,6 +2,7 @@ import type { Expression } from 'kysely';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { isSamePerson } from '../accounts/people';
+import { refuseClaimant } from '../places/claims-on';
 import { lockOthersReview } from '../reviews/lock-public-review';
 import { addToHelpfulCount } from '../reviews/update-review';
 
@@ -21,7 +22,8 @@ export async function deleteVotes(trx: Db, reviewId: string, matching: Expressio
 
 export const addVote: Handler<'addVote'> = ({ db }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
-    await lockOthersReview(trx, id, user.id);
+    const { placeId } = await lockOthersReview(trx, id, user.id);
+    await refuseClaimant(trx, user.id, placeId);
     // A person has one vote, which passes to the account that they last cast it from.
     const { found } = await deleteVotes(trx, id, isSamePerson('userId', user.id));
     if (!found) await spend(trx);

@@ -15,6 +15,10 @@ const KINDS: Partial<Record<ModeratorAction, 'secondary' | 'danger'>> = {
   uphold: 'danger',
   deny: 'danger',
   reject_proof: 'danger',
+  reject_claim: 'danger',
+  revoke_claim: 'danger',
+  reject_answer: 'danger',
+  remove_answer: 'danger',
 };
 
 const DOUBLE_TAP_MS = 400;

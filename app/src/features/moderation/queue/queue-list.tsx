@@ -31,11 +31,11 @@ export function QueueList({ queue, header, onChoose }: Props) {
   function row(item: QueueItem) {
     const current = item.id === queue.current?.id;
     const hidden = item.status === 'hidden';
-    const title = item.title ?? t('queue.aboutPlace');
+    const title = item.title ?? t(`queue.about.${item.subjectType}`);
     const facts = [
       formatTimeSince(item.waitingSince),
       item.openReports > 0 && t('queue.reports', { count: item.openReports }),
-      item.own && t('translation:community.yours'),
+      item.own && t(item.reviewId ? 'translation:community.yours' : 'queue.concernsYou'),
     ]
       .filter(Boolean)
       .join(' · ');

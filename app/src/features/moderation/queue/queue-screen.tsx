@@ -13,8 +13,10 @@ import { EmptyState, Skeleton } from '../../../ui/states';
 import { themed, useIsWide } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
 import { BuildingCaseView } from '../building/building-case';
+import { ProofsOpen } from '../case/proof-card';
+import { AnswerCaseView } from '../owner/answer-case';
+import { ClaimCaseView } from '../owner/claim-case';
 import { PlaceCaseView } from '../place/place-case';
-import { ProofsOpen } from '../review/proof-card';
 import { ReviewCaseView } from '../review/review-case';
 import { useTexts } from '../use-texts';
 import { QueueHeader } from './queue-header';
@@ -28,7 +30,7 @@ const useStyles = themed((colors) => ({
   idle: { paddingVertical: SPACE.l },
 }));
 
-const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView, building: BuildingCaseView };
+const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView, building: BuildingCaseView, claim: ClaimCaseView, answer: AnswerCaseView };
 
 const refreshQueues = () => void refresh(['queues']);
 

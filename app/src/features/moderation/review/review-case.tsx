@@ -1,6 +1,6 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ModeratorReport, QueueName, ReviewCase } from '@rental/domain';
+import { districtLabel, placeTitle, type ModeratorReport, type QueueName, type ReviewCase } from '@rental/domain';
 import { useApi } from '../../../data/queries';
 import { formatAgo } from '../../../i18n/format-time';
 import type { ScreenProps } from '../../../routes';
@@ -11,6 +11,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { CaseFrame, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
+import { ProofCard } from '../case/proof-card';
 import { ReportList } from '../case/report-list';
 import { TwoColumns } from '../case/two-columns';
 import { AS_SEEN, useDeciding, type Deciding } from '../case/use-deciding';
@@ -18,8 +19,7 @@ import { useTexts } from '../use-texts';
 import { Changes } from './changes';
 import { mainDecisions, toggleSuspension } from './decisions';
 import { MoreActions } from './more-actions';
-import { ProofCard } from './proof-card';
-import { ReviewText } from './review-text';
+import { ReviewText, tenancyPeriod } from './review-text';
 
 function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
@@ -72,7 +72,7 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
     >
       {(review) => {
         const proof = review.proof && review.proof.status !== 'expired' && !review.own && (
-          <ProofCard key={review.proof.id} proofId={review.proof.id} review={review} />
+          <ProofCard key={review.proof.id} source={{ endpoint: 'getProof', id, proofId: review.proof.id }} address={`${placeTitle(review.place)}, ${districtLabel(review.place)}`} also={{ label: t('proof.period'), value: tenancyPeriod(review) }} />
         );
         return (
           <>

@@ -82,11 +82,18 @@ function Pages({ file }: { file: ArrayBuffer }) {
   );
 }
 
-export function ProofViewer({ reviewId, proofId }: { reviewId: string; proofId: string }) {
+export interface ProofSource {
+  endpoint: 'getProof' | 'getClaimProof';
+  /** The review's or claim's. */
+  id: string;
+  proofId: string;
+}
+
+export function ProofViewer({ endpoint, id, proofId }: ProofSource) {
   // Fetched once, since each view is logged, and dropped from memory with the viewer.
   const proof = useQuery({
-    queryKey: keyOf('getProof', { proofId }),
-    queryFn: () => call('getProof', { id: reviewId }),
+    queryKey: keyOf(endpoint, { proofId }),
+    queryFn: () => call(endpoint, { id }),
     staleTime: 'static',
     gcTime: 0,
   });

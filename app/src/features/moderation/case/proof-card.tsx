@@ -1,13 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { createContext, use, useState } from 'react';
-import { districtLabel, placeTitle, type ReviewCase } from '@rental/domain';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Cell, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useTexts } from '../use-texts';
-import { ProofViewer } from './proof-viewer';
-import { tenancyPeriod } from './review-text';
+import { ProofViewer, type ProofSource } from './proof-viewer';
 
 /**
  * In the Proofs queue, the first proof takes a tap and the following ones open by themselves.
@@ -26,23 +24,29 @@ function Fact({ label, value, min }: { label: string; value: string; min: number
   );
 }
 
-export function ProofCard({ review, proofId }: { review: ReviewCase; proofId: string }) {
+interface Props {
+  source: ProofSource;
+  address: string;
+  /** What else the proof should show. */
+  also: { label: string; value: string };
+}
+
+export function ProofCard({ source, address, also }: Props) {
   const t = useTexts();
   const alone = useState(false);
   const [open, setOpen] = use(ProofsOpen) ?? alone;
-  const { place } = review;
   return (
     <Card title={t('proof.title')}>
       <Row wrap top>
         <Fact
           min={280}
           label={t('proof.address')}
-          value={`${placeTitle(place)}, ${districtLabel(place)}`}
+          value={address}
         />
-        <Fact min={180} label={t('proof.period')} value={tenancyPeriod(review)} />
+        <Fact min={180} {...also} />
       </Row>
       {open ? (
-        <ProofViewer reviewId={review.id} proofId={proofId} />
+        <ProofViewer {...source} />
       ) : (
         <>
           <Button

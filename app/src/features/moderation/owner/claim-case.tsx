@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { typedYear, type ClaimCase } from '@rental/domain';
+import { ROLE_ICONS } from '../../../components/owners/answer-box';
+import { claimed } from '../../../components/owners/claimed';
+import { Standing } from '../../../components/owners/standing';
+import { YearField } from '../../../components/owners/year-field';
+import { call } from '../../../data/call';
+import { useApi } from '../../../data/queries';
+import { formatAgo } from '../../../i18n/format-time';
+import type { ScreenProps } from '../../../routes';
+import { Card } from '../../../ui/card';
+import { MenuRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { dotted, Text } from '../../../ui/text';
+import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { History } from '../case/history';
+import { ProofCard } from '../case/proof-card';
+import { TwoColumns } from '../case/two-columns';
+import { AS_SEEN, useDeciding, type Decision } from '../case/use-deciding';
+import { useTexts } from '../use-texts';
+
+function OtherClaims({ others }: Pick<ClaimCase, 'others'>) {
+  const t = useTexts();
+  if (others.length === 0) return null;
+  return (
+    <Card title={t('owner.others')} gap="s">
+      <Text variant="detail" color="muted">
+        {t('owner.othersHint')}
+      </Text>
+      {others.map(({ id, role, ownedSince, proof }) => (
+        <MenuRow
+          key={id}
+          icon={ROLE_ICONS[role]}
+          label={t(`translation:owners.roles.${role}`)}
+          value={dotted(ownedSince?.toString(), formatAgo(proof.submittedAt))}
+          to={{ screen: 'ModerateClaim', params: { id } }}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** Everything needed to decide on an owner's or manager's claim. */
+export function ClaimCaseView({ id, ...frame }: CaseProps) {
+  const t = useTexts();
+  const query = useApi('getClaimCase', { id }, AS_SEEN);
+  const deciding = useDeciding(query);
+  const [correctedYear, setYear] = useState<string>();
+  const year = correctedYear ?? query.data?.ownedSince?.toString() ?? '';
+
+  const decisionsOn = ({ actions, version }: ClaimCase) =>
+    actions.map((action): Decision => {
+      const ownedSince = action === 'accept_claim' ? typedYear(year) : null;
+      return { action, send: (words) => call('decideClaim', { id, version, action, ownedSince, ...words }) };
+    });
+
+  return (
+    <CaseFrame {...frame} query={query} deciding={deciding} decisionsOn={decisionsOn}>
+      {(claim) => {
+        const { role, proof, actions } = claim;
+        const target = claimed(claim);
+        return (
+          <>
+            {claim.own && <Notice>{t('owner.own')}</Notice>}
+            {actions.length > 0 && (
+              <ProofCard
+                source={{ endpoint: 'getClaimProof', id, proofId: proof.id }}
+                address={`${target.label}, ${target.value}`}
+                also={{ label: t('owner.document'), value: t(`owner.documents.${role}`) }}
+              />
+            )}
+            <TwoColumns
+              first={
+                <Card title={t(`owner.claimOf.${role}`)} gap="s">
+                  <Standing {...proof} />
+                  <MenuRow icon={ROLE_ICONS[role]} {...target} />
+                  {role === 'owner' && actions.includes('accept_claim') && (
+                    <YearField label={t('owner.year')} hint={t('owner.yearHint')} value={year} onChangeText={setYear} />
+                  )}
+                </Card>
+              }
+              second={
+                <>
+                  <OtherClaims others={claim.others} />
+                  <History entries={claim.history} />
+                </>
+              }
+            />
+          </>
+        );
+      }}
+    </CaseFrame>
+  );
+}
+
+export function ModerateClaimScreen({ route: { params } }: ScreenProps<'ModerateClaim'>) {
+  return (
+    <Screen>
+      <ClaimCaseView key={params.id} id={params.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { sql, type Expression } from 'kysely';
+import { Refusal } from '@rental/domain';
+import type { Db } from '../../infra/database/tables';
+import { isSamePerson } from '../accounts/people';
+import { idsLeadingTo } from '../buildings/building-queries';
+
+type Id = string | Expression<unknown>;
+
+/** A condition on `claims`: it is to this place, or to its building or estate. */
+export const coversPlace = (placeId: Id) =>
+  sql<boolean>`(claims.place_id = ${placeId} or claims.building_id = any(${idsLeadingTo(
+    sql`(select building_id from places as claimed where claimed.id = ${placeId})`,
+  )}))`;
+
+/** Whether this person has a claim that covers the place, accepted or still waiting. */
+export const hasClaimed = (userId: Id, placeId: Id) =>
+  sql<boolean>`exists (select from claims join proof_documents as proof on proof.claim_id = claims.id
+    where ${isSamePerson('claims.userId', userId)} and proof.status in ('submitted', 'accepted')
+      and ${coversPlace(placeId)})`;
+
+/** An account's accepted claim that covers the place. An owner who also manages answers as the owner. */
+export const claimToAnswerWith = (db: Db, userId: string, placeId: Id) =>
+  db
+    .selectFrom('claims')
+    .where((eb) => eb.and({ userId, accepted: true }))
+    .where(coversPlace(placeId))
+    .orderBy(sql`role = 'owner'`, 'desc')
+    .limit(1);
+
+export async function refuseClaimant(db: Db, userId: string, placeId: string) {
+  const { claimed } = await db.selectNoFrom(hasClaimed(userId, placeId).as('claimed')).executeTakeFirstOrThrow();
+  if (claimed) throw new Refusal('own_property');
+}
