@@ -25,7 +25,11 @@ const BLOCK_DAYS: Record<ReviewStatus, number> = {
 export const blockDaysAfterDeleting = (status: ReviewStatus, underNotice: boolean): number =>
   BLOCK_DAYS[status === 'published' && underNotice ? 'hidden' : status];
 
-export const REVIEW_OBSTACLES = ['reviewed_from_another_account', 'review_blocked', 'own_property'] as const;
+export const REVIEW_OBSTACLES = [
+  'reviewed_from_another_account',
+  'review_blocked',
+  'own_property',
+] as const;
 export type ReviewObstacle = (typeof REVIEW_OBSTACLES)[number];
 
 /** The months that an author can choose for publishing later. */

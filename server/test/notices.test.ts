@@ -66,16 +66,31 @@ test('a dismissal ends it, and so does the return of a withdrawn place', async (
   const reversed = await sendNotice({ placeId: id });
   for (const action of ['withdraw_place', 'restore_place'])
     await moderator.call('decidePlace', { id, action, reason: 'spam' });
-  expect(await dismissed.state()).toEqual({ outcome: 'dismissed', mails: [saying('found nothing')], kept: false });
+  expect(await dismissed.state()).toEqual({
+    outcome: 'dismissed',
+    mails: [saying('found nothing')],
+    kept: false,
+  });
   expect(await reversed.state()).toMatchObject({ outcome: 'reversed', kept: false });
 });
 
 test('a reference is found however it was copied, and tells only the outcome', async () => {
-  for (const typed of ['3f2a-91c0', ' 3F2A 91C0. ', '3F2A91C0', '3F2A–9lCO', '3f2a-9İco', '３F2A-91C0'])
+  for (const typed of [
+    '3f2a-91c0',
+    ' 3F2A 91C0. ',
+    '3F2A91C0',
+    '3F2A–9lCO',
+    '3f2a-9İco',
+    '３F2A-91C0',
+  ])
     expect(tidyReference(typed)).toBe('3F2A-91C0');
   const { reference } = await sendNotice({ reviewId: (await newReview()).id });
   const lookUp = (typed) => visitor.send('getNotice', { reference: typed });
-  expect((await lookUp(reference.toLowerCase())).body).toEqual({ reference, outcome: 'open', createdAt: expect.any(String) });
+  expect((await lookUp(reference.toLowerCase())).body).toEqual({
+    reference,
+    outcome: 'open',
+    createdAt: expect.any(String),
+  });
   expect(await lookUp('0000-0000')).toMatchObject(refused(404, 'not_found'));
   expect(await lookUp('3F2A')).toMatchObject(invalid('reference', 'invalid'));
 });
@@ -85,11 +100,19 @@ test('deleting the review tells the sender, and keeps its author from posting th
   const { state } = await sendNotice({ reviewId: id });
   expect((await author.call('getMyStanding')).underNotice).toEqual([id]);
   await author.call('deleteReview', { id });
-  expect(await state()).toEqual({ outcome: 'deleted', mails: [saying('been deleted')], kept: false });
+  expect(await state()).toEqual({
+    outcome: 'deleted',
+    mails: [saying('been deleted')],
+    kept: false,
+  });
 
-  expect(await author.send('createReview', aReview(placeId))).toMatchObject(refused(409, 'review_blocked'));
+  expect(await author.send('createReview', aReview(placeId))).toMatchObject(
+    refused(409, 'review_blocked'),
+  );
   server.advanceClock(30 * DAY);
-  expect(await (await server.member(author)).send('createReview', aReview(placeId))).toMatchObject({ status: 201 });
+  expect(await (await server.member(author)).send('createReview', aReview(placeId))).toMatchObject({
+    status: 201,
+  });
 });
 
 test('the address of an upheld notice is erased after 90 days', async () => {

@@ -15,7 +15,8 @@ afterEach(async () => expect(await brokenInvariants(db)).toEqual([]));
 const shown = ({ id }) => visitor.call('getReview', { id });
 const mine = async (client, list) => (await client.call(`listMy${list}`)).items;
 const newsOf = async (author) => (await server.inboxOf({ author })).map(({ action }) => action);
-const hasFile = async ({ id }) => Boolean((await server.services.files.get(`proofs/${id}.pdf`))?.destroy());
+const hasFile = async ({ id }) =>
+  Boolean((await server.services.files.get(`proofs/${id}.pdf`))?.destroy());
 
 async function daysPass(days, ...clients) {
   server.advanceClock(days * DAY);
@@ -39,15 +40,23 @@ describe('a claim', () => {
     expect(await moderator.send('getProof', { id })).toMatchObject(refused(404, 'not_found'));
 
     const { history } = await decide('Claim', { id }, 'reject_claim', { reason: 'unreadable' });
-    expect(history.map(({ action }) => action)).toEqual(['reject_claim', 'view_proof', 'submit_proof']);
+    expect(history.map(({ action }) => action)).toEqual([
+      'reject_claim',
+      'view_proof',
+      'submit_proof',
+    ]);
     expect(await mine(owner, 'Claims')).toMatchObject([
-      { role: 'owner', place: { id: placeId }, proof: { status: 'rejected', reason: 'unreadable' } },
+      {
+        role: 'owner',
+        place: { id: placeId },
+        proof: { status: 'rejected', reason: 'unreadable' },
+      },
     ]);
     expect(await newsOf(owner)).toEqual(['reject_claim']);
     expect((await sentClaim({ placeId }, owner)).id).not.toBe(id);
   });
 
-  test("keeps its file as long as a tenancy proof, and outlives it if accepted", async () => {
+  test('keeps its file as long as a tenancy proof, and outlives it if accepted', async () => {
     const review = await newReview();
     const target = { placeId: review.placeId };
     const claims = [await sentClaim(target), await acceptedClaim(target), await sentClaim(target)];
@@ -82,8 +91,12 @@ describe('a claim', () => {
       const claim = await sentClaim(target);
       expect(await queued('listProofQueue')).toContain(claim.id);
       await decide('Claim', claim, 'accept_claim');
-      const marks = await Promise.all([a1, a2, b1].map(({ id }) => claim.owner.call('getMyMarks', { id })));
-      expect(marks).toMatchObject(roles.map((role) => ({ answersAs: role, obstacle: role && 'own_property' })));
+      const marks = await Promise.all(
+        [a1, a2, b1].map(({ id }) => claim.owner.call('getMyMarks', { id })),
+      );
+      expect(marks).toMatchObject(
+        roles.map((role) => ({ answersAs: role, obstacle: role && 'own_property' })),
+      );
     }
   });
 
@@ -91,23 +104,34 @@ describe('a claim', () => {
     const review = await newReview();
     const { id, placeId } = review;
     const later = await addReview(placeId);
-    const [owner, alias] = [await member({ email: 'ev@rental.test' }), await member({ email: 'ev+2@rental.test' })];
+    const [owner, alias] = [
+      await member({ email: 'ev@rental.test' }),
+      await member({ email: 'ev+2@rental.test' }),
+    ];
     await alias.call('addVote', { id });
     await alias.call('reportReview', { id, reason: 'false' });
     await sentClaim({ placeId }, owner);
     await alias.call('reportReview', { id: later.id, reason: 'false' });
 
-    expect(await alias.send('createReview', aReview(placeId))).toMatchObject(refused(409, 'own_property'));
+    expect(await alias.send('createReview', aReview(placeId))).toMatchObject(
+      refused(409, 'own_property'),
+    );
     expect(await alias.send('addVote', { id })).toMatchObject(refused(409, 'own_property'));
     for (const each of [review, later]) {
       await server.report(each, 2);
-      expect(await server.caseOf(each)).toMatchObject({ status: 'published', openReports: 3, helpfulCount: 0 });
+      expect(await server.caseOf(each)).toMatchObject({
+        status: 'published',
+        openReports: 3,
+        helpfulCount: 0,
+      });
     }
   });
 
   test('is refused from someone who has a review there, also one written after asking', async () => {
     const { placeId, author } = await newReview();
-    expect(await author.send('createClaim', { placeId })).toMatchObject(refused(409, 'claimant_has_review'));
+    expect(await author.send('createClaim', { placeId })).toMatchObject(
+      refused(409, 'claimant_has_review'),
+    );
     const sly = await member();
     const { uploadUrl } = await sly.call('createClaim', { placeId });
     await server.addPendingReview(placeId, sly);
@@ -119,7 +143,8 @@ describe('a claim', () => {
     const reviews = [];
     for (const tenancyEnd of ['2023-01', '2023-12', '2024-01', '2024-12', null])
       reviews.push(await addReview(placeId, { tenancyEnd }));
-    const marked = async () => (await Promise.all(reviews.map(shown))).map((each) => each.previousOwner);
+    const marked = async () =>
+      (await Promise.all(reviews.map(shown))).map((each) => each.previousOwner);
     const claim = await sentClaim({ placeId, ownedSince: 2026 });
     expect(await marked()).not.toContain(true);
 
@@ -127,7 +152,9 @@ describe('a claim', () => {
     expect(await marked()).toEqual([true, true, false, false, false]);
     const partner = await acceptedClaim({ placeId, ownedSince: 2010 });
     expect(await marked()).not.toContain(true);
-    expect((await decide('Claim', partner, 'revoke_claim')).others).toMatchObject([{ id: claim.id }]);
+    expect((await decide('Claim', partner, 'revoke_claim')).others).toMatchObject([
+      { id: claim.id },
+    ]);
     expect(await marked()).toEqual([true, true, false, false, false]);
     expect(await claim.owner.send('createClaim', { placeId, ownedSince: 2031 })).toMatchObject(
       invalid('ownedSince', 'month_in_future'),
@@ -138,7 +165,10 @@ describe('a claim', () => {
     const [creator, owner] = [await member(), await member()];
     const claims = [];
     for (const addressText of ['Issız Sk. 1', 'Issız Sk. 2']) {
-      const { id: placeId, buildingId } = await creator.call('createPlace', aPlace({ addressText }));
+      const { id: placeId, buildingId } = await creator.call(
+        'createPlace',
+        aPlace({ addressText }),
+      );
       if (claims.length > 0) await server.addPendingReview(placeId);
       claims.push(await sentClaim({ placeId }, owner), await sentClaim({ buildingId }, owner));
     }
@@ -155,7 +185,9 @@ describe('an answer', () => {
     const { id, placeId } = review;
     const claim = await sentClaim({ placeId });
     const { owner } = claim;
-    expect(await owner.send('saveAnswer', { id, text: ANSWER })).toMatchObject(refused(409, 'claim_needed'));
+    expect(await owner.send('saveAnswer', { id, text: ANSWER })).toMatchObject(
+      refused(409, 'claim_needed'),
+    );
     await decide('Claim', claim, 'accept_claim');
     const before = await server.placeOf(review);
 
@@ -174,18 +206,21 @@ describe('an answer', () => {
     expect(await waitingAnswer(review, owner, `${ANSWER} Sorry.`)).toMatchObject({ id: answer.id });
     const { version } = await moderator.call('getAnswerCase', { id: answer.id });
     await waitingAnswer(review, owner, `${ANSWER} The tenant is a nurse.`);
-    expect(await moderator.send('decideAnswer', { id: answer.id, version, action: 'accept_answer' })).toMatchObject(
-      refused(409, 'stale_version'),
-    );
+    expect(
+      await moderator.send('decideAnswer', { id: answer.id, version, action: 'accept_answer' }),
+    ).toMatchObject(refused(409, 'stale_version'));
     await decide('Answer', answer, 'reject_answer', { reason: 'identifies_tenant' });
     expect((await shown(review)).answers).toEqual([]);
-    expect(await mine(owner, 'Answers')).toMatchObject([{ status: 'rejected', reason: 'identifies_tenant' }]);
+    expect(await mine(owner, 'Answers')).toMatchObject([
+      { status: 'rejected', reason: 'identifies_tenant' },
+    ]);
   });
 
   test('can be reported by anyone else, and stays up until a moderator removes it', async () => {
     const review = await newReview();
     const answer = await publishedAnswer(review);
-    const report = (client) => client.send('reportAnswer', { id: answer.id, reason: 'personal_data' });
+    const report = (client) =>
+      client.send('reportAnswer', { id: answer.id, reason: 'personal_data' });
     expect(await report(answer.owner)).toMatchObject(refused(409, 'own_case'));
     expect(await report(review.author)).toMatchObject({ status: 201 });
     expect(await queued()).toContain(answer.id);
@@ -203,18 +238,21 @@ describe('an answer', () => {
   });
 
   test('is decided neither by its writer nor by the tenant', async () => {
-    const [tenant, owner] = [await member({ role: 'moderator' }), await member({ role: 'moderator' })];
+    const [tenant, owner] = [
+      await member({ role: 'moderator' }),
+      await member({ role: 'moderator' }),
+    ];
     const review = await tenant.call('createReview', aReview((await addPlace()).id));
     const claim = await sentClaim({ placeId: review.placeId }, owner);
-    expect(await owner.send('decideClaim', { id: claim.id, version: 2, action: 'accept_claim' })).toMatchObject(
-      refused(409, 'own_case'),
-    );
+    expect(
+      await owner.send('decideClaim', { id: claim.id, version: 2, action: 'accept_claim' }),
+    ).toMatchObject(refused(409, 'own_case'));
     await decide('Claim', claim, 'accept_claim');
     const { id } = await waitingAnswer(review, owner);
     for (const party of [tenant, owner])
-      expect(await party.send('decideAnswer', { id, version: 2, action: 'accept_answer' })).toMatchObject(
-        refused(409, 'own_case'),
-      );
+      expect(
+        await party.send('decideAnswer', { id, version: 2, action: 'accept_answer' }),
+      ).toMatchObject(refused(409, 'own_case'));
   });
 
   test('does not tell its writer whether the review was removed or deleted', async () => {
@@ -246,7 +284,10 @@ describe('an answer', () => {
 
 test('a merge moves claims and answers, but not a deed’s year to another unit', async () => {
   const [from, into] = [await addPlace({ unit: '4' }), await addPlace()];
-  const [moved, met] = [await addReview(from.id), await addReview(into.id, { tenancyEnd: '2023-01' })];
+  const [moved, met] = [
+    await addReview(from.id),
+    await addReview(into.id, { tenancyEnd: '2023-01' }),
+  ];
   const { owner } = await acceptedClaim({ placeId: from.id, ownedSince: 2025 });
   await publishedAnswer(moved, owner);
   await moderator.call('mergePlace', { id: from.id, into: into.id });
@@ -263,6 +304,8 @@ test('the export holds claims and answers, and the purge leaves neither', async 
   });
   await owner.call('deleteMe');
   await daysPass(1);
-  expect(await db.selectFrom('users').select('id').where('id', '=', owner.user.id).execute()).toEqual([]);
+  expect(
+    await db.selectFrom('users').select('id').where('id', '=', owner.user.id).execute(),
+  ).toEqual([]);
   expect(await hasFile({ id: claimId })).toBe(false);
 });

@@ -1,15 +1,11 @@
-import { afterAll, afterEach, expect, test } from 'vitest';
-import { noticeReference } from '@rental/domain';
+import { afterEach, expect, test } from 'vitest';
 import { brokenInvariants } from '../../dev/invariants';
 import { aReview, BODY } from '../../test/support/samples';
 import { withdrawParticipation } from '../src/features/my-data/participation';
-import { openMailbox } from './support/mailbox';
 import { moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';
 
-const mailbox = await openMailbox();
-afterAll(mailbox.close);
-const server = await moderatedServer({ SMTP_URL: mailbox.url, TRUST_PROXY: '127.0.0.1' });
+const server = await moderatedServer({ TRUST_PROXY: '127.0.0.1' });
 const { newReview, report, decide, caseOf, ownView, placeOf, queued, visitor, member } = server;
 afterEach(async () => expect(await brokenInvariants(server.db)).toEqual([]));
 

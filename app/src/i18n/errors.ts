@@ -31,8 +31,10 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     own_review: 'You cannot do this to your own review.',
     already_reported: 'You have already reported this.',
     own_case: 'You cannot do this, since it concerns you.',
-    own_property: 'You said that you own or manage this place, so you cannot review it or vote on its reviews.',
-    claimant_has_review: 'You have a review here. An owner or manager cannot have one, so delete it in Profile first.',
+    own_property:
+      'You said that you own or manage this place, so you cannot review it or vote on its reviews.',
+    claimant_has_review:
+      'You have a review here. An owner or manager cannot have one, so delete it in Profile first.',
     claim_needed: 'Only an owner or manager whose document was accepted can answer.',
     already_answered: 'You have already answered this review from another account.',
     cannot_merge: 'These places cannot be merged.',
@@ -78,8 +80,10 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     own_review: 'Bu işlemi kendi yorumunuza yapamazsınız.',
     already_reported: 'Bunu daha önce şikâyet ettiniz.',
     own_case: 'Tarafı olduğunuz bir konuda bu işlemi yapamazsınız.',
-    own_property: 'Buranın sahibi ya da yöneticisi olduğunuzu bildirdiğiniz için yorum yazamaz, oy veremezsiniz.',
-    claimant_has_review: 'Burada bir yorumunuz var. Mülk sahibi ya da yöneticinin yorumu olamaz; önce Profil’den silin.',
+    own_property:
+      'Buranın sahibi ya da yöneticisi olduğunuzu bildirdiğiniz için yorum yazamaz, oy veremezsiniz.',
+    claimant_has_review:
+      'Burada bir yorumunuz var. Mülk sahibi ya da yöneticinin yorumu olamaz; önce Profil’den silin.',
     claim_needed: 'Yalnızca belgesi onaylanan mülk sahibi ya da yönetici yanıt verebilir.',
     already_answered: 'Bu yorumu başka bir hesabınızdan yanıtladınız.',
     cannot_merge: 'Bu yerler birleştirilemez.',

@@ -33,8 +33,16 @@ export const noticeEndpoints = {
     path: '/notices/{reference}',
     summary: 'Look up what became of a notice, by its reference',
     access: 'public',
-    input: fields({ reference: tidied(tidyReference).matches(/^[\dA-F]{4}-[\dA-F]{4}$/).required() }),
-    output: reply.object({ reference: reply.text, outcome: reply.oneOf(NOTICE_OUTCOMES), createdAt: reply.timestamp }),
+    input: fields({
+      reference: tidied(tidyReference)
+        .matches(/^[\dA-F]{4}-[\dA-F]{4}$/)
+        .required(),
+    }),
+    output: reply.object({
+      reference: reply.text,
+      outcome: reply.oneOf(NOTICE_OUTCOMES),
+      createdAt: reply.timestamp,
+    }),
     errors: ['not_found'],
   },
 } as const satisfies Endpoints;

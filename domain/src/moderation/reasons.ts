@@ -18,7 +18,14 @@ const PROOF_FAULTS = [
 
 const CLAIM_FAULTS = ['address_mismatch', 'no_ownership_shown', 'altered_document'] as const;
 
-const ANSWER_FAULTS = ['identifies_tenant', 'personal_data', 'abusive', 'spam', 'unfounded_accusation', 'off_topic'] as const;
+const ANSWER_FAULTS = [
+  'identifies_tenant',
+  'personal_data',
+  'abusive',
+  'spam',
+  'unfounded_accusation',
+  'off_topic',
+] as const;
 
 const READY_REASONS = {
   dismiss: ['within_rules'],

@@ -4,7 +4,11 @@ import type { InboxItem } from '@rental/domain';
 
 export type NewsTarget = Pick<InboxItem, 'type' | 'placeId'>;
 
-const READ_AT_THE_PLACE: NewsTarget['type'][] = ['saved_place_reviewed', 'review_answered', 'claim_decided'];
+const READ_AT_THE_PLACE: NewsTarget['type'][] = [
+  'saved_place_reviewed',
+  'review_answered',
+  'claim_decided',
+];
 
 /** Goes to what a notification is about. */
 export function useOpenNews() {

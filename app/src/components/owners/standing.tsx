@@ -21,7 +21,13 @@ const LOOKS = {
 };
 
 /** How a claim or an answer stands with the moderators. */
-export function Standing({ status, reason }: { status: AnswerStatus | ProofStatus; reason: string | null }) {
+export function Standing({
+  status,
+  reason,
+}: {
+  status: AnswerStatus | ProofStatus;
+  reason: string | null;
+}) {
   const { t } = useTranslation();
   return (
     <>

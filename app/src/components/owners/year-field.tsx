@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { api, check, typedYear } from '@rental/domain';
 import { TextField, type TextFieldProps } from '../../ui/field';
 
-export const isDeedYear = (typed: string) => !check(api.createClaim.input, { ownedSince: typedYear(typed) }, new Date()).errors;
+export const isDeedYear = (typed: string) =>
+  !check(api.createClaim.input, { ownedSince: typedYear(typed) }, new Date()).errors;
 
 /** The year on a deed, which may be left blank. */
 export function YearField(props: TextFieldProps & { value: string }) {

@@ -13,7 +13,8 @@ export const owner = texts(
     othersHint: 'If the property or its management has changed hands, revoke the earlier claim.',
     answerHint:
       'An answer must not let anyone work out who the tenant is: no name, job, family, dates or exact rent.',
-    personalData: 'It seems to hold a phone number, an e-mail address, an IBAN or an identity number.',
+    personalData:
+      'It seems to hold a phone number, an e-mail address, an IBAN or an identity number.',
   },
   {
     claimOf: { owner: 'Mülk sahibi doğrulaması', manager: 'Yönetici doğrulaması' },

@@ -72,7 +72,12 @@ export async function withdrawReports(
 
 /** The matching reports on a locked review stay open, but no longer help to hide it. */
 export async function discountReports(trx: Db, subjectId: string, matching: Expression<boolean>) {
-  await trx.updateTable('reports').set({ counts: false }).where('subjectId', '=', subjectId).where(matching).execute();
+  await trx
+    .updateTable('reports')
+    .set({ counts: false })
+    .where('subjectId', '=', subjectId)
+    .where(matching)
+    .execute();
 }
 
 /** An open report stays, without who sent it or their words, so that moderators see why it waits. */

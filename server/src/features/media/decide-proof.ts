@@ -7,7 +7,12 @@ import type { ReviewRow } from '../reviews/tables';
 import { setVerified } from '../reviews/update-review';
 
 /** Decides the proof of a locked review or claim. */
-export async function settleProof(trx: Db, subjectId: string, verdict: 'accept' | 'reject' | 'revoke', event: CaseEvent) {
+export async function settleProof(
+  trx: Db,
+  subjectId: string,
+  verdict: 'accept' | 'reject' | 'revoke',
+  event: CaseEvent,
+) {
   const accepted = verdict === 'accept';
   const revoked = verdict === 'revoke';
   if (revoked) await releaseFiles(trx, subjectId);
@@ -28,7 +33,11 @@ export async function settleProof(trx: Db, subjectId: string, verdict: 'accept' 
     .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
 }
 
-const VERDICTS = { accept_proof: 'accept', reject_proof: 'reject', revoke_badge: 'revoke' } as const;
+const VERDICTS = {
+  accept_proof: 'accept',
+  reject_proof: 'reject',
+  revoke_badge: 'revoke',
+} as const;
 
 /** The caller holds `lockReview`. */
 export async function decideProof(trx: Db, review: ReviewRow, event: CaseEvent<ProofDecision>) {

@@ -16,7 +16,12 @@ type SignedUrl = { id: string; signature: string };
 
 const grantOf = (kind: SlotKind, id: string) => `upload ${kind} ${id}`;
 
-export function uploadUrlOf(services: Services, request: FastifyRequest, kind: SlotKind, id: string) {
+export function uploadUrlOf(
+  services: Services,
+  request: FastifyRequest,
+  kind: SlotKind,
+  id: string,
+) {
   const expiresAt = services.now().getTime() + UPLOAD_URL_LIFETIME;
   const signature = sign(services, grantOf(kind, id), expiresAt);
   return `${apiUrlOf(services, request)}/uploads/${kind}s/${id}?signature=${signature}`;
@@ -70,11 +75,7 @@ export async function readSlot(db: Db, id: string) {
   return slot;
 }
 
-export function openSlot(
-  services: Services,
-  kind: UploadKind,
-  url: SignedUrl,
-) {
+export function openSlot(services: Services, kind: UploadKind, url: SignedUrl) {
   verifyUploadUrl(services, kind, url);
   return readSlot(services.db, url.id);
 }

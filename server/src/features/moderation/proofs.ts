@@ -12,7 +12,11 @@ const MAY_BE_SEEN = {
 
 const proofSender =
   (subjectType: keyof typeof MAY_BE_SEEN) =>
-  async ({ db, files, now }: Services, { id }: { id: string }, { user, reply }: Caller<'getProof'>) => {
+  async (
+    { db, files, now }: Services,
+    { id }: { id: string },
+    { user, reply }: Caller<'getProof'>,
+  ) => {
     const { storageKey, sizeBytes } = await db
       .selectFrom('proofDocuments')
       .select(['storageKey', 'sizeBytes'])

@@ -52,7 +52,9 @@ export const SUMMARIES: Record<
       .where(sql<boolean>`id = any(${ids})`)
       .execute();
     return claims.flatMap(({ id, role, place, own }) =>
-      place ? [{ id, own, place: role === 'owner' ? place : { ...place, unit: null, floor: null } }] : [],
+      place
+        ? [{ id, own, place: role === 'owner' ? place : { ...place, unit: null, floor: null } }]
+        : [],
     );
   },
 

@@ -29,7 +29,10 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
       .whereRef('events.createdAt', '=', 'places.withdrawnAt')
       .$narrowType<{ reason: NotNull }>()
       .execute(),
-    mine.select('id').where(isUnderNotice(sql.ref('reviews.id'))).execute(),
+    mine
+      .select('id')
+      .where(isUnderNotice(sql.ref('reviews.id')))
+      .execute(),
   ]);
   const underNotice = noticed.map(({ id }) => id);
   return { suspension: suspension ?? null, photosTakenDown, placesWithdrawn, underNotice };

@@ -33,7 +33,11 @@ async function newNoticeId(trx: Db): Promise<string> {
 /** Requests with one fingerprint take turns. */
 async function findSent(trx: Db, fingerprint: string) {
   await lockName(trx, `notice ${fingerprint}`);
-  return trx.selectFrom('notices').select(['id', 'createdAt']).where('fingerprint', '=', fingerprint).executeTakeFirst();
+  return trx
+    .selectFrom('notices')
+    .select(['id', 'createdAt'])
+    .where('fingerprint', '=', fingerprint)
+    .executeTakeFirst();
 }
 
 export const sendNotice: Handler<'sendNotice'> = (
@@ -43,7 +47,14 @@ export const sendNotice: Handler<'sendNotice'> = (
 ) =>
   db.transaction().execute(async (trx) => {
     // Of all that was sent, since without accounts two strangers' keys may be the same.
-    const request = JSON.stringify([idempotencyKey, about.reviewId, about.placeId, reason, text, email]);
+    const request = JSON.stringify([
+      idempotencyKey,
+      about.reviewId,
+      about.placeId,
+      reason,
+      text,
+      email,
+    ]);
     const fingerprint = idempotencyKey && keyedHash(secret, 'notice', request);
     const sent = fingerprint && (await findSent(trx, fingerprint));
     if (sent) return sent;

@@ -57,7 +57,14 @@ export const saveAnswer: Handler<'saveAnswer'> = (
     await spend(trx);
     const writtenAt = now();
     const revision = (earlier?.revision ?? 0) + 1;
-    const waiting = { ...claim, text, revision, status: 'waiting', reason: null, writtenAt } as const;
+    const waiting = {
+      ...claim,
+      text,
+      revision,
+      status: 'waiting',
+      reason: null,
+      writtenAt,
+    } as const;
     const answer = await trx
       .insertInto('answers')
       .values({ ...waiting, id: earlier?.id, reviewId })

@@ -11,7 +11,11 @@ import type { ClaimRow } from './tables';
 
 // What moderators do to claims and answers. The caller holds their locks.
 
-const VERDICTS = { accept_claim: 'accept', reject_claim: 'reject', revoke_claim: 'revoke' } as const;
+const VERDICTS = {
+  accept_claim: 'accept',
+  reject_claim: 'reject',
+  revoke_claim: 'revoke',
+} as const;
 
 export async function settleClaim(
   trx: Db,

@@ -13,7 +13,10 @@ import { deleteVotes } from '../votes/votes';
  */
 export async function stepBack(db: Db, claimId: string) {
   const claimant = sql`(select user_id from claims as sent where sent.id = ${claimId})`;
-  const [voted, reported] = [isSamePerson('userId', claimant), isSamePerson('reporterId', claimant)];
+  const [voted, reported] = [
+    isSamePerson('userId', claimant),
+    isSamePerson('reporterId', claimant),
+  ];
   const reviews = await db
     .selectFrom('reviews')
     .select('id')

@@ -28,6 +28,8 @@ export const claimToAnswerWith = (db: Db, userId: string, placeId: Id) =>
     .limit(1);
 
 export async function refuseClaimant(db: Db, userId: string, placeId: string) {
-  const { claimed } = await db.selectNoFrom(hasClaimed(userId, placeId).as('claimed')).executeTakeFirstOrThrow();
+  const { claimed } = await db
+    .selectNoFrom(hasClaimed(userId, placeId).as('claimed'))
+    .executeTakeFirstOrThrow();
   if (claimed) throw new Refusal('own_property');
 }

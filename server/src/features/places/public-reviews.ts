@@ -1,6 +1,12 @@
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { DAY, ISTANBUL_OFFSET, RATING_NAMES, rentsForReaders, type PublicAnswer } from '@rental/domain';
+import {
+  DAY,
+  ISTANBUL_OFFSET,
+  RATING_NAMES,
+  rentsForReaders,
+  type PublicAnswer,
+} from '@rental/domain';
 import type { Reader, Tables } from '../../infra/database/tables';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 
@@ -46,7 +52,9 @@ const ANSWERS = sql<PublicAnswer[]>`coalesce(case when answered then (
  * `places.id`, so that a page of one place's reviews looks up the claims once.
  */
 const PREVIOUS_OWNER = sql<boolean>`(date_part('year', tenancy_end) < (
-  select min(coalesce(owned_since, 0)) from claims where place_id = places.id and accepted)) is true`.as('previousOwner');
+  select min(coalesce(owned_since, 0)) from claims where place_id = places.id and accepted)) is true`.as(
+  'previousOwner',
+);
 
 /** Votes first, then the day that readers see. Spelled as in the index `reviews_most_helpful`. */
 export const HELPFUL_RANK = sql<number>`helpful_count * 100000::bigint + (reviews.newest_rank + ${sql.lit(ISTANBUL_OFFSET)}) / ${sql.lit(DAY)}`;

@@ -17,7 +17,9 @@ const ACCOUNT_IS_NEW_FOR = 30 * DAY;
 export async function countsTowardHiding(trx: Db, reviewId: string, reporter: User, now: Date) {
   const { claimant, overruled, cameAfterClearing } = await trx
     .selectNoFrom([
-      hasClaimed(reporter.id, sql`(select place_id from reviews where id = ${reviewId})`).as('claimant'),
+      hasClaimed(reporter.id, sql`(select place_id from reviews where id = ${reviewId})`).as(
+        'claimant',
+      ),
       sql<boolean>`exists (select from reports where subject_id = ${reviewId} and source = 'user'
         and status = 'dismissed' and ${isSamePerson('reporterId', reporter.id)})`.as('overruled'),
       sql<boolean>`exists (select from events where subject_id = ${reviewId}

@@ -14,8 +14,14 @@ import { answersTo } from './answers-to';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-export async function blockReposting(trx: Db, { id, authorId, placeId, status }: ReviewRow, now: Date) {
-  const { noticed } = await trx.selectNoFrom(isUnderNotice(id).as('noticed')).executeTakeFirstOrThrow();
+export async function blockReposting(
+  trx: Db,
+  { id, authorId, placeId, status }: ReviewRow,
+  now: Date,
+) {
+  const { noticed } = await trx
+    .selectNoFrom(isUnderNotice(id).as('noticed'))
+    .executeTakeFirstOrThrow();
   const days = blockDaysAfterDeleting(status, noticed);
   if (days === 0) return;
   const expiresAt = Number.isFinite(days) ? after(now, days * DAY) : null;

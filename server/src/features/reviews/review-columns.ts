@@ -16,12 +16,13 @@ export const PLACE = jsonObjectFrom(
   .as('place');
 
 /** Of the review or claim whose id is in `column`. */
-export const proofStateOf = (column: string) => jsonObjectFrom(
-  ofReview
-    .selectFrom('proofDocuments as proof')
-    .select(['proof.id', 'proof.status', 'reason', 'sizeBytes', 'submittedAt', 'decidedAt'])
-    .where('proof.subjectId', '=', sql.ref<string>(column)),
-);
+export const proofStateOf = (column: string) =>
+  jsonObjectFrom(
+    ofReview
+      .selectFrom('proofDocuments as proof')
+      .select(['proof.id', 'proof.status', 'reason', 'sizeBytes', 'submittedAt', 'decidedAt'])
+      .where('proof.subjectId', '=', sql.ref<string>(column)),
+  );
 
 export const PROOF_STATE = proofStateOf('reviews.id').as('proof');
 

@@ -38,11 +38,7 @@ export function ProofCard({ source, address, also }: Props) {
   return (
     <Card title={t('proof.title')}>
       <Row wrap top>
-        <Fact
-          min={280}
-          label={t('proof.address')}
-          value={address}
-        />
+        <Fact min={280} label={t('proof.address')} value={address} />
         <Fact min={180} {...also} />
       </Row>
       {open ? (

@@ -18,13 +18,11 @@ import { AS_SEEN, useDeciding, type Decision } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 
 const decisionsOn = ({ id, version, actions, reports }: AnswerCase) =>
-  actions.map(
-    (action): Decision => ({
-      action,
-      likelyReason: reports[0]?.reason,
-      send: (words) => call('decideAnswer', { id, version, action, ...words }),
-    }),
-  );
+  actions.map((action): Decision => ({
+    action,
+    likelyReason: reports[0]?.reason,
+    send: (words) => call('decideAnswer', { id, version, action, ...words }),
+  }));
 
 /** Everything needed to decide on an owner's or manager's answer. */
 export function AnswerCaseView({ id, ...frame }: CaseProps) {
@@ -64,7 +62,11 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
             }
             second={
               <>
-                <ReportList title={t('review.reports')} reports={answer.reports} revision={answer.revision} />
+                <ReportList
+                  title={t('review.reports')}
+                  reports={answer.reports}
+                  revision={answer.revision}
+                />
                 <History entries={answer.history} />
               </>
             }

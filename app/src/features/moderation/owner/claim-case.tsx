@@ -52,7 +52,10 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
   const decisionsOn = ({ actions, version }: ClaimCase) =>
     actions.map((action): Decision => {
       const ownedSince = action === 'accept_claim' ? typedYear(year) : null;
-      return { action, send: (words) => call('decideClaim', { id, version, action, ownedSince, ...words }) };
+      return {
+        action,
+        send: (words) => call('decideClaim', { id, version, action, ownedSince, ...words }),
+      };
     });
 
   return (
@@ -76,7 +79,12 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
                   <Standing {...proof} />
                   <MenuRow icon={ROLE_ICONS[role]} {...target} />
                   {role === 'owner' && actions.includes('accept_claim') && (
-                    <YearField label={t('owner.year')} hint={t('owner.yearHint')} value={year} onChangeText={setYear} />
+                    <YearField
+                      label={t('owner.year')}
+                      hint={t('owner.yearHint')}
+                      value={year}
+                      onChangeText={setYear}
+                    />
                   )}
                 </Card>
               }

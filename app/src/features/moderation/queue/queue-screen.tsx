@@ -30,7 +30,13 @@ const useStyles = themed((colors) => ({
   idle: { paddingVertical: SPACE.l },
 }));
 
-const CASE_VIEWS = { review: ReviewCaseView, place: PlaceCaseView, building: BuildingCaseView, claim: ClaimCaseView, answer: AnswerCaseView };
+const CASE_VIEWS = {
+  review: ReviewCaseView,
+  place: PlaceCaseView,
+  building: BuildingCaseView,
+  claim: ClaimCaseView,
+  answer: AnswerCaseView,
+};
 
 const refreshQueues = () => void refresh(['queues']);
 

@@ -1,6 +1,12 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import { districtLabel, placeTitle, type ModeratorReport, type QueueName, type ReviewCase } from '@rental/domain';
+import {
+  districtLabel,
+  placeTitle,
+  type ModeratorReport,
+  type QueueName,
+  type ReviewCase,
+} from '@rental/domain';
 import { useApi } from '../../../data/queries';
 import { formatAgo } from '../../../i18n/format-time';
 import type { ScreenProps } from '../../../routes';
@@ -72,7 +78,12 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
     >
       {(review) => {
         const proof = review.proof && review.proof.status !== 'expired' && !review.own && (
-          <ProofCard key={review.proof.id} source={{ endpoint: 'getProof', id, proofId: review.proof.id }} address={`${placeTitle(review.place)}, ${districtLabel(review.place)}`} also={{ label: t('proof.period'), value: tenancyPeriod(review) }} />
+          <ProofCard
+            key={review.proof.id}
+            source={{ endpoint: 'getProof', id, proofId: review.proof.id }}
+            address={`${placeTitle(review.place)}, ${districtLabel(review.place)}`}
+            also={{ label: t('proof.period'), value: tenancyPeriod(review) }}
+          />
         );
         return (
           <>
