@@ -1,4 +1,4 @@
-import cpi from '@rental/data/cpi.json';
+import cpi from '@rental/data/cpi.json' with { type: 'json' };
 import {
   addMonths,
   inflationOf,
