@@ -58,6 +58,8 @@ export type StackParams = {
   ModerateClaim: { id: string };
   ModerateAnswer: { id: string };
   Suspensions: undefined;
+  ModerateAccount: { id: string; reportId?: string };
+  NewestReviews: undefined;
   Stats: undefined;
   NotFound: undefined;
 };

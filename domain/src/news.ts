@@ -42,6 +42,11 @@ export const NEWS = {
     en: 'Your review is published again.',
     tr: 'Yorumunuz yeniden yayında.',
   },
+  ask_correction: {
+    type: 'report_outcome',
+    en: 'A moderator asks you to correct your review.',
+    tr: 'Bir moderatör yorumunuzu düzeltmenizi istiyor.',
+  },
   take_down_photo: {
     type: 'report_outcome',
     en: 'One of your photos was taken down.',

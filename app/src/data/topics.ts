@@ -24,6 +24,8 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   countDistrictReviews: 'scores',
   exportMyData: null,
   geocode: null,
+  // Each read is logged, so only its own screen asks again.
+  getAccountView: null,
   getAdImage: null,
   getAnswerCase: 'cases',
   getBuilding: 'scores',
@@ -57,6 +59,7 @@ export const TOPIC_OF: Record<Read, Topic | null> = {
   listMyClaims: 'myClaims',
   listMyReviews: 'myReviews',
   listNearbyPlaces: 'scores',
+  listNewestReviews: 'cases',
   listNotifications: 'inbox',
   listPlaceReviews: 'reviews',
   listProofQueue: 'queues',
@@ -80,6 +83,7 @@ const DECISION: Topic[] = [...PLACES, 'queues', 'cases'];
 export const OUTDATES: Record<Write, Topic[]> = {
   addVote: ['myReactions', 'reviews'],
   appealReview: ['myReviews'],
+  askForCorrection: ['cases'],
   correctPlace: DECISION,
   countAdTap: [],
   createClaim: [],

@@ -19,6 +19,9 @@ export const place = texts(
     noReviewsBody: 'If you rented here, the next tenant would like to know how it went.',
     nonePublished: 'No published reviews',
     nonePublishedBody: 'Your review is saved, but readers do not see it at present.',
+    underReview_one: '1 review is being checked. It is not in the score for now.',
+    underReview_other:
+      '{{count, number}} reviews are being checked. They are not in the score for now.',
     verified: 'Verified tenant',
     currentTenant: 'Tenant since {{start}}',
     dues: 'Dues\u00A0{{amount}}',
@@ -45,6 +48,8 @@ export const place = texts(
     noReviewsBody: 'Burada kiracı olduysanız yaşadıklarınız sonraki kiracıya yol gösterir.',
     nonePublished: 'Yayında yorum yok',
     nonePublishedBody: 'Yorumunuz kayıtlı, ancak şu anda okuyanlara gösterilmiyor.',
+    underReview_one: '1 yorum inceleniyor. Şimdilik puana dâhil değil.',
+    underReview_other: '{{count, number}} yorum inceleniyor. Şimdilik puana dâhil değil.',
     verified: 'Doğrulanmış kiracı',
     currentTenant: '{{start}} yılından beri kiracı',
     dues: 'Aidat\u00A0{{amount}}',

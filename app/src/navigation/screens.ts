@@ -174,6 +174,19 @@ export const SCREENS: {
     component: forModerators('SuspensionsScreen'),
     moderatorsOnly: true,
   },
+  ModerateAccount: {
+    path: 'moderation/reviews/:id/account',
+    title: 'community.account',
+    component: forModerators('ModerateAccountScreen'),
+    bar: 'wide',
+    moderatorsOnly: true,
+  },
+  NewestReviews: {
+    path: 'moderation/reviews',
+    title: 'community.newest',
+    component: forModerators('NewestReviewsScreen'),
+    moderatorsOnly: true,
+  },
   Stats: {
     path: 'moderation/stats',
     title: 'community.stats',

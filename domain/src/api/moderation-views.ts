@@ -92,6 +92,29 @@ export const moderatorReview = reviewBase.shape({
 });
 export type ModeratorReview = InferType<typeof moderatorReview>;
 
+/** A review in a moderator's list, which leads to its case. */
+export const listedReview = moderatorReview
+  .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'openReports'])
+  .shape({ place: placeAddress, publishedAt: reply.timestamp, accountAgeDays: reply.count });
+export type ListedReview = InferType<typeof listedReview>;
+
+/** What one person wrote and reported, from all of their accounts, newest first. */
+export const accountView = reply.object({
+  displayName: reply.text,
+  accountAgeDays: reply.count,
+  suspensionId: reply.id.nullable(),
+  reviews: reply.list(listedReview, LONGEST_LIST),
+  reports: reply.list(
+    moderatorReport
+      .pick(['id', 'reason', 'status', 'createdAt'])
+      .shape({ reviewId: reply.id, title: reply.text }),
+    LONGEST_LIST,
+  ),
+  /** Of the case that led here. */
+  history: reply.list(historyEntry, LONGEST_LIST),
+});
+export type AccountView = InferType<typeof accountView>;
+
 /** All that a decision needs. Every list runs newest first, with open reports before the others. */
 export const reviewCase = moderatorReview.shape({
   place: placeAddress,

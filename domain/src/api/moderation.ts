@@ -1,12 +1,19 @@
 import { QUEUE_ITEMS_PER_PAGE, SUSPENSIONS_PER_PAGE } from '../limits';
 import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
-import { byId, choice, cursor, fields, nothing, uuid } from './fields';
+import { byId, choice, cursor, fields, nothing, strictBoolean, uuid } from './fields';
 import { buildingModerationEndpoints } from './moderation-buildings';
 import { MODERATOR_LIMIT, note, reason, reasonForAction, version } from './moderation-fields';
 import { ownerModerationEndpoints } from './moderation-owners';
 import { placeModerationEndpoints } from './moderation-places';
-import { queueItem, queueStates, reviewCase, suspension } from './moderation-views';
+import {
+  accountView,
+  listedReview,
+  queueItem,
+  queueStates,
+  reviewCase,
+  suspension,
+} from './moderation-views';
 import { pageOf } from './replies';
 
 export type * from './moderation-buildings';
@@ -44,6 +51,12 @@ export const moderationEndpoints = {
     path: '/moderation/proofs',
     summary: 'List the reviews and claims with a waiting proof, oldest first',
   },
+  listNewestReviews: {
+    ...queue,
+    path: '/moderation/reviews',
+    summary: 'List the published reviews of all places, newest first',
+    output: pageOf(listedReview, QUEUE_ITEMS_PER_PAGE),
+  },
   getReviewCase: {
     method: 'GET',
     path: '/moderation/reviews/{id}',
@@ -52,6 +65,16 @@ export const moderationEndpoints = {
     input: byId,
     output: reviewCase,
     errors: ['not_found'],
+  },
+  getAccountView: {
+    method: 'GET',
+    path: '/moderation/reviews/{id}/account',
+    summary:
+      "List the reviews and reports of a review's author, or with reportId of a reporter. Each view is logged",
+    access: 'moderator',
+    input: fields({ id: uuid, reportId: uuid.optional() }),
+    output: accountView,
+    errors: ['not_found', 'own_review'],
   },
   getProof: {
     method: 'GET',
@@ -78,6 +101,16 @@ export const moderationEndpoints = {
     output: reviewCase,
     errors: ['not_found', 'own_review', 'stale_version', 'wrong_status'],
   },
+  askForCorrection: {
+    method: 'POST',
+    path: '/moderation/reviews/{id}/correction-requests',
+    summary: 'Ask the author to correct a review, whose status and reports stay as they are',
+    access: 'moderator',
+    limit: MODERATOR_LIMIT,
+    input: fields({ id: uuid, version, reason, note }),
+    output: reviewCase,
+    errors: ['not_found', 'own_review', 'stale_version', 'wrong_status'],
+  },
   takeDownPhoto: {
     method: 'POST',
     path: '/moderation/reviews/{id}/photos/{photoId}/take-down',
@@ -94,7 +127,14 @@ export const moderationEndpoints = {
     summary: "Suspend a review's author from writing, or with reportId one of its reporters",
     access: 'moderator',
     limit: MODERATOR_LIMIT,
-    input: fields({ reviewId: uuid, reportId: uuid.optional(), reason, note }),
+    input: fields({
+      reviewId: uuid,
+      reportId: uuid.optional(),
+      /** Also removes all their published and hidden reviews, even if they are suspended already. */
+      removeReviews: strictBoolean(),
+      reason,
+      note,
+    }),
     output: suspension,
     creates: true,
     errors: ['not_found', 'own_review', 'stale_version'],

@@ -63,6 +63,8 @@ export const newPlace = fields(placeFields).default(undefined).optional();
 const placeDetail = placeCard.shape({
   /** The newest, from all of its published reviews. */
   photos: reply.list(photo.shape({ reviewId: reply.id }), PHOTOS_IN_STRIP),
+  /** Reviews that are hidden until a moderator has decided. No score counts them. */
+  underReviewCount: reply.count,
   reviews: pageOf(publicReview, REVIEWS_PER_PAGE),
 });
 export type PlaceDetail = InferType<typeof placeDetail>;

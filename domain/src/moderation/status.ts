@@ -30,4 +30,6 @@ export function statusAfter(review: ReviewState, action: StatusAction): ReviewSt
   return from.some((status) => status === review.status) ? to : null;
 }
 
+export const canRemove = (review: ReviewState): boolean => statusAfter(review, 'uphold') !== null;
+
 export const canAppeal = (review: ReviewState): boolean => statusAfter(review, 'appeal') !== null;

@@ -103,6 +103,9 @@ export const EXPECTED_ACCESS = {
   decideReview: 'moderator',
   takeDownPhoto: 'moderator',
 
+  listNewestReviews: 'moderator',
+  getAccountView: 'moderator',
+  askForCorrection: 'moderator',
   suspendAccount: 'moderator',
   listSuspensions: 'moderator',
   getStats: 'moderator',

@@ -79,7 +79,13 @@ export const PlaceScreen = observer(function PlaceScreen({
       {place && !summary.isLoading && <BeforeViewing place={place} summary={summary.data} />}
     </>
   );
-  const heading = <ReviewsHeading count={place?.reviewCount ?? 0} view={view} onChange={setView} />;
+  const underReview = detail.data?.underReviewCount ?? 0;
+  const heading = (
+    <>
+      <ReviewsHeading count={place?.reviewCount ?? 0} view={view} onChange={setView} />
+      {underReview > 0 && <Notice>{t('place.underReview', { count: underReview })}</Notice>}
+    </>
+  );
 
   if (wide)
     return (

@@ -1,5 +1,6 @@
 import { LOCALES } from '@rental/domain';
 import { i18n } from '..';
+import { account } from './account';
 import { actions, log } from './actions';
 import { building } from './building';
 import { owner } from './owner';
@@ -8,7 +9,19 @@ import { queue } from './queue';
 import { deciding, proof, review } from './review';
 import { stats } from './stats';
 
-const areas = { actions, building, deciding, log, owner, place, proof, queue, review, stats };
+const areas = {
+  account,
+  actions,
+  building,
+  deciding,
+  log,
+  owner,
+  place,
+  proof,
+  queue,
+  review,
+  stats,
+};
 
 declare module 'i18next' {
   interface ResourceNamespaceMap {

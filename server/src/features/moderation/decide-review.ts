@@ -1,4 +1,4 @@
-import { isProofDecision, notFound, Refusal } from '@rental/domain';
+import { canRemove, isProofDecision, notFound, Refusal } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
@@ -29,6 +29,19 @@ export const decideReview: Handler<'decideReview'> = (
     const event = { actorId, reason, note, createdAt: now() };
     if (isProofDecision(action)) await decideProof(trx, review, { ...event, action });
     else await changeStatus(trx, review, { ...event, action });
+    return readReviewCase(trx, review.id, { ...caller, now: now() });
+  });
+
+export const askForCorrection: Handler<'askForCorrection'> = (
+  { db, now },
+  { reason, note, ...seen },
+  caller,
+) =>
+  db.transaction().execute(async (trx) => {
+    const event = { actorId: caller.user.id, reason, note, createdAt: now() };
+    const review = await lockAsSeen(trx, seen, event.actorId);
+    if (!canRemove(review)) throw new Refusal('wrong_status');
+    await recordAction(trx, review, { ...event, action: 'ask_correction' });
     return readReviewCase(trx, review.id, { ...caller, now: now() });
   });
 

@@ -1,9 +1,11 @@
 export { decideAnswer, getAnswerCase } from './answer-case';
+export { getAccountView } from './account-view';
 export { getBuildingCase } from './building-case';
 export { decideClaim, getClaimCase } from './claim-case';
 export { joinBuildings, movePlace, renameBuilding } from './correct-building';
 export { correctPlace, decidePlace } from './decide-place';
-export { decideReview, takeDownPhoto } from './decide-review';
+export { askForCorrection, decideReview, takeDownPhoto } from './decide-review';
+export { listNewestReviews } from './listed-reviews';
 export { mergePlace } from './merge-place';
 export { previewMerge } from './merge-plan';
 export { listReviewsToModerate } from './moderator-reviews';

@@ -13,52 +13,50 @@ import { accountsOf, isSamePerson, personOf } from '../accounts/people';
 import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { notify } from '../notifications/notify';
-import { lockReviewToModerate } from './moderator-reviews';
+import { lockReview } from '../reviews/lock-review';
+import { findAccount } from './account-view';
+import { removeAllBy, type Sanction } from './remove-all';
 
 const DISPLAY_NAME = sql<string>`coalesce(
   (select display_name from users where id = suspensions.user_id), ${FORMER_USER_NAME})`.as(
   'displayName',
 );
 
-async function reporterOf(trx: Db, reviewId: string, reportId: string) {
-  const report = await trx
-    .selectFrom('reports')
-    .select('reporterId')
-    .where((eb) => eb.and({ subjectId: reviewId, id: reportId }))
+/** False if the person is suspended already. */
+async function suspend(trx: Db, userId: string, reviewId: string, { reason, createdAt }: Sanction) {
+  const added = await trx
+    .insertInto('suspensions')
+    .values({ personId: personOf(userId), userId, reviewId, reason, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('personId')
     .executeTakeFirst();
-  if (!report?.reporterId) throw notFound();
-  return report.reporterId;
+  if (!added) return false;
+  const news = { action: 'suspend', reason, createdAt } as const;
+  await notify(trx, await accountsOf(trx, added.personId), null, news);
+  return true;
 }
 
 export const suspendAccount: Handler<'suspendAccount'> = (
   { db, now },
-  { reviewId, reportId, reason, note },
+  { reviewId, reportId, removeReviews, reason, note },
   { user },
 ) =>
   db.transaction().execute(async (trx) => {
-    const { authorId } = await lockReviewToModerate(trx, reviewId, user.id);
-    const userId = reportId ? await reporterOf(trx, reviewId, reportId) : authorId;
-    const createdAt = now();
-    const suspension = await trx
-      .insertInto('suspensions')
-      .values({ personId: personOf(userId), userId, reviewId, reason, createdAt })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(['id', 'personId', 'reviewId', 'reason', 'createdAt', DISPLAY_NAME])
+    const userId = await findAccount(trx, user.id, reviewId, reportId);
+    const sanction = { actorId: user.id, reason, note, createdAt: now() };
+    if (removeReviews) await removeAllBy(trx, [userId], sanction);
+    else await lockReview(trx, reviewId);
+    const isNew = await suspend(trx, userId, reviewId, sanction);
+    if (!isNew && !removeReviews) throw new Refusal('stale_version');
+
+    const alone = reportId ? 'suspend_reporter' : 'suspend_author';
+    const action = removeReviews ? 'suspend_and_remove' : alone;
+    await logEvent(trx, subjectOf('review', reviewId), { ...sanction, action });
+    return trx
+      .selectFrom('suspensions')
+      .select((eb) => ['id', 'reason', 'createdAt', DISPLAY_NAME, eb.val(reviewId).as('reviewId')])
+      .where('personId', '=', personOf(userId))
       .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
-    const action = reportId ? 'suspend_reporter' : 'suspend_author';
-    await logEvent(trx, subjectOf('review', reviewId), {
-      action,
-      actorId: user.id,
-      reason,
-      note,
-      createdAt,
-    });
-    await notify(trx, await accountsOf(trx, suspension.personId), null, {
-      action: 'suspend',
-      reason,
-      createdAt,
-    });
-    return suspension;
   });
 
 export const reinstateAccount: Handler<'reinstateAccount'> = ({ db, now }, { id }, { user }) =>

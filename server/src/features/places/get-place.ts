@@ -15,6 +15,10 @@ const PHOTO_STRIP = sql<(StoredPhoto & { reviewId: string })[] | null>`
   case when photo_id is not null
   then (select summary -> 'photos' from place_totals where place_id = places.id) end`.as('photos');
 
+/** Spelled as in the index `reviews_hidden`. */
+const UNDER_REVIEW = sql<number>`(select count(*) from reviews
+  where place_id = places.id and status = 'hidden' and not superseded)`.as('underReviewCount');
+
 type Criteria = { placeId: string; verified?: string } & Partial<Position>;
 
 /** A place with one page of its reviews, in one round trip. */
@@ -31,7 +35,7 @@ const placeWithReviewsBy = (rank: Expression<number>) =>
       page = page.where(sql<boolean>`(${rank}, reviews.id) < (${given.rank}::bigint, ${given.id})`);
     return readablePlace(db, given.placeId)
       .select(STORED_CARD)
-      .select([PHOTO_STRIP, jsonArrayFrom(page).as('reviews')]);
+      .select([PHOTO_STRIP, UNDER_REVIEW, jsonArrayFrom(page).as('reviews')]);
   });
 
 const SORTS = {
@@ -49,6 +53,7 @@ async function readPlace(
   if (!place) throw notFound();
   return {
     ...links.card(place),
+    underReviewCount: place.underReviewCount,
     photos: place.photos?.map((photo) => links.photo(photo, 'reader')) ?? [],
     reviews: toPage(forReaders(place.reviews, links), REVIEWS_PER_PAGE, cursors.write),
   };

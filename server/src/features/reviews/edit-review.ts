@@ -19,6 +19,7 @@ export const editReview: Handler<'editReview'> = (
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
     // A merge can bring someone's review under their claim.
     await refuseClaimant(trx, user.id, stored.placeId);
+    if (stored.final) throw new Refusal('wrong_status');
     const editedAt = services.now();
     const pending = stored.status === 'pending';
     if (publishMonth && !pending) throw new Refusal('wrong_status');

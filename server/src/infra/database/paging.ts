@@ -39,19 +39,24 @@ export function toPage<Row extends Position>(
 
 export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
-/** One page of a query, by the creation time of one of its tables. */
+/** One page of a query, by the creation time of one of its tables, or by another `column`. */
 export async function newestFirst<Schema, Table extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  { table, size, cursor }: { table: NoInfer<Table> & string; size: number; cursor?: string },
+  {
+    table,
+    column = 'createdAt',
+    size,
+    cursor,
+  }: { table: NoInfer<Table> & string; column?: string; size: number; cursor?: string },
 ): Promise<Page<Row>> {
   const last = readCursor(cursor);
-  const [createdAt, id] = [sql.ref(`${table}.createdAt`), sql.ref(`${table}.id`)];
+  const [time, id] = [sql.ref(`${table}.${column}`), sql.ref(`${table}.id`)];
   const rest = last
-    ? query.where(sql<boolean>`(${createdAt}, ${id}) < (${new Date(last.rank)}, ${last.id})`)
+    ? query.where(sql<boolean>`(${time}, ${id}) < (${new Date(last.rank)}, ${last.id})`)
     : query;
   const rows = await rest
-    .select(sql`(extract(epoch from ${createdAt}) * 1000)::bigint`.as('rank'))
-    .orderBy(createdAt, 'desc')
+    .select(sql`(extract(epoch from ${time}) * 1000)::bigint`.as('rank'))
+    .orderBy(time, 'desc')
     .orderBy(id, 'desc')
     .limit(pageLimit(size))
     .execute();

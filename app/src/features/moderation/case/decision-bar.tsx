@@ -12,6 +12,9 @@ import type { Decision, Deciding } from './use-deciding';
 const KINDS: Partial<Record<ModeratorAction, 'secondary' | 'danger'>> = {
   hide: 'secondary',
   dismiss_notices: 'secondary',
+  suspend_author: 'secondary',
+  suspend_reporter: 'secondary',
+  suspend_and_remove: 'danger',
   uphold: 'danger',
   deny: 'danger',
   reject_proof: 'danger',

@@ -15,11 +15,11 @@ import type { Decision, Deciding } from './use-deciding';
 export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decision: Decision }) {
   const t = useTexts();
   const { action, likelyReason, photo } = decision;
+  const { ownWords, setOwnWords } = deciding;
   const codes = readyReasonsFor(action);
   const [chosen, setChosen] = useState<ReasonCode | 'own' | undefined>(
-    codes.find((code) => code === likelyReason),
+    ownWords ? 'own' : codes.find((code) => code === likelyReason),
   );
-  const [ownWords, setOwnWords] = useState('');
   const reason = chosen === 'own' ? ownWords.trim() : (chosen ?? '');
 
   return (
@@ -50,6 +50,7 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
       {(action === 'deny' || action === 'take_down_photo') && (
         <Notice tone="warning">{t('deciding.forGood')}</Notice>
       )}
+      {action === 'suspend_and_remove' && <Notice tone="warning">{t('account.removesAll')}</Notice>}
       <Button
         label={t(`actions.${action}`)}
         disabled={!reason}

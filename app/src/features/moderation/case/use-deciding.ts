@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { readyReasonsFor, type HistoryEntry, type Photo } from '@rental/domain';
+import { readyReasonsFor, type HistoryEntry, type LoggedAction, type Photo } from '@rental/domain';
 import { useAction } from '../../../components/actions/use-action';
 import { failedWith } from '../../../data/failure';
 import { refresh } from '../../../data/change';
@@ -27,11 +27,17 @@ export interface Decision {
   afterwards?: () => void;
 }
 
+const LOOKS: LoggedAction[] = ['view_proof', 'view_account'];
+
+const changesAfter = (seenId: number, history: HistoryEntry[] = []) =>
+  history.filter(({ id, action }) => id > seenId && !LOOKS.includes(action));
+
 /** A moderator's work on one case: the note, the decision that awaits its reason, and its fate. */
 export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
   const t = useTexts();
   const history = inHand.data?.history ?? [];
   const [note, setNote] = useState('');
+  const [ownWords, setOwnWords] = useState('');
   const [asking, setAsking] = useState<Decision>();
   const [overtakenAfter, setOvertakenAfter] = useState<number>();
 
@@ -40,13 +46,19 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
       await send({ reason, note });
     } catch (error) {
       if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
-      setAsking(undefined);
-      await refresh(OUTDATES.decideReview);
-      return setOvertakenAfter(history[0]?.id ?? 0);
+      const seenId = history[0]?.id ?? 0;
+      const changes = changesAfter(seenId, (await inHand.refetch()).data?.history);
+      // An earlier try may have been applied, and only its reply lost.
+      if (!changes.some((change) => change.mine && change.action === action)) {
+        setAsking(undefined);
+        setOvertakenAfter(seenId);
+        return refresh(OUTDATES.decideReview);
+      }
     }
     setAsking(undefined);
     setOvertakenAfter(undefined);
     setNote('');
+    setOwnWords('');
     toast(t(`log.${action}`));
     const everything = refresh(OUTDATES.decideReview);
     // The next item needs a fresh queue. Staying here needs only the case, already on its way.
@@ -56,13 +68,13 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
   return {
     note,
     setNote,
+    /** A typed reason, which outlasts its sheet until a decision is applied. */
+    ownWords,
+    setOwnWords,
     asking,
     busy: perform.busy,
     /** What others did first, after a decision that came too late. */
-    meanwhile:
-      overtakenAfter === undefined
-        ? undefined
-        : history.filter(({ id, action }) => id > overtakenAfter && action !== 'view_proof'),
+    meanwhile: overtakenAfter === undefined ? undefined : changesAfter(overtakenAfter, history),
     begin(decision: Decision) {
       const reasons = readyReasonsFor(decision.action);
       if (reasons.length > 1) setAsking(decision);

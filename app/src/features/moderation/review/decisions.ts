@@ -14,9 +14,13 @@ const OFFERED: Record<QueueName, ReviewDecision[]> = {
   proofs: ['accept_proof', 'reject_proof'],
 };
 
+function likelyReason({ removalReason, reports: [report] }: ReviewCase) {
+  return removalReason ?? (report?.reason === 'false' ? 'false_information' : report?.reason);
+}
+
 export const decisionOn = (review: ReviewCase, action: ReviewDecision): Decision => ({
   action,
-  likelyReason: review.removalReason ?? review.reports[0]?.reason,
+  likelyReason: likelyReason(review),
   send: (words) =>
     call('decideReview', { id: review.id, version: review.version, action, ...words }),
 });
@@ -47,6 +51,12 @@ export function toggleSuspension(
     send: (words) => call('suspendAccount', { ...target, ...words }),
   };
 }
+
+export const askForCorrection = (review: ReviewCase): Decision => ({
+  action: 'ask_correction',
+  likelyReason: likelyReason(review),
+  send: (words) => call('askForCorrection', { id: review.id, version: review.version, ...words }),
+});
 
 export const takeDown = ({ id, version }: ReviewCase, photo: Photo): Decision => ({
   action: 'take_down_photo',

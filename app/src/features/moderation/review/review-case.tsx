@@ -1,4 +1,5 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
 import {
   districtLabel,
@@ -12,6 +13,7 @@ import { formatAgo } from '../../../i18n/format-time';
 import type { ScreenProps } from '../../../routes';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -30,15 +32,22 @@ import { ReviewText, tenancyPeriod } from './review-text';
 function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
 
-  function suspensionButton({ id, reporter }: ModeratorReport) {
+  function reporterButtons({ id, reporter }: ModeratorReport) {
     if (!reporter) return null;
     const decision = toggleSuspension(reporter, { reviewId: review.id, reportId: id });
     return (
-      <IconButton
-        label={t(`actions.${decision.action}`)}
-        icon={reporter.suspensionId ? UserCheck : UserX}
-        onPress={() => deciding.begin(decision)}
-      />
+      <Row gap="none">
+        <IconButton
+          label={t('account.ofReporter')}
+          icon={UserSearch}
+          to={{ screen: 'ModerateAccount', params: { id: review.id, reportId: id } }}
+        />
+        <IconButton
+          label={t(`actions.${decision.action}`)}
+          icon={reporter.suspensionId ? UserCheck : UserX}
+          onPress={() => deciding.begin(decision)}
+        />
+      </Row>
     );
   }
 
@@ -47,7 +56,7 @@ function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding 
       title={t('review.reports')}
       reports={review.reports}
       revision={review.revision}
-      actionOn={suspensionButton}
+      actionOn={reporterButtons}
     />
   );
 }
