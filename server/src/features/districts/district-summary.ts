@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import {
   averagesOf,
   DISTRICT_LEVELS,
+  commonestProblems,
   factCountsOf,
-  factOf,
   invalidField,
   isEarlyScore,
   PLACE_TYPES,
@@ -15,7 +15,6 @@ import {
   type PlaceType,
   type Size,
   type StarSums,
-  type Tally,
   type TypicalRents,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
@@ -38,11 +37,6 @@ const scoresOf = (totals: StarSums & { places: number }) => ({
   ...averagesOf(totals),
 });
 
-const problemsOf = (answers: Tally, type: PlaceType) =>
-  factCountsOf(answers, type)
-    .filter(({ fact, count }) => factOf(fact).problem && count > 0)
-    .sort((a, b) => b.count / b.total - a.count / a.total);
-
 const smallestFirst = (rents: TypicalRents) =>
   SIZES.flatMap((size) => (rents[size] ? { size, ...rents[size] } : []));
 
@@ -62,7 +56,8 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
       .map((row) => {
         const { type, answers, rents } = row;
         const typicalRents = smallestFirst(row.typicalRents);
-        return { type, rents, typicalRents, problems: problemsOf(answers, type), ...scoresOf(row) };
+        const problems = commonestProblems(factCountsOf(answers, type));
+return { type, rents, typicalRents, problems, ...scoresOf(row) };
       }),
   );
 };
