@@ -1,3 +1,4 @@
+import { parseAddress } from '../address/parse';
 import { districtLabel } from '../districts/list';
 import { fold } from '../text';
 import { buildingAddressOf, matchKeys, type BuildingAddress, type PinnedAddress } from './identify';
@@ -20,12 +21,18 @@ const read = ({ addressText, city, county, neighbourhood }: SoughtAddress) =>
 const streetKeys = ({ street, county, city }: BuildingAddress) =>
   street?.keys.map((key) => `${key} *|${county}|${city}`) ?? [];
 
+/** A name without a label may be a street's as well as a building's. */
+function keysOfWholeStreet(address: BuildingAddress) {
+  const { door, building, estate } = parseAddress(address.addressText);
+  if (door ?? building ?? estate) return [];
+  return streetKeys({ ...address, street: address.street ?? address.building });
+}
+
 /** It shares one of these with `keysAround` each place that it covers. */
 export function keysOfSought(sought: SoughtAddress): string[] {
   if (!sought.addressText) return [districtLabel(sought)];
   const address = read(sought);
-  const keys = matchKeys(address);
-  return keys.length > 0 ? keys : streetKeys(address);
+  return [...matchKeys(address), ...keysOfWholeStreet(address)];
 }
 
 export function keysAround(place: PinnedAddress): string[] {
@@ -43,8 +50,7 @@ export function covers(sought: SoughtAddress, place: PinnedAddress): boolean {
 
   const found = { ...buildingAddressOf(place), approximate: false };
   const typed = read(sought);
-  if (matchKeys(typed).length === 0)
-    return streetKeys(typed).some((key) => streetKeys(found).includes(key));
+  if (keysOfWholeStreet(typed).some((key) => streetKeys(found).includes(key))) return true;
 
   const { lat, lon, neighbourhood } = found;
   const there = { ...typed, lat, lon, neighbourhood };

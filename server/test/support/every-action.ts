@@ -120,6 +120,11 @@ export const ACTIONS = {
   unsave: ({ pick, users, places }) => pick(users).send('unsavePlace', { id: pick(places).id }),
   saveBuilding: onShortlist('saveBuilding'),
   unsaveBuilding: onShortlist('unsaveBuilding'),
+  saveAddress({ pick, users, places }) {
+    const { addressText, city, county, neighbourhood } = pick(places);
+    const district = { city, county, neighbourhood };
+    return pick(users).send('saveAddress', { addressText: pick([addressText, null]), ...district });
+  },
   vote: asAnyone('addVote'),
   unvote: asAnyone('removeVote'),
   hideReviewer: asAnyone('hideReviewer'),

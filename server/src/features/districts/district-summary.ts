@@ -57,7 +57,7 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
         const { type, answers, rents } = row;
         const typicalRents = smallestFirst(row.typicalRents);
         const problems = commonestProblems(factCountsOf(answers, type));
-return { type, rents, typicalRents, problems, ...scoresOf(row) };
+        return { type, rents, typicalRents, problems, ...scoresOf(row) };
       }),
   );
 };
