@@ -75,15 +75,31 @@ test('what was meant for a place that has since been merged spares the one it jo
 
 test('duplicates are suggested by spot and by address, the same unit first', async () => {
   const at = (metresNorth, fields) =>
-    addPlace({ lat: 40.99 + metresNorth / 111_195, lon: 29.05, unit: '3', ...fields });
+    addPlace({
+      addressText: 'Güneş Sk. No:12',
+      lat: 40.99 + metresNorth / 111_195,
+      lon: 29.05,
+      unit: '3',
+      ...fields,
+    });
   const place = await at(0);
   const neighbour = await at(5, { unit: '4' });
-  const strayPin = await at(120, { addressText: 'ornek sk no 12', unit: 'Daire 3' });
-  await at(60, { addressText: 'Örnek Sk. No:20' });
+  const strayPin = await at(120, { addressText: 'gunes sk no 12', unit: 'Daire 3' });
+  await at(60, { addressText: 'Güneş Sk. No:20' });
   expect((await moderator.call('getPlaceCase', { id: place.id })).duplicates).toMatchObject([
     { id: strayPin.id, likelySame: true, distanceMetres: 120 },
     { id: neighbour.id, likelySame: false },
   ]);
+});
+
+test('a review that falls due on a withdrawn place is news to nobody', async () => {
+  const { id } = await addPlace();
+  const reader = await server.member();
+  await reader.call('savePlace', { id });
+  const scheduled = await server.addPendingReview(id);
+  await moderator.call('decidePlace', { id, action: 'withdraw_place', reason: 'no_such_place' });
+  await scheduled.author.call('publishReview', { id: scheduled.id });
+  expect((await reader.call('listNotifications')).items).toEqual([]);
 });
 
 describe('a merge', () => {

@@ -108,3 +108,11 @@ test("neither its creator's scheduled review nor a repeated request changes a li
   await creator.call('createReview', aReview(place.id, LATER));
   expect(await visitor.call('getPlace', { id: place.id })).toMatchObject(place);
 });
+
+test("a new flat's first review is news to those who saved its building", async () => {
+  const { buildingId } = await server.addPlace({ addressText: 'Haber Sk. No:2', unit: '1' });
+  const reader = await server.member();
+  await reader.call('saveBuilding', { id: buildingId });
+  const { id } = await addAt({ addressText: 'Haber Sk. No:2', unit: '2' });
+  expect((await reader.call('listNotifications')).items).toMatchObject([{ reviewId: id }]);
+});

@@ -68,7 +68,7 @@ export const createReview: Handler<'createReview'> = (
       createdAt: now,
     });
     if (holdsPersonalData(review)) await flagPersonalData(trx, review, now);
-    if (!input.publishMonth) await alertShortlists(trx, review.id, now);
     await recalcPlace(trx, placeId);
+    await alertShortlists(trx, review.id, now);
     return readOwnReview(trx, review.id, links);
   });

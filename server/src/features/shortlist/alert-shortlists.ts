@@ -10,14 +10,20 @@ const SAVERS = sql<string[]>`array(
   union select user_id from saved_buildings
   where building_id = any(${idsLeadingTo(sql.ref('places.buildingId'))}))`;
 
-/** Tells of a review that has just appeared: once each, all whose shortlist covers its place. */
+/**
+ * Tells of a new review, if readers can see it: once each, all whose shortlist covers its place.
+ * Call it after `recalcPlace`, which lists a new address and gives it its building.
+ */
 export async function alertShortlists(trx: Db, reviewId: string, createdAt: Date) {
-  const { savers, authorId, ...place } = await trx
+  const visible = await trx
     .selectFrom('reviews')
     .innerJoin('places', 'places.id', 'placeId')
     .select([...SOUGHT_COLUMNS, 'unit', 'lat', 'lon', 'authorId', SAVERS.as('savers')])
     .where('reviews.id', '=', reviewId)
-    .executeTakeFirstOrThrow();
+    .where(sql<boolean>`counted and listed`)
+    .executeTakeFirst();
+  if (!visible) return;
+  const { savers, authorId, ...place } = visible;
   const waiting = await waitingFor(trx, place);
   for (const userId of [authorId, ...savers]) waiting.delete(userId);
 
