@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   groupIntoBuildings,
   parseBuilding,
@@ -20,15 +21,15 @@ const unitOf = (place: PinnedAddress) => parseBuilding(place).unit ?? '';
 /** The listed places of a building that have this type and unit, oldest first. */
 export async function sameUnitsIn(db: Reader, buildingId: string, wanted: PlaceToMatch) {
   const unit = unitOf(wanted);
-  const number = /[1-9]\d*/.exec(unit)?.[0];
+  const number = /[1-9]\d*/.exec(unit)?.[0] ?? '';
   const candidates = await db
     .selectFrom('places')
     .select(CARD_COLUMNS)
     .where('buildingId', '=', buildingId)
     .where('type', '=', wanted.type)
     .where(IS_LISTED)
-    // Spares parsing every address of a large building.
-    .$if(number !== undefined, (query) => query.where('unit', 'like', `%${number}%`))
+    // Spares parsing every address of a large building. Version 0.1.0 left units in addresses.
+    .where(sql`coalesce(unit, address_text)`, 'like', `%${number}%`)
     .orderBy('createdAt')
     .execute();
   return candidates.filter((place) => unitOf(place) === unit);
