@@ -2,7 +2,6 @@ import {
   Refusal,
   revealsUnit,
   subjectOf,
-  tidyAddress,
   type PlaceDecision,
   type ReportStatus,
 } from '@rental/domain';
@@ -81,7 +80,7 @@ export const correctPlace: Handler<'correctPlace'> = (
     const placeId = stored.id;
     const corrected = requireAddress({ ...stored, ...changes });
     // With or without reviews: a refusal that depended on them would betray a pending one.
-    if (revealsUnit(tidyAddress(stored), corrected)) throw new Refusal('merge_reveals_unit');
+    if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
     await updatePlace(trx, placeId, { ...changes, ...corrected });
     await recordChange(trx, subjectOf('place', placeId), {
       action: 'correct_place',
