@@ -112,6 +112,19 @@ describe('a merge', () => {
     expect((await merge({ id }, flat)).status).toBe(200);
   });
 
+  test("keeps a review on the building's page when it replaces one that said the same", async () => {
+    const from = await addPlace({ addressText: 'İkiz Sk. No:1' });
+    const into = await addPlace({ addressText: 'İkiz Sk. No:11' });
+    const { author } = await addReview(into.id);
+    const { id } = await author.call('createReview', aReview(from.id));
+    await server.runJobs();
+    await merge(from, into);
+    await server.runJobs();
+    expect(await visitor.call('listBuildingReviews', { id: into.buildingId })).toMatchObject({
+      items: [{ id }],
+    });
+  });
+
   test('does what its preview said, loses nothing, and redirects', async () => {
     const [oldest, from, into] = [await addPlace(), await addPlace(), await addPlace()];
     await merge(oldest, from);

@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { Db, Tables } from '../../infra/database/tables';
-import { markTotalsStale } from './mark-stale';
+import { markBuildingStale, markTotalsStale } from './mark-stale';
 import { followAddress } from './recalc-place';
 
 /** The one way to change a place, so that all that is derived from it follows. The caller holds its lock. */
@@ -17,4 +17,6 @@ export async function redirectPlace(trx: Db, fromId: string, intoId: string) {
   const mergedInto = intoId;
   await trx.updateTable('places').set({ mergedInto }).where('mergedInto', '=', fromId).execute();
   await updatePlace(trx, fromId, { mergedInto, concealed: false });
+  // It may have traded a review for one that adds up to the same totals.
+  await markBuildingStale(trx, intoId);
 }
