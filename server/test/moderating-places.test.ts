@@ -92,6 +92,16 @@ test('duplicates are suggested by spot and by address, the same unit first', asy
   ]);
 });
 
+test('approximate pins on one spot are no duplicates unless they share a street', async () => {
+  const at = (addressText) =>
+    addPlace({ addressText, unit: '3', lat: 40.97, lon: 29.07, approximate: true });
+  const [{ id }, onItsStreet] = [await at('Defne Sk. No:1'), await at('Defne Sk. Huzur Apt.')];
+  await at('Manolya Sk. No:8');
+  expect((await moderator.call('getPlaceCase', { id })).duplicates).toMatchObject([
+    { id: onItsStreet.id },
+  ]);
+});
+
 test('a review that falls due on a withdrawn place is news to nobody', async () => {
   const { id } = await addPlace();
   const reader = await server.member();

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   boxAround,
   buildingAddressOf,
@@ -18,20 +19,21 @@ import { boxText, CARD_COLUMNS, IS_LISTED, isInBox } from './place-queries';
 import { requireAddress } from './require-address';
 import { sameUnitsIn } from './same-place';
 
-/** Listed places within a radius, nearest first. */
-export async function placesAround(db: Reader, centre: Point, metres: number) {
+/** Approximate pins gather on the centres of districts, without bound. */
+const MOST_AROUND = sql.lit(1000);
+
+async function placesAround(db: Reader, centre: Point) {
   const inBox = await db
     .selectFrom('places')
     .select(CARD_COLUMNS)
     .where(IS_LISTED)
-    .where(isInBox(boxText(boxAround(centre, metres))))
+    .where(isInBox(boxText(boxAround(centre, DUPLICATE_RADIUS_METRES))))
+    .orderBy(sql`abs(lat - ${centre.lat}) + abs(lon - ${centre.lon})`)
     // Storage order would shift with writes that readers must not notice.
     .orderBy('id')
+    .limit(MOST_AROUND)
     .execute();
-  return inBox
-    .filter((place) => distanceMetres(place, centre) <= metres)
-    .map((place) => ({ ...place, distanceMetres: Math.round(distanceMetres(place, centre)) }))
-    .sort((a, b) => a.distanceMetres - b.distanceMetres);
+  return inBox.filter((place) => distanceMetres(place, centre) <= DUPLICATE_RADIUS_METRES);
 }
 
 function shareStreet(a: PinnedAddress, b: PinnedAddress) {
@@ -39,50 +41,57 @@ function shareStreet(a: PinnedAddress, b: PinnedAddress) {
   return ours.some((key) => theirs.includes(key));
 }
 
-/** The places of the building that an address would join, and those of them with its type and unit. */
-async function inBuildingOf(db: Reader, address: PinnedAddress, type: PlaceType | undefined) {
-  const { buildingId } = await findBuilding(db, address);
-  if (!buildingId) return undefined;
-  const places = db
+const placesIn = (db: Reader, buildingId: string) =>
+  db
     .selectFrom('places')
     .select(CARD_COLUMNS)
     .where('buildingId', '=', buildingId)
     .where(IS_LISTED)
     .orderBy('id')
-    .limit(LONGEST_LIST);
-  const same = type ? await sameUnitsIn(db, buildingId, { ...address, type }) : [];
-  return { same, all: [...same, ...(await places.execute())] };
+    .limit(LONGEST_LIST)
+    .execute();
+
+/** The listed places at a pin or in an address's building: the likely same first, then the nearest. */
+export async function findNearbyPlaces(
+  db: Reader,
+  wanted: Point & { type?: PlaceType; unit?: string | null },
+  address?: PinnedAddress & { buildingId: string | null },
+) {
+  const { type, unit } = wanted;
+  // Between approximate pins, nearness alone says nothing.
+  const around = (await placesAround(db, wanted)).filter(
+    (place) =>
+      !address ||
+      !(address.approximate || parseCard(place).approximate) ||
+      shareStreet(place, address),
+  );
+  const same = around.filter((place) => type && isSameUnit(place, { type, unit }));
+  if (type && address?.buildingId)
+    same.push(...(await sameUnitsIn(db, address.buildingId, { ...address, type })));
+  const neighbours = address?.buildingId ? await placesIn(db, address.buildingId) : [];
+
+  const places = new Map([...around, ...same, ...neighbours].map((place) => [place.id, place]));
+  return [...places.values()]
+    .map((place) => ({
+      ...place,
+      distanceMetres: Math.round(distanceMetres(place, wanted)),
+      likelySame: same.some(({ id }) => id === place.id),
+    }))
+    .sort(
+      (a, b) => Number(b.likelySame) - Number(a.likelySame) || a.distanceMetres - b.distanceMetres,
+    );
 }
 
 export const listNearbyPlaces: Handler<'listNearbyPlaces'> = async ({ db }, input, { links }) => {
-  const { type, addressText, city = '', county = '', neighbourhood = '' } = input;
-  const pin = { lat: input.lat, lon: input.lon, approximate: input.approximate === 'true' };
-  const address = addressText
-    ? { ...pin, ...requireAddress({ addressText, unit: input.unit, city, county, neighbourhood }) }
-    : undefined;
-  const { unit } = address ?? input;
-
-  // Approximate pins gather on the centres of districts, where nearness says nothing.
-  const around = (await placesAround(db, pin, DUPLICATE_RADIUS_METRES)).filter(
-    (place) =>
-      !address || !(pin.approximate || parseCard(place).approximate) || shareStreet(place, address),
-  );
-  const building = address && (await inBuildingOf(db, address, type));
-  const same = [
-    ...(building?.same ?? []),
-    ...around.filter((place) => type && isSameUnit(place, { type, unit })),
-  ];
-  const places = new Map([...around, ...(building?.all ?? [])].map((place) => [place.id, place]));
-  return wholeList(
-    [...places.values()]
-      .map((place) => ({
-        ...links.card(place),
-        distanceMetres: Math.round(distanceMetres(place, pin)),
-        likelySame: same.some(({ id }) => id === place.id),
-      }))
-      .sort(
-        (a, b) =>
-          Number(b.likelySame) - Number(a.likelySame) || a.distanceMetres - b.distanceMetres,
-      ),
-  );
+  const { type, addressText, unit, city = '', county = '', neighbourhood = '', lat, lon } = input;
+  if (!addressText) return wholeList((await findNearbyPlaces(db, input)).map(links.card));
+  const address = {
+    ...requireAddress({ addressText, unit, city, county, neighbourhood }),
+    lat,
+    lon,
+    approximate: input.approximate === 'true',
+  };
+  const { buildingId } = await findBuilding(db, address);
+  const places = await findNearbyPlaces(db, { ...address, type }, { ...address, buildingId });
+  return wholeList(places.map(links.card));
 };
