@@ -1,6 +1,6 @@
 import type { Db } from '../../infra/database/tables';
 import { ADDRESS_COLUMNS } from './place-queries';
-import { followAddress } from './recalc-place';
+import { recalcPlace } from './recalc-place';
 
 /** Adds a place at another's address, which stays unlisted until it has a published review. */
 export async function addUnlistedCopy(
@@ -19,6 +19,6 @@ export async function addUnlistedCopy(
     .insertInto('places')
     .values({ ...original, id, card: '', concealed: true, createdBy, createdAt })
     .execute();
-  await followAddress(trx, id);
+  await recalcPlace(trx, id);
   return id;
 }

@@ -1,7 +1,7 @@
 import { invalidField, notFound, type Api, type InputOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { lockAnyPlace, type LockedPlace } from './lock-place';
-import { followAddress } from './recalc-place';
+import { recalcPlace } from './recalc-place';
 import { requireAddress } from './require-address';
 import { lockAwaitedAs, lockListedAs, lockListedTwin } from './same-place';
 
@@ -34,6 +34,6 @@ export async function lockPlaceToReview(
     .values({ ...wanted, concealed: true, card: '', createdBy: authorId, createdAt })
     .returning(['id', 'withdrawnAt', 'concealed', 'createdBy'])
     .executeTakeFirstOrThrow();
-  await followAddress(trx, added.id);
+  await recalcPlace(trx, added.id);
   return added;
 }

@@ -8,7 +8,9 @@ export async function lockReview(trx: Db, id: string): Promise<ReviewRow> {
   const review = trx.selectFrom('reviews').where('id', '=', id);
   const { placeId } = await review.select('placeId').executeTakeFirstOrThrow(notFound);
   await lockAnyPlace(trx, placeId);
-  return review.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
+  const stillThere = review.selectAll().where('placeId', '=', placeId).forNoKeyUpdate();
+  // A merge, or its publication, may have moved it while this waited.
+  return (await stillThere.executeTakeFirst()) ?? lockReview(trx, id);
 }
 
 /** Someone else's review is "not found", which does not tell whether it exists. */
