@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { runServer } from '../../server/src/cli/run-server';
+import { discardUnsentMail } from '../../server/src/features/notifications/mail-news';
 import { openServices } from '../../server/src/infra/services';
 import { readSettings } from '../../server/src/infra/settings';
 import { addAds } from './ads';
@@ -39,6 +40,8 @@ if (!existsSync(settings.DATA_DIR)) {
   await addStreets(stage);
   await fillQueue(stage, others);
   await addAds(stage);
+  // Mail is printed, and that about the samples would push the demo's address off the screen.
+  await discardUnsentMail(stage.services.db);
   await stage.stop();
   await rename(unfinished, settings.DATA_DIR);
   console.log(`${samples.length + neighbours.length} sample reviews written.`);

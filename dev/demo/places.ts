@@ -1,12 +1,12 @@
 import type { OwnReview, PlaceType } from '@rental/domain';
 import type { Random } from '../random';
-import { addressOn, LAST_DOOR, NAMED_STREETS } from './map/plan';
+import { addressOn, NAMED_STREETS } from './map/plan';
 import type { Stage } from './stage';
 
 const TYPES: PlaceType[] = ['home', 'home', 'home', 'home', 'business', 'office'];
 const BUILDINGS = 84;
 /** The last doors of each street are left for the buildings in which many neighbours have written. */
-const DOORS = LAST_DOOR - 6;
+const RESERVED_DOORS = 6;
 /** A flat changes tenant every few years, so most have one review. */
 const REVIEW_COUNTS = [1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 2, 2, 3, 4];
 
@@ -18,7 +18,8 @@ type Address = ReturnType<typeof addressOn>;
 function sampleAddresses(random: Random) {
   const addresses = new Map<string, Address>();
   while (addresses.size < BUILDINGS) {
-    const address = addressOn(random.pick(NAMED_STREETS, 1.6), random.between(1, DOORS));
+    const street = random.pick(NAMED_STREETS, 1.6);
+    const address = addressOn(street, random.pick(street.doors.slice(0, -RESERVED_DOORS)));
     addresses.set(address.neighbourhood + address.addressText, address);
   }
   return addresses.values();
@@ -45,7 +46,7 @@ export async function addPlacesAndReviews(stage: Stage): Promise<Sample[]> {
   const { random } = stage;
   const samples: Sample[] = [];
   for (const building of sampleAddresses(random)) {
-    const quality = 1.6 + random.next() * 2.7;
+    const quality = 1.7 + random.next() * 3;
     for (const place of sampleUnits(random, building)) {
       const leaning = LEANINGS[place.neighbourhood] ?? 0;
       let placeId: string | undefined;

@@ -4,7 +4,7 @@ import { inflationOf, yearOf } from '@rental/domain';
 import { freshReviews } from '../../dev/demo/fresh-reviews';
 import { drawSea } from '../../dev/demo/map/draw-sea';
 import { drawTowns } from '../../dev/demo/map/draw-towns';
-import { LAST_DOOR, NAMED_STREETS } from '../../dev/demo/map/plan';
+import { NAMED_STREETS } from '../../dev/demo/map/plan';
 import { seededRandom } from '../../dev/random';
 
 function covers({ geometry }, { lat, lon }) {
@@ -18,11 +18,11 @@ function covers({ geometry }, { lat, lon }) {
   return inside;
 }
 
-test("both ends of each of the demo's streets are drawn houses on dry land", () => {
+test("the doors along the demo's streets are drawn houses on dry land", () => {
   const sea = drawSea();
   const houses = drawTowns().features.filter(({ properties }) => properties.kind === 'house');
-  const astray = NAMED_STREETS.filter(({ pinOf }) =>
-    [1, LAST_DOOR]
+  const astray = NAMED_STREETS.filter(({ doors, pinOf }) =>
+    [doors[0], doors[32], doors.at(-1)]
       .map(pinOf)
       .some((pin) => covers(sea, pin) || !houses.some((house) => covers(house, pin))),
   );

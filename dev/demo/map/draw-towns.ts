@@ -2,6 +2,7 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { seededRandom, type Random } from '../../random';
 import {
   BLOCK_METRES,
+  isInAreaPark,
   LOT_WIDTH,
   lotAt,
   LOTS_PER_BLOCK,
@@ -15,7 +16,7 @@ import {
 const OUTSKIRTS_METRES = 3000;
 /** Houses are most of the file, so they are drawn only around the sample areas. */
 const HOUSES_METRES = 800;
-const PARK_SHARE = 0.035;
+const PARK_SHARE = 0.025;
 
 const range = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, index) => from + index);
@@ -108,8 +109,9 @@ function* blocksOf(town: Town, random: Random) {
         ...town.areas.map(({ crossing }) => metresBetween(crossing, [x, y])),
       );
       const isBuiltUp = metresToArea < HOUSES_METRES;
-      const isPark =
-        !hasDoors(town, [x, y]) && random.chance(isBuiltUp ? 2 * PARK_SHARE : PARK_SHARE);
+      const isPark = hasDoors(town, [x, y])
+        ? isInAreaPark(town, [x, y])
+        : random.chance(PARK_SHARE);
       if (isPark)
         yield rectangle(town, [x + 0.5, y + 0.5], [1, 1], { kind: 'park', name: 'Örnek Parkı' });
       else if (isBuiltUp) yield* housesOf(town, [x, y], random);

@@ -57,18 +57,25 @@ export const lotAt = ([column, row]: Spot, lot: number, side: number): Spot => [
 ];
 
 export const STREET_BLOCKS = 6;
-export const LAST_DOOR = STREET_BLOCKS * LOTS_PER_BLOCK * 2;
+const DOORS = Array.from({ length: STREET_BLOCKS * LOTS_PER_BLOCK * 2 }, (_, index) => index + 1);
 const ROWS_FROM_AVENUE = [-1, 1, 3, -2, 4, 2];
+
+/** Whether a spot is in the park that every area has among its named streets. */
+export const isInAreaPark = ({ areas }: Town, [x, y]: Spot) =>
+  areas.some(
+    ({ crossing: [column, row] }) => Math.floor(x) === column + 1 && Math.floor(y) === row + 2,
+  );
 
 /** The streets that have names and places, with odd doors on the north side. */
 export const NAMED_STREETS = TOWNS.flatMap((town) =>
   town.areas.flatMap(({ city, county, neighbourhood, crossing: [column, row] }) =>
     SAMPLE_STREET_NAMES.map((name, index) => {
       const start: Spot = [column - 2, row + (ROWS_FROM_AVENUE[index] ?? 0)];
-      const pinOf = (door: number) =>
-        town.pointAt(lotAt(start, Math.ceil(door / 2) - 1, door % 2 ? 1 : -1));
+      const lotOf = (door: number) => lotAt(start, Math.ceil(door / 2) - 1, door % 2 ? 1 : -1);
+      const pinOf = (door: number) => town.pointAt(lotOf(door));
+      const doors = DOORS.filter((door) => !isInAreaPark(town, lotOf(door)));
       const middle = town.pointAt([start[0] + STREET_BLOCKS / 2, start[1]]);
-      return { name, district: { city, county, neighbourhood }, town, start, middle, pinOf };
+      return { name, district: { city, county, neighbourhood }, town, start, middle, doors, pinOf };
     }),
   ),
 );

@@ -84,7 +84,10 @@ export function demoStyle(colors: (typeof THEMES)['light'], folder: string) {
     { ...fill('outline', 'abroad', colors.house), maxzoom: 8 },
     fill('outline', 'lake', colors.water),
     names('towns', 'park', [15.3, 24], { 'text-size': 11 }),
-    names('towns', 'name', [14, 24], { 'symbol-placement': 'line', 'symbol-spacing': 320 }),
+    names('towns', 'name', [14, 24], {
+      'symbol-placement': 'line',
+      'symbol-spacing': ['step', ['zoom'], 140, 16, 320],
+    }),
     names('outline', 'county', [7, 14], { 'text-size': 13 }),
     names('outline', 'city', [0, 7]),
   ];
