@@ -5,6 +5,7 @@ import {
   moderatorOf,
   OFFLINE,
   photoWidthsOf,
+  PUBLISHED,
   reviewsOf,
   SAVED_AS_DRAFT,
   submit,
@@ -122,7 +123,7 @@ export function offlineChecks(test, expect) {
     expect(await reviewsOf(author)).toMatchObject([{ title: 'From my laptop' }]);
     await user.tap('Submit');
     await user.tap('Replace it');
-    await user.sees('1 review');
+    await user.sees(PUBLISHED);
     expect(await reviewsOf(author)).toMatchObject([{ id, title: 'A fair deal' }]);
   });
 
@@ -149,9 +150,8 @@ export function offlineChecks(test, expect) {
     const kept = { rent: 12_500, currency: 'TRY', tenancyEnd: '2024-05' };
     const { author } = await product.addReview(place.id, kept);
     await user.open(`/places/${place.id}`, { as: author });
-    await user.findsEnabled('Edit');
-    await user.tap('My review');
-    await user.sees('Published');
+    await user.tap('Edit');
+    await user.sees(/you are editing that review/);
     await user.goOffline();
     await user.open(`/places/${place.id}/review?step=story`);
     await user.findsValue('Your review', BODY);

@@ -30,7 +30,11 @@ const useStyles = themed((colors) => ({
     outlineOffset: -2,
   },
   input: { fontFamily: FONT_FAMILY, ...TYPE.body, color: colors.text },
-  multiline: { minHeight: 3 * TOUCH_SIZE - SPACE.s, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 3 * TOUCH_SIZE - SPACE.s,
+    paddingTop: SPACE.xs,
+    textAlignVertical: 'top',
+  },
   // Over the input, so that a tap on the label lands in it.
   label: { position: 'absolute', top: SPACE.s, left: SPACE.m, right: 0, pointerEvents: 'none' },
   end: { justifyContent: 'flex-end', paddingRight: SPACE.m },
@@ -70,7 +74,7 @@ export interface TextCellProps extends CellProps, TextInputProps {
 export function TextCell({ label, half, invalid, end, style, ...input }: TextCellProps) {
   const styles = useStyles();
   const { muted } = useColors();
-  const paddingTop = SPACE.s + TYPE.caption.lineHeight * useWindowDimensions().fontScale;
+  const labelRoom = SPACE.s + TYPE.caption.lineHeight * useWindowDimensions().fontScale;
   return (
     <Frame half={half}>
       <TextInput
@@ -80,8 +84,10 @@ export function TextCell({ label, half, invalid, end, style, ...input }: TextCel
         style={[
           styles.control,
           styles.input,
-          input.multiline && styles.multiline,
-          { paddingTop },
+          // Long text scrolls through padding, and would run into the label.
+          input.multiline
+            ? [styles.multiline, { marginTop: labelRoom }]
+            : { paddingTop: labelRoom },
           style,
         ]}
         {...input}

@@ -9,7 +9,6 @@ import { change } from '../../data/change';
 import { newDraft, type Pin } from '../../data/drafts/draft';
 import { changeDraft, draftsOf, moveDraft } from '../../data/drafts/drafts';
 import { rememberCard } from '../../data/places';
-import { randomId } from '../../platform/random-id';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import type { Address } from './address';

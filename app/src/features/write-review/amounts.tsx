@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { get, useController, useFormState, useWatch, type FieldError } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CURRENCIES, parseAmount, type Currency, type FactName } from '@rental/domain';
 import { FormCell } from '../../components/forms/form';
@@ -71,7 +71,7 @@ export function AmountNote({ control, of }: AmountProps) {
   const { t } = useTranslation();
   const name = pathOf(of);
   const [typed = '', rent, chosen] = useWatch({ control, name: [name, 'rent', 'currency'] });
-  const error = get(useFormState({ control, name }).errors, name) as FieldError | undefined;
+  const { error } = control.getFieldState(name, useFormState({ control, name }));
   const currency = currencyOf({ rent, currency: chosen });
   const money = of === 'rent' ? parseAmount(typed) : factAmountOf(of, typed, currency);
   const label = fieldName(name);

@@ -33,7 +33,7 @@ function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & {
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);
 
   function finish(review: OwnReview, draft: Draft) {
-    const isNew = draft.reviewId === null && review.editedAt === null;
+    const isNew = draft.reviewId === null && ['published', 'pending'].includes(review.status);
     // Someone who went elsewhere during the uploads stays there.
     const isHere = navigation.isFocused();
     if (isNew && isHere) return navigation.replace('ReviewSent', { placeId: review.placeId });
