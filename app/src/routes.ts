@@ -47,6 +47,11 @@ export type StackParams = {
   Compare: { ids: string };
   Report: { id: string };
   Notice: { reviewId?: string; placeId?: string } | undefined;
+  NoticeOutcome: { reference?: string } | undefined;
+  Owner: { placeId?: string; buildingId?: string } | undefined;
+  /** `id` is the review's. */
+  Answer: { id: string };
+  ReportAnswer: { id: string };
   MyReview: { placeId: string };
   Appeal: { placeId: string };
   Inbox: undefined;

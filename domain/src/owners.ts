@@ -16,6 +16,10 @@ export const CLAIM_DECISIONS_FOR: Record<ProofStatus, ClaimDecision[]> = {
   expired: [],
 };
 
+/** Accepted, or still waiting. */
+export const isInForce = ({ proof }: { proof: { status: ProofStatus } }): boolean =>
+  proof.status === 'submitted' || proof.status === 'accepted';
+
 /** The year in what someone typed, which may be a whole date. Null if blank, and 0 if it has none. */
 export const typedYear = (typed: string): number | null =>
   typed.trim() ? Number(/\b\d{4}\b/.exec(withLatinDigits(typed))?.[0] ?? 0) : null;

@@ -111,6 +111,10 @@ export const SCREENS: {
   },
   Report: { path: 'reviews/:id/report', title: 'report.title', component: later('ReportScreen') },
   Notice: { path: 'notice', title: 'community.notice', component: later('NoticeScreen') },
+  NoticeOutcome: { path: 'notices/:reference?', title: 'notices.lookUp', component: later('NoticeOutcomeScreen') },
+  Owner: { path: 'owner', title: 'owners.title', component: later('OwnerScreen'), bar: 'own' },
+  Answer: { path: 'reviews/:id/answer', title: 'owners.answer', component: later('AnswerScreen') },
+  ReportAnswer: { path: 'answers/:id/report', title: 'owners.reportAnswer', component: later('ReportScreen') },
   MyReview: {
     path: 'places/:placeId/my-review',
     title: 'profile.myReview',

@@ -105,9 +105,9 @@ export const ownerEndpoints = {
   listMyAnswers: {
     method: 'GET',
     path: '/me/answers',
-    summary: "List my answers to published reviews, or to one place's, newest first",
+    summary: "List my answers to published reviews, newest first",
     access: 'user',
-    input: fields({ placeId: uuid.optional() }),
+    input: fields({ placeId: uuid.optional(), reviewId: uuid.optional() }),
     output: reply.object({ items: reply.list(ownAnswer, LONGEST_LIST) }),
   },
   reportAnswer: {

@@ -3,6 +3,7 @@ import Copyright from 'lucide-react-native/icons/copyright';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Scale from 'lucide-react-native/icons/scale';
+import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function InfoMenu({ except }: { except?: InfoPage }) {
             to={{ screen: 'Info', params: { page } }}
           />
         ))}
+        <MenuRow icon={Search} label={t('notices.lookUp')} to={{ screen: 'NoticeOutcome' }} />
       </ListCard>
     </>
   );

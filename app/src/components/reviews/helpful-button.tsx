@@ -12,10 +12,10 @@ import { Touch } from '../../ui/touch';
 interface Props {
   review: PublicReview;
   voted: boolean;
-  own: boolean;
+  disabled: boolean;
 }
 
-export function HelpfulButton({ review: { id, helpfulCount }, voted, own }: Props) {
+export function HelpfulButton({ review: { id, helpfulCount }, voted, disabled }: Props) {
   const { t } = useTranslation();
   const [helpful, vote] = useChoice(voted, (on) =>
     change(on ? 'addVote' : 'removeVote', { id }, { andWait: true }),
@@ -28,7 +28,7 @@ export function HelpfulButton({ review: { id, helpfulCount }, voted, own }: Prop
       role="checkbox"
       label={label}
       aria-checked={shown.voted}
-      disabled={own}
+      disabled={disabled}
       onPress={() => session.whenSignedIn(() => vote(!helpful))}
     >
       <Row>

@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import type { PublicReview } from '@rental/domain';
+import { Answers, AnswersForClaimant } from '../owners/answers';
 import { PhotoStrip } from '../photos/photo-strip';
 import { ReviewCard } from './review-card';
 import { useAction } from '../actions/use-action';
@@ -68,7 +69,7 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
   const actions = (
     <Row key={id} top gap="none" style={!own && { marginRight: -SPACE.m }}>
       <ButtonRow style={{ flex: 1 }}>
-        <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} own={own} />
+        <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} disabled={own || marks?.obstacle === 'own_property'} />
         {own ? (
           <Text variant="label" color="accent">
             {t('community.yours')}
@@ -90,6 +91,7 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
     <ReviewCard
       review={review}
       about={unit && <UnitLink review={review} unit={unit} />}
+      answers={marks?.answersAs ? <AnswersForClaimant review={review} /> : <Answers answers={review.answers} />}
       actions={actions}
     >
       <PhotoStrip photos={review.photos} />

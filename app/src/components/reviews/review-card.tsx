@@ -6,6 +6,7 @@ import { formatMonth, formatName } from '../../i18n/format';
 import { Card, Divider } from '../../ui/card';
 import { FoldToggle } from '../../ui/fold';
 import { Row, Stack } from '../../ui/layout';
+import { Tag } from '../../ui/notice';
 import { StarRow } from '../../ui/stars';
 import { dotted, Heading, Text } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
@@ -32,13 +33,14 @@ type ShownReview = Pick<
   | 'createdAt'
   | 'editedAt'
   | 'facts'
->;
+> & { previousOwner?: boolean };
 
 const styles = StyleSheet.create({
   lines: { rowGap: 0 },
   sideBySide: { flexDirection: 'row' },
   side: { width: 168, paddingBottom: SPACE.m },
   shrinks: { flexShrink: 1 },
+  tag: { paddingTop: SPACE.xs },
   story: { flexGrow: 1 },
   endsInButtons: { paddingBottom: SPACE.xs },
 });
@@ -90,6 +92,7 @@ function Author({ review }: { review: ShownReview }) {
         {wide ? tenancy.filter(Boolean).join('\n') : dotted(...tenancy)}
       </Text>
       <CostsToday rent={paid} dues={facts.dues?.amount ? { ...facts.dues, year } : null} />
+      {review.previousOwner && <Stack style={styles.tag}><Tag>{t('owners.previousOwner')}</Tag></Stack>}
     </Stack>
   );
 }
@@ -130,12 +133,14 @@ interface Props {
   about?: ReactNode;
   /** Follows the text, as its photos do. */
   children?: ReactNode;
+  /** The owner's side, after all that the tenant said. */
+  answers?: ReactNode;
   /** What can be done with it. */
   actions?: ReactNode;
 }
 
 /** A review as readers see it: the tenant's words first, and who they were after or beside them. */
-export function ReviewCard({ review, about, children, actions }: Props) {
+export function ReviewCard({ review, about, children, answers, actions }: Props) {
   const style = actions ? styles.endsInButtons : null;
   return useIsWide() ? (
     <Card role="article" gap="xl" style={[styles.sideBySide, style]}>
@@ -151,6 +156,7 @@ export function ReviewCard({ review, about, children, actions }: Props) {
         <Stack gap="s" style={styles.story}>
           <Story review={review} />
           {children}
+          {answers}
         </Stack>
         {actions}
       </Stack>
@@ -161,6 +167,7 @@ export function ReviewCard({ review, about, children, actions }: Props) {
       {children}
       <PartRatings review={review} />
       <Author review={review} />
+      {answers}
       {actions ? (
         <Stack gap="none">
           <Divider />

@@ -10,6 +10,7 @@ import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { Loaded } from '../../components/loading/loaded';
 import { PagedList } from '../../components/loading/pages';
+import { OwnerLink } from '../../components/owners/owner-link';
 import { PlaceReview } from '../../components/reviews/place-review';
 import { ReviewsHeading, type ReviewView } from '../../components/reviews/reviews-heading';
 import { AskAtViewing } from '../../components/viewing/ask-at-viewing';
@@ -76,7 +77,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
       <SameEstate building={building} />
     </>
   );
-  const beforeViewing = (
+  const afterReviews = (
     <>
       <AskAtViewing
         subject={id}
@@ -86,6 +87,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
         from={reviewCount === 1 ? 'review' : 'reviews'}
       />
       <FollowButton kind="building" id={id} />
+      <OwnerLink buildingId={id} />
     </>
   );
   const heading = (
@@ -112,7 +114,6 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
     ),
     renderItem: (review: BuildingReview) => (
       <>
-        {' '}
         <PlaceReview review={review} unit={unitText(review.placeType, review.unit, review.block)} />
         {review === lastBeforeNote && <DuesToday dues={building.dues} reviews={pages.data} />}
       </>
@@ -127,7 +128,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
             <>
               <MapAndScores building={building} />
               {summary}
-              {beforeViewing}
+              {afterReviews}
             </>
           }
         >
@@ -159,13 +160,13 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
         empty={
           <>
             {reviews.empty}
-            {beforeViewing}
+            {afterReviews}
           </>
         }
         renderItem={(review) => (
           <>
             {reviews.renderItem(review)}
-            {review === lastBeforeQuestions && beforeViewing}
+            {review === lastBeforeQuestions && afterReviews}
           </>
         )}
         firstRows={1}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building-2';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
@@ -29,6 +30,11 @@ export const PlaceMenu = observer(function PlaceMenu({
           icon: Info,
           label: t('info.pages.scores'),
           onPress: () => navigation.navigate('Info', { page: 'scores' }),
+        },
+        {
+          icon: KeyRound,
+          label: t('owners.question.owner'),
+          onPress: () => navigation.navigate('Owner', { placeId: id }),
         },
         {
           icon: Scale,

@@ -5,6 +5,7 @@ import { placeTitle } from '@rental/domain';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { PagedList } from '../../components/loading/pages';
+import { OwnerLink } from '../../components/owners/owner-link';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { CompareLink } from '../../components/places/compare-link';
 import { PlaceReview } from '../../components/reviews/place-review';
@@ -77,6 +78,7 @@ export const PlaceScreen = observer(function PlaceScreen({
     <>
       <PlaceSummary query={summary} />
       {place && !summary.isLoading && <BeforeViewing place={place} summary={summary.data} />}
+      {place && !summary.isLoading && <OwnerLink placeId={id} />}
     </>
   );
   const underReview = detail.data?.underReviewCount ?? 0;
@@ -121,7 +123,7 @@ export const PlaceScreen = observer(function PlaceScreen({
           {place && <PlaceActions place={place} />}
         </TitleBar>
       }
-      footer={place && <WriteBar placeId={id} wroteOne={wroteOne} />}
+      footer={place && marks?.obstacle !== 'own_property' && <WriteBar placeId={id} wroteOne={wroteOne} />}
     >
       <EndlessList
         key={place?.id}

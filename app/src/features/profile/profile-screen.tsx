@@ -17,6 +17,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { DisplayNameSetting } from './display-name-setting';
 import { DraftList } from './draft-list';
 import { LanguageSetting } from './language-setting';
+import { MyClaims } from './my-claims';
 import { MyData } from './my-data';
 import { MyReviews } from './my-reviews';
 import { NotificationSetting } from './notification-setting';
@@ -79,6 +80,7 @@ export const ProfileScreen = observer(function ProfileScreen() {
           )}
         </ListCard>
         {user && <DraftList />}
+        {user && <MyClaims />}
         {user && <MyReviews />}
       </TwoColumns>
     </ScrollScreen>

@@ -2,13 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api, NOTICE_LENGTH, noticeReference } from '@rental/domain';
+import { api, districtLabel, NOTICE_LENGTH, noticeReference, placeTitle } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { NotFoundScreen } from '../../components/info/not-found-screen';
+import { Loaded } from '../../components/loading/loaded';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
+import { ReviewInQuestion } from '../../components/reviews/review-in-question';
 import { call } from '../../data/call';
+import { useApi } from '../../data/queries';
 import { currentLocale } from '../../i18n';
+import { randomId } from '../../platform/random-id';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -18,9 +22,22 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { ReasonField } from './reason-field';
 
+function PlaceInQuestion({ id }: { id: string }) {
+  return (
+    <Loaded query={useApi('getPlace', { id })}>
+      {(place) => (
+        <Card title={placeTitle(place)} gap="xs">
+          <Text color="muted">{districtLabel(place)}</Text>
+        </Card>
+      )}
+    </Loaded>
+  );
+}
+
 export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
   const [reference, setReference] = useState<string>();
+  const [idempotencyKey] = useState(randomId);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { ...route.params, reason: '', text: '', email: '' },
     resolver: schemaResolver(api.sendNotice.input),
@@ -28,12 +45,13 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   useUnsentText(formState.dirtyFields.text === true && !reference);
   const send = useAction(() =>
     handleSubmit(async (notice) => {
-      const { id } = await call('sendNotice', { ...notice, locale: currentLocale() });
+      const { id } = await call('sendNotice', { ...notice, idempotencyKey, locale: currentLocale() });
       setReference(noticeReference(id));
     })(),
   );
 
-  if (!route.params?.reviewId && !route.params?.placeId) return <NotFoundScreen />;
+  const { reviewId, placeId } = route.params ?? {};
+  if (!reviewId && !placeId) return <NotFoundScreen />;
   if (reference) {
     return (
       <ScrollScreen>
@@ -52,6 +70,7 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
       footer={<Button label={t('report.sendNotice')} busy={send.busy} onPress={send.run} />}
     >
       <Notice>{t('report.noticeLead')}</Notice>
+      {reviewId ? <ReviewInQuestion id={reviewId} /> : <PlaceInQuestion id={placeId!} />}
       <Card gap="l">
         <ReasonField control={control} name="reason" />
         <FormText

@@ -14,7 +14,13 @@ import { ScrollScreen } from '../../ui/screen';
 import { toast } from '../../ui/toast';
 import { ReasonField } from './reason-field';
 
-export function ReportScreen({ route }: ScreenProps<'Report'>) {
+const KINDS = {
+  Report: { endpoint: 'reportReview', lead: 'report.lead' },
+  ReportAnswer: { endpoint: 'reportAnswer', lead: 'owners.reportLead' },
+} as const;
+
+export function ReportScreen({ route }: Pick<ScreenProps<keyof typeof KINDS>, 'route'>) {
+  const { endpoint, lead } = KINDS[route.name];
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { id: route.params.id, reason: '', note: '' },
@@ -23,7 +29,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const leave = useUnsentText(formState.dirtyFields.note === true);
   const send = useAction(() =>
     handleSubmit(async (report) => {
-      await change('reportReview', report);
+      await change(endpoint, report);
       toast(t('report.sent'));
       leave();
     })(),
@@ -34,7 +40,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
       <ScrollScreen
         footer={<Button label={t('report.send')} busy={send.busy} onPress={send.run} />}
       >
-        <Notice>{t('report.lead')}</Notice>
+        <Notice>{t(lead)}</Notice>
         <Card gap="l">
           <ReasonField control={control} name="reason" />
           <FormText

@@ -23,7 +23,7 @@ export const contact = texts<Page>(
       {
         heading: 'Bir yorum ya da yer hakkında',
         points: [
-          'En hızlı yol, yorumdaki “Şikâyet et” düğmesidir. Hesabınız yoksa yorumun ya da yerin menüsünden “Başvuru gönder”i seçin. İkisi de doğrudan moderatörlere ulaşır.',
+          'En hızlı yol, yorumdaki “Şikâyet et” düğmesidir. Hesabınız yoksa yorumun ya da yerin menüsünden “Hak ihlali bildir”i seçin. İkisi de doğrudan moderatörlere ulaşır.',
         ],
       },
       {

@@ -86,7 +86,7 @@ export const deleteAnswer: Handler<'deleteAnswer'> = (services, { id }, { user }
   });
 
 /** An answer is listed only while readers see its review, so that it tells nothing of the review's fate. */
-export const listMyAnswers: Handler<'listMyAnswers'> = async ({ db }, { placeId }, { user }) => {
+export const listMyAnswers: Handler<'listMyAnswers'> = async ({ db }, { placeId, reviewId }, { user }) => {
   let answers = answersWithClaims(db)
     .innerJoin('reviews', 'reviews.id', 'reviewId')
     .innerJoin('places', 'places.id', 'reviews.placeId')
@@ -94,6 +94,7 @@ export const listMyAnswers: Handler<'listMyAnswers'> = async ({ db }, { placeId 
     .where('claims.userId', '=', user.id)
     .where(sql<boolean>`counted and ${IS_LISTED}`);
   if (placeId) answers = answers.where('places.id', '=', survivorOf(db, placeId));
+  if (reviewId) answers = answers.where('reviewId', '=', reviewId);
   return { items: await answers.orderBy('writtenAt', 'desc').limit(LONGEST_LIST).execute() };
 };
 

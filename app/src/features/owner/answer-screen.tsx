@@ -1,0 +1,83 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ANSWER_LENGTH, api, findPersonalData, type OwnAnswer } from '@rental/domain';
+import { UnlessSuspended } from '../../components/account/cannot-write';
+import { SignedInScreen } from '../../components/account/sign-in-prompt';
+import { useAction } from '../../components/actions/use-action';
+import { FormText, schemaResolver } from '../../components/forms/form';
+import { useUnsentText } from '../../components/forms/use-unsent-text';
+import { Loaded } from '../../components/loading/loaded';
+import { Standing } from '../../components/owners/standing';
+import { ReviewInQuestion } from '../../components/reviews/review-in-question';
+import { change } from '../../data/change';
+import { useApi } from '../../data/queries';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
+import { ScrollScreen } from '../../ui/screen';
+import { toast } from '../../ui/toast';
+
+function AnswerForm({ id, earlier }: { id: string; earlier?: OwnAnswer }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { id, text: earlier?.text ?? '' },
+    resolver: schemaResolver(api.saveAnswer.input),
+  });
+  const text = useWatch({ control, name: 'text' });
+  const leave = useUnsentText(formState.isDirty);
+  const send = useAction(() =>
+    handleSubmit(async (answer) => {
+      await change('saveAnswer', answer);
+      toast(t('owners.answerSent'));
+      leave();
+    })(),
+  );
+  const unchanged = earlier !== undefined && !formState.isDirty;
+
+  return (
+    <ScrollScreen
+      footer={<Button label={t('owners.sendAnswer')} disabled={unchanged} busy={send.busy} onPress={send.run} />}
+    >
+      <ReviewInQuestion id={id} />
+      <Card>
+        {earlier && <Standing {...earlier} />}
+        <FormText
+          control={control}
+          name="text"
+          label={t('owners.yourAnswer')}
+          hint={t('owners.answerHint')}
+          length={ANSWER_LENGTH}
+          multiline
+        />
+        {findPersonalData(text).length > 0 && <Notice tone="warning">{t('owners.personalData')}</Notice>}
+        <Notice>{t(earlier?.status === 'published' ? 'owners.waitsAgain' : 'owners.waits')}</Notice>
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+function WithEarlierAnswer({ id }: { id: string }) {
+  // Not kept, so that the form never starts from an earlier wording.
+  const answers = useApi('listMyAnswers', { reviewId: id }, { gcTime: 0 });
+  if (!answers.data)
+    return (
+      <ScrollScreen>
+        <Loaded query={answers}>{() => null}</Loaded>
+      </ScrollScreen>
+    );
+  return <AnswerForm id={id} earlier={answers.data.items[0]} />;
+}
+
+export function AnswerScreen({ route: { params } }: ScreenProps<'Answer'>) {
+  const { t } = useTranslation();
+  return (
+    <SignedInScreen reason={t('errors.claim_needed')}>
+      {() => (
+        <UnlessSuspended>
+          <WithEarlierAnswer key={params.id} id={params.id} />
+        </UnlessSuspended>
+      )}
+    </SignedInScreen>
+  );
+}
