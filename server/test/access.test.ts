@@ -1,11 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { api, type Endpoint } from '@rental/domain';
+import { owning } from '../../test/support/owning';
 import { aPlace, aReview } from '../../test/support/samples';
 import { EXPECTED_ACCESS } from './support/expected-access';
 import { APPEAL, attach, moderatedServer } from './support/moderating';
 
 const server = await moderatedServer();
 
+const UNREAD_ANSWER = 'Unread words of an owner';
 const GATE_REFUSALS = ['sign_in_required', 'moderators_only', 'account_suspended'];
 
 /** Who is turned away at each access level, and how. */
@@ -17,6 +19,7 @@ const TURNED_AWAY = {
     other: 'moderators_only',
     suspended: 'moderators_only',
     author: 'moderators_only',
+    owner: 'moderators_only',
   },
 };
 
@@ -36,6 +39,7 @@ async function setScene() {
     await attach(author, 'Proof', { id });
     await reporter.call('reportReview', { id, reason: 'spam', note: 'Words of a reporter' });
   }
+  const answer = await owning(server).waitingAnswer(published, undefined, UNREAD_ANSWER);
   await server.decide(removed, 'uphold', { reason: 'spam', note: 'Words of a moderator' });
   await server.decide(published, 'dismiss');
   const spam = await server.newReview();
@@ -44,27 +48,33 @@ async function setScene() {
   const notes = ['Words of a reporter', 'Words of a moderator', '%PDF'];
   const ofReporter = [reporter.email, reporter.user.id];
   const ofAuthor = [author.email, author.user.id, pending.id];
-  const all = [...notes, ...ofReporter, ...ofAuthor, 'Removed words'];
+  const ofOwner = [answer.owner.email, answer.owner.user.id];
+  const ofTenants = [...notes, ...ofReporter, ...ofAuthor, 'Removed words'];
+  const ofClaim = [...ofOwner, answer.claimId, UNREAD_ANSWER];
+  const all = [...ofTenants, ...ofClaim];
   return {
     reviews: [published, removed, pending],
     photoId: photo.id,
+    answer,
     callers: {
       visitor: { client: server.visitor, secrets: all },
       other: { client: await server.member(), secrets: all },
       suspended: { client: spam.author, secrets: all },
       moderator: {
         client: await server.member({ role: 'moderator' }),
-        secrets: [...ofReporter, ...ofAuthor],
+        secrets: [...ofReporter, ...ofAuthor, ...ofOwner],
       },
-      author: { client: author, secrets: [...notes, ...ofReporter] },
+      author: { client: author, secrets: [...notes, ...ofReporter, ...ofClaim] },
+      owner: { client: answer.owner, secrets: ofTenants },
     },
   };
 }
 
-/** A plausible value for each field by its name, aimed in turn at each review and at its place. */
-function inputsFor({ input }, { reviews, photoId }) {
+/** A plausible value for each field by its name, aimed at the claim, the answer, or each review and its place. */
+function inputsFor({ input, path }, { reviews, photoId, answer }) {
+  const ids = { claims: [answer.claimId], answers: [answer.id] }[/(\w+)\/\{id\}/.exec(path)?.[1]];
   const inputs = reviews.flatMap(({ id: reviewId, placeId }) =>
-    [reviewId, placeId].map((id) => ({
+    (ids ?? [reviewId, placeId]).map((id) => ({
       ...aPlace(),
       ...aReview(placeId, { title: 'Words of an intruder' }),
       ...{ id, reviewId, photoId, into: placeId, order: [photoId] },
@@ -89,7 +99,7 @@ test('each endpoint declares the access that is expected of it', () => {
 describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
   const access = EXPECTED_ACCESS[name];
 
-  test("admits only whom it should, keeps every secret, and spares others' reviews", async () => {
+  test("admits only whom it should, keeps every secret, and spares what others wrote", async () => {
     expect(access === 'moderator').toBe(endpoint.path.startsWith('/moderation/'));
     const scene = await setScene();
     const authorsReviews = async () =>
@@ -112,6 +122,8 @@ describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
       }
       const mayChangeThem = who === 'author' || (who === 'moderator' && access === 'moderator');
       if (!mayChangeThem) expect(await authorsReviews(), who).toEqual(before);
+      if (who !== 'owner' && /claim|answer/.test(endpoint.path))
+        expect((await scene.answer.owner.call('listMyAnswers')).items, who).toMatchObject([{ text: UNREAD_ANSWER, status: 'waiting' }]);
     }
   });
 });

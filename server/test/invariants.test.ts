@@ -61,6 +61,8 @@ async function newWorld() {
     places,
     reviews,
     suspensions: [],
+    claims: [],
+    answers: [],
     users: reviews.map((review) => review.author),
     moderator,
     visitor: server.visitor,

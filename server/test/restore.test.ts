@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { describe, expect, test, vi } from 'vitest';
 import { brokenInvariants } from '../../dev/invariants';
+import { owning } from '../../test/support/owning';
 import { withStores } from '../src/cli/with-services';
 import { backUp } from '../src/features/backup/back-up';
 import { restore } from '../src/features/backup/restore';
@@ -26,6 +27,10 @@ const as = (title, call, input) =>
 const photos = [];
 for (const title of ['published', 'published', 'deleted'])
   photos.push((await upload(reviews[title], 'Photo', await anImage(8, 8).jpeg().toBuffer())).body);
+const answers = {};
+for (const fate of ['kept', 'deleted', 'withdrawn', 'left'])
+  answers[fate] = await owning(source).publishedAnswer(reviews.published);
+const waitingClaim = await owning(source).sentClaim({ placeId: place.id });
 await source.runJobs();
 const file = join(scratchFolder(), 'backup');
 await backUp(source.services, file);
@@ -40,6 +45,9 @@ await as('withdrawn', 'deleteReview');
 await as('put off', 'editReview', { publishMonth: '2027-01' });
 await as('reworded', 'editReview', { title: 'Less telling' });
 for (const title of ['left behind', 'abandoned']) await reviews[title].author.call('deleteMe');
+await answers.deleted.owner.call('deleteAnswer', { id: answers.deleted.id });
+await answers.withdrawn.owner.call('deleteClaim', { id: answers.withdrawn.claimId });
+await answers.left.owner.call('deleteMe');
 
 const SOURCE_FILES = join(source.services.settings.DATA_DIR, 'files');
 
@@ -67,6 +75,15 @@ async function restored(prepareFiles, options) {
 }
 
 function testThatDeletionsHold(server) {
+  test('deleted answers and claims stay deleted, and a claim waits on only if its proof is there', async () => {
+    const review = await server.visitor.call('getReview', { id: reviews.published.id });
+    expect(review.answers).toMatchObject([{ id: answers.kept.id }]);
+    const stored = await Readable.from(server.services.files.list('proofs')).toArray();
+    const status = stored.includes(`proofs/${waitingClaim.id}.pdf`) ? 'submitted' : 'expired';
+    const { items } = await (await server.member(waitingClaim.owner)).call('listMyClaims');
+    expect(items).toMatchObject([{ proof: { status } }]);
+  });
+
   test('what was deleted stays deleted', async () => {
     const left = ['left behind', 'abandoned'].map((title) => reviews[title].author.user.id);
     expect(

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { api, MINUTE } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
+import { owning } from '../../test/support/owning';
 import { aPlace, aReview, CAFERAGA } from '../../test/support/samples';
 import { ACTIONS } from './support/every-action';
 import { attach } from './support/moderating';
@@ -58,16 +59,18 @@ async function createWorld(server) {
   for (const address of LISTED) places.push(await pick(users).call('createPlace', aPlace(address)));
   const reviews = [await server.addReview(places[0].id)];
   const moderator = await member({ role: 'moderator' });
-  return { server, pick, member, visitor, users, places, reviews, moderator, suspensions: [] };
+  return { server, pick, member, visitor, users, places, reviews, moderator, suspensions: [], claims: [], answers: [] };
 }
 
 /** Every read of the endpoint table, about everything known and about the `secrets`. */
-async function readEverything({ server, places, reviews, moderator, users }, secrets) {
+async function readEverything({ server, places, reviews, claims, answers, moderator, users }, secrets) {
   await server.runJobs();
   const known = {
     places: [...places.map(({ id }) => id), ...secrets.places],
     reviews: [...reviews.map(({ id }) => id), ...secrets.reviews],
     buildings: places.map(({ buildingId }) => buildingId),
+    claims: claims.map(({ id }) => id),
+    answers: answers.map(({ id }) => id),
   };
   const reads = Object.entries(api)
     .filter(([, { method, output }]) => method === 'GET' && output)
@@ -151,6 +154,8 @@ test('nobody but its author can tell whether a scheduled review exists', async (
     );
     world.places.push({ id, buildingId });
     await world.users[0].call('savePlace', { id });
+    for (const target of [{ placeId: id }, { buildingId }])
+      world.claims.push(await owning(world).sentClaim(target, world.users[0]));
     await creator.call('deleteMe');
   }
   await schedule({ placeId: secretive.places.at(-1).id });

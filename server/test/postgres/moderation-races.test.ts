@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { afterEach, describe, expect, test } from 'vitest';
 import { brokenInvariants } from '../../../dev/invariants';
+import { ANSWER, owning } from '../../../test/support/owning';
 import { aReview } from '../../../test/support/samples';
+import { lockClaim } from '../../src/features/owners/claim-queries';
 import { lockPlace } from '../../src/features/places/lock-place';
 import { APPEAL, moderatedServer } from '../support/moderating';
 import { refused } from '../support/test-server';
@@ -17,11 +19,11 @@ const blocked = async () =>
       where datname = current_database() and wait_event_type = 'Lock'`.execute(db)
   ).rows.length;
 
-/** Holds a place's lock until every request waits in mid-transaction, in order, then lets go. */
-async function race(placeId, requests) {
+/** Holds a place's or claim's lock until every request waits in mid-transaction, in order, then lets go. */
+async function race(held, requests) {
   const replies = [];
   await db.transaction().execute(async (trx) => {
-    await lockPlace(trx, placeId);
+    await (held.claimId ? lockClaim(trx, held.claimId) : lockPlace(trx, held));
     for (const send of requests) {
       replies.push(send());
       await expect.poll(blocked, { timeout: 30_000 }).toBe(replies.length);
@@ -50,7 +52,7 @@ describe.each([
   ['second', false],
 ])('with the %s named ahead', (_, inOrder) => {
   const arranged = (pair) => (inOrder ? pair : pair.toReversed());
-  const duel = async (placeId, ...pair) => arranged(await race(placeId, arranged(pair)));
+  const duel = async (held, ...pair) => arranged(await race(held, arranged(pair)));
 
   test('uphold against dismiss has one winner, one log entry and one notification', async () => {
     const review = await server.newReview();
@@ -117,6 +119,50 @@ describe.each([
       expect(await server.placeOf(replies[0].body)).toMatchObject({ id: into.id, reviewCount: 1 });
     },
   );
+
+  test('accepting against rejecting a claim has one winner and one notification', async () => {
+    const { id, owner } = await owning(server).sentClaim({ placeId: (await addPlace()).id });
+    const actions = ['accept_claim', 'reject_claim'];
+    const replies = await duel(
+      { claimId: id },
+      ...actions.map((action) => () => moderator.send('decideClaim', { id, version: 2, action })),
+    );
+    expect(arranged(replies)).toMatchObject([{ status: 200 }, refused(409, 'stale_version')]);
+    expect(await server.inboxOf({ author: owner })).toMatchObject([{ action: arranged(actions)[0] }]);
+  });
+
+  test('editing against accepting an answer never publishes unread words', async () => {
+    const review = await server.newReview();
+    const { id, owner } = await owning(server).waitingAnswer(review);
+    const replies = await duel(
+      review.placeId,
+      () => owner.send('saveAnswer', { id: review.id, text: `${ANSWER} She is a nurse.` }),
+      () => moderator.send('decideAnswer', { id, version: 2, action: 'accept_answer' }),
+    );
+    expect(replies).toMatchObject([{ status: 200 }, { status: inOrder ? 409 : 200 }]);
+    expect((await server.placeOf(review)).reviews.items).toMatchObject([{ answers: [] }]);
+  });
+
+  test("answering against the claim's revocation or the review's deletion leaves no answer", async () => {
+    for (const end of ['revocation', 'deletion']) {
+      const { id, placeId, author } = await server.newReview();
+      const { id: claimId, owner } = await owning(server).acceptedClaim({ placeId });
+      const revocation = { id: claimId, version: 3, action: 'revoke_claim', reason: 'spam' };
+      const [held, ending] =
+        end === 'revocation'
+          ? [{ claimId }, () => moderator.call('decideClaim', revocation)]
+          : [placeId, () => author.call('deleteReview', { id })];
+      const [reply] = await duel(held, () => owner.send('saveAnswer', { id, text: ANSWER }), ending);
+      expect(reply.status === 200).toBe(inOrder);
+      expect((await owner.call('exportMyData')).answers).toEqual([]);
+    }
+  });
+
+  test('a claim against a merge ends at the surviving place', async () => {
+    const [from, into] = [await addPlace(), await addPlace()];
+    const [{ owner }] = await duel(from.id, () => owning(server).sentClaim({ placeId: from.id }), merging(from, into));
+    expect((await owner.call('listMyClaims')).items).toMatchObject([{ place: { id: into.id } }]);
+  });
 
   test('two opposite merges make no cycle', async () => {
     const [one, other] = [await addPlace(), await addPlace()];
