@@ -9,6 +9,7 @@ import { addBuildings } from './buildings';
 import { addPhotos, addRenter, addUnreviewedFlat, busiestHomes, DEMO_RENTER } from './extras';
 import { serveMap } from './map/serve-map';
 import { addBadgesAndVotes, fillQueue } from './moderation';
+import { addOwnersAnswer } from './owner';
 import { addPlacesAndReviews, type Sample } from './places';
 import { openStage } from './stage';
 import { addStreets } from './streets';
@@ -39,6 +40,7 @@ if (!existsSync(settings.DATA_DIR)) {
   await addBadgesAndVotes(stage, [...featured, ...neighbours.slice(0, 8)]);
   await addStreets(stage);
   await fillQueue(stage, others);
+  await addOwnersAnswer(stage, featured);
   await addAds(stage);
   // Mail is printed, and that about the samples would push the demo's address off the screen.
   await discardUnsentMail(stage.services.db);

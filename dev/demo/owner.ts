@@ -18,7 +18,11 @@ export async function addOwnersAnswer(stage: Stage, samples: Sample[]) {
   const claim = await owner.call('createClaim', { placeId });
   await fetch(claim.uploadUrl, { method: 'PUT', body: samplePdf(['ORNEK TAPU (sample deed)']) });
   const claimCase = await moderator.call('getClaimCase', { id: claim.id });
-  await moderator.call('decideClaim', { id: claim.id, version: claimCase.version, action: 'accept_claim' });
+  await moderator.call('decideClaim', {
+    id: claim.id,
+    version: claimCase.version,
+    action: 'accept_claim',
+  });
 
   const answer = await owner.call('saveAnswer', { id, text: ANSWER });
   const { version } = await moderator.call('getAnswerCase', { id: answer.id });

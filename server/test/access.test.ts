@@ -99,7 +99,7 @@ test('each endpoint declares the access that is expected of it', () => {
 describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
   const access = EXPECTED_ACCESS[name];
 
-  test("admits only whom it should, keeps every secret, and spares what others wrote", async () => {
+  test('admits only whom it should, keeps every secret, and spares what others wrote', async () => {
     expect(access === 'moderator').toBe(endpoint.path.startsWith('/moderation/'));
     const scene = await setScene();
     const authorsReviews = async () =>
@@ -123,7 +123,9 @@ describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
       const mayChangeThem = who === 'author' || (who === 'moderator' && access === 'moderator');
       if (!mayChangeThem) expect(await authorsReviews(), who).toEqual(before);
       if (who !== 'owner' && /claim|answer/.test(endpoint.path))
-        expect((await scene.answer.owner.call('listMyAnswers')).items, who).toMatchObject([{ text: UNREAD_ANSWER, status: 'waiting' }]);
+        expect((await scene.answer.owner.call('listMyAnswers')).items, who).toMatchObject([
+          { text: UNREAD_ANSWER, status: 'waiting' },
+        ]);
     }
   });
 });

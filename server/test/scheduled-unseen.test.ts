@@ -59,11 +59,26 @@ async function createWorld(server) {
   for (const address of LISTED) places.push(await pick(users).call('createPlace', aPlace(address)));
   const reviews = [await server.addReview(places[0].id)];
   const moderator = await member({ role: 'moderator' });
-  return { server, pick, member, visitor, users, places, reviews, moderator, suspensions: [], claims: [], answers: [] };
+  return {
+    server,
+    pick,
+    member,
+    visitor,
+    users,
+    places,
+    reviews,
+    moderator,
+    suspensions: [],
+    claims: [],
+    answers: [],
+  };
 }
 
 /** Every read of the endpoint table, about everything known and about the `secrets`. */
-async function readEverything({ server, places, reviews, claims, answers, moderator, users }, secrets) {
+async function readEverything(
+  { server, places, reviews, claims, answers, moderator, users },
+  secrets,
+) {
   await server.runJobs();
   const known = {
     places: [...places.map(({ id }) => id), ...secrets.places],

@@ -17,7 +17,11 @@ test('an owner claims a flat and answers its review, and the tenant reports the 
   await user.tap(/^Are you the owner\?/);
   await user.type('Year you became the owner (optional)', '12.03.2025');
   await expectAccessible(page);
-  await user.pick(/^Choose/, { name: 'tapu.pdf', mimeType: 'application/pdf', buffer: samplePdf(['TAPU']) });
+  await user.pick(/^Choose/, {
+    name: 'tapu.pdf',
+    mimeType: 'application/pdf',
+    buffer: samplePdf(['TAPU']),
+  });
   await user.sees('Being checked');
 
   await user.open('/queue?tab=proofs', { as: moderator });
@@ -71,7 +75,9 @@ test('a notice shows its review, is filed once after a lost reply, and can be lo
   await user.sees(BODY);
   await user.tap('False information');
   await user.type('Your objection', 'I am the owner, and nobody has rented it.');
-  await page.route('**/api/v1/notices', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/api/v1/notices', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await Promise.all([page.waitForEvent('requestfailed'), user.tap('Send notice')]);
   await user.findsEnabled('Send notice');
   await user.tap('Send notice');

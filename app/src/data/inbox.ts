@@ -54,7 +54,16 @@ async function pollInbox(userId: string) {
   const news = unread.filter(({ id }) => !known.includes(id));
   if (news.length === 0) return;
   await store.set({ [key]: page.items.map(({ id }) => id) });
-  void refresh(['reviews', 'scores', 'shortlist', 'myReviews', 'myClaims', 'myReactions', 'account', 'inbox']);
+  void refresh([
+    'reviews',
+    'scores',
+    'shortlist',
+    'myReviews',
+    'myClaims',
+    'myReactions',
+    'account',
+    'inbox',
+  ]);
   await announce(news.filter(({ muted }) => !muted).reverse());
 }
 

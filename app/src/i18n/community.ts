@@ -76,10 +76,12 @@ export const report = texts(
       'If this content harms your rights, tell the moderators how. It stays up until one of them decides.',
     noticeText: 'Your objection',
     noticeHint: 'Say how you are involved, which part is wrong, and why. Only moderators read it.',
-    emailHint: 'We mail you the outcome, and erase the address within 90 days of it. Moderators do not see it.',
+    emailHint:
+      'We mail you the outcome, and erase the address within 90 days of it. Moderators do not see it.',
     sendNotice: 'Send notice',
     noticeSent: 'Your notice is with the moderators',
-    reference: 'Keep this reference. With it you can look up the outcome in Profile, without an account:',
+    reference:
+      'Keep this reference. With it you can look up the outcome in Profile, without an account:',
     done: 'Done',
   },
   {
@@ -101,10 +103,12 @@ export const report = texts(
     noticeText: 'Başvurunuz',
     noticeHint:
       'Konuyla ilginizi, hangi kısmın neden sorunlu olduğunu yazın. Yalnızca moderatörler okur.',
-    emailHint: 'Sonucu e-postayla bildirir, en geç 90 gün sonra adresi sileriz. Moderatörler adresi görmez.',
+    emailHint:
+      'Sonucu e-postayla bildirir, en geç 90 gün sonra adresi sileriz. Moderatörler adresi görmez.',
     sendNotice: 'Başvuruyu gönder',
     noticeSent: 'Başvurunuz moderatörlere iletildi',
-    reference: 'Başvuru numaranızı saklayın. Sonucu bu numarayla, hesap açmadan Profil’den sorgulayabilirsiniz:',
+    reference:
+      'Başvuru numaranızı saklayın. Sonucu bu numarayla, hesap açmadan Profil’den sorgulayabilirsiniz:',
     done: 'Tamam',
   },
 );

@@ -17,18 +17,22 @@ export const owners = texts(
     title: 'For owners and managers',
     claimTitle: 'Answer the reviews',
     terms: {
-      answer: 'You can answer each review once, free of charge. A moderator reads the answer first. No score changes.',
+      answer:
+        'You can answer each review once, free of charge. A moderator reads the answer first. No score changes.',
       anonymous: 'You do not learn who wrote a review, and cannot remove one.',
       abstain: 'You can no longer review or vote here. Votes that you have cast are taken back.',
     },
     document: 'Your document',
     documents: {
-      owner: 'The title deed as a PDF of up to 10 MB. Cover your identity number and photo, and leave the address and date readable.',
-      manager: 'The minutes or contract that appoint you as manager, or a deed to the whole building, as a PDF of up to 10 MB. Cover identity numbers. If you own one unit, go to that unit’s page instead.',
+      owner:
+        'The title deed as a PDF of up to 10 MB. Cover your identity number and photo, and leave the address and date readable.',
+      manager:
+        'The minutes or contract that appoint you as manager, or a deed to the whole building, as a PDF of up to 10 MB. Cover identity numbers. If you own one unit, go to that unit’s page instead.',
     },
     private: 'Only moderators can open it. It is deleted within 30 days of their decision.',
     year: 'Year you became the owner',
-    yearHint: 'If the deed confirms it, tenancies that ended in an earlier year are marked “previous owner”.',
+    yearHint:
+      'If the deed confirms it, tenancies that ended in an earlier year are marked “previous owner”.',
     previousOwner: 'Previous owner',
     signIn: 'Sign in to send it',
     sendAnother: 'Send another document',
@@ -41,23 +45,32 @@ export const owners = texts(
     },
     mine: 'What I own or manage',
     noticeLead: {
-      owner: 'If something here harms your rights, choose it and tell the moderators. You need no account. Every review has the same form in its ⋯ menu.',
-      manager: 'If a review harms your rights, choose “Send a notice” in its ⋯ menu. You need no account.',
+      owner:
+        'If something here harms your rights, choose it and tell the moderators. You need no account. Every review has the same form in its ⋯ menu.',
+      manager:
+        'If a review harms your rights, choose “Send a notice” in its ⋯ menu. You need no account.',
     },
     aboutPlace: 'The place itself, or its address',
     answer: 'Answer',
     yourAnswer: 'Your answer',
-    answerHint: 'Say what you have done, or how you see it. Leave out whatever could point to the tenant: name, job, family, dates or exact rent.',
-    personalData: 'An answer with a phone number, e-mail address, IBAN or identity number will not be published.',
+    answerHint:
+      'Say what you have done, or how you see it. Leave out whatever could point to the tenant: name, job, family, dates or exact rent.',
+    personalData:
+      'An answer with a phone number, e-mail address, IBAN or identity number will not be published.',
     waits: 'It is published once a moderator has read it. Your name is not shown.',
     waitsAgain: 'If you change it, your answer is taken down until a moderator has read it again.',
     sendAnswer: 'Send answer',
     answerSent: 'Your answer is with the moderators.',
     editAnswer: 'Edit answer',
-    deleteAnswer: { title: 'Delete your answer?', body: 'You can write a new one later.', yes: 'Delete answer' },
+    deleteAnswer: {
+      title: 'Delete your answer?',
+      body: 'You can write a new one later.',
+      yes: 'Delete answer',
+    },
     answerMenu: 'More about this answer',
     reportAnswer: 'Report this answer',
-    reportLead: 'A moderator will read your report. Whoever wrote the answer never learns who sent it.',
+    reportLead:
+      'A moderator will read your report. Whoever wrote the answer never learns who sent it.',
     reviewGone: 'This review is no longer published.',
     notAYear: 'Type the year in four digits. It cannot be in the future.',
     moderateClaim: 'Moderate this claim',
@@ -79,18 +92,22 @@ export const owners = texts(
     title: 'Mülk sahipleri ve yöneticiler için',
     claimTitle: 'Yorumları yanıtlayın',
     terms: {
-      answer: 'Her yorumu bir kez, ücretsiz yanıtlayabilirsiniz. Yanıtı önce bir moderatör okur. Puanlar değişmez.',
+      answer:
+        'Her yorumu bir kez, ücretsiz yanıtlayabilirsiniz. Yanıtı önce bir moderatör okur. Puanlar değişmez.',
       anonymous: 'Yorumu kimin yazdığını öğrenemez, yorumları kaldıramazsınız.',
       abstain: 'Burada artık yorum yazamaz, oy veremezsiniz. Verdiğiniz oylar geri alınır.',
     },
     document: 'Belgeniz',
     documents: {
-      owner: 'Tapunuzu en fazla 10 MB’lık bir PDF olarak gönderin. Kimlik numaranızı ve fotoğrafınızı kapatın; adres ve tarih okunabilsin.',
-      manager: 'Yönetici seçildiğinizi gösteren kararı, yönetim sözleşmesini ya da binanın tamamına ait tapuyu en fazla 10 MB’lık bir PDF olarak gönderin. Kimlik numaralarını kapatın. Tek bir dairenin sahibiyseniz o dairenin sayfasından devam edin.',
+      owner:
+        'Tapunuzu en fazla 10 MB’lık bir PDF olarak gönderin. Kimlik numaranızı ve fotoğrafınızı kapatın; adres ve tarih okunabilsin.',
+      manager:
+        'Yönetici seçildiğinizi gösteren kararı, yönetim sözleşmesini ya da binanın tamamına ait tapuyu en fazla 10 MB’lık bir PDF olarak gönderin. Kimlik numaralarını kapatın. Tek bir dairenin sahibiyseniz o dairenin sayfasından devam edin.',
     },
     private: 'Belgeyi yalnızca moderatörler açabilir. Karardan sonra en geç 30 gün içinde silinir.',
     year: 'Mülkü edindiğiniz yıl',
-    yearHint: 'Tapu doğrularsa, bu yıldan önce biten kiracılıklar “önceki mülk sahibi dönemi” olarak işaretlenir.',
+    yearHint:
+      'Tapu doğrularsa, bu yıldan önce biten kiracılıklar “önceki mülk sahibi dönemi” olarak işaretlenir.',
     previousOwner: 'Önceki mülk sahibi dönemi',
     signIn: 'Göndermek için giriş yapın',
     sendAnother: 'Yeni belge gönder',
@@ -103,23 +120,31 @@ export const owners = texts(
     },
     mine: 'Mülklerim ve binalarım',
     noticeLead: {
-      owner: 'Haklarınızı ihlal eden bir içerik varsa seçip moderatörlere anlatın. Hesap gerekmez. Aynı form her yorumun ⋯ menüsünde de var.',
-      manager: 'Bir yorum haklarınızı ihlal ediyorsa yorumun ⋯ menüsünden “Hak ihlali bildir”i seçin. Hesap gerekmez.',
+      owner:
+        'Haklarınızı ihlal eden bir içerik varsa seçip moderatörlere anlatın. Hesap gerekmez. Aynı form her yorumun ⋯ menüsünde de var.',
+      manager:
+        'Bir yorum haklarınızı ihlal ediyorsa yorumun ⋯ menüsünden “Hak ihlali bildir”i seçin. Hesap gerekmez.',
     },
     aboutPlace: 'Yerin kendisi ya da adresi',
     answer: 'Yanıtla',
     yourAnswer: 'Yanıtınız',
-    answerHint: 'Ne yaptığınızı ya da durumu nasıl gördüğünüzü anlatın. Kiracıyı belli edecek bilgi yazmayın: ad, meslek, aile, tarih ya da tam kira tutarı.',
+    answerHint:
+      'Ne yaptığınızı ya da durumu nasıl gördüğünüzü anlatın. Kiracıyı belli edecek bilgi yazmayın: ad, meslek, aile, tarih ya da tam kira tutarı.',
     personalData: 'Telefon, e-posta, IBAN ya da kimlik numarası içeren yanıtlar yayımlanmaz.',
     waits: 'Yanıtınız bir moderatör okuduktan sonra yayımlanır. Adınız görünmez.',
     waitsAgain: 'Değiştirirseniz yanıtınız, bir moderatör yeniden okuyana kadar yayından kalkar.',
     sendAnswer: 'Yanıtı gönder',
     answerSent: 'Yanıtınız moderatörlere iletildi.',
     editAnswer: 'Yanıtı düzenle',
-    deleteAnswer: { title: 'Yanıtınız silinsin mi?', body: 'Daha sonra yenisini yazabilirsiniz.', yes: 'Yanıtı sil' },
+    deleteAnswer: {
+      title: 'Yanıtınız silinsin mi?',
+      body: 'Daha sonra yenisini yazabilirsiniz.',
+      yes: 'Yanıtı sil',
+    },
     answerMenu: 'Yanıtla ilgili seçenekler',
     reportAnswer: 'Yanıtı bildir',
-    reportLead: 'Bildirdiğiniz yanıtı bir moderatör inceler. Yanıtı yazan, kimin gönderdiğini öğrenemez.',
+    reportLead:
+      'Bildirdiğiniz yanıtı bir moderatör inceler. Yanıtı yazan, kimin gönderdiğini öğrenemez.',
     reviewGone: 'Bu yorum artık yayında değil.',
     notAYear: 'Yılı dört rakamla yazın. İleri bir yıl olamaz.',
     moderateClaim: 'Doğrulamayı yönet',

@@ -111,10 +111,18 @@ export const SCREENS: {
   },
   Report: { path: 'reviews/:id/report', title: 'report.title', component: later('ReportScreen') },
   Notice: { path: 'notice', title: 'community.notice', component: later('NoticeScreen') },
-  NoticeOutcome: { path: 'notices/:reference?', title: 'notices.lookUp', component: later('NoticeOutcomeScreen') },
+  NoticeOutcome: {
+    path: 'notices/:reference?',
+    title: 'notices.lookUp',
+    component: later('NoticeOutcomeScreen'),
+  },
   Owner: { path: 'owner', title: 'owners.title', component: later('OwnerScreen'), bar: 'own' },
   Answer: { path: 'reviews/:id/answer', title: 'owners.answer', component: later('AnswerScreen') },
-  ReportAnswer: { path: 'answers/:id/report', title: 'owners.reportAnswer', component: later('ReportScreen') },
+  ReportAnswer: {
+    path: 'answers/:id/report',
+    title: 'owners.reportAnswer',
+    component: later('ReportScreen'),
+  },
   MyReview: {
     path: 'places/:placeId/my-review',
     title: 'profile.myReview',

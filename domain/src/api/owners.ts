@@ -105,7 +105,7 @@ export const ownerEndpoints = {
   listMyAnswers: {
     method: 'GET',
     path: '/me/answers',
-    summary: "List my answers to published reviews, newest first",
+    summary: 'List my answers to published reviews, newest first',
     access: 'user',
     input: fields({ placeId: uuid.optional(), reviewId: uuid.optional() }),
     output: reply.object({ items: reply.list(ownAnswer, LONGEST_LIST) }),

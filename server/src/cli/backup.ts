@@ -22,7 +22,7 @@ function settingsOfExistingDatabase() {
 }
 
 export const backupCommand = new Command('backup')
-  .description('save the database and photos, but no tenancy proofs')
+  .description('save the database and photos, but no proofs')
   .argument('<FILE>', 'a .tar.gz archive')
   .action(async (file: string) => {
     // Unlike the signal itself, an exit lets the unfinished archive be removed.

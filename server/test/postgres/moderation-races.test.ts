@@ -128,7 +128,9 @@ describe.each([
       ...actions.map((action) => () => moderator.send('decideClaim', { id, version: 2, action })),
     );
     expect(arranged(replies)).toMatchObject([{ status: 200 }, refused(409, 'stale_version')]);
-    expect(await server.inboxOf({ author: owner })).toMatchObject([{ action: arranged(actions)[0] }]);
+    expect(await server.inboxOf({ author: owner })).toMatchObject([
+      { action: arranged(actions)[0] },
+    ]);
   });
 
   test('editing against accepting an answer never publishes unread words', async () => {
@@ -152,7 +154,11 @@ describe.each([
         end === 'revocation'
           ? [{ claimId }, () => moderator.call('decideClaim', revocation)]
           : [placeId, () => author.call('deleteReview', { id })];
-      const [reply] = await duel(held, () => owner.send('saveAnswer', { id, text: ANSWER }), ending);
+      const [reply] = await duel(
+        held,
+        () => owner.send('saveAnswer', { id, text: ANSWER }),
+        ending,
+      );
       expect(reply.status === 200).toBe(inOrder);
       expect((await owner.call('exportMyData')).answers).toEqual([]);
     }
@@ -160,7 +166,11 @@ describe.each([
 
   test('a claim against a merge ends at the surviving place', async () => {
     const [from, into] = [await addPlace(), await addPlace()];
-    const [{ owner }] = await duel(from.id, () => owning(server).sentClaim({ placeId: from.id }), merging(from, into));
+    const [{ owner }] = await duel(
+      from.id,
+      () => owning(server).sentClaim({ placeId: from.id }),
+      merging(from, into),
+    );
     expect((await owner.call('listMyClaims')).items).toMatchObject([{ place: { id: into.id } }]);
   });
 

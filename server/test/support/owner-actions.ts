@@ -69,7 +69,10 @@ export const OWNER_ACTIONS = {
   claimBuilding: (world) =>
     claim(world, world.pick(world.users), { buildingId: world.pick(world.places).buildingId }),
   answer,
-  editAnswer: asOwner(someAnswer, 'saveAnswer', ({ reviewId }) => ({ id: reviewId, text: `${ANSWER} Sorry.` })),
+  editAnswer: asOwner(someAnswer, 'saveAnswer', ({ reviewId }) => ({
+    id: reviewId,
+    text: `${ANSWER} Sorry.`,
+  })),
   reportAnswer: async (world) => report(world, await someAnswer(world)),
   ...Object.fromEntries(ANSWER_DECISIONS.map((action) => [action, onAnswer(action)])),
   ...Object.fromEntries(CLAIM_DECISIONS.map((action) => [action, onClaim(action)])),

@@ -50,7 +50,12 @@ export function AnswersForClaimant({ review: { id, placeId, answers } }: { revie
       {mine ? (
         <OwnAnswerBox key={mine.id} answer={mine} />
       ) : (
-        <Button kind="secondary" icon={Reply} label={t('owners.answer')} to={{ screen: 'Answer', params: { id } }} />
+        <Button
+          kind="secondary"
+          icon={Reply}
+          label={t('owners.answer')}
+          to={{ screen: 'Answer', params: { id } }}
+        />
       )}
     </>
   );

@@ -40,7 +40,10 @@ export function ClaimCard({ claim, children }: { claim: OwnClaim; children?: Rea
             kind="plain"
             icon={FileUp}
             label={t('owners.sendAnother')}
-            to={{ screen: 'Owner', params: place ? { placeId: place.id } : { buildingId: building?.id } }}
+            to={{
+              screen: 'Owner',
+              params: place ? { placeId: place.id } : { buildingId: building?.id },
+            }}
           />
         )}
         <Button

@@ -27,7 +27,13 @@ export function OwnAnswerBox({ answer }: { answer: OwnAnswer }) {
           label={t('owners.editAnswer')}
           to={{ screen: 'Answer', params: { id: answer.reviewId } }}
         />
-        <Button kind="quiet" icon={Trash} label={t('common.delete')} busy={remove.busy} onPress={remove.run} />
+        <Button
+          kind="quiet"
+          icon={Trash}
+          label={t('common.delete')}
+          busy={remove.busy}
+          onPress={remove.run}
+        />
       </ButtonRow>
     </AnswerBox>
   );

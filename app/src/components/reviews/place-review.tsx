@@ -69,7 +69,11 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
   const actions = (
     <Row key={id} top gap="none" style={!own && { marginRight: -SPACE.m }}>
       <ButtonRow style={{ flex: 1 }}>
-        <HelpfulButton review={review} voted={marks?.voted.includes(id) ?? false} disabled={own || marks?.obstacle === 'own_property'} />
+        <HelpfulButton
+          review={review}
+          voted={marks?.voted.includes(id) ?? false}
+          disabled={own || marks?.obstacle === 'own_property'}
+        />
         {own ? (
           <Text variant="label" color="accent">
             {t('community.yours')}
@@ -91,7 +95,13 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
     <ReviewCard
       review={review}
       about={unit && <UnitLink review={review} unit={unit} />}
-      answers={marks?.answersAs ? <AnswersForClaimant review={review} /> : <Answers answers={review.answers} />}
+      answers={
+        marks?.answersAs ? (
+          <AnswersForClaimant review={review} />
+        ) : (
+          <Answers answers={review.answers} />
+        )
+      }
       actions={actions}
     >
       <PhotoStrip photos={review.photos} />

@@ -92,7 +92,11 @@ function Author({ review }: { review: ShownReview }) {
         {wide ? tenancy.filter(Boolean).join('\n') : dotted(...tenancy)}
       </Text>
       <CostsToday rent={paid} dues={facts.dues?.amount ? { ...facts.dues, year } : null} />
-      {review.previousOwner && <Stack style={styles.tag}><Tag>{t('owners.previousOwner')}</Tag></Stack>}
+      {review.previousOwner && (
+        <Stack style={styles.tag}>
+          <Tag>{t('owners.previousOwner')}</Tag>
+        </Stack>
+      )}
     </Stack>
   );
 }

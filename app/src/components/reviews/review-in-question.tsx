@@ -17,9 +17,12 @@ export function ReviewInQuestion({ id }: { id: string }) {
   return (
     <Loaded query={query}>
       {(review) => (
-        <><SectionHeading title={placeTitle(review.place)} /><ReviewCard review={review}>
-          <PhotoStrip photos={review.photos} />
-        </ReviewCard></>
+        <>
+          <SectionHeading title={placeTitle(review.place)} />
+          <ReviewCard review={review}>
+            <PhotoStrip photos={review.photos} />
+          </ReviewCard>
+        </>
       )}
     </Loaded>
   );

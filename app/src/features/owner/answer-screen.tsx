@@ -37,7 +37,14 @@ function AnswerForm({ id, earlier }: { id: string; earlier?: OwnAnswer }) {
 
   return (
     <ScrollScreen
-      footer={<Button label={t('owners.sendAnswer')} disabled={unchanged} busy={send.busy} onPress={send.run} />}
+      footer={
+        <Button
+          label={t('owners.sendAnswer')}
+          disabled={unchanged}
+          busy={send.busy}
+          onPress={send.run}
+        />
+      }
     >
       <ReviewInQuestion id={id} />
       <Card>
@@ -50,7 +57,9 @@ function AnswerForm({ id, earlier }: { id: string; earlier?: OwnAnswer }) {
           length={ANSWER_LENGTH}
           multiline
         />
-        {findPersonalData(text).length > 0 && <Notice tone="warning">{t('owners.personalData')}</Notice>}
+        {findPersonalData(text).length > 0 && (
+          <Notice tone="warning">{t('owners.personalData')}</Notice>
+        )}
         <Notice>{t(earlier?.status === 'published' ? 'owners.waitsAgain' : 'owners.waits')}</Notice>
       </Card>
     </ScrollScreen>

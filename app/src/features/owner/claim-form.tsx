@@ -37,7 +37,8 @@ interface Props {
 function Proof({ role, id }: Props) {
   const { t } = useTranslation();
   const [year, setYear] = useState('');
-  const claim = role === 'owner' ? { placeId: id, ownedSince: typedYear(year) } : { buildingId: id };
+  const claim =
+    role === 'owner' ? { placeId: id, ownedSince: typedYear(year) } : { buildingId: id };
   return (
     <>
       {role === 'owner' && (

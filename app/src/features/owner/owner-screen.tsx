@@ -35,7 +35,10 @@ function Frame({ role, address, error, children }: FrameProps) {
   const { t } = useTranslation();
   if (failedWith(error, 'not_found', 'invalid_input')) return <Missing />;
   return (
-    <ScrollScreen bar={<TitleBar />} hero={<Hero scene="corner" title={t(`owners.question.${role}`)} lead={address} />}>
+    <ScrollScreen
+      bar={<TitleBar />}
+      hero={<Hero scene="corner" title={t(`owners.question.${role}`)} lead={address} />}
+    >
       {children}
     </ScrollScreen>
   );
@@ -76,7 +79,11 @@ function ForOwner({ id }: { id: string }) {
                   to={{ screen: 'Notice', params: { reviewId: review.id } }}
                 />
               ))}
-              <MenuRow icon={Scale} label={t('owners.aboutPlace')} to={{ screen: 'Notice', params: { placeId: place.id } }} />
+              <MenuRow
+                icon={Scale}
+                label={t('owners.aboutPlace')}
+                to={{ screen: 'Notice', params: { placeId: place.id } }}
+              />
             </Notices>
             {place.buildingId !== null && <OwnerLink buildingId={place.buildingId} />}
           </>

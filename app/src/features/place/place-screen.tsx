@@ -123,7 +123,9 @@ export const PlaceScreen = observer(function PlaceScreen({
           {place && <PlaceActions place={place} />}
         </TitleBar>
       }
-      footer={place && marks?.obstacle !== 'own_property' && <WriteBar placeId={id} wroteOne={wroteOne} />}
+      footer={
+        place && marks?.obstacle !== 'own_property' && <WriteBar placeId={id} wroteOne={wroteOne} />
+      }
     >
       <EndlessList
         key={place?.id}

@@ -45,7 +45,11 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   useUnsentText(formState.dirtyFields.text === true && !reference);
   const send = useAction(() =>
     handleSubmit(async (notice) => {
-      const { id } = await call('sendNotice', { ...notice, idempotencyKey, locale: currentLocale() });
+      const { id } = await call('sendNotice', {
+        ...notice,
+        idempotencyKey,
+        locale: currentLocale(),
+      });
       setReference(noticeReference(id));
     })(),
   );

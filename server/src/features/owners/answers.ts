@@ -86,7 +86,11 @@ export const deleteAnswer: Handler<'deleteAnswer'> = (services, { id }, { user }
   });
 
 /** An answer is listed only while readers see its review, so that it tells nothing of the review's fate. */
-export const listMyAnswers: Handler<'listMyAnswers'> = async ({ db }, { placeId, reviewId }, { user }) => {
+export const listMyAnswers: Handler<'listMyAnswers'> = async (
+  { db },
+  { placeId, reviewId },
+  { user },
+) => {
   let answers = answersWithClaims(db)
     .innerJoin('reviews', 'reviews.id', 'reviewId')
     .innerJoin('places', 'places.id', 'reviews.placeId')
