@@ -91,9 +91,9 @@ test('a scheduled review joins the flat that someone listed meanwhile, unless it
   });
 });
 
-test('deleting a scheduled review takes its concealed address along', async () => {
+test.each(['deleteReview', 'deleteMe'])('%s takes a concealed address along', async (name) => {
   const { id, placeId, author } = await addAt({ addressText: 'Yanlış Sk. No:1' }, LATER);
-  await author.call('deleteReview', { id });
+  await author.call(name, { id });
   expect(
     await server.db.selectFrom('places').select('id').where('id', '=', placeId).execute(),
   ).toEqual([]);

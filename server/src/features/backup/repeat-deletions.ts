@@ -11,7 +11,7 @@ import { PURGE_AFTER } from '../my-data/purge';
 import { eraseAnswers } from '../owners/answers';
 import { eraseClaims } from '../owners/erase-claims';
 import { recalcPlace } from '../places/recalc-place';
-import { blockReposting, eraseReview } from '../reviews/delete-review';
+import { eraseReview } from '../reviews/delete-review';
 import { holdScheduledReviews } from '../reviews/hold-reviews';
 import { lockReview } from '../reviews/lock-review';
 import type { Manifest } from './contents';
@@ -58,9 +58,7 @@ export async function repeatDeletions(trx: Db, { notes, photos, complete }: Dele
     .select('id')
     .where(sql<boolean>`${noted('id')} or ${noted('authorId')}`)
     .execute()) {
-    const review = await lockReview(trx, id);
-    await blockReposting(trx, review, now);
-    await eraseReview(trx, review);
+    await eraseReview(trx, await lockReview(trx, id), now);
   }
 
   await eraseAnswers(trx, noted('id'));

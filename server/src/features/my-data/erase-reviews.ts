@@ -1,6 +1,6 @@
 import { Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
-import { blockReposting, eraseReview } from '../reviews/delete-review';
+import { eraseReview } from '../reviews/delete-review';
 import { lockReview } from '../reviews/lock-review';
 
 export const reviewsBy = (db: Db, authorId: string) =>
@@ -13,8 +13,7 @@ export async function eraseReviews(db: Db, reviews: { id: string }[], now: Date)
       .transaction()
       .execute(async (trx) => {
         const review = await lockReview(trx, id);
-        await blockReposting(trx, review, now);
-        await eraseReview(trx, review);
+        await eraseReview(trx, review, now);
       })
       .catch((error: unknown) => {
         // Another of the author's devices deleted it meanwhile.

@@ -14,7 +14,7 @@ import { answersTo } from './answers-to';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-export async function blockReposting(
+async function blockReposting(
   trx: Db,
   { id, authorId, placeId, status }: ReviewRow,
   now: Date,
@@ -38,7 +38,9 @@ export async function blockReposting(
 }
 
 /** Erases a locked review. Its revisions, photos, proof, votes, appeals and answers follow by cascade. */
-export async function eraseReview(trx: Db, { id, authorId, placeId, idempotencyKey }: ReviewRow) {
+export async function eraseReview(trx: Db, review: ReviewRow, now: Date) {
+  const { id, authorId, placeId, idempotencyKey } = review;
+  await blockReposting(trx, review, now);
   for (const { subjectId } of await answersTo(trx, id)) await eraseCase(trx, subjectId);
   await releaseFiles(trx, id);
   await trx.deleteFrom('reviews').where('id', '=', id).execute();
@@ -50,13 +52,12 @@ export async function eraseReview(trx: Db, { id, authorId, placeId, idempotencyK
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await recalcPlace(trx, placeId);
+  await forgetConcealedPlace(trx, placeId);
 }
 
 export const deleteReview: Handler<'deleteReview'> = (services, { id }, { user }) =>
   deletingTransaction(services, async (trx) => {
     const review = await lockOwnReview(trx, id, user.id);
     await noteDeletion(trx, id);
-    await blockReposting(trx, review, services.now());
-    await eraseReview(trx, review);
-    await forgetConcealedPlace(trx, review.placeId);
+    await eraseReview(trx, review, services.now());
   });
