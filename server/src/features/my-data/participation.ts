@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database/tables';
 import { forgetReporter } from '../cases/reports';
-import { lockReview } from '../reviews/lock-review';
+import { forEachLockedReview } from '../reviews/lock-review';
 import { deleteVotes } from '../votes/votes';
 
 export const reviewsIn = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userId: string) =>
@@ -12,12 +12,12 @@ export const reviewsIn = (db: Db, table: 'helpfulVotes' | 'hiddenReviews', userI
  * own, so that a run cut short can be run again.
  */
 export async function withdrawParticipation(db: Db, userId: string) {
-  for (const { reviewId } of await reviewsIn(db, 'helpfulVotes', userId).execute()) {
-    await db.transaction().execute(async (trx) => {
-      await lockReview(trx, reviewId);
-      await deleteVotes(trx, reviewId, sql`user_id = ${userId}`);
-    });
-  }
+  const votes = await reviewsIn(db, 'helpfulVotes', userId).execute();
+  await forEachLockedReview(
+    db,
+    votes.map(({ reviewId }) => ({ id: reviewId })),
+    (trx, { id }) => deleteVotes(trx, id, sql`user_id = ${userId}`),
+  );
   const reported = await db
     .selectFrom('cases')
     .select(['subjectType', 'subjectId'])

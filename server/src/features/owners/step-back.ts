@@ -1,15 +1,14 @@
 import { sql } from 'kysely';
-import { Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { isSamePerson } from '../accounts/people';
 import { discountReports } from '../cases/reports';
 import { hasClaimed } from '../places/claims-on';
-import { lockReview } from '../reviews/lock-review';
+import { forEachLockedReview } from '../reviews/lock-review';
 import { deleteVotes } from '../votes/votes';
 
 /**
  * Undoes what a claimant did there as a reader before claiming: their votes go, and their reports
- * stop counting toward the three. One review at a time, since each locks a place of its own.
+ * stop counting toward the three.
  */
 export async function stepBack(db: Db, claimId: string) {
   const claimant = sql`(select user_id from claims as sent where sent.id = ${claimId})`;
@@ -26,17 +25,8 @@ export async function stepBack(db: Db, claimId: string) {
     )
     .where(hasClaimed(claimant, sql.ref('reviews.placeId')))
     .execute();
-  for (const { id } of reviews) {
-    await db
-      .transaction()
-      .execute(async (trx) => {
-        await lockReview(trx, id);
-        await deleteVotes(trx, id, voted);
-        await discountReports(trx, id, reported);
-      })
-      .catch((error: unknown) => {
-        // Its author deleted it meanwhile.
-        if (!(error instanceof Refusal)) throw error;
-      });
-  }
+  await forEachLockedReview(db, reviews, async (trx, { id }) => {
+    await deleteVotes(trx, id, voted);
+    await discountReports(trx, id, reported);
+  });
 }

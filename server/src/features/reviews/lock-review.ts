@@ -1,4 +1,4 @@
-import { notFound } from '@rental/domain';
+import { notFound, Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { lockAnyPlace } from '../places/lock-place';
 import type { ReviewRow } from './tables';
@@ -18,4 +18,21 @@ export async function lockOwnReview(trx: Db, id: string, authorId: string): Prom
   const review = await lockReview(trx, id);
   if (review.authorId !== authorId) throw notFound();
   return review;
+}
+
+/** Works on reviews in a transaction each, since each locks a place of its own. */
+export async function forEachLockedReview(
+  db: Db,
+  reviews: { id: string }[],
+  work: (trx: Db, review: ReviewRow) => Promise<unknown>,
+) {
+  for (const { id } of reviews) {
+    await db
+      .transaction()
+      .execute(async (trx) => work(trx, await lockReview(trx, id)))
+      .catch((error: unknown) => {
+        // Its author deleted it meanwhile.
+        if (!(error instanceof Refusal)) throw error;
+      });
+  }
 }
