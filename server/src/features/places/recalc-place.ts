@@ -41,8 +41,16 @@ async function recalcPlaces(trx: Db, ids: string[]) {
   await markTotalsStale(trx, [...changedIds, ...movedIds]);
 
   // Its first published review lists a place.
-  for (const { id, concealed } of stored)
-    if (concealed && reviewsAt.has(id)) await followAddress(trx, id);
+  for (const { id, concealed } of stored) {
+    const [review] = reviewsAt.get(id) ?? [];
+    if (concealed && review) await listPlace(trx, id, review.publishedAt);
+  }
+}
+
+/** Lists and buildings go by a place's age, which must not tell how long its review waited. */
+async function listPlace(trx: Db, id: string, createdAt: string) {
+  await trx.updateTable('places').set({ createdAt }).where('id', '=', id).execute();
+  await followAddress(trx, id);
 }
 
 /** Recomputes what a place stores about its published reviews. The caller holds `lockPlace`. */
