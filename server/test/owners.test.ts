@@ -309,3 +309,17 @@ test('the export holds claims and answers, and the purge leaves neither', async 
   ).toEqual([]);
   expect(await hasFile({ id: claimId })).toBe(false);
 });
+
+test('a manager cannot review a flat that is new to the building, now or by scheduling it first', async () => {
+  const addressText = 'Yönetim Sk. No:4';
+  const { buildingId } = await addPlace({ addressText, unit: '1' });
+  const manager = await member();
+  const reviewOf = (unit, fields) =>
+    aReview(undefined, { place: aPlace({ addressText, unit }), ...fields });
+  const { id } = await manager.call('createReview', reviewOf('2', { publishMonth: '2029-01' }));
+  await acceptedClaim({ buildingId }, manager);
+  expect(await manager.send('createReview', reviewOf('3'))).toMatchObject({
+    body: { code: 'own_property' },
+  });
+  expect(await manager.call('publishReview', { id })).toMatchObject({ superseded: true });
+});

@@ -1,5 +1,6 @@
-import { invalidField, notFound, type Api, type InputOf } from '@rental/domain';
+import { invalidField, notFound, Refusal, type Api, type InputOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { hasClaimedConcealed } from './claims-on';
 import { lockAnyPlace, type LockedPlace } from './lock-place';
 import { recalcPlace } from './recalc-place';
 import { requireAddress } from './require-address';
@@ -14,8 +15,7 @@ async function lockById(trx: Db, id: string, authorId: string) {
   return (await lockListedTwin(trx, place.id)) ?? place;
 }
 
-/** Locks the place of a new review. A new address is concealed until it has a published review. */
-export async function lockPlaceToReview(
+async function lockTarget(
   trx: Db,
   { place, placeId }: Target,
   authorId: string,
@@ -36,4 +36,12 @@ export async function lockPlaceToReview(
     .executeTakeFirstOrThrow();
   await recalcPlace(trx, added.id);
   return added;
+}
+
+/** Locks the place of a new review. A new address is concealed until it has a published review. */
+export async function lockPlaceToReview(trx: Db, target: Target, authorId: string, now: Date) {
+  const place = await lockTarget(trx, target, authorId, now);
+  if (place.concealed && (await hasClaimedConcealed(trx, authorId, place.id)))
+    throw new Refusal('own_property');
+  return place;
 }

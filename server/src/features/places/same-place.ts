@@ -43,7 +43,7 @@ export async function lockListedAs(trx: Db, wanted: PlaceToMatch) {
   return same && lockAnyPlace(trx, same.id);
 }
 
-const concealedPlaces = (db: Reader) =>
+export const concealedPlaces = (db: Reader) =>
   db
     .selectFrom('places')
     .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate'])

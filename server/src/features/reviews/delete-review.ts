@@ -14,11 +14,7 @@ import { answersTo } from './answers-to';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-async function blockReposting(
-  trx: Db,
-  { id, authorId, placeId, status }: ReviewRow,
-  now: Date,
-) {
+async function blockReposting(trx: Db, { id, authorId, placeId, status }: ReviewRow, now: Date) {
   const { noticed } = await trx
     .selectNoFrom(isUnderNotice(id).as('noticed'))
     .executeTakeFirstOrThrow();

@@ -1,4 +1,5 @@
 import type { Db } from '../../infra/database/tables';
+import { hasClaimedConcealed } from '../places/claims-on';
 import { hasReviews } from '../places/place-queries';
 import { lockListedTwin } from '../places/same-place';
 import { redirectPlace } from '../places/update-place';
@@ -11,9 +12,13 @@ import type { ReviewRow } from './tables';
  * set aside if its author may not review that place. Gives the review as it now is.
  */
 export async function joinListedPlace(trx: Db, review: ReviewRow, now: Date): Promise<ReviewRow> {
+  const { id, authorId } = review;
+  if (await hasClaimedConcealed(trx, authorId, review.placeId)) {
+    await supersedeReview(trx, id, now);
+    return { ...review, superseded: true };
+  }
   const listed = await lockListedTwin(trx, review.placeId);
   if (!listed) return review;
-  const { id, authorId } = review;
   const placeId = listed.id;
   const [earlier] = await findEarlierReview(trx, { authorId, placeId, idempotencyKey: '', now });
   if (earlier) await supersedeReview(trx, id, now);
