@@ -67,7 +67,7 @@ export function pagesQueryOf<Name extends ListName>(name: Name, input: Input<Nam
       // A search may run out of candidates before it has found anything.
       while (page.items.length === 0 && page.nextCursor)
         page = await pageAt({ cursor: page.nextCursor });
-      return page as Reply;
+      return page;
     },
     // A map's area tells where someone is.
     persister: 'bbox' in input ? undefined : persisterOf(name),

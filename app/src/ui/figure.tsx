@@ -16,8 +16,8 @@ interface FigureProps {
 
 const useStyles = themed((colors) => ({
   part: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
-  whole: { flexShrink: 0 },
-  even: { flexBasis: 0, flexGrow: 3 },
+  whole: { flexGrow: 0, flexShrink: 0 },
+  even: { flexBasis: 0 },
   strip: { alignItems: 'stretch' },
   divided: { paddingLeft: SPACE.m, borderLeftWidth: 1, borderColor: colors.divider },
 }));
