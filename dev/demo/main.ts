@@ -11,6 +11,7 @@ import { serveMap } from './map/serve-map';
 import { addBadgesAndVotes, fillQueue } from './moderation';
 import { addOwnersAnswer } from './owner';
 import { addPlacesAndReviews, type Sample } from './places';
+import { addRing } from './ring';
 import { openStage } from './stage';
 import { addStreets } from './streets';
 
@@ -42,6 +43,7 @@ if (!existsSync(settings.DATA_DIR)) {
   await fillQueue(stage, others);
   await addOwnersAnswer(stage, featured);
   await addAds(stage);
+  await addRing(stage);
   // Mail is printed, and that about the samples would push the demo's address off the screen.
   await discardUnsentMail(stage.services.db);
   await stage.stop();

@@ -37,6 +37,7 @@ export * from './districts/list';
 export * from './districts/names';
 export * from './districts/whereabouts';
 export * from './facts';
+export * from './flags';
 export * from './geo';
 export * from './highlights';
 export * from './limits';

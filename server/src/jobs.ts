@@ -2,6 +2,7 @@ import { recomputeJobs } from './derived';
 import { accountJobs } from './features/accounts/jobs';
 import { backupJobs } from './features/backup/jobs';
 import { followPrices } from './features/districts/recent-years';
+import { flagPatterns } from './features/flags/flag-patterns';
 import { mediaJobs } from './features/media/jobs';
 import { remindModerators } from './features/moderation/remind-moderators';
 import { purgeAccounts } from './features/my-data/purge';
@@ -23,6 +24,7 @@ export const JOBS: Job[] = [
   followPrices,
   ...recomputeJobs,
   ...mediaJobs,
+  flagPatterns,
   remindModerators,
   mailNews,
   mailNoticeOutcomes,

@@ -34,6 +34,7 @@ const SPECIAL_INPUTS = {
   createReview: () => ({ place: aPlace({ unit: '99' }) }),
   editReview: () => ({ title: 'Other words' }),
   sendNotice: ({ other }) => ({ reviewId: other.id }),
+  suspendRing: ({ other }) => ({ reviews: [{ id: other.id, version: 1 }] }),
   unsubscribe: ({ caller }) => unsubscribeQuery(server.services, caller.user.id),
   createClaim: ({ other }) => ({ placeId: other.placeId }),
   async uploadClaimProof({ caller, other: { placeId } }) {

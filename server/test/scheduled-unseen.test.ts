@@ -87,6 +87,7 @@ async function readEverything(
     claims: claims.map(({ id }) => id),
     answers: answers.map(({ id }) => id),
   };
+  known.cases = known.reviews;
   const reads = Object.entries(api)
     .filter(([, { method, output }]) => method === 'GET' && output)
     .flatMap(([name, { path }]) =>

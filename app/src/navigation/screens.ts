@@ -187,7 +187,7 @@ export const SCREENS: {
     moderatorsOnly: true,
   },
   ModerateAccount: {
-    path: 'moderation/reviews/:id/account',
+    path: 'moderation/cases/:id/account',
     title: 'community.account',
     component: forModerators('ModerateAccountScreen'),
     bar: 'wide',

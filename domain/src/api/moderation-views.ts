@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 import { LONGEST_LIST, REVIEWS_PER_PAGE } from '../limits';
 import {
   LOGGED_ACTIONS,
+  PATTERNS,
   PLACE_DECISIONS,
   REPORT_SOURCES,
   REPORT_REASONS,
@@ -51,11 +52,16 @@ const moderatorReport = reply.object({
   /** The revision of the text that was reported. Null for a place. */
   revision: reply.count.nullable(),
   createdAt: reply.timestamp,
+  /** What one of the server's flags saw, and in how many reviews. */
+  pattern: reply.oneOf(PATTERNS).nullable(),
+  patternCount: reply.count.nullable(),
   reporter: reply
     .object({
       accountAgeDays: reply.count,
       upheld: reply.count,
       dismissed: reply.count,
+      /** What they gave the same place, if they have reviewed it. */
+      starsHere: reply.count.nullable(),
       suspensionId: reply.id.nullable(),
     })
     .nullable(),
@@ -94,7 +100,7 @@ export type ModeratorReview = InferType<typeof moderatorReview>;
 
 /** A review in a moderator's list, which leads to its case. */
 export const listedReview = moderatorReview
-  .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'openReports'])
+  .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'openReports', 'version'])
   .shape({ place: placeAddress, publishedAt: reply.timestamp, accountAgeDays: reply.count });
 export type ListedReview = InferType<typeof listedReview>;
 
@@ -120,6 +126,14 @@ export const reviewCase = moderatorReview.shape({
   place: placeAddress,
   author: reply.object({ accountAgeDays: reply.count, suspensionId: reply.id.nullable() }),
   reports: reply.list(moderatorReport, LONGEST_LIST),
+  /** Reviews that are flagged together: with this one, or else with that of one of its reporters. */
+  ring: reply
+    .object({
+      reviews: reply.list(listedReview, LONGEST_LIST),
+      /** Hidden reviews that their authors reported. */
+      hidden: reply.list(listedReview, LONGEST_LIST),
+    })
+    .nullable(),
   appeals: reply.list(ownAppeal, LONGEST_LIST),
   history: reply.list(historyEntry, LONGEST_LIST),
   /** The text as it was removed, or else as first reported, if the author has changed it since. */

@@ -1,4 +1,5 @@
-import { QUEUE_ITEMS_PER_PAGE, SUSPENSIONS_PER_PAGE } from '../limits';
+import { array } from 'yup';
+import { LONGEST_LIST, QUEUE_ITEMS_PER_PAGE, SUSPENSIONS_PER_PAGE } from '../limits';
 import { REVIEW_DECISIONS } from '../moderation';
 import type { Endpoints } from './endpoint';
 import { byId, choice, cursor, fields, nothing, strictBoolean, uuid } from './fields';
@@ -14,7 +15,7 @@ import {
   reviewCase,
   suspension,
 } from './moderation-views';
-import { pageOf } from './replies';
+import { pageOf, reply } from './replies';
 
 export type * from './moderation-buildings';
 export type * from './moderation-owners';
@@ -26,6 +27,8 @@ const queue = {
   input: fields({ cursor }),
   output: pageOf(queueItem, QUEUE_ITEMS_PER_PAGE),
 } as const;
+
+const reviewsAsSeen = array(fields({ id: uuid, version }).required()).max(LONGEST_LIST);
 
 export const moderationEndpoints = {
   getQueues: {
@@ -68,13 +71,13 @@ export const moderationEndpoints = {
   },
   getAccountView: {
     method: 'GET',
-    path: '/moderation/reviews/{id}/account',
+    path: '/moderation/cases/{id}/account',
     summary:
-      "List the reviews and reports of a review's author, or with reportId of a reporter. Each view is logged",
+      'List the reviews and reports of whoever wrote a review, answer or claim, or with reportId of a reporter. Each view is logged',
     access: 'moderator',
     input: fields({ id: uuid, reportId: uuid.optional() }),
     output: accountView,
-    errors: ['not_found', 'own_review'],
+    errors: ['not_found', 'own_review', 'own_case'],
   },
   getProof: {
     method: 'GET',
@@ -128,7 +131,9 @@ export const moderationEndpoints = {
     access: 'moderator',
     limit: MODERATOR_LIMIT,
     input: fields({
-      reviewId: uuid,
+      reviewId: uuid.optional(),
+      /** An answer or a claim, in place of a review. */
+      subjectId: uuid.optional(),
       reportId: uuid.optional(),
       /** Also removes all their published and hidden reviews, even if they are suspended already. */
       removeReviews: strictBoolean(),
@@ -137,7 +142,31 @@ export const moderationEndpoints = {
     }),
     output: suspension,
     creates: true,
-    errors: ['not_found', 'own_review', 'stale_version'],
+    errors: ['not_found', 'own_review', 'own_case', 'stale_version'],
+  },
+  suspendRing: {
+    method: 'POST',
+    path: '/moderation/rings/suspensions',
+    summary:
+      'Suspend the authors of several reviews, remove all that they wrote, and restore what they hid',
+    access: 'moderator',
+    limit: MODERATOR_LIMIT,
+    input: fields({
+      reviews: reviewsAsSeen.min(1).required(),
+      restore: reviewsAsSeen,
+      reason,
+      note,
+    }),
+    errors: ['not_found', 'own_review', 'stale_version', 'wrong_status'],
+  },
+  keepCaseOpen: {
+    method: 'PUT',
+    path: '/moderation/open-case',
+    summary: 'Say which subject I have open, and learn how many colleagues have it open too',
+    access: 'moderator',
+    limit: MODERATOR_LIMIT,
+    input: fields({ subjectId: uuid }),
+    output: reply.object({ colleagues: reply.count }),
   },
   listSuspensions: {
     method: 'GET',

@@ -2,11 +2,15 @@ export const REPORT_REASONS = ['false', 'personal_data', 'abusive', 'spam', 'oth
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /**
- * A signed-in user's report, a notice sent without an account, the server's own flag for personal
- * data, or a reader's "Hide this review". Only the first can count toward hiding a review.
+ * A signed-in user's report, a notice sent without an account, the server's own flag,
+ * or a reader's "Hide this review". Only the first can count toward hiding a review.
  */
 export const REPORT_SOURCES = ['user', 'notice', 'flag', 'hidden_reviewer'] as const;
 export type ReportSource = (typeof REPORT_SOURCES)[number];
+
+/** What the server's flags can have seen, besides personal data. */
+export const PATTERNS = ['same_text', 'burst', 'crowded_unit', 'many_homes', 'reporter'] as const;
+export type Pattern = (typeof PATTERNS)[number];
 
 export const REPORTS_TO_HIDE = 3;
 

@@ -107,6 +107,8 @@ export const EXPECTED_ACCESS = {
   getAccountView: 'moderator',
   askForCorrection: 'moderator',
   suspendAccount: 'moderator',
+  suspendRing: 'moderator',
+  keepCaseOpen: 'moderator',
   listSuspensions: 'moderator',
   getStats: 'moderator',
   reinstateAccount: 'moderator',

@@ -3,6 +3,7 @@ import { i18n } from '..';
 import { account } from './account';
 import { actions, log } from './actions';
 import { building } from './building';
+import { flags } from './flags';
 import { owner } from './owner';
 import { place } from './place';
 import { queue } from './queue';
@@ -14,6 +15,7 @@ const areas = {
   actions,
   building,
   deciding,
+  flags,
   log,
   owner,
   place,

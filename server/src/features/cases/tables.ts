@@ -2,6 +2,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 import type {
   AppealStatus,
   LoggedAction,
+  Pattern,
   QueueName,
   ReportReason,
   ReportSource,
@@ -41,6 +42,8 @@ declare module '../../infra/database/tables' {
       note: string | null;
       status: Generated<ReportStatus>;
       counts: Generated<boolean>;
+      pattern: Pattern | null;
+      patternCount: number | null;
       createdAt: Timestamp;
     };
     appeals: {

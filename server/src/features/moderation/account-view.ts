@@ -1,36 +1,11 @@
-import { LONGEST_LIST, notFound, Refusal, subjectOf } from '@rental/domain';
+import { LONGEST_LIST, notFound } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import type { Db } from '../../infra/database/tables';
 import { isSamePerson } from '../accounts/people';
 import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { accountFacts, historyOf } from './case-parts';
+import { findAccount } from './find-account';
 import { listedReviews } from './listed-reviews';
-
-/** A review's author, or the sender of one of its reports. Moderators have no other way to an account. */
-export async function findAccount(
-  db: Db,
-  moderatorId: string,
-  reviewId: string,
-  reportId?: string,
-) {
-  const { authorId, own } = await db
-    .selectFrom('reviews')
-    .select(['authorId', isSamePerson('authorId', moderatorId).as('own')])
-    .where('id', '=', reviewId)
-    .where(OPEN_TO_MODERATORS)
-    .executeTakeFirstOrThrow(notFound);
-  if (own) throw new Refusal('own_review');
-  if (!reportId) return authorId;
-
-  const report = await db
-    .selectFrom('reports')
-    .select('reporterId')
-    .where((eb) => eb.and({ subjectId: reviewId, id: reportId }))
-    .executeTakeFirst();
-  if (!report?.reporterId) throw notFound();
-  return report.reporterId;
-}
 
 export const getAccountView: Handler<'getAccountView'> = async (
   services,
@@ -40,8 +15,8 @@ export const getAccountView: Handler<'getAccountView'> = async (
   const { db } = services;
   const now = services.now();
   const actorId = caller.user.id;
-  const userId = await findAccount(db, actorId, id, reportId);
-  await logEvent(db, subjectOf('review', id), { action: 'view_account', actorId, createdAt: now });
+  const { userId, subject } = await findAccount(db, actorId, id, reportId);
+  await logEvent(db, subject, { action: 'view_account', actorId, createdAt: now });
 
   const [account, reviews, reports] = await Promise.all([
     db

@@ -3,6 +3,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { LONGEST_LIST, type ReportStatus } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { PhotoLinks } from '../../infra/photo-links';
+import { isSamePerson } from '../accounts/people';
 
 /** The moderator who is looking, and when. */
 export interface Viewer {
@@ -26,16 +27,22 @@ const pastReports = <Status extends ReportStatus>(status: Status) =>
   sql<number>`(select count(*) from reports
     where reporter_id = users.id and source = 'user' and status = ${sql.lit(status)})`.as(status);
 
+const STARS_HERE = sql<number | null>`(select max(overall) from reviews as theirs
+  where ${isSamePerson('theirs.authorId', sql.ref('users.id'))} and counted
+    and place_id = (select place_id from reviews where id = report.subject_id))`.as('starsHere');
+
 export const reportsOn = (db: Db, subjectId: string, { now }: Viewer) =>
   jsonArrayFrom(
     db
       .selectFrom('reports as report')
       .select(['id', 'source', 'reason', 'note', 'status', 'revision', 'createdAt'])
+      .select(['pattern', 'patternCount'])
       .select((eb) =>
         jsonObjectFrom(
           eb
             .selectFrom('users')
             .select([...accountFacts(now), pastReports('upheld'), pastReports('dismissed')])
+            .select(STARS_HERE)
             .whereRef('users.id', '=', 'report.reporterId'),
         ).as('reporter'),
       )

@@ -10,7 +10,11 @@ import { recordAction } from '../reviews/record-action';
 import { lockReviewToModerate } from './moderator-reviews';
 import { readReviewCase } from './review-case';
 
-async function lockAsSeen(trx: Db, seen: { id: string; version: number }, moderatorId: string) {
+export async function lockAsSeen(
+  trx: Db,
+  seen: { id: string; version: number },
+  moderatorId: string,
+) {
   const review = await lockReviewToModerate(trx, seen.id, moderatorId);
   if (review.version !== seen.version) throw new Refusal('stale_version');
   return review;

@@ -3,6 +3,7 @@ import { QUEUE_ITEMS_PER_PAGE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
+import { versionOf } from '../cases/cases';
 import { openReportsOn } from '../cases/reports';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { PLACE } from '../reviews/review-columns';
@@ -14,6 +15,7 @@ export const listedReviews = (db: Db, now: Date) =>
     .innerJoin('users', 'users.id', 'reviews.authorId')
     .select(['reviews.id', 'title', 'body', 'overall', 'status', 'verified', 'publishedAt'])
     .select([PLACE, openReportsOn('reviews.id').as('openReports'), ...accountFacts(now)])
+    .select(versionOf('reviews.id').as('version'))
     .where(OPEN_TO_MODERATORS)
     .where('publishedAt', 'is not', null)
     .$narrowType<{ publishedAt: NotNull }>();

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { canRemove } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
-import { isSamePerson } from '../accounts/people';
 import type { CaseEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { lockAnyPlace } from '../places/lock-place';
@@ -10,25 +9,33 @@ import { lockReviewToModerate } from './moderator-reviews';
 
 export type Sanction = Omit<CaseEvent, 'action'> & { actorId: string; reason: string };
 
-const isOneOf = (column: string, userIds: string[]) =>
-  sql<boolean>`(${sql.join(
-    userIds.map((id) => isSamePerson(column, id)),
-    sql` or `,
-  )})`;
-
-/** Removes these people's reviews one by one, so that each has its own notice and its own appeal. */
-export async function removeAllBy(trx: Db, userIds: string[], sanction: Sanction) {
-  const reviews = await trx
+/** Gives the ids of these people's reviews, having locked their places and those of `otherIds`. */
+export async function lockAllBy(trx: Db, userIds: string[], otherIds: string[] = []) {
+  const theirs = await trx
     .selectFrom('reviews')
-    .select(['id', 'placeId'])
+    .select('id')
     .where(OPEN_TO_MODERATORS)
-    .where(isOneOf('authorId', userIds))
+    .where(
+      sql<boolean>`author_id = any(array(select alias.id from users
+      join users as alias using (person_id) where users.id = any(${userIds})))`,
+    )
     .execute();
+  const ids = theirs.map(({ id }) => id);
   // In order of id, as whoever locks several places does.
-  for (const placeId of reviews.map((review) => review.placeId).sort())
-    await lockAnyPlace(trx, placeId);
+  const places = await trx
+    .selectFrom('reviews')
+    .select('placeId')
+    .distinct()
+    .where(sql<boolean>`id = any(${[...ids, ...otherIds]})`)
+    .orderBy('placeId')
+    .execute();
+  for (const { placeId } of places) await lockAnyPlace(trx, placeId);
+  return ids;
+}
 
-  for (const { id } of reviews) {
+/** Removes reviews one by one, so that each has its own notification and its own appeal. */
+export async function removeAll(trx: Db, ids: string[], sanction: Sanction) {
+  for (const id of ids) {
     const review = await lockReviewToModerate(trx, id, sanction.actorId);
     if (canRemove(review)) await changeStatus(trx, review, { ...sanction, action: 'uphold' });
   }

@@ -7,6 +7,7 @@ import { APPEAL_COLUMNS } from '../cases/appeals';
 import { PLACE } from '../reviews/review-columns';
 import { accountFacts, historyOf, reportsOn, type Viewer } from './case-parts';
 import { moderatorReviews, toModeratorReview } from './moderator-reviews';
+import { readRing } from './ring';
 
 /** When the review was removed, or else when it came into Reports. */
 const IN_QUESTION_SINCE = sql<string>`case when reviews.status in ('removed', 'appealed')
@@ -48,7 +49,8 @@ export async function readReviewCase(
 
   const review = toModeratorReview(row, viewer.links);
   // An author never sees reporters or notes, not even one who moderates.
-  return review.own ? { ...review, reports: [], history: [] } : review;
+  if (review.own) return { ...review, reports: [], history: [], ring: null };
+  return { ...review, ring: review.openReports > 0 ? await readRing(db, reviewId, viewer) : null };
 }
 
 export const getReviewCase: Handler<'getReviewCase'> = ({ db, now }, { id }, caller) =>

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import {
   FORMER_USER_NAME,
+  invalidField,
   notFound,
   Refusal,
   subjectOf,
@@ -14,8 +15,8 @@ import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { notify } from '../notifications/notify';
 import { lockReview } from '../reviews/lock-review';
-import { findAccount } from './account-view';
-import { removeAllBy, type Sanction } from './remove-all';
+import { findAccount } from './find-account';
+import { lockAllBy, removeAll, type Sanction } from './remove-all';
 
 const DISPLAY_NAME = sql<string>`coalesce(
   (select display_name from users where id = suspensions.user_id), ${FORMER_USER_NAME})`.as(
@@ -23,7 +24,12 @@ const DISPLAY_NAME = sql<string>`coalesce(
 );
 
 /** False if the person is suspended already. */
-async function suspend(trx: Db, userId: string, reviewId: string, { reason, createdAt }: Sanction) {
+export async function suspend(
+  trx: Db,
+  userId: string,
+  reviewId: string | null,
+  { reason, createdAt }: Sanction,
+) {
   const added = await trx
     .insertInto('suspensions')
     .values({ personId: personOf(userId), userId, reviewId, reason, createdAt })
@@ -38,20 +44,23 @@ async function suspend(trx: Db, userId: string, reviewId: string, { reason, crea
 
 export const suspendAccount: Handler<'suspendAccount'> = (
   { db, now },
-  { reviewId, reportId, removeReviews, reason, note },
+  { reportId, removeReviews, reason, note, ...given },
   { user },
 ) =>
   db.transaction().execute(async (trx) => {
-    const userId = await findAccount(trx, user.id, reviewId, reportId);
+    const subjectId = given.reviewId ?? given.subjectId;
+    if (!subjectId) throw invalidField('reviewId', 'required');
+    const { userId, subject } = await findAccount(trx, user.id, subjectId, reportId);
+    const reviewId = subject.subjectType === 'review' ? subjectId : null;
     const sanction = { actorId: user.id, reason, note, createdAt: now() };
-    if (removeReviews) await removeAllBy(trx, [userId], sanction);
-    else await lockReview(trx, reviewId);
+    if (removeReviews) await removeAll(trx, await lockAllBy(trx, [userId], [subjectId]), sanction);
+    else if (reviewId) await lockReview(trx, reviewId);
     const isNew = await suspend(trx, userId, reviewId, sanction);
     if (!isNew && !removeReviews) throw new Refusal('stale_version');
 
     const alone = reportId ? 'suspend_reporter' : 'suspend_author';
     const action = removeReviews ? 'suspend_and_remove' : alone;
-    await logEvent(trx, subjectOf('review', reviewId), { ...sanction, action });
+    await logEvent(trx, subject, { ...sanction, action });
     return trx
       .selectFrom('suspensions')
       .select((eb) => ['id', 'reason', 'createdAt', DISPLAY_NAME, eb.val(reviewId).as('reviewId')])

@@ -3,6 +3,7 @@ import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
+    openCases: { moderatorId: string; subjectId: string; seenAt: Timestamp };
     suspensions: {
       id: Generated<string>;
       personId: string;

@@ -2,6 +2,7 @@ import { Refusal, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { fileReport } from '../cases/reports';
 import { lockOthersReview } from '../reviews/lock-public-review';
+import { checkTheirsLater } from '../reviews/unchecked-reviews';
 import { autoHide, countsTowardHiding } from './auto-hide';
 
 export const reportReview: Handler<'reportReview'> = (
@@ -22,6 +23,7 @@ export const reportReview: Handler<'reportReview'> = (
     });
     if (!report) throw new Refusal('already_reported');
     await spend(trx);
+    await checkTheirsLater(trx, user.id, review.placeId);
     await autoHide(trx, review, createdAt);
     return { ...report, reviewId: id };
   });

@@ -11,6 +11,7 @@ import { findEarlierReview } from './earlier-reviews';
 import { readOwnReview } from './own-reviews';
 import { flagPersonalData, holdsPersonalData } from './personal-data-flag';
 import { withTenancyDates } from './review-columns';
+import { checkLater } from './unchecked-reviews';
 
 type NewReview = Omit<InputOf<Api['createReview']>, 'place'> & { placeId: string };
 
@@ -68,6 +69,7 @@ export const createReview: Handler<'createReview'> = (
       createdAt: now,
     });
     if (holdsPersonalData(review)) await flagPersonalData(trx, review, now);
+    if (!input.publishMonth) await checkLater(trx, review.id);
     await recalcPlace(trx, placeId);
     await alertShortlists(trx, review.id, now);
     return readOwnReview(trx, review.id, links);

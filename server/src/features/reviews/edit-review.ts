@@ -9,6 +9,7 @@ import { readOwnReview } from './own-reviews';
 import { flagPersonalData } from './personal-data-flag';
 import { recordAction } from './record-action';
 import { withTenancyDates, withTenancyMonths } from './review-columns';
+import { checkLater } from './unchecked-reviews';
 
 export const editReview: Handler<'editReview'> = (
   services,
@@ -64,6 +65,7 @@ export const editReview: Handler<'editReview'> = (
     await recordAction(trx, stored, { action: 'edit', actorId: user.id, createdAt: editedAt });
     if (reworded)
       await flagPersonalData(trx, { ...content, id, revision: stored.revision + 1 }, editedAt);
+    if (!pending) await checkLater(trx, id);
     await recalcPlace(trx, stored.placeId);
     return readOwnReview(trx, id, links);
   });

@@ -5,6 +5,8 @@ import type { ReviewRow } from './tables';
 
 type Text = Pick<ReviewRow, 'title' | 'body'>;
 
+const FLAG = { source: 'flag', reason: 'personal_data' } as const;
+
 export const holdsPersonalData = ({ title, body }: Text): boolean =>
   [title, body].some((text) => findPersonalData(text).length > 0);
 
@@ -18,8 +20,8 @@ export async function flagPersonalData(
   at: Date,
 ) {
   const subject = subjectOf('review', id);
-  const [earlier] = await withdrawReports(trx, subject, { source: 'flag', status: 'open' });
+  const [earlier] = await withdrawReports(trx, subject, { ...FLAG, status: 'open' });
   if (!holdsPersonalData(text)) return;
   const createdAt = earlier?.createdAt ?? at;
-  await fileReport(trx, subject, { revision, source: 'flag', reason: 'personal_data', createdAt });
+  await fileReport(trx, subject, { revision, ...FLAG, createdAt });
 }

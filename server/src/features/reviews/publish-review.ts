@@ -10,12 +10,14 @@ import { joinListedPlace } from './join-listed-place';
 import { lockOwnReview, lockReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
+import { checkLater } from './unchecked-reviews';
 
 async function publish(trx: Db, scheduled: ReviewRow, at: Date) {
   const review = await joinListedPlace(trx, scheduled, at);
   if (review.superseded && !scheduled.superseded) return;
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
   await alertShortlists(trx, review.id, at);
+  await checkLater(trx, review.id);
 }
 
 export const publishReview: Handler<'publishReview'> = ({ db, now }, { id }, { user, links }) =>

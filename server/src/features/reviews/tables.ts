@@ -42,6 +42,7 @@ declare module '../../infra/database/tables' {
       body: string;
       replacedAt: Timestamp;
     };
+    uncheckedReviews: { id: GeneratedAlways<number>; reviewId: string };
     deletedReviewKeys: { authorId: string; idempotencyKey: string };
     reviewBlocks: { personId: string; placeId: string; expiresAt: Timestamp | null };
   }

@@ -17,7 +17,7 @@ import { toggleSuspension } from '../review/decisions';
 import { useTexts } from '../use-texts';
 
 function decisionsOn(account: AccountView, { id, reportId }: StackParams['ModerateAccount']) {
-  const target = { reviewId: id, reportId };
+  const target = { subjectId: id, reportId };
   const removeAll: Decision = {
     action: 'suspend_and_remove',
     send: (words) => call('suspendAccount', { ...target, ...words, removeReviews: true }),

@@ -2,10 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { HistoryEntry } from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
 import { failedWith } from '../../../data/failure';
 import { Button } from '../../../ui/button';
 import { Column, Stack } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
 import { BottomBar } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
 import { useIsWide } from '../../../ui/theme';
@@ -15,6 +17,7 @@ import { DecisionBar } from './decision-bar';
 import { NoteField } from './note-field';
 import { ReasonSheet } from './reason-sheet';
 import type { Decision, Deciding } from './use-deciding';
+import { useIsOpenElsewhere } from './use-is-open-elsewhere';
 
 export interface CaseProps {
   id: string;
@@ -34,7 +37,7 @@ interface Props<Case> extends Omit<CaseProps, 'id'> {
 const styles = StyleSheet.create({ margin: { paddingBottom: SPACE.l } });
 
 /** A review's or place's case, scrolling above the buttons that decide it. */
-export function CaseFrame<Case>({
+export function CaseFrame<Case extends { id?: string; history: HistoryEntry[] }>({
   query,
   deciding,
   decisionsOn,
@@ -47,6 +50,7 @@ export function CaseFrame<Case>({
   const gone = failedWith(query.error, 'not_found');
   const loaded = gone ? undefined : query.data;
   const decisions = loaded ? decisionsOn(loaded) : [];
+  const openElsewhere = useIsOpenElsewhere(loaded?.id);
 
   return (
     <Stack fill gap="none">
@@ -65,6 +69,11 @@ export function CaseFrame<Case>({
       </ScrollView>
       {loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
         <BottomBar wide>
+          {openElsewhere && (
+            <Stack role="status">
+              <Notice>{t('deciding.colleague')}</Notice>
+            </Stack>
+          )}
           <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
         </BottomBar>
       )}

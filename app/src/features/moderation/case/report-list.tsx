@@ -1,6 +1,8 @@
+import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
 import { noticeReference, type ModeratorReport } from '@rental/domain';
 import { formatAgo } from '../../../i18n/format-time';
+import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
 import { Tag } from '../../../ui/notice';
@@ -8,9 +10,11 @@ import { Text } from '../../../ui/text';
 import { themed } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
 import { useTexts } from '../use-texts';
+import { reportName } from './report-name';
 
 interface Props {
   title: string;
+  subjectId: string;
   reports: ModeratorReport[];
   /** Of the text as it now reads. */
   revision?: number;
@@ -38,7 +42,7 @@ function Sender({ report: { id, source, reporter } }: { report: ModeratorReport 
   );
 }
 
-export function ReportList({ title, reports, revision, actionOn }: Props) {
+export function ReportList({ title, subjectId, reports, revision, actionOn }: Props) {
   const t = useTexts();
   const styles = useStyles();
   if (reports.length === 0) return null;
@@ -47,9 +51,7 @@ export function ReportList({ title, reports, revision, actionOn }: Props) {
       {reports.map((report) => (
         <Stack key={report.id} gap="xs" style={styles.report}>
           <Row wrap>
-            <Tag tone={report.status === 'open' ? 'warning' : 'neutral'}>
-              {t(`translation:report.reasons.${report.reason}`)}
-            </Tag>
+            <Tag tone={report.status === 'open' ? 'warning' : 'neutral'}>{reportName(report)}</Tag>
             {report.status !== 'open' && <Tag>{t(`review.outcomes.${report.status}`)}</Tag>}
             {report.revision !== null && report.revision !== revision && (
               <Tag>{t('review.earlierText')}</Tag>
@@ -58,10 +60,27 @@ export function ReportList({ title, reports, revision, actionOn }: Props) {
               {formatAgo(report.createdAt)}
             </Text>
           </Row>
+          {report.pattern && (
+            <Text>{t(`flags.saw.${report.pattern}`, { number: report.patternCount })}</Text>
+          )}
           {report.note !== null && <Text selectable>{report.note}</Text>}
+          {typeof report.reporter?.starsHere === 'number' && (
+            <Tag tone="problem">
+              {t('flags.alsoReviewed', { stars: report.reporter.starsHere })}
+            </Tag>
+          )}
           <Row spread>
             <Sender report={report} />
-            {actionOn?.(report)}
+            <Row gap="none">
+              {report.reporter && (
+                <IconButton
+                  label={t('account.ofReporter')}
+                  icon={UserSearch}
+                  to={{ screen: 'ModerateAccount', params: { id: subjectId, reportId: report.id } }}
+                />
+              )}
+              {actionOn?.(report)}
+            </Row>
           </Row>
         </Stack>
       ))}

@@ -21,6 +21,8 @@ export interface Decision {
   action: ModeratorAction;
   /** Chosen in advance, if it is one of the action's ready-made reasons. */
   likelyReason?: string;
+  /** What the history of the case in hand may call it instead. */
+  alsoLoggedAs?: LoggedAction;
   /** Shown with the question, if the decision is about one. */
   photo?: Photo;
   send: (words: { reason: string; note: string }) => Promise<unknown>;
@@ -41,29 +43,33 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
   const [asking, setAsking] = useState<Decision>();
   const [overtakenAfter, setOvertakenAfter] = useState<number>();
 
-  const perform = useAction(async ({ action, send, afterwards }: Decision, reason: string) => {
-    try {
-      await send({ reason, note });
-    } catch (error) {
-      if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
-      const seenId = history[0]?.id ?? 0;
-      const changes = changesAfter(seenId, (await inHand.refetch()).data?.history);
-      // An earlier try may have been applied, and only its reply lost.
-      if (!changes.some((change) => change.mine && change.action === action)) {
-        setAsking(undefined);
-        setOvertakenAfter(seenId);
-        return refresh(OUTDATES.decideReview);
+  const perform = useAction(
+    async ({ action, alsoLoggedAs, send, afterwards }: Decision, reason: string) => {
+      try {
+        await send({ reason, note });
+      } catch (error) {
+        if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
+        const seenId = history[0]?.id ?? 0;
+        const changes = changesAfter(seenId, (await inHand.refetch()).data?.history);
+        // An earlier try may have been applied, and only its reply lost.
+        if (
+          !changes.some((change) => change.mine && [action, alsoLoggedAs].includes(change.action))
+        ) {
+          setAsking(undefined);
+          setOvertakenAfter(seenId);
+          return refresh(OUTDATES.decideReview);
+        }
       }
-    }
-    setAsking(undefined);
-    setOvertakenAfter(undefined);
-    setNote('');
-    setOwnWords('');
-    toast(t(`log.${action}`));
-    const everything = refresh(OUTDATES.decideReview);
-    // The next item needs a fresh queue. Staying here needs only the case, already on its way.
-    await (afterwards ? everything.then(afterwards) : inHand.refetch({ cancelRefetch: false }));
-  });
+      setAsking(undefined);
+      setOvertakenAfter(undefined);
+      setNote('');
+      setOwnWords('');
+      toast(t(`log.${action}`));
+      const everything = refresh(OUTDATES.decideReview);
+      // The next item needs a fresh queue. Staying here needs only the case, already on its way.
+      await (afterwards ? everything.then(afterwards) : inHand.refetch({ cancelRefetch: false }));
+    },
+  );
 
   return {
     note,

@@ -10,6 +10,7 @@ import { MenuRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { AccountRow } from '../case/account-row';
 import { CaseFrame, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ReportList } from '../case/report-list';
@@ -48,6 +49,7 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
                     label={t(`owner.claimOf.${answer.role}`)}
                     to={{ screen: 'ModerateClaim', params: { id: answer.claimId } }}
                   />
+                  {!answer.own && <AccountRow id={id} />}
                 </Card>
                 <Card title={answer.reviewTitle} gap="s">
                   <Text selectable>{answer.reviewBody}</Text>
@@ -63,6 +65,7 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
             second={
               <>
                 <ReportList
+                  subjectId={id}
                   title={t('review.reports')}
                   reports={answer.reports}
                   revision={answer.revision}

@@ -13,6 +13,7 @@ import { MenuRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { dotted, Text } from '../../../ui/text';
+import { AccountRow } from '../case/account-row';
 import { CaseFrame, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ProofCard } from '../case/proof-card';
@@ -78,6 +79,7 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
                 <Card title={t(`owner.claimOf.${role}`)} gap="s">
                   <Standing {...proof} />
                   <MenuRow icon={ROLE_ICONS[role]} {...target} />
+                  {!claim.own && <AccountRow id={id} />}
                   {role === 'owner' && actions.includes('accept_claim') && (
                     <YearField
                       label={t('owner.year')}

@@ -80,7 +80,7 @@ export function PlaceCaseView({ id, ...frame }: CaseProps) {
           first={
             <>
               <Address place={place} deciding={deciding} />
-              <ReportList title={t('place.notices')} reports={place.notices} />
+              <ReportList subjectId={id} title={t('place.notices')} reports={place.notices} />
               <PlaceReviews id={place.id} />
             </>
           }

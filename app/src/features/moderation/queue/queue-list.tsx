@@ -10,6 +10,7 @@ import { themed } from '../../../ui/theme';
 import { RADIUS, SPACE } from '../../../ui/tokens';
 import { Touch } from '../../../ui/touch';
 import { useTexts } from '../use-texts';
+import { NewestLink } from './newest-link';
 import type { Queue } from './use-queue';
 
 interface Props {
@@ -64,6 +65,12 @@ export function QueueList({ queue, header, onChoose }: Props) {
   }
 
   return (
-    <EndlessList pages={queue.pages} hero={header} header={null} empty={null} renderItem={row} />
+    <EndlessList
+      pages={queue.pages}
+      hero={header}
+      header={<NewestLink />}
+      empty={null}
+      renderItem={row}
+    />
   );
 }

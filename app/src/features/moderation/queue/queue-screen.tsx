@@ -19,6 +19,7 @@ import { ClaimCaseView } from '../owner/claim-case';
 import { PlaceCaseView } from '../place/place-case';
 import { ReviewCaseView } from '../review/review-case';
 import { useTexts } from '../use-texts';
+import { NewestLink } from './newest-link';
 import { QueueHeader } from './queue-header';
 import { QueueList } from './queue-list';
 import { QueueTabs } from './queue-tabs';
@@ -49,12 +50,14 @@ function keepQueuesFresh() {
 
 function NothingInHand({ pages }: Pick<Queue, 'pages'>) {
   const t = useTexts();
+  const wide = useIsWide();
   return (
     <Loaded query={pages}>
       {(items) =>
         items.every(({ own }) => own) ? (
           <EmptyState icon={CircleCheck} title={t('queue.empty')} body={t('queue.emptyBody')}>
             <Button kind="secondary" label={t('queue.checkAgain')} onPress={refreshQueues} />
+            {!wide && <NewestLink />}
           </EmptyState>
         ) : (
           <Skeleton />

@@ -39,10 +39,10 @@ export function mainDecisions(review: ReviewCase, queue?: QueueName): Decision[]
     .map((action) => decisionOn(review, action));
 }
 
-/** Suspends a review's author or, given a report, its sender. For a suspended one, the reverse. */
+/** Suspends a case's author or, given a report, its sender. For a suspended one, the reverse. */
 export function toggleSuspension(
   { suspensionId }: { suspensionId: string | null },
-  target: { reviewId: string; reportId?: string },
+  target: { subjectId: string; reportId?: string },
 ): Decision {
   if (suspensionId)
     return { action: 'reinstate', send: () => call('reinstateAccount', { id: suspensionId }) };

@@ -2,18 +2,18 @@ import BadgeX from 'lucide-react-native/icons/badge-x';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
 import { canRemove, type ReviewCase } from '@rental/domain';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
+import { AccountRow } from '../case/account-row';
 import type { Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { askForCorrection, decisionOn, takeDown, toggleSuspension } from './decisions';
 
 export function MoreActions({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
-  const suspension = toggleSuspension(review.author, { reviewId: review.id });
+  const suspension = toggleSuspension(review.author, { subjectId: review.id });
   return (
     <Card title={t('review.more')} gap="none">
       {canRemove(review) && (
@@ -38,11 +38,7 @@ export function MoreActions({ review, deciding }: { review: ReviewCase; deciding
           onPress={() => deciding.begin(decisionOn(review, 'revoke_badge'))}
         />
       )}
-      <MenuRow
-        icon={UserSearch}
-        label={t('account.ofAuthor')}
-        to={{ screen: 'ModerateAccount', params: { id: review.id } }}
-      />
+      <AccountRow id={review.id} />
       <MenuRow
         icon={review.author.suspensionId ? UserCheck : UserX}
         label={t(`actions.${suspension.action}`)}

@@ -1,5 +1,4 @@
 import UserCheck from 'lucide-react-native/icons/user-check';
-import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
 import {
   districtLabel,
@@ -13,7 +12,6 @@ import { formatAgo } from '../../../i18n/format-time';
 import type { ScreenProps } from '../../../routes';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -28,35 +26,30 @@ import { Changes } from './changes';
 import { mainDecisions, toggleSuspension } from './decisions';
 import { MoreActions } from './more-actions';
 import { ReviewText, tenancyPeriod } from './review-text';
+import { RingCard } from './ring-card';
 
 function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
 
-  function reporterButtons({ id, reporter }: ModeratorReport) {
+  function suspensionButton({ id, reporter }: ModeratorReport) {
     if (!reporter) return null;
-    const decision = toggleSuspension(reporter, { reviewId: review.id, reportId: id });
+    const decision = toggleSuspension(reporter, { subjectId: review.id, reportId: id });
     return (
-      <Row gap="none">
-        <IconButton
-          label={t('account.ofReporter')}
-          icon={UserSearch}
-          to={{ screen: 'ModerateAccount', params: { id: review.id, reportId: id } }}
-        />
-        <IconButton
-          label={t(`actions.${decision.action}`)}
-          icon={reporter.suspensionId ? UserCheck : UserX}
-          onPress={() => deciding.begin(decision)}
-        />
-      </Row>
+      <IconButton
+        label={t(`actions.${decision.action}`)}
+        icon={reporter.suspensionId ? UserCheck : UserX}
+        onPress={() => deciding.begin(decision)}
+      />
     );
   }
 
   return (
     <ReportList
       title={t('review.reports')}
+      subjectId={review.id}
       reports={review.reports}
       revision={review.revision}
-      actionOn={reporterButtons}
+      actionOn={suspensionButton}
     />
   );
 }
@@ -110,6 +103,9 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
                 <>
                   <Appeals appeals={review.appeals.filter(({ status }) => status !== 'open')} />
                   <Reports review={review} deciding={deciding} />
+                  {review.ring && (
+                    <RingCard ring={review.ring} deciding={deciding} onNext={frame.onNext} />
+                  )}
                   <History entries={review.history} />
                   {!review.own && <MoreActions review={review} deciding={deciding} />}
                 </>

@@ -16,6 +16,7 @@ import { MenuRow } from '../../../ui/list-row';
 import { Notice, Tag } from '../../../ui/notice';
 import { StarRow } from '../../../ui/stars';
 import { Heading, Text } from '../../../ui/text';
+import { reportName } from '../case/report-name';
 import { useTexts } from '../use-texts';
 
 export const tenancyPeriod = ({ tenancyStart, tenancyEnd }: ReviewCase): string =>
@@ -26,9 +27,7 @@ export function ReviewText({ review }: { review: ReviewCase }) {
   const t = useTexts();
   const navigation = useNavigation();
   const { place, author, rent, currency } = review;
-  const complaints = review.reports
-    .filter(({ status }) => status === 'open')
-    .map(({ reason }) => reason);
+  const complaints = review.reports.filter(({ status }) => status === 'open').map(reportName);
   const about = [
     formatName(review.displayName),
     t('review.accountAge', { count: author.accountAgeDays }),
@@ -41,9 +40,9 @@ export function ReviewText({ review }: { review: ReviewCase }) {
     <Card role="article">
       <Row wrap gap="xs">
         <StatusTag status={review.status} />
-        {[...new Set(complaints)].map((reason) => (
-          <Tag key={reason} tone="warning" icon={Flag}>
-            {t(`translation:report.reasons.${reason}`)}
+        {[...new Set(complaints)].map((name) => (
+          <Tag key={name} tone="warning" icon={Flag}>
+            {name}
           </Tag>
         ))}
         {review.earlierText && <Tag>{t('log.edit')}</Tag>}

@@ -1,0 +1,35 @@
+import { subjectOf } from '@rental/domain';
+import type { Handler } from '../../http/handler';
+import { logEvent } from '../cases/events';
+import { changeStatus } from '../reviews/change-status';
+import { findAccount } from './find-account';
+import { lockAsSeen } from './decide-review';
+import { lockAllBy, removeAll } from './remove-all';
+import { suspend } from './suspensions';
+
+export const suspendRing: Handler<'suspendRing'> = (
+  { db, now },
+  { reviews, restore = [], reason, note },
+  { user },
+) =>
+  db.transaction().execute(async (trx) => {
+    const sanction = { actorId: user.id, reason, note, createdAt: now() };
+    const authorIds = [];
+    for (const { id } of reviews) authorIds.push((await findAccount(trx, user.id, id)).userId);
+    const written = await lockAllBy(
+      trx,
+      authorIds,
+      restore.map(({ id }) => id),
+    );
+
+    for (const seen of reviews) {
+      const { id, authorId } = await lockAsSeen(trx, seen, user.id);
+      await suspend(trx, authorId, id, sanction);
+      await logEvent(trx, subjectOf('review', id), { ...sanction, action: 'suspend_and_remove' });
+    }
+    for (const seen of restore) {
+      const review = await lockAsSeen(trx, seen, user.id);
+      await changeStatus(trx, review, { ...sanction, action: 'restore', reason: 'within_rules' });
+    }
+    await removeAll(trx, written, sanction);
+  });
