@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { owning } from '../../test/support/owning';
 import { aReview } from '../../test/support/samples';
 import { APPEAL, moderatedServer } from './support/moderating';
 import { refused } from './support/test-server';
@@ -64,6 +65,20 @@ test('"Suspend and remove all" removes every review, and each can be appealed', 
     await author.call('appealReview', { id: review.id, text: APPEAL });
   }
   expect(await server.queued('listAppealQueue')).toEqual(idsOf(reviews));
+});
+
+test('a claim and an answer lead to the account behind them', async () => {
+  const { acceptedClaim, waitingAnswer } = owning(server);
+  const review = await newReview();
+  const claim = await acceptedClaim({ placeId: review.placeId });
+  const answer = await waitingAnswer(review, claim.owner);
+  const elsewhere = await reviewBy(claim.owner);
+  for (const { id } of [claim, answer])
+    expect(idsOf((await moderator.call('getAccountView', { id })).reviews)).toEqual([elsewhere.id]);
+
+  const suspension = { subjectId: answer.id, reason: 'spam', removeReviews: true };
+  expect(await moderator.call('suspendAccount', suspension)).toMatchObject({ reviewId: null });
+  expect((await server.ownView(elsewhere)).status).toBe('removed');
 });
 
 test('the newest reviews come in pages, without those that readers do not see', async () => {

@@ -74,6 +74,7 @@ test('copies are found across buildings, once published, and a dismissal holds',
   await first.author.call('editReview', { id: first.id, title: 'An edit lifts no flag' });
   expect(await flagsOn(first)).toHaveProperty('same_text');
   await decide(first, 'dismiss');
+  expect(await server.inboxOf(first)).toEqual([]);
   const fourth = await copyAt(7, { body });
   expect(await flagsOn(fourth)).toHaveProperty('same_text');
   expect(await flagsOn(first)).toEqual({});

@@ -98,10 +98,11 @@ export async function forgetReporter(trx: Db, subject: Subject, reporterId: stri
 /** Part of a decision, which the caller then records. */
 export async function closeReports(trx: Db, subject: Subject, status: ReportStatus) {
   await openCase(trx, subject);
-  await trx
+  return trx
     .updateTable('reports')
     .set({ status })
     .where((eb) => eb.and({ subjectId: subject.subjectId, status: 'open' }))
+    .returning('pattern')
     .execute();
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { closeAppeal } from '../cases/appeals';
-import type { CaseEvent } from '../cases/events';
+import { recordChange, type CaseEvent } from '../cases/events';
 import { closeReports } from '../cases/reports';
 import { recalcPlace } from '../places/recalc-place';
 import { recordAction } from './record-action';
@@ -41,9 +41,12 @@ export async function changeStatus(trx: Db, review: ReviewRow, event: CaseEvent<
     })
     .where('id', '=', review.id)
     .execute();
-  if (REPORTS_BECOME[action])
-    await closeReports(trx, subjectOf('review', review.id), REPORTS_BECOME[action]);
+  const subject = subjectOf('review', review.id);
+  const closed = REPORTS_BECOME[action] && (await closeReports(trx, subject, REPORTS_BECOME[action]));
   if (APPEAL_BECOMES[action]) await closeAppeal(trx, review.id, APPEAL_BECOMES[action], note);
-  await recordAction(trx, review, event);
+  // A suspicion of the server's that came to nothing is no news for the author.
+  if (status === review.status && closed?.every(({ pattern }) => pattern))
+    await recordChange(trx, subject, event);
+  else await recordAction(trx, review, event);
   await recalcPlace(trx, review.placeId);
 }

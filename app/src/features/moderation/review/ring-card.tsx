@@ -18,7 +18,8 @@ interface Props {
 /** Reviews that were flagged together and those that their authors hid, for one decision. */
 export function RingCard({ ring: { reviews, hidden }, deciding, onNext }: Props) {
   const t = useTexts();
-  const [spared, setSpared] = useState<Record<string, boolean>>({});
+  // A verified tenant is more likely a ring's victim than a part of it.
+  const [spared, setSpared] = useState(Object.fromEntries(reviews.map(({ id, verified }) => [id, verified])));
   const ticked = (list: ListedReview[]) =>
     list.filter(({ id }) => !spared[id]).map(({ id, version }) => ({ id, version }));
 
