@@ -37,7 +37,7 @@ export const privacy = texts<Page>(
         heading: 'Who else is involved',
         points: [
           'Moderators see a review with its tenancy months, reports and history, and the age and moderation record of the accounts involved.',
-'A moderator can list the reviews and reports of one of those accounts, but never a review that waits to be published. Each such view is logged. Our server compares published reviews and points out signs of fakes to moderators. That hides nothing: a person decides.',
+          'A moderator can list the reviews and reports of one of those accounts, but never a review that waits to be published. Each such view is logged. Our server compares published reviews and points out signs of fakes to moderators. That hides nothing: a person decides.',
           'Ads come from our own server, chosen by language and city. Nobody is tracked. We keep only daily totals of taps on ads and of searches that found nothing.',
           'Our hosting and mail providers handle data for us. A map provider, which on phones is Apple or Google, sees your IP address and which area you look at. Where the web map offers “Show streets”, that provider is OpenFreeMap: your browser contacts it only after you tap that, and until you tap “Hide streets”. Apple or Google also issues the device token, and Apple knows if you sign in with it.',
         ],
@@ -90,7 +90,7 @@ export const privacy = texts<Page>(
         heading: 'Başka kimler erişir?',
         points: [
           'Moderatörler yorumu, kiracılık aylarını, şikâyetleri ve işlem geçmişini, ilgili hesapların da yaşını ve moderasyon geçmişini görür.',
-'Bir moderatör bu hesaplardan birinin yorumlarını ve şikâyetlerini listeleyebilir; yayımlanmayı bekleyen yorumları ise göremez. Her görüntüleme kaydedilir. Sunucumuz yayındaki yorumları karşılaştırır ve sahte olabilecekleri moderatörlere bildirir. Bununla hiçbir yorum gizlenmez; kararı bir insan verir.',
+          'Bir moderatör bu hesaplardan birinin yorumlarını ve şikâyetlerini listeleyebilir; yayımlanmayı bekleyen yorumları ise göremez. Her görüntüleme kaydedilir. Sunucumuz yayındaki yorumları karşılaştırır ve sahte olabilecekleri moderatörlere bildirir. Bununla hiçbir yorum gizlenmez; kararı bir insan verir.',
           'Reklamlar kendi sunucumuzdan gelir, dile ve ile göre seçilir. Kimse izlenmez. Reklam tıklamalarının ve sonuçsuz aramaların yalnızca günlük toplamı tutulur.',
           'Barındırma ve e-posta sağlayıcılarımız verileri bizim adımıza işler. Harita sağlayıcısı (telefonlarda Apple ya da Google) IP adresinizi ve baktığınız bölgeyi görür. Web haritasında “Sokakları göster” düğmesi varsa bu sağlayıcı OpenFreeMap’tir: tarayıcınız ona ancak siz bu düğmeye dokununca bağlanır, “Sokakları gizle” dediğinizde bağlanmayı bırakır. Cihaz belirtecini de Apple ya da Google verir; Apple ile giriş yaparsanız Apple bunu bilir.',
         ],

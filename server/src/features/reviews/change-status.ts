@@ -42,7 +42,8 @@ export async function changeStatus(trx: Db, review: ReviewRow, event: CaseEvent<
     .where('id', '=', review.id)
     .execute();
   const subject = subjectOf('review', review.id);
-  const closed = REPORTS_BECOME[action] && (await closeReports(trx, subject, REPORTS_BECOME[action]));
+  const closed =
+    REPORTS_BECOME[action] && (await closeReports(trx, subject, REPORTS_BECOME[action]));
   if (APPEAL_BECOMES[action]) await closeAppeal(trx, review.id, APPEAL_BECOMES[action], note);
   // A suspicion of the server's that came to nothing is no news for the author.
   if (status === review.status && closed?.every(({ pattern }) => pattern))

@@ -19,7 +19,9 @@ interface Props {
 export function RingCard({ ring: { reviews, hidden }, deciding, onNext }: Props) {
   const t = useTexts();
   // A verified tenant is more likely a ring's victim than a part of it.
-  const [spared, setSpared] = useState(Object.fromEntries(reviews.map(({ id, verified }) => [id, verified])));
+  const [spared, setSpared] = useState(
+    Object.fromEntries(reviews.map(({ id, verified }) => [id, verified])),
+  );
   const ticked = (list: ListedReview[]) =>
     list.filter(({ id }) => !spared[id]).map(({ id, version }) => ({ id, version }));
 
