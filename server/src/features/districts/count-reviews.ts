@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
-import { requireLevels } from './district-summary';
+import { requireDistrict } from '../places/districts';
 
 export const countDistrictReviews: Handler<'countDistrictReviews'> = async ({ db }, typed) => {
-  const { city, county } = requireLevels(typed);
+  const { city, county } = requireDistrict(typed);
   const level = county ? 'neighbourhood' : city ? 'county' : 'city';
   const rowsOfLevel = {
     city: sql<boolean>`county = '' and neighbourhood = ''`,

@@ -1,17 +1,14 @@
 import { sql } from 'kysely';
 import {
   averagesOf,
-  DISTRICT_LEVELS,
   commonestProblems,
   factCountsOf,
-  invalidField,
   isEarlyScore,
   PLACE_TYPES,
   SIZES,
   STAR_SUMS,
   USUAL_SIZES,
   type District,
-  type DistrictChoice,
   type PlaceType,
   type Size,
   type StarSums,
@@ -20,15 +17,7 @@ import {
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
-import { resolveDistrict } from '../places/districts';
-
-/** The official names of the levels that were given. */
-export function requireLevels<Choice extends DistrictChoice>(typed: Choice): Choice {
-  const resolved = resolveDistrict(typed);
-  const unknown = DISTRICT_LEVELS.find((level) => typed[level] && !resolved[level]);
-  if (unknown) throw invalidField(unknown, 'unknown_district');
-  return { ...typed, ...resolved };
-}
+import { requireDistrict } from '../places/districts';
 
 const scoresOf = (totals: StarSums & { places: number }) => ({
   placeCount: totals.places,
@@ -48,7 +37,7 @@ const findTotals = prepare((db, district: Slots<District>) =>
 );
 
 export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, typed) => {
-  const { city, county = '', neighbourhood = '' } = requireLevels(typed);
+  const { city, county = '', neighbourhood = '' } = requireDistrict(typed);
   const rows = await findTotals(db, { city, county, neighbourhood });
   return wholeList(
     rows
@@ -79,7 +68,7 @@ export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async (
   { db },
   { type = 'home', size = USUAL_SIZES[type], ...typed },
 ) => {
-  const { city, county } = requireLevels(typed);
+  const { city, county } = requireDistrict(typed);
   return wholeList(
     (await findNeighbourhoods(db, { city, county, type, size }))
       .map((row) => ({

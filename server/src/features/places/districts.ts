@@ -72,11 +72,12 @@ export function resolveDistrict(choice: DistrictChoice): Partial<District> {
   return resolved;
 }
 
-export function requireDistrict(typed: District): District {
+/** The list's own spelling of the levels that were given, each of which must be on it. */
+export function requireDistrict<Choice extends DistrictChoice>(typed: Choice): Choice {
   const resolved = resolveDistrict(typed);
-  const unknown = DISTRICT_LEVELS.find((level) => !resolved[level]);
+  const unknown = DISTRICT_LEVELS.find((level) => typed[level] && !resolved[level]);
   if (unknown) throw invalidField(unknown, 'unknown_district');
-  return resolved as District;
+  return { ...typed, ...resolved };
 }
 
 /** A choice that lacks the levels above it stands for all of its namesakes. */

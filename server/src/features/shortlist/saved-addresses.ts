@@ -1,5 +1,4 @@
 import {
-  DISTRICT_LEVELS,
   invalidField,
   isSameSought,
   keysOfSought,
@@ -14,7 +13,7 @@ import type { Handler } from '../../http/handler';
 import { lockName } from '../../infra/database/locks';
 import { wholeList } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
-import { resolveDistrict } from '../places/districts';
+import { requireDistrict } from '../places/districts';
 import { indexSavedAddresses, SOUGHT_COLUMNS } from './saved-address-keys';
 
 const COLUMNS = ['id', ...SOUGHT_COLUMNS] as const;
@@ -28,15 +27,14 @@ export const savedAddresses = (db: Db, userId: string) =>
 
 /** In the list's spelling, and without a flat: the news is of the whole building. */
 function requireSought(typed: DistrictChoice & { addressText?: string | null }): SoughtAddress {
-  const district = resolveDistrict(typed);
+  const district = requireDistrict(typed);
   const { city, county, neighbourhood = null } = district;
-  const unknown = DISTRICT_LEVELS.find((level) => typed[level] && !district[level]);
-  if (unknown || !city || !county) throw invalidField(unknown ?? 'county', 'unknown_district');
+  if (!city || !county) throw invalidField('county', 'unknown_district');
   if (!typed.addressText) {
     if (!neighbourhood) throw invalidField('neighbourhood', 'required');
     return { addressText: null, city, county, neighbourhood };
   }
-  const { addressText } = withoutUnit(tidyAddress({ addressText: typed.addressText, ...district }));
+  const { addressText } = withoutUnit(tidyAddress({ ...district, addressText: typed.addressText }));
   const sought = { addressText, city, county, neighbourhood };
   if (!addressText || keysOfSought(sought).length === 0)
     throw invalidField('addressText', 'no_street');
