@@ -3,7 +3,7 @@ import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { before } from '../../infra/time';
 import { revokeAppleTokens } from './apple-sign-in';
-import { forgetPeopleWhoLeft } from './mailbox-hashes';
+import { forgetPeopleWhoLeft } from './forget-people';
 import { UNUSED_CODES } from './request-code';
 import { resetReservedNames } from './reserved-names';
 import { SESSION_IDLE_LIMIT } from './sessions';

@@ -1,13 +1,9 @@
 import { sql } from 'kysely';
-import { DAY, mailboxOf } from '@rental/domain';
+import { mailboxOf } from '@rental/domain';
 import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { keyedHash } from '../../infra/secret';
 import type { Services } from '../../infra/services';
-import { before } from '../../infra/time';
-
-/** How long a person is recognised after deleting their last account. The privacy page gives both. */
-const REMEMBERED = { ordinarily: 29 * DAY, ifSuspended: 365 * DAY };
 
 const REHASHED_AT_ONCE = 5000;
 
@@ -77,18 +73,4 @@ export async function rehashMailboxes({ db, secret }: Services) {
   let count;
   do count = await db.transaction().execute((trx) => rehashSome(trx, secret));
   while (count === REHASHED_AT_ONCE);
-}
-
-/** Their suspension, and their bars on places, go with them. */
-export async function forgetPeopleWhoLeft({ db, now }: Services) {
-  const leftBefore = (age: number) => sql<boolean>`left_at <= ${before(now(), age)}`;
-  await db
-    .deleteFrom('people')
-    .where(leftBefore(REMEMBERED.ordinarily))
-    .where(sql<boolean>`not exists (select from users where person_id = people.id)`)
-    .where(
-      sql<boolean>`(${leftBefore(REMEMBERED.ifSuspended)}
-        or not exists (select from suspensions where person_id = people.id))`,
-    )
-    .execute();
 }
