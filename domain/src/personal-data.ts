@@ -1,7 +1,6 @@
 import { cleanText, withLatinDigits } from './text';
 
-export const PERSONAL_DATA_KINDS = ['phone', 'email', 'iban', 'national_id'] as const;
-export type PersonalDataKind = (typeof PERSONAL_DATA_KINDS)[number];
+export type PersonalDataKind = 'phone' | 'email' | 'iban' | 'national_id';
 
 export interface PersonalData {
   kind: PersonalDataKind;

@@ -36,7 +36,7 @@ export interface RentBand extends Band {
   year: number;
 }
 
-export const rentBandOf = ({ rent, currency, rentYear }: Rent): RentBand | null =>
+const rentBandOf = ({ rent, currency, rentYear }: Rent): RentBand | null =>
   rent && currency && rentYear ? { ...bandOf(rent), currency, year: rentYear } : null;
 
 export const moneyOfBand = ({ low, currency, year }: RentBand) => ({

@@ -5,7 +5,7 @@ import { RATING_NAMES, type RatingName } from './rating';
 import { middleOfBand, type Rent } from './rent-band';
 import type { StarSums, Tally } from './tally';
 
-export const FEWEST_FOR_MEDIAN = 5;
+const FEWEST_FOR_MEDIAN = 5;
 
 /** What some reviews add up to. The totals of a whole are the sum of those of its parts. */
 export interface Totals extends StarSums {

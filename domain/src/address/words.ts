@@ -2,7 +2,7 @@ import type { DistrictLevel } from '../districts/list';
 import { LEVEL_WORDS } from '../districts/names';
 
 /** A `road` is any other way, or one whose kind was not given: İstanbul Yolu, Taksim Meydanı. */
-export const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz', 'street', 'road'] as const;
+const STREET_KINDS = ['sokak', 'cadde', 'bulvar', 'cikmaz', 'street', 'road'] as const;
 export type StreetKind = (typeof STREET_KINDS)[number];
 
 /** What a name is the name of. In Turkish the word that says so follows it: Örnek Sk., Gül Apt. */

@@ -84,7 +84,7 @@ export const money = (max: number) =>
 export const idempotencyKey = line(LENGTHS.token).required();
 export const cursor = line(LENGTHS.token);
 
-export const isRecord = (given: unknown): given is Record<string, unknown> =>
+const isRecord = (given: unknown): given is Record<string, unknown> =>
   typeof given === 'object' && given !== null && !Array.isArray(given);
 
 /** An object of input. Unknown keys go first, because yup trips over names like `constructor`. */

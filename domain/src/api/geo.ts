@@ -7,7 +7,7 @@ import { bbox, placeFilters } from './places';
 import { pageOf, reply } from './replies';
 
 /** What a result's point stands for, finest first. */
-export const PRECISIONS = ['address', 'street', 'neighbourhood', 'county', 'city'] as const;
+const PRECISIONS = ['address', 'street', 'neighbourhood', 'county', 'city'] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
 const geoResult = reply.object({

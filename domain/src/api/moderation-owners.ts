@@ -16,7 +16,7 @@ export const claimCase = ownClaim.concat(reviewCase.pick(['version', 'own', 'his
 export type ClaimCase = InferType<typeof claimCase>;
 
 /** `own` also holds if I wrote the review that it answers. */
-export const answerCase = ownAnswer
+const answerCase = ownAnswer
   .concat(reviewCase.pick(['place', 'revision', 'version', 'own', 'reports', 'history']))
   .shape({
     reviewBody: reply.text,

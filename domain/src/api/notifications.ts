@@ -8,7 +8,7 @@ import { pageOf, reply } from './replies';
 
 const PUSH_TOKEN_LENGTH = { min: 1, max: 4096 };
 
-export const inboxItem = reply.object({
+const inboxItem = reply.object({
   id: reply.id,
   type: reply.oneOf(NOTIFICATION_TYPES),
   action: reply.oneOf(NOTIFIED_ACTIONS),

@@ -1,4 +1,5 @@
 import { tidyAddress, type TypedAddress } from '../address';
+import { groupBy } from '../group-by';
 import type { ReviewStatus } from '../review';
 
 /** Version 0.1.0 left in the address a unit that was typed there. */
@@ -40,10 +41,7 @@ export function mergeConflicts<Review extends MergingReview>(
   bars: Written[],
   picked: string[] = [],
 ) {
-  const byPerson = new Map<string, Review[]>();
-  for (const review of [...reviews].sort(byMerit))
-    byPerson.set(review.personId, [...(byPerson.get(review.personId) ?? []), review]);
-
+  const byPerson = groupBy([...reviews].sort(byMerit), ({ personId }) => personId);
   return [...byPerson].flatMap(([personId, theirs]) => {
     const reviewedOther = ({ placeId }: Written) =>
       theirs.some((review) => review.placeId !== placeId);

@@ -4,7 +4,7 @@ import { Refusal, SECOND } from '@rental/domain';
 import { networkOf } from '../infra/network';
 
 /** Loose, because a mobile carrier puts thousands of people behind one address. */
-export const REQUESTS_PER_MINUTE = 30_000;
+const REQUESTS_PER_MINUTE = 30_000;
 
 export function limitByAddress(server: FastifyInstance, points = REQUESTS_PER_MINUTE) {
   const limiter = new RateLimiterMemory({ points, duration: 60 });

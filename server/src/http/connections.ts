@@ -2,7 +2,7 @@ import type { FastifyInstance, onRequestHookHandler } from 'fastify';
 import { MINUTE, SECOND } from '@rental/domain';
 
 /** For the headers to arrive, and again for a JSON body. */
-export const SENDING_TIME = 15 * SECOND;
+const SENDING_TIME = 15 * SECOND;
 
 const SHUTDOWN_GRACE = 8 * SECOND;
 

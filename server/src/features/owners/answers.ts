@@ -12,7 +12,7 @@ import { IS_LISTED, survivorOf } from '../places/place-queries';
 import { lockOthersReview, lockPublicReview } from '../reviews/lock-public-review';
 import type { lockReview } from '../reviews/lock-review';
 
-export const ANSWER_COLUMNS = (
+const ANSWER_COLUMNS = (
   ['id', 'reviewId', 'claimId', 'role', 'text', 'status', 'reason', 'writtenAt'] as const
 ).map((column) => `answers.${column}` as const);
 

@@ -12,12 +12,11 @@ import {
   sizeOf,
   STARS,
   totalsOf,
+  yearOf,
   type Money,
 } from '@rental/domain';
 import { cardOf, type CardPlace } from './card';
 import type { CountedReview } from './counted-reviews';
-
-const yearOf = (date: string) => Number(date.slice(0, 4));
 
 /** Of each kind of amount, the one from the latest tenancy, whoever posted last. */
 function latestAmounts(reviews: CountedReview[]) {

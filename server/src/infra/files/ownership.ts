@@ -26,7 +26,7 @@ const LABEL_KEY = 'owner.json';
 export const RENEW_EVERY = MINUTE;
 
 /** Longer than a weekend for which the live server may be down. */
-export const ABANDONED_AFTER_DAYS = 3;
+const ABANDONED_AFTER_DAYS = 3;
 
 /** Made of where the database is, since any row in it would be copied along. */
 async function databaseIdentity({ db, settings }: Stores) {
