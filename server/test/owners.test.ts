@@ -161,6 +161,19 @@ describe('a claim', () => {
     );
   });
 
+  test("outlasts its place's withdrawal, and follows its building through a join", async () => {
+    const { id, buildingId } = await addPlace({ addressText: 'Tekil Sk. 1' });
+    const { owner } = await acceptedClaim({ buildingId });
+    for (const action of ['withdraw_place', 'restore_place']) {
+      await moderator.call('decidePlace', { id, action, reason: 'spam' });
+      await server.runJobs();
+    }
+    const { id: otherId, buildingId: into } = await addPlace({ addressText: 'Tekil Sk. 3' });
+    await moderator.call('joinBuildings', { id: buildingId, version: 1, into });
+    expect(await mine(owner, 'Claims')).toMatchObject([{ building: { id: into } }]);
+    expect(await owner.call('getMyMarks', { id: otherId })).toMatchObject({ answersAs: 'manager' });
+  });
+
   test('goes with its place alike whether or not a scheduled review holds that back', async () => {
     const [creator, owner] = [await member(), await member()];
     const claims = [];

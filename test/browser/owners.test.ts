@@ -32,7 +32,7 @@ test('an owner claims a flat and answers its review, and the tenant reports the 
   await user.sees('All done');
 
   await user.open(`/places/${id}`, { as: owner });
-  await user.sees('Previous owner');
+  await user.sees('Under a previous owner');
   await user.findsDisabled('Helpful');
   await user.tap('Answer');
   await user.type('Your answer', ANSWER);

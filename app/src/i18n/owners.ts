@@ -33,7 +33,7 @@ export const owners = texts(
     year: 'Year you became the owner',
     yearHint:
       'If the deed confirms it, tenancies that ended in an earlier year are marked “previous owner”.',
-    previousOwner: 'Previous owner',
+    previousOwner: 'Under a previous owner',
     signIn: 'Sign in to send it',
     sendAnother: 'Send another document',
     waitingHint: 'A moderator will check your document, and we will tell you the outcome.',

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { REVIEW_DECISIONS } from '@rental/domain';
 import { aReview, BODY } from '../../../test/support/samples';
 import { APPEAL, attach, NOTICE } from './moderating';
+import { OWNER_ACTIONS } from './owner-actions';
 
 // Each action draws on the `world`: its users, places and reviews, and `pick` to choose among them.
 
@@ -141,6 +142,8 @@ export const ACTIONS = {
       ...NOTICE,
       ...pick([{ reviewId: pick(reviews).id }, { placeId: pick(places).id }]),
     }),
+
+  ...OWNER_ACTIONS,
 
   ...Object.fromEntries(REVIEW_DECISIONS.map((action) => [action, decision(action)])),
   async takeDownPhoto(world) {

@@ -5,7 +5,8 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import {
   BUILDING_COLUMNS,
-  readableBuilding,
+  HAS_LISTED_PLACE,
+  partsOf,
   survivingBuilding,
 } from '../buildings/building-queries';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
@@ -18,8 +19,18 @@ const claimedPlace = (db: Db) =>
     .select(ADDRESS_COLUMNS)
     .where(sql<boolean>`places.id = claims.place_id and not concealed`);
 
+const PARTS = partsOf(sql.ref('buildings.id'));
+
+const HAS_WITHDRAWN_PLACE = sql`exists (select from place_buildings join places on places.id = place_buildings.place_id
+  where (matched_id = any(${PARTS}) or moved_to = any(${PARTS})) and withdrawn_at is not null and not concealed)`;
+
+/** A withdrawal can be undone, so a claim outlasts it. */
 const claimedBuilding = (db: Db) =>
-  readableBuilding(db, sql.ref('claims.buildingId')).select(BUILDING_COLUMNS);
+  db
+    .selectFrom('buildings')
+    .select(BUILDING_COLUMNS)
+    .where('buildings.id', '=', survivingBuilding(sql.ref('claims.buildingId')))
+    .where(sql<boolean>`(${HAS_LISTED_PLACE} or ${HAS_WITHDRAWN_PLACE})`);
 
 // Conditions on `claims`.
 
