@@ -1,4 +1,5 @@
 import { OPEN_FREE_MAP } from '@rental/domain';
+import { reachPin } from '../acceptance/finding';
 import { test as base, expect, expectAccessible } from './fixtures';
 
 const SHOW = 'Show streets: Connects to OpenFreeMap';
@@ -82,4 +83,13 @@ test('whichever part of the streets fails, the outline stays and says so', async
     await user.seesNo(FAILED);
     await user.tap('Hide streets');
   }
+});
+
+test('the pin can be placed on streets', async ({ service: _, user, product, page }) => {
+  await reachPin(user, product);
+  await user.sees(OUTLINE_CREDIT);
+  await user.tap(SHOW);
+  await user.sees(CREDIT);
+  await user.dragPin();
+  await user.sees('Confirm pin');
 });
