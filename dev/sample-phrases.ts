@@ -1,7 +1,10 @@
 import type { PlaceType, RatingName } from '@rental/domain';
 
-export type Mood = 'bad' | 'mixed' | 'good';
+type Mood = 'bad' | 'mixed' | 'good';
 type Phrases = Record<Mood, string[]>;
+
+export const moodOf = (stars: number): Mood =>
+  stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good';
 
 const owner: Phrases = {
   bad: [

@@ -1,47 +1,17 @@
 import {
   currentMonth,
-  factOf,
   FACTS,
-  factsFor,
   RATING_NAMES,
   sizeFactOf,
-  type Facts,
   type PlaceType,
   type RatingName,
 } from '@rental/domain';
 import type { Random } from './random';
-import { PHRASES, type Mood } from './sample-phrases';
+import { sampleFacts } from './sample-facts';
+import { moodOf, PHRASES } from './sample-phrases';
 import { priceIn, sampleFlat, sampleTenancy } from './sample-tenancy';
 
 const DUES_PER_RENT = 0.06;
-
-const moodOf = (stars: number): Mood => (stars <= 2 ? 'bad' : stars === 3 ? 'mixed' : 'good');
-
-function sampleFacts(
-  random: Random,
-  type: PlaceType,
-  overall: number,
-  costs: { firstRent: number; dues: number },
-): Facts {
-  const answered = factsFor(type).filter(() => random.chance(0.6));
-  return Object.fromEntries(
-    answered.map((name): [string, unknown] => {
-      const { answers, headline, problem = false, likeRent } = factOf(name);
-      if (!answers)
-        return [name, { amount: likeRent ? costs.firstRent : costs.dues, currency: 'TRY' }];
-      const wentWell = random.chance(overall / 5 - 0.05);
-      return [
-        name,
-        headline && wentWell !== problem
-          ? headline
-          : random.pick(
-              answers.filter((answer) => answer !== headline),
-              3,
-            ),
-      ];
-    }),
-  );
-}
 
 /** An invented review whose words agree with its stars. `quality` is the place's, from 1 to 5. */
 export function sampleReview(
@@ -73,7 +43,7 @@ export function sampleReview(
     body: RATING_NAMES.slice(1).map(about).join(' '),
     ...tenancy,
     rent: givesRent ? priceIn(lastMonth, flat.rentToday) : null,
-    facts: random.chance(0.7) ? { ...sampleFacts(random, type, overall, costs), ...size } : {},
+    facts: random.chance(0.7) ? { ...sampleFacts(random, type, ratings, costs), ...size } : {},
     currency: givesRent ? ('TRY' as const) : null,
   };
 }

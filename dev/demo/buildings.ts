@@ -86,6 +86,9 @@ const BUILDINGS = [
 
 type Building = (typeof BUILDINGS)[number];
 
+/** Sentences that could contradict the facts that neighbours share. */
+const ABOUT_FAULTS = /küf|rutubet|asansör|gürültü|duyul|sessiz|ses yalıtımı/i;
+
 /** Neighbours mostly agree on what the building is like. */
 function sharedFacts({ random }: Stage, building: Building, month: Month): Facts {
   const faults: readonly string[] = building.faults;
@@ -122,7 +125,10 @@ export async function addBuildings(stage: Stage): Promise<Sample[]> {
         idempotencyKey: random.uuid(),
       };
       const id = (placeIds[unit] ??= (await author.call('createPlace', place)).id);
-      const content = stage.reviewOf({ id, type }, quality, address.addressText);
+      const content = stage.reviewOf({ id, type }, quality, {
+        page: address.addressText,
+        avoid: ABOUT_FAULTS,
+      });
       const lastMonth = content.tenancyEnd ?? currentMonth(stage.services.now());
       const facts = { ...content.facts, ...sharedFacts(stage, building, lastMonth) };
       const review = await author.call('createReview', { ...content, facts });

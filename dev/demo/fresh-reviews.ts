@@ -17,9 +17,9 @@ export function freshReviews(random: Random, now: () => Date) {
   return function reviewOf(
     { id, type }: { id: string; type: PlaceType },
     quality: number,
-    page = id,
+    { page = id, avoid }: { page?: string; avoid?: RegExp } = {},
   ) {
-    const isFresh = (phrase: string) => !said.has(page + phrase);
+    const isFresh = (phrase: string) => !said.has(page + phrase) && !avoid?.test(phrase);
     const flat = (flats[id] ??= sampleFlat(random, type));
     for (let tries = 0; tries < MOST_TRIES; tries++) {
       // As the words that suit a place run out, its tenants come to disagree more.

@@ -42,3 +42,23 @@ test("a demo flat's tenants follow one another, and paid the same in today's mon
     expect(Math.max(...rents) / Math.min(...rents)).toBeLessThan(1.1);
   }
 });
+
+test("the demo's reviews of one place repeat no phrase", () => {
+  const reviewOf = freshReviews(seededRandom(1), () => new Date());
+  const phrases = Array.from({ length: 6 }, () => reviewOf({ id: 'a', type: 'home' }, 4)).flatMap(
+    ({ title, body }) => [title, ...body.split(/(?<=\.) /)],
+  );
+  expect([...new Set(phrases)]).toEqual(phrases);
+});
+
+test.each([
+  ['her arızayla', 'repairs', 'yes'],
+  ['depozitoyu geri alamadık', 'deposit', 'none'],
+  ['hiç rutubet görmedik', 'damp', 'no'],
+])('a demo review that says "%s" answers %s with %s, if at all', (words, fact, answer) => {
+  const reviewOf = freshReviews(seededRandom(1), () => new Date());
+  const answers = Array.from({ length: 300 }, (_, id) => reviewOf({ id: `${id}`, type: 'home' }, 3))
+    .filter(({ body }) => body.includes(words))
+    .flatMap(({ facts }) => facts[fact] ?? []);
+  expect([...new Set(answers)]).toEqual([answer]);
+});

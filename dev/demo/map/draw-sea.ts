@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { MAP_EXTENT } from '@rental/domain';
+import { ringAround } from './plan';
 
 const OUTLINE = new URL('../../../data/outline.json', import.meta.url);
 
@@ -25,17 +26,9 @@ export function drawSea(): Feature<Polygon> {
     .filter(({ properties }) => properties?.kind === 'land')
     .flatMap(({ geometry }) => geometry.coordinates.flatMap((rings) => rings.slice(0, 1)))
     .map((shore) => rounded(rounded(shore)));
-  const { west, south, east, north } = MAP_EXTENT;
-  const edge = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
   return {
     type: 'Feature',
     properties: { kind: 'sea' },
-    geometry: { type: 'Polygon', coordinates: [edge, ...shores] },
+    geometry: { type: 'Polygon', coordinates: [ringAround(MAP_EXTENT), ...shores] },
   };
 }

@@ -7,6 +7,7 @@ import {
   lotAt,
   LOTS_PER_BLOCK,
   NAMED_STREETS,
+  ringAround,
   STREET_BLOCKS,
   TOWNS,
   type Spot,
@@ -42,14 +43,12 @@ const line = (town: Town, spots: Spot[], properties: object): Feature => ({
 });
 
 function rectangle(town: Town, [x, y]: Spot, [wide, deep]: Spot, properties: object): Feature {
-  const [west, east, south, north] = [x - wide / 2, x + wide / 2, y - deep / 2, y + deep / 2];
-  const ring: Spot[] = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+  const ring = ringAround({
+    west: x - wide / 2,
+    south: y - deep / 2,
+    east: x + wide / 2,
+    north: y + deep / 2,
+  });
   return {
     type: 'Feature',
     properties,

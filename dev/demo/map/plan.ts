@@ -1,4 +1,4 @@
-import { boxAround, groupBy, type Point } from '@rental/domain';
+import { boxAround, groupBy, type Box, type Point } from '@rental/domain';
 import { SAMPLE_AREAS, SAMPLE_STREET_NAMES } from '../../geocoder';
 
 /** A spot on a town's grid of invented streets, in blocks. Streets run along the whole numbers. */
@@ -87,3 +87,11 @@ export const addressOn = ({ name, district, pinOf }: Street, door: number, build
   ...pinOf(door),
   addressText: `${name} No:${door} ${building}`.trim(),
 });
+
+export const ringAround = ({ west, south, east, north }: Box): [number, number][] => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+  [west, south],
+];
