@@ -7,27 +7,27 @@ import { survivorOf } from '../places/place-queries';
 import { obstacleToReviewing } from '../reviews/earlier-reviews';
 
 export const getMyMarks: Handler<'getMyMarks'> = ({ db, now }, { id }, { user }) => {
-  const myVotes = sql`helpful_votes where review_id = reviews.id and ${isSamePerson('userId', user.id)}`;
-  const hiddenByMe = sql`hidden_reviews where review_id = reviews.id and user_id = ${user.id}`;
-  const myReports = sql`reports where subject_id = reviews.id
-    and ${rulesOutAnother(user.id, 'user', sql.ref('reviews.revision'))}`;
-  // Counts rather than `exists`, which Postgres may answer by hashing all of a user's rows.
-  const reviewsWith = (rows: typeof myReports) =>
-    sql<string[]>`coalesce(
-      json_agg(id) filter (where counted and (select count(*) from ${rows}) > 0), '[]')`;
+  const placeId = survivorOf(db, id);
+  // From the reader's own rows, which are few, rather than from a place's thousands of reviews.
+  const reviewsIn = (table: string, column: string, mine: unknown, applies = sql`true`) =>
+    sql<string[]>`(
+      select coalesce(json_agg(distinct ${sql.ref(column)}), '[]') from ${sql.table(table)}
+      where ${mine} and (
+        select counted and place_id = ${placeId} and ${applies} from reviews where id = ${sql.ref(column)}))`;
+  const stillReported = rulesOutAnother(user.id, 'user', sql.ref('reviews.revision'));
+  const ownReview = db
+    .selectFrom('reviews')
+    .select('id')
+    .where(sql<boolean>`author_id = ${user.id} and place_id = ${placeId} and not superseded`);
 
   return db
-    .selectFrom('reviews')
-    .select([
-      reviewsWith(myVotes).as('voted'),
-      reviewsWith(hiddenByMe).as('hidden'),
-      reviewsWith(myReports).as('reported'),
-      sql<string | null>`min(id::text) filter (where author_id = ${user.id} and not superseded)`.as(
-        'ownReviewId',
-      ),
-      obstacleToReviewing(user.id, survivorOf(db, id), now()).as('obstacle'),
-      claimToAnswerWith(db, user.id, survivorOf(db, id)).select('role').as('answersAs'),
+    .selectNoFrom([
+      reviewsIn('helpfulVotes', 'reviewId', isSamePerson('userId', user.id)).as('voted'),
+      reviewsIn('hiddenReviews', 'reviewId', sql`user_id = ${user.id}`).as('hidden'),
+      reviewsIn('reports', 'subjectId', isSamePerson('reporterId', user.id), stillReported).as('reported'),
+      ownReview.as('ownReviewId'),
+      obstacleToReviewing(user.id, placeId, now()).as('obstacle'),
+      claimToAnswerWith(db, user.id, placeId).select('role').as('answersAs'),
     ])
-    .where('placeId', '=', survivorOf(db, id))
     .executeTakeFirstOrThrow();
 };
