@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NEWS, type OwnReview } from '@rental/domain';
+import { NEWS, placeTitle, type OwnReview } from '@rental/domain';
 import { useAction } from '../../components/actions/use-action';
 import { change } from '../../data/change';
 import { currentLocale } from '../../i18n';
@@ -9,11 +9,13 @@ import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/notice';
 
 /** For a pending review: when it will appear, and the way to bring that forward. */
-export function PublishEarly({ review: { id, status, publishMonth } }: { review: OwnReview }) {
+export function PublishEarly({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
+  const { id, status, publishMonth, place, tenancyEnd } = review;
+  const body = place.unit && !tenancyEnd ? t('insights.form.publishFlatBody', { unit: placeTitle(place) }) : t('insights.form.publishNowBody');
   const label = t('insights.form.publishNow');
   const publish = useAction(async () => {
-    if (!(await confirm({ title: label, body: t('insights.form.publishNowBody'), yes: label })))
+    if (!(await confirm({ title: label, body, yes: label })))
       return;
     await change('publishReview', { id }, { andWait: true });
   });
