@@ -15,6 +15,7 @@ test('a vote counts once, can be taken back, and is not for the author', async (
   await reader.call('addVote', { id });
   expect(await reader.call('addVote', { id })).toEqual({ helpfulCount: 1, voted: true });
   expect(await reader.call('getMyMarks', { id: placeId })).toEqual({
+    answersAs: null,
     voted: [id],
     reported: [],
     hidden: [],

@@ -46,7 +46,8 @@ export const insights = texts(
     },
     form: {
       publishNow: 'Publish now',
-      publishFlatBody: 'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
+      publishFlatBody:
+        'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
       publishNowBody: 'Everyone will be able to read it. An owner may still guess who wrote it.',
     },
   },
@@ -100,7 +101,8 @@ export const insights = texts(
     },
     form: {
       publishNow: 'Şimdi yayımla',
-      publishFlatBody: 'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
+      publishFlatBody:
+        'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
       publishNowBody:
         'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',
     },

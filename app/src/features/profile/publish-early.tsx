@@ -12,11 +12,13 @@ import { Notice } from '../../ui/notice';
 export function PublishEarly({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
   const { id, status, publishMonth, place, tenancyEnd } = review;
-  const body = place.unit && !tenancyEnd ? t('insights.form.publishFlatBody', { unit: placeTitle(place) }) : t('insights.form.publishNowBody');
+  const body =
+    place.unit && !tenancyEnd
+      ? t('insights.form.publishFlatBody', { unit: placeTitle(place) })
+      : t('insights.form.publishNowBody');
   const label = t('insights.form.publishNow');
   const publish = useAction(async () => {
-    if (!(await confirm({ title: label, body, yes: label })))
-      return;
+    if (!(await confirm({ title: label, body, yes: label }))) return;
     await change('publishReview', { id }, { andWait: true });
   });
 

@@ -24,7 +24,9 @@ export const getMyMarks: Handler<'getMyMarks'> = ({ db, now }, { id }, { user })
     .selectNoFrom([
       reviewsIn('helpfulVotes', 'reviewId', isSamePerson('userId', user.id)).as('voted'),
       reviewsIn('hiddenReviews', 'reviewId', sql`user_id = ${user.id}`).as('hidden'),
-      reviewsIn('reports', 'subjectId', isSamePerson('reporterId', user.id), stillReported).as('reported'),
+      reviewsIn('reports', 'subjectId', isSamePerson('reporterId', user.id), stillReported).as(
+        'reported',
+      ),
       ownReview.as('ownReviewId'),
       obstacleToReviewing(user.id, placeId, now()).as('obstacle'),
       claimToAnswerWith(db, user.id, placeId).select('role').as('answersAs'),
