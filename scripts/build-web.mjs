@@ -18,7 +18,7 @@ const VENDOR_FILES = [
 ];
 
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
-const KEPT_ON_FIRST_USE = /\/(neighbourhoods|moderator-screens|pdf|roboto)/;
+const KEPT_ON_FIRST_USE = /\/(moderator-screens|pdf|roboto)/;
 
 /** Brotli's highest quality is slow, and worth it only for the script that every visitor waits for. */
 const qualityFor = (path) => (/\/index-\w+\.js$/.test(path) ? 11 : 9);
