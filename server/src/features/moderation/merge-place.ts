@@ -1,12 +1,11 @@
 import { isSameUnit, notFound, Refusal, subjectOf } from '@rental/domain';
 import type { Handler } from '../../http/handler';
-import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { moveReports } from '../cases/reports';
 import { moveClaims } from '../owners/decisions';
 import { addUnlistedCopy } from '../places/copy-place';
-import { lockPlace } from '../places/lock-place';
+import { lockPlace, takeTurnForSeveralPlaces } from '../places/lock-place';
 import { survivorOf } from '../places/place-queries';
 import { redirectPlace } from '../places/update-place';
 import { moveReviews, moveScheduledReviews, supersedeReview } from '../reviews/move-reviews';
@@ -19,7 +18,7 @@ import { readPlaceCase } from './place-case';
  * place before the one it joined, so this locks them in that order too.
  */
 async function lockForMerge(trx: Db, fromId: string, intoId: string) {
-  await lockName(trx, 'merge');
+  await takeTurnForSeveralPlaces(trx);
   await trx
     .selectFrom('places')
     .select('id')

@@ -3,7 +3,7 @@ import { canRemove } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { CaseEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
-import { lockAnyPlace } from '../places/lock-place';
+import { lockAnyPlace, takeTurnForSeveralPlaces } from '../places/lock-place';
 import { changeStatus } from '../reviews/change-status';
 import { lockReviewToModerate } from './moderator-reviews';
 
@@ -11,6 +11,7 @@ export type Sanction = Omit<CaseEvent, 'action'> & { actorId: string; reason: st
 
 /** Gives the ids of these people's reviews, having locked their places and those of `otherIds`. */
 export async function lockAllBy(trx: Db, userIds: string[], otherIds: string[] = []) {
+  await takeTurnForSeveralPlaces(trx);
   const theirs = await trx
     .selectFrom('reviews')
     .select('id')
@@ -21,13 +22,11 @@ export async function lockAllBy(trx: Db, userIds: string[], otherIds: string[] =
     )
     .execute();
   const ids = theirs.map(({ id }) => id);
-  // In order of id, as whoever locks several places does.
   const places = await trx
     .selectFrom('reviews')
     .select('placeId')
     .distinct()
     .where(sql<boolean>`id = any(${[...ids, ...otherIds]})`)
-    .orderBy('placeId')
     .execute();
   for (const { placeId } of places) await lockAnyPlace(trx, placeId);
   return ids;

@@ -1,4 +1,5 @@
 import { notFound } from '@rental/domain';
+import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 
 export interface LockedPlace {
@@ -28,3 +29,6 @@ export async function lockPlace(trx: Db, id: string) {
   if (place.concealed) throw notFound();
   return place;
 }
+
+/** Call it before locking several listed places. Those who do take turns, so any order is safe. */
+export const takeTurnForSeveralPlaces = (trx: Db) => lockName(trx, 'several places');

@@ -44,3 +44,20 @@ test('whoever waited for a review that moved meanwhile holds the place that it i
   });
   expect(await free).toEqual([]);
 });
+
+test("removing all of an account's reviews does not deadlock with a merge of their places", async () => {
+  const moderator = await server.member({ role: 'moderator' });
+  const [into, id] = [(await server.addPlace()).id, (await server.addPlace()).id].sort();
+  const { id: reviewId, author } = await server.addReview(id);
+  await author.call('createReview', aReview(into));
+  const replies = [];
+  await db.transaction().execute(async (trx) => {
+    await lockAnyPlace(trx, into);
+    for (const request of [
+      ['suspendAccount', { reviewId, reason: 'spam', removeReviews: true }],
+      ['mergePlace', { id, into }],
+    ])
+      await untilWaiting(replies.push(moderator.send(...request)));
+  });
+  for (const { status } of await Promise.all(replies)) expect(status).toBeLessThan(300);
+});
