@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { findPatterns, Refusal, SECOND, subjectOf, type Finding } from '@rental/domain';
+import { findPatterns, SECOND, subjectOf, type Finding } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { fileReport, withdrawReports } from '../cases/reports';
-import { lockReview } from '../reviews/lock-review';
+import { forEachLockedReview } from '../reviews/lock-review';
+import type { ReviewRow } from '../reviews/tables';
 import { markChecked } from '../reviews/unchecked-reviews';
 import { readEvidence, readPublished, rememberText } from './evidence';
 
@@ -27,12 +28,11 @@ async function ringFor(db: Db, reviewIds: string[]) {
 /** Keeps one open flag for a pattern, unless a moderator has ruled on it for this wording. */
 async function flag(
   trx: Db,
-  reviewId: string,
+  { id: reviewId, counted, revision }: ReviewRow,
   { pattern, count }: Finding,
   ringId: string,
   now: Date,
 ) {
-  const { counted, revision } = await lockReview(trx, reviewId);
   const known = await trx
     .selectFrom('reports')
     .select('id')
@@ -63,14 +63,8 @@ async function check(db: Db, id: string, now: Date) {
   if (!review) return;
   for (const finding of findPatterns(review, await readEvidence(db, review))) {
     const ringId = await ringFor(db, finding.reviewIds);
-    for (const reviewId of finding.reviewIds)
-      await db
-        .transaction()
-        .execute((trx) => flag(trx, reviewId, finding, ringId, now))
-        .catch((error: unknown) => {
-          // Its author deleted it meanwhile.
-          if (!(error instanceof Refusal)) throw error;
-        });
+    const suspects = finding.reviewIds.map((id) => ({ id }));
+    await forEachLockedReview(db, suspects, (trx, each) => flag(trx, each, finding, ringId, now));
   }
   await rememberText(db, review);
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { currentMonth, MINUTE, Refusal } from '@rental/domain';
+import { currentMonth, MINUTE } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
@@ -7,7 +7,7 @@ import { IS_SUSPENDED } from '../accounts/people';
 import { alertShortlists } from '../shortlist/alert-shortlists';
 import { changeStatus } from './change-status';
 import { joinListedPlace } from './join-listed-place';
-import { lockOwnReview, lockReview } from './lock-review';
+import { forEachLockedReview, lockOwnReview } from './lock-review';
 import { readOwnReview } from './own-reviews';
 import type { ReviewRow } from './tables';
 import { checkLater } from './unchecked-reviews';
@@ -43,19 +43,10 @@ export const publishDueReviews: Job = {
     // Ids are random, so the order of publication tells nothing of the order of writing.
     const due = await dueReviews(db, now()).orderBy('reviews.id').execute();
 
-    for (const { id } of due) {
-      await db
-        .transaction()
-        .execute(async (trx) => {
-          const review = await lockReview(trx, id);
-          // Its author may have put it off, or left, since the list was made.
-          if (await dueReviews(trx, now()).where('reviews.id', '=', id).executeTakeFirst())
-            await publish(trx, review, now());
-        })
-        .catch((error: unknown) => {
-          // Its author deleted it meanwhile.
-          if (!(error instanceof Refusal)) throw error;
-        });
-    }
+    await forEachLockedReview(db, due, async (trx, review) => {
+      // Its author may have put it off, or left, since the list was made.
+      if (await dueReviews(trx, now()).where('reviews.id', '=', review.id).executeTakeFirst())
+        await publish(trx, review, now());
+    });
   },
 };
