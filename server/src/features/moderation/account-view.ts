@@ -28,6 +28,7 @@ export const getAccountView: Handler<'getAccountView'> = async (
     listedReviews(db, now)
       .where(isSamePerson('authorId', userId))
       .orderBy('publishedAt', 'desc')
+      .limit(LONGEST_LIST)
       .execute(),
     db
       .selectFrom('reports')
