@@ -295,19 +295,25 @@ describe('an answer', () => {
   });
 });
 
-test('a merge moves claims and answers, but not a deed’s year to another unit', async () => {
-  const [from, into] = [await addPlace({ unit: '4' }), await addPlace()];
-  const [moved, met] = [
-    await addReview(from.id),
-    await addReview(into.id, { tenancyEnd: '2023-01' }),
-  ];
-  const { owner } = await acceptedClaim({ placeId: from.id, ownedSince: 2025 });
-  await publishedAnswer(moved, owner);
-  await moderator.call('mergePlace', { id: from.id, into: into.id });
-  expect(await shown(moved)).toMatchObject({ placeId: into.id, answers: [{ text: ANSWER }] });
-  expect(await mine(owner, 'Claims')).toMatchObject([{ place: { id: into.id } }]);
-  expect(await shown(met)).toMatchObject({ previousOwner: false });
-});
+test.each([
+  [null, false],
+  ['4', true],
+])(
+  'a merge of unit 4 into unit %s moves claims and answers, and keeps the deed’s year: %s',
+  async (unit, kept) => {
+    const [from, into] = [await addPlace({ unit: '4' }), await addPlace({ unit })];
+    const [moved, met] = [
+      await addReview(from.id),
+      await addReview(into.id, { tenancyEnd: '2023-01' }),
+    ];
+    const { owner } = await acceptedClaim({ placeId: from.id, ownedSince: 2025 });
+    await publishedAnswer(moved, owner);
+    await moderator.call('mergePlace', { id: from.id, into: into.id });
+    expect(await shown(moved)).toMatchObject({ placeId: into.id, answers: [{ text: ANSWER }] });
+    expect(await mine(owner, 'Claims')).toMatchObject([{ place: { id: into.id } }]);
+    expect(await shown(met)).toMatchObject({ previousOwner: kept });
+  },
+);
 
 test('the export holds claims and answers, and the purge leaves neither', async () => {
   const { id, claimId, owner } = await publishedAnswer(await newReview());

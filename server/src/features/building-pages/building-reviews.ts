@@ -55,5 +55,5 @@ export const listBuildingReviews: Handler<'listBuildingReviews'> = async (
   const cursors = sealedCursors(secret);
   const found = await SORTS[sort](db, { buildingId: id, ...filters, ...cursors.read(cursor) });
   if (found.length === 0) await requireBuilding(db, id);
-  return toPage(forReaders(found, links), REVIEWS_PER_PAGE, cursors.write);
+  return toPage(await forReaders(db, found, links), REVIEWS_PER_PAGE, cursors.write);
 };

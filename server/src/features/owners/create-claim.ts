@@ -10,6 +10,7 @@ import { uploadUrlOf, verifyUploadUrl } from '../media/slots';
 import { readProof, receiveProof } from '../media/store-proof';
 import { coversPlace } from '../places/claims-on';
 import { lockPlace } from '../places/lock-place';
+import { markClaimed } from '../places/update-place';
 import { HAS_PROOF, hasTarget, lockClaim, targetExists } from './claim-queries';
 import { stepBack } from './step-back';
 
@@ -17,6 +18,7 @@ async function lockTarget(trx: Db, input: InputOf<Api['createClaim']>) {
   if (input.placeId) {
     const { id, withdrawnAt } = await lockPlace(trx, input.placeId);
     if (withdrawnAt) throw notFound();
+    await markClaimed(trx, id);
     return { role: 'owner', placeId: id, buildingId: null, ownedSince: input.ownedSince } as const;
   }
   if (!input.buildingId) throw invalidField('placeId', 'required');

@@ -5,6 +5,7 @@ import { recordChange, type CaseEvent } from '../cases/events';
 import { closeReports } from '../cases/reports';
 import { settleProof } from '../media/decide-proof';
 import { notify } from '../notifications/notify';
+import { markClaimed } from '../places/update-place';
 import { markAnswered } from '../reviews/update-review';
 import { eraseAnswers, type lockAnswer } from './answers';
 import type { ClaimRow } from './tables';
@@ -61,9 +62,11 @@ export async function settleAnswer(
 
 /** Part of a merge. A deed's year holds only for the unit that it names. */
 export async function moveClaims(trx: Db, fromId: string, intoId: string, sameUnit: boolean) {
-  await trx
+  const moved = await trx
     .updateTable('claims')
     .set({ placeId: intoId, ownedSince: sameUnit ? undefined : null })
     .where('placeId', '=', fromId)
+    .returning('id')
     .execute();
+  if (moved.length > 0) await markClaimed(trx, intoId);
 }

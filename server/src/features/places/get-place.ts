@@ -55,7 +55,7 @@ async function readPlace(
     ...links.card(place),
     underReviewCount: place.underReviewCount,
     photos: place.photos?.map((photo) => links.photo(photo, 'reader')) ?? [],
-    reviews: toPage(forReaders(place.reviews, links), REVIEWS_PER_PAGE, cursors.write),
+    reviews: toPage(await forReaders(db, place.reviews, links), REVIEWS_PER_PAGE, cursors.write),
   };
 }
 

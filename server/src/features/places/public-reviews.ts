@@ -7,6 +7,7 @@ import {
   rentsForReaders,
   type PublicAnswer,
 } from '@rental/domain';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Reader, Tables } from '../../infra/database/tables';
 import type { PhotoLinks, StoredPhoto } from '../../infra/photo-links';
 
@@ -40,20 +41,24 @@ export const PHOTOS = jsonArrayFrom(
 const dayOf = <Day>(column: string) =>
   sql<Day>`date_trunc('day', ${sql.ref(column)} + interval '3 hours')`;
 
-/** Most reviews have never had an answer, and cost no lookup. */
-const ANSWERS = sql<PublicAnswer[]>`coalesce(case when answered then (
+const ANSWERS = sql<PublicAnswer[]>`coalesce((
   select json_agg(json_build_object(
     'id', id, 'role', role, 'text', text, 'writtenAt', ${dayOf('writtenAt')}) order by written_at)
-  from answers where review_id = reviews.id and status = 'published') end, '[]')`.as('answers');
+  from answers where review_id = reviews.id and status = 'published'), '[]')`;
 
 /**
  * Compares years, which readers know anyway: months would let an owner narrow down a tenancy's end.
- * Of several owners the earliest counts, so that taking on a partner disowns nothing. It goes by
- * `places.id`, so that a page of one place's reviews looks up the claims once.
+ * Of several owners the earliest counts, so that taking on a partner disowns nothing.
  */
 const PREVIOUS_OWNER = sql<boolean>`(date_part('year', tenancy_end) < (
-  select min(coalesce(owned_since, 0)) from claims where place_id = places.id and accepted)) is true`.as(
-  'previousOwner',
+  select min(coalesce(owned_since, 0)) from claims where place_id = reviews.place_id and accepted)) is true`;
+
+/** A statement of its own, since few reviews need it and even an unused subquery slows a page. */
+const readOwnersSides = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
+  db
+    .selectFrom('reviews')
+    .select(['id', ANSWERS.as('answers'), PREVIOUS_OWNER.as('previousOwner')])
+    .where(sql<boolean>`id = any(${ids}::uuid[])`),
 );
 
 /** Votes first, then the day that readers see. Spelled as in the index `reviews_most_helpful`. */
@@ -67,8 +72,7 @@ export const publicReviews = (db: Reader) =>
     .select(REVIEW_COLUMNS)
     .select([
       PHOTOS,
-      ANSWERS,
-      PREVIOUS_OWNER,
+      sql<boolean>`answered or places.claimed`.as('hasOwnersSide'),
       'users.displayName',
       sql<number>`date_part('year', tenancy_start)`.as('tenancyStartYear'),
       sql<number | null>`date_part('year', tenancy_end)`.as('tenancyEndYear'),
@@ -77,11 +81,23 @@ export const publicReviews = (db: Reader) =>
     ])
     .where(sql<boolean>`counted`);
 
-/** Turns exact rents into bands, and photos into links. */
-export const forReaders = <
-  Review extends Parameters<typeof rentsForReaders>[0] & { photos: StoredPhoto[] },
->(
+type Row = Parameters<typeof rentsForReaders>[0] & {
+  id: string;
+  photos: StoredPhoto[];
+  hasOwnersSide: boolean;
+};
+
+/** Turns exact rents into bands and photos into links, and adds the owners' side. */
+export async function forReaders<Review extends Row>(
+  db: Reader,
   reviews: Review[],
   links: PhotoLinks,
-) =>
-  reviews.map((review) => links.review(Object.assign(review, rentsForReaders(review)), 'reader'));
+) {
+  const ids = reviews.filter(({ hasOwnersSide }) => hasOwnersSide).map(({ id }) => id);
+  const sides = ids.length > 0 ? await readOwnersSides(db, { ids }) : [];
+  return reviews.map((review) => {
+    const { answers = [], previousOwner = false } = sides.find(({ id }) => id === review.id) ?? {};
+    const shown = Object.assign(review, rentsForReaders(review), { answers, previousOwner });
+    return links.review(shown, 'reader');
+  });
+}

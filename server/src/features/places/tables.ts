@@ -22,6 +22,7 @@ declare module '../../infra/database/tables' {
       mergedInto: string | null;
       withdrawnAt: Timestamp | null;
       concealed: Generated<boolean>;
+      claimed: Generated<boolean>;
       buildingId: string | null;
       avgOverall: number | null;
       avgOwner: number | null;

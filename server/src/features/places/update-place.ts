@@ -20,3 +20,8 @@ export async function redirectPlace(trx: Db, fromId: string, intoId: string) {
   // It may have traded a review for one that adds up to the same totals.
   await markBuildingStale(trx, intoId);
 }
+
+/** Nothing is derived from it. The caller holds the place's lock. */
+export async function markClaimed(trx: Db, id: string) {
+  await trx.updateTable('places').set({ claimed: true }).where('id', '=', id).execute();
+}

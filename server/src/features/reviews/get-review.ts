@@ -11,7 +11,7 @@ export const getReview: Handler<'getReview'> = async ({ db }, { id }, { links })
     .where('reviews.id', '=', id)
     .where(IS_LISTED)
     .execute();
-  const [review] = forReaders(found, links);
+  const [review] = await forReaders(db, found, links);
   if (!review) throw notFound();
   return review;
 };
