@@ -7,8 +7,9 @@ export function claimed({ place, building }: Pick<OwnClaim, 'place' | 'building'
     const to: Destination = { screen: 'Place', params: { id: place.id } };
     return { label: placeTitle(place), value: districtLabel(place), to };
   }
-  const { id, title, addressText } = building!;
+  if (!building) throw new Error('A claim names a place or a building.');
+  const { id, title, addressText } = building;
   const to: Destination = { screen: 'Building', params: { id } };
   const street = addressText === title ? '' : `${addressText}, `;
-  return { label: title, value: street + districtLabel(building!), to };
+  return { label: title, value: street + districtLabel(building), to };
 }

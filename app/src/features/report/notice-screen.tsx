@@ -74,7 +74,7 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
       footer={<Button label={t('report.sendNotice')} busy={send.busy} onPress={send.run} />}
     >
       <Notice>{t('report.noticeLead')}</Notice>
-      {reviewId ? <ReviewInQuestion id={reviewId} /> : <PlaceInQuestion id={placeId!} />}
+      {reviewId ? <ReviewInQuestion id={reviewId} /> : placeId && <PlaceInQuestion id={placeId} />}
       <Card gap="l">
         <ReasonField control={control} name="reason" />
         <FormText
