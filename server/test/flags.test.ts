@@ -97,6 +97,14 @@ test('neighbours who write on one evening are no ring, but one person in three h
   expect(await flagsOn(written[0])).toEqual({ many_homes: 3 });
 });
 
+test('a tenant is not flagged with the later fakes that overlap their tenancy', async () => {
+  const { id } = await server.addPlace({ addressText: 'Dolu Sk. No:1', unit: '1' });
+  const written = [];
+  for (const overall of [2, 4, 4, 4]) written.push(await server.addReview(id, { overall }));
+  expect(await flagsOn(written[0])).toEqual({});
+  expect(await flagsOn(written[1])).toEqual({ crowded_unit: 4 });
+});
+
 test('a moderator learns that a colleague has a case open, until they leave it', async () => {
   const colleague = await server.member({ role: 'moderator' });
   const [one, other] = [{ subjectId: crypto.randomUUID() }, { subjectId: crypto.randomUUID() }];

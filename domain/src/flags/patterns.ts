@@ -103,7 +103,9 @@ const FINDERS: Record<Pattern, (review: Posted, all: Posted[]) => Posted[]> = {
   crowded_unit(review, all) {
     // A place without a unit stands for every flat of its building.
     const ofUnit = all.filter(({ placeId, unit }) => placeId === review.placeId && unit !== null);
-    return ifEnough(atTheSameTime(review, ofUnit));
+    // A tenant is not to blame for the dates of those who wrote later.
+    const soFar = ofUnit.filter(({ publishedAt }) => publishedAt <= review.publishedAt);
+    return ifEnough(atTheSameTime(review, soFar));
   },
   many_homes(review, all) {
     const homes = all.filter(
