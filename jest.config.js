@@ -31,5 +31,7 @@ const project = (platform, preset) => ({
 
 export default {
   projects: [project('ios', ios), project('android', android)],
+  // A worker waits for its server about half of the time.
+  maxWorkers: '100%',
   testTimeout: 180_000,
 };
