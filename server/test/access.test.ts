@@ -108,7 +108,11 @@ describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
       );
     const before = await authorsReviews();
 
-    for (const [who, { client, secrets }] of Object.entries(scene.callers)) {
+    // Whoever may change the thing asks last, so that the others find it as it was.
+    const forOwners = /claim|answer/.test(endpoint.path);
+    const { author, ...others } = scene.callers;
+    const callers = forOwners ? scene.callers : { ...others, author };
+    for (const [who, { client, secrets }] of Object.entries(callers)) {
       const replies = [];
       for (const input of inputsFor(endpoint, scene)) replies.push(await client.send(name, input));
 
@@ -122,7 +126,7 @@ describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
       }
       const mayChangeThem = who === 'author' || (who === 'moderator' && access === 'moderator');
       if (!mayChangeThem) expect(await authorsReviews(), who).toEqual(before);
-      if (who !== 'owner' && /claim|answer/.test(endpoint.path))
+      if (who !== 'owner' && forOwners)
         expect((await scene.answer.owner.call('listMyAnswers')).items, who).toMatchObject([
           { text: UNREAD_ANSWER, status: 'waiting' },
         ]);
