@@ -40,7 +40,7 @@ const INVARIANTS = {
   'a review that reports hid still has them for moderators to read': `select id from reviews
     where status = 'hidden' and 'auto_hide' = (select action from events
         where subject_id = reviews.id and action in ('hide', 'auto_hide') order by id desc limit 1)
-      and ${ofReview('reports', `status = 'open' and counts`)} < ${REPORTS_TO_HIDE}`,
+      and ${ofReview('reports', `status = 'open' and source = 'user'`)} < ${REPORTS_TO_HIDE}`,
   'a published review has too few open reports that count to be hidden': `select id from reviews
     where status = 'published' and ${ofReview(
       'reports',
