@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import type { Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 
 type Settings = Record<string, string | undefined>;
@@ -32,6 +33,8 @@ export function spawnProgram(args: string[], settings: Settings) {
   return {
     pid: Number(child.pid),
     input: child.stdin,
+    /** Lets this process end while the program still runs. */
+    unref: () => [child, ...(child.stdio as unknown as Socket[])].forEach((each) => each.unref()),
     printed,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

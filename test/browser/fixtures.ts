@@ -94,20 +94,14 @@ export async function expectAccessible(page) {
   );
 }
 
+let host;
+
 export const test = base.extend({
   settings: [{}, { option: true }],
   /** A third party whose requests the test answers itself. */
   answeredLocally: ['', { option: true }],
-  host: [
-    async ({ browserName: _ }, use) => {
-      const host = startServerHost();
-      await use(host);
-      await host.stop();
-    },
-    { scope: 'worker' },
-  ],
-  async product({ settings, host }, use) {
-    const product = await startProduct(settings, host);
+  async product({ settings }, use) {
+    const product = await startProduct(settings, (host ??= startServerHost()));
     await use(product);
     await product.stop();
   },

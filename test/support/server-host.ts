@@ -9,6 +9,8 @@ import { FROM_SOURCE } from './from-source';
  */
 export function startServerHost() {
   const program = spawnProgram([...FROM_SOURCE, resolve('test/support/serve-in-turn.ts')], {});
+  // It ends by itself when its input does.
+  program.unref();
 
   async function serve(settings) {
     const turn = randomUUID();
@@ -20,5 +22,5 @@ export function startServerHost() {
     };
   }
 
-  return { start: serve, stop: () => program.stop('SIGKILL') };
+  return { start: serve };
 }

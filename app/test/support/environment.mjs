@@ -5,6 +5,9 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import sharp from 'sharp';
 
+/** For what is too slow to set up again for each test file. */
+const keptByWorker = {};
+
 /** Keeps Node's own network classes, which the preset stubs, so that screens reach a real server. */
 export default class Environment extends ReactNativeEnvironment {
   /** They end with the file, as an app's do with the app. A toast's or a cache's would keep Jest waiting. */
@@ -30,6 +33,7 @@ export default class Environment extends ReactNativeEnvironment {
       URLSearchParams,
     };
     this.global.sqlite = await loadSqlite();
+    this.global.keptByWorker = keptByWorker;
     this.global.sharp = sharp;
     this.global.phoneFolder = mkdtempSync(join(tmpdir(), 'rental-phone-'));
   }

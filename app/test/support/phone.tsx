@@ -122,13 +122,10 @@ const user = {
     waitFor(() => expect(last(screen.getAllByLabelText(name))).toHaveDisplayValue(value)),
 };
 
-let host;
-afterAll(() => host?.stop());
-
 /** A test of the whole phone app, freshly installed, against a real server of its own. */
 export function phoneTest(name, steps) {
   test(name, async () => {
-    const product = await startProduct({}, (host ??= startServerHost()));
+    const product = await startProduct({}, (globalThis.keptByWorker.host ??= startServerHost()));
     process.env.EXPO_PUBLIC_API_URL = product.url;
     try {
       await steps({ user, product });
