@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE, NEWS, noticeReference } from '@rental/domain';
 import { aReview } from '../../test/support/samples';
 import { remindModerators } from '../src/features/moderation/remind-moderators';
-import { mailNoticeOutcomes } from '../src/features/notices/notice-outcomes';
+import { mailNoticeOutcomes } from '../src/features/notices/mail-outcomes';
 import { mailNews } from '../src/features/notifications/mail-news';
 import { MAX_ATTEMPTS, sendOutbox } from '../src/features/outbox/send-outbox';
 import { smtpMailer } from '../src/infra/mail';

@@ -86,7 +86,10 @@ test('a stored card has exactly the fields and values of its place', async () =>
     unit: '3',
   });
   await upload(await server.addReview(id), 'Photo', await anImage().jpeg().toBuffer());
-  const { reviews, photos, photo, ...place } = await server.visitor.call('getPlace', { id });
+  const { reviews, photos, underReviewCount, photo, ...place } = await server.visitor.call(
+    'getPlace',
+    { id },
+  );
   const [card] = (await server.visitor.call('searchPlaces')).items;
   expect(card).toEqual({ ...place, photo: { ...photo, thumbnailUrl: expect.any(String) } });
   expect((await fetch(card.photo.thumbnailUrl)).status).toBe(200);

@@ -12,6 +12,7 @@ import { addressIndex } from '../../src/features/places/index-place';
 import { placeTotals } from '../../src/features/places/recalc-place';
 import { insertRows } from '../../src/infra/database/bulk';
 import { vacuumEmbedded } from '../../src/infra/database/vacuum';
+import { recomputeMarked } from '../../src/infra/derived/derivation';
 import { createLog } from '../../src/infra/log';
 import { openServices } from '../../src/infra/services';
 import { readSettings } from '../../src/infra/settings';
@@ -57,7 +58,7 @@ export async function testServer(settings = {}) {
     visitor: apiClient(url),
     member,
     ...seeding(member),
-    /** Far quicker than `addPlace`, for rows of `places` by the thousand, which get no building. Gives their ids. */
+    /** Far quicker than `addPlace`, for rows of `places` by the thousand. Gives their ids. */
     async insertPlaces(places) {
       const common = {
         ...CAFERAGA,
@@ -72,8 +73,9 @@ export async function testServer(settings = {}) {
         await insertRows(trx, 'places', rows);
         for (const key of new Set(rows.map(({ city, county }) => `${city}|${county}`)))
           await buildingsByCounty.recompute(trx, [key]);
-        for (const { recompute } of [placeTotals, addressIndex]) await recompute(trx, ids);
+        await addressIndex.recompute(trx, ids);
       });
+      await recomputeMarked(services.db, placeTotals);
       await vacuumEmbedded.run(services);
       return ids;
     },
