@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { aPlace, aReview, CAFERAGA } from '../../test/support/samples';
 import { anImage, aPdf, upload } from './support/files';
@@ -151,4 +152,18 @@ test('a proof that it outwaits is deleted on time, and asked for again at public
   await upload(review, 'Proof', aPdf());
   const moderator = await server.member({ role: 'moderator' });
   expect((await moderator.call('listProofQueue')).items).toMatchObject([{ id: review.id }]);
+});
+
+test('a review that cannot be published holds up no other', async () => {
+  server.setClock('2027-09-01T09:00Z');
+  const { id } = await server.addPlace();
+  const schedule = async () => (await server.addReview(id, { publishMonth: '2027-10' })).id;
+  const [first, second] = [await schedule(), await schedule()].sort();
+  const staysPending = sql`check (id <> ${sql.lit(first)} or status = 'pending')`;
+  await sql`alter table reviews add ${staysPending}`.execute(server.db);
+  server.setClock('2027-10-01T09:00Z');
+  await expect(server.runJobs()).rejects.toThrow('check constraint');
+  expect((await server.visitor.call('listPlaceReviews', { id })).items).toMatchObject([
+    { id: second },
+  ]);
 });

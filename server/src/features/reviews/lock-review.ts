@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { isOutage } from '../../infra/outage';
 import { lockAnyPlace } from '../places/lock-place';
 import type { ReviewRow } from './tables';
 
@@ -20,19 +21,25 @@ export async function lockOwnReview(trx: Db, id: string, authorId: string): Prom
   return review;
 }
 
-/** Works on reviews in a transaction each, since each locks a place of its own. */
+/**
+ * Works on reviews in a transaction each, since each locks a place of its own. A fault is thrown
+ * only at the end, so that one review cannot hold up all those after it.
+ */
 export async function forEachLockedReview(
   db: Db,
   reviews: { id: string }[],
   work: (trx: Db, review: ReviewRow) => Promise<unknown>,
 ) {
+  const faults: unknown[] = [];
   for (const { id } of reviews) {
     await db
       .transaction()
       .execute(async (trx) => work(trx, await lockReview(trx, id)))
-      .catch((error: unknown) => {
-        // Its author deleted it meanwhile.
-        if (!(error instanceof Refusal)) throw error;
+      .catch((error: Error) => {
+        if (isOutage(error)) throw error;
+        // A refusal means that its author deleted it meanwhile.
+        if (!(error instanceof Refusal)) faults.push(error);
       });
   }
+  if (faults.length > 0) throw faults[0];
 }
