@@ -32,7 +32,7 @@ export const SAMPLE_STREET_NAMES = [
 ];
 
 /** Invented streets: the same few in each area, one block apart. */
-const SAMPLE_STREETS = SAMPLE_AREAS.flatMap((area) =>
+export const SAMPLE_STREETS = SAMPLE_AREAS.flatMap((area) =>
   SAMPLE_STREET_NAMES.map((name, index) => ({ ...area, name, lat: area.lat + index * 0.0005 })),
 );
 

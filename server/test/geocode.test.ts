@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { localGeocoder } from '../../dev/geocoder';
+import { localGeocoder, SAMPLE_STREETS } from '../../dev/geocoder';
 import { addStreets } from '../../dev/demo/streets';
 import { updatePlace } from '../src/features/places/update-place';
 import { testServer } from './support/test-server';
@@ -62,7 +62,7 @@ test('pins teach a door, its street and its neighbourhood, and outvote a stray o
 });
 
 test('the stand-in answers as a server with the sample streets does', async () => {
-  await addStreets(server);
+  await addStreets(server, SAMPLE_STREETS);
   for (const q of ['örnek sokağı, Moda', 'Örnek Martı Sk. Ankara', 'Bilinmeyen Sk. Şişli'])
     expect((await localGeocoder.search(q))[0]).toEqual(await best(q));
 });
