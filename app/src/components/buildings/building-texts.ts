@@ -2,6 +2,10 @@ import { unitLabel, type BuildingCard, type PlaceType } from '@rental/domain';
 import { i18n } from '../../i18n';
 import { dotted } from '../../ui/text';
 
+/** D:2 comes before D:14. */
+export const byName = (a: { name: string }, b: { name: string }) =>
+  a.name.localeCompare(b.name, 'tr', { numeric: true });
+
 /** What to call a building's places. */
 export const unitsWord = ({ types }: BuildingCard) =>
   types.every((type) => type === 'home') ? 'flats' : 'units';

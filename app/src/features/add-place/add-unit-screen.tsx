@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { districtLabel, LENGTHS, type BuildingDetail } from '@rental/domain';
+import { byName } from '../../components/buildings/building-texts';
 import { UnlessSuspended } from '../../components/account/cannot-write';
 import { SignedInScreen } from '../../components/account/sign-in-prompt';
 import { LoadFailure } from '../../components/loading/loaded';
@@ -83,7 +84,7 @@ const UnitForm = observer(function UnitForm({ building, ...options }: Props) {
         {blocks.length > 0 && (
           <ChipChoice
             label={t('addPlace.knownBlocks')}
-            options={blocks.map(({ name }) => ({ value: name, label: name }))}
+            options={[...blocks].sort(byName).map(({ name }) => ({ value: name, label: name }))}
             value={block}
             onChange={chooseBlock}
           />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { BuildingDetail } from '@rental/domain';
-import { unitsWord, unitText } from '../../components/buildings/building-texts';
+import { byName, unitsWord, unitText } from '../../components/buildings/building-texts';
 import { PartFailure } from '../../components/loading/loaded';
 import { loadMore } from '../../components/loading/pages';
 import { linkToPlace } from '../../data/places';
@@ -48,10 +48,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
 }));
-
-/** D:2 comes before D:14. */
-const byName = (a: { name: string }, b: { name: string }) =>
-  a.name.localeCompare(b.name, 'tr', { numeric: true });
 
 function UnitTray({ buildingId: id }: { buildingId: string }) {
   const { t } = useTranslation();
