@@ -96,12 +96,15 @@ test('each endpoint declares the access that is expected of it', () => {
   expect(Object.fromEntries(declared)).toEqual(EXPECTED_ACCESS);
 });
 
+/** Reads change nothing, so one scene serves them all. */
+let sceneOfReads;
+
 describe.each(Object.entries<Endpoint>(api))('%s', (name, endpoint) => {
   const access = EXPECTED_ACCESS[name];
 
   test('admits only whom it should, keeps every secret, and spares what others wrote', async () => {
     expect(access === 'moderator').toBe(endpoint.path.startsWith('/moderation/'));
-    const scene = await setScene();
+    const scene = await (endpoint.method === 'GET' ? (sceneOfReads ??= setScene()) : setScene());
     const authorsReviews = async () =>
       (await scene.callers.author.client.call('listMyReviews')).items.map(
         ({ helpfulCount, photos, ...review }) => ({ ...review, photos: photos.length }),

@@ -85,7 +85,7 @@ test('whichever part of the streets fails, the outline stays and says so', async
   }
 });
 
-test('the pin can be placed on streets', async ({ service: _, user, product, page }) => {
+test('the pin can be placed on streets', async ({ service: _, user, product }) => {
   await reachPin(user, product);
   await user.sees(OUTLINE_CREDIT);
   await user.tap(SHOW);
