@@ -2,13 +2,12 @@ import { sql } from 'kysely';
 import {
   boxOfCells,
   cellSize,
-  groupBy,
   ZOOMS,
   type CellRange,
   type MapPin,
   type Point,
 } from '@rental/domain';
-import { prepare, prepareSql, type Slots } from '../../infra/database/prepare';
+import { prepareSql, type Slots } from '../../infra/database/prepare';
 import type { Reader } from '../../infra/database/tables';
 import { boxText, isInBox } from '../places/place-queries';
 import { passesFilters, type PlaceFilters } from '../search/filters';
@@ -46,52 +45,29 @@ const findStoredCells = prepareSql((given: Slots<PlaceFilters & CellRange & { st
     where count > 1 or id is not null`;
 });
 
-const findPins = prepare((db, given: Slots<PlaceFilters & { box: string }>) =>
-  db
-    .selectFrom('places')
-    .select(['id', 'type', 'lat', 'lon', 'avgOverall', 'reviewCount'])
-    .where(isInBox(given.box))
-    .where(passesFilters(given)),
-);
-
 /** About 5 m: pins this close would cover each other at any zoom. */
 const ONE_SPOT_DEGREES = 0.00005;
 
-const spanOf = (degrees: number[]) => Math.max(...degrees) - Math.min(...degrees);
+type CloseView = PlaceFilters & { box: string; width: number; height: number };
 
-/** To a millionth, like a stored cell's. */
-const meanOf = (degrees: number[]) =>
-  Math.round(degrees.reduce((sum, each) => sum + Math.round(each * 1e6), 0) / degrees.length) / 1e6;
-
-function clusterPins(pins: MapPin[], zoom: number): (MapPin | Crowd)[] {
-  const { width, height } = cellSize(zoom);
-  const column = ({ lon }: Point) => Math.floor(lon / width);
-  const row = ({ lat }: Point) => Math.floor(lat / height);
-  const cells = groupBy(pins, (pin) => `${column(pin)} ${row(pin)}`);
-
-  const markers = [...cells.values()].map((inCell) => {
-    const [first] = inCell;
-    if (inCell.length === 1) return first;
-    const [lats, lons] = [inCell.map(({ lat }) => lat), inCell.map(({ lon }) => lon)];
-    return {
-      id: null,
-      x: column(first),
-      y: row(first),
-      count: inCell.length,
-      lat: meanOf(lats),
-      lon: meanOf(lons),
-      oneSpot: Math.max(spanOf(lats), spanOf(lons)) < ONE_SPOT_DEGREES,
-    };
-  });
-  // Storage order would shift with writes that readers must not notice.
-  return markers.sort((a, b) => a.lon - b.lon || a.lat - b.lat);
-}
+/** For zooms closer than any stored cells. Positions are to a millionth, like theirs. */
+const countCells = prepareSql(
+  // The least of one value is that value, so a lone place's columns come through as they are.
+  (given: Slots<CloseView>) => sql<MapPin | Crowd>`
+    select floor(lon / ${given.width})::int as x, floor(lat / ${given.height})::int as y, count(*)::int,
+      round(avg(round(lat * 1e6::float8))) / 1e6 as lat, round(avg(round(lon * 1e6::float8))) / 1e6 as lon,
+      greatest(max(lat) - min(lat), max(lon) - min(lon)) < ${sql.lit(ONE_SPOT_DEGREES)} as one_spot,
+      case count(*) when 1 then (array_agg(id))[1] end as id,
+      min(type) as type, min(avg_overall) as avg_overall, min(review_count) as review_count
+    from places where ${isInBox(given.box)} and ${passesFilters(given)}
+    group by 1, 2 order by 1, 2`,
+);
 
 /** A marker for each cell that holds a match: the place itself if it is alone, else a crowd. */
 export async function readCells(db: Reader, cells: CellRange, { type, minRating }: PlaceFilters) {
   if (cells.zoom > ZOOMS.lastStored) {
     const box = boxText(boxOfCells(cells));
-    return clusterPins(await findPins(db, { box, type, minRating }), cells.zoom);
+    return countCells(db, { box, type, minRating, ...cellSize(cells.zoom) });
   }
   // Postgres counts from one.
   const step = 1 + RATING_STEPS.findIndex((rating) => rating >= (minRating ?? 0));
