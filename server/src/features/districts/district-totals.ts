@@ -78,7 +78,8 @@ export const districtTotals: Derivation = {
   tables: ['districtTotals'],
   allKeys: sql`select ${KEY_OF_PLACE.districts} from places where listed
     union all select ${KEY_OF_PLACE.districts} from district_totals where neighbourhood <> ''`,
-  batchSize: 200,
+  // Each may hold thousands of places, which are all in memory at once.
+  batchSize: 40,
   every: 5 * SECOND,
   async recompute(trx, keys) {
     const years = await readRecentYears(trx);
