@@ -48,14 +48,19 @@ const findStoredCells = prepareSql((given: Slots<PlaceFilters & CellRange & { st
 /** About 5 m: pins this close would cover each other at any zoom. */
 const ONE_SPOT_DEGREES = 0.00005;
 
+/** In whole millionths, like a stored cell's: a sum of floats would depend on the rows' order. */
+const meanOf = (column: 'lat' | 'lon') => sql`
+  case count(*) when 1 then min(${sql.ref(column)})
+  else round(avg(round(${sql.ref(column)} * 1e6::float8))) / 1e6 end`;
+
 type CloseView = PlaceFilters & { box: string; width: number; height: number };
 
-/** For zooms closer than any stored cells. Positions are to a millionth, like theirs. */
+/** For zooms closer than any stored cells. */
 const countCells = prepareSql(
   // The least of one value is that value, so a lone place's columns come through as they are.
   (given: Slots<CloseView>) => sql<MapPin | Crowd>`
     select floor(lon / ${given.width})::int as x, floor(lat / ${given.height})::int as y, count(*)::int,
-      round(avg(round(lat * 1e6::float8))) / 1e6 as lat, round(avg(round(lon * 1e6::float8))) / 1e6 as lon,
+      ${meanOf('lat')} as lat, ${meanOf('lon')} as lon,
       greatest(max(lat) - min(lat), max(lon) - min(lon)) < ${sql.lit(ONE_SPOT_DEGREES)} as one_spot,
       case count(*) when 1 then (array_agg(id))[1] end as id,
       min(type) as type, min(avg_overall) as avg_overall, min(review_count) as review_count
