@@ -157,6 +157,8 @@ test('an estate asks for the block, and offers a flat that is listed already', a
 }) => {
   const flat = await product.addPlace({ addressText: 'Gül Sitesi B Blok', unit: '14' });
   const { estateId } = await product.visitor.call('getBuilding', { id: flat.buildingId });
+  const estate = () => product.visitor.call('getBuilding', { id: estateId });
+  await expect.poll(estate).toMatchObject({ blocks: [{ name: 'B Blok' }] });
   await user.open(`/buildings/${estateId}`, { as: await product.member() });
   await user.tap('Write review');
   await user.type('Block', 'c');
