@@ -38,13 +38,13 @@ test('withdrawing a place answers its notices, tells its reviewers why, and can 
   expect(await decidePlace('dismiss_notices')).toMatchObject(refused(409, 'stale_version'));
   expect((await visitor.send('getPlace', { id })).status).toBe(404);
   expect((await moderator.send('addVote', { id: review.id })).status).toBe(404);
-  expect((await review.author.call('getMyStanding')).placesWithdrawn).toMatchObject([
+  expect((await review.author.call('getMySanctions')).placesWithdrawn).toMatchObject([
     { reviewId: review.id, reason: 'no_such_place' },
   ]);
 
   await decidePlace('restore_place');
   expect(await server.placeOf(review)).toMatchObject({ reviewCount: 1 });
-  expect((await review.author.call('getMyStanding')).placesWithdrawn).toEqual([]);
+  expect((await review.author.call('getMySanctions')).placesWithdrawn).toEqual([]);
 });
 
 test('a notice that arrives while the case is open is not closed unread', async () => {

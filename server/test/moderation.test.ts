@@ -202,7 +202,7 @@ test('a photo that is taken down is erased, and its author learns why', async ()
     photo: null,
     reviews: { items: [{ photos: [] }] },
   });
-  expect((await review.author.call('getMyStanding')).photosTakenDown).toMatchObject([
+  expect((await review.author.call('getMySanctions')).photosTakenDown).toMatchObject([
     { reviewId: id, reason: 'shows_people' },
   ]);
 });
@@ -213,7 +213,7 @@ test('a suspended author learns why, cannot write, and can be reinstated without
   const { id } = (await suspend()).body;
   expect(await suspend()).toMatchObject(refused(409, 'stale_version'));
   expect((await caseOf({ id: reviewId })).author.suspensionId).toBe(id);
-  expect((await author.call('getMyStanding')).suspension).toMatchObject({ reason: 'spam' });
+  expect((await author.call('getMySanctions')).suspension).toMatchObject({ reason: 'spam' });
 
   await author.call('deleteReview', { id: reviewId });
   const write = () => author.send('createReview', aReview(placeId));

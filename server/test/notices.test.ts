@@ -98,7 +98,7 @@ test('a reference is found however it was copied, and tells only the outcome', a
 test('deleting the review tells the sender, and keeps its author from posting there for 30 days', async () => {
   const { id, placeId, author } = await newReview();
   const { state } = await sendNotice({ reviewId: id });
-  expect((await author.call('getMyStanding')).underNotice).toEqual([id]);
+  expect((await author.call('getMySanctions')).underNotice).toEqual([id]);
   await author.call('deleteReview', { id });
   expect(await state()).toEqual({
     outcome: 'deleted',

@@ -91,10 +91,10 @@ describe('a claim', () => {
       const claim = await sentClaim(target);
       expect(await queued('listProofQueue')).toContain(claim.id);
       await decide('Claim', claim, 'accept_claim');
-      const marks = await Promise.all(
-        [a1, a2, b1].map(({ id }) => claim.owner.call('getMyMarks', { id })),
+      const reactions = await Promise.all(
+        [a1, a2, b1].map(({ id }) => claim.owner.call('getMyReactions', { id })),
       );
-      expect(marks).toMatchObject(
+      expect(reactions).toMatchObject(
         roles.map((role) => ({ answersAs: role, obstacle: role && 'own_property' })),
       );
     }
@@ -171,7 +171,9 @@ describe('a claim', () => {
     const { id: otherId, buildingId: into } = await addPlace({ addressText: 'Tekil Sk. 3' });
     await moderator.call('joinBuildings', { id: buildingId, version: 1, into });
     expect(await mine(owner, 'Claims')).toMatchObject([{ building: { id: into } }]);
-    expect(await owner.call('getMyMarks', { id: otherId })).toMatchObject({ answersAs: 'manager' });
+    expect(await owner.call('getMyReactions', { id: otherId })).toMatchObject({
+      answersAs: 'manager',
+    });
   });
 
   test('goes with its place alike whether or not a scheduled review holds that back', async () => {

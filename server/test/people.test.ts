@@ -59,7 +59,7 @@ describe('the aliases of one mailbox', () => {
     expect(await placeOf(review)).toMatchObject({ reviewCount: 2, avgOverall: 3 });
 
     const latecomer = await aliasOf(owners[0]);
-    expect(await latecomer.call('getMyMarks', { id: review.placeId })).toMatchObject({
+    expect(await latecomer.call('getMyReactions', { id: review.placeId })).toMatchObject({
       voted: [review.id],
       reported: [review.id],
       ownReviewId: null,
@@ -95,7 +95,7 @@ describe('the aliases of one mailbox', () => {
     expect(await alias.send('createPlace', aPlace())).toMatchObject(
       refused(409, 'account_suspended'),
     );
-    expect((await alias.call('getMyStanding')).suspension.reason).toBe('spam');
+    expect((await alias.call('getMySanctions')).suspension.reason).toBe('spam');
     expect((await alias.call('listNotifications')).items).toMatchObject([{ action: 'suspend' }]);
     expect((await alias.send('reinstateAccount', suspension)).status).toBe(409);
     await moderate('reinstateAccount', { id: suspension.id });

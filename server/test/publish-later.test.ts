@@ -61,7 +61,7 @@ test('nobody else can see or infer a pending review, or the place added for it, 
     await upload(review, 'Photo', await anImage().jpeg().toBuffer());
     await upload(review, 'Proof', aPdf());
     await author.call('editReview', { id: review.id, title: 'Call 0532 000 00 00' });
-    for (const name of ['getReviewCase', 'getProof', 'addVote', 'hideReviewer'])
+    for (const name of ['getReviewCase', 'getProof', 'addVote', 'hideReview'])
       expect(await watcher.send(name, { id: review.id })).toMatchObject(refused(404, 'not_found'));
   }
   expect(await everythingVisible()).toEqual(before);

@@ -57,7 +57,7 @@ test('a pending review, its flag and its proof exist for nobody until it is publ
     decideReview: { id, action: 'accept_proof', version: 4 },
     suspendAccount: { reviewId: id, reason: 'spam' },
     addVote: { id },
-    hideReviewer: { id },
+    hideReview: { id },
     reportReview: { id, reason: 'spam' },
     sendNotice: { ...NOTICE, reviewId: id },
   }))

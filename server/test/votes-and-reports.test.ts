@@ -14,7 +14,7 @@ test('a vote counts once, can be taken back, and is not for the author', async (
   const reader = await member();
   await reader.call('addVote', { id });
   expect(await reader.call('addVote', { id })).toEqual({ helpfulCount: 1, voted: true });
-  expect(await reader.call('getMyMarks', { id: placeId })).toEqual({
+  expect(await reader.call('getMyReactions', { id: placeId })).toEqual({
     answersAs: null,
     voted: [id],
     reported: [],
@@ -22,7 +22,7 @@ test('a vote counts once, can be taken back, and is not for the author', async (
     ownReviewId: null,
     obstacle: null,
   });
-  expect(await author.call('getMyMarks', { id: placeId })).toMatchObject({
+  expect(await author.call('getMyReactions', { id: placeId })).toMatchObject({
     voted: [],
     ownReviewId: id,
   });
@@ -47,7 +47,8 @@ test('a user reports each text once, and has one open report at a time', async (
   const { id, author } = review;
   const [reporter] = await report(review);
   const again = () => reporter.send('reportReview', { id, reason: 'spam' });
-  const marked = async () => (await reporter.call('getMyMarks', { id: review.placeId })).reported;
+  const marked = async () =>
+    (await reporter.call('getMyReactions', { id: review.placeId })).reported;
 
   await decide(review, 'dismiss');
   expect(await again()).toMatchObject(refused(409, 'already_reported'));
@@ -88,7 +89,7 @@ test('notices, flags and hidden reviewers reach the queue but hide nothing', asy
   const review = await newReview({ body: `${BODY} Call 0532 123 45 67.` });
   for (let count = 0; count < 3; count++) {
     await visitor.call('sendNotice', { ...NOTICE, reviewId: review.id });
-    await (await member()).call('hideReviewer', { id: review.id });
+    await (await member()).call('hideReview', { id: review.id });
   }
   await report(review, 2);
   expect(await caseOf(review)).toMatchObject({ status: 'published', openReports: 9 });
@@ -111,11 +112,11 @@ test('"Hide this review" leaves the author\'s other reviews alone, and can be un
   const { id, placeId, author } = await newReview();
   const other = await author.call('createReview', aReview((await server.addPlace()).id));
   const reader = await member();
-  const hiddenAt = async (place) => (await reader.call('getMyMarks', { id: place })).hidden;
-  await reader.call('hideReviewer', { id });
+  const hiddenAt = async (place) => (await reader.call('getMyReactions', { id: place })).hidden;
+  await reader.call('hideReview', { id });
   expect([await hiddenAt(placeId), await hiddenAt(other.placeId)]).toEqual([[id], []]);
 
-  await reader.call('unhideReviewer', { id });
+  await reader.call('unhideReview', { id });
   expect(await hiddenAt(placeId)).toEqual([]);
   expect(await queued()).not.toContain(id);
 });

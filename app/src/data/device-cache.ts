@@ -27,7 +27,7 @@ export const KEPT_ON_DEVICE: EndpointName[] = [
   'listSavedBuildings',
   'listSavedAddresses',
   'listMyReviews',
-  'getMyMarks',
+  'getMyReactions',
   'getConfig',
   'listCpi',
 ];

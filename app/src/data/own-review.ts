@@ -23,10 +23,10 @@ export const keepOwnReview = (placeId: string) => prefetchApi('listMyReviews', {
 
 /** The newest copy on the device. Rejects if it has none of a review that it knows to exist. */
 export async function keptOwnReview(placeId: string): Promise<OwnReview | undefined> {
-  const [alone, inProfile, marks] = await Promise.all([
+  const [alone, inProfile, reactions] = await Promise.all([
     deviceCopyOf<Page<OwnReview>>(keyOf('listMyReviews', { placeId })),
     deviceCopyOf<InfiniteData<Page<OwnReview>>>([...keyOf('listMyReviews', {}), 'pages']),
-    deviceCopyOf<Output<'getMyMarks'>>(keyOf('getMyMarks', { id: placeId })),
+    deviceCopyOf<Output<'getMyReactions'>>(keyOf('getMyReactions', { id: placeId })),
   ]);
   const copies = [
     alone?.data.items[0],
@@ -35,6 +35,6 @@ export async function keptOwnReview(placeId: string): Promise<OwnReview | undefi
   ];
   if (alone && inProfile && inProfile.savedAt > alone.savedAt) copies.reverse();
   const review = copies.find(Boolean);
-  if (!review && marks?.data.ownReviewId) throw new Failure('offline');
+  if (!review && reactions?.data.ownReviewId) throw new Failure('offline');
   return review;
 }

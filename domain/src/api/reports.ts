@@ -31,7 +31,7 @@ export const reportEndpoints = {
     creates: true,
     errors: ['not_found', 'own_review', 'already_reported'],
   },
-  hideReviewer: {
+  hideReview: {
     method: 'PUT',
     path: '/reviews/{id}/hidden',
     summary: "Hide a review from me and tell the moderators. The author's other reviews stay",
@@ -40,7 +40,7 @@ export const reportEndpoints = {
     input: byId,
     errors: ['not_found', 'own_review'],
   },
-  unhideReviewer: {
+  unhideReview: {
     method: 'DELETE',
     path: '/reviews/{id}/hidden',
     summary: 'Show me a review that I hid',

@@ -17,7 +17,7 @@ export const sanctions = reply.object({
 export type Sanctions = InferType<typeof sanctions>;
 
 export const sanctionEndpoints = {
-  getMyStanding: {
+  getMySanctions: {
     method: 'GET',
     path: '/me/standing',
     summary: 'Read why moderators suspended me, took down my photos or withdrew places I reviewed',

@@ -5,13 +5,13 @@ import { byId } from './fields';
 import { reply } from './replies';
 
 /** Of one kind, by one reader, on one place. */
-const MOST_MARKS = 1000;
+const MOST_REACTIONS = 1000;
 
 const reactions = reply.object({
-  voted: reply.list(reply.id, MOST_MARKS),
+  voted: reply.list(reply.id, MOST_REACTIONS),
   /** The reviews that I cannot report again as they now read. */
-  reported: reply.list(reply.id, MOST_MARKS),
-  hidden: reply.list(reply.id, MOST_MARKS),
+  reported: reply.list(reply.id, MOST_REACTIONS),
+  hidden: reply.list(reply.id, MOST_REACTIONS),
   ownReviewId: reply.id.nullable(),
   /** The refusal that a new review of mine would meet. */
   obstacle: reply.oneOf(REVIEW_OBSTACLES).nullable(),
@@ -27,7 +27,7 @@ const vote = {
 } as const;
 
 export const voteEndpoints = {
-  getMyMarks: {
+  getMyReactions: {
     method: 'GET',
     path: '/places/{id}/marks',
     summary: "Tell which of a place's reviews I voted for, reported, hid or wrote",

@@ -128,8 +128,8 @@ export const ACTIONS = {
   },
   vote: asAnyone('addVote'),
   unvote: asAnyone('removeVote'),
-  hideReviewer: asAnyone('hideReviewer'),
-  unhideReviewer: asAnyone('unhideReviewer'),
+  hideReview: asAnyone('hideReview'),
+  unhideReview: asAnyone('unhideReview'),
   report: asAnyone('reportReview', { reason: 'false' }),
   async reportTogether({ pick, users, reviews }) {
     const report = { id: pick(reviews).id, reason: 'abusive' };

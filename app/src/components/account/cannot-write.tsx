@@ -39,7 +39,7 @@ export const UnlessSuspended = observer(function UnlessSuspended({
 }) {
   const { t } = useTranslation();
   const { user } = session;
-  const { data } = useApi('getMyStanding', {}, { enabled: user !== null, staleTime: 0 });
+  const { data } = useApi('getMySanctions', {}, { enabled: user !== null, staleTime: 0 });
   if (data ? !data.suspension : !user?.suspended) return children;
   const why = data?.suspension
     ? t('profile.suspended', { reason: reasonText(data.suspension.reason) })

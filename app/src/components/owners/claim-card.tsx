@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { useAction } from '../actions/use-action';
 import { ROLE_ICONS } from './answer-box';
 import { claimed } from './claimed';
-import { Standing } from './standing';
+import { DecisionStatus } from './decision-status';
 
 /** A claim as its claimant sees it. */
 export function ClaimCard({ claim, children }: { claim: OwnClaim; children?: ReactNode }) {
@@ -26,7 +26,7 @@ export function ClaimCard({ claim, children }: { claim: OwnClaim; children?: Rea
   });
   return (
     <Card gap="s">
-      <Standing {...proof} />
+      <DecisionStatus {...proof} />
       <MenuRow icon={ROLE_ICONS[role]} {...claimed(claim)} />
       {inForce && (
         <Text variant="detail" color="muted">

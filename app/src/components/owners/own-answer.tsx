@@ -7,7 +7,7 @@ import { Button, ButtonRow } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { useAction } from '../actions/use-action';
 import { AnswerBox } from './answer-box';
-import { Standing } from './standing';
+import { DecisionStatus } from './decision-status';
 
 /** An answer as its writer sees it. */
 export function OwnAnswerBox({ answer }: { answer: OwnAnswer }) {
@@ -19,7 +19,7 @@ export function OwnAnswerBox({ answer }: { answer: OwnAnswer }) {
   });
   return (
     <AnswerBox answer={answer}>
-      <Standing {...answer} />
+      <DecisionStatus {...answer} />
       <ButtonRow>
         <Button
           kind="plain"

@@ -23,7 +23,7 @@ import { ReviewMenu } from './review-menu';
 function HiddenReview({ id }: { id: string }) {
   const { t } = useTranslation();
   const show = useAction(async () => {
-    await change('unhideReviewer', { id }, { andWait: true });
+    await change('unhideReview', { id }, { andWait: true });
   });
   return (
     <Card>
@@ -60,19 +60,23 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, placeId } = review;
-  const marks = useApi('getMyMarks', { id: placeId }, { enabled: session.user !== null }).data;
-  if (marks?.hidden.includes(id)) return <HiddenReview id={id} />;
+  const reactions = useApi(
+    'getMyReactions',
+    { id: placeId },
+    { enabled: session.user !== null },
+  ).data;
+  if (reactions?.hidden.includes(id)) return <HiddenReview id={id} />;
 
-  const own = marks?.ownReviewId === id;
-  const reported = marks?.reported.includes(id);
+  const own = reactions?.ownReviewId === id;
+  const reported = reactions?.reported.includes(id);
   // Keyed, because a list reuses this card for other reviews.
   const actions = (
     <Row key={id} top gap="none" style={!own && { marginRight: -SPACE.m }}>
       <ButtonRow style={{ flex: 1 }}>
         <HelpfulButton
           review={review}
-          voted={marks?.voted.includes(id) ?? false}
-          disabled={own || marks?.obstacle === 'own_property'}
+          voted={reactions?.voted.includes(id) ?? false}
+          disabled={own || reactions?.obstacle === 'own_property'}
         />
         {own ? (
           <Text variant="label" color="accent">
@@ -96,7 +100,7 @@ export const PlaceReview = observer(function PlaceReview({ review, unit }: Props
       review={review}
       about={unit && <UnitLink review={review} unit={unit} />}
       answers={
-        marks?.answersAs ? (
+        reactions?.answersAs ? (
           <AnswersForClaimant review={review} />
         ) : (
           <Answers answers={review.answers} />

@@ -13,7 +13,7 @@ export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hide = useAction(async () => {
-    await change('hideReviewer', { id }, { andWait: true });
+    await change('hideReview', { id }, { andWait: true });
   });
   return (
     <MoreMenu

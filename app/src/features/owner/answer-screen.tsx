@@ -7,7 +7,7 @@ import { useAction } from '../../components/actions/use-action';
 import { FormText, schemaResolver } from '../../components/forms/form';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { Loaded } from '../../components/loading/loaded';
-import { Standing } from '../../components/owners/standing';
+import { DecisionStatus } from '../../components/owners/decision-status';
 import { ReviewInQuestion } from '../../components/reviews/review-in-question';
 import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
@@ -48,7 +48,7 @@ function AnswerForm({ id, earlier }: { id: string; earlier?: OwnAnswer }) {
     >
       <ReviewInQuestion id={id} />
       <Card>
-        {earlier && <Standing {...earlier} />}
+        {earlier && <DecisionStatus {...earlier} />}
         <FormText
           control={control}
           name="text"

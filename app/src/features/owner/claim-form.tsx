@@ -9,7 +9,7 @@ import { isInForce, typedYear, type ClaimRole } from '@rental/domain';
 import { SendProofButton } from '../../components/files/send-proof-button';
 import { Loaded } from '../../components/loading/loaded';
 import { ClaimCard } from '../../components/owners/claim-card';
-import { Standing } from '../../components/owners/standing';
+import { DecisionStatus } from '../../components/owners/decision-status';
 import { isDeedYear, YearField } from '../../components/owners/year-field';
 import { call } from '../../data/call';
 import { useApi } from '../../data/queries';
@@ -76,7 +76,7 @@ export const ClaimForm = observer(function ClaimForm({ role, id }: Props) {
         </Row>
       ))}
       <Section title={t('owners.document')}>
-        {here?.[0] && <Standing {...here[0].proof} />}
+        {here?.[0] && <DecisionStatus {...here[0].proof} />}
         <Text variant="detail">{t(`owners.documents.${role}`)}</Text>
         <Notice tone="neutral" icon={ShieldCheck}>
           {t('owners.private')}

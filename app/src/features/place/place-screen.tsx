@@ -41,7 +41,7 @@ export const PlaceScreen = observer(function PlaceScreen({
   const { id } = route.params;
   const detail = useApi('getPlace', { id }, { staleTime: 0 });
   const summary = useApi('getPlaceSummary', { id }, { staleTime: 0 });
-  const { data: marks } = useApi('getMyMarks', { id }, { enabled: session.user !== null });
+  const { data: reactions } = useApi('getMyReactions', { id }, { enabled: session.user !== null });
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
   const [addressGone, setAddressGone] = useState(false);
   const reviews = usePlaceReviews(id, detail, view);
@@ -62,7 +62,7 @@ export const PlaceScreen = observer(function PlaceScreen({
       </ScrollScreen>
     );
 
-  const wroteOne = Boolean(marks?.ownReviewId);
+  const wroteOne = Boolean(reactions?.ownReviewId);
   const empty = view.verified ? (
     <Notice>{t('insights.noVerified')}</Notice>
   ) : (
@@ -70,7 +70,9 @@ export const PlaceScreen = observer(function PlaceScreen({
   );
   const photos = (
     <PhotoStrip
-      photos={detail.data?.photos.filter(({ reviewId }) => !marks?.hidden.includes(reviewId)) ?? []}
+      photos={
+        detail.data?.photos.filter(({ reviewId }) => !reactions?.hidden.includes(reviewId)) ?? []
+      }
       standIn={detail.data ? null : place?.photo}
     />
   );
@@ -124,7 +126,8 @@ export const PlaceScreen = observer(function PlaceScreen({
         </TitleBar>
       }
       footer={
-        place && marks?.obstacle !== 'own_property' && <WriteBar placeId={id} wroteOne={wroteOne} />
+        place &&
+        reactions?.obstacle !== 'own_property' && <WriteBar placeId={id} wroteOne={wroteOne} />
       }
     >
       <EndlessList

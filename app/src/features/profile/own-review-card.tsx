@@ -34,7 +34,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
   const { id, place } = review;
 
   async function deletionWarning() {
-    const { underNotice } = await call('getMyStanding', {});
+    const { underNotice } = await call('getMySanctions', {});
     const days = blockDaysAfterDeleting(review.status, underNotice.includes(id));
     if (days === 0) return t('profile.deleteBody');
     const block =

@@ -13,9 +13,9 @@ function situationOf({ status, final }: OwnReview) {
 /** Why readers do not see a review, or one of its photos, and what its author can do next. */
 export function ReviewState({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
-  const standing = useApi('getMyStanding', {}).data;
+  const sanctions = useApi('getMySanctions', {}).data;
   const situation = situationOf(review);
-  const withdrawal = standing?.placesWithdrawn.find(({ reviewId }) => reviewId === review.id);
+  const withdrawal = sanctions?.placesWithdrawn.find(({ reviewId }) => reviewId === review.id);
   return (
     <>
       {situation && review.removalReason !== null && (
@@ -29,7 +29,7 @@ export function ReviewState({ review }: { review: OwnReview }) {
           {t('profile.placeWithdrawn', { reason: reasonText(withdrawal.reason) })}
         </Notice>
       )}
-      {standing?.photosTakenDown
+      {sanctions?.photosTakenDown
         .filter(({ reviewId }) => reviewId === review.id)
         .map(({ reason, createdAt }) => (
           <Notice key={createdAt} tone="warning">
@@ -42,7 +42,7 @@ export function ReviewState({ review }: { review: OwnReview }) {
 
 export function SuspensionNotice() {
   const { t } = useTranslation();
-  const suspension = useApi('getMyStanding', {}, { staleTime: 0 }).data?.suspension;
+  const suspension = useApi('getMySanctions', {}, { staleTime: 0 }).data?.suspension;
   if (!suspension) return null;
   return (
     <Notice tone="danger">

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 /** Why a merge set a review aside, and its text, which shows nowhere else. */
 export function SetAside({ review: { placeId, place, status, body } }: { review: OwnReview }) {
   const { t } = useTranslation();
-  const mine = useApi('getMyMarks', { id: placeId }).data;
+  const mine = useApi('getMyReactions', { id: placeId }).data;
   function cause() {
     if (mine?.ownReviewId !== null) return 'twoReviews';
     if (mine.obstacle === 'review_blocked') return 'barred';

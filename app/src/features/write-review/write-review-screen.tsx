@@ -27,7 +27,7 @@ function DraftLoader({ user, route, navigation }: ScreenProps<'WriteReview'> & {
     gcTime: 0,
   });
   const isListed = data !== undefined && !data.draft.pin;
-  const obstacle = useApi('getMyMarks', { id: placeId }, { enabled: isListed }).data?.obstacle;
+  const obstacle = useApi('getMyReactions', { id: placeId }, { enabled: isListed }).data?.obstacle;
 
   const title = t(data?.draft.reviewId ? 'write.editTitle' : 'write.title');
   useEffect(() => navigation.setOptions({ title }), [title, navigation]);

@@ -14,6 +14,6 @@ export { getPlaceCase } from './place-case';
 export { getClaimProof, getProof } from './proofs';
 export { getQueues, listAppealQueue, listProofQueue, listReportQueue } from './queues';
 export { getReviewCase } from './review-case';
-export { getMyStanding } from './sanctions';
+export { getMySanctions } from './sanctions';
 export { suspendRing } from './suspend-ring';
 export { listSuspensions, reinstateAccount, suspendAccount } from './suspensions';

@@ -38,5 +38,5 @@ export async function sanctionsOf(db: Db, userId: string): Promise<Sanctions> {
   return { suspension: suspension ?? null, photosTakenDown, placesWithdrawn, underNotice };
 }
 
-export const getMyStanding: Handler<'getMyStanding'> = ({ db }, _input, { user }) =>
+export const getMySanctions: Handler<'getMySanctions'> = ({ db }, _input, { user }) =>
   sanctionsOf(db, user.id);

@@ -1,2 +1,2 @@
-export { hideReviewer, unhideReviewer } from './hide-reviewer';
+export { hideReview, unhideReview } from './hide-review';
 export { reportReview } from './report-review';

@@ -1,2 +1,2 @@
-export { getMyMarks } from './my-reactions';
+export { getMyReactions } from './my-reactions';
 export { addVote, removeVote } from './votes';

@@ -6,7 +6,7 @@ import { claimToAnswerWith } from '../places/claims-on';
 import { survivorOf } from '../places/place-queries';
 import { obstacleToReviewing } from '../reviews/earlier-reviews';
 
-export const getMyMarks: Handler<'getMyMarks'> = ({ db, now }, { id }, { user }) => {
+export const getMyReactions: Handler<'getMyReactions'> = ({ db, now }, { id }, { user }) => {
   const placeId = survivorOf(db, id);
   // From the reader's own rows, which are few, rather than from a place's thousands of reviews.
   const reviewsIn = (table: string, column: string, mine: unknown, applies = sql`true`) =>

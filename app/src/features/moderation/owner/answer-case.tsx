@@ -1,7 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { findPersonalData, placeTitle, type AnswerCase } from '@rental/domain';
 import { AnswerBox, ROLE_ICONS } from '../../../components/owners/answer-box';
-import { Standing } from '../../../components/owners/standing';
+import { DecisionStatus } from '../../../components/owners/decision-status';
 import { call } from '../../../data/call';
 import { useApi } from '../../../data/queries';
 import type { ScreenProps } from '../../../routes';
@@ -39,7 +39,7 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
             first={
               <>
                 <Card gap="s">
-                  <Standing {...answer} />
+                  <DecisionStatus {...answer} />
                   <AnswerBox answer={answer} />
                   {findPersonalData(answer.text).length > 0 && (
                     <Notice tone="warning">{t('owner.personalData')}</Notice>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { typedYear, type ClaimCase } from '@rental/domain';
 import { ROLE_ICONS } from '../../../components/owners/answer-box';
 import { claimed } from '../../../components/owners/claimed';
-import { Standing } from '../../../components/owners/standing';
+import { DecisionStatus } from '../../../components/owners/decision-status';
 import { YearField } from '../../../components/owners/year-field';
 import { call } from '../../../data/call';
 import { useApi } from '../../../data/queries';
@@ -77,7 +77,7 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
             <TwoColumns
               first={
                 <Card title={t(`owner.claimOf.${role}`)} gap="s">
-                  <Standing {...proof} />
+                  <DecisionStatus {...proof} />
                   <MenuRow icon={ROLE_ICONS[role]} {...target} />
                   {!claim.own && <AccountRow id={id} />}
                   {role === 'owner' && actions.includes('accept_claim') && (

@@ -3,7 +3,7 @@ import type { Handler } from '../../http/handler';
 import { fileReport, withdrawReports } from '../cases/reports';
 import { lockOthersReview } from '../reviews/lock-public-review';
 
-export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { user, spend }) =>
+export const hideReview: Handler<'hideReview'> = ({ db, now }, { id }, { user, spend }) =>
   db.transaction().execute(async (trx) => {
     const review = await lockOthersReview(trx, id, user.id);
     const added = await trx
@@ -25,7 +25,7 @@ export const hideReviewer: Handler<'hideReviewer'> = ({ db, now }, { id }, { use
     });
   });
 
-export const unhideReviewer: Handler<'unhideReviewer'> = ({ db }, { id: reviewId }, { user }) =>
+export const unhideReview: Handler<'unhideReview'> = ({ db }, { id: reviewId }, { user }) =>
   db.transaction().execute(async (trx) => {
     await lockOthersReview(trx, reviewId, user.id);
     await trx

@@ -21,7 +21,7 @@ const LOOKS = {
 };
 
 /** How a claim or an answer stands with the moderators. */
-export function Standing({
+export function DecisionStatus({
   status,
   reason,
 }: {
