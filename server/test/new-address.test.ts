@@ -129,3 +129,29 @@ test('a scheduled address dates from its publication, so that nothing shows how 
   await author.call('deleteReview', { id });
   expect((await visitor.call('searchPlaces')).items[0].id).toBe(placeId);
 });
+
+test('a withdrawn address is not listed again by adding, reviewing or having scheduled it', async () => {
+  const moderator = await server.member({ role: 'moderator' });
+  const decide = (id, action) => moderator.call('decidePlace', { id, action, reason: 'spam' });
+  const address = { addressText: 'Kapalı Sk. No:6', unit: '2' };
+  const retyped = { addressText: 'kapali sokak 6/2' };
+  const scheduled = await addAt(retyped, LATER);
+  const { id } = await server.addPlace(address);
+  await decide(id, 'withdraw_place');
+
+  const author = await server.member();
+  for (const reply of [
+    await author.send('createPlace', aPlace(retyped)),
+    await author.send('createReview', reviewOf(retyped)),
+  ])
+    expect(reply).toMatchObject(refused(409, 'address_withdrawn'));
+  await scheduled.author.call('publishReview', { id: scheduled.id });
+  expect((await visitor.call('searchPlaces', { q: 'kapalı sk 6' })).items).toEqual([]);
+  expect((await scheduled.author.call('getMySanctions')).placesWithdrawn).toHaveLength(1);
+  expect((await addAt({ ...address, unit: '3' })).status).toBe('published');
+
+  await decide(id, 'restore_place');
+  await decide((await server.addPlace(retyped)).id, 'withdraw_place');
+  expect((await addAt(retyped)).placeId).toBe(id);
+  expect(await visitor.call('getPlace', { id })).toMatchObject({ reviewCount: 2 });
+});

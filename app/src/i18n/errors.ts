@@ -31,6 +31,8 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     own_review: 'You cannot do this to your own review.',
     already_reported: 'You have already reported this.',
     own_case: 'You cannot do this, since it concerns you.',
+    address_withdrawn:
+      'A moderator withdrew this address. If that is a mistake, tell us through Contact in Profile.',
     own_property:
       'You said that you own or manage this place, so you cannot review it or vote on its reviews.',
     claimant_has_review:
@@ -80,6 +82,8 @@ export const errors = texts<Record<ErrorCode | 'offline', string>>(
     own_review: 'Bu işlemi kendi yorumunuza yapamazsınız.',
     already_reported: 'Bunu daha önce şikâyet ettiniz.',
     own_case: 'Tarafı olduğunuz bir konuda bu işlemi yapamazsınız.',
+    address_withdrawn:
+      'Bu adres bir moderatör tarafından yayından kaldırıldı. Bir yanlışlık varsa Profil’deki İletişim sayfasından bize yazın.',
     own_property:
       'Buranın sahibi ya da yöneticisi olduğunuzu bildirdiğiniz için yorum yazamaz, oy veremezsiniz.',
     claimant_has_review:

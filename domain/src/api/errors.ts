@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   reviewed_from_another_account: 409,
   key_reused: 409,
   review_blocked: 409,
+  address_withdrawn: 409,
   account_suspended: 409,
   too_many_photos: 409,
   proof_locked: 409,

@@ -87,6 +87,7 @@ export const placeEndpoints = {
     }),
     output: placeCard,
     creates: true,
+    errors: ['address_withdrawn'],
   },
   listNearbyPlaces: {
     method: 'GET',

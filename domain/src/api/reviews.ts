@@ -62,6 +62,7 @@ export const reviewEndpoints = {
       'reviewed_from_another_account',
       'key_reused',
       'review_blocked',
+      'address_withdrawn',
       'own_property',
       'review_deleted',
     ],

@@ -4,9 +4,9 @@ import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { moveReports } from '../cases/reports';
 import { moveClaims } from '../owners/decisions';
-import { addUnlistedCopy } from '../places/copy-place';
+import { addConcealedPlace } from '../places/add-concealed-place';
 import { lockPlace, takeTurnForSeveralPlaces } from '../places/lock-place';
-import { survivorOf } from '../places/place-queries';
+import { pinnedPlaces, survivorOf } from '../places/place-queries';
 import { redirectPlace } from '../places/update-place';
 import { moveReviews, moveScheduledReviews, supersedeReview } from '../reviews/move-reviews';
 import { moveSavedPlaces } from '../shortlist/saved-places';
@@ -42,11 +42,13 @@ export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
     if (picked.some((review) => review.personId === personId)) throw new Refusal('own_review');
 
     if (leftWithoutUnit[0]) {
-      const placeId = await addUnlistedCopy(trx, from.id, leftWithoutUnit[0].authorId, now());
+      const address = await pinnedPlaces(trx).where('id', '=', from.id).executeTakeFirstOrThrow();
+      const createdBy = leftWithoutUnit[0].authorId;
+      const copy = await addConcealedPlace(trx, { ...address, createdBy, createdAt: now() });
       await moveScheduledReviews(
         trx,
         leftWithoutUnit.map(({ id }) => id),
-        placeId,
+        copy.id,
       );
     }
     await moveClaims(trx, from.id, into.id, isSameUnit(from, into));

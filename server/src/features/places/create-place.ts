@@ -2,6 +2,7 @@ import type { Handler } from '../../http/handler';
 import { CARD_COLUMNS, survivorOfAny } from './place-queries';
 import { followAddress } from './recalc-place';
 import { requireAddress } from './require-address';
+import { refuseWithdrawnAddress } from './same-place';
 
 export const createPlace: Handler<'createPlace'> = (
   { db, now },
@@ -27,6 +28,7 @@ export const createPlace: Handler<'createPlace'> = (
         .executeTakeFirstOrThrow());
 
     if (created) {
+      await refuseWithdrawnAddress(trx, fields);
       await spend(trx);
       await followAddress(trx, id);
     }

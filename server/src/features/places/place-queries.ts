@@ -13,6 +13,9 @@ export const ADDRESS_COLUMNS = [
   'places.unit',
 ] as const;
 
+export const pinnedPlaces = (db: Reader) =>
+  db.selectFrom('places').select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate']);
+
 /** All that `links.card` needs. */
 export const STORED_CARD = ['places.id', 'places.card', 'places.photoId'] as const;
 

@@ -1,10 +1,10 @@
 import { invalidField, notFound, Refusal, type Api, type InputOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
+import { addConcealedPlace } from './add-concealed-place';
 import { hasClaimedConcealed } from './claims-on';
 import { lockAnyPlace, type LockedPlace } from './lock-place';
-import { recalcPlace } from './recalc-place';
 import { requireAddress } from './require-address';
-import { lockAwaitedAs, lockListedAs, lockListedTwin } from './same-place';
+import { lockAwaitedAs, lockKnownAs, lockKnownTwin } from './same-place';
 
 type Target = Pick<InputOf<Api['createReview']>, 'place' | 'placeId'>;
 
@@ -12,7 +12,7 @@ async function lockById(trx: Db, id: string, authorId: string) {
   const place = await lockAnyPlace(trx, id);
   if (!place.concealed) return place;
   if (place.createdBy !== authorId) throw notFound();
-  return (await lockListedTwin(trx, place.id)) ?? place;
+  return (await lockKnownTwin(trx, place.id)) ?? place;
 }
 
 async function lockTarget(
@@ -26,16 +26,9 @@ async function lockTarget(
   if (!place) throw invalidField('placeId', 'required');
 
   const wanted = { ...place, ...requireAddress(place) };
-  const known = (await lockAwaitedAs(trx, wanted, authorId)) ?? (await lockListedAs(trx, wanted));
-  if (known) return known;
-
-  const added = await trx
-    .insertInto('places')
-    .values({ ...wanted, concealed: true, card: '', createdBy: authorId, createdAt })
-    .returning(['id', 'withdrawnAt', 'concealed', 'createdBy'])
-    .executeTakeFirstOrThrow();
-  await recalcPlace(trx, added.id);
-  return added;
+  const known = (await lockAwaitedAs(trx, wanted, authorId)) ?? (await lockKnownAs(trx, wanted));
+  if (known?.withdrawnAt) throw new Refusal('address_withdrawn');
+  return known ?? addConcealedPlace(trx, { ...wanted, createdBy: authorId, createdAt });
 }
 
 /** Locks the place of a new review. A new address is concealed until it has a published review. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import {
   groupIntoBuildings,
   parseBuilding,
+  Refusal,
   type PinnedAddress,
   type PlaceType,
 } from '@rental/domain';
@@ -9,7 +10,7 @@ import { lockName } from '../../infra/database/locks';
 import type { Db, Reader } from '../../infra/database/tables';
 import { findBuilding } from '../buildings/find-building';
 import { lockAnyPlace } from './lock-place';
-import { ADDRESS_COLUMNS, CARD_COLUMNS, IS_LISTED } from './place-queries';
+import { CARD_COLUMNS, IS_LISTED, pinnedPlaces } from './place-queries';
 
 // Two addresses are one place when their building, type and unit agree.
 
@@ -35,34 +36,54 @@ export async function sameUnitsIn(db: Reader, buildingId: string, wanted: PlaceT
   return candidates.filter((place) => unitOf(place) === unit);
 }
 
-/** Locks the listed place at this address. If there is none, nobody else can add it meanwhile. */
-export async function lockListedAs(trx: Db, wanted: PlaceToMatch) {
+/** For a place that is not listed, and so is in no building. */
+const isSameAs = (wanted: PlaceToMatch) => (place: PlaceToMatch) =>
+  place.type === wanted.type &&
+  unitOf(place) === unitOf(wanted) &&
+  groupIntoBuildings<PinnedAddress>([place, wanted]).buildings.length === 1;
+
+async function findListedAs(db: Reader, wanted: PlaceToMatch) {
+  const { buildingId } = await findBuilding(db, wanted);
+  return buildingId ? (await sameUnitsIn(db, buildingId, wanted))[0] : undefined;
+}
+
+async function findWithdrawnAs(db: Reader, wanted: PlaceToMatch) {
+  const { city, county } = wanted;
+  const withdrawn = await pinnedPlaces(db)
+    .where((eb) => eb.and({ city, county, concealed: false }))
+    .where('withdrawnAt', 'is not', null)
+    .execute();
+  return withdrawn.find(isSameAs(wanted));
+}
+
+/** A withdrawal holds for the address, unless it only took away the twin of a listed place. */
+export async function refuseWithdrawnAddress(db: Reader, wanted: PlaceToMatch) {
+  if ((await findWithdrawnAs(db, wanted)) && !(await findListedAs(db, wanted)))
+    throw new Refusal('address_withdrawn');
+}
+
+/**
+ * Locks the listed place at this address, or else the withdrawn one. If there is neither, nobody else
+ * can add it meanwhile.
+ */
+export async function lockKnownAs(trx: Db, wanted: PlaceToMatch) {
   await lockName(trx, `unit ${wanted.county} ${wanted.type} ${unitOf(wanted)}`);
-  const { buildingId } = await findBuilding(trx, wanted);
-  const [same] = buildingId ? await sameUnitsIn(trx, buildingId, wanted) : [];
+  const same = (await findListedAs(trx, wanted)) ?? (await findWithdrawnAs(trx, wanted));
   return same && lockAnyPlace(trx, same.id);
 }
 
-export const concealedPlaces = (db: Reader) =>
-  db
-    .selectFrom('places')
-    .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate'])
-    .where('concealed', '=', true);
+export const concealedPlaces = (db: Reader) => pinnedPlaces(db).where('concealed', '=', true);
 
-/** Locks the listed place that someone has added at a concealed one's address. */
-export async function lockListedTwin(trx: Db, id: string) {
+/** Locks the place that someone has added at a concealed one's address. */
+export async function lockKnownTwin(trx: Db, id: string) {
   const concealed = await concealedPlaces(trx).where('id', '=', id).executeTakeFirst();
-  return concealed && lockListedAs(trx, concealed);
+  return concealed && lockKnownAs(trx, concealed);
 }
 
 /** Locks the concealed place at this address on which an author has a review waiting. */
 export async function lockAwaitedAs(trx: Db, wanted: PlaceToMatch, authorId: string) {
   const reviewed = trx.selectFrom('reviews').select('placeId').where('authorId', '=', authorId);
-  const same = (await concealedPlaces(trx).where('id', 'in', reviewed).execute()).find(
-    (place) =>
-      place.type === wanted.type &&
-      unitOf(place) === unitOf(wanted) &&
-      groupIntoBuildings<PinnedAddress>([place, wanted]).buildings.length === 1,
-  );
+  const theirs = await concealedPlaces(trx).where('id', 'in', reviewed).execute();
+  const same = theirs.find(isSameAs(wanted));
   return same && lockAnyPlace(trx, same.id);
 }

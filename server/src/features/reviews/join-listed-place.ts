@@ -1,7 +1,7 @@
 import type { Db } from '../../infra/database/tables';
 import { hasClaimedConcealed } from '../places/claims-on';
 import { hasReviews } from '../places/place-queries';
-import { lockListedTwin } from '../places/same-place';
+import { lockKnownTwin } from '../places/same-place';
 import { redirectPlace } from '../places/update-place';
 import { findEarlierReview } from './earlier-reviews';
 import { moveScheduledReviews, supersedeReview } from './move-reviews';
@@ -17,7 +17,7 @@ export async function joinListedPlace(trx: Db, review: ReviewRow, now: Date): Pr
     await supersedeReview(trx, id, now);
     return { ...review, superseded: true };
   }
-  const listed = await lockListedTwin(trx, review.placeId);
+  const listed = await lockKnownTwin(trx, review.placeId);
   if (!listed) return review;
   const placeId = listed.id;
   const [earlier] = await findEarlierReview(trx, { authorId, placeId, idempotencyKey: '', now });
