@@ -56,5 +56,6 @@ export * from './review';
 export * from './tally';
 export * from './totals';
 export * from './group-by';
+export * from './screen-paths';
 export * from './search';
 export * from './text';

@@ -1,16 +1,21 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { PRIVATE_PATHS, PUBLIC_PATHS } from '@rental/domain';
 import { serverUrl } from '../platform/server-url';
-import type { StackParams } from '../routes';
-import { SCREENS, TABS } from './screens';
+import type { StackParams, TabParams } from '../routes';
 
-const pathsOf = (screens: Record<string, { path: string }>) =>
-  Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+type ScreenName = keyof TabParams | Exclude<keyof StackParams, 'Tabs'>;
 
-export const links: LinkingOptions<StackParams> = {
+const { Search, Map, Add, Profile, Queue, ...stack }: Record<ScreenName, string> = {
+  ...PUBLIC_PATHS,
+  ...PRIVATE_PATHS,
+  NotFound: '*',
+};
+
+export const links = {
   prefixes: ['rental-reviews://', serverUrl()],
   config: {
     // So that Back leads somewhere from a screen opened by its link.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+    screens: { Tabs: { screens: { Search, Map, Add, Profile, Queue } }, ...stack },
   },
-};
+} satisfies LinkingOptions<StackParams>;

@@ -1,5 +1,13 @@
 import { sql, type NotNull } from 'kysely';
-import { api, API_PREFIX, NEWS, SECOND, type Locale, type NotifiedAction } from '@rental/domain';
+import {
+  api,
+  API_PREFIX,
+  NEWS,
+  PRIVATE_PATHS,
+  SECOND,
+  type Locale,
+  type NotifiedAction,
+} from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import type { Mail } from '../../infra/mail';
@@ -44,7 +52,7 @@ function newsMail(
     subject: words.subject,
     text: [
       NEWS[action][locale],
-      `${words.details}: ${origin}/${action === 'queue_waiting' ? 'queue' : 'notifications'}`,
+      `${words.details}: ${origin}${PRIVATE_PATHS[action === 'queue_waiting' ? 'Queue' : 'Inbox']}`,
       // A screen with a button: mail scanners fetch every link, and must unsubscribe nobody.
       `${words.unsubscribe}: ${origin}${unsubscribe}`,
     ].join('\n\n'),

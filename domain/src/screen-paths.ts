@@ -1,0 +1,49 @@
+// The screens' addresses, for the app's links and for the server that answers them.
+
+/** The same for every reader, so the server renders them and search engines may keep them. */
+export const PUBLIC_PATHS = {
+  Search: '/',
+  Place: '/places/:id',
+  Building: '/buildings/:id',
+  Ranking: '/districts/:city/:county',
+  RiseCheck: '/rent-rise',
+  Rights: '/rights/:topic?',
+  Checklist: '/checklist',
+  Info: '/about/:page',
+} as const;
+
+export const PRIVATE_PATHS = {
+  Map: '/map',
+  Add: '/add',
+  Profile: '/profile',
+  Queue: '/queue',
+  AddUnit: '/buildings/:buildingId/review',
+  WriteReview: '/places/:placeId/review',
+  ReviewSent: '/places/:placeId/review/sent',
+  SignIn: '/sign-in',
+  Shortlist: '/shortlist',
+  Compare: '/compare/:ids',
+  RiseResult: '/rent-rise/result',
+  Report: '/reviews/:id/report',
+  Notice: '/notice',
+  NoticeOutcome: '/notices/:reference?',
+  Owner: '/owner',
+  Answer: '/reviews/:id/answer',
+  ReportAnswer: '/answers/:id/report',
+  MyReview: '/places/:placeId/my-review',
+  Appeal: '/places/:placeId/appeal',
+  Inbox: '/notifications',
+  Unsubscribe: '/unsubscribe',
+  ModerateReview: '/moderation/reviews/:id',
+  ModeratePlace: '/moderation/places/:id',
+  CorrectPlace: '/moderation/places/:id/correct',
+  ModerateBuilding: '/moderation/buildings/:id',
+  ModerateClaim: '/moderation/claims/:id',
+  ModerateAnswer: '/moderation/answers/:id',
+  Suspensions: '/moderation/suspensions',
+  ModerateAccount: '/moderation/cases/:id/account',
+  NewestReviews: '/moderation/reviews',
+  Stats: '/moderation/stats',
+} as const;
+
+export type PublicScreen = keyof typeof PUBLIC_PATHS;
