@@ -64,8 +64,8 @@ export const NEWS = {
   },
   supersede: {
     type: 'report_outcome',
-    en: 'Two places were merged, and a review of yours was set aside. Only you can see it now.',
-    tr: 'İki yer birleştirildiği için yorumlarınızdan birini artık yalnızca siz görebilirsiniz.',
+    en: 'A review of yours was set aside, and only you can see it now. Profile says why.',
+    tr: 'Yorumlarınızdan birini artık yalnızca siz görebilirsiniz. Nedeni Profil’de yazıyor.',
   },
   hold: {
     type: 'report_outcome',

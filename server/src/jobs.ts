@@ -9,6 +9,7 @@ import { purgeAccounts } from './features/my-data/purge';
 import { mailNoticeOutcomes } from './features/notices/mail-outcomes';
 import { mailNews } from './features/notifications/mail-news';
 import { sendOutbox } from './features/outbox/send-outbox';
+import { discountAllClaimants } from './features/owners/discount-claimants';
 import { dropEmptyClaims } from './features/owners/erase-claims';
 import { publishDueReviews } from './features/reviews/publish-review';
 import { noteLongestWait } from './features/stats/note-longest-wait';
@@ -19,6 +20,7 @@ export const JOBS: Job[] = [
   ...accountJobs,
   purgeAccounts,
   dropEmptyClaims,
+  discountAllClaimants,
   noteLongestWait,
   publishDueReviews,
   followPrices,

@@ -97,6 +97,31 @@ test('neighbours who write on one evening are no ring, but one person in three h
   expect(await flagsOn(written[0])).toEqual({ many_homes: 3 });
 });
 
+test("a ring or a merge's preview shows where one person has lived only as a logged view", async () => {
+  const author = await server.member();
+  const written = [];
+  for (const door of [1, 3, 5]) {
+    const { id } = await server.addPlace({ addressText: `Göçebe Sk. No:${door}` });
+    written.push(await author.call('createReview', aReview(id)));
+  }
+  const views = async () => {
+    const logged = await server.db
+      .selectFrom('events')
+      .selectAll()
+      .where('actorId', '=', moderator.user.id)
+      .execute();
+    return written.map(({ id }) => logged.filter(({ subjectId }) => subjectId === id).length);
+  };
+  await caseOf(written[0]);
+  expect(await views()).toEqual([0, 0, 0]);
+
+  await runJobs();
+  for (const _ of [1, 2]) expect((await caseOf(written[0])).ring.reviews).toHaveLength(3);
+  expect(await views()).toEqual([1, 0, 0]);
+  await moderator.call('previewMerge', { id: written[1].placeId, into: written[2].placeId });
+  expect(await views()).toEqual([1, 1, 1]);
+});
+
 test('a tenant is not flagged with the later fakes that overlap their tenancy', async () => {
   const { id } = await server.addPlace({ addressText: 'Dolu Sk. No:1', unit: '1' });
   const written = [];

@@ -5,6 +5,7 @@ import { refused, testServer } from './support/test-server';
 const server = await testServer();
 const { db, visitor } = server;
 const moderator = await server.member({ role: 'moderator' });
+const colleague = await server.member({ role: 'moderator' });
 
 const caseOf = ({ buildingId: id }) => moderator.call('getBuildingCase', { id });
 const actionsIn = ({ history }) => history.map(({ action }) => action);
@@ -26,13 +27,15 @@ test('of two names given at once one wins, and it lasts until it is taken back',
   const place = await reviewed('Han Sk. No:1');
   const { id, version } = await caseOf(place);
   const rename = { id, version, name: 'Köşe Han', note: 'As on its door' };
-  const replies = await Promise.all([1, 2].map(() => moderator.send('renameBuilding', rename)));
+  const replies = await Promise.all(
+    [moderator, colleague].map((each) => each.send('renameBuilding', rename)),
+  );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
 
   await server.addPlace({ addressText: 'Han Sk. No:1 Başka Apt.', unit: '2' });
   expect((await settled(place)).title).toBe('Köşe Han');
   expect((await caseOf(place)).history).toMatchObject([
-    { action: 'rename_building', mine: true, reason: 'Köşe Han', note: 'As on its door' },
+    { action: 'rename_building', reason: 'Köşe Han', note: 'As on its door' },
   ]);
   expect(await moderator.call('renameBuilding', { id, version: 2, name: null })).toMatchObject({
     title: 'Han Sk. No:1 Başka Apt.',
@@ -48,7 +51,9 @@ test('a joined building brings its reviews, its link and its later places', asyn
   const join = (into) => moderator.send('joinBuildings', { id, version, into });
   expect(await join(id)).toMatchObject(refused(409, 'cannot_merge'));
   expect(actionsIn((await join(corner.buildingId)).body)).toEqual(['join_buildings']);
-  expect(await join(corner.buildingId)).toMatchObject(refused(409, 'stale_version'));
+  expect(
+    await colleague.send('joinBuildings', { id, version, into: corner.buildingId }),
+  ).toMatchObject(refused(409, 'stale_version'));
 
   await reviewed('Yan Sk. No:2 D:5', at);
   expect(await settled(side)).toMatchObject({ id: corner.buildingId, reviewCount: 3 });
@@ -74,6 +79,34 @@ test('estates join estates only, and then pool all their blocks', async () => {
     blockCount: 2,
     reviewCount: 2,
   });
+
+  await moderator.call('separateBuildings', { id: into, joinedId: id, version: 2 });
+  for (const buildingId of [id, into])
+    expect(await settled({ buildingId })).toMatchObject({ id: buildingId, reviewCount: 1 });
+});
+
+test('any join can be undone, and gives back what it had brought', async () => {
+  const [a, b, c] = [
+    await reviewed('Bir Sk. 1'),
+    await reviewed('İki Sk. 2'),
+    await reviewed('Üç Sk. 3'),
+  ];
+  const correct = async (name, place, input) =>
+    moderator.send(name, { ...(await caseOf(place)), ...input });
+  await correct('renameBuilding', b, { name: 'İkiz Han' });
+  await correct('joinBuildings', a, { into: b.buildingId });
+  await correct('joinBuildings', b, { into: c.buildingId });
+  await reviewed('İki Sk. 2 D:7');
+  expect(await settled(a)).toMatchObject({ id: c.buildingId, title: 'İkiz Han', reviewCount: 4 });
+
+  const { body } = await correct('separateBuildings', c, { joinedId: b.buildingId });
+  expect(body).toMatchObject({ id: b.buildingId, joined: [{ id: a.buildingId }] });
+  expect(await settled(a)).toMatchObject({ id: b.buildingId, title: 'İkiz Han', reviewCount: 3 });
+  expect(await settled(c)).toMatchObject({ title: 'Üç Sk. No:3', reviewCount: 1 });
+  expect((await correct('separateBuildings', c, { joinedId: a.buildingId })).status).toBe(404);
+
+  await correct('separateBuildings', b, { joinedId: a.buildingId });
+  expect(await settled(a)).toMatchObject({ id: a.buildingId, reviewCount: 1 });
 });
 
 test('a moved place counts toward its new building, until it is moved back', async () => {

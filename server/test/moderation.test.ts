@@ -209,9 +209,9 @@ test('a photo that is taken down is erased, and its author learns why', async ()
 
 test('a suspended author learns why, cannot write, and can be reinstated without the review', async () => {
   const { id: reviewId, placeId, author } = await newReview();
-  const suspend = () => moderator.send('suspendAccount', { reviewId, reason: 'spam' });
-  const { id } = (await suspend()).body;
-  expect(await suspend()).toMatchObject(refused(409, 'stale_version'));
+  const suspend = (reason) => moderator.send('suspendAccount', { reviewId, reason });
+  const { id } = (await suspend('spam')).body;
+  expect(await suspend('abusive')).toMatchObject(refused(409, 'stale_version'));
   expect((await caseOf({ id: reviewId })).author.suspensionId).toBe(id);
   expect((await author.call('getMySanctions')).suspension).toMatchObject({ reason: 'spam' });
 

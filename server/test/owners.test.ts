@@ -344,3 +344,48 @@ test('a manager cannot review a flat that is new to the building, now or by sche
   });
   expect(await manager.call('publishReview', { id })).toMatchObject({ superseded: true });
 });
+
+test.each([
+  ['a merge', (from, into) => moderator.call('mergePlace', { id: from.id, into: into.id })],
+  [
+    'a move',
+    ({ id }, { buildingId }) => moderator.call('movePlace', { id, buildingId, version: 1 }),
+  ],
+  [
+    'a correction',
+    ({ id }, { addressText }) => moderator.call('correctPlace', { id, addressText }),
+  ],
+  [
+    'a join',
+    (from, into) =>
+      moderator.call('joinBuildings', { id: into.buildingId, into: from.buildingId, version: 1 }),
+  ],
+  [
+    'a new address',
+    async (from, into) => {
+      await addPlace({ addressText: `${into.addressText} ${from.addressText}` });
+      await server.runJobs();
+    },
+  ],
+])('a review or vote that %s brings under its own claim stops counting', async (way, bring) => {
+  const name = way.split(' ').at(-1);
+  const from = await addPlace({ addressText: `Eski${name} Apt.` });
+  const into = await addPlace({ addressText: `Yeni${name} Sk. No:1` });
+  const [own, other] = [
+    await addReview(from.id, { overall: 5 }),
+    await addReview(from.id, { overall: 1 }),
+  ];
+  await own.author.call('addVote', { id: other.id });
+  await server.report(own);
+  await acceptedClaim({ buildingId: into.buildingId }, own.author);
+  const scheduled = await server.addPendingReview(from.id);
+  await acceptedClaim({ buildingId: into.buildingId }, scheduled.author);
+
+  await bring(from, into);
+  await scheduled.author.call('publishReview', { id: scheduled.id });
+  expect(await server.placeOf(own)).toMatchObject({
+    avgOverall: 1,
+    reviews: { items: [{ id: other.id, helpfulCount: 0 }] },
+  });
+  expect(await newsOf(own.author)).toContain('supersede');
+});

@@ -123,6 +123,7 @@ export const OUTDATES: Record<Write, Topic[]> = {
   saveBuilding: ['shortlist'],
   savePlace: ['shortlist'],
   sendNotice: [],
+  separateBuildings: DECISION,
   setNotificationSettings: ['account'],
   setPushToken: [],
   signInWithApple: [],

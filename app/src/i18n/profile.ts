@@ -31,6 +31,9 @@ export const profile = texts(
         'Two places that you reviewed were merged, and your other review was kept as the one that counts. Only you can see this one.',
       barred:
         'The place was merged with one where you had deleted a hidden or removed review, so this one does not count. Only you can see it.',
+      claimed:
+        'You said that you own or manage this place, so this review does not count. Only you can see it.',
+      other: 'This review does not count, and only you can see it. You can write a new one.',
       unit: 'The place was merged into one that shows a unit, which you had left out. So this review will not be published, and only you can see it. You can write a new one.',
     },
     placeWithdrawn:
@@ -84,6 +87,10 @@ export const profile = texts(
         'Yorum yazdığınız iki yer birleştirildi ve diğer yorumunuz geçerli sayıldı. Bu yorumu yalnızca siz görebilirsiniz.',
       barred:
         'Bu yer, gizlenen ya da kaldırılan yorumunuzu sildiğiniz bir yerle birleştirildi. Bu yüzden bu yorum sayılmıyor; onu yalnızca siz görebilirsiniz.',
+      claimed:
+        'Buranın sahibi ya da yöneticisi olduğunuzu bildirdiğiniz için bu yorum sayılmıyor; onu yalnızca siz görebilirsiniz.',
+      other:
+        'Bu yorum sayılmıyor; onu yalnızca siz görebilirsiniz. İsterseniz yeni bir yorum yazabilirsiniz.',
       unit: 'Bu yer, daire bilgisi olan bir kayıtla birleştirildi. Siz daire belirtmediğiniz için yorumunuz yayımlanmayacak; onu yalnızca siz görebilirsiniz. İsterseniz yeni bir yorum yazabilirsiniz.',
     },
     placeWithdrawn: 'Bu yer yayından kaldırıldığı için yorumunuz görünmüyor. Gerekçe: {{reason}}',

@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { LENGTHS, LONGEST_LIST, NEARBY_BUILDINGS } from '../limits';
-import { buildingCard, buildingDetail } from './building-views';
+import { buildingCard, buildingDetail, namedBuilding } from './building-views';
 import type { Endpoints } from './endpoint';
 import { byId, fields, line, uuid } from './fields';
 import { MODERATOR_LIMIT, note, version } from './moderation-fields';
@@ -10,9 +10,11 @@ import { reply } from './replies';
 const buildingCase = buildingDetail.shape({
   /** Null while its title is the one that its places' addresses give. */
   givenName: reply.text.nullable(),
-  /** Goes up with every renaming, join and move. */
+  /** Goes up with every correction. */
   version: reply.count,
   history: reply.list(historyEntry, LONGEST_LIST),
+  /** Those that moderators joined to it, each of which can be separated again. */
+  joined: reply.list(namedBuilding, LONGEST_LIST),
   /** Others of its kind, nearest first. */
   nearby: reply.list(buildingCard.shape({ distanceMetres: reply.count }), NEARBY_BUILDINGS),
 });
@@ -43,10 +45,20 @@ export const buildingModerationEndpoints = {
     ...correction,
     method: 'POST',
     path: '/moderation/buildings/{id}/join',
-    summary: 'Join a building to another for good, or an estate to another, and get what remains',
+    summary: 'Join a building to another, or an estate to another, and get what remains',
     input: fields({ id: uuid, into: uuid, version, note }),
     output: buildingCase,
     errors: ['not_found', 'stale_version', 'cannot_merge'],
+  },
+  separateBuildings: {
+    ...correction,
+    method: 'POST',
+    path: '/moderation/buildings/{id}/separate',
+    summary:
+      'Undo the join of a building or an estate to this one, and get the one that comes back',
+    input: fields({ id: uuid, joinedId: uuid, version, note }),
+    output: buildingCase,
+    errors: ['not_found', 'stale_version'],
   },
   movePlace: {
     ...correction,

@@ -19,7 +19,7 @@ export interface ReviewState {
   status: ReviewStatus;
   /** An appeal was denied, and nothing changes the status again. */
   final: boolean;
-  /** A merge set it aside, and no status would show it again. */
+  /** It was set aside, and no status would show it again. */
   superseded?: boolean;
 }
 

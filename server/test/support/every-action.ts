@@ -27,7 +27,7 @@ async function pickBuilding({ pick, places, moderator }) {
   const { body } = await moderator.send('getBuilding', { id: buildingId });
   const id = pick([buildingId, buildingId, body.estateId ?? buildingId]);
   const { body: seen } = await moderator.send('getBuildingCase', { id });
-  return { id: seen.id ?? id, version: seen.version ?? 1 };
+  return { id: seen.id ?? id, version: seen.version ?? 1, joinedId: seen.joined?.[0]?.id ?? id };
 }
 
 const onBuilding = (name, input) => async (world) =>
@@ -162,6 +162,7 @@ export const ACTIONS = {
   reinstate: ({ moderator, suspensions }) =>
     moderator.send('reinstateAccount', { id: suspensions.pop() ?? crypto.randomUUID() }),
   renameBuilding: onBuilding('renameBuilding', ({ pick }) => ({ name: pick(['Köşe Han', null]) })),
+  separateBuildings: onBuilding('separateBuildings', () => ({})),
   joinBuildings: onBuilding('joinBuildings', async (world) => ({
     into: (await pickBuilding(world)).id,
   })),

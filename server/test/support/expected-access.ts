@@ -123,4 +123,5 @@ export const EXPECTED_ACCESS = {
   getBuildingCase: 'moderator',
   renameBuilding: 'moderator',
   joinBuildings: 'moderator',
+  separateBuildings: 'moderator',
 };

@@ -4,15 +4,17 @@ import { useApi } from '../../data/queries';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 
-/** Why a merge set a review aside, and its text, which shows nowhere else. */
+/** Why a review was set aside, and its text, which shows nowhere else. */
 export function SetAside({ review: { placeId, place, status, body } }: { review: OwnReview }) {
   const { t } = useTranslation();
   const mine = useApi('getMyReactions', { id: placeId }).data;
   function cause() {
     if (mine?.ownReviewId !== null) return 'twoReviews';
     if (mine.obstacle === 'review_blocked') return 'barred';
+    if (mine.obstacle === 'own_property') return 'claimed';
+    if (mine.obstacle) return 'twoReviews';
     // Only merges made by version 0.1.0 set a review aside for its unit.
-    return !mine.obstacle && status === 'pending' && place.unit !== null ? 'unit' : 'twoReviews';
+    return status === 'pending' && place.unit !== null ? 'unit' : 'other';
   }
   return (
     <>

@@ -21,6 +21,8 @@ export const building = texts(
     itself: 'That link leads to this same one.',
     joinHint:
       'Its places, and any added at its address later, go to the one that stays. Its link leads there.',
+    joined: 'Joined to it',
+    separateHint: 'It gets back its places, its page and its link.',
     moveHint:
       'Its reviews will count toward the building that you choose. Its address stays as it is.',
     moved: 'A moderator moved it here.',
@@ -43,6 +45,9 @@ export const building = texts(
     itself: 'Bu bağlantı yine aynı kayda gidiyor.',
     joinHint:
       'İçindeki yerler ve o adrese sonradan eklenenler kalan kayda geçer. Eski bağlantı da oraya yönlenir.',
+    joined: 'Bu kayıtla birleştirilenler',
+    separateHint:
+      'İçindeki yerlerle birlikte yeniden ayrı bir kayıt olur. Eski bağlantısı yine onu açar.',
     moveHint: 'Yorumları, seçtiğiniz binanın puanına katılır. Adresi değişmez.',
     moved: 'Buraya bir moderatör taşıdı.',
     moveBack: 'Adresindeki binaya geri taşı',

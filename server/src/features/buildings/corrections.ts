@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { notFound } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
-import { survivingBuilding } from './building-queries';
+import { BUILDING_OF_PLACE, survivingBuilding } from './building-queries';
 import { lockCounties } from './lock-counties';
 import { setEstate } from './set-estate';
 
@@ -26,6 +26,18 @@ export async function renameBuilding(trx: Db, id: string, givenName: string | nu
     .execute();
 }
 
+/** Those that no longer belong to the building that they have stored. */
+async function placesLeaving(trx: Db, buildingId: string) {
+  const places = await trx
+    .selectFrom('places')
+    .select('id')
+    .where(
+      sql<boolean>`listed and building_id = ${buildingId} and building_id <> ${BUILDING_OF_PLACE}`,
+    )
+    .execute();
+  return places.map(({ id }) => id);
+}
+
 /**
  * Makes a building lead to another, or an estate to another, for its later places too. Gives the places
  * whose building that changes, for `recalcFreePlaces`.
@@ -37,9 +49,13 @@ export async function joinBuildings(trx: Db, fromId: string, intoId: string): Pr
     .executeTakeFirstOrThrow();
   if (from === into) return [];
 
+  const onward = sql`(select id || joined_via from buildings where id = ${intoId} and merged_into is not null)`;
   const buildings = trx.updateTable('buildings');
   await buildings
-    .set({ mergedInto: into })
+    .set({
+      mergedInto: into,
+      joinedVia: sql`array_remove(joined_via || ${from}::uuid, id) || ${onward}`,
+    })
     .where((eb) => eb.or({ id: from, mergedInto: from }))
     .execute();
   await setEstate(trx, sql`estate_id = ${from}`, into);
@@ -49,12 +65,30 @@ export async function joinBuildings(trx: Db, fromId: string, intoId: string): Pr
     })
     .where('id', '=', into)
     .execute();
-  const places = await trx
-    .selectFrom('places')
-    .select('id')
-    .where(sql<boolean>`listed and building_id = ${from}`)
+  return placesLeaving(trx, from);
+}
+
+/**
+ * Undoes the join of a locked building or estate. It takes along the name that it brought, and those
+ * that were joined to it. Gives the places whose building that changes.
+ */
+export async function separateBuilding(trx: Db, id: string, fromId: string): Promise<string[]> {
+  const buildings = trx.updateTable('buildings');
+  await buildings
+    .set({
+      mergedInto: sql`nullif(${id}::uuid, id)`,
+      joinedVia: sql`coalesce(joined_via[:array_position(joined_via, ${id}::uuid) - 1], '{}')`,
+    })
+    .where(sql<boolean>`merged_into = ${fromId} and ${id} = any(id || joined_via)`)
     .execute();
-  return places.map(({ id }) => id);
+  await buildings
+    .set({ givenName: null })
+    .where('id', '=', fromId)
+    .where('givenName', '=', trx.selectFrom('buildings').select('givenName').where('id', '=', id))
+    .execute();
+  const matchedEstate = survivingBuilding(sql.ref('buildings.matchedEstateId'));
+  await setEstate(trx, sql`estate_id = ${fromId}`, matchedEstate);
+  return placesLeaving(trx, fromId);
 }
 
 /** Null goes back to the building that its address gives. The caller holds its lock, and recalculates it. */

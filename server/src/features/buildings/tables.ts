@@ -1,4 +1,4 @@
-import type { GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { BuildingDescription } from '@rental/domain';
 
 declare module '../../infra/database/tables' {
@@ -9,6 +9,7 @@ declare module '../../infra/database/tables' {
       estateId: string | null;
       givenName: string | null;
       mergedInto: string | null;
+      joinedVia: Generated<string[]>;
       title: GeneratedAlways<string>;
     };
     placeBuildings: { placeId: string; matchedId: string; movedTo: string | null; keys: string[] };

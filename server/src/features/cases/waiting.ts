@@ -10,7 +10,7 @@ interface Wait {
   urgent?: boolean;
 }
 
-/** A review that is pending, or that a merge set aside, is its author's secret. */
+/** A review that is pending, or set aside, is its author's secret. */
 export const OPEN_TO_MODERATORS = sql<boolean>`(reviews.status <> 'pending' and not superseded)`;
 
 const firstOpenReport = (subjectId: string) =>

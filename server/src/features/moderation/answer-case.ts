@@ -12,6 +12,7 @@ import { lockReview } from '../reviews/lock-review';
 import { PLACE } from '../reviews/review-columns';
 import { historyOf, reportsOn, type Viewer } from './case-parts';
 import { checkDecision } from './check-decision';
+import { decision, madeBy } from './decision';
 
 export const moderatorAnswers = (db: Db, moderatorId: string) =>
   answersWithClaims(db)
@@ -44,15 +45,11 @@ async function readAnswerCase(db: Db, id: string, viewer: Viewer): Promise<Answe
 export const getAnswerCase: Handler<'getAnswerCase'> = ({ db, now }, { id }, caller) =>
   readAnswerCase(db, id, { ...caller, now: now() });
 
-export const decideAnswer: Handler<'decideAnswer'> = (
-  { db, now },
-  { id, version, ...decision },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const viewer = { ...caller, now: now() };
+export const decideAnswer = decision<'decideAnswer'>({
+  async apply(trx, { id, version, ...event }, viewer) {
     const answer = await lockAnswer(trx, id, lockReview);
-    checkDecision(await readAnswerCase(trx, id, viewer), version, decision.action);
-    await settleAnswer(trx, answer, { ...decision, actorId: caller.user.id, createdAt: now() });
-    return readAnswerCase(trx, id, viewer);
-  });
+    checkDecision(await readAnswerCase(trx, id, viewer), version, event.action);
+    await settleAnswer(trx, answer, { ...event, ...madeBy(viewer) });
+  },
+  answer: (db, { id }, viewer) => readAnswerCase(db, id, viewer),
+});

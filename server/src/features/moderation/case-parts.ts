@@ -7,7 +7,7 @@ import { isSamePerson } from '../accounts/people';
 
 /** The moderator who is looking, and when. */
 export interface Viewer {
-  user: { id: string };
+  user: { id: string; personId: string };
   links: PhotoLinks;
   now: Date;
 }

@@ -7,6 +7,7 @@ import { hasTarget, lockClaim, sentClaims } from '../owners/claim-queries';
 import { settleClaim } from '../owners/decisions';
 import { historyOf, type Viewer } from './case-parts';
 import { checkDecision } from './check-decision';
+import { decision, madeBy } from './decision';
 
 async function readClaimCase(db: Db, id: string, viewer: Viewer): Promise<ClaimCase> {
   const claim = await sentClaims(db)
@@ -33,16 +34,11 @@ async function readClaimCase(db: Db, id: string, viewer: Viewer): Promise<ClaimC
 export const getClaimCase: Handler<'getClaimCase'> = ({ db, now }, { id }, caller) =>
   readClaimCase(db, id, { ...caller, now: now() });
 
-export const decideClaim: Handler<'decideClaim'> = (
-  { db, now },
-  { id, version, ownedSince, ...decision },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const viewer = { ...caller, now: now() };
+export const decideClaim = decision<'decideClaim'>({
+  async apply(trx, { id, version, ownedSince, ...event }, viewer) {
     const claim = await lockClaim(trx, id);
-    checkDecision(await readClaimCase(trx, id, viewer), version, decision.action);
-    const event = { ...decision, actorId: caller.user.id, createdAt: now() };
-    await settleClaim(trx, { ...claim, ownedSince }, event);
-    return readClaimCase(trx, id, viewer);
-  });
+    checkDecision(await readClaimCase(trx, id, viewer), version, event.action);
+    await settleClaim(trx, { ...claim, ownedSince }, { ...event, ...madeBy(viewer) });
+  },
+  answer: (db, { id }, viewer) => readClaimCase(db, id, viewer),
+});

@@ -1,21 +1,20 @@
-import { notFound, Refusal, subjectOf, type LoggedAction } from '@rental/domain';
-import type { Handler } from '../../http/handler';
+import { notFound, Refusal, subjectOf } from '@rental/domain';
 import type { Db } from '../../infra/database/tables';
 import { readBuilding } from '../building-pages/get-building';
 import * as corrections from '../buildings/corrections';
-import { recordChange } from '../cases/events';
+import { recordChange, type CaseEvent } from '../cases/events';
+import { discountClaimants } from '../owners/discount-claimants';
+import { coversBuilding } from '../places/claims-on';
 import { recalcFreePlaces, recalcPlace } from '../places/recalc-place';
 import { readBuildingCase } from './building-case';
 import type { Viewer } from './case-parts';
-import { lockAsSeen } from './decide-place';
+import { discountClaimantsOf, lockAsSeen } from './decide-place';
+import { decision, madeBy } from './decision';
 import { readPlaceCase } from './place-case';
 
-const eventOf = (action: LoggedAction, note: string | null, { user, now }: Viewer) => ({
-  action,
-  note,
-  actorId: user.id,
-  createdAt: now,
-});
+async function recordOn(trx: Db, buildingIds: string[], event: CaseEvent) {
+  for (const id of new Set(buildingIds)) await recordChange(trx, subjectOf('building', id), event);
+}
 
 /** Call it under the building's lock. */
 async function readAsSeen(
@@ -29,40 +28,46 @@ async function readAsSeen(
   return building;
 }
 
-export const renameBuilding: Handler<'renameBuilding'> = ({ db, now }, input, caller) =>
-  db.transaction().execute(async (trx) => {
-    const { id, name, note } = input;
-    const viewer = { ...caller, now: now() };
+export const renameBuilding = decision<'renameBuilding'>({
+  async apply(trx, { id, version, name, note }, viewer) {
     await corrections.lockBuildings(trx, [id]);
-    await readAsSeen(trx, input, viewer);
+    await readAsSeen(trx, { id, version }, viewer);
     await corrections.renameBuilding(trx, id, name);
-    await recordChange(trx, subjectOf('building', id), {
-      ...eventOf('rename_building', note, viewer),
-      reason: name,
-    });
-    return readBuildingCase(trx, id, viewer);
-  });
+    await recordOn(trx, [id], { action: 'rename_building', reason: name, note, ...madeBy(viewer) });
+  },
+  answer: (db, { id }, viewer) => readBuildingCase(db, id, viewer),
+});
 
-export const joinBuildings: Handler<'joinBuildings'> = ({ db, now }, input, caller) =>
-  db.transaction().execute(async (trx) => {
-    const viewer = { ...caller, now: now() };
-    await corrections.lockBuildings(trx, [input.id, input.into]);
-    const from = await readAsSeen(trx, input, viewer);
-    const into = await readBuilding(trx, input.into);
-    if (into.id !== input.into) throw new Refusal('stale_version');
-    if (into.id === from.id || into.kind !== from.kind) throw new Refusal('cannot_merge');
+export const joinBuildings = decision<'joinBuildings'>({
+  async apply(trx, { id, version, into: intoId, note }, viewer) {
+    await corrections.lockBuildings(trx, [id, intoId]);
+    const from = await readAsSeen(trx, { id, version }, viewer);
+    const into = await readBuilding(trx, intoId);
+    if (into.id !== intoId) throw new Refusal('stale_version');
+    if (intoId === id || into.kind !== from.kind) throw new Refusal('cannot_merge');
 
-    await recalcFreePlaces(trx, await corrections.joinBuildings(trx, from.id, into.id));
-    const event = eventOf('join_buildings', input.note, viewer);
-    for (const { id } of [from, into]) await recordChange(trx, subjectOf('building', id), event);
-    return readBuildingCase(trx, into.id, viewer);
-  });
+    await recalcFreePlaces(trx, await corrections.joinBuildings(trx, id, intoId));
+    await recordOn(trx, [id, intoId], { action: 'join_buildings', note, ...madeBy(viewer) });
+  },
+  follow: (services, { into }) => discountClaimants(services, coversBuilding(into)),
+  answer: (db, { into }, viewer) => readBuildingCase(db, into, viewer),
+});
 
-export const movePlace: Handler<'movePlace'> = ({ db, now }, input, caller) =>
-  db.transaction().execute(async (trx) => {
-    const { id, buildingId: to, note } = input;
-    const viewer = { ...caller, now: now() };
-    const { buildingId: from } = await lockAsSeen(trx, input, viewer);
+export const separateBuildings = decision<'separateBuildings'>({
+  async apply(trx, { id, version, joinedId, note }, viewer) {
+    await corrections.lockBuildings(trx, [id, joinedId]);
+    const { joined } = await readAsSeen(trx, { id, version }, viewer);
+    if (!joined.some((each) => each.id === joinedId)) throw notFound();
+
+    await recalcFreePlaces(trx, await corrections.separateBuilding(trx, joinedId, id));
+    await recordOn(trx, [id, joinedId], { action: 'separate_buildings', note, ...madeBy(viewer) });
+  },
+  answer: (db, { joinedId }, viewer) => readBuildingCase(db, joinedId, viewer),
+});
+
+export const movePlace = decision<'movePlace'>({
+  async apply(trx, { id, version, buildingId: to, note }, viewer) {
+    const { buildingId: from } = await lockAsSeen(trx, { id, version }, viewer);
     if (!from) throw notFound();
     await corrections.lockBuildings(trx, [from, to ?? from]);
     // A place belongs to one of an estate's blocks, never to the estate itself.
@@ -70,10 +75,11 @@ export const movePlace: Handler<'movePlace'> = ({ db, now }, input, caller) =>
 
     await corrections.movePlace(trx, id, to);
     await recalcPlace(trx, id);
-    const event = eventOf('move_place', note, viewer);
+    const event = { action: 'move_place', note, ...madeBy(viewer) } as const;
     await recordChange(trx, subjectOf('place', id), event);
-    const moved = await readPlaceCase(trx, id, viewer);
-    for (const buildingId of new Set([from, moved.buildingId ?? from]))
-      await recordChange(trx, subjectOf('building', buildingId), event);
-    return moved;
-  });
+    const { buildingId } = await readPlaceCase(trx, id, viewer);
+    await recordOn(trx, [from, buildingId ?? from], event);
+  },
+  follow: (services, { id }) => discountClaimantsOf(services, id),
+  answer: (db, { id }, viewer) => readPlaceCase(db, id, viewer),
+});

@@ -5,15 +5,19 @@ import {
   type PlaceDecision,
   type ReportStatus,
 } from '@rental/domain';
-import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
+import type { Services } from '../../infra/services';
 import { recordChange } from '../cases/events';
 import { closeReports } from '../cases/reports';
 import { notify, type News } from '../notifications/notify';
+import { discountClaimants } from '../owners/discount-claimants';
+import { coversPlace } from '../places/claims-on';
 import { lockPlace } from '../places/lock-place';
+import { survivorOf } from '../places/place-queries';
 import { requireAddress } from '../places/require-address';
 import { updatePlace } from '../places/update-place';
 import type { Viewer } from './case-parts';
+import { decision, madeBy } from './decision';
 import { readPlaceCase } from './place-case';
 
 const NOTICES_BECOME: Partial<Record<PlaceDecision, ReportStatus>> = {
@@ -46,47 +50,40 @@ async function tellAuthors(trx: Db, placeId: string, news: News) {
     await notify(trx, [authorId], subjectOf('review', id), news);
 }
 
-export const decidePlace: Handler<'decidePlace'> = (
-  { db, now },
-  { id, version, ...decision },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const { action } = decision;
-    const createdAt = now();
-    const viewer = { ...caller, now: createdAt };
+export const decidePlace = decision<'decidePlace'>({
+  async apply(trx, { id, version, ...given }, viewer) {
+    const event = { ...given, ...madeBy(viewer) };
+    const { action } = event;
     const { id: placeId, actions } = await lockAsSeen(trx, { id, version }, viewer);
     if (!actions.includes(action)) throw new Refusal('stale_version');
 
     if (action === 'withdraw_place' || action === 'restore_place') {
-      const withdrawnAt = action === 'withdraw_place' ? createdAt : null;
+      const withdrawnAt = action === 'withdraw_place' ? viewer.now : null;
       await updatePlace(trx, placeId, { withdrawnAt });
-      await tellAuthors(trx, placeId, { ...decision, action, createdAt });
+      await tellAuthors(trx, placeId, { ...event, action });
     }
     const subject = subjectOf('place', placeId);
     if (NOTICES_BECOME[action]) await closeReports(trx, subject, NOTICES_BECOME[action]);
-    await recordChange(trx, subject, { ...decision, actorId: caller.user.id, createdAt });
-    return readPlaceCase(trx, placeId, viewer);
-  });
+    await recordChange(trx, subject, event);
+  },
+  answer: (db, { id }, viewer) => readPlaceCase(db, id, viewer),
+});
 
-export const correctPlace: Handler<'correctPlace'> = (
-  { db, now },
-  { id, version, note, ...changes },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const viewer = { ...caller, now: now() };
+/** A merge, a move or a new address can bring a place's reviews under further claims. */
+export const discountClaimantsOf = (services: Services, placeId: string) =>
+  discountClaimants(services, coversPlace(survivorOf(services.db, placeId)));
+
+export const correctPlace = decision<'correctPlace'>({
+  async apply(trx, { id, version, note, ...changes }, viewer) {
     const stored = await lockAsSeen(trx, { id, version }, viewer);
-    const placeId = stored.id;
     const corrected = requireAddress({ ...stored, ...changes });
     // With or without reviews: a refusal that depended on them would betray a pending one.
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');
-    await updatePlace(trx, placeId, { ...changes, ...corrected });
-    await recordChange(trx, subjectOf('place', placeId), {
-      action: 'correct_place',
-      actorId: caller.user.id,
-      note,
-      createdAt: now(),
-    });
-    return readPlaceCase(trx, placeId, viewer);
-  });
+
+    await updatePlace(trx, stored.id, { ...changes, ...corrected });
+    const subject = subjectOf('place', stored.id);
+    await recordChange(trx, subject, { action: 'correct_place', note, ...madeBy(viewer) });
+  },
+  follow: (services, { id }) => discountClaimantsOf(services, id),
+  answer: (db, { id }, viewer) => readPlaceCase(db, id, viewer),
+});

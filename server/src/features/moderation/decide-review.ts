@@ -1,12 +1,12 @@
 import { canRemove, isProofDecision, notFound, Refusal } from '@rental/domain';
-import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
-import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
+import { flushDeletionNotes, noteDeletion } from '../../infra/files/deletion-notes';
 import { decideProof } from '../media/decide-proof';
 import { erasePhoto } from '../media/photos';
 import { recalcPlace } from '../places/recalc-place';
 import { changeStatus } from '../reviews/change-status';
 import { recordAction } from '../reviews/record-action';
+import { decision, madeBy } from './decision';
 import { lockReviewToModerate } from './moderator-reviews';
 import { readReviewCase } from './review-case';
 
@@ -20,47 +20,35 @@ export async function lockAsSeen(
   return review;
 }
 
-export const decideReview: Handler<'decideReview'> = (
-  { db, now },
-  { action, reason, note, ...seen },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const actorId = caller.user.id;
-    const review = await lockAsSeen(trx, seen, actorId);
+export const decideReview = decision<'decideReview'>({
+  async apply(trx, { action, reason, note, ...seen }, viewer) {
+    const review = await lockAsSeen(trx, seen, viewer.user.id);
     if (!review.actions.includes(action)) throw new Refusal('wrong_status');
 
-    const event = { actorId, reason, note, createdAt: now() };
+    const event = { reason, note, ...madeBy(viewer) };
     if (isProofDecision(action)) await decideProof(trx, review, { ...event, action });
     else await changeStatus(trx, review, { ...event, action });
-    return readReviewCase(trx, review.id, { ...caller, now: now() });
-  });
+  },
+  answer: (db, { id }, viewer) => readReviewCase(db, id, viewer),
+});
 
-export const askForCorrection: Handler<'askForCorrection'> = (
-  { db, now },
-  { reason, note, ...seen },
-  caller,
-) =>
-  db.transaction().execute(async (trx) => {
-    const event = { actorId: caller.user.id, reason, note, createdAt: now() };
-    const review = await lockAsSeen(trx, seen, event.actorId);
+export const askForCorrection = decision<'askForCorrection'>({
+  async apply(trx, { reason, note, ...seen }, viewer) {
+    const review = await lockAsSeen(trx, seen, viewer.user.id);
     if (!canRemove(review)) throw new Refusal('wrong_status');
-    await recordAction(trx, review, { ...event, action: 'ask_correction' });
-    return readReviewCase(trx, review.id, { ...caller, now: now() });
-  });
+    await recordAction(trx, review, { action: 'ask_correction', reason, note, ...madeBy(viewer) });
+  },
+  answer: (db, { id }, viewer) => readReviewCase(db, id, viewer),
+});
 
-export const takeDownPhoto: Handler<'takeDownPhoto'> = (
-  services,
-  { photoId, reason, note, ...seen },
-  caller,
-) =>
-  deletingTransaction(services, async (trx) => {
-    const actorId = caller.user.id;
-    const review = await lockAsSeen(trx, seen, actorId);
+export const takeDownPhoto = decision<'takeDownPhoto'>({
+  async apply(trx, { photoId, reason, note, ...seen }, viewer) {
+    const review = await lockAsSeen(trx, seen, viewer.user.id);
     if (!(await erasePhoto(trx, review.id, photoId))) throw notFound();
     await noteDeletion(trx, photoId);
-    const event = { actorId, reason, note, createdAt: services.now() };
-    await recordAction(trx, review, { ...event, action: 'take_down_photo' });
+    await recordAction(trx, review, { action: 'take_down_photo', reason, note, ...madeBy(viewer) });
     await recalcPlace(trx, review.placeId);
-    return readReviewCase(trx, review.id, { ...caller, now: services.now() });
-  });
+  },
+  follow: flushDeletionNotes,
+  answer: (db, { id }, viewer) => readReviewCase(db, id, viewer),
+});

@@ -2,7 +2,7 @@ export { decideAnswer, getAnswerCase } from './answer-case';
 export { getAccountView } from './account-view';
 export { getBuildingCase } from './building-case';
 export { decideClaim, getClaimCase } from './claim-case';
-export { joinBuildings, movePlace, renameBuilding } from './correct-building';
+export { joinBuildings, movePlace, renameBuilding, separateBuildings } from './correct-building';
 export { correctPlace, decidePlace } from './decide-place';
 export { askForCorrection, decideReview, takeDownPhoto } from './decide-review';
 export { listNewestReviews } from './listed-reviews';

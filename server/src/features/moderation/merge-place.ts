@@ -1,5 +1,4 @@
 import { isSameUnit, notFound, Refusal, subjectOf } from '@rental/domain';
-import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { recordChange } from '../cases/events';
 import { moveReports } from '../cases/reports';
@@ -10,6 +9,8 @@ import { pinnedPlaces, survivorOf } from '../places/place-queries';
 import { redirectPlace } from '../places/update-place';
 import { moveReviews, moveScheduledReviews, supersedeReview } from '../reviews/move-reviews';
 import { moveSavedPlaces } from '../shortlist/saved-places';
+import { discountClaimantsOf } from './decide-place';
+import { decision, madeBy } from './decision';
 import { planMerge } from './merge-plan';
 import { readPlaceCase } from './place-case';
 
@@ -29,22 +30,22 @@ async function lockForMerge(trx: Db, fromId: string, intoId: string) {
   await lockPlace(trx, (await survivorOf(trx, intoId).executeTakeFirstOrThrow(notFound)).id);
 }
 
-export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
-  db.transaction().execute(async (trx) => {
+export const mergePlace = decision<'mergePlace'>({
+  async apply(trx, input, viewer) {
+    const { user, now } = viewer;
     await lockForMerge(trx, input.id, input.into);
-    const plan = await planMerge(trx, input, now());
+    const plan = await planMerge(trx, input, now);
     const { from, into, refusal, decideFirst, supersededIds, leftWithoutUnit } = plan;
     if (refusal) throw new Refusal(refusal, { reviewId: decideFirst[0]?.id });
-    const { personId } = caller.user;
     const picked = plan.conflicts
       .flatMap(({ reviews }) => reviews)
       .filter(({ id }) => input.keep?.includes(id));
-    if (picked.some((review) => review.personId === personId)) throw new Refusal('own_review');
+    if (picked.some(({ personId }) => personId === user.personId)) throw new Refusal('own_review');
 
     if (leftWithoutUnit[0]) {
       const address = await pinnedPlaces(trx).where('id', '=', from.id).executeTakeFirstOrThrow();
       const createdBy = leftWithoutUnit[0].authorId;
-      const copy = await addConcealedPlace(trx, { ...address, createdBy, createdAt: now() });
+      const copy = await addConcealedPlace(trx, { ...address, createdBy, createdAt: now });
       await moveScheduledReviews(
         trx,
         leftWithoutUnit.map(({ id }) => id),
@@ -53,15 +54,15 @@ export const mergePlace: Handler<'mergePlace'> = ({ db, now }, input, caller) =>
     }
     await moveClaims(trx, from.id, into.id, isSameUnit(from, into));
     // In order of id, as the expiry of proofs locks their cases.
-    for (const id of supersededIds.sort()) await supersedeReview(trx, id, now());
+    for (const id of supersededIds.sort()) await supersedeReview(trx, id, now);
     await moveReviews(trx, from.id, into.id);
     await moveReports(trx, subjectOf('place', from.id), subjectOf('place', into.id));
     await moveSavedPlaces(trx, from.id, into.id);
     await redirectPlace(trx, from.id, into.id);
 
-    const event = { actorId: caller.user.id, note: input.note, createdAt: now() };
-    for (const { id: placeId } of [from, into]) {
-      await recordChange(trx, subjectOf('place', placeId), { ...event, action: 'merge_place' });
-    }
-    return readPlaceCase(trx, into.id, { ...caller, now: now() });
-  });
+    const event = { action: 'merge_place', note: input.note, ...madeBy(viewer) } as const;
+    for (const { id } of [from, into]) await recordChange(trx, subjectOf('place', id), event);
+  },
+  follow: (services, { into }) => discountClaimantsOf(services, into),
+  answer: (db, { into }, viewer) => readPlaceCase(db, into, viewer),
+});

@@ -13,6 +13,7 @@ import type { Db } from '../../infra/database/tables';
 import { personOf } from '../accounts/people';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
 import { isBarInForce } from '../reviews/earlier-reviews';
+import { logLinkedView } from './log-linked-view';
 
 const IN_DISPUTE = sql<boolean>`(select count(*) from queue_items
   where subject_id = reviews.id and queue in ('reports', 'appeals')) > 0`;
@@ -79,8 +80,14 @@ export async function planMerge(
   };
 }
 
-export const previewMerge: Handler<'previewMerge'> = async ({ db, now }, input, { links }) => {
+export const previewMerge: Handler<'previewMerge'> = async (
+  { db, now },
+  input,
+  { user, links },
+) => {
   const { from, into, supersededIds, ...plan } = await planMerge(db, input, now());
+  for (const { id } of plan.conflicts.flatMap(({ reviews }) => reviews))
+    await logLinkedView(db, id, { user, links, now: now() });
   const merged = await db
     .selectFrom('reviews')
     .select([

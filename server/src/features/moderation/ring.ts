@@ -4,6 +4,7 @@ import type { Db } from '../../infra/database/tables';
 import { isSamePerson } from '../accounts/people';
 import type { Viewer } from './case-parts';
 import { listedReviews } from './listed-reviews';
+import { logLinkedView } from './log-linked-view';
 
 const stillFlagged = (db: Db) =>
   db.selectFrom('ringMembers').where(sql<boolean>`exists (select from reports
@@ -13,7 +14,7 @@ const stillFlagged = (db: Db) =>
 export async function readRing(
   db: Db,
   reviewId: string,
-  { user, now }: Viewer,
+  viewer: Viewer,
 ): Promise<ReviewCase['ring']> {
   const byItsReporters = sql`array(select reviews.id from reports
     join reviews on author_id = reporter_id
@@ -27,8 +28,8 @@ export async function readRing(
   if (!member) return null;
 
   const members = stillFlagged(db).select('reviewId').where('ringId', '=', member.ringId);
-  const listed = listedReviews(db, now)
-    .where((eb) => eb.not(isSamePerson('authorId', user.id)))
+  const listed = listedReviews(db, viewer.now)
+    .where((eb) => eb.not(isSamePerson('authorId', viewer.user.id)))
     .orderBy('publishedAt')
     .limit(LONGEST_LIST);
   const reviews = await listed.where(sql<boolean>`reviews.id = any(array${members})`).execute();
@@ -43,5 +44,6 @@ export async function readRing(
       where theirs.id = any(${ids}) and reports.status = 'open' and counts))`,
     )
     .execute();
+  await logLinkedView(db, reviewId, viewer);
   return { reviews, hidden };
 }

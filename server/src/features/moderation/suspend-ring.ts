@@ -1,19 +1,16 @@
 import { subjectOf } from '@rental/domain';
-import type { Handler } from '../../http/handler';
 import { logEvent } from '../cases/events';
 import { changeStatus } from '../reviews/change-status';
+import { decision, madeBy } from './decision';
 import { findAccount } from './find-account';
 import { lockAsSeen } from './decide-review';
 import { lockAllBy, removeAll } from './remove-all';
 import { suspend } from './suspensions';
 
-export const suspendRing: Handler<'suspendRing'> = (
-  { db, now },
-  { reviews, restore = [], reason, note },
-  { user },
-) =>
-  db.transaction().execute(async (trx) => {
-    const sanction = { actorId: user.id, reason, note, createdAt: now() };
+export const suspendRing = decision<'suspendRing'>({
+  async apply(trx, { reviews, restore = [], reason, note }, viewer) {
+    const { user } = viewer;
+    const sanction = { reason, note, ...madeBy(viewer) };
     const authorIds = [];
     for (const { id } of reviews) authorIds.push((await findAccount(trx, user.id, id)).userId);
     const written = await lockAllBy(
@@ -32,4 +29,6 @@ export const suspendRing: Handler<'suspendRing'> = (
       await changeStatus(trx, review, { ...sanction, action: 'restore', reason: 'within_rules' });
     }
     await removeAll(trx, written, sanction);
-  });
+  },
+  answer: () => Promise.resolve(),
+});

@@ -6,6 +6,8 @@ import {
   Refusal,
   subjectOf,
   SUSPENSIONS_PER_PAGE,
+  type Api,
+  type InputOf,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
@@ -15,6 +17,8 @@ import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { notify } from '../notifications/notify';
 import { lockReview } from '../reviews/lock-review';
+import type { Viewer } from './case-parts';
+import { decision, madeBy } from './decision';
 import { findAccount } from './find-account';
 import { lockAllBy, removeAll, type Sanction } from './remove-all';
 
@@ -42,45 +46,52 @@ export async function suspend(
   return true;
 }
 
-export const suspendAccount: Handler<'suspendAccount'> = (
-  { db, now },
-  { reportId, removeReviews, reason, note, ...given },
-  { user },
-) =>
-  db.transaction().execute(async (trx) => {
-    const subjectId = given.reviewId ?? given.subjectId;
-    if (!subjectId) throw invalidField('reviewId', 'required');
-    const { userId, subject } = await findAccount(trx, user.id, subjectId, reportId);
-    const reviewId = subject.subjectType === 'review' ? subjectId : null;
-    const sanction = { actorId: user.id, reason, note, createdAt: now() };
-    if (removeReviews) await removeAll(trx, await lockAllBy(trx, [userId], [subjectId]), sanction);
+async function findSuspect(db: Db, input: InputOf<Api['suspendAccount']>, { user }: Viewer) {
+  const subjectId = input.reviewId ?? input.subjectId;
+  if (!subjectId) throw invalidField('reviewId', 'required');
+  const { userId, subject } = await findAccount(db, user.id, subjectId, input.reportId);
+  return { userId, subject, reviewId: subject.subjectType === 'review' ? subjectId : null };
+}
+
+export const suspendAccount = decision<'suspendAccount'>({
+  async apply(trx, input, viewer) {
+    const { reportId, removeReviews, reason, note } = input;
+    const { userId, subject, reviewId } = await findSuspect(trx, input, viewer);
+    const sanction = { reason, note, ...madeBy(viewer) };
+    if (removeReviews)
+      await removeAll(trx, await lockAllBy(trx, [userId], [subject.subjectId]), sanction);
     else if (reviewId) await lockReview(trx, reviewId);
+
     const isNew = await suspend(trx, userId, reviewId, sanction);
     if (!isNew && !removeReviews) throw new Refusal('stale_version');
-
     const alone = reportId ? 'suspend_reporter' : 'suspend_author';
     const action = removeReviews ? 'suspend_and_remove' : alone;
     await logEvent(trx, subject, { ...sanction, action });
-    return trx
+  },
+  async answer(db, input, viewer) {
+    const { userId, reviewId } = await findSuspect(db, input, viewer);
+    return db
       .selectFrom('suspensions')
       .select((eb) => ['id', 'reason', 'createdAt', DISPLAY_NAME, eb.val(reviewId).as('reviewId')])
       .where('personId', '=', personOf(userId))
       .executeTakeFirstOrThrow(() => new Refusal('stale_version'));
-  });
+  },
+});
 
-export const reinstateAccount: Handler<'reinstateAccount'> = ({ db, now }, { id }, { user }) =>
-  db.transaction().execute(async (trx) => {
+export const reinstateAccount = decision<'reinstateAccount'>({
+  async apply(trx, { id }, viewer) {
     const { personId, reviewId } = await trx
       .deleteFrom('suspensions')
       .where('id', '=', id)
       .returning(['personId', 'reviewId'])
       .executeTakeFirstOrThrow(notFound);
-    const userIds = await accountsOf(trx, personId);
-    if (userIds.includes(user.id)) throw new Refusal('account_suspended');
-    const event = { action: 'reinstate', actorId: user.id, createdAt: now() } as const;
+    if (personId === viewer.user.personId) throw new Refusal('account_suspended');
+    const event = { action: 'reinstate', ...madeBy(viewer) } as const;
     await logEvent(trx, reviewId === null ? null : subjectOf('review', reviewId), event);
-    await notify(trx, userIds, null, event);
-  });
+    await notify(trx, await accountsOf(trx, personId), null, event);
+  },
+  answer: () => Promise.resolve(),
+});
 
 export const listSuspensions: Handler<'listSuspensions'> = ({ db }, { cursor }, { user }) => {
   const query = db

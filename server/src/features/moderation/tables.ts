@@ -3,6 +3,7 @@ import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
+    appliedDecisions: { moderatorId: string; fingerprint: string; appliedAt: Timestamp };
     openCases: { moderatorId: string; subjectId: string; seenAt: Timestamp };
     suspensions: {
       id: Generated<string>;

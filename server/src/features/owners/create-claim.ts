@@ -12,7 +12,7 @@ import { coversPlace } from '../places/claims-on';
 import { lockPlace } from '../places/lock-place';
 import { markClaimed } from '../places/update-place';
 import { HAS_PROOF, hasTarget, lockClaim, targetExists } from './claim-queries';
-import { stepBack } from './step-back';
+import { discountClaimants } from './discount-claimants';
 
 async function lockTarget(trx: Db, input: InputOf<Api['createClaim']>) {
   if (input.placeId) {
@@ -92,6 +92,6 @@ export const uploadClaimProof: Handler<'uploadClaimProof'> = async (
         recordChange(trx, subjectOf('claim', id), { action: 'submit_proof', createdAt: now() }),
     });
   }
-  await stepBack(db, id);
+  await discountClaimants(services, sql`id = ${id}`);
   return readProof(db, id, id);
 };

@@ -8,7 +8,8 @@ import { concealedPlaces } from './same-place';
 
 type Id = string | Expression<unknown>;
 
-const coversBuilding = (buildingId: Expression<string | null>) =>
+/** A condition on `claims`: it is to this building, or to its estate. */
+export const coversBuilding = (buildingId: string | Expression<string | null>) =>
   sql<boolean>`claims.building_id = any(${idsLeadingTo(buildingId)})`;
 
 /** A condition on `claims`: it is to this place, or to its building or estate. */
@@ -48,9 +49,13 @@ export const claimToAnswerWith = (db: Db, userId: string, placeId: Id) =>
     .orderBy(sql`role = 'owner'`, 'desc')
     .limit(1);
 
-export async function refuseClaimant(db: Db, userId: string, placeId: string) {
+export async function isClaimant(db: Db, userId: string, placeId: string) {
   const { claimed } = await db
     .selectNoFrom(hasClaimed(userId, placeId).as('claimed'))
     .executeTakeFirstOrThrow();
-  if (claimed) throw new Refusal('own_property');
+  return claimed;
+}
+
+export async function refuseClaimant(db: Db, userId: string, placeId: string) {
+  if (await isClaimant(db, userId, placeId)) throw new Refusal('own_property');
 }

@@ -18,7 +18,7 @@ export const editReview: Handler<'editReview'> = (
 ) =>
   deletingTransaction(services, async (trx) => {
     const stored = withTenancyMonths(await lockOwnReview(trx, id, user.id));
-    // A merge can bring someone's review under their claim.
+    // A hidden or removed review that comes under its author's claim is not set aside.
     await refuseClaimant(trx, user.id, stored.placeId);
     if (stored.final) throw new Refusal('wrong_status');
     const editedAt = services.now();

@@ -1,5 +1,5 @@
 import type { Db } from '../../infra/database/tables';
-import { hasClaimedConcealed } from '../places/claims-on';
+import { hasClaimedConcealed, isClaimant } from '../places/claims-on';
 import { hasReviews } from '../places/place-queries';
 import { lockKnownTwin } from '../places/same-place';
 import { redirectPlace } from '../places/update-place';
@@ -13,7 +13,10 @@ import type { ReviewRow } from './tables';
  */
 export async function joinListedPlace(trx: Db, review: ReviewRow, now: Date): Promise<ReviewRow> {
   const { id, authorId } = review;
-  if (await hasClaimedConcealed(trx, authorId, review.placeId)) {
+  if (
+    (await isClaimant(trx, authorId, review.placeId)) ||
+    (await hasClaimedConcealed(trx, authorId, review.placeId))
+  ) {
     await supersedeReview(trx, id, now);
     return { ...review, superseded: true };
   }

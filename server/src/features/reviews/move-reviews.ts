@@ -6,7 +6,7 @@ import { notify } from '../notifications/notify';
 import { recalcPlace } from '../places/recalc-place';
 import { answersTo } from './answers-to';
 
-/** Sets a review aside in a merge: from now on only its author sees it. */
+/** Sets a review aside: from now on only its author sees it. */
 export async function supersedeReview(trx: Db, id: string, createdAt: Date) {
   const { authorId } = await trx
     .updateTable('reviews')

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { currentMonth, MINUTE } from '@rental/domain';
+import { currentMonth, MINUTE, Refusal, statusAfter } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
@@ -13,8 +13,9 @@ import type { ReviewRow } from './tables';
 import { checkLater } from './unchecked-reviews';
 
 async function publish(trx: Db, scheduled: ReviewRow, at: Date) {
+  if (!statusAfter(scheduled, 'publish')) throw new Refusal('wrong_status');
   const review = await joinListedPlace(trx, scheduled, at);
-  if (review.superseded && !scheduled.superseded) return;
+  if (review.superseded) return;
   await changeStatus(trx, review, { action: 'publish', actorId: review.authorId, createdAt: at });
   await alertShortlists(trx, review.id, at);
   await checkLater(trx, review.id);
@@ -31,7 +32,7 @@ const dueReviews = (db: Db, now: Date) =>
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.authorId')
     .select('reviews.id')
-    // One that a merge set aside would reach no reader, only the moderators.
+    // One that was set aside would reach no reader, only the moderators.
     .where(sql<boolean>`status = 'pending' and not superseded`)
     .where(sql<boolean>`not ${IS_SUSPENDED} and deleted_at is null`)
     .where('publishMonth', '<=', currentMonth(now));

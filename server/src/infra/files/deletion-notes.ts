@@ -39,16 +39,20 @@ export async function noteDeletion(trx: Db, ...parts: (string | number | null)[]
     .execute();
 }
 
-/** A transaction whose notes are stored before it answers. If the store is down or slow, a job does it. */
+/** Stores the notes before a request is answered. If the store is down or slow, a job does it. */
+export async function flushDeletionNotes(services: Services) {
+  const stored = storeDeletionNotes(services).catch((err: unknown) =>
+    services.log.warn({ err }, 'deletion notes not stored yet'),
+  );
+  await Promise.race([stored, sleep(2 * SECOND, undefined, { ref: false })]);
+}
+
 export async function deletingTransaction<Result>(
   services: Services,
   work: (trx: Db) => Promise<Result>,
 ) {
   const result = await services.db.transaction().execute(work);
-  const stored = storeDeletionNotes(services).catch((err: unknown) =>
-    services.log.warn({ err }, 'deletion notes not stored yet'),
-  );
-  await Promise.race([stored, sleep(2 * SECOND, undefined, { ref: false })]);
+  await flushDeletionNotes(services);
   return result;
 }
 

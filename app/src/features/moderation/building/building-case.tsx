@@ -19,6 +19,7 @@ import { AS_SEEN, useDeciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { BuildingChoice } from './building-choice';
 import { JoinSheet } from './join-sheet';
+import { JoinedBuildings } from './joined-buildings';
 import { RenameSheet } from './rename-sheet';
 
 interface Props {
@@ -109,6 +110,7 @@ export function BuildingCaseView({ id, ...frame }: CaseProps) {
             <>
               <Identity building={building} />
               <Blocks building={building} />
+              <JoinedBuildings building={building} />
             </>
           }
           second={

@@ -8,7 +8,6 @@ import { useApi } from '../../../data/queries';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Stack } from '../../../ui/layout';
-import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { dotted, Text } from '../../../ui/text';
 import { NoteField } from '../case/note-field';
@@ -59,7 +58,6 @@ function Joining({ building, other, onClose }: Props & { other: BuildingCase }) 
       </Stack>
       <Text variant="detail">{t('building.joinHint')}</Text>
       <NoteField {...noteField} />
-      <Notice tone="warning">{t('deciding.forGood')}</Notice>
       <Button label={t('actions.join_buildings')} {...button} />
     </>
   );
