@@ -1,8 +1,10 @@
 import type { InferType, NumberSchema } from 'yup';
+import { ROOMS } from '../facts';
 import { parseBox, TURKEY } from '../geo';
 import { LENGTHS, LONGEST_LIST, PHOTOS_IN_STRIP, REVIEWS_PER_PAGE, type Bounds } from '../limits';
 import { PLACE_TYPES } from '../place';
 import { changesPerDay, type Endpoints } from './endpoint';
+import { sizeChoice } from './fact-fields';
 import {
   byId,
   choice,
@@ -25,7 +27,7 @@ export const bbox = line(LENGTHS.query).test(
   rule<string>('invalid', (value) => parseBox(value) !== null),
 );
 
-export const placeFilters = { type: choice(PLACE_TYPES), minRating: queryNumber().min(0).max(5) };
+export const placeFilters = { type: choice(PLACE_TYPES), rooms: sizeChoice(ROOMS), minRating: queryNumber().min(0).max(5) };
 
 const between = (low: number, high: number) =>
   rule<number>('outside_turkey', (value) => value >= low && value <= high);

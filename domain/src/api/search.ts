@@ -1,11 +1,9 @@
-import { ROOMS } from '../facts';
 import type { InferType } from 'yup';
 import { LENGTHS, PLACES_PER_PAGE } from '../limits';
 import { PLACE_SORTS } from '../place';
 import { RELATIONS } from '../search/match';
 import { buildingCard } from './building-views';
 import type { Endpoints } from './endpoint';
-import { sizeChoice } from './fact-fields';
 import { choice, cursor, fields, line } from './fields';
 import { placeCard } from './place-views';
 import { bbox, districtName, placeFilters } from './places';
@@ -54,7 +52,6 @@ export const searchEndpoints = {
       neighbourhood: districtName,
       bbox,
       ...placeFilters,
-      rooms: sizeChoice(ROOMS),
       sort: choice(PLACE_SORTS),
       cursor,
     }),

@@ -47,14 +47,14 @@ export const PlacesMap = observer(function PlacesMap({
   onFail,
 }: PlacesMapProps) {
   const { t } = useTranslation();
-  const { district, type, minRating, narrowed } = filters;
+  const { district, type, rooms, minRating, narrowed } = filters;
   const { camera, moveTo, showDistrict } = useCamera(district, found);
   const [viewport, setViewport] = useState<Viewport>();
   const me = useLocateMe({
     onFound: (position) => moveTo({ ...position, zoom: ZOOM_FOR.neighbourhood }),
     onDenied: showDistrict,
   });
-  const inView = useMarkers(viewport, { type, minRating });
+  const inView = useMarkers(viewport, { type, rooms, minRating });
   const [chosen, setChosen] = useState<Marker>();
   const close = () => setChosen(undefined);
   // A preview goes when its pin does.
@@ -67,7 +67,7 @@ export const PlacesMap = observer(function PlacesMap({
   }
 
   const press = useAction(async (marker: Marker) => {
-    const closer = 'bbox' in marker ? await cameraInto(marker, { type, minRating }) : null;
+    const closer = 'bbox' in marker ? await cameraInto(marker, { type, rooms, minRating }) : null;
     setChosen(closer ? undefined : marker);
     if (closer) moveTo(closer);
   });

@@ -61,8 +61,8 @@ export const SpotSheet = observer(function SpotSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { type, minRating, sort } = filters;
-  const places = useApiPages('searchPlaces', { bbox, type, minRating, sort });
+  const { type, rooms, minRating, sort } = filters;
+  const places = useApiPages('searchPlaces', { bbox, type, rooms, minRating, sort });
   const building = useNeighbours(commonestBuilding(places.data ?? []));
   if (!useIsFocused()) return null;
   return (

@@ -14,7 +14,7 @@ import { call } from '../../data/call';
 import { keyOf } from '../../data/query-client';
 import type { Input } from '../../data/request';
 
-type Wanted = Pick<Input<'getMap'>, 'type' | 'minRating'>;
+type Wanted = Pick<Input<'getMap'>, 'type' | 'rooms' | 'minRating'>;
 
 /** The markers in a viewport. The last ones stay until the next have come, so that none flickers. */
 export function useMarkers(viewport: Viewport | undefined, wanted: Wanted) {

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { cleanLine, searchText, type Rooms, type SearchResults } from '@rental/domain';
+import { cleanLine, searchText, type SearchResults } from '@rental/domain';
 import { filters } from '../../data/filters';
 import { itemsOf, pagesQueryOf } from '../../data/queries';
 import { useSettled } from '../forms/use-settled';
@@ -10,8 +10,6 @@ interface Wanted {
   typed?: string;
   /** A part of the map, which takes the chosen district's place. */
   bbox?: string;
-  /** Only Search offers it, since the map's clusters are not counted by rooms. */
-  rooms?: Rooms;
 }
 
 const joinPages = (found: { pages: SearchResults[] }) => ({
@@ -20,8 +18,8 @@ const joinPages = (found: { pages: SearchResults[] }) => ({
 });
 
 /** The places that pass the filters. Call it in an observer. */
-export function usePlaceSearch({ typed = '', bbox, rooms }: Wanted) {
-  const { district, type, minRating, sort } = filters;
+export function usePlaceSearch({ typed = '', bbox }: Wanted) {
+  const { district, type, rooms, minRating, sort } = filters;
   const settled = useSettled(typed);
   const text = useMemo(() => searchText(settled), [settled]);
   const input = {

@@ -5,6 +5,7 @@ import { formatBox, TURKEY, type Viewport } from '@rental/domain';
 import { BesideMap } from '../../components/map/beside-map';
 import { FilterBar, FilterChips } from '../../components/results/filter-chips';
 import { PlaceResults } from '../../components/results/place-results';
+import { RoomsFilter } from '../../components/results/rooms-filter';
 import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
 import { usePlaceSearch } from '../../components/results/use-place-search';
 import { useUnspokenMarkers } from '../../platform/map/use-unspoken-markers';
@@ -33,6 +34,7 @@ const List = observer(function List({ title, bbox, children }: ListProps) {
           <PageTitle title={title} />
           {children}
           <FilterBar />
+          <RoomsFilter />
         </Stack>
       }
     />
@@ -76,6 +78,7 @@ export function MapScreen(props: TabProps<'Map'>) {
           </Heading>
           <Column>
             <FilterChips />
+            <RoomsFilter />
           </Column>
         </Teal>
       )}

@@ -6,6 +6,7 @@ import type { ListHandle } from '../../components/loading/endless-list';
 import { BesideMap } from '../../components/map/beside-map';
 import { RiseCheckBanner, RiseCheckChip } from '../../components/rents/invites';
 import { FilterBar, FilterChips, PlaceSortMenu } from '../../components/results/filter-chips';
+import { RoomsFilter } from '../../components/results/rooms-filter';
 import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
 import { usePlaceSearch } from '../../components/results/use-place-search';
 import { filters } from '../../data/filters';
@@ -18,7 +19,6 @@ import { useIsWide } from '../../ui/theme';
 import { SPACE, TOUCH_SIZE } from '../../ui/tokens';
 import { DistrictSuggestions } from './district-suggestions';
 import { DistrictSummary } from './district-summary';
-import { RoomsFilter } from './rooms-filter';
 import { SearchBox } from './search-box';
 import { SearchHero } from './search-hero';
 import { SearchResults } from './search-results';
@@ -37,7 +37,7 @@ const PhoneSearch = observer(function PhoneSearch() {
   const { t } = useTranslation();
   const { query } = filters;
   const searching = query !== '';
-  const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
+  const places = usePlaceSearch({ typed: query });
   const found = places.data?.length !== 0;
   const list = useRef<ListHandle>(null);
   const box = useRef<TextInput>(null);
@@ -98,7 +98,7 @@ const PhoneSearch = observer(function PhoneSearch() {
 const WideSearch = observer(function WideSearch() {
   const { t } = useTranslation();
   const { query, district } = filters;
-  const places = usePlaceSearch({ typed: query, rooms: filters.rooms });
+  const places = usePlaceSearch({ typed: query });
   const [mapFailed, setMapFailed] = useState(false);
   const found = places.data?.length !== 0;
   const area = district.neighbourhood ?? district.county ?? district.city;

@@ -5,7 +5,6 @@ import {
   type Box,
   type MapCluster,
   boxOfCells,
-  cellsCovering,
   type Cell,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
@@ -24,20 +23,20 @@ const labels = new LRUCache<number, Pick<MapCluster, 'key' | 'bbox'>, Cell>({
   }),
 });
 
-function toCluster(zoom: number, { x, y, count, lat, lon, oneSpot }: Crowd): MapCluster {
+function toCluster(zoom: number, { x, y, count, lat, lon, oneSpot }: Crowd, shownZoom: number): MapCluster {
   const { key, bbox } = labels.memo((x * 1e6 + y) * 100 + zoom, { context: { zoom, x, y } });
-  const expandZoom =
-    oneSpot || zoom >= BUILDING_ZOOM ? null : Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM);
+  const closer = Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM);
+  const expandZoom = oneSpot || Math.round(shownZoom) >= BUILDING_ZOOM ? null : closer;
   return { key, lat, lon, count, bbox, expandZoom };
 }
 
-export const getMap: Handler<'getMap'> = async ({ db }, { bbox, zoom, type, minRating }) => {
-  const cells = cellsCovering(parseBox(bbox) as Box, zoom);
-  const markers = await readCells(db, cells, { type, minRating: minRating || undefined });
+export const getMap: Handler<'getMap'> = async ({ db }, input) => {
+  const filters = { type: input.type, rooms: input.rooms, minRating: input.minRating || undefined };
+  const { zoom, markers } = await readCells(db, parseBox(input.bbox) as Box, input.zoom, filters);
   return {
     clusters: markers
       .filter((marker) => marker.id === null)
-      .map((crowd) => toCluster(cells.zoom, crowd)),
+      .map((crowd) => toCluster(zoom, crowd, input.zoom)),
     places: markers.filter((marker) => marker.id !== null),
   };
 };

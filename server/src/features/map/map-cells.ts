@@ -1,45 +1,45 @@
 import { sql } from 'kysely';
-import { cellSize, ZOOMS, type Cell, type MapPin, type PlaceType } from '@rental/domain';
+import { cellSize, ZOOMS, type MapPin, type PlaceType } from '@rental/domain';
 import { matchesAny, rowsAsQuery } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
 import { parentsOf, replaceSums } from '../../infra/derived/replace-sums';
 import { KEY_OF_PLACE } from '../places/mark-stale';
-import { RATING_STEPS, type CellTotals } from './tables';
+import { RATING_STEPS, type CellKey, type CellTotals } from './tables';
 
 const { width, height } = cellSize(ZOOMS.lastStored);
 
-type Key = Cell & { type: PlaceType };
-
-const parentOf = ({ zoom, x, y, type }: Key): Key => ({
+const parentOf = ({ zoom, x, y, type, rooms }: CellKey): CellKey => ({
   zoom: zoom - 1,
   x: x >> 1,
   y: y >> 1,
   type,
+  rooms,
 });
 
-const quartersOf = ({ zoom, x, y, type }: Key): Key[] =>
+const quartersOf = ({ zoom, x, y, type, rooms }: CellKey): CellKey[] =>
   [0, 1].flatMap((east) =>
-    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north, type })),
+    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north, type, rooms })),
   );
 
 /** The places in some of the smallest cells, each as a cell's totals would be with it alone. */
-async function placesIn(trx: Db, cells: Key[]) {
+async function placesIn(trx: Db, cells: CellKey[]) {
   const [wide, high] = [sql`${width}::float8`, sql`${height}::float8`];
   // "offset 0" keeps it to one search of the index for each cell.
-  const { rows } = await sql<Omit<MapPin, 'reviewCount'> & Omit<Cell, 'zoom'>>`
-    select x, y, place.* from (${rowsAsQuery('mapCells', cells)}) as cell, lateral (
+  const { rows } = await sql<Omit<MapPin, 'reviewCount'> & Omit<CellKey, 'zoom'>>`
+    select x, y, rooms, place.* from (${rowsAsQuery('mapCells', cells)}) as cell, lateral (
       select id, type, lat, lon, avg_overall from places
-      where listed and type = cell.type
+      where listed and type = cell.type and (rooms = '' or rooms = size)
         and point(lon, lat) <@ box(point(x * ${wide}, y * ${high}), point((x + 1) * ${wide}, (y + 1) * ${high}))
         and lon < (x + 1) * ${wide} and lat < (y + 1) * ${high}
       offset 0
     ) as place`.execute(trx);
-  return rows.map(({ x, y, id, type, lat, lon, avgOverall }) => ({
+  return rows.map(({ x, y, rooms, id, type, lat, lon, avgOverall }) => ({
     zoom: ZOOMS.lastStored,
     x,
     y,
     type,
+    rooms,
     places: 1,
     latSum: Math.round(lat * 1e6),
     lonSum: Math.round(lon * 1e6),
@@ -49,7 +49,7 @@ async function placesIn(trx: Db, cells: Key[]) {
 }
 
 /** The totals of some cells' quarters, under the positions of those cells. */
-async function partsOf(trx: Db, cells: Key[]) {
+async function partsOf(trx: Db, cells: CellKey[]) {
   const parts = await trx
     .selectFrom('mapCells')
     .select(['zoom', 'x', 'y', 'type', 'places', 'latSum', 'lonSum', 'bestPlaceId'])
@@ -84,15 +84,15 @@ const sum = (parts: CellTotals[]) => parts.reduce(add, EMPTY);
 /** The smallest cells are sums of their places, and every other cell of its four quarters. */
 export const mapCells: Derivation = {
   name: 'map',
-  version: '1',
+  version: '2',
   tables: ['mapCells'],
   allKeys: sql`select ${KEY_OF_PLACE.map} from places where listed
-    union all select concat_ws('|', x, y, type) from map_cells where zoom = ${ZOOMS.lastStored}`,
+    union all select concat_ws('|', x, y, type, rooms) from map_cells where zoom = ${ZOOMS.lastStored}`,
   batchSize: 1000,
   async recompute(trx, keys) {
     let cells = keys.map((key) => {
-      const [x, y, type] = key.split('|');
-      return { zoom: ZOOMS.lastStored, x: Number(x), y: Number(y), type: type as PlaceType };
+      const [x, y, type, rooms] = key.split('|') as [string, string, PlaceType, CellKey['rooms']];
+      return { zoom: ZOOMS.lastStored, x: Number(x), y: Number(y), type, rooms };
     });
     await replaceSums(trx, 'mapCells', cells, await placesIn(trx, cells), sum);
     for (let zoom = ZOOMS.lastStored; zoom > ZOOMS.widest; zoom--) {

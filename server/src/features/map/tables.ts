@@ -1,4 +1,10 @@
-import type { Cell, PlaceType } from '@rental/domain';
+import type { Cell, PlaceType, Rooms } from '@rental/domain';
+
+export interface CellKey extends Cell {
+  type: PlaceType;
+  /** Empty for the cell of all places, whatever their rooms. */
+  rooms: Rooms | '';
+}
 
 export interface CellTotals {
   places: number;
@@ -16,6 +22,6 @@ export const RATING_STEPS = Array.from({ length: 41 }, (_, step) => (10 + step) 
 
 declare module '../../infra/database/tables' {
   interface Tables {
-    mapCells: Cell & { type: PlaceType } & CellTotals;
+    mapCells: CellKey & CellTotals;
   }
 }

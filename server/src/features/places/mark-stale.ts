@@ -5,9 +5,10 @@ import { markStale } from '../../infra/derived/derivation';
 
 const { width, height } = cellSize(ZOOMS.lastStored);
 
-/** Under each derivation that adds places up, the key that a row of `places` counts toward. */
+/** Under each derivation that adds places up, the keys that a row of `places` counts toward. */
 export const KEY_OF_PLACE = {
-  map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}), type)`,
+  map: sql`concat_ws('|', floor(lon / ${sql.lit(width)}), floor(lat / ${sql.lit(height)}), type,
+    unnest(array_remove(array['', case type when 'home' then size end], null)))`,
   districts: sql`concat_ws('|', city, county, neighbourhood, type)`,
   'building-totals': sql`building_id`,
 };
