@@ -3,6 +3,7 @@ import {
   addMonths,
   inflationOf,
   roughly,
+  sizeFactOf,
   yearOf,
   type Month,
   type PlaceType,
@@ -12,7 +13,7 @@ import type { Random } from './random';
 const RENT_TODAY: Record<PlaceType, number> = { home: 34_000, business: 60_000, office: 48_000 };
 
 /** Positions among a size fact's answers, commonest first. */
-const SIZE_STEPS = [2, 1, 3, 0];
+const SIZE_STEPS = { rooms: [2, 1, 3, 0, 4], floorArea: [2, 1, 3, 0] };
 
 const FIRST_INDEXED_YEAR = 2005;
 const inflation = inflationOf(cpi);
@@ -29,7 +30,7 @@ export interface Flat {
 }
 
 export function sampleFlat(random: Random, type: PlaceType): Flat {
-  const sizeStep = random.pick(SIZE_STEPS, 2);
+  const sizeStep = random.pick(SIZE_STEPS[sizeFactOf(type)], 2);
   const rentToday = RENT_TODAY[type] * (0.56 + 0.22 * sizeStep) * (1 + random.spread() * 0.4);
   return { sizeStep, rentToday };
 }

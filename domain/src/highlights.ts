@@ -36,7 +36,7 @@ export function highlightsOf(tally: Tally, type: PlaceType): Highlight[] {
   const verdicts = factsFor(type).flatMap((fact) => {
     const { answers = [], headline, problem = false } = factOf(fact);
     const countOf = (...some: string[]) =>
-      some.reduce((sum, answer) => sum + (tally[`${fact}.${answer}`] ?? 0), 0);
+      some.reduce((sum, answer) => sum + (tally.get(`${fact}.${answer}`) ?? 0), 0);
     const total = countOf(...answers);
     if (!headline || total === 0) return [];
     const bad = answers.filter((answer) => (answer === headline) === problem);

@@ -12,11 +12,8 @@ export interface Band {
 /** What readers see of a rent: the exact figure would tell an owner which tenant wrote. */
 export function bandOf(rent: number): Band {
   const scale = 10 ** Math.max(String(Math.floor(rent)).length - 2, 0);
-  const edges = EDGES.map((edge) => edge * scale);
-  return {
-    low: Math.max(0, ...edges.filter((edge) => edge <= rent)),
-    high: Math.min(...edges.filter((edge) => edge > rent)),
-  };
+  const above = EDGES.findIndex((edge) => edge * scale > rent);
+  return { low: (EDGES[above - 1] ?? 0) * scale, high: Number(EDGES[above]) * scale };
 }
 
 /** Stands for a rent in every public figure, so that none can be worked back to the exact one. */

@@ -22,7 +22,36 @@ export const averagesOf = ({ overall, owner, building, location, fees, reviews }
 });
 
 /** How many gave each answer, by names such as `damp.yes`. */
-export type Tally = Record<string, number>;
+export type Tally = Map<string, number>;
+
+export function tallyOf<Item>(items: Item[], namesOf: (item: Item) => string[]): Tally {
+  const tally: Tally = new Map();
+  for (const item of items)
+    for (const name of namesOf(item)) tally.set(name, (tally.get(name) ?? 0) + 1);
+  return tally;
+}
+
+/**
+ * A tally as it is stored: `damp.yes=2;noise.no=1;`. A name may repeat, so joining texts adds them
+ * up. Postgres does that for a whole district many times faster than it hands over JSON.
+ */
+export type TallyText = string;
+
+export const writeTally = (tally: Tally): TallyText =>
+  [...tally]
+    .map(([name, count]) => `${name}=${count};`)
+    .sort()
+    .join('');
+
+export function readTally(text: TallyText): Tally {
+  const tally: Tally = new Map();
+  for (let start = 0, end; (end = text.indexOf(';', start)) > 0; start = end + 1) {
+    const equals = text.indexOf('=', start);
+    const name = text.slice(start, equals);
+    tally.set(name, (tally.get(name) ?? 0) + Number(text.slice(equals + 1, end)));
+  }
+  return tally;
+}
 
 export interface FactCount {
   fact: FactName;
@@ -34,7 +63,7 @@ export interface FactCount {
 
 function countOf(tally: Tally, fact: FactName): FactCount {
   const { answers = [], headline } = factOf(fact);
-  const counts = answers.map((answer) => tally[`${fact}.${answer}`] ?? 0);
+  const counts = answers.map((answer) => tally.get(`${fact}.${answer}`) ?? 0);
   const shown = headline ? answers.indexOf(headline) : counts.indexOf(Math.max(...counts));
   const total = counts.reduce((sum, count) => sum + count, 0);
   return { fact, answer: answers[shown] ?? '', count: counts[shown] ?? 0, total };

@@ -1,54 +1,48 @@
 import type { Currency } from './amount';
-import type { Facts } from './facts';
+import type { Facts, Size } from './facts';
 import { groupBy } from './group-by';
 import { RATING_NAMES, type RatingName } from './rating';
 import { middleOfBand, type Rent } from './rent-band';
-import type { StarSums, Tally } from './tally';
+import { tallyOf, type StarSums, type Tally, type TallyText } from './tally';
 
 const FEWEST_FOR_MEDIAN = 5;
 
-/** What some reviews add up to. The totals of a whole are the sum of those of its parts. */
+/** What some reviews add up to. A whole has the sums of its parts' numbers, and their texts joined. */
 export interface Totals extends StarSums {
-  answers: Tally;
-  /** By currency, year and the middle of the band, as in `TRY 2026 21500`. */
-  rents: Tally;
+  answers: TallyText;
+  rents: TallyText;
+  /** See `rentedBuildingOf`. */
+  rentedBuildings: string;
 }
 
 export const STAR_SUMS = ['reviews', ...RATING_NAMES] as const;
-export const TOTALS = [...STAR_SUMS, 'answers', 'rents'] as const;
 
-export function addTallies(tallies: Tally[]): Tally {
-  const sums = new Map<string, number>();
-  for (const tally of tallies)
-    for (const name in tally) sums.set(name, (sums.get(name) ?? 0) + (tally[name] ?? 0));
-  return Object.fromEntries(sums);
+export function starSumsOf(reviews: Record<RatingName, number>[]) {
+  const sums = { reviews: reviews.length } as StarSums;
+  for (const name of RATING_NAMES) sums[name] = reviews.reduce((sum, each) => sum + each[name], 0);
+  return sums;
 }
 
-export function addTotals(parts: Totals[]): Totals {
-  const sums = STAR_SUMS.map((name) => [name, parts.reduce((sum, part) => sum + part[name], 0)]);
-  return {
-    answers: addTallies(parts.map(({ answers }) => answers)),
-    rents: addTallies(parts.map(({ rents }) => rents)),
-    ...(Object.fromEntries(sums) as StarSums),
-  };
-}
-
-type Review = Record<RatingName, number> & Rent & { facts: Facts };
-
-function totalsOfOne(review: Review): Totals {
-  const { facts, rent, currency, rentYear } = review;
-  const chosen = Object.entries(facts).flatMap(([fact, answer]) =>
-    typeof answer === 'string' ? `${fact}.${answer}` : [],
+export const answersOf = (reviews: { facts: Facts }[]): Tally =>
+  tallyOf(reviews, ({ facts }) =>
+    Object.entries<unknown>(facts)
+      .filter(([, answer]) => typeof answer === 'string')
+      .map((entry) => entry.join('.')),
   );
-  return {
-    reviews: 1,
-    answers: Object.fromEntries(chosen.map((name) => [name, 1])),
-    rents: rent ? { [`${currency} ${rentYear} ${middleOfBand(rent)}`]: 1 } : {},
-    ...review,
-  };
-}
 
-export const totalsOf = (reviews: Review[]): Totals => addTotals(reviews.map(totalsOfOne));
+/** By the place's size, the currency, the year and the middle of the band: `2+1 TRY 2026 21500`. */
+export const rentsOf = (reviews: Rent[], size: Size | null): Tally =>
+  tallyOf(reviews, ({ rent, currency, rentYear }) =>
+    rent ? [`${size ?? '?'} ${currency} ${rentYear} ${middleOfBand(rent)}`] : [],
+  );
+
+export const bandsOf = (rents: Tally) =>
+  [...rents].map(([name, count]) => {
+    const [size, currency, year, amount] = name.split(' ') as [Size | '?', Currency, ...string[]];
+    return { size, currency, year: Number(year), amount: Number(amount), count };
+  });
+
+export type RentBands = ReturnType<typeof bandsOf>;
 
 export interface MedianRent {
   currency: Currency;
@@ -56,12 +50,6 @@ export interface MedianRent {
   median: number;
   count: number;
 }
-
-export const bandsOf = (rents: Tally) =>
-  Object.entries(rents).map(([name, count]) => {
-    const [currency, year, amount] = name.split(' ') as [Currency, string, string];
-    return { name, currency, year: Number(year), amount: Number(amount), count };
-  });
 
 export function medianOf(bands: { amount: number; count: number }[]) {
   const ascending = [...bands].sort((a, b) => a.amount - b.amount);
@@ -72,8 +60,8 @@ export function medianOf(bands: { amount: number; count: number }[]) {
 }
 
 /** For each currency and year with enough rents, in that order. */
-export const medianRentsOf = (rents: Tally): MedianRent[] =>
-  [...groupBy(bandsOf(rents), ({ currency, year }) => currency + year).values()]
+export const medianRentsOf = (rents: RentBands): MedianRent[] =>
+  [...groupBy(rents, ({ currency, year }) => currency + year).values()]
     .map((bands) => ({ currency: bands[0].currency, year: bands[0].year, ...medianOf(bands) }))
     .filter(({ count }) => count >= FEWEST_FOR_MEDIAN)
     .sort((a, b) => a.currency.localeCompare(b.currency) || a.year - b.year);

@@ -40,5 +40,9 @@ test.each([
     ['deposit.none', 'pests.yes'],
   ],
 ])('of the answers %j a card shows %j', (tally, shown) => {
-  expect(highlightsOf(tally, 'home').map(({ fact, answer }) => `${fact}.${answer}`)).toEqual(shown);
+  expect(
+    highlightsOf(new Map(Object.entries(tally)), 'home').map(
+      ({ fact, answer }) => `${fact}.${answer}`,
+    ),
+  ).toEqual(shown);
 });

@@ -3,16 +3,18 @@ import { describe, expect, test } from 'vitest';
 import cpi from '@rental/data/cpi.json';
 import {
   addMonths,
-  addRentsBySize,
+  bandsOf,
   checkRise,
   inflationOf,
   inTodaysMoney,
+  latestBuildings,
   missingMonths,
   raise,
   renewalDate,
   renewalsAround,
   rentCeilings,
-  rentsOfPlace,
+  rentedBuildingOf,
+  rentsOf,
   totalToday,
   typicalRentsOf,
 } from '../src';
@@ -188,14 +190,17 @@ describe('the index', () => {
 
 test('five buildings are counted exactly, however their places are spread over districts', () => {
   const flat = fc.record({ building: fc.nat(8), year: fc.integer({ min: 2022, max: 2026 }) });
-  const ofFlat = ({ building, year }) =>
-    rentsOfPlace({ [`TRY ${year} 1100`]: 1 }, '1+1', `b${building}`);
+  const paidIn = ({ year }) => ({ rent: 1100, currency: 'TRY', rentYear: year });
+  const rentsIn = (flats) => bandsOf(rentsOf(flats.map(paidIn), '1+1'));
+  const ofFlat = (each) => rentedBuildingOf(rentsIn([each]), `b${each.building}`);
+  const add = (parts) => latestBuildings(parts.join(''));
   fc.assert(
     fc.property(fc.array(fc.array(flat)), (districts) => {
-      const whole = addRentsBySize(districts.map((flats) => addRentsBySize(flats.map(ofFlat))));
+      const whole = add(districts.map((flats) => add(flats.map(ofFlat))));
+      expect(whole).toBe(add(districts.flat().map(ofFlat).reverse()));
       const recent = districts.flat().filter(({ year }) => year >= 2025);
       const enough = new Set(recent.map(({ building }) => building)).size >= 5;
-      expect(typicalRentsOf(whole, { 2025: 2, 2026: 2 })).toEqual(
+      expect(typicalRentsOf(rentsIn(districts.flat()), whole, { 2025: 2, 2026: 2 })).toEqual(
         enough ? { '1+1': { rent: 2200, count: recent.length } } : {},
       );
     }),

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { formatBox, PLACE_TYPES, TURKEY, boxOfCells, cellsCovering } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
+import { MOST_COUNTED } from '../src/features/map/read-cells';
+import { markTotalsStale } from '../src/features/places/mark-stale';
 import { releasePlace } from '../src/features/places/release-place';
 import { updatePlace } from '../src/features/places/update-place';
 import { updateRows } from '../src/infra/database/bulk';
@@ -56,6 +59,26 @@ test('a lone place is a pin at every zoom, and follows its reviews', async () =>
     });
     expect(total(await view(around(van, 0.001), zoom, { minRating: 3.51 }))).toBe(0);
   }
+});
+
+test('pins and clusters obey the rooms filter as the list does, also after a correction', async () => {
+  const spot = { lat: 39.75, lon: 37 };
+  const flats = await server.insertPlaces([spot, spot, spot, spot]);
+  const answer = (id, rooms) => server.addReview(id, { facts: { rooms } });
+  async function expectCounts(counts) {
+    await server.runJobs();
+    for (const [rooms, count] of Object.entries(counts)) {
+      expect(await listed({ bbox: formatBox(around(spot, 0.001)), rooms })).toBe(count);
+      for (const zoom of [3, 16, 17])
+        expect(total(await view(around(spot, 0.001), zoom, { type: 'home', rooms }))).toBe(count);
+    }
+    expect(total(await view(around(spot, 0.001), 16))).toBe(4);
+  }
+  for (const [index, rooms] of ['2+1', '2+1', '4+'].entries()) await answer(flats[index], rooms);
+  await expectCounts({ '1+1': 0, '2+1': 2, '4+': 1 });
+  await answer(flats[2], '1+1');
+  await answer(flats[2], '1+1');
+  await expectCounts({ '1+1': 1, '2+1': 2, '4+': 0 });
 });
 
 test('250 flats on one spot are one cluster, which leads to a list of them all', async () => {
@@ -130,6 +153,23 @@ test('panning keeps the markers that stay in view', async () => {
   const { clusters } = await view(around({ lat: 39, lon: 33 }, 0.1), 12);
   expect(clusters.length).toBeGreaterThan(3);
   expect((await view(around({ lat: 39.02, lon: 33.03 }, 0.1), 12.2)).clusters).toEqual(clusters);
+});
+
+test('a close view with too many places to count gets the stored cells, and misses none', async () => {
+  const spot = { lat: 37.9, lon: 40.2 };
+  const { rows } = await sql`
+    insert into places (type, address_text, city, county, neighbourhood, lat, lon, card, created_at)
+    select 'home', 'Örnek Sk.', 'Diyarbakır', 'Sur', 'Melikahmet', ${spot.lat}, ${spot.lon}, '', now()
+    from generate_series(0, ${MOST_COUNTED}::int) returning id`.execute(db);
+  await markTotalsStale(db, [rows[0].id]);
+  await server.runJobs();
+  for (const [zoom, expandZoom] of [
+    [17, 18],
+    [18, null],
+  ]) {
+    const { clusters } = await view(around(spot, 0.001), zoom);
+    expect(clusters).toMatchObject([{ count: MOST_COUNTED + 1, expandZoom }]);
+  }
 });
 
 test('panning a large screen never changes the size of the cells', () => {

@@ -27,7 +27,11 @@ export const bbox = line(LENGTHS.query).test(
   rule<string>('invalid', (value) => parseBox(value) !== null),
 );
 
-export const placeFilters = { type: choice(PLACE_TYPES), rooms: sizeChoice(ROOMS), minRating: queryNumber().min(0).max(5) };
+export const placeFilters = {
+  type: choice(PLACE_TYPES),
+  rooms: sizeChoice(ROOMS),
+  minRating: queryNumber().min(0).max(5),
+};
 
 const between = (low: number, high: number) =>
   rule<number>('outside_turkey', (value) => value >= low && value <= high);

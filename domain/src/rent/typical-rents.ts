@@ -1,7 +1,6 @@
 import { SIZES, type Size } from '../facts';
 import { addMonths, currentMonth, yearOf } from '../months';
-import type { Tally } from '../tally';
-import { addTallies, bandsOf, medianOf } from '../totals';
+import { medianOf, type RentBands } from '../totals';
 import { inflationOf, roughly, type Cpi } from './price-index';
 
 export const FEWEST_BUILDINGS = 5;
@@ -21,62 +20,46 @@ export function recentYears(cpi: Cpi, now: Date): RecentYears {
   return years;
 }
 
-interface Sample {
-  /** Lira rents, named as in `Totals`. */
-  rents: Tally;
-  /** Ids with their latest tenancy's year. Only the latest few are kept, which tells if there are enough. */
-  buildings: [id: string, year: number][];
+const isComparable = ({ size, currency }: RentBands[number]) => size !== '?' && currency === 'TRY';
+
+/** A place's size, the year of its latest lira rent, and its building: `2+1 2026 <id>;`. */
+export function rentedBuildingOf(rents: RentBands, buildingId: string | null): string {
+  const [latest] = rents.filter(isComparable).sort((a, b) => b.year - a.year);
+  return latest && buildingId ? `${latest.size} ${latest.year} ${buildingId};` : '';
 }
 
-export type RentsBySize = Partial<Record<Size, Sample>>;
+const entriesOf = (rentedBuildings: string) => rentedBuildings.split(';').slice(0, -1);
 
-export function rentsOfPlace(
-  rents: Tally,
-  size: Size | null,
-  buildingId: string | null,
-): RentsBySize {
-  const inLira = bandsOf(rents).filter(({ currency }) => currency === 'TRY');
-  if (!size || !buildingId || inLira.length === 0) return {};
-  return {
-    [size]: {
-      rents: Object.fromEntries(inLira.map(({ name, count }) => [name, count])),
-      buildings: [[buildingId, Math.max(...inLira.map(({ year }) => year))]],
-    },
-  };
-}
-
-function addSamples(samples: Sample[]): Sample {
-  const latestFirst = samples
-    .flatMap(({ buildings }) => buildings)
-    .sort(([a, yearA], [b, yearB]) => yearB - yearA || (a < b ? -1 : 1));
-  const kept = new Map<string, number>();
-  for (const [id, year] of latestFirst)
-    if (kept.size < FEWEST_BUILDINGS && !kept.has(id)) kept.set(id, year);
-  return { rents: addTallies(samples.map(({ rents }) => rents)), buildings: [...kept] };
-}
-
-export function addRentsBySize(parts: RentsBySize[]): RentsBySize {
-  const sum: RentsBySize = {};
-  for (const size of SIZES) {
-    const samples = parts.flatMap((part) => part[size] ?? []);
-    if (samples.length > 0) sum[size] = addSamples(samples);
+/** Keeps the latest few buildings of each size, which is all it takes to tell if there are enough. */
+export function latestBuildings(rentedBuildings: string): string {
+  const bySize = new Map<string, string[]>();
+  for (const entry of entriesOf(rentedBuildings)) {
+    const size = entry.slice(0, entry.indexOf(' '));
+    const kept = bySize.get(size) ?? [];
+    if (entry <= (kept[FEWEST_BUILDINGS - 1] ?? '')) continue;
+    const id = entry.slice(entry.lastIndexOf(' '));
+    if (kept.some((other) => other >= entry && other.endsWith(id))) continue;
+    const others = kept.filter((other) => !other.endsWith(id));
+    bySize.set(size, [entry, ...others].sort().reverse().slice(0, FEWEST_BUILDINGS));
   }
-  return sum;
+  return SIZES.flatMap((size) => bySize.get(size) ?? [])
+    .map((entry) => `${entry};`)
+    .join('');
 }
 
 export type TypicalRents = Partial<Record<Size, { rent: number; count: number }>>;
 
 /** The median of recent rents in today's money, for each size that enough buildings have one of. */
-export function typicalRentsOf(bySize: RentsBySize, years: RecentYears): TypicalRents {
+export function typicalRentsOf(rents: RentBands, latest: string, years: RecentYears): TypicalRents {
+  const buildings = entriesOf(latest).map((entry) => entry.split(' '));
   const typical: TypicalRents = {};
   for (const size of SIZES) {
-    const { rents = {}, buildings = [] } = bySize[size] ?? {};
-    if (buildings.filter(([, year]) => year in years).length < FEWEST_BUILDINGS) continue;
+    const recent = buildings.filter(([its, year = '']) => its === size && year in years);
+    if (recent.length < FEWEST_BUILDINGS) continue;
     const { median, count } = medianOf(
-      bandsOf(rents).flatMap(({ amount, year, count }) => {
-        const worth = years[year];
-        return worth ? { amount: amount * worth, count } : [];
-      }),
+      rents
+        .filter((band) => band.size === size && isComparable(band) && band.year in years)
+        .map(({ amount, year, count }) => ({ amount: amount * Number(years[year]), count })),
     );
     typical[size] = { rent: roughly(median), count };
   }

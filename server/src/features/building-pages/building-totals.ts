@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { BUILDING_PROBLEMS, groupBy, poolPlaces, TOTALS, type Pooled } from '@rental/domain';
+import { BUILDING_PROBLEMS, groupBy, poolPlaces, STAR_SUMS, type Pooled } from '@rental/domain';
 import { deleteRows, upsertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
@@ -29,7 +29,7 @@ function placesIn(trx: Db, ids: string[]) {
 async function storeTotals(trx: Db, ids: string[]) {
   const places = await placesIn(trx, ids)
     .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
-    .select(['whole.id', 'estateId', 'type', ...TOTALS])
+    .select(['whole.id', 'estateId', 'type', 'answers', ...STAR_SUMS])
     .select([
       sql<string | null>`nullif(part_id, whole.id)`.as('blockId'),
       sql<Pooled['dues']>`

@@ -5,6 +5,7 @@ import {
   factCountsOf,
   isEarlyScore,
   PLACE_TYPES,
+  readTally,
   SIZES,
   STAR_SUMS,
   USUAL_SIZES,
@@ -45,7 +46,7 @@ export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, 
       .map((row) => {
         const { type, answers, rents } = row;
         const typicalRents = smallestFirst(row.typicalRents);
-        const problems = commonestProblems(factCountsOf(answers, type));
+        const problems = commonestProblems(factCountsOf(readTally(answers), type));
         return { type, rents, typicalRents, problems, ...scoresOf(row) };
       }),
   );

@@ -1,28 +1,24 @@
 import { sql } from 'kysely';
 import {
-  addRentsBySize,
-  addTotals,
+  bandsOf,
+  latestBuildings,
   medianRentsOf,
-  rentsOfPlace,
+  readTally,
   SECOND,
-  sizeOf,
-  TOTALS,
+  STAR_SUMS,
   typicalRentsOf,
+  writeTally,
   type District,
   type PlaceType,
   type RecentYears,
-  type RentsBySize,
   type Totals,
 } from '@rental/domain';
-import { matchesAny } from '../../infra/database/bulk';
+import { rowsAsQuery } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
 import { parentsOf, replaceSums } from '../../infra/derived/replace-sums';
 import { KEY_OF_PLACE } from '../places/mark-stale';
-import { IS_LISTED } from '../places/place-queries';
 import { readRecentYears } from './recent-years';
-
-const COLUMNS = ['city', 'county', 'neighbourhood', 'type', ...TOTALS] as const;
 
 type Key = District & { type: PlaceType };
 
@@ -33,71 +29,65 @@ const parentOf = ({ city, county, neighbourhood, type }: Key): Key => ({
   type,
 });
 
-async function placesIn(trx: Db, neighbourhoods: Key[]) {
-  const places = await trx
-    .selectFrom('places')
-    .innerJoin('placeTotals', 'placeTotals.placeId', 'places.id')
-    .select([...COLUMNS, 'buildingId', sql.lit(1).as('places')])
-    .where(matchesAny('places', neighbourhoods))
-    .where(IS_LISTED)
-    .execute();
-  return places.map((place) => {
-    const { rents, answers, type, buildingId } = place;
-    return { rentsBySize: rentsOfPlace(rents, sizeOf(answers, type), buildingId), ...place };
+/** From the smallest level up, the rows that a `whole` is the sum of. */
+const PARTS = {
+  neighbourhood: sql`
+    select 1 as places, totals.* from places,
+      lateral (select * from place_totals where place_id = id offset 0) as totals
+    where listed and (city, county, neighbourhood, type) = (whole.city, whole.county, whole.neighbourhood, whole.type)`,
+  county: sql`select * from district_totals
+    where (city, county, type) = (whole.city, whole.county, whole.type) and neighbourhood > ''`,
+  city: sql`select * from district_totals
+    where (city, type) = (whole.city, whole.type) and county > '' and neighbourhood = ''`,
+};
+
+const SUMS = sql.raw(['places', ...STAR_SUMS].map((name) => `sum(${name}) as ${name}`).join());
+
+type Joined = Key & Totals & { places: number };
+
+/** One row for each district, however many parts it has. */
+async function joinParts(trx: Db, districts: Key[], parts: (typeof PARTS)['city']) {
+  const { rows } = await sql<Joined>`
+    select * from (${rowsAsQuery('districtTotals', districts)}) as whole, lateral (
+      select ${SUMS}, string_agg(answers, '') as answers, string_agg(rents, '') as rents,
+        string_agg(rented_buildings, '') as rented_buildings
+      from (${parts}) as part having count(*) > 0
+    ) as joined`.execute(trx);
+  return rows;
+}
+
+function sumUp(joined: Joined, years: RecentYears) {
+  const rents = readTally(joined.rents);
+  const bands = bandsOf(rents);
+  const rentedBuildings = latestBuildings(joined.rentedBuildings);
+  return Object.assign(joined, {
+    answers: writeTally(readTally(joined.answers)),
+    rents: writeTally(rents),
+    rentedBuildings,
+    medianRents: medianRentsOf(bands),
+    typicalRents: typicalRentsOf(bands, rentedBuildings, years),
   });
-}
-
-/** The totals one level below some counties or cities, under the names of those. */
-async function partsOf(trx: Db, parents: Key[], level: 'neighbourhood' | 'county') {
-  const within = parents.map(({ city, county, neighbourhood, type }) =>
-    level === 'county' ? { city, neighbourhood, type } : { city, county, type },
-  );
-  const parts = await trx
-    .selectFrom('districtTotals')
-    .select([...COLUMNS, 'places', 'rentsBySize'])
-    .where(matchesAny('districtTotals', within))
-    .where(level, '<>', '')
-    .execute();
-  return parts.map((part) => Object.assign(part, parentOf(part)));
-}
-
-type Part = Totals & { places: number; rentsBySize: RentsBySize };
-
-function addParts(parts: Part[], years: RecentYears) {
-  const totals = addTotals(parts);
-  const places = parts.reduce((count, part) => count + part.places, 0);
-  const rentsBySize = addRentsBySize(parts.map((part) => part.rentsBySize));
-  const typicalRents = typicalRentsOf(rentsBySize, years);
-  return { places, rentsBySize, typicalRents, medianRents: medianRentsOf(totals.rents), ...totals };
 }
 
 /** A neighbourhood is the sum of its places, a county of its neighbourhoods, a city of its counties. */
 export const districtTotals: Derivation = {
   name: 'districts',
-  version: '2',
+  version: '3',
   tables: ['districtTotals'],
   allKeys: sql`select ${KEY_OF_PLACE.districts} from places where listed
     union all select ${KEY_OF_PLACE.districts} from district_totals where neighbourhood <> ''`,
-  // Each may hold thousands of places, which are all in memory at once.
-  batchSize: 40,
+  batchSize: 100,
   every: 5 * SECOND,
   async recompute(trx, keys) {
     const years = await readRecentYears(trx);
-    const sum = (parts: Part[]) => addParts(parts, years);
     let districts = keys.map((key) => {
       const [city = '', county = '', neighbourhood = '', type] = key.split('|');
       return { city, county, neighbourhood, type: type as PlaceType };
     });
-    await replaceSums(trx, 'districtTotals', districts, await placesIn(trx, districts), sum);
-    for (const level of ['neighbourhood', 'county'] as const) {
+    for (const parts of Object.values(PARTS)) {
+      const joined = await joinParts(trx, districts, parts);
+      await replaceSums(trx, 'districtTotals', districts, joined, ([row]) => sumUp(row, years));
       districts = parentsOf(districts, parentOf);
-      await replaceSums(
-        trx,
-        'districtTotals',
-        districts,
-        await partsOf(trx, districts, level),
-        sum,
-      );
     }
   },
 };

@@ -23,7 +23,7 @@ export async function updateRecentYears(db: Db, now: Date) {
     await trx.insertInto('recentYears').values(rows).execute();
     await markStale(trx, {
       districts: sql`select ${KEY_OF_PLACE.districts} from district_totals
-        where neighbourhood <> '' and rents_by_size <> '{}'`,
+        where neighbourhood <> '' and rented_buildings <> ''`,
     });
   });
 }

@@ -1,11 +1,4 @@
-import type {
-  District,
-  MedianRent,
-  PlaceType,
-  RentsBySize,
-  Totals,
-  TypicalRents,
-} from '@rental/domain';
+import type { District, MedianRent, PlaceType, Totals, TypicalRents } from '@rental/domain';
 
 declare module '../../infra/database/tables' {
   interface Tables {
@@ -15,7 +8,6 @@ declare module '../../infra/database/tables' {
         type: PlaceType;
         places: number;
         medianRents: MedianRent[];
-        rentsBySize: RentsBySize;
         typicalRents: TypicalRents;
       };
     recentYears: { year: number; worth: number };

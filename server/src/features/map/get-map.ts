@@ -23,7 +23,11 @@ const labels = new LRUCache<number, Pick<MapCluster, 'key' | 'bbox'>, Cell>({
   }),
 });
 
-function toCluster(zoom: number, { x, y, count, lat, lon, oneSpot }: Crowd, shownZoom: number): MapCluster {
+function toCluster(
+  zoom: number,
+  { x, y, count, lat, lon, oneSpot }: Crowd,
+  shownZoom: number,
+): MapCluster {
   const { key, bbox } = labels.memo((x * 1e6 + y) * 100 + zoom, { context: { zoom, x, y } });
   const closer = Math.min(zoom + ZOOM_PER_TAP, BUILDING_ZOOM);
   const expandZoom = oneSpot || Math.round(shownZoom) >= BUILDING_ZOOM ? null : closer;

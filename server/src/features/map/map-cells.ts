@@ -17,11 +17,6 @@ const parentOf = ({ zoom, x, y, type, rooms }: CellKey): CellKey => ({
   rooms,
 });
 
-const quartersOf = ({ zoom, x, y, type, rooms }: CellKey): CellKey[] =>
-  [0, 1].flatMap((east) =>
-    [0, 1].map((north) => ({ zoom: zoom + 1, x: 2 * x + east, y: 2 * y + north, type, rooms })),
-  );
-
 /** The places in some of the smallest cells, each as a cell's totals would be with it alone. */
 async function placesIn(trx: Db, cells: CellKey[]) {
   const [wide, high] = [sql`${width}::float8`, sql`${height}::float8`];
@@ -50,14 +45,16 @@ async function placesIn(trx: Db, cells: CellKey[]) {
 
 /** The totals of some cells' quarters, under the positions of those cells. */
 async function partsOf(trx: Db, cells: CellKey[]) {
-  const parts = await trx
-    .selectFrom('mapCells')
-    .select(['zoom', 'x', 'y', 'type', 'places', 'latSum', 'lonSum', 'bestPlaceId'])
-    // The driver reads JSON several times as fast as an array.
-    .select(sql<number[]>`to_json(rated_at_least)`.as('ratedAtLeast'))
-    .where(matchesAny('mapCells', cells.flatMap(quartersOf)))
-    .execute();
-  return parts.map((part) => Object.assign(part, parentOf(part)));
+  // The driver reads JSON several times as fast as an array.
+  const { rows } = await sql<CellKey & CellTotals>`
+    select * from (${rowsAsQuery('mapCells', cells)}) as cell, lateral (
+      select places, lat_sum, lon_sum, best_place_id, to_json(rated_at_least) as rated_at_least
+      from map_cells
+      where (zoom, rooms, type) = (cell.zoom + 1, cell.rooms, cell.type)
+        and x = any(array[2 * cell.x, 2 * cell.x + 1]) and y between 2 * cell.y and 2 * cell.y + 1
+      offset 0
+    ) as quarter`.execute(trx);
+  return rows;
 }
 
 /** The id breaks ties, so that the result does not depend on the order of adding. */

@@ -17,23 +17,27 @@ const findPlaces = prepare((db, { ids }: Slots<{ ids: string[] }>) =>
   db
     .selectFrom('places')
     .select([...ADDRESS_COLUMNS, 'lat', 'lon', 'approximate', 'concealed'])
-    .select([BUILDING_OF_PLACE.as('buildingId'), 'buildingId as formerBuildingId'])
+    .select([
+      BUILDING_OF_PLACE.as('buildingId'),
+      'buildingId as formerBuildingId',
+      'size as formerSize',
+    ])
     .where(sql<boolean>`id = any(${ids})`),
 );
 
 async function recalcPlaces(trx: Db, ids: string[]) {
   const reviewsAt = groupBy(await findCountedReviews(trx, { ids }), ({ placeId }) => placeId);
   const stored = await findPlaces(trx, { ids });
-  const movedIds = stored.flatMap((each) =>
-    each.buildingId === each.formerBuildingId ? [] : each.id,
-  );
-  // The totals of the buildings that they leave.
-  if (movedIds.length > 0) await markTotalsStale(trx, movedIds);
-
   const places = stored.map((place) => {
     const { columns, totals } = sumUpPlace(place, reviewsAt.get(place.id) ?? []);
-    return { totals, columns: { concealed: place.concealed && totals.reviews === 0, ...columns } };
+    const concealed = place.concealed && totals.reviews === 0;
+    const moved = place.buildingId !== place.formerBuildingId || columns.size !== place.formerSize;
+    return { moved, totals, columns: { concealed, ...columns } };
   });
+  const movedIds = places.flatMap(({ moved, columns }) => (moved ? columns.id : []));
+  // The totals that they leave: a building's, or the map's for a number of rooms.
+  if (movedIds.length > 0) await markTotalsStale(trx, movedIds);
+
   const [columns, totals] = [places.map((each) => each.columns), places.map((each) => each.totals)];
   await updateRows(trx, 'places', columns);
   const changed = await upsertRows(trx, 'placeTotals', ['placeId'], totals);
@@ -58,7 +62,7 @@ export const recalcPlace = (trx: Db, id: string) => recalcPlaces(trx, [id]);
 
 export const placeTotals = perPlace({
   name: 'places',
-  version: `1 ${CARD_SHAPE}`,
+  version: `2 ${CARD_SHAPE}`,
   tables: ['places', 'placeTotals'],
   recompute: recalcPlaces,
 });

@@ -8,7 +8,9 @@ const totalOfInnerCells = prepare((db, { zoom, west, south, east, north }: Slots
     .selectFrom('mapCells')
     .select((eb) => eb.fn.sum<number | null>('places').as('places'))
     .where('zoom', '=', zoom)
-    .where(sql<boolean>`rooms = '' and x > ${west} and x < ${east} and y > ${south} and y < ${north}`),
+    .where(
+      sql<boolean>`rooms = '' and x > ${west} and x < ${east} and y > ${south} and y < ${north}`,
+    ),
 );
 
 /** A low estimate of the places in a box: those in the stored cells that it surrounds. */

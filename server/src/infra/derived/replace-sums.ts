@@ -16,7 +16,7 @@ export async function replaceSums<
   table: Table,
   keys: Key[],
   parts: Part[],
-  sum: (parts: Part[]) => Omit<Insertable<Tables[Table]>, keyof Key>,
+  sum: (parts: [Part, ...Part[]]) => Omit<Insertable<Tables[Table]>, keyof Key>,
 ) {
   const columns = Object.keys(keys[0] ?? {}) as (keyof Key &
     keyof Selectable<Tables[Table]> &
