@@ -55,7 +55,7 @@ test('a report needs a reason, and its note is not lost', async ({ user, product
 
   await user.open('/queue', { as: await moderatorOf(product) });
   await user.sees('<b>An agent</b> wrote this');
-  await user.sees('Account opened today · 0 upheld, 0 dismissed');
+  await user.sees('Account opened today');
 });
 
 test('hiding a reviewer hides only that review, and can be undone', async ({

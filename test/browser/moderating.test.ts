@@ -166,6 +166,7 @@ test('a moderator takes down a photo, revokes a badge, suspends and reinstates',
   await user.sees(/took down a photo\. Reason: People can be recognised/);
 
   await user.open('/queue', { as: moderator });
+  await user.tap('More for moderators');
   await user.tap('Suspended accounts');
   await user.sees('Advertising or spam.');
   await expectAccessible(page);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { Suspension } from '@rental/domain';
 import { EndlessList } from '../../components/loading/endless-list';
@@ -19,7 +18,6 @@ import { useTexts } from './use-texts';
 
 function SuspensionCard({ id, displayName, reviewId, reason, createdAt }: Suspension) {
   const t = useTexts();
-  const navigation = useNavigation();
   const reinstate = useAction(async () => {
     await change('reinstateAccount', { id }, { andWait: true });
     toast(t('log.reinstate'));
@@ -44,7 +42,7 @@ function SuspensionCard({ id, displayName, reviewId, reason, createdAt }: Suspen
           <Button
             kind="plain"
             label={t('queue.seeReview')}
-            onPress={() => navigation.navigate('ModerateReview', { id: reviewId })}
+            to={{ screen: 'ModerateReview', params: { id: reviewId } }}
           />
         )}
       </Row>

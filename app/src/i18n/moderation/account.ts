@@ -3,7 +3,8 @@ import { texts } from '../texts';
 export const account = texts(
   {
     ofAuthor: 'The author’s account',
-    ofReporter: 'The reporter’s account',
+    ofClaimant: 'The claimant’s account',
+    see: 'See account',
     logged: 'Each view of an account is logged.',
     reviews: 'Reviews written',
     reports: 'Reports sent',
@@ -14,7 +15,8 @@ export const account = texts(
   },
   {
     ofAuthor: 'Yazarın hesabı',
-    ofReporter: 'Şikâyetçinin hesabı',
+    ofClaimant: 'Gönderenin hesabı',
+    see: 'Hesabını gör',
     logged: 'Her hesap görüntülemesi kayda geçer.',
     reviews: 'Yazdığı yorumlar',
     reports: 'Gönderdiği şikâyetler',

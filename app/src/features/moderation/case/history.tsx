@@ -4,7 +4,7 @@ import { formatName } from '../../../i18n/format';
 import { formatAgo } from '../../../i18n/format-time';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { dotted, Text } from '../../../ui/text';
 import { useTexts } from '../use-texts';
 
 function Entry({ action, mine, moderatorName, reason, note, createdAt }: HistoryEntry) {
@@ -15,7 +15,7 @@ function Entry({ action, mine, moderatorName, reason, note, createdAt }: History
       <Row wrap spread style={{ rowGap: 0 }}>
         <Text variant="label">{t(`log.${action}`)}</Text>
         <Text variant="caption" color="muted">
-          {[who, formatAgo(createdAt)].filter(Boolean).join(' · ')}
+          {dotted(who, formatAgo(createdAt))}
         </Text>
       </Row>
       {reason !== null && <Text variant="detail">{reasonText(reason)}</Text>}

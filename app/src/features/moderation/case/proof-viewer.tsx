@@ -10,7 +10,7 @@ import { Loaded } from '../../../components/loading/loaded';
 import { call } from '../../../data/call';
 import { keyOf } from '../../../data/query-client';
 import { IconButton } from '../../../ui/button';
-import { Row, Stack } from '../../../ui/layout';
+import { Cell, Row, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { themed } from '../../../ui/theme';
@@ -46,10 +46,10 @@ function Pages({ file }: { file: ArrayBuffer }) {
   const closest = zoom === MAX_ZOOM;
   return (
     <Stack gap="none">
-      <Row gap="none">
-        <Stack fill>
+      <Row wrap gap="none">
+        <Cell min={88}>
           <Text variant="label">{label}</Text>
-        </Stack>
+        </Cell>
         <IconButton
           label={t('proof.previous')}
           icon={ChevronLeft}

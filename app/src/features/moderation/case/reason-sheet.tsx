@@ -23,7 +23,7 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
   const reason = chosen === 'own' ? ownWords.trim() : (chosen ?? '');
 
   return (
-    <Sheet title={t(`actions.${action}`)} onClose={deciding.cancel}>
+    <Sheet title={t(`actions.${action}`)} onClose={deciding.cancel} footer={<Button label={t(`actions.${action}`)} disabled={!reason} busy={deciding.busy} onPress={() => deciding.confirm(decision, reason)} />}>
       {photo && <PhotoFrame picture={thumbnailOf(photo)} size={120} />}
       <Field label={t('deciding.reason')} hint={t('deciding.reasonHint')}>
         <Stack role="radiogroup" aria-label={t('deciding.reason')} gap="none">
@@ -51,12 +51,6 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
         <Notice tone="warning">{t('deciding.forGood')}</Notice>
       )}
       {action === 'suspend_and_remove' && <Notice tone="warning">{t('account.removesAll')}</Notice>}
-      <Button
-        label={t(`actions.${action}`)}
-        disabled={!reason}
-        busy={deciding.busy}
-        onPress={() => deciding.confirm(decision, reason)}
-      />
     </Sheet>
   );
 }

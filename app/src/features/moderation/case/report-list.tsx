@@ -1,12 +1,11 @@
-import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
 import { noticeReference, type ModeratorReport } from '@rental/domain';
 import { formatAgo } from '../../../i18n/format-time';
-import { IconButton } from '../../../ui/button';
+import { Button, ButtonRow } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
 import { Tag } from '../../../ui/notice';
-import { Text } from '../../../ui/text';
+import { dotted, Text } from '../../../ui/text';
 import { themed } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
 import { useTexts } from '../use-texts';
@@ -24,20 +23,22 @@ interface Props {
 
 const useStyles = themed((colors) => ({
   report: { paddingTop: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
+  // Full targets, which do not make their line taller.
+  buttons: { marginVertical: -SPACE.s },
 }));
 
 function Sender({ report: { id, source, reporter } }: { report: ModeratorReport }) {
   const t = useTexts();
-  const lines = [
+  const facts = dotted(
     source !== 'user' && t(`review.sources.${source}`),
     source === 'notice' && noticeReference(id),
     reporter && t('review.accountAge', { count: reporter.accountAgeDays }),
-    reporter && t('review.record', reporter),
+    reporter && reporter.upheld + reporter.dismissed > 0 && t('review.record', reporter),
     reporter?.suspensionId && t('review.suspended'),
-  ];
+  );
   return (
     <Text variant="detail" color="muted">
-      {lines.filter(Boolean).join(' · ')}
+      {facts}
     </Text>
   );
 }
@@ -69,19 +70,17 @@ export function ReportList({ title, subjectId, reports, revision, actionOn }: Pr
               {t('flags.alsoReviewed', { stars: report.reporter.starsHere })}
             </Tag>
           )}
-          <Row spread>
-            <Sender report={report} />
-            <Row gap="none">
-              {report.reporter && (
-                <IconButton
-                  label={t('account.ofReporter')}
-                  icon={UserSearch}
-                  to={{ screen: 'ModerateAccount', params: { id: subjectId, reportId: report.id } }}
-                />
-              )}
+          <Sender report={report} />
+          {report.reporter && (
+            <ButtonRow style={styles.buttons}>
+              <Button
+                kind="plain"
+                label={t('account.see')}
+                to={{ screen: 'ModerateAccount', params: { id: subjectId, reportId: report.id } }}
+              />
               {actionOn?.(report)}
-            </Row>
-          </Row>
+            </ButtonRow>
+          )}
         </Stack>
       ))}
     </Card>

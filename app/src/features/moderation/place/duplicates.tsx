@@ -5,7 +5,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { TextField } from '../../../ui/field';
 import { MenuRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
+import { dotted, Text } from '../../../ui/text';
 import { useTexts } from '../use-texts';
 import { MergeSheet } from './merge-sheet';
 
@@ -25,11 +25,11 @@ export function Duplicates({ place }: { place: PlaceCase }) {
           key={other.id}
           icon={Merge}
           label={placeTitle(other)}
-          value={[
+          value={dotted(
             t(other.likelySame ? 'place.likelySame' : `translation:common.types.${other.type}`),
             t('place.away', { metres: other.distanceMetres }),
             t('translation:common.reviewCount', { count: other.reviewCount }),
-          ].join(' · ')}
+          )}
           onPress={() => setOtherId(other.id)}
         />
       ))}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -35,7 +34,6 @@ const noticeDecisions = (place: PlaceCase) =>
 
 function Address({ place, deciding }: { place: PlaceCase; deciding: Deciding }) {
   const t = useTexts();
-  const navigation = useNavigation();
   const { id, withdrawn, floor } = place;
   const action = withdrawn ? 'restore_place' : 'withdraw_place';
   return (
@@ -51,13 +49,13 @@ function Address({ place, deciding }: { place: PlaceCase; deciding: Deciding }) 
           <MenuRow
             icon={Eye}
             label={t('place.asReader')}
-            onPress={() => navigation.navigate('Place', { id })}
+            to={{ screen: 'Place', params: { id } }}
           />
         )}
         <MenuRow
           icon={Pencil}
           label={t('translation:community.correctPlace')}
-          onPress={() => navigation.navigate('CorrectPlace', { id })}
+          to={{ screen: 'CorrectPlace', params: { id } }}
         />
         <MenuRow
           icon={withdrawn ? Undo : MapPinOff}

@@ -5,12 +5,11 @@ import { StatusTag } from '../../../components/reviews/status-tag';
 import { formatTimeSince } from '../../../i18n/format-time';
 import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
-import { themed } from '../../../ui/theme';
+import { dotted, Text } from '../../../ui/text';
+import { themed, useIsWide } from '../../../ui/theme';
 import { RADIUS, SPACE } from '../../../ui/tokens';
 import { Touch } from '../../../ui/touch';
 import { useTexts } from '../use-texts';
-import { NewestLink } from './newest-link';
 import type { Queue } from './use-queue';
 
 interface Props {
@@ -28,18 +27,17 @@ const useStyles = themed((colors) => ({
 export function QueueList({ queue, header, onChoose }: Props) {
   const t = useTexts();
   const styles = useStyles();
+  const wide = useIsWide();
 
   function row(item: QueueItem) {
     const current = item.id === queue.current?.id;
     const hidden = item.status === 'hidden';
     const title = item.title ?? t(`queue.about.${item.subjectType}`);
-    const facts = [
+    const facts = dotted(
       formatTimeSince(item.waitingSince),
       item.openReports > 0 && t('queue.reports', { count: item.openReports }),
       item.own && t(item.reviewId ? 'translation:community.yours' : 'queue.concernsYou'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
     return (
       <Touch
         label={null}
@@ -48,7 +46,7 @@ export function QueueList({ queue, header, onChoose }: Props) {
         onPress={() => onChoose(item)}
         style={styles.target}
       >
-        <Card gap="xs" style={[styles.row, current && styles.current]}>
+        <Card gap="xs" tone={wide ? 'white' : 'paper'} style={[styles.row, current && styles.current]}>
           <Row top spread>
             <Text variant="label" numberOfLines={2}>
               {title}
@@ -68,7 +66,7 @@ export function QueueList({ queue, header, onChoose }: Props) {
     <EndlessList
       pages={queue.pages}
       hero={header}
-      header={<NewestLink />}
+      header={null}
       empty={null}
       renderItem={row}
     />

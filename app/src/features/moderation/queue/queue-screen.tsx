@@ -19,7 +19,6 @@ import { ClaimCaseView } from '../owner/claim-case';
 import { PlaceCaseView } from '../place/place-case';
 import { ReviewCaseView } from '../review/review-case';
 import { useTexts } from '../use-texts';
-import { NewestLink } from './newest-link';
 import { QueueHeader } from './queue-header';
 import { QueueList } from './queue-list';
 import { QueueTabs } from './queue-tabs';
@@ -50,14 +49,13 @@ function keepQueuesFresh() {
 
 function NothingInHand({ pages }: Pick<Queue, 'pages'>) {
   const t = useTexts();
-  const wide = useIsWide();
   return (
     <Loaded query={pages}>
       {(items) =>
         items.every(({ own }) => own) ? (
           <EmptyState icon={CircleCheck} title={t('queue.empty')} body={t('queue.emptyBody')}>
             <Button kind="secondary" label={t('queue.checkAgain')} onPress={refreshQueues} />
-            {!wide && <NewestLink />}
+            <Button kind="plain" label={t('translation:community.newest')} to={{ screen: 'NewestReviews' }} />
           </EmptyState>
         ) : (
           <Skeleton />
@@ -106,7 +104,14 @@ export function QueueScreen({ route, navigation }: TabProps<'Queue'>) {
   const name = QUEUES.find((each) => each === route.params?.tab) ?? 'reports';
   const proofsOpen = useState(false);
   useFocusEffect(keepQueuesFresh);
-  const tabs = <QueueTabs value={name} onChange={(tab) => navigation.setParams({ tab })} />;
+
+  function open(tab: QueueName) {
+    navigation.setParams({ tab });
+    // Its list is read afresh, and the counts must agree with it.
+    refreshQueues();
+  }
+
+  const tabs = <QueueTabs value={name} onChange={open} />;
   return (
     <Screen>
       <ProofsOpen value={name === 'proofs' ? proofsOpen : null}>

@@ -2,37 +2,38 @@ import { QUEUES, type QueueName } from '@rental/domain';
 import { useApi } from '../../../data/queries';
 import { formatNumber } from '../../../i18n/format';
 import { formatTimeSince } from '../../../i18n/format-time';
-import { Row } from '../../../ui/layout';
+import { Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { themed } from '../../../ui/theme';
+import { themed, useHasLargeText } from '../../../ui/theme';
 import { RADIUS, SHADOW, SPACE } from '../../../ui/tokens';
 import { Touch } from '../../../ui/touch';
 import { useTexts } from '../use-texts';
 
 const useStyles = themed((colors) => ({
   tabs: {
-    alignItems: 'stretch',
     padding: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.raised,
     boxShadow: SHADOW.raised,
   },
   tab: {
-    flex: 1,
     justifyContent: 'flex-start',
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.card - SPACE.xs,
   },
+  sideBySide: { flexDirection: 'row' },
+  third: { flex: 1 },
   selected: { backgroundColor: colors.accent },
 }));
 
 export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName) => void }) {
   const t = useTexts();
   const styles = useStyles();
+  const sideBySide = !useHasLargeText();
   const queues = useApi('getQueues', {}).data;
 
   return (
-    <Row role="tablist" gap="none" style={styles.tabs}>
+    <Stack role="tablist" gap="none" style={[styles.tabs, sideBySide && styles.sideBySide]}>
       {QUEUES.map((name) => {
         const { count, waitingSince } = queues?.[name] ?? {};
         const title = t(`queue.names.${name}`);
@@ -47,20 +48,20 @@ export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName)
             label={[`${title}: ${waiting}`, oldest].filter(Boolean).join('. ')}
             aria-selected={selected}
             onPress={() => props.onChange(name)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, sideBySide && styles.third, selected && styles.selected]}
           >
             <Text variant="label" color={color} center>
-              {title}
+              {sideBySide ? title : `${title}: ${waiting}`}
             </Text>
-            <Text variant="heading" color={color} center>
+{sideBySide && (<>            <Text variant="heading" color={color} center>
               {waiting}
             </Text>
             <Text variant="caption" color={selected ? 'onAccent' : 'muted'} center>
               {oldest}
-            </Text>
+            </Text></>)}
           </Touch>
         );
       })}
-    </Row>
+    </Stack>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { QueueItem, QueueName } from '@rental/domain';
 import { useApiPages } from '../../../data/queries';
 
-export const LISTS = {
+const LISTS = {
   reports: 'listReportQueue',
   appeals: 'listAppealQueue',
   proofs: 'listProofQueue',

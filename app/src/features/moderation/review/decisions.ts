@@ -15,7 +15,8 @@ const OFFERED: Record<QueueName, ReviewDecision[]> = {
 };
 
 function likelyReason({ removalReason, reports: [report] }: ReviewCase) {
-  return removalReason ?? (report?.reason === 'false' ? 'false_information' : report?.reason);
+  const brokenRule = removalReason === 'being_checked' ? null : removalReason;
+  return brokenRule ?? (report?.reason === 'false' ? 'false_information' : report?.reason);
 }
 
 export const decisionOn = (review: ReviewCase, action: ReviewDecision): Decision => ({

@@ -1,5 +1,3 @@
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import {
   districtLabel,
   placeTitle,
@@ -10,7 +8,7 @@ import {
 import { useApi } from '../../../data/queries';
 import { formatAgo } from '../../../i18n/format-time';
 import type { ScreenProps } from '../../../routes';
-import { IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -28,6 +26,9 @@ import { MoreActions } from './more-actions';
 import { ReviewText, tenancyPeriod } from './review-text';
 import { RingCard } from './ring-card';
 
+/** Like an appeal, it is a plea that must be read, and so goes above the review. */
+const isOpenNotice = ({ source, status }: ModeratorReport) => source === 'notice' && status === 'open';
+
 function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
 
@@ -35,9 +36,9 @@ function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding 
     if (!reporter) return null;
     const decision = toggleSuspension(reporter, { subjectId: review.id, reportId: id });
     return (
-      <IconButton
+      <Button
+        kind="quiet"
         label={t(`actions.${decision.action}`)}
-        icon={reporter.suspensionId ? UserCheck : UserX}
         onPress={() => deciding.begin(decision)}
       />
     );
@@ -47,7 +48,7 @@ function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding 
     <ReportList
       title={t('review.reports')}
       subjectId={review.id}
-      reports={review.reports}
+      reports={review.reports.filter((report) => !isOpenNotice(report))}
       revision={review.revision}
       actionOn={suspensionButton}
     />
@@ -92,6 +93,7 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
             {review.own && <Notice>{t('queue.own')}</Notice>}
             {queue === 'proofs' && proof}
             <Appeals appeals={review.appeals.filter(({ status }) => status === 'open')} />
+            <ReportList title={t('place.notices')} subjectId={id} reports={review.reports.filter(isOpenNotice)} revision={review.revision} />
             <TwoColumns
               first={
                 <>

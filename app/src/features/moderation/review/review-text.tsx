@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,7 +14,7 @@ import { Row } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/list-row';
 import { Notice, Tag } from '../../../ui/notice';
 import { StarRow } from '../../../ui/stars';
-import { Heading, Text } from '../../../ui/text';
+import { dotted, Heading, Text } from '../../../ui/text';
 import { reportName } from '../case/report-name';
 import { useTexts } from '../use-texts';
 
@@ -25,16 +24,15 @@ export const tenancyPeriod = ({ tenancyStart, tenancyEnd }: ReviewCase): string 
 /** The review in full: nothing that a reader could see is folded away. */
 export function ReviewText({ review }: { review: ReviewCase }) {
   const t = useTexts();
-  const navigation = useNavigation();
   const { place, author, rent, currency } = review;
   const complaints = review.reports.filter(({ status }) => status === 'open').map(reportName);
-  const about = [
+  const about = dotted(
     formatName(review.displayName),
     t('review.accountAge', { count: author.accountAgeDays }),
     author.suspensionId && t('review.suspended'),
     tenancyPeriod(review),
     rent !== null && currency && formatMoney(rent, currency),
-  ];
+  );
 
   return (
     <Card role="article">
@@ -65,13 +63,13 @@ export function ReviewText({ review }: { review: ReviewCase }) {
       <PartRatings review={review} />
       <FactChips answers={answersOf(review.facts)} />
       <Text variant="detail" color="muted">
-        {about.filter(Boolean).join(' · ')}
+        {about}
       </Text>
       <MenuRow
         icon={MapPin}
         label={placeTitle(place)}
         value={districtLabel(place)}
-        onPress={() => navigation.navigate('ModeratePlace', { id: place.id })}
+        to={{ screen: 'ModeratePlace', params: { id: place.id } }}
       />
     </Card>
   );
