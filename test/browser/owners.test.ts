@@ -10,10 +10,12 @@ test('an owner claims a flat and answers its review, and the tenant reports the 
   product,
 }) => {
   const { id } = await product.addPlace({ unit: '3' });
-  const { author } = await product.addReview(id, { tenancyEnd: '2023-06' });
+  const { id: reviewId, author } = await product.addReview(id, { tenancyEnd: '2023-06' });
   const [owner, moderator] = [await product.member(), await moderatorOf(product)];
 
-  await user.open(`/places/${id}`, { as: owner });
+  await user.open(`/reviews/${reviewId}/answer`, { as: owner });
+  await user.sees(/^Only an owner or manager whose document/);
+  await user.open(`/places/${id}`);
   await user.tap(/^Are you the owner\?/);
   await user.type('Year you became the owner (optional)', '12.03.2025');
   await expectAccessible(page);
@@ -75,6 +77,9 @@ test('a notice shows its review, is filed once after a lost reply, and can be lo
   await user.sees(BODY);
   await user.tap('False information');
   await user.type('Your objection', 'I am the owner, and nobody has rented it.');
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
   await page.route('**/api/v1/notices', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
@@ -82,16 +87,21 @@ test('a notice shows its review, is filed once after a lost reply, and can be lo
   await user.findsEnabled('Send notice');
   await user.tap('Send notice');
   const reference = await page.getByText(/^[\dA-F]{4}-[\dA-F]{4}$/).textContent();
+  await page.reload();
+  await user.sees(reference);
   const moderator = await moderatorOf(product);
   expect((await moderator.call('getReviewCase', { id })).reports).toHaveLength(1);
 
   await user.open('/profile');
   await user.tap('Look up a notice');
+  await user.type('Reference', '0000-0000');
+  await user.tap('Look up');
+  await user.sees(/^No notice has this reference/);
   await user.type('Reference', reference.toLowerCase());
   await user.tap('Look up');
   await user.sees('Your notice is waiting for a moderator.');
   await expectAccessible(page);
   await author.call('deleteReview', { id });
-  await user.tap('Look up');
+  await page.reload();
   await user.sees(/has been deleted/);
 });

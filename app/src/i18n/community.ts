@@ -79,9 +79,6 @@ export const report = texts(
     emailHint:
       'We mail you the outcome, and erase the address within 90 days of it. Moderators do not see it.',
     sendNotice: 'Send notice',
-    noticeSent: 'Your notice is with the moderators',
-    reference:
-      'Keep this reference. With it you can look up the outcome in Profile, without an account:',
     done: 'Done',
   },
   {
@@ -106,9 +103,6 @@ export const report = texts(
     emailHint:
       'Sonucu e-postayla bildirir, en geç 90 gün sonra adresi sileriz. Moderatörler adresi görmez.',
     sendNotice: 'Başvuruyu gönder',
-    noticeSent: 'Başvurunuz moderatörlere iletildi',
-    reference:
-      'Başvuru numaranızı saklayın. Sonucu bu numarayla, hesap açmadan Profil’den sorgulayabilirsiniz:',
     done: 'Tamam',
   },
 );

@@ -2,7 +2,7 @@ import { texts } from './texts';
 
 export const owners = texts(
   {
-    roles: { owner: 'Owner', manager: 'Manager' },
+    claimOf: { owner: 'Owner’s claim', manager: 'Manager’s claim' },
     answerOf: { owner: 'The owner’s answer', manager: 'The management’s answer' },
     statuses: {
       submitted: 'Being checked',
@@ -77,7 +77,7 @@ export const owners = texts(
     moderateAnswer: 'Moderate this answer',
   },
   {
-    roles: { owner: 'Mülk sahibi', manager: 'Yönetici' },
+    claimOf: { owner: 'Mülk sahibi doğrulaması', manager: 'Yönetici doğrulaması' },
     answerOf: { owner: 'Mülk sahibinin yanıtı', manager: 'Yönetimin yanıtı' },
     statuses: {
       submitted: 'İnceleniyor',
@@ -114,9 +114,9 @@ export const owners = texts(
     waitingHint: 'Belgenizi bir moderatör inceleyecek; sonucu size bildireceğiz.',
     acceptedHint: 'Sayfasında artık her yorumun altında “Yanıtla” düğmesini görürsünüz.',
     withdraw: {
-      title: 'Beyanınız geri çekilsin mi?',
+      title: 'Doğrulamanız iptal edilsin mi?',
       body: 'Belgeniz ve buradaki tüm yanıtlarınız silinir.',
-      yes: 'Beyanı geri çek',
+      yes: 'Doğrulamayı iptal et',
     },
     mine: 'Mülklerim ve binalarım',
     noticeLead: {
@@ -154,17 +154,21 @@ export const owners = texts(
 
 export const notices = texts(
   {
+    title: 'Your notice',
     lookUp: 'Look up a notice',
     reference: 'Reference',
     referenceHint: 'You were given it when you sent your notice. It looks like 3F2A-91C0.',
+    keep: 'Keep this reference. With it you can look up the outcome in Profile, without an account.',
     ask: 'Look up',
     unknown: 'No notice has this reference. Check its eight letters and digits.',
     sent: 'Sent {{when}}',
   },
   {
+    title: 'Başvurunuz',
     lookUp: 'Hak ihlali başvurusu sorgula',
     reference: 'Başvuru numarası',
     referenceHint: 'Başvurunuzu gönderdiğinizde verilen numara. Örnek: 3F2A-91C0.',
+    keep: 'Bu numarayı saklayın. Sonucu, hesap açmadan Profil’den sorgulayabilirsiniz.',
     ask: 'Sorgula',
     unknown: 'Bu numarayla bir başvuru bulunamadı. Sekiz karakteri kontrol edin.',
     sent: 'Gönderim: {{when}}',

@@ -51,7 +51,7 @@ export const reasons = texts<Record<ReasonCode, string>>(
     repeated_violations: 'Topluluk kuralları defalarca ihlal edildi.',
     false_reports: 'Tekrarlanan asılsız şikâyetler.',
     no_such_place: 'Böyle bir yer yok.',
-    claim_matches: 'Belge beyanı doğruluyor.',
+    claim_matches: 'Belge mülkiyeti ya da yöneticiliği gösteriyor.',
     no_ownership_shown: 'Belge mülkiyeti ya da yöneticiliği göstermiyor.',
     no_longer_theirs: 'Mülk ya da yönetim el değiştirdi.',
     identifies_tenant: 'Kiracının kim olduğunu belli edebilir.',

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askBeforeUnloading } from '../../platform/unloading';
 import { confirm } from '../../ui/confirm';
 
 /** Asks before a screen with typed text is left. Gives the way to leave once the text is sent. */
@@ -20,9 +21,10 @@ export function useUnsentText(typed: boolean) {
     if (sent.current || (await confirm(question))) navigation.dispatch(action);
   }
   usePreventRemove(typed, ({ data }) => void leaveIfWanted(data.action));
+  useEffect(() => (typed ? askBeforeUnloading() : undefined), [typed]);
 
-  return function leave() {
+  return function leave(go = () => navigation.goBack()) {
     sent.current = true;
-    navigation.goBack();
+    go();
   };
 }

@@ -42,7 +42,8 @@ export const Answers = ({ answers }: { answers: PublicAnswer[] }) =>
 /** For someone who may answer the review: the others' answers, and then their own or the way to write it. */
 export function AnswersForClaimant({ review: { id, placeId, answers } }: { review: PublicReview }) {
   const { t } = useTranslation();
-  const { data } = useApi('listMyAnswers', { placeId }, { staleTime: 0 });
+  const { data, isPending } = useApi('listMyAnswers', { placeId }, { staleTime: 0 });
+  if (isPending) return <Answers answers={answers} />;
   const mine = data?.items.find(({ reviewId }) => reviewId === id);
   return (
     <>

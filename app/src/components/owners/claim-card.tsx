@@ -25,7 +25,7 @@ export function ClaimCard({ claim, children }: { claim: OwnClaim; children?: Rea
       await change('deleteClaim', { id }, { andWait: true });
   });
   return (
-    <Card gap="s">
+    <Card title={t(`owners.claimOf.${role}`)} gap="s">
       <DecisionStatus {...proof} />
       <MenuRow icon={ROLE_ICONS[role]} {...claimed(claim)} />
       {inForce && (

@@ -1,6 +1,8 @@
 import { districtLabel, placeTitle, type OwnClaim } from '@rental/domain';
 import type { Destination } from '../../routes';
 
+export const claimedId = ({ place, building }: OwnClaim) => (place ?? building)?.id;
+
 /** Names the place or building of a claim, and leads to its page. */
 export function claimed({ place, building }: Pick<OwnClaim, 'place' | 'building'>) {
   if (place) {

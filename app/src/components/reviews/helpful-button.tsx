@@ -22,7 +22,7 @@ export function HelpfulButton({ review: { id, helpfulCount }, voted, disabled }:
   );
   const shown = { voted: helpful, votes: helpfulCount + Number(helpful) - Number(voted) };
   const label = shown.votes > 0 ? t('community.helpfulCount', shown) : t('community.helpful');
-  const color = shown.voted ? 'accent' : 'text';
+  const color = shown.voted ? 'accent' : disabled ? 'muted' : 'text';
   return (
     <Touch
       role="checkbox"

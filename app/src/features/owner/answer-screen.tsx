@@ -8,6 +8,7 @@ import { FormText, schemaResolver } from '../../components/forms/form';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { Loaded } from '../../components/loading/loaded';
 import { DecisionStatus } from '../../components/owners/decision-status';
+import { OwnerLink } from '../../components/owners/owner-link';
 import { ReviewInQuestion } from '../../components/reviews/review-in-question';
 import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
@@ -78,13 +79,27 @@ function WithEarlierAnswer({ id }: { id: string }) {
   return <AnswerForm id={id} earlier={answers.data.items[0]} />;
 }
 
+/** Nobody fills in a form that the server would refuse. */
+function ForClaimants({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const placeId = useApi('getReview', { id }).data?.placeId ?? '';
+  const mine = useApi('getMyReactions', { id: placeId }, { enabled: placeId !== '', staleTime: 0 });
+  if (!mine.data || mine.data.answersAs) return <WithEarlierAnswer id={id} />;
+  return (
+    <ScrollScreen>
+      <Notice>{t('errors.claim_needed')}</Notice>
+      <OwnerLink placeId={placeId} />
+    </ScrollScreen>
+  );
+}
+
 export function AnswerScreen({ route: { params } }: ScreenProps<'Answer'>) {
   const { t } = useTranslation();
   return (
     <SignedInScreen reason={t('errors.claim_needed')}>
       {() => (
         <UnlessSuspended>
-          <WithEarlierAnswer key={params.id} id={params.id} />
+          <ForClaimants key={params.id} id={params.id} />
         </UnlessSuspended>
       )}
     </SignedInScreen>

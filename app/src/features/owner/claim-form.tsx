@@ -9,6 +9,7 @@ import { isInForce, typedYear, type ClaimRole } from '@rental/domain';
 import { SendProofButton } from '../../components/files/send-proof-button';
 import { Loaded } from '../../components/loading/loaded';
 import { ClaimCard } from '../../components/owners/claim-card';
+import { claimedId } from '../../components/owners/claimed';
 import { DecisionStatus } from '../../components/owners/decision-status';
 import { isDeedYear, YearField } from '../../components/owners/year-field';
 import { call } from '../../data/call';
@@ -64,7 +65,7 @@ function Proof({ role, id }: Props) {
 export const ClaimForm = observer(function ClaimForm({ role, id }: Props) {
   const { t } = useTranslation();
   const claims = useApi('listMyClaims', {}, { enabled: session.user !== null, staleTime: 0 });
-  const here = claims.data?.items.filter(({ place, building }) => (place ?? building)?.id === id);
+  const here = claims.data?.items.filter((claim) => claimedId(claim) === id);
   const current = here?.find(isInForce);
   if (current) return <ClaimCard claim={current} />;
   return (

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { Loaded } from '../../components/loading/loaded';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { ReviewInQuestion } from '../../components/reviews/review-in-question';
-import { call } from '../../data/call';
+import { change } from '../../data/change';
 import { useApi } from '../../data/queries';
 import { currentLocale } from '../../i18n';
 import { randomId } from '../../platform/random-id';
@@ -18,7 +17,6 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { ReasonField } from './reason-field';
 
@@ -36,38 +34,25 @@ function PlaceInQuestion({ id }: { id: string }) {
 
 export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
-  const [reference, setReference] = useState<string>();
   const [idempotencyKey] = useState(randomId);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { ...route.params, reason: '', text: '', email: '' },
     resolver: schemaResolver(api.sendNotice.input),
   });
-  useUnsentText(formState.dirtyFields.text === true && !reference);
+  const leave = useUnsentText(formState.dirtyFields.text === true);
   const send = useAction(() =>
     handleSubmit(async (notice) => {
-      const { id } = await call('sendNotice', {
+      const { id } = await change('sendNotice', {
         ...notice,
         idempotencyKey,
         locale: currentLocale(),
       });
-      setReference(noticeReference(id));
+      leave(() => navigation.replace('NoticeOutcome', { reference: noticeReference(id) }));
     })(),
   );
 
   const { reviewId, placeId } = route.params ?? {};
   if (!reviewId && !placeId) return <NotFoundScreen />;
-  if (reference) {
-    return (
-      <ScrollScreen>
-        <EmptyState icon={CircleCheck} title={t('report.noticeSent')} body={t('report.reference')}>
-          <Text variant="heading" center selectable>
-            {reference}
-          </Text>
-          <Button label={t('report.done')} onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </ScrollScreen>
-    );
-  }
 
   return (
     <ScrollScreen

@@ -2,7 +2,6 @@ import { texts } from '../texts';
 
 export const owner = texts(
   {
-    claimOf: { owner: 'Owner’s claim', manager: 'Manager’s claim' },
     own: 'This concerns you, so a colleague decides.',
     document: 'Document',
     documents: { owner: 'Title deed', manager: 'Minutes or contract that appoint the manager' },
@@ -17,7 +16,6 @@ export const owner = texts(
       'It seems to hold a phone number, an e-mail address, an IBAN or an identity number.',
   },
   {
-    claimOf: { owner: 'Mülk sahibi doğrulaması', manager: 'Yönetici doğrulaması' },
     own: 'Bu konunun tarafısınız; kararı başka bir moderatör verir.',
     document: 'Belge',
     documents: { owner: 'Tapu', manager: 'Yöneticiyi atayan karar ya da sözleşme' },

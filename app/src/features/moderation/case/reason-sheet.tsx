@@ -23,7 +23,18 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
   const reason = chosen === 'own' ? ownWords.trim() : (chosen ?? '');
 
   return (
-    <Sheet title={t(`actions.${action}`)} onClose={deciding.cancel} footer={<Button label={t(`actions.${action}`)} disabled={!reason} busy={deciding.busy} onPress={() => deciding.confirm(decision, reason)} />}>
+    <Sheet
+      title={t(`actions.${action}`)}
+      onClose={deciding.cancel}
+      footer={
+        <Button
+          label={t(`actions.${action}`)}
+          disabled={!reason}
+          busy={deciding.busy}
+          onPress={() => deciding.confirm(decision, reason)}
+        />
+      }
+    >
       {photo && <PhotoFrame picture={thumbnailOf(photo)} size={120} />}
       <Field label={t('deciding.reason')} hint={t('deciding.reasonHint')}>
         <Stack role="radiogroup" aria-label={t('deciding.reason')} gap="none">

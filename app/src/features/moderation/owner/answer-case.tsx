@@ -46,7 +46,7 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
                   )}
                   <MenuRow
                     icon={ROLE_ICONS[answer.role]}
-                    label={t(`owner.claimOf.${answer.role}`)}
+                    label={t(`translation:owners.claimOf.${answer.role}`)}
                     to={{ screen: 'ModerateClaim', params: { id: answer.claimId } }}
                   />
                   {!answer.own && <AccountRow id={id} />}

@@ -33,7 +33,7 @@ function OtherClaims({ others }: Pick<ClaimCase, 'others'>) {
         <MenuRow
           key={id}
           icon={ROLE_ICONS[role]}
-          label={t(`translation:owners.roles.${role}`)}
+          label={t(`translation:owners.claimOf.${role}`)}
           value={dotted(ownedSince?.toString(), formatAgo(proof.submittedAt))}
           to={{ screen: 'ModerateClaim', params: { id } }}
         />
@@ -76,10 +76,10 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
             )}
             <TwoColumns
               first={
-                <Card title={t(`owner.claimOf.${role}`)} gap="s">
+                <Card title={t(`translation:owners.claimOf.${role}`)} gap="s">
                   <DecisionStatus {...proof} />
                   <MenuRow icon={ROLE_ICONS[role]} {...target} />
-                  {!claim.own && <AccountRow id={id} />}
+                  {!claim.own && <AccountRow id={id} label={t('account.ofClaimant')} />}
                   {role === 'owner' && actions.includes('accept_claim') && (
                     <YearField
                       label={t('owner.year')}

@@ -46,7 +46,11 @@ export function QueueList({ queue, header, onChoose }: Props) {
         onPress={() => onChoose(item)}
         style={styles.target}
       >
-        <Card gap="xs" tone={wide ? 'white' : 'paper'} style={[styles.row, current && styles.current]}>
+        <Card
+          gap="xs"
+          tone={wide ? 'white' : 'paper'}
+          style={[styles.row, current && styles.current]}
+        >
           <Row top spread>
             <Text variant="label" numberOfLines={2}>
               {title}
@@ -63,12 +67,6 @@ export function QueueList({ queue, header, onChoose }: Props) {
   }
 
   return (
-    <EndlessList
-      pages={queue.pages}
-      hero={header}
-      header={null}
-      empty={null}
-      renderItem={row}
-    />
+    <EndlessList pages={queue.pages} hero={header} header={null} empty={null} renderItem={row} />
   );
 }

@@ -55,7 +55,11 @@ function NothingInHand({ pages }: Pick<Queue, 'pages'>) {
         items.every(({ own }) => own) ? (
           <EmptyState icon={CircleCheck} title={t('queue.empty')} body={t('queue.emptyBody')}>
             <Button kind="secondary" label={t('queue.checkAgain')} onPress={refreshQueues} />
-            <Button kind="plain" label={t('translation:community.newest')} to={{ screen: 'NewestReviews' }} />
+            <Button
+              kind="plain"
+              label={t('translation:community.newest')}
+              to={{ screen: 'NewestReviews' }}
+            />
           </EmptyState>
         ) : (
           <Skeleton />

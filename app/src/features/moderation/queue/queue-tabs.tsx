@@ -53,12 +53,17 @@ export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName)
             <Text variant="label" color={color} center>
               {sideBySide ? title : `${title}: ${waiting}`}
             </Text>
-{sideBySide && (<>            <Text variant="heading" color={color} center>
-              {waiting}
-            </Text>
-            <Text variant="caption" color={selected ? 'onAccent' : 'muted'} center>
-              {oldest}
-            </Text></>)}
+            {sideBySide && (
+              <>
+                {' '}
+                <Text variant="heading" color={color} center>
+                  {waiting}
+                </Text>
+                <Text variant="caption" color={selected ? 'onAccent' : 'muted'} center>
+                  {oldest}
+                </Text>
+              </>
+            )}
           </Touch>
         );
       })}

@@ -27,7 +27,8 @@ import { ReviewText, tenancyPeriod } from './review-text';
 import { RingCard } from './ring-card';
 
 /** Like an appeal, it is a plea that must be read, and so goes above the review. */
-const isOpenNotice = ({ source, status }: ModeratorReport) => source === 'notice' && status === 'open';
+const isOpenNotice = ({ source, status }: ModeratorReport) =>
+  source === 'notice' && status === 'open';
 
 function Reports({ review, deciding }: { review: ReviewCase; deciding: Deciding }) {
   const t = useTexts();
@@ -93,7 +94,12 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
             {review.own && <Notice>{t('queue.own')}</Notice>}
             {queue === 'proofs' && proof}
             <Appeals appeals={review.appeals.filter(({ status }) => status === 'open')} />
-            <ReportList title={t('place.notices')} subjectId={id} reports={review.reports.filter(isOpenNotice)} revision={review.revision} />
+            <ReportList
+              title={t('place.notices')}
+              subjectId={id}
+              reports={review.reports.filter(isOpenNotice)}
+              revision={review.revision}
+            />
             <TwoColumns
               first={
                 <>
