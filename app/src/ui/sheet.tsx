@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
+import { Overlay } from './overlay';
+import { isStrayTap } from './stray-tap';
 import { Heading } from './text';
 import { OnTeal, themed, useIsWide } from './theme';
 import { ToastHost } from './toast';
@@ -61,19 +63,12 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => !isStrayTap(event) && onClose()}
         />
         <OnTeal value={false}>
           <View
@@ -106,6 +101,6 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
           </View>
         </OnTeal>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

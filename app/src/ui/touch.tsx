@@ -15,6 +15,7 @@ import {
 } from 'react-native';
 import { pressedBySpace } from '../platform/accessibility';
 import type { Destination } from '../routes';
+import { isStrayTap } from './stray-tap';
 import { TOUCH_SIZE } from './tokens';
 
 /** What pressing does. With `to` it is a link, on the web a real one, and `onPress` runs first. */
@@ -45,14 +46,15 @@ function actionFor({ screen, params }: Destination, from: string | undefined) {
     : CommonActions.navigate(screen, params);
 }
 
-function Link({ to, onPress, ...props }: PressableProps & { to: Destination }) {
+function Link({ to, onPress, ...props }: PressableProps & Required<Press>) {
   const link = useLinkProps({ ...to, action: actionFor(to, use(NavigationRouteContext)?.name) });
   return (
     <Pressable
       {...props}
       {...link}
       onPress={(event) => {
-        onPress?.(event);
+        if (isStrayTap(event)) return event.preventDefault();
+        onPress();
         link.onPress(event);
       }}
     />
@@ -66,9 +68,9 @@ export function Touch({ label, role = 'button', style, to, onPress, ...rest }: T
     role,
     'aria-label': label ?? undefined,
     style: ({ pressed }) => [styles.target, style, pressed && styles.pressed],
-    onPress: press,
     ...(SPACE_ROLES.includes(role) && pressedBySpace(press)),
     ...rest,
   };
-  return to ? <Link to={to} {...props} /> : <Pressable {...props} />;
+  if (to) return <Link {...props} to={to} onPress={press} />;
+  return <Pressable {...props} onPress={(event) => !isStrayTap(event) && press()} />;
 }

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@rental/domain';
 import { useArrowKeys } from '../../platform/arrow-keys';
@@ -11,6 +11,7 @@ import { Picture } from '../../platform/picture';
 import { Zoomable } from '../../platform/zoom/zoomable';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { Overlay } from '../../ui/overlay';
 import { Text } from '../../ui/text';
 import { themed } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
@@ -48,13 +49,7 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
   useArrowKeys(step);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t('photos.title')}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t('photos.title')} onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={[styles.top, { marginRight: right }]}>
           <IconButton label={t('common.close')} icon={X} onPress={onClose} />
@@ -94,6 +89,6 @@ export function PhotoViewer({ photos, first, onClose }: Props) {
           </Row>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -5,10 +5,11 @@ import type { ScreenProps } from '../../routes';
 import type { AwaitedCode } from './ask-for-code';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
+import { useProgress } from './use-progress';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const [email, setEmail] = useState('');
-  const [awaited, setAwaited] = useState<AwaitedCode>();
+  const { awaited, setAwaited, leave } = useProgress(navigation);
+  const [email, setEmail] = useState(awaited?.email ?? '');
   useEffect(() => () => session.closePrompt(), []);
 
   function awaitCode(code: AwaitedCode) {
@@ -18,7 +19,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   function finish(signedIn: SignedIn) {
     const resume = session.prompt?.resume;
     session.set(signedIn);
-    navigation.goBack();
+    leave();
     resume?.();
   }
 

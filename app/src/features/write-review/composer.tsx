@@ -82,7 +82,13 @@ export const Composer = observer(function Composer(props: Props) {
         <>
           <NotStoredWarning draft={draft} />
           {next ? (
-            <Button label={t('write.next')} endIcon={ArrowRight} onPress={() => onStep(next)} />
+            // A new button for each step, so that a double tap cannot skip one.
+            <Button
+              key={step}
+              label={t('write.next')}
+              endIcon={ArrowRight}
+              onPress={() => onStep(next)}
+            />
           ) : (
             <SubmitBar control={control} busy={locked} onSubmit={send} onMissing={showMissing} />
           )}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,12 +65,10 @@ const AsReadersSeeIt = observer(function AsReadersSeeIt(props: Props) {
 export function Preview(props: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  // The card has links, and the sheet would cover the screen that they lead to.
-  const isHere = useIsFocused();
   return (
     <>
       <Button kind="plain" label={t('write.preview')} onPress={() => setOpen(true)} />
-      {open && isHere && (
+      {open && (
         <Sheet title={t('write.preview')} onClose={() => setOpen(false)}>
           <AsReadersSeeIt {...props} />
         </Sheet>

@@ -13,6 +13,7 @@ import { themed } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
+import { useSystemBack } from '../../ui/use-system-back';
 import { STEPS, type Step } from './steps';
 
 const useStyles = themed((colors) => ({
@@ -38,6 +39,8 @@ export const StepBar = observer(function StepBar({ draft, title, district, step,
   const navigation = useNavigation();
   const current = STEPS.indexOf(step);
   const previous = STEPS[current - 1];
+  const stepBack = previous && (() => onStep(previous));
+  useSystemBack(stepBack);
   // Before a new address's first step comes the address.
   const closes = !previous && !draft.pin;
   return (
@@ -49,7 +52,7 @@ export const StepBar = observer(function StepBar({ draft, title, district, step,
         <IconButton
           label={t(closes ? 'common.close' : 'common.back')}
           icon={closes ? X : ArrowLeft}
-          onPress={() => (previous ? onStep(previous) : navigation.goBack())}
+          onPress={stepBack ?? (() => navigation.goBack())}
         />
       }
       below={

@@ -5,6 +5,7 @@ import { fieldMessage } from '../../components/actions/messages';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { isStrayTap } from '../../ui/stray-tap';
 import { Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
@@ -53,7 +54,7 @@ export function SubmitBar({ control, busy, onSubmit, onMissing }: Props) {
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={lead}
+            onResponderRelease={(event) => !isStrayTap(event) && lead()}
           />
         )}
       </View>
