@@ -1,13 +1,9 @@
-import { tidyAddress, type TypedAddress } from '../address';
 import { groupBy } from '../group-by';
 import type { ReviewStatus } from '../review';
 
-/** Version 0.1.0 left in the address a unit that was typed there. */
-const hasUnit = (place: TypedAddress) => tidyAddress(place).unit !== null;
-
 /** Whether reviews written without a unit would come to stand under one. */
-export const revealsUnit = (from: TypedAddress, to: TypedAddress): boolean =>
-  !hasUnit(from) && hasUnit(to);
+export const revealsUnit = (from: { unit: string | null }, to: typeof from): boolean =>
+  from.unit === null && to.unit !== null;
 
 interface Written {
   personId: string;

@@ -29,8 +29,8 @@ export async function sameUnitsIn(db: Reader, buildingId: string, wanted: PlaceT
     .where('buildingId', '=', buildingId)
     .where('type', '=', wanted.type)
     .where(IS_LISTED)
-    // Spares parsing every address of a large building. Version 0.1.0 left units in addresses.
-    .where(sql`coalesce(unit, address_text)`, 'like', `%${number}%`)
+    // Spares parsing every address of a large building.
+    .where(sql`coalesce(unit, '')`, 'like', `%${number}%`)
     .orderBy('createdAt')
     .execute();
   return candidates.filter((place) => unitOf(place) === unit);

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { tidyAddresses } from '../../../migrations/200-tidy-addresses';
 import { MIGRATIONS_FOLDER } from '../../paths';
 import { OperatorError } from '../operator-error';
 import { OUR_SCHEMA } from './catalog';
@@ -8,6 +9,12 @@ import { lockName } from './locks';
 import { checkRequirements } from './requirements';
 import type { Db } from './tables';
 import { liftTimeouts } from './timeouts';
+
+/** Those that need a rule of the product, which SQL does not have. */
+const IN_TYPESCRIPT = new Map([['200-tidy-addresses.ts', tidyAddresses]]);
+
+const runFile = async (trx: Db, name: string) =>
+  sql.raw(await readFile(join(MIGRATIONS_FOLDER, name), 'utf8')).execute(trx);
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
   const { rows } = await sql`select where to_regclass('migrations') is not null`.execute(db);
@@ -18,7 +25,8 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 
 /** This program's migrations that are not among `applied`. Refuses data from a later version. */
 export async function missingMigrations(applied: string[]): Promise<string[]> {
-  const known = (await readdir(MIGRATIONS_FOLDER)).filter((name) => name.endsWith('.sql')).sort();
+  const files = (await readdir(MIGRATIONS_FOLDER)).filter((name) => name.endsWith('.sql'));
+  const known = [...files, ...IN_TYPESCRIPT.keys()].sort();
   const unknown = applied.find((name) => !known.includes(name));
   if (unknown) {
     throw new OperatorError(
@@ -40,7 +48,7 @@ export async function migrate(trx: Db, postponed: string[] = []) {
   await sql`create table if not exists migrations (name text primary key)`.execute(trx);
   for (const name of await missingMigrations(await appliedMigrations(trx))) {
     if (postponed.includes(name)) continue;
-    await sql.raw(await readFile(join(MIGRATIONS_FOLDER, name), 'utf8')).execute(trx);
+    await (IN_TYPESCRIPT.get(name)?.(trx) ?? runFile(trx, name));
     await trx.insertInto('migrations').values({ name }).execute();
   }
 }
