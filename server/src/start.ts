@@ -2,9 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { SECOND } from '@rental/domain';
 import { DERIVED } from './derived';
 import { rehashMailboxes } from './features/accounts/mailbox-hashes';
+import { updateRecentYears } from './features/districts/recent-years';
 import { drain } from './http/connections';
 import { createServer } from './http/server';
-import { outdated, rebuild } from './infra/derived/rebuild';
+import { rebuildOutdated, type Report } from './infra/derived/rebuild';
 import { startJobLoop } from './infra/job-loop';
 import { OperatorError } from './infra/operator-error';
 import type { Services } from './infra/services';
@@ -27,10 +28,12 @@ const listen = (server: FastifyInstance, setting: string, host: string, port?: n
   });
 
 /** Serves the API and the web app, and runs the jobs. Stopping also closes the services. */
-export async function startServer(services: Services, jobs = JOBS): Promise<RunningServer> {
+export async function startServer(services: Services, jobs = JOBS, report?: Report): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.settings;
   const { db, log } = services;
-  await rebuild(db, await outdated(db, DERIVED), (progress) => log.info(progress, 'rebuilding'));
+  // First, or every district would be summed up twice.
+  await updateRecentYears(db, services.now());
+  await rebuildOutdated(db, DERIVED, report);
   await rehashMailboxes(services);
   const server = await createServer(services);
   const metrics =

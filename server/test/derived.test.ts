@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { formatBox, TURKEY } from '@rental/domain';
 import { DERIVED } from '../src/derived';
-import { outdated, rebuild } from '../src/infra/derived/rebuild';
+import { addressIndex } from '../src/features/places/index-place';
+import { rebuild, rebuildOutdated } from '../src/infra/derived/rebuild';
 import { derivedRows, forgetDerived } from './support/derived';
 import { testServer } from './support/test-server';
 
@@ -35,14 +36,23 @@ test('a rebuild mends what was lost, and reports its way', async () => {
   expect(await db.selectFrom('staleKeys').selectAll().execute()).toEqual([]);
 });
 
-test('a new version is outdated until a rebuild has run to its end', async () => {
-  const [first, ...others] = DERIVED;
-  const upgraded = { ...first, version: 'next' };
-  const killed = { ...upgraded, recompute: () => Promise.reject(new Error('killed')) };
-  await expect(rebuild(db, [killed])).rejects.toThrow('killed');
-  expect(await outdated(db, [upgraded, ...others])).toEqual([upgraded]);
-  await rebuild(db, [upgraded]);
-  expect(await outdated(db, [upgraded, ...others])).toEqual([]);
+test('a new version is rebuilt once, by servers that start together and after a kill', async () => {
+  const done = [];
+  const upgraded = (diesAfter) => ({
+    ...addressIndex,
+    version: 'next',
+    batchSize: 2,
+    async recompute(_trx, keys) {
+      if (done.length >= diesAfter) throw new Error('killed');
+      done.push(...keys);
+    },
+  });
+  const start = (diesAfter) => rebuildOutdated(db, [upgraded(diesAfter)]);
+  await expect(start(10)).rejects.toThrow('killed');
+  const doneWhenItServes = () => start().then(() => new Set(done).size);
+  expect(await Promise.all([doneWhenItServes(), doneWhenItServes()])).toEqual([32, 32]);
+  await start();
+  expect(done).toHaveLength(32);
 });
 
 test('a withdrawn place loses its pin at once, before the job has run', async () => {

@@ -1,7 +1,10 @@
 import { Command } from 'commander';
 import { DERIVED } from '../derived';
-import { rebuild } from '../infra/derived/rebuild';
+import { rebuild, type Report } from '../infra/derived/rebuild';
 import { withServices } from './with-services';
+
+export const printProgress: Report = ({ name, done, total }) =>
+  console.log(`Rebuilding ${name}: ${done} of ${total}`);
 
 export const rebuildCommand = new Command('rebuild')
   .description(
@@ -9,9 +12,7 @@ export const rebuildCommand = new Command('rebuild')
   )
   .action(() =>
     withServices(async ({ db }) => {
-      await rebuild(db, DERIVED, ({ name, done, total }) =>
-        console.log(`${name}: ${done} of ${total}`),
-      );
+      await rebuild(db, DERIVED, printProgress);
       console.log('Rebuilt everything that is derived.');
     }),
   );

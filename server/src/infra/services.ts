@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { createCounters, type Counters } from '../features/stats/counters';
 import { accessTokens, type AccessTokens } from './access-tokens';
-import { migrate } from './database/migrate';
+import { isFromEarlierVersion, migrate } from './database/migrate';
 import { openDatabase, type Database } from './database/open';
 import type { Reader } from './database/tables';
 import type { FileStore } from './files/file-store';
@@ -32,6 +32,8 @@ export async function openServices(
 ): Promise<Services> {
   const { db, reader, engine } = await openDatabase(settings, log, statementTimeout);
   try {
+    if (await isFromEarlierVersion(db))
+      console.error('Upgrading the database. This may take a while, and is safe to interrupt.');
     await db.transaction().execute(migrate);
   } catch (error) {
     await db.destroy();

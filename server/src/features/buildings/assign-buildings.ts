@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { buildingAddressOf, groupIntoBuildings, matchKeys } from '@rental/domain';
 import { upsertRows } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
-import { liftTimeouts } from '../../infra/database/timeouts';
 import { markStale, type Derivation } from '../../infra/derived/derivation';
 import { eraseCase } from '../cases/cases';
 import { BUILDING_OF_PLACE, survivingBuilding } from './building-queries';
@@ -137,9 +136,10 @@ export const buildingsByCounty: Derivation = {
   tables: ['buildings', 'placeBuildings'],
   allKeys: sql`select concat_ws('|', city, county) from places`,
   batchSize: 1,
+  feedsOthers: true,
+  hasSeparateKeys: true,
   async recompute(trx, [key = '']) {
     const [city = '', county = ''] = key.split('|');
-    await liftTimeouts(trx);
     await lockCounties(trx, [{ city, county }]);
     const places = await placesToGroup(trx)
       .where(sql<boolean>`listed and city = ${city} and county = ${county}`)

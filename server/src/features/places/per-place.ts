@@ -7,6 +7,7 @@ export const perPlace = (derivation: Omit<Derivation, 'allKeys' | 'batchSize'>):
   ...derivation,
   allKeys: sql`select id from places`,
   batchSize: 500,
+  hasSeparateKeys: true,
   every: 10 * SECOND,
   async recompute(trx, ids) {
     // Waiting for one place while holding others could deadlock, so a busy one is left to the job.

@@ -65,6 +65,7 @@ export const placeTotals = perPlace({
   version: `2 ${CARD_SHAPE}`,
   tables: ['places', 'placeTotals'],
   recompute: recalcPlaces,
+  feedsOthers: true,
 });
 
 /** `recalcPlace` for places whose locks the caller lacks. A busy one is left to the job. */

@@ -5,3 +5,8 @@ import type { Db } from './tables';
 export async function lockName(trx: Db, name: string) {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
 }
+
+/** Holds off `lockName`, but not others who share the name. */
+export async function shareName(trx: Db, name: string) {
+  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`.execute(trx);
+}

@@ -36,6 +36,11 @@ export async function missingMigrations(applied: string[]): Promise<string[]> {
   return known.filter((name) => !applied.includes(name));
 }
 
+export async function isFromEarlierVersion(db: Db) {
+  const applied = await appliedMigrations(db);
+  return applied.length > 0 && (await missingMigrations(applied)).length > 0;
+}
+
 /** Applies the missing migrations, less any `postponed`. Instances that start together take turns. */
 export async function migrate(trx: Db, postponed: string[] = []) {
   await liftTimeouts(trx);

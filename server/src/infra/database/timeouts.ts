@@ -12,3 +12,9 @@ export const NO_TIMEOUT = 'set local statement_timeout = 0';
 export async function liftTimeouts(trx: Db) {
   await sql.raw(`${NO_TIMEOUT}; set local idle_in_transaction_session_timeout = 0`).execute(trx);
 }
+
+export const withoutTimeLimit = <Result>(db: Db, work: (trx: Db) => Promise<Result>) =>
+  db.transaction().execute(async (trx) => {
+    await liftTimeouts(trx);
+    return work(trx);
+  });
