@@ -21,7 +21,8 @@ export async function tidyAddresses(trx: Db) {
     const changed = places.flatMap((place) => {
       const { id, floor, unit, ...tidied } = tidyAddress(place);
       const addressText = tidied.addressText || titleWithoutStreet(place);
-      const isSame = addressText === place.addressText && floor === place.floor && unit === place.unit;
+      const isSame =
+        addressText === place.addressText && floor === place.floor && unit === place.unit;
       return isSame ? [] : { id, addressText, floor, unit };
     });
     await updateRows(trx, 'places', changed);

@@ -28,7 +28,11 @@ const listen = (server: FastifyInstance, setting: string, host: string, port?: n
   });
 
 /** Serves the API and the web app, and runs the jobs. Stopping also closes the services. */
-export async function startServer(services: Services, jobs = JOBS, report?: Report): Promise<RunningServer> {
+export async function startServer(
+  services: Services,
+  jobs = JOBS,
+  report?: Report,
+): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = services.settings;
   const { db, log } = services;
   // First, or every district would be summed up twice.

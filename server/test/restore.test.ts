@@ -6,6 +6,7 @@ import { brokenInvariants } from '../../dev/invariants';
 import { owning } from '../../test/support/owning';
 import { withStores } from '../src/cli/with-services';
 import { backUp } from '../src/features/backup/back-up';
+import { goLive, warningForCopy } from '../src/features/backup/go-live';
 import { restore } from '../src/features/backup/restore';
 import { Outage } from '../src/infra/outage';
 import { readSettings } from '../src/infra/settings';
@@ -58,6 +59,7 @@ async function restored(prepareFiles, options) {
   const { now } = source.services;
   await withStores(readSettings(settings), (stores) => restore({ ...stores, now }, file, options));
   const server = await testServer(settings);
+  const sendMail = vi.spyOn(server.services, 'sendMail').mockResolvedValue();
   server.setClock('2026-08-02');
   await server.runJobs();
 
@@ -71,7 +73,7 @@ async function restored(prepareFiles, options) {
     .where('action', '=', 'hold')
     .execute();
   const titles = (rows) => rows.map(({ title }) => title).sort();
-  return { ...server, shown: titles(items), told: titles(told) };
+  return { ...server, sendMail, shown: titles(items), told: titles(told) };
 }
 
 function testThatDeletionsHold(server) {
@@ -129,6 +131,19 @@ describe('after a restore without the store', async () => {
     expect(server.told).toEqual(['abandoned', 'put off', 'reworded', 'scheduled', 'withdrawn']);
   });
 
+  test('nobody is mailed until the operator says that it is no rehearsal', async () => {
+    await server.runJobs();
+    expect(server.sendMail).not.toHaveBeenCalled();
+    expect(await warningForCopy(server.services)).toContain('rental-reviews go-live');
+
+    await goLive(server.services);
+    await server.runJobs();
+    expect(server.sendMail).toHaveBeenCalledWith(
+      expect.objectContaining({ to: reviews.scheduled.author.email }),
+    );
+    expect(await warningForCopy(server.services)).toBeUndefined();
+  });
+
   test('an author can publish it, or schedule it again', async () => {
     const { scheduled, 'put off': putOff } = reviews;
     const author = await server.member(scheduled.author);
@@ -149,7 +164,8 @@ describe('after a restore without the store', async () => {
 describe('a planned move', async () => {
   const server = await restored(undefined, { move: true });
 
-  test('asks nobody', () => {
+  test('asks nobody, and is live at once', async () => {
+    expect(await warningForCopy(server.services)).toBeUndefined();
     expect(server.shown).toEqual(Object.keys(reviews).sort());
     expect(server.told).toEqual([]);
   });

@@ -1,11 +1,12 @@
 import { constants } from 'node:os';
 import { Command } from 'commander';
 import type { Contents } from '../features/backup/contents';
+import { goLive, warningForCopy } from '../features/backup/go-live';
 import { hasDatabase } from '../infra/database/open';
-import { adoptStore, notOurStore } from '../infra/files/ownership';
-import { wrongFolder } from '../infra/operator-error';
+import { isRehearsal } from '../infra/files/ownership';
+import { OperatorError, wrongFolder } from '../infra/operator-error';
 import { readSettings } from '../infra/settings';
-import { withStores } from './with-services';
+import { withServices, withStores } from './with-services';
 
 // The work is loaded on first use, so that a server does not carry the archive library.
 
@@ -42,7 +43,7 @@ export const restoreCommand = new Command('restore')
   .action(async (file: string, options: { move?: boolean }) => {
     const { restore } = await import('../features/backup/restore');
     await withStores(readSettings(process.env), async (stores) => {
-      const { contents, skippedTables, heldReviews, missingPhotos, ownsStore } = await restore(
+      const { contents, skippedTables, heldReviews, missingPhotos } = await restore(
         stores,
         file,
         options,
@@ -52,7 +53,8 @@ export const restoreCommand = new Command('restore')
         console.log(`Scheduled reviews that now wait for their authors' word: ${heldReviews}.`);
       if (skippedTables.length > 0)
         console.log(`Left out, since they are not this program's: ${skippedTables.join(', ')}.`);
-      if (!ownsStore) console.log(notOurStore(stores.files));
+      const warning = await warningForCopy(stores);
+      if (warning) console.log(warning);
       if (missingPhotos.length > 0) {
         console.error(
           `Photo files that are in neither the backup nor ${stores.files.name}: ${missingPhotos.length}, such as ${missingPhotos[0]}.`,
@@ -62,11 +64,20 @@ export const restoreCommand = new Command('restore')
     });
   });
 
-export const adoptFilesCommand = new Command('adopt-files')
-  .description("make the file store this database's own, once the one that owned it is gone")
+export const goLiveCommand = new Command('go-live')
+  .description(
+    'make a restored or moved database the real one, which mails users and deletes files',
+  )
   .action(() =>
-    withStores(settingsOfExistingDatabase(), async (stores) => {
-      await adoptStore(stores);
-      console.log(`This database now owns ${stores.files.name}.`);
-    }),
+    withServices(async (services) => {
+      if (await isRehearsal(services)) {
+        throw new OperatorError(
+          `A server with another database is using ${services.files.name}. If that is to end, stop it, and try again in five minutes.`,
+        );
+      }
+      await goLive(services);
+      console.log(
+        `This database is now the live one: it sends mail, and owns ${services.files.name}.`,
+      );
+    }, settingsOfExistingDatabase()),
   );

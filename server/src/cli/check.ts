@@ -3,12 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
 import shippedCpi from '@rental/data/cpi.json';
+import { warningForCopy } from '../features/backup/go-live';
 import { readCpi } from '../features/cpi/read-cpi';
 import { appliedMigrations, missingMigrations } from '../infra/database/migrate';
 import { checkRequirements } from '../infra/database/requirements';
 import { withUnfinishedFile } from '../infra/files/disk';
 import { openFileStore } from '../infra/files/open';
-import { notOurStore, ownsStore } from '../infra/files/ownership';
 import { smtpTransport } from '../infra/mail';
 import { PRODUCTION_SETTINGS, readSettings, type Settings } from '../infra/settings';
 import { adviceOn } from './cpi';
@@ -31,13 +31,15 @@ function* notesOn(settings: Settings) {
 
 const checkDatabase = (settings: Settings) =>
   withStores(settings, async (stores) => {
-    const { db, files } = stores;
+    const { db } = stores;
     const version = await checkRequirements(db);
     const pending = await missingMigrations(await appliedMigrations(db));
-    // A store that cannot be read is reported on its own line.
-    if (!(await ownsStore(stores).catch(() => true))) throw new Error(notOurStore(files));
     const name = settings.DATABASE_URL ? `Postgres ${version}` : `embedded in ${settings.DATA_DIR}`;
-    return `${name}, ${pending.length > 0 ? 'to be migrated at the next start' : 'up to date'}`;
+    if (pending.length > 0) return `${name}, to be migrated at the next start`;
+    // A store that cannot be read is reported on its own line.
+    const warning = await warningForCopy(stores).catch(() => undefined);
+    if (warning) throw new Error(warning);
+    return `${name}, up to date`;
   });
 
 /** Goes the way of an upload: through the data folder, into the store, and out again. */

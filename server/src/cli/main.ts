@@ -5,7 +5,7 @@ import { loadEnvFile } from '../infra/env-file';
 import { OperatorError } from '../infra/operator-error';
 import { isOutage } from '../infra/outage';
 import { adsCommand } from './ads';
-import { adoptFilesCommand, backupCommand, restoreCommand } from './backup';
+import { backupCommand, goLiveCommand, restoreCommand } from './backup';
 import { checkCommand } from './check';
 import { cpiCommand } from './cpi';
 import { importMapCommand } from './import-map';
@@ -31,7 +31,7 @@ program
   .addCommand(rebuildCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
-  .addCommand(adoptFilesCommand);
+  .addCommand(goLiveCommand);
 
 await program.parseAsync().catch((error: Error) => {
   if (!(error instanceof OperatorError || isOutage(error))) throw error;

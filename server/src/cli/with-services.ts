@@ -21,8 +21,11 @@ export const withStores = <Result>(settings: Settings, work: (stores: Stores) =>
   );
 
 /** Gives a one-off command the server's database and files. */
-export async function withServices(work: (services: Services) => Promise<void>) {
-  const services = await openServices(readSettings(process.env));
+export async function withServices(
+  work: (services: Services) => Promise<void>,
+  settings = readSettings(process.env),
+) {
+  const services = await openServices(settings);
   try {
     await work(services);
   } finally {

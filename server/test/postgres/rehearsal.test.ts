@@ -6,8 +6,10 @@ import { runSql } from '../../../scripts/postgres';
 import { withStores } from '../../src/cli/with-services';
 import { backUp } from '../../src/features/backup/back-up';
 import { restore } from '../../src/features/backup/restore';
+import { releaseMail } from '../../src/features/outbox/hold';
 import { queueMail } from '../../src/features/outbox/outbox';
 import { sendOutbox } from '../../src/features/outbox/send-outbox';
+import { ownsStore } from '../../src/infra/files/ownership';
 import { readSettings } from '../../src/infra/settings';
 import { runCommand } from '../support/command';
 import { addCommunity } from '../support/community';
@@ -35,10 +37,10 @@ async function liveServer() {
 /** A copy on the live store, in which someone tries deleting a review that has a proof. */
 async function rehearse(live) {
   const settings = { ...(await emptyInstallation('postgres')), DATA_DIR: live.settings.DATA_DIR };
-  const { ownsStore } = await live.restoreInto(settings);
+  await live.restoreInto(settings);
   const copy = await testServer(settings);
   await (await copy.member(live.waiting.author)).call('deleteReview', { id: live.waiting.id });
-  return { ...copy, settings, ownsStore };
+  return { ...copy, settings };
 }
 
 async function passDays(days, ...servers) {
@@ -52,7 +54,8 @@ describe('a rehearsal on the live store', async () => {
   const live = await liveServer();
   const copy = await rehearse(live);
 
-  test('mails nobody while the live server runs', async () => {
+  test('mails nobody while the live server runs, though it be a snapshot, which has no hold', async () => {
+    await releaseMail(copy.db);
     const sendMail = vi.fn().mockResolvedValue();
     for (const { db, services } of [copy, live]) {
       await queueMail(db, { to: 'a@rental.test', subject: 'News', text: '' }, services.now());
@@ -63,7 +66,7 @@ describe('a rehearsal on the live store', async () => {
   });
 
   test('deletes nothing and notes no deletion, though the live server rests for a weekend', async () => {
-    expect(copy.ownsStore).toBe(false);
+    expect(await ownsStore(copy.services)).toBe(false);
     await passDays(5, live, copy);
     await passDays(2.5, copy);
     expect(await live.countProofs()).toBe(3);
@@ -84,7 +87,7 @@ describe('a rehearsal on the live store of version 0.1.0, which names no owner',
   test('never deletes, and check says why', async () => {
     await passDays(10, copy);
     expect(await live.countProofs()).toBe(3);
-    expect((await runCommand(['check'], copy.settings)).stdout).toContain('adopt-files');
+    expect((await runCommand(['check'], copy.settings)).stdout).toContain('go-live');
   });
 
   test('leaves the store to the live database when that is upgraded', async () => {
@@ -94,9 +97,16 @@ describe('a rehearsal on the live store of version 0.1.0, which names no owner',
   });
 
   test('deletes once the operator hands it the store', async () => {
-    expect((await runCommand(['adopt-files'], copy.settings)).status).toBe(0);
+    expect((await runCommand(['go-live'], copy.settings)).status).toBe(0);
     await copy.runJobs();
     expect(await live.countProofs()).toBe(1);
+  });
+
+  test('and go-live takes no store from a server that is running', async () => {
+    copy.setClock(new Date().toISOString());
+    await copy.runJobs();
+    expect((await runCommand(['go-live'], live.settings)).stderr).toContain('stop it');
+    expect(await ownsStore(copy.services)).toBe(true);
   });
 });
 
@@ -105,7 +115,8 @@ describe('a restore in place of the lost database', async () => {
 
   test('owns the store at once, keeps its proofs, and removes the one that has no row', async () => {
     await runSql(live.settings.DATABASE_URL, 'drop schema public cascade; create schema public');
-    expect((await live.restoreInto(live.settings)).ownsStore).toBe(true);
+    await live.restoreInto(live.settings);
+    expect(await ownsStore(live.services)).toBe(true);
     await live.runJobs();
     expect(await live.countProofs()).toBe(2);
     expect((await live.waiting.author.call('listMyReviews')).items[0].proof.status).toBe(

@@ -6,7 +6,7 @@ import { forOurSchema, tableOf } from './statements';
 
 const tableNames = async (db: Db) => (await dataTables(db)).map(({ name }) => name);
 
-const WRITTEN_AT_START = ['jobs', 'derivations'];
+const WRITTEN_AT_START = ['jobs', 'derivations', 'recent_years'];
 
 /** Whether there is an account, or any row that neither a migration nor starting a server wrote. */
 export async function holdsData(db: Db): Promise<boolean> {

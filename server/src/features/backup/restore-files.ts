@@ -39,7 +39,10 @@ async function storePhotos(files: FileStore, file: string, wanted: string[]) {
   return [...missing];
 }
 
-/** Makes the restored rows and the store agree, whether the store is new or outlived its database. */
+/**
+ * Makes the restored rows and the store agree, whether the store is new or outlived its database.
+ * Gives the keys of the photo files that are in neither the archive nor the store.
+ */
 export async function restoreFiles(stores: Stores, file: string) {
   const { db: trx, files } = stores;
   const photos = [...(await photoKeys(trx)).keys()];
@@ -50,7 +53,7 @@ export async function restoreFiles(stores: Stores, file: string) {
   for (const folder of new Set([...FOLDERS, ...needed].map((key) => key.replace(/\/.*/, ''))))
     for await (const key of files.list(folder)) stored.add(key);
   const notStored = (keys: string[]) => keys.filter((key) => !stored.has(key));
-  const ownsStore = await joinStore(stores, { isEmpty: stored.size === 0 });
+  await joinStore(stores, { isEmpty: stored.size === 0 });
 
   for (const [table, keys] of others) {
     const gone = sql<boolean>`storage_key in (select unnest(${notStored(keys)}::text[]))`;
@@ -61,5 +64,5 @@ export async function restoreFiles(stores: Stores, file: string) {
     trx,
     [...stored].filter((key) => !needed.has(key)),
   );
-  return { ownsStore, missingPhotos: await storePhotos(files, file, notStored(photos)) };
+  return storePhotos(files, file, notStored(photos));
 }

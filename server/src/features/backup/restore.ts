@@ -1,11 +1,13 @@
 import { appliedMigrations, migrate, missingMigrations } from '../../infra/database/migrate';
 import type { Db } from '../../infra/database/tables';
-import { adoptStore, type Stores } from '../../infra/files/ownership';
+import type { Stores } from '../../infra/files/ownership';
 import { makeJobsDue } from '../../infra/job-loop';
 import { OperatorError } from '../../infra/operator-error';
 import { discardUnsentMail } from '../notifications/mail-news';
+import { holdMail } from '../outbox/hold';
 import { checkArchive, expectRows, readDump, type Contents } from './contents';
 import { countRows } from './dump-rows';
+import { goLive } from './go-live';
 import { holdsData, loadRows } from './load-rows';
 import { findDeletions, repeatDeletions } from './repeat-deletions';
 import { restoreFiles } from './restore-files';
@@ -42,11 +44,15 @@ export async function restore(stores: Stores, file: string, { move = false } = {
   return stores.db.transaction().execute(async (trx) => {
     const restored = { ...stores, db: trx };
     const skippedTables = await restoreRows(trx, file, contents);
-    if (move) await adoptStore(restored);
-    // The old server has most likely sent it.
-    else await discardUnsentMail(trx);
+    if (move) await goLive(restored);
+    else {
+      // The old server has most likely sent it.
+      await discardUnsentMail(trx);
+      await holdMail(trx, stores.now());
+    }
     await makeJobsDue(trx);
     const heldReviews = await repeatDeletions(trx, deletions, stores.now());
-    return { contents, skippedTables, heldReviews, ...(await restoreFiles(restored, file)) };
+    const missingPhotos = await restoreFiles(restored, file);
+    return { contents, skippedTables, heldReviews, missingPhotos };
   });
 }

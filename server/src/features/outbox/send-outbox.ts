@@ -4,6 +4,7 @@ import { isRehearsal } from '../../infra/files/ownership';
 import type { Job } from '../../infra/job-loop';
 import type { Services } from '../../infra/services';
 import { after } from '../../infra/time';
+import { isMailHeld } from './hold';
 
 const waitAfter = (attempts: number) => Math.min(MINUTE * 2 ** (attempts - 1), 4 * HOUR);
 
@@ -48,10 +49,11 @@ export const sendOutbox: Job = {
   every: 2 * SECOND,
   async run(services) {
     const { db, sendMail, log } = services;
+    if (await isMailHeld(db)) return;
     for (let count = 0; count < MAILS_PER_RUN; count++) {
       const claimed = await claimMail(services);
       if (!claimed) return;
-      // A file store that is down must not hold mail up.
+      // A snapshot or pg_dump makes a copy without a hold. A store that is down must not stop mail.
       if (count === 0 && (await isRehearsal(services).catch(() => false))) return;
       const { id, attempts, ...mail } = claimed;
       const failure = await sendMail(mail).catch((error: SmtpFailure) => error);

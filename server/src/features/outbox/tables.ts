@@ -3,6 +3,7 @@ import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
+    mailHolds: { since: Timestamp };
     outbox: {
       id: Generated<string>;
       /** Null for a recipient without an account. */

@@ -83,6 +83,7 @@ async function queueUnlessBegun(trx: Db, derivation: Derivation) {
 /** Rebuilds those that were last rebuilt by another version of their code, or never. */
 export async function rebuildOutdated(db: Db, derivations: Derivation[], report?: Report) {
   const outdated = [];
-  for (const each of derivations) if ((await versionOf(db, each)) !== each.version) outdated.push(each);
+  for (const each of derivations)
+    if ((await versionOf(db, each)) !== each.version) outdated.push(each);
   await rebuildEach(db, outdated, queueUnlessBegun, report);
 }

@@ -86,22 +86,17 @@ export async function isRehearsal(stores: Stores) {
   return !isOurs && isFresh;
 }
 
-/** Says that the owner is still there. Gives whether that is this database. */
+/** Says that the owner is still there, if that is this database. */
 export async function renewOwnership(stores: Stores) {
   const { isOurs, take } = await openLabel(stores);
   if (isOurs) await take();
-  return isOurs;
 }
 
 export const adoptStore = async (stores: Stores) => (await openLabel(stores)).take();
 
-/** For a database that has just been restored. Gives whether the store is its own. */
+/** For a database that has just been restored. */
 export async function joinStore(stores: Stores, { isEmpty }: { isEmpty: boolean }) {
   const { owner, isNamed, take, joinAsCopy } = await openLabel(stores);
   const owned = owner ? isNamed : isEmpty;
   await (owned ? take() : joinAsCopy());
-  return owned;
 }
-
-export const notOurStore = ({ name }: Stores['files']) =>
-  `Another database owns ${name}, so this one deletes nothing there. If that database is gone for good, run: rental-reviews adopt-files`;
