@@ -76,6 +76,11 @@ export type Destination = {
     : { screen: Name; params: StackParams[Name] };
 }[keyof StackParams];
 
+export const searchWith = (params: FilterParams): Destination => ({
+  screen: 'Tabs',
+  params: { screen: 'Search', params },
+});
+
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<

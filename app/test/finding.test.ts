@@ -38,6 +38,16 @@ beforeEach(gps.permission.reset);
 
 findingChecks((name, steps) => phoneTest(name, (given) => steps({ ...given, map })), expect);
 
+phoneTest('a deep link opens its district, by slugs or by old names', async ({ user, product }) => {
+  await product.addPlace({ addressText: 'Yakın Sk. No:1' });
+  await product.addPlace({ addressText: 'Uzak Sk. No:3', neighbourhood: 'Göztepe' });
+  await user.open('/city/istanbul/kadikoy/caferaga');
+  await user.sees('Yakın Sk. No:1');
+  await user.seesNo('Uzak Sk. No:3');
+  await user.open(encodeURI('/?city=Konya&county=Meram&neighbourhood=Hatıp'));
+  await user.seesLabel('Area: Hatip, Meram');
+});
+
 phoneTest('Locate me explains a missing position, and one abroad', async ({ user }) => {
   map.allowLocation(null);
   await user.open('/map');

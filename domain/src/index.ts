@@ -35,6 +35,7 @@ export * from './districts/aliases';
 export * from './districts/finder';
 export * from './districts/list';
 export * from './districts/names';
+export * from './districts/slugs';
 export * from './districts/whereabouts';
 export * from './facts';
 export * from './flags';

@@ -1,3 +1,6 @@
+import type { DistrictChoice } from './districts/list';
+import { districtSlugs } from './districts/slugs';
+
 // The screens' addresses, for the app's links and for the server that answers them.
 
 /** The same for every reader, so the server renders them and search engines may keep them. */
@@ -11,6 +14,15 @@ export const PUBLIC_PATHS = {
   Checklist: '/checklist',
   Info: '/about/:page',
 } as const;
+
+/** Search, once a district is chosen. */
+export const DISTRICT_PATH = '/city/:city/:county?/:neighbourhood?';
+
+export const districtPagePath = (district: DistrictChoice): string =>
+  district.city ? `/city/${districtSlugs(district)}` : PUBLIC_PATHS.Search;
+
+export const rankingPath = ({ city, county }: DistrictChoice): string =>
+  `/districts/${districtSlugs({ city, county })}`;
 
 export const PRIVATE_PATHS = {
   Map: '/map',

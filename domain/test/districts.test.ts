@@ -9,6 +9,8 @@ import {
   distanceMetres,
   districtFilter,
   districtLabel,
+  districtPagePath,
+  districtSlug,
   findDistricts,
   indexDistricts,
 } from '../src';
@@ -26,6 +28,28 @@ test('the list has every city and county, each near its city and with neighbourh
     counties.filter(({ city, county }) => !neighbourhoods[city.name][county.name].length),
   ).toEqual([]);
 });
+
+test('every district has a plain slug that none of its siblings has', () => {
+  const counties = Object.values(neighbourhoods);
+  const families = [
+    Object.keys(neighbourhoods),
+    ...counties.map(Object.keys),
+    ...counties.flatMap(Object.values),
+  ];
+  const slugs = families.map((names) => names.map(districtSlug));
+  expect(slugs.flat().length).toBeGreaterThan(50_000);
+  expect(slugs.filter((siblings) => new Set(siblings).size < siblings.length)).toEqual([]);
+  expect(slugs.flat().filter((slug) => !/^[a-z\d]+(-[a-z\d]+)*$/.test(slug))).toEqual([]);
+});
+
+test.each([
+  [{}, '/'],
+  [{ city: 'Iğdır', neighbourhood: 'Bağlar' }, '/city/igdir'],
+  [
+    { city: 'İstanbul', county: 'Bakırköy', neighbourhood: 'Ataköy 2-5-6. Kısım' },
+    '/city/istanbul/bakirkoy/atakoy-2-5-6-kisim',
+  ],
+])('%o is at %s', (district, path) => expect(districtPagePath(district)).toBe(path));
 
 test.each([
   [['İSTANBUL', 'ISTANBUL', 'ıstanbul', 'İstanbul'.normalize('NFD')], 'İstanbul', {}],

@@ -69,18 +69,17 @@ test('a link carries the district and the filters, and drops what is not one', a
 }) => {
   await product.addPlace({ addressText: 'Konut Sk. No:1' });
   await product.addPlace({ addressText: 'Ofis Sk. No:2', type: 'office' });
-  const params = () => Object.fromEntries(new URL(page.url()).searchParams);
   await user.open('/?city=İstanbul&neighbourhood=Moda&type=office&minRating=many&sort=oldest');
   await user.sees('Ofis Sk. No:2');
   await user.seesNo('Konut Sk. No:1');
   await chooseType(user, 'Home');
-  await expect.poll(params).toEqual({ city: 'İstanbul', type: 'home' });
+  await expect(page).toHaveURL(/\/city\/istanbul\?type=home$/);
   await user.tap('Map');
-  await expect(page).toHaveURL(/\/map\?.*type=home/);
+  await expect(page).toHaveURL(/\/map\?city=istanbul&type=home$/);
   await chooseType(user, 'All');
   await user.tap('Search');
   await user.sees('Konut Sk. No:1');
-  await expect.poll(params).toEqual({ city: 'İstanbul' });
+  await expect(page).toHaveURL(/\/city\/istanbul$/);
 });
 
 test('an earlier answer never stands for the one that is loading', async ({ user, product }) => {

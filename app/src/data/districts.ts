@@ -30,7 +30,7 @@ export const citiesQuery = {
   staleTime: 'static' as const,
 };
 
-async function namesWithin({ city, county }: DistrictChoice): Promise<string[]> {
+export async function namesWithin({ city, county }: DistrictChoice): Promise<string[]> {
   if (city && county) return (await neighbourhoodsOf(city))[county] ?? [];
   const cities = await citiesQuery.queryFn();
   const districts = city ? cities.find(({ name }) => name === city)?.counties : cities;

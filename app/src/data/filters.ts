@@ -1,6 +1,6 @@
 import { autorun, makeAutoObservable, observable, observableRef } from 'mobx';
 import {
-  DISTRICT_LEVELS,
+  districtIn,
   PLACE_SORTS,
   PLACE_TYPES,
   ROOMS,
@@ -39,14 +39,9 @@ export type FilterParams = Partial<Record<keyof ReturnType<typeof toParams>, str
 
 /** Anyone can write a URL, so whatever is not a known choice is dropped. */
 function fromParams(params: FilterParams): Choices {
-  const district: Partial<District> = {};
-  for (const level of DISTRICT_LEVELS) {
-    if (!params[level] || typeof params[level] !== 'string') break;
-    district[level] = params[level];
-  }
   return {
     query: NO_FILTERS.query,
-    district,
+    district: districtIn(params),
     type: PLACE_TYPES.find((type) => type === params.type),
     rooms: ROOMS.find((rooms) => rooms === params.rooms),
     minRating: MINIMUM_RATINGS.find((rating) => rating === Number(params.minRating)),
@@ -84,10 +79,14 @@ class Filters {
     return agree(this, fromParams(params));
   }
 
-  /** Takes a link's choices. One that makes none, as a tab's does, leaves the present ones. */
+  /** A link that makes no choice, as a tab's does, leaves the present ones. */
+  changedBy(params: FilterParams): boolean {
+    return !agree(fromParams(params), NO_FILTERS) && !this.match(params);
+  }
+
+  /** Takes a link's choices, with its district's names in place of slugs. */
   follow(params: FilterParams) {
-    const linked = fromParams(params);
-    if (!agree(linked, NO_FILTERS) && !agree(linked, this)) this.set(linked);
+    if (this.changedBy(params)) this.set(fromParams(params));
   }
 
   set(changes: Partial<Choices>) {

@@ -1,21 +1,48 @@
-import type { LinkingOptions } from '@react-navigation/native';
-import { PRIVATE_PATHS, PUBLIC_PATHS } from '@rental/domain';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { DISTRICT_PATH, districtSlug, PRIVATE_PATHS, PUBLIC_PATHS } from '@rental/domain';
 import { serverUrl } from '../platform/server-url';
 import type { StackParams, TabParams } from '../routes';
 
 type ScreenName = keyof TabParams | Exclude<keyof StackParams, 'Tabs'>;
 
-const { Search, Map, Add, Profile, Queue, ...stack }: Record<ScreenName, string> = {
+const { Search, Map, Add, Profile, Queue, Ranking, ...stack }: Record<ScreenName, string> = {
   ...PUBLIC_PATHS,
   ...PRIVATE_PATHS,
   NotFound: '*',
 };
+
+/** On the way in too, since the links of release 0.1.0 have names. */
+const slug = (name?: string) => (name && districtSlug(name)) as string;
+const slugs = { city: slug, county: slug, neighbourhood: slug };
+const withSlugs = (path: string, ...alias: string[]) => ({
+  path,
+  alias,
+  parse: slugs,
+  stringify: slugs,
+});
 
 export const links = {
   prefixes: ['rental-reviews://', serverUrl()],
   config: {
     // So that Back leads somewhere from a screen opened by its link.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: { Search, Map, Add, Profile, Queue } }, ...stack },
+    screens: {
+      Tabs: {
+        screens: {
+          Search: withSlugs(DISTRICT_PATH.replace(':city', ':city?'), Search),
+          Map: withSlugs(Map),
+          Add,
+          Profile,
+          Queue,
+        },
+      },
+      Ranking: withSlugs(Ranking),
+      ...stack,
+    },
   },
+  // Absent levels leave a slash before the query, and without any Search is at its alias.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config)
+      .replace('/?', '?')
+      .replace(/^\/city(?=\?|$)/, Search),
 } satisfies LinkingOptions<StackParams>;

@@ -61,9 +61,11 @@ function MenuItem({ name, current, hasNews, inline }: ItemProps) {
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
   const color = current || inline ? 'accent' : 'muted';
+  // These two get their params back from the filters, which so replace those of a bad link.
+  const tab = name === 'Search' || name === 'Map' ? { screen: name, params: {} } : { screen: name };
   return (
     <Touch
-      to={{ screen: 'Tabs', params: { screen: name } }}
+      to={{ screen: 'Tabs', params: tab }}
       label={label}
       aria-current={current ? 'page' : undefined}
       accessibilityHint={hasNews ? t('inbox.unread') : undefined}

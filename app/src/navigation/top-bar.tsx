@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationControl } from '../components/results/location-control';
 import { SearchBox } from '../features/search/search-box';
+import { searchWith } from '../routes';
 import { Brand } from '../ui/brand';
 import { Row } from '../ui/layout';
 import { Teal } from '../ui/teal';
@@ -41,7 +42,7 @@ function TopBar({ current }: { current: string | undefined }) {
   return (
     <Teal role="banner" style={[styles.bar, { paddingTop: top }]}>
       <Row spread gap="xl" style={[styles.line, !edgeToEdge && styles.page]}>
-        <Touch label={t('common.appName')} to={{ screen: 'Tabs', params: { screen: 'Search' } }}>
+        <Touch label={t('common.appName')} to={searchWith({})}>
           <Brand />
         </Touch>
         <View style={styles.search}>

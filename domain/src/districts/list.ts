@@ -27,5 +27,20 @@ export type DistrictLevel = (typeof DISTRICT_LEVELS)[number];
 /** A district chosen down to any level. */
 export type DistrictChoice = { [Level in DistrictLevel]?: string | null };
 
+/** The levels that something names, from the city down to the first that it lacks. */
+export function districtIn(source: Partial<Record<DistrictLevel, unknown>>): Partial<District> {
+  const district: Partial<District> = {};
+  for (const level of DISTRICT_LEVELS) {
+    const name = source[level];
+    if (!name || typeof name !== 'string') break;
+    district[level] = name;
+  }
+  return district;
+}
+
+/** The first level that is not chosen yet. */
+export const levelBelow = (district: DistrictChoice) =>
+  DISTRICT_LEVELS.find((level) => !district[level]);
+
 export const districtLabel = ({ neighbourhood, county, city }: DistrictChoice): string =>
   [neighbourhood, county, city].filter(Boolean).join(', ');

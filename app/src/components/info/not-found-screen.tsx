@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { searchWith } from '../../routes';
 import { Button } from '../../ui/button';
 import { ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
@@ -8,10 +9,7 @@ export function NotFound() {
   const { t } = useTranslation();
   return (
     <EmptyState icon={MapPin} title={t('common.notFound.title')} body={t('common.notFound.body')}>
-      <Button
-        label={t('common.notFound.action')}
-        to={{ screen: 'Tabs', params: { screen: 'Search' } }}
-      />
+      <Button label={t('common.notFound.action')} to={searchWith({})} />
     </EmptyState>
   );
 }

@@ -3,7 +3,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DISTRICT_LEVELS, districtLabel, type District, type DistrictLevel } from '@rental/domain';
+import {
+  DISTRICT_LEVELS,
+  districtLabel,
+  levelBelow,
+  type District,
+  type DistrictLevel,
+} from '@rental/domain';
 import { filters } from '../../data/filters';
 import { useApi } from '../../data/queries';
 import { Button } from '../../ui/button';
@@ -70,20 +76,17 @@ function Levels({ district, open, onOpen }: LevelsProps) {
   );
 }
 
-const firstUnchosen = (district: Partial<District>) =>
-  DISTRICT_LEVELS.find((level) => !district[level]);
-
 const LocationSheet = observer(function LocationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { district } = filters;
-  const [level, setLevel] = useState(firstUnchosen(district) ?? 'neighbourhood');
+  const [level, setLevel] = useState(levelBelow(district) ?? 'neighbourhood');
   const above = districtAbove(level, district);
   const counts = useApi('countDistrictReviews', above).data?.items;
   const whole = above.county ?? above.city;
 
   function choose(name: string) {
     filters.set({ district: { ...above, [level]: name } });
-    const next = firstUnchosen(filters.district);
+    const next = levelBelow(filters.district);
     if (next) setLevel(next);
     else onClose();
   }

@@ -15,14 +15,19 @@ interface Props extends ListProps {
   /** Before the first place, and after the last. */
   opening?: ReactNode;
   ending?: ReactNode;
+  /** After the first few, since the list may be endless. */
+  interlude?: ReactNode;
   empty?: ReactNode;
 }
+
+const PLACES_BEFORE_INTERLUDE = 3;
 
 /** Places as cards, with the ads among them. */
 export const PlaceResults = observer(function PlaceResults({
   places,
   opening,
   ending,
+  interlude,
   empty = <NoPlaces typed={places.typed} />,
   ...list
 }: Props) {
@@ -32,6 +37,7 @@ export const PlaceResults = observer(function PlaceResults({
   const firstAdjusted = places.data?.find(
     ({ rentBand }) => rentBand && today(moneyOfBand(rentBand)),
   );
+  const lastBeforeInterlude = places.data?.slice(0, PLACES_BEFORE_INTERLUDE).pop();
   return (
     <EndlessList
       {...list}
@@ -47,6 +53,7 @@ export const PlaceResults = observer(function PlaceResults({
             {place === firstAdjusted && <AdjustedNote />}
             {ad && <AdCard key={ad.id} ad={ad} />}
             {place === places.data?.at(-1) && !places.hasNextPage && ending}
+            {place === lastBeforeInterlude && interlude}
           </>
         );
       }}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { commonestProblems, type BuildingReview } from '@rental/domain';
 import { unitsWord, unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
+import { DistrictsAround } from '../../components/districts/district-trail';
 import { problemsAmong } from '../../components/facts/fact-counts';
 import { FollowButton } from '../../components/following/follow-button';
 import { NotFound } from '../../components/info/not-found-screen';
@@ -87,6 +88,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
         from={reviewCount === 1 ? 'review' : 'reviews'}
       />
       <FollowButton kind="building" id={id} />
+      {!wide && <DistrictsAround district={building} />}
       <OwnerLink buildingId={id} />
     </>
   );

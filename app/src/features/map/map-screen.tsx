@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatBox, TURKEY, type Viewport } from '@rental/domain';
 import { BesideMap } from '../../components/map/beside-map';
 import { FilterBar, FilterChips } from '../../components/results/filter-chips';
+import { FiltersInUrl } from '../../components/results/filters-in-url';
 import { PlaceResults } from '../../components/results/place-results';
 import { RoomsFilter } from '../../components/results/rooms-filter';
-import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
 import { usePlaceSearch } from '../../components/results/use-place-search';
 import { useUnspokenMarkers } from '../../platform/map/use-unspoken-markers';
 import type { TabProps } from '../../routes';
@@ -41,7 +41,7 @@ const List = observer(function List({ title, bbox, children }: ListProps) {
   );
 });
 
-export function MapScreen(props: TabProps<'Map'>) {
+function MapOrList() {
   const { t } = useTranslation();
   const wide = useIsWide();
   const [viewport, setViewport] = useState<Viewport>();
@@ -49,7 +49,6 @@ export function MapScreen(props: TabProps<'Map'>) {
   const [insisted, setInsisted] = useState(false);
   const listed = (useUnspokenMarkers() && !insisted) || failed;
   const title = t('common.tabs.Map');
-  useFiltersInUrl(props);
 
   function showMap() {
     setFailed(false);
@@ -86,5 +85,13 @@ export function MapScreen(props: TabProps<'Map'>) {
         {wide && <List title={t('map.inView')} bbox={formatBox(viewport?.box ?? TURKEY)} />}
       </BesideMap>
     </Screen>
+  );
+}
+
+export function MapScreen(props: TabProps<'Map'>) {
+  return (
+    <FiltersInUrl {...props}>
+      <MapOrList />
+    </FiltersInUrl>
   );
 }

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { placeTitle } from '@rental/domain';
+import { DistrictsAround } from '../../components/districts/district-trail';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
 import { PagedList } from '../../components/loading/pages';
@@ -80,6 +81,7 @@ export const PlaceScreen = observer(function PlaceScreen({
     <>
       <PlaceSummary query={summary} />
       {place && !summary.isLoading && <BeforeViewing place={place} summary={summary.data} />}
+      {place && !summary.isLoading && !wide && <DistrictsAround district={place} />}
       {place && !summary.isLoading && <OwnerLink placeId={id} />}
     </>
   );

@@ -4,6 +4,7 @@ import { answerText } from '../../components/facts/fact-texts';
 import { PartScores } from '../../components/places/part-scores';
 import type { FilterParams } from '../../data/filters';
 import { formatMoney } from '../../i18n/format';
+import { searchWith } from '../../routes';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { ScoreRow } from '../../ui/list-row';
@@ -30,7 +31,7 @@ export function RankedNeighbourhood({ item, rank, size, search }: Props) {
           early && t('insights.early'),
         )}
         score={item.avgOverall}
-        to={{ screen: 'Tabs', params: { screen: 'Search', params: { ...search, neighbourhood } } }}
+        to={searchWith({ ...search, neighbourhood })}
       />
       <Row wrap accessible style={{ rowGap: 0 }}>
         {typicalRent !== null && <Text variant="heading">{formatMoney(typicalRent, 'TRY')}</Text>}

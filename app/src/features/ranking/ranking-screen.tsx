@@ -13,10 +13,12 @@ import {
   type RankedNeighbourhood as Ranked,
   type Size,
 } from '@rental/domain';
+import { UnknownDistrict } from '../../components/districts/unknown-district';
 import { answerText, factName } from '../../components/facts/fact-texts';
 import { AdjustedNote } from '../../components/facts/todays-money';
 import { useSettled } from '../../components/forms/use-settled';
 import { Loaded } from '../../components/loading/loaded';
+import { useLinkedDistrict } from '../../data/linked-district';
 import { useApi } from '../../data/queries';
 import { formatMoney } from '../../i18n/format';
 import type { ScreenProps } from '../../routes';
@@ -37,10 +39,11 @@ function parseBudget(typed: string): number | undefined {
   return currency === 'TRY' ? amount : undefined;
 }
 
-export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
+type Props = ScreenProps<'Ranking'>;
+
+function Ranking({ route, navigation, city, county }: Props & { city: string; county: string }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { city, county } = route.params;
   const type = PLACE_TYPES.find((each) => each === route.params.type) ?? 'home';
   const sizes: readonly Size[] = FACTS[sizeFactOf(type)].answers;
   const size = sizes.find((each) => each === route.params.size) ?? USUAL_SIZES[type];
@@ -138,4 +141,11 @@ export function RankingScreen({ route, navigation }: ScreenProps<'Ranking'>) {
       </TwoColumns>
     </ScrollScreen>
   );
+}
+
+export function RankingScreen(props: Props) {
+  const linked = useLinkedDistrict(props.route.params);
+  const { city, county } = linked.data ?? {};
+  if (!city || !county) return <UnknownDistrict query={linked} bar={<TitleBar wide />} />;
+  return <Ranking {...props} city={city} county={county} />;
 }

@@ -4,6 +4,7 @@ import type { ListProps } from '../../components/loading/endless-list';
 import { PlaceResults } from '../../components/results/place-results';
 import type { PlaceSearch } from '../../components/results/use-place-search';
 import { Notice } from '../../ui/notice';
+import { DistrictsWithin } from './districts-within';
 import { Miss, UnansweredSearch } from './miss/miss';
 import { NearPlaces } from './near-places';
 
@@ -23,6 +24,7 @@ export function SearchResults({ places, ...list }: ListProps & { places: PlaceSe
         </>
       }
       ending={<NearPlaces near={places.near} district={places.district} />}
+      interlude={<DistrictsWithin />}
       empty={<Miss places={places} />}
       afterFailure={places.typed !== '' && <UnansweredSearch typed={places.typed} />}
     />

@@ -7,7 +7,7 @@ import { BesideMap } from '../../components/map/beside-map';
 import { RiseCheckBanner, RiseCheckChip } from '../../components/rents/invites';
 import { FilterBar, FilterChips, PlaceSortMenu } from '../../components/results/filter-chips';
 import { RoomsFilter } from '../../components/results/rooms-filter';
-import { useFiltersInUrl } from '../../components/results/use-filters-in-url';
+import { FiltersInUrl } from '../../components/results/filters-in-url';
 import { usePlaceSearch } from '../../components/results/use-place-search';
 import { filters } from '../../data/filters';
 import type { TabProps } from '../../routes';
@@ -136,6 +136,9 @@ const WideSearch = observer(function WideSearch() {
 });
 
 export function SearchScreen(props: TabProps<'Search'>) {
-  useFiltersInUrl(props);
-  return <Screen>{useIsWide() ? <WideSearch /> : <PhoneSearch />}</Screen>;
+  return (
+    <FiltersInUrl {...props}>
+      <Screen>{useIsWide() ? <WideSearch /> : <PhoneSearch />}</Screen>
+    </FiltersInUrl>
+  );
 }
