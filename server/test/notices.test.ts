@@ -1,6 +1,7 @@
-import { afterAll, expect, test } from 'vitest';
-import { DAY, noticeReference, tidyReference } from '@rental/domain';
+import { afterAll, expect, test, vi } from 'vitest';
+import { api, DAY, noticeReference, tidyReference } from '@rental/domain';
 import { aReview } from '../../test/support/samples';
+import { ABOUT_ONE_SUBJECT } from '../src/features/notices/spend-notice';
 import { openMailbox } from './support/mailbox';
 import { APPEAL, moderatedServer, NOTICE } from './support/moderating';
 import { invalid, refused } from './support/test-server';
@@ -123,4 +124,32 @@ test('the address of an upheld notice is erased after 90 days', async () => {
   expect(await state()).toMatchObject({ kept: true });
   server.advanceClock(90 * DAY);
   expect(await state()).toMatchObject({ outcome: 'upheld', kept: false });
+});
+
+test.each([
+  ['dismissed', ['dismiss']],
+  ['upheld', ['uphold']],
+  ['reversed', ['uphold', 'restore']],
+])('a notice stays %s when the author deletes the review afterwards', async (outcome, actions) => {
+  Object.assign(moderator, await server.member(moderator));
+  const review = await newReview();
+  const { reference } = await sendNotice({ reviewId: review.id });
+  for (const action of actions) await decide(review, action);
+  await review.author.call('deleteReview', { id: review.id });
+  expect(await visitor.call('getNotice', { reference })).toMatchObject({ outcome });
+});
+
+test('strangers on the same network cannot keep someone from sending a notice', async () => {
+  const [theirs, mine] = [await server.addPlace(), await server.addPlace()];
+  const send = async (client, { id }) =>
+    (await client.send('sendNotice', { ...NOTICE, placeId: id })).status;
+  for (let count = 0; count < ABOUT_ONE_SUBJECT.max; count++) await send(visitor, theirs);
+  expect([await send(visitor, theirs), await send(visitor, mine)]).toEqual([429, 201]);
+  const owner = await server.member();
+  expect(await send(owner, theirs)).toBe(201);
+
+  const lowered = vi.spyOn(api.sendNotice.limit, 'max', 'get').mockReturnValue(2);
+  const statuses = [await send(visitor, mine), await send(owner, mine), await send(owner, mine)];
+  lowered.mockRestore();
+  expect(statuses).toEqual([429, 201, 429]);
 });

@@ -277,12 +277,25 @@ describe('an answer', () => {
       ({ id, author }) => author.call('deleteReview', { id }),
     ]) {
       const review = await newReview();
-      const { owner } = await publishedAnswer(review);
+      const { id, owner } = await publishedAnswer(review);
+      const friend = await member();
+      for (const name of ['addVote', 'hideReview', 'reportReview'])
+        await friend.call(name, { id: review.id, reason: 'false' });
+      await friend.call('reportAnswer', { id, reason: 'false' });
+      const [news] = await server.inboxOf({ author: owner });
       await takeAway(review);
-      const { status } = await owner.send('saveAnswer', { id: review.id, text: ANSWER });
-      views.push([status, await mine(owner, 'Answers'), await newsOf(owner)]);
+
+      await owner.call('markNotificationsRead', { upTo: news.id });
+      const { answers, notifications } = await owner.call('exportMyData');
+      const { votes, hiddenReviews, reports } = await friend.call('exportMyData');
+      views.push([
+        (await owner.send('saveAnswer', { id: review.id, text: ANSWER })).status,
+        (await owner.send('deleteAnswer', { id })).status,
+        [await mine(owner, 'Answers'), answers, votes, hiddenReviews, reports].flat(),
+        notifications.map(({ action, read }) => [action, read]),
+      ]);
     }
-    expect(views).toEqual(Array(2).fill([404, [], ['accept_claim']]));
+    expect(views).toEqual(Array(2).fill([404, 404, [], [['accept_claim', false]]]));
   });
 
   test.each([

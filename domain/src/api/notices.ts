@@ -12,7 +12,7 @@ export const noticeEndpoints = {
     path: '/notices',
     summary: 'Object to a review, or else to a place, without an account',
     access: 'public',
-    limit: changesPerDay(20),
+    limit: changesPerDay(200),
     input: fields({
       reviewId: uuid.optional(),
       placeId: uuid.optional(),

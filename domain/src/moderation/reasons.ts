@@ -53,8 +53,12 @@ const READY_REASONS = {
   remove_answer: ANSWER_FAULTS,
 } as const satisfies Partial<Record<LoggedAction, readonly string[]>>;
 
+/** Takes the place of a suspension's reason once the account has been purged. */
+const AFTER_PURGE = 'earlier_account';
+
 /** A reason stored as a code, so that whoever reads it gets it in their own language. */
-export type ReasonCode = (typeof READY_REASONS)[keyof typeof READY_REASONS][number];
+export type ReasonCode =
+  (typeof READY_REASONS)[keyof typeof READY_REASONS][number] | typeof AFTER_PURGE;
 
 const reasonsByAction: Partial<Record<LoggedAction, readonly ReasonCode[]>> = READY_REASONS;
 
@@ -63,6 +67,7 @@ export const readyReasonsFor = (action: LoggedAction): readonly ReasonCode[] =>
 
 /** Any other reason is a moderator's own words. */
 export const isReasonCode = (reason: string): reason is ReasonCode =>
+  reason === AFTER_PURGE ||
   Object.values<readonly string[]>(READY_REASONS).some((codes) => codes.includes(reason));
 
 const NEED_A_REASON: unknown[] = [

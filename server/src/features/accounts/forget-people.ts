@@ -6,7 +6,7 @@ import { before } from '../../infra/time';
 /** How long a person is recognised after deleting their last account. The privacy page gives both. */
 const REMEMBERED = { ordinarily: 29 * DAY, ifSuspended: 365 * DAY };
 
-/** Their suspension, and their bars on places, go with them. */
+/** Their suspension goes with them. */
 export async function forgetPeopleWhoLeft({ db, now }: Services) {
   const leftBefore = (age: number) => sql<boolean>`left_at <= ${before(now(), age)}`;
   await db

@@ -29,3 +29,8 @@ export async function accountsOf(db: Db, personId: string) {
 /** For a query that reads `users`. */
 export const IS_SUSPENDED = sql<boolean>`(
   select id from suspensions where person_id = users.person_id) is not null`;
+
+/** A condition on a table with a `person_id`: it is that of this account, who has no other. */
+export const hasOnlyAccount = (userId: string) =>
+  sql<boolean>`person_id = ${personOf(userId)} and not exists (
+    select from users as alias where alias.person_id = ${personOf(userId)} and alias.id <> ${userId})`;

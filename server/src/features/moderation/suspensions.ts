@@ -8,11 +8,12 @@ import {
   SUSPENSIONS_PER_PAGE,
   type Api,
   type InputOf,
+  type ReasonCode,
 } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
-import { accountsOf, isSamePerson, personOf } from '../accounts/people';
+import { accountsOf, hasOnlyAccount, isSamePerson, personOf } from '../accounts/people';
 import { logEvent } from '../cases/events';
 import { OPEN_TO_MODERATORS } from '../cases/waiting';
 import { notify } from '../notifications/notify';
@@ -44,6 +45,15 @@ export async function suspend(
   const news = { action: 'suspend', reason, createdAt } as const;
   await notify(trx, await accountsOf(trx, added.personId), null, news);
   return true;
+}
+
+/** The purge of a person's last account leaves that they are suspended, but not why or since when. */
+export async function forgetWhySuspended(db: Db, userId: string, now: Date) {
+  await db
+    .updateTable('suspensions')
+    .set({ reason: 'earlier_account' satisfies ReasonCode, reviewId: null, createdAt: now })
+    .where(hasOnlyAccount(userId))
+    .execute();
 }
 
 async function findSuspect(db: Db, input: InputOf<Api['suspendAccount']>, { user }: Viewer) {

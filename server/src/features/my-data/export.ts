@@ -10,9 +10,9 @@ import { BUILDING_COLUMNS } from '../buildings/building-queries';
 import { APPEAL_COLUMNS } from '../cases/appeals';
 import { OWN_REPORT_COLUMNS } from '../cases/reports';
 import { sanctionsOf } from '../moderation/sanctions';
-import { inboxOf } from '../notifications/inbox';
+import { inboxOf, IS_PUBLIC } from '../notifications/inbox';
 import { notificationSettingsOf } from '../notifications/settings';
-import { answersWithClaims } from '../owners/answers';
+import { answersBy } from '../owners/answers';
 import { sentClaims } from '../owners/claim-queries';
 import { ADDRESS_COLUMNS } from '../places/place-queries';
 import { ownReviews } from '../reviews/own-reviews';
@@ -32,6 +32,13 @@ async function* reviewsOf(db: Db, userId: string, links: PhotoLinks) {
 
 const subjectIf = (type: 'review' | 'answer') =>
   sql<string | null>`case when subject_type = ${type} then cases.subject_id end`.as(`${type}Id`);
+
+const isPublic = (reviewId: string) =>
+  sql<boolean>`(select ${IS_PUBLIC} from reviews where reviews.id = ${sql.raw(reviewId)})`;
+
+/** The review that a row of `cases` is about, itself or through a published answer. */
+const REPORTED_REVIEW = `coalesce((select review_id from answers
+  where answers.id = cases.subject_id and answers.status = 'published'), cases.subject_id)`;
 
 /** What grows with use. None of it is read until the reply reaches it. */
 function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
@@ -77,8 +84,16 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       'id',
     ),
     savedAddresses: inBatches(db, savedAddresses(db, userId).select('savedAt'), 'id'),
-    votes: inBatches(db, reviewsIn(db, 'helpfulVotes', userId), 'reviewId'),
-    hiddenReviews: inBatches(db, reviewsIn(db, 'hiddenReviews', userId), 'reviewId'),
+    votes: inBatches(
+      db,
+      reviewsIn(db, 'helpfulVotes', userId).where(isPublic('review_id')),
+      'reviewId',
+    ),
+    hiddenReviews: inBatches(
+      db,
+      reviewsIn(db, 'hiddenReviews', userId).where(isPublic('review_id')),
+      'reviewId',
+    ),
     reports: inBatches(
       db,
       db
@@ -86,7 +101,8 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
         .innerJoin('cases', 'cases.subjectId', 'reports.subjectId')
         .select([...OWN_REPORT_COLUMNS, subjectIf('review'), subjectIf('answer')])
         .where('reporterId', '=', userId)
-        .where('source', '=', 'user'),
+        .where('source', '=', 'user')
+        .where(isPublic(REPORTED_REVIEW)),
       'id',
     ),
     appeals: inBatches(
@@ -95,7 +111,7 @@ function listsOf(db: Db, userId: string, links: PhotoLinks): Lists {
       'id',
     ),
     claims: inBatches(db, sentClaims(db).where('userId', '=', userId), 'id'),
-    answers: inBatches(db, answersWithClaims(db).where('userId', '=', userId), 'id'),
+    answers: inBatches(db, answersBy(db, userId), 'id'),
     notifications: inBatches(db, inboxOf(db, userId), 'createdAt', 'id'),
   };
 }

@@ -3,8 +3,10 @@ import type { Db } from '../../infra/database/tables';
 import type { Job } from '../../infra/job-loop';
 import { before } from '../../infra/time';
 import { eraseAccount } from '../accounts/close-account';
+import { forgetWhySuspended } from '../moderation/suspensions';
 import { eraseClaimsBy } from '../owners/erase-claims';
 import { releasePlace } from '../places/release-place';
+import { forgetBars } from '../reviews/delete-review';
 import { eraseReviews, reviewsBy } from './erase-reviews';
 import { withdrawParticipation } from './participation';
 
@@ -23,6 +25,8 @@ async function purgeAccount(db: Db, userId: string, now: Date) {
     .execute()) {
     await db.transaction().execute((trx) => releasePlace(trx, id));
   }
+  await forgetBars(db, userId);
+  await forgetWhySuspended(db, userId, now);
   await eraseAccount(db, userId);
 }
 

@@ -9,6 +9,7 @@ import { lockPlace } from '../places/lock-place';
 import { readablePlace } from '../places/place-queries';
 import { lockPublicReview } from '../reviews/lock-public-review';
 import { findNotice } from './notice-outcomes';
+import { spendNotice } from './spend-notice';
 
 async function lockSubject(
   trx: Db,
@@ -41,11 +42,11 @@ async function findSent(trx: Db, fingerprint: string) {
 }
 
 export const sendNotice: Handler<'sendNotice'> = (
-  { db, now, secret },
+  services,
   { reason, text, email, locale = 'tr', idempotencyKey, ...about },
-  { spend },
+  caller,
 ) =>
-  db.transaction().execute(async (trx) => {
+  services.db.transaction().execute(async (trx) => {
     // Of all that was sent, since without accounts two strangers' keys may be the same.
     const request = JSON.stringify([
       idempotencyKey,
@@ -55,13 +56,14 @@ export const sendNotice: Handler<'sendNotice'> = (
       text,
       email,
     ]);
-    const fingerprint = idempotencyKey && keyedHash(secret, 'notice', request);
+    const fingerprint = idempotencyKey && keyedHash(services.secret, 'notice', request);
     const sent = fingerprint && (await findSent(trx, fingerprint));
     if (sent) return sent;
 
     const { subject, revision } = await lockSubject(trx, about);
-    const createdAt = now();
-    await spend(trx);
+    const createdAt = services.now();
+    const { subjectId } = subject;
+    await spendNotice(services, trx, subjectId, caller);
     const id = await newNoticeId(trx);
     await fileReport(trx, subject, {
       id,
@@ -71,7 +73,7 @@ export const sendNotice: Handler<'sendNotice'> = (
       note: text,
       createdAt,
     });
-    await trx.insertInto('notices').values({ id, fingerprint, createdAt }).execute();
+    await trx.insertInto('notices').values({ id, subjectId, fingerprint, createdAt }).execute();
     if (email)
       await trx.insertInto('noticeContacts').values({ noticeId: id, email, locale }).execute();
     return { id, createdAt: createdAt.toISOString() };

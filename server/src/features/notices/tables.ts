@@ -4,7 +4,12 @@ import type { Timestamp } from '../../infra/database/tables';
 
 declare module '../../infra/database/tables' {
   interface Tables {
-    notices: { id: string; fingerprint: string | null; createdAt: Timestamp };
+    notices: {
+      id: string;
+      subjectId: string | null;
+      fingerprint: string | null;
+      createdAt: Timestamp;
+    };
     noticeContacts: {
       noticeId: string;
       email: string;

@@ -4,13 +4,19 @@ import type { Handler } from '../../http/handler';
 import { newestFirst } from '../../infra/database/paging';
 import type { Db } from '../../infra/database/tables';
 
-/** News of someone else's review lasts while that review is public. */
+/**
+ * A condition on `reviews`: readers see it. All that others have of a review, be it news, a vote or an
+ * answer, shows only for that long, or its staying would tell a removed review from a deleted one.
+ */
+export const IS_PUBLIC = sql<boolean>`(reviews.counted
+  and (select listed from places where places.id = reviews.place_id))`;
+
 export const currentNews = (db: Db) =>
   db
     .selectFrom('notifications as item')
     .leftJoin('reviews', 'reviews.id', 'item.subjectId')
     .leftJoin('notificationSettings as settings', 'settings.userId', 'item.userId')
-    .where(sql<boolean>`(reviews.author_id = item.user_id or reviews.counted) is not false`);
+    .where(sql<boolean>`(reviews.author_id = item.user_id or ${IS_PUBLIC}) is not false`);
 
 export const IS_MUTED = sql<boolean>`coalesce(type = any(settings.muted), false)`;
 
@@ -34,10 +40,6 @@ export const markNotificationsRead: Handler<'markNotificationsRead'> = async (
     .updateTable('notifications')
     .set({ read: true })
     .where((eb) => eb.and({ userId: user.id, read: false }))
-    .where(
-      'createdAt',
-      '<=',
-      db.selectFrom('notifications').select('createdAt').where('id', '=', upTo),
-    )
+    .where('createdAt', '<=', currentNews(db).select('item.createdAt').where('item.id', '=', upTo))
     .execute();
 };

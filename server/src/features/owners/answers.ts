@@ -7,8 +7,9 @@ import { areSamePerson, isSamePerson } from '../accounts/people';
 import { eraseCase } from '../cases/cases';
 import { recordChange } from '../cases/events';
 import { fileReport } from '../cases/reports';
+import { IS_PUBLIC } from '../notifications/inbox';
 import { claimToAnswerWith } from '../places/claims-on';
-import { IS_LISTED, survivorOf } from '../places/place-queries';
+import { survivorOf } from '../places/place-queries';
 import { lockOthersReview, lockPublicReview } from '../reviews/lock-public-review';
 import type { lockReview } from '../reviews/lock-review';
 
@@ -81,23 +82,24 @@ export const saveAnswer: Handler<'saveAnswer'> = (
 export const deleteAnswer: Handler<'deleteAnswer'> = (services, { id }, { user }) =>
   deletingTransaction(services, async (trx) => {
     const mine = sql`claim_id in (select id from claims where user_id = ${user.id})`;
-    if (!(await eraseAnswers(trx, sql`id = ${id} and ${mine}`))) throw notFound();
+    const shown = sql`(select ${IS_PUBLIC} from reviews where reviews.id = review_id)`;
+    if (!(await eraseAnswers(trx, sql`id = ${id} and ${mine} and ${shown}`))) throw notFound();
     await noteDeletion(trx, id);
   });
 
-/** An answer is listed only while readers see its review, so that it tells nothing of the review's fate. */
+export const answersBy = (db: Db, userId: string) =>
+  answersWithClaims(db)
+    .innerJoin('reviews', 'reviews.id', 'reviewId')
+    .where('claims.userId', '=', userId)
+    .where(IS_PUBLIC);
+
 export const listMyAnswers: Handler<'listMyAnswers'> = async (
   { db },
   { placeId, reviewId },
   { user },
 ) => {
-  let answers = answersWithClaims(db)
-    .innerJoin('reviews', 'reviews.id', 'reviewId')
-    .innerJoin('places', 'places.id', 'reviews.placeId')
-    .select('reviews.title as reviewTitle')
-    .where('claims.userId', '=', user.id)
-    .where(sql<boolean>`counted and ${IS_LISTED}`);
-  if (placeId) answers = answers.where('places.id', '=', survivorOf(db, placeId));
+  let answers = answersBy(db, user.id).select('reviews.title as reviewTitle');
+  if (placeId) answers = answers.where('reviews.placeId', '=', survivorOf(db, placeId));
   if (reviewId) answers = answers.where('reviewId', '=', reviewId);
   return { items: await answers.orderBy('writtenAt', 'desc').limit(LONGEST_LIST).execute() };
 };

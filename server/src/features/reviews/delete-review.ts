@@ -3,7 +3,7 @@ import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
 import { after } from '../../infra/time';
-import { personOf } from '../accounts/people';
+import { hasOnlyAccount, personOf } from '../accounts/people';
 import { eraseCase } from '../cases/cases';
 import { eraseEventsBy } from '../cases/events';
 import { isUnderNotice } from '../cases/reports';
@@ -31,6 +31,11 @@ async function blockReposting(trx: Db, { id, authorId, placeId, status }: Review
         .where('reviewBlocks.expiresAt', 'is not', null),
     )
     .execute();
+}
+
+/** A bar says where a person lived, so it goes with the purge of their last account. */
+export async function forgetBars(db: Db, userId: string) {
+  await db.deleteFrom('reviewBlocks').where(hasOnlyAccount(userId)).execute();
 }
 
 /** Erases a locked review. Its revisions, photos, proof, votes, appeals and answers follow by cascade. */
