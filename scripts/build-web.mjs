@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import sharp from 'sharp';
-import { runExpo } from './run.mjs';
+import { bundleApp } from './bundle-app.mjs';
 
 const DIST = 'app/dist';
 
-/** Files that the map and the page fetch by URL, which Metro therefore does not see. */
+/** Files that the map and the page fetch by URL, which the bundler therefore does not see. */
 const VENDOR_FILES = [
   'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
   'node_modules/maplibre-gl/dist/maplibre-gl.css',
@@ -18,10 +18,10 @@ const VENDOR_FILES = [
 ];
 
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
-const KEPT_ON_FIRST_USE = /\/(moderator-screens|pdf|roboto)/;
+const KEPT_ON_FIRST_USE = /\/(moderation|pdf|roboto)/;
 
 /** Brotli's highest quality is slow, and worth it only for the script that every visitor waits for. */
-const qualityFor = (path) => (/\/index-\w+\.js$/.test(path) ? 11 : 9);
+const qualityFor = (path) => (/\/index-/.test(path) ? 11 : 9);
 
 const ENCODINGS = {
   br: (bytes, path) =>
@@ -56,9 +56,33 @@ async function drawIcons() {
   ]);
 }
 
+/** For each chunk's name, the URL paths of its script and of all that it imports, its own first. */
+function scriptsByChunk(chunks) {
+  const withImports = (chunk) => {
+    const names = new Set([chunk.fileName]);
+    for (const name of names)
+      chunks.find(({ fileName }) => fileName === name).imports.forEach((each) => names.add(each));
+    return [...names].map((name) => `/${name}`);
+  };
+  return Object.fromEntries(
+    chunks
+      .filter(({ isEntry, isDynamicEntry }) => isEntry || isDynamicEntry)
+      .map((chunk) => [chunk.name, withImports(chunk)]),
+  );
+}
+
+function completeShell([entry, ...imported]) {
+  const tags = [
+    `<script type="module" src="${entry}"></script>`,
+    ...imported.map((path) => `<link rel="modulepreload" href="${path}" />`),
+  ];
+  const shell = `${DIST}/index.html`;
+  writeFileSync(shell, readFileSync(shell, 'utf8').replace('</head>', `${tags.join('')}</head>`));
+}
+
 /** Tells the worker this build's files. Its text so changes with each release, which makes browsers renew it. */
 function completeServiceWorker() {
-  const files = built(/^\/(_expo|vendor)\/.*\.\w+$|^\/icon\.svg$/);
+  const files = built(/^\/(static|vendor)\/.*\.\w+$|^\/icon\.svg$/);
   const hash = createHash('sha256');
   for (const path of ['/index.html', ...files]) hash.update(readFileSync(DIST + path));
   const build = {
@@ -79,13 +103,16 @@ const precompress = () =>
     ),
   );
 
-export async function buildWeb() {
+/** Everything in the web app but the compressed copies, which take most of the time. */
+export async function assembleWeb() {
   copyMapFiles();
-  // The web app asks the server that served it, whatever address phone builds are given.
-  runExpo(['export', '--platform', 'web'], {
-    env: { EXPO_PUBLIC_API_URL: '' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  rmSync(DIST, { recursive: true, force: true });
+  cpSync('app/public', DIST, { recursive: true });
+  const scripts = scriptsByChunk(await bundleApp(DIST));
+  writeFileSync(`${DIST}/scripts.json`, JSON.stringify(scripts));
+  completeShell(scripts.index);
   completeServiceWorker();
-  await Promise.all([drawIcons(), precompress()]);
+  await drawIcons();
 }
+
+export const buildWeb = () => assembleWeb().then(precompress);

@@ -1,15 +1,15 @@
 // Builds everything that ships, and fails if any of it comes from dev/, test/ or bench/.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { buildServer } from './build-server.mjs';
+import { bundleApp } from './bundle-app.mjs';
 import { ROOT, runExpo } from './run.mjs';
 
 const OUTPUT = join(ROOT, 'app/.cache/bundles');
 const MAX_BYTECODE = 6_000_000;
 const NEVER_SHIPPED = /(^|\/)(dev|test|bench)\//;
 
-// The web app has been built without one, so a stale cache would keep it out of that bundle.
 const EXPO_PUBLIC_API_URL = 'https://bundled.rental.test';
 
 // Hermes' compiler has no build for Linux on Arm.
@@ -36,9 +36,19 @@ function exportApp(platform) {
   return read(/\.map$/).flatMap((map) => JSON.parse(map).sources);
 }
 
-for (const bundle of ['server', 'web', 'ios', 'android']) {
-  const sources = bundle === 'server' ? await buildServer(join(OUTPUT, bundle)) : exportApp(bundle);
-  const own = sources.filter((path) => !path.includes('node_modules'));
+/** Each builds one bundle, and gives the files that went into it. */
+const BUNDLES = {
+  server: () => buildServer(join(OUTPUT, 'server')),
+  web: async () =>
+    (await bundleApp(join(OUTPUT, 'web'))).flatMap(({ moduleIds }) =>
+      moduleIds.map((path) => relative(ROOT, path)),
+    ),
+  ios: () => exportApp('ios'),
+  android: () => exportApp('android'),
+};
+
+for (const [bundle, make] of Object.entries(BUNDLES)) {
+  const own = (await make()).filter((path) => !path.includes('node_modules'));
   assert(
     own.some((path) => path.includes('domain/src/')),
     `No sources found for ${bundle}.`,

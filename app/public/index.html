@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="tr">
   <head>
     <meta charset="utf-8" />
     <meta
@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <title>%WEB_TITLE%</title>
+    <title>Kiracı Yorumları</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-square.png" />
     <link rel="manifest" href="/manifest.webmanifest" />

@@ -6,7 +6,7 @@ const CACHE = `app-${BUILD.version}`;
 const PAGE = '/';
 const PAGE_PATIENCE_MS = 4000;
 const FILES = new Set([...BUILD.needed, ...BUILD.optional]);
-const NAMED_BY_CONTENT = /[0-9a-f]{32}/;
+const NAMED_BY_CONTENT = /^\/static\//;
 const NOT_A_SCREEN = /^\/api\/|\.\w+$/;
 
 const stored = (path) => caches.match(path, { cacheName: CACHE, ignoreVary: true });

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
@@ -9,9 +9,10 @@ import { readSettings } from '../src/infra/settings';
 import { scratchFolder } from './support/scratch-folder';
 import { testServer } from './support/test-server';
 
-const SCRIPT = `index-${'a1'.repeat(16)}.js`;
+const SCRIPT = 'static/index-B4io7kt4.js';
 const PAGE = '<head></head>';
 const root = scratchFolder();
+mkdirSync(join(root, 'static'));
 for (const name of ['index.html', 'service-worker.js', SCRIPT, `${SCRIPT}.br`, `${SCRIPT}.gz`])
   writeFileSync(join(root, name), name === 'index.html' ? PAGE : name);
 const { db, addPlace } = await testServer();

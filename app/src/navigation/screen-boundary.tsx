@@ -1,11 +1,10 @@
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { LoadFailure } from '../components/loading/loaded';
 import { restart } from '../platform/restart';
 import { ScrollScreen } from '../ui/screen';
-import { Skeleton } from '../ui/states';
 
-/** Covers a screen whose code is still loading, or failed to. Only a restart fetches it again. */
+/** Covers a screen that threw, or whose code failed to load. Only a restart fetches it again. */
 export function ScreenBoundary({ children }: { children: ReactNode }) {
   return (
     <ErrorBoundary
@@ -15,15 +14,7 @@ export function ScreenBoundary({ children }: { children: ReactNode }) {
         </ScrollScreen>
       )}
     >
-      <Suspense
-        fallback={
-          <ScrollScreen>
-            <Skeleton />
-          </ScrollScreen>
-        }
-      >
-        {children}
-      </Suspense>
+      {children}
     </ErrorBoundary>
   );
 }

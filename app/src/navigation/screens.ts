@@ -4,39 +4,45 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { NotFoundScreen } from '../components/info/not-found-screen';
 import { BuildingScreen } from '../features/building/building-screen';
 import { PlaceScreen } from '../features/place/place-screen';
 import { SearchScreen } from '../features/search/search-screen';
 import type { ScreenProps, StackParams, TabParams, TabProps } from '../routes';
 import type { Glyph } from '../ui/icon';
-import type * as Later from './later-screens';
-import type * as ForModerators from './moderator-screens';
+import { screensIn, type Chunk } from './screens-in';
 
-const later = <Name extends Extract<keyof typeof Later, `${string}Screen`>>(name: Name) =>
-  lazy(async () => ({ default: (await import('./later-screens'))[name] }));
-
-const forModerators = <Name extends keyof typeof ForModerators>(name: Name) =>
-  lazy(async () => ({ default: (await import('./moderator-screens'))[name] }));
+const account = screensIn('account', () => import('./chunks/account'));
+const checklist = screensIn('checklist', () => import('./chunks/checklist'));
+const info = screensIn('info', () => import('./chunks/info'));
+const map = screensIn('map', () => import('./chunks/map'));
+const moderation = screensIn('moderation', () => import('./chunks/moderation'));
+const owner = screensIn('owner', () => import('./chunks/owner'));
+const ranking = screensIn('ranking', () => import('./chunks/ranking'));
+const reporting = screensIn('reporting', () => import('./chunks/reporting'));
+const rights = screensIn('rights', () => import('./chunks/rights'));
+const rise = screensIn('rise', () => import('./chunks/rise'));
+const shortlist = screensIn('shortlist', () => import('./chunks/shortlist'));
+const writing = screensIn('writing', () => import('./chunks/writing'));
 
 interface Entry<Props> {
-  path: string;
   component: ComponentType<Props>;
+  /** Absent where the screen is part of the first script. */
+  chunk?: Chunk;
   moderatorsOnly?: true;
 }
 
 export const TABS: {
   [Name in keyof TabParams]: Entry<TabProps<Name>> & { icon: Glyph };
 } = {
-  Search: { path: '', icon: Search, component: SearchScreen },
-  Map: { path: 'map', icon: MapIcon, component: later('MapScreen') },
-  Add: { path: 'add', icon: CirclePlus, component: later('AddPlaceScreen') },
-  Profile: { path: 'profile', icon: UserRound, component: later('ProfileScreen') },
+  Search: { icon: Search, component: SearchScreen },
+  Map: { icon: MapIcon, ...map('MapScreen') },
+  Add: { icon: CirclePlus, ...writing('AddPlaceScreen') },
+  Profile: { icon: UserRound, ...account('ProfileScreen') },
   Queue: {
-    path: 'queue',
     icon: ShieldCheck,
-    component: forModerators('QueueScreen'),
+    ...moderation('QueueScreen'),
     moderatorsOnly: true,
   },
 };
@@ -48,162 +54,137 @@ export const SCREENS: {
     bar?: 'own' | 'wide';
   };
 } = {
-  Place: { path: 'places/:id', title: 'place.title', component: PlaceScreen, bar: 'own' },
+  Place: { title: 'place.title', component: PlaceScreen, bar: 'own' },
   Building: {
-    path: 'buildings/:id',
     title: 'building.kinds.building',
     component: BuildingScreen,
     bar: 'own',
   },
   AddUnit: {
-    path: 'buildings/:buildingId/review',
     title: 'write.title',
-    component: later('AddUnitScreen'),
+    ...writing('AddUnitScreen'),
   },
   WriteReview: {
-    path: 'places/:placeId/review',
     title: 'write.title',
     bar: 'own',
-    component: later('WriteReviewScreen'),
+    ...writing('WriteReviewScreen'),
   },
   ReviewSent: {
-    path: 'places/:placeId/review/sent',
     title: 'profile.myReview',
     bar: 'own',
-    component: later('ReviewSentScreen'),
+    ...writing('ReviewSentScreen'),
   },
-  SignIn: { path: 'sign-in', title: 'signIn.title', component: later('SignInScreen'), bar: 'own' },
-  Info: { path: 'about/:page', title: 'info.title', component: later('InfoScreen'), bar: 'own' },
+  SignIn: { title: 'signIn.title', ...account('SignInScreen'), bar: 'own' },
+  Info: { title: 'info.title', ...info('InfoScreen'), bar: 'own' },
   Ranking: {
-    path: 'districts/:city/:county',
     title: 'insights.district.ranking',
     bar: 'own',
-    component: later('RankingScreen'),
+    ...ranking('RankingScreen'),
   },
   Shortlist: {
-    path: 'shortlist',
     title: 'shortlist.title',
-    component: later('ShortlistScreen'),
+    ...shortlist('ShortlistScreen'),
   },
-  Checklist: { path: 'checklist', title: 'viewing.title', component: later('ChecklistScreen') },
+  Checklist: { title: 'viewing.title', ...checklist('ChecklistScreen') },
   Compare: {
-    path: 'compare/:ids',
     title: 'shortlist.compare',
-    component: later('CompareScreen'),
+    ...shortlist('CompareScreen'),
   },
   RiseCheck: {
-    path: 'rent-rise',
     title: 'rise.title',
     bar: 'own',
-    component: later('RiseCheckScreen'),
+    ...rise('RiseCheckScreen'),
   },
   RiseResult: {
-    path: 'rent-rise/result',
     title: 'rise.title',
     bar: 'own',
-    component: later('RiseResultScreen'),
+    ...rise('RiseResultScreen'),
   },
   Rights: {
-    path: 'rights/:topic?',
     title: 'rise.rights',
     bar: 'own',
-    component: later('RightsScreen'),
+    ...rights('RightsScreen'),
   },
-  Report: { path: 'reviews/:id/report', title: 'report.title', component: later('ReportScreen') },
-  Notice: { path: 'notice', title: 'community.notice', component: later('NoticeScreen') },
+  Report: { title: 'report.title', ...reporting('ReportScreen') },
+  Notice: { title: 'community.notice', ...reporting('NoticeScreen') },
   NoticeOutcome: {
-    path: 'notices/:reference?',
     title: 'notices.lookUp',
-    component: later('NoticeOutcomeScreen'),
+    ...reporting('NoticeOutcomeScreen'),
   },
-  Owner: { path: 'owner', title: 'owners.title', component: later('OwnerScreen'), bar: 'own' },
-  Answer: { path: 'reviews/:id/answer', title: 'owners.answer', component: later('AnswerScreen') },
+  Owner: { title: 'owners.title', ...owner('OwnerScreen'), bar: 'own' },
+  Answer: { title: 'owners.answer', ...owner('AnswerScreen') },
   ReportAnswer: {
-    path: 'answers/:id/report',
     title: 'owners.reportAnswer',
-    component: later('ReportScreen'),
+    ...reporting('ReportScreen'),
   },
   MyReview: {
-    path: 'places/:placeId/my-review',
     title: 'profile.myReview',
-    component: later('MyReviewScreen'),
+    ...account('MyReviewScreen'),
   },
   Appeal: {
-    path: 'places/:placeId/appeal',
     title: 'appeal.title',
-    component: later('AppealScreen'),
+    ...account('AppealScreen'),
   },
-  Inbox: { path: 'notifications', title: 'inbox.title', component: later('InboxScreen') },
+  Inbox: { title: 'inbox.title', ...account('InboxScreen') },
   Unsubscribe: {
-    path: 'unsubscribe',
     title: 'inbox.settings',
-    component: later('UnsubscribeScreen'),
+    ...account('UnsubscribeScreen'),
   },
   ModerateReview: {
-    path: 'moderation/reviews/:id',
     title: 'community.moderateReview',
-    component: forModerators('ModerateReviewScreen'),
+    ...moderation('ModerateReviewScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   ModeratePlace: {
-    path: 'moderation/places/:id',
     title: 'community.moderatePlace',
-    component: forModerators('ModeratePlaceScreen'),
+    ...moderation('ModeratePlaceScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   CorrectPlace: {
-    path: 'moderation/places/:id/correct',
     title: 'community.correctPlace',
-    component: forModerators('CorrectPlaceScreen'),
+    ...moderation('CorrectPlaceScreen'),
     moderatorsOnly: true,
   },
   ModerateBuilding: {
-    path: 'moderation/buildings/:id',
     title: 'building.moderate',
-    component: forModerators('ModerateBuildingScreen'),
+    ...moderation('ModerateBuildingScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   ModerateClaim: {
-    path: 'moderation/claims/:id',
     title: 'owners.moderateClaim',
-    component: forModerators('ModerateClaimScreen'),
+    ...moderation('ModerateClaimScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   ModerateAnswer: {
-    path: 'moderation/answers/:id',
     title: 'owners.moderateAnswer',
-    component: forModerators('ModerateAnswerScreen'),
+    ...moderation('ModerateAnswerScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   Suspensions: {
-    path: 'moderation/suspensions',
     title: 'community.suspensions',
-    component: forModerators('SuspensionsScreen'),
+    ...moderation('SuspensionsScreen'),
     moderatorsOnly: true,
   },
   ModerateAccount: {
-    path: 'moderation/cases/:id/account',
     title: 'community.account',
-    component: forModerators('ModerateAccountScreen'),
+    ...moderation('ModerateAccountScreen'),
     bar: 'wide',
     moderatorsOnly: true,
   },
   NewestReviews: {
-    path: 'moderation/reviews',
     title: 'community.newest',
-    component: forModerators('NewestReviewsScreen'),
+    ...moderation('NewestReviewsScreen'),
     moderatorsOnly: true,
   },
   Stats: {
-    path: 'moderation/stats',
     title: 'community.stats',
-    component: forModerators('StatsScreen'),
+    ...moderation('StatsScreen'),
     moderatorsOnly: true,
   },
-  NotFound: { path: '*', title: 'common.appName', component: NotFoundScreen },
+  NotFound: { title: 'common.appName', component: NotFoundScreen },
 };

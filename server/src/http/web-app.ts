@@ -12,7 +12,7 @@ import { pageHeaders } from './security-headers';
 /** The API and files. Every other path is one of the app's screens. */
 const NOT_A_SCREEN = /^\/(?:api|\.well-known)\/|^[^?]*\.\w+(?:\?|$)/;
 
-const NAMED_BY_CONTENT = /[-.][\da-f]{32}[.@][^/\\]+$/;
+const NAMED_BY_CONTENT = /[/\\]static[/\\][^/\\]+$/;
 
 export function serveWebApp(server: FastifyInstance, services: Services, root = WEB_APP_FOLDER) {
   // A scope of its own, so that the API does not pay for a page's headers.

@@ -15,7 +15,7 @@ import { showStreets, watchForFailure } from './street-map';
 import type { Camera, MapCanvasProps } from './types';
 import { WebMarker } from './web-marker';
 
-// Metro does not emit MapLibre's worker, so the build copies it there.
+// The bundler does not emit MapLibre's worker, so the build copies it there.
 setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 
 /** MapLibre's tiles are twice the usual width, so its zooms are one lower. */

@@ -1,0 +1,1 @@
+export { MapScreen } from '../../features/map/map-screen';

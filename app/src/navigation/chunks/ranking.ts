@@ -1,0 +1,1 @@
+export { RankingScreen } from '../../features/ranking/ranking-screen';

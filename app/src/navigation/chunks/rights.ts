@@ -1,0 +1,1 @@
+export { RightsScreen } from '../../features/rights/rights-screen';

@@ -1,0 +1,2 @@
+export { CompareScreen } from '../../features/shortlist/compare-screen';
+export { ShortlistScreen } from '../../features/shortlist/shortlist-screen';
