@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { recentYears, SECOND, type RecentYears } from '@rental/domain';
+import { lockName } from '../../infra/database/locks';
 import type { Db } from '../../infra/database/tables';
 import { markStale } from '../../infra/derived/derivation';
 import type { Job } from '../../infra/job-loop';
@@ -19,6 +20,7 @@ export async function updateRecentYears(db: Db, now: Date) {
   if (isDeepStrictEqual(years, await readRecentYears(db))) return;
   const rows = Object.entries(years).map(([year, worth]) => ({ year: Number(year), worth }));
   await db.transaction().execute(async (trx) => {
+    await lockName(trx, 'recent years');
     await trx.deleteFrom('recentYears').execute();
     await trx.insertInto('recentYears').values(rows).execute();
     await markStale(trx, {

@@ -1,5 +1,6 @@
 import { notFound } from '@rental/domain';
 import { lockName } from '../../infra/database/locks';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 
 export interface LockedPlace {
@@ -9,17 +10,21 @@ export interface LockedPlace {
   createdBy: string | null;
 }
 
+const lockRow = prepare((db, { id }: Slots<{ id: string }>) =>
+  db
+    .selectFrom('places')
+    .select(['id', 'mergedInto', 'withdrawnAt', 'concealed', 'createdBy'])
+    .where('id', '=', id)
+    .forNoKeyUpdate(),
+);
+
 /**
  * Locks a place, or the one it was merged into. Whatever changes a review takes this lock first:
  * without it simultaneous writers miscount, and taking it later deadlocks.
  */
 export async function lockAnyPlace(trx: Db, id: string): Promise<LockedPlace> {
-  const place = await trx
-    .selectFrom('places')
-    .select(['id', 'mergedInto', 'withdrawnAt', 'concealed', 'createdBy'])
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+  const [place] = await lockRow(trx, { id });
+  if (!place) throw notFound();
   return place.mergedInto ? lockAnyPlace(trx, place.mergedInto) : place;
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { covers, keysAround, keysOfSought, type PinnedAddress } from '@rental/domain';
 import { insertRows } from '../../infra/database/bulk';
+import { prepare, type Slots } from '../../infra/database/prepare';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
 import { buildingsByCounty } from '../buildings/assign-buildings';
@@ -33,14 +34,17 @@ export const savedAddressIndex: Derivation = {
   recompute: indexSavedAddresses,
 };
 
-/** Those whose saved address or neighbourhood covers a place. Only those that share a key are read. */
-export async function waitingFor(trx: Db, place: PinnedAddress): Promise<Set<string>> {
-  const candidates = await trx
+const findByKeys = prepare((db, { keys }: Slots<{ keys: string[] }>) =>
+  db
     .selectFrom('savedAddresses')
     .select(['userId', ...SOUGHT_COLUMNS])
     .where(
-      sql<boolean>`id = any(array(select saved_id from saved_address_keys where key = any(${keysAround(place)}::text[])))`,
-    )
-    .execute();
+      sql<boolean>`id = any(array(select saved_id from saved_address_keys where key = any(${keys}::text[])))`,
+    ),
+);
+
+/** Those whose saved address or neighbourhood covers a place. Only those that share a key are read. */
+export async function waitingFor(trx: Db, place: PinnedAddress): Promise<Set<string>> {
+  const candidates = await findByKeys(trx, { keys: keysAround(place) });
   return new Set(candidates.filter((each) => covers(each, place)).map(({ userId }) => userId));
 }

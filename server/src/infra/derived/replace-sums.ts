@@ -25,7 +25,9 @@ export async function replaceSums<
   const partsOf = groupBy(parts, nameOf);
   const rows = keys.flatMap((key) => {
     const itsParts = partsOf.get(nameOf(key));
-    return itsParts ? ({ ...key, ...sum(itsParts) } as unknown as Insertable<Tables[Table]>) : [];
+    return itsParts
+      ? (Object.assign(sum(itsParts), key) as unknown as Insertable<Tables[Table]>)
+      : [];
   });
   const emptied = keys.filter((key) => !partsOf.has(nameOf(key)));
   await deleteRows(trx, table, emptied);
