@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { LONGEST_LIST } from '../limits';
 import { ANSWER_DECISIONS, CLAIM_DECISIONS } from '../owners';
+import { REVIEW_STATUSES } from '../review';
 import type { Endpoints } from './endpoint';
 import { byId, choice, fields, uuid } from './fields';
 import { MODERATOR_LIMIT, note, reasonForAction, version } from './moderation-fields';
@@ -20,6 +21,7 @@ const answerCase = ownAnswer
   .concat(reviewCase.pick(['place', 'revision', 'version', 'own', 'reports', 'history']))
   .shape({
     reviewBody: reply.text,
+    reviewStatus: reply.oneOf(REVIEW_STATUSES),
     actions: reply.list(reply.oneOf(ANSWER_DECISIONS), ANSWER_DECISIONS.length),
   });
 export type AnswerCase = InferType<typeof answerCase>;

@@ -31,6 +31,7 @@ async function readAnswerCase(db: Db, id: string, viewer: Viewer): Promise<Answe
       'answers.revision',
       'reviews.title as reviewTitle',
       'reviews.body as reviewBody',
+      'reviews.status as reviewStatus',
       versionOf('answers.id').as('version'),
       openReportsOn('answers.id').as('openReports'),
       reportsOn(db, id, viewer).as('reports'),

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { canRemove, type AccountView } from '@rental/domain';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
 import { formatName } from '../../../i18n/format';
 import { formatAgo } from '../../../i18n/format-time';
@@ -11,8 +11,8 @@ import { Screen } from '../../../ui/screen';
 import { dotted, Text } from '../../../ui/text';
 import { CaseFrame } from '../case/case-frame';
 import { reviewCard } from '../case/listed-review';
-import { TwoColumns } from '../case/two-columns';
-import { AS_SEEN, useDeciding, type Decision } from '../case/use-deciding';
+import { CaseColumns } from '../case/case-columns';
+import { AS_SEEN, type Decision } from '../case/use-deciding';
 import { toggleSuspension } from '../review/decisions';
 import { useTexts } from '../use-texts';
 
@@ -20,7 +20,7 @@ function decisionsOn(account: AccountView, { id, reportId }: StackParams['Modera
   const target = { subjectId: id, reportId };
   const removeAll: Decision = {
     action: 'suspend_and_remove',
-    send: (words) => call('suspendAccount', { ...target, ...words, removeReviews: true }),
+    send: (words) => change('suspendAccount', { ...target, ...words, removeReviews: true }),
   };
   const anyLeft = account.reviews.some(({ status }) => canRemove({ status, final: false }));
   return [toggleSuspension(account, target), ...(anyLeft ? [removeAll] : [])];
@@ -43,7 +43,7 @@ function Account({ displayName, accountAgeDays, suspensionId, reviews, reports }
     />
   ));
   return (
-    <TwoColumns
+    <CaseColumns
       first={
         <>
           <Card title={formatName(displayName)} gap="xs">
@@ -72,12 +72,10 @@ function Account({ displayName, accountAgeDays, suspensionId, reviews, reports }
 
 export function ModerateAccountScreen({ route: { params } }: ScreenProps<'ModerateAccount'>) {
   const query = useApi('getAccountView', params, AS_SEEN);
-  const deciding = useDeciding(query);
   return (
     <Screen>
       <CaseFrame
         query={query}
-        deciding={deciding}
         decisionsOn={(account) => decisionsOn(account, params)}
       >
         {(account) => <Account {...account} />}

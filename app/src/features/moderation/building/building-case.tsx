@@ -5,17 +5,15 @@ import { useState } from 'react';
 import { districtLabel, type BuildingCase } from '@rental/domain';
 import { coverageText } from '../../../components/buildings/building-texts';
 import { useApi } from '../../../data/queries';
-import type { ScreenProps } from '../../../routes';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/list-row';
 import { Tag } from '../../../ui/notice';
-import { Screen } from '../../../ui/screen';
 import { dotted, Text } from '../../../ui/text';
-import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { CaseFrame, screenOf, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
-import { TwoColumns } from '../case/two-columns';
-import { AS_SEEN, useDeciding } from '../case/use-deciding';
+import { CaseColumns } from '../case/case-columns';
+import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { BuildingChoice } from './building-choice';
 import { JoinSheet } from './join-sheet';
@@ -101,11 +99,10 @@ function Twins({ building }: Props) {
 
 export function BuildingCaseView({ id, ...frame }: CaseProps) {
   const query = useApi('getBuildingCase', { id }, AS_SEEN);
-  const deciding = useDeciding(query);
   return (
-    <CaseFrame {...frame} query={query} deciding={deciding} decisionsOn={() => []}>
+    <CaseFrame {...frame} query={query} decisionsOn={() => []}>
       {(building) => (
-        <TwoColumns
+        <CaseColumns
           first={
             <>
               <Identity building={building} />
@@ -125,10 +122,4 @@ export function BuildingCaseView({ id, ...frame }: CaseProps) {
   );
 }
 
-export function ModerateBuildingScreen({ route: { params } }: ScreenProps<'ModerateBuilding'>) {
-  return (
-    <Screen>
-      <BuildingCaseView key={params.id} id={params.id} />
-    </Screen>
-  );
-}
+export const ModerateBuildingScreen = screenOf(BuildingCaseView);

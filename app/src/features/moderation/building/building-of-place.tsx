@@ -7,16 +7,14 @@ import { coverageText } from '../../../components/buildings/building-texts';
 import { Loaded } from '../../../components/loading/loaded';
 import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
-import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { NoteField } from '../case/note-field';
+import { ConfirmCorrection } from '../case/confirm-correction';
 import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { BuildingChoice } from './building-choice';
-import { useCorrection } from './use-correction';
 
 interface MoveProps {
   place: PlaceCase;
@@ -28,11 +26,6 @@ function MoveSheet({ place: { id, version, moved }, from, onClose }: MoveProps) 
   const t = useTexts();
   // Null is the building that its address gives.
   const [to, setTo] = useState<BuildingCard | null>();
-  const { noteField, button } = useCorrection(
-    'move_place',
-    (note) => change('movePlace', { id, version, buildingId: to?.id ?? null, note }),
-    onClose,
-  );
   return (
     <Sheet title={t('actions.move_place')} onClose={onClose}>
       <Text color="muted">{t('building.moveHint')}</Text>
@@ -48,8 +41,7 @@ function MoveSheet({ place: { id, version, moved }, from, onClose }: MoveProps) 
           <Text variant="cardTitle">
             {to ? `${from.title} → ${to.title}` : t('building.moveBack')}
           </Text>
-          <NoteField {...noteField} />
-          <Button label={t('translation:common.save')} {...button} />
+          <ConfirmCorrection action="move_place" label={t('translation:common.save')} send={(note) => change('movePlace', { id, version, buildingId: to?.id ?? null, note })} onDone={onClose} />
         </>
       )}
     </Sheet>

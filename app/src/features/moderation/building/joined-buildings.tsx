@@ -2,14 +2,12 @@ import Undo from 'lucide-react-native/icons/undo';
 import { useState } from 'react';
 import type { BuildingCase, NamedBuilding } from '@rental/domain';
 import { change } from '../../../data/change';
-import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { NoteField } from '../case/note-field';
+import { ConfirmCorrection } from '../case/confirm-correction';
 import { useTexts } from '../use-texts';
-import { useCorrection } from './use-correction';
 
 interface SheetProps {
   building: BuildingCase;
@@ -19,17 +17,11 @@ interface SheetProps {
 
 function SeparateSheet({ building: { id, version }, joined, onClose }: SheetProps) {
   const t = useTexts();
-  const { noteField, button } = useCorrection(
-    'separate_buildings',
-    (note) => change('separateBuildings', { id, version, joinedId: joined.id, note }),
-    onClose,
-  );
   return (
     <Sheet title={t('actions.separate_buildings')} onClose={onClose}>
       <Text variant="cardTitle">{joined.title}</Text>
       <Text color="muted">{t('building.separateHint')}</Text>
-      <NoteField {...noteField} />
-      <Button label={t('actions.separate_buildings')} {...button} />
+      <ConfirmCorrection action="separate_buildings" label={t('actions.separate_buildings')} send={(note) => change('separateBuildings', { id, version, joinedId: joined.id, note })} onDone={onClose} />
     </Sheet>
   );
 }

@@ -2,13 +2,11 @@ import { useState } from 'react';
 import { api, check, type BuildingCase } from '@rental/domain';
 import { fieldMessage } from '../../../components/actions/messages';
 import { change } from '../../../data/change';
-import { Button } from '../../../ui/button';
 import { TextField } from '../../../ui/field';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { NoteField } from '../case/note-field';
+import { ConfirmCorrection } from '../case/confirm-correction';
 import { useTexts } from '../use-texts';
-import { useCorrection } from './use-correction';
 
 export function RenameSheet({
   building,
@@ -21,11 +19,6 @@ export function RenameSheet({
   const [name, setName] = useState(building.givenName ?? '');
   const input = { id: building.id, version: building.version, name: name.trim() || null };
   const [error] = check(api.renameBuilding.input, input, new Date()).errors ?? [];
-  const { noteField, button } = useCorrection(
-    'rename_building',
-    (note) => change('renameBuilding', { ...input, note }, { andWait: true }),
-    onClose,
-  );
   return (
     <Sheet title={t('actions.rename_building')} onClose={onClose}>
       <Text color="muted">{t('building.nameNow')}</Text>
@@ -37,12 +30,7 @@ export function RenameSheet({
         onChangeText={setName}
         autoFocus
       />
-      <NoteField {...noteField} />
-      <Button
-        label={t('translation:common.save')}
-        disabled={Boolean(error) || input.name === building.givenName}
-        {...button}
-      />
+      <ConfirmCorrection action="rename_building" label={t('translation:common.save')} disabled={Boolean(error) || input.name === building.givenName} send={(note) => change('renameBuilding', { ...input, note }, { andWait: true })} onDone={onClose} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { HistoryEntry } from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
@@ -8,15 +8,15 @@ import { failedWith } from '../../../data/failure';
 import { Button } from '../../../ui/button';
 import { Column, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { BottomBar } from '../../../ui/screen';
+import { BottomBar, Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
-import { useIsWide } from '../../../ui/theme';
+import { useHasLargeText, useIsWide } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
 import { useTexts } from '../use-texts';
 import { DecisionBar } from './decision-bar';
 import { NoteField } from './note-field';
 import { ReasonSheet } from './reason-sheet';
-import type { Decision, Deciding } from './use-deciding';
+import { useDeciding, type Decision, type Deciding } from './use-deciding';
 import { useIsOpenElsewhere } from './use-is-open-elsewhere';
 
 export interface CaseProps {
@@ -29,17 +29,15 @@ export interface CaseProps {
 
 interface Props<Case> extends Omit<CaseProps, 'id'> {
   query: UseQueryResult<Case>;
-  deciding: Deciding;
   decisionsOn: (loaded: Case) => Decision[];
-  children: (loaded: Case) => ReactNode;
+  children: (loaded: Case, deciding: Deciding) => ReactNode;
 }
 
 const styles = StyleSheet.create({ margin: { paddingBottom: SPACE.l } });
 
-/** A review's or place's case, scrolling above the buttons that decide it. */
+/** A case, scrolling above the buttons that decide it. In large text they would cover it, and follow it instead. */
 export function CaseFrame<Case extends { id?: string; history: HistoryEntry[] }>({
   query,
-  deciding,
   decisionsOn,
   header,
   onNext,
@@ -47,10 +45,22 @@ export function CaseFrame<Case extends { id?: string; history: HistoryEntry[] }>
 }: Props<Case>) {
   const t = useTexts();
   const wide = useIsWide();
-  const gone = failedWith(query.error, 'not_found');
+  const largeText = useHasLargeText();
+  const deciding = useDeciding(query);
+  const gone = failedWith(query.error, 'not_found', 'invalid_input');
   const loaded = gone ? undefined : query.data;
   const decisions = loaded ? decisionsOn(loaded) : [];
   const openElsewhere = useIsOpenElsewhere(loaded?.id);
+  const bar = loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
+    <>
+      {openElsewhere && (
+        <Stack role="status">
+          <Notice>{t('deciding.colleague')}</Notice>
+        </Stack>
+      )}
+      <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
+    </>
+  );
 
   return (
     <Stack fill gap="none">
@@ -62,22 +72,24 @@ export function CaseFrame<Case extends { id?: string; history: HistoryEntry[] }>
               {onNext && <Button label={t('queue.next')} onPress={onNext} />}
             </EmptyState>
           ) : (
-            <Loaded query={query}>{children}</Loaded>
+            <Loaded query={query}>{(data) => children(data, deciding)}</Loaded>
           )}
           {!wide && decisions.length > 0 && <NoteField {...deciding} />}
+{largeText && bar}
         </Column>
       </ScrollView>
-      {loaded && (decisions.length > 0 || onNext || deciding.meanwhile) && (
-        <BottomBar wide>
-          {openElsewhere && (
-            <Stack role="status">
-              <Notice>{t('deciding.colleague')}</Notice>
-            </Stack>
-          )}
-          <DecisionBar deciding={deciding} decisions={decisions} onNext={onNext} />
-        </BottomBar>
-      )}
+      {bar && !largeText && <BottomBar wide>{bar}</BottomBar>}
       {deciding.asking && <ReasonSheet deciding={deciding} decision={deciding.asking} />}
     </Stack>
   );
 }
+
+/** Makes a screen that shows one case outside the Queue. */
+export const screenOf = (CaseView: ComponentType<CaseProps>) =>
+  function CaseScreen({ route: { params } }: { route: { params: { id: string } } }) {
+    return (
+      <Screen>
+        <CaseView key={params.id} id={params.id} />
+      </Screen>
+    );
+  };

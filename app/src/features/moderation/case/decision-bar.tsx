@@ -27,19 +27,19 @@ const KINDS: Partial<Record<ModeratorAction, 'secondary' | 'danger'>> = {
 const DOUBLE_TAP_MS = 400;
 
 /** False at first, so that the second half of a double tap cannot decide the next item. */
-function useSettled() {
-  const [settled, setSettled] = useState(false);
+function useIsReady() {
+  const [ready, setReady] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return settled;
+  return ready;
 }
 
 function Meanwhile({ entries }: { entries: HistoryEntry[] }) {
   const t = useTexts();
   const events = entries.map(({ action }) => t(`log.${action}`)).reverse();
-  // A new report is the one change that the history does not hold.
+  // The history holds neither a new report nor a change to another review of a ring.
   return (
     <Stack role="alert">
       <Notice tone="warning">
@@ -58,7 +58,7 @@ interface Props {
 export function DecisionBar({ deciding, decisions, onNext }: Props) {
   const t = useTexts();
   const wide = useIsWide();
-  const settled = useSettled();
+  const ready = useIsReady();
   return (
     <>
       {deciding.meanwhile && <Meanwhile entries={deciding.meanwhile} />}
@@ -69,11 +69,12 @@ export function DecisionBar({ deciding, decisions, onNext }: Props) {
           </Cell>
         )}
         {decisions.map((decision) => (
-          <Stack key={decision.action} style={{ flexGrow: 1 }}>
+          <Stack key={decision.action} style={{ flexGrow: 1, maxWidth: '100%' }}>
             <Button
               kind={KINDS[decision.action]}
               label={t(`actions.${decision.action}`)}
-              disabled={!settled || deciding.busy}
+              busy={deciding.onItsWay === decision.action}
+ disabled={!ready || deciding.busy || decision.disabled}
               onPress={() => deciding.begin({ ...decision, afterwards: onNext })}
             />
           </Stack>

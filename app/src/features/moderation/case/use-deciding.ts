@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { readyReasonsFor, type HistoryEntry, type LoggedAction, type Photo } from '@rental/domain';
 import { useAction } from '../../../components/actions/use-action';
 import { failedWith } from '../../../data/failure';
-import { refresh } from '../../../data/change';
-import { OUTDATES } from '../../../data/topics';
 import type { ModeratorAction } from '../../../i18n/moderation/actions';
 import { toast } from '../../../ui/toast';
 import { useTexts } from '../use-texts';
@@ -21,18 +19,17 @@ export interface Decision {
   action: ModeratorAction;
   /** Chosen in advance, if it is one of the action's ready-made reasons. */
   likelyReason?: string;
-  /** What the history of the case in hand may call it instead. */
-  alsoLoggedAs?: LoggedAction;
   /** Shown with the question, if the decision is about one. */
   photo?: Photo;
+  disabled?: boolean;
   send: (words: { reason: string; note: string }) => Promise<unknown>;
   afterwards?: () => void;
 }
 
-const LOOKS: LoggedAction[] = ['view_proof', 'view_account'];
+const VIEWS: LoggedAction[] = ['view_proof', 'view_account', 'view_linked_reviews'];
 
 const changesAfter = (seenId: number, history: HistoryEntry[] = []) =>
-  history.filter(({ id, action }) => id > seenId && !LOOKS.includes(action));
+  history.filter(({ id, action }) => id > seenId && !VIEWS.includes(action));
 
 /** A moderator's work on one case: the note, the decision that awaits its reason, and its fate. */
 export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>) {
@@ -42,34 +39,29 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
   const [ownWords, setOwnWords] = useState('');
   const [asking, setAsking] = useState<Decision>();
   const [overtakenAfter, setOvertakenAfter] = useState<number>();
+  const [lastSent, setLastSent] = useState<ModeratorAction>();
 
-  const perform = useAction(
-    async ({ action, alsoLoggedAs, send, afterwards }: Decision, reason: string) => {
-      try {
-        await send({ reason, note });
-      } catch (error) {
-        if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
-        const seenId = history[0]?.id ?? 0;
-        const changes = changesAfter(seenId, (await inHand.refetch()).data?.history);
-        // An earlier try may have been applied, and only its reply lost.
-        if (
-          !changes.some((change) => change.mine && [action, alsoLoggedAs].includes(change.action))
-        ) {
-          setAsking(undefined);
-          setOvertakenAfter(seenId);
-          return refresh(OUTDATES.decideReview);
-        }
-      }
+  // Sending has asked for most cases again already, and this only waits for the reply.
+  const readAgain = () => inHand.refetch({ cancelRefetch: false });
+
+  const perform = useAction(async ({ action, send, afterwards }: Decision, reason: string) => {
+    setLastSent(action);
+    try {
+      await send({ reason, note });
+    } catch (error) {
+      if (!failedWith(error, 'stale_version', 'wrong_status', 'not_found')) throw error;
+      await readAgain();
       setAsking(undefined);
-      setOvertakenAfter(undefined);
-      setNote('');
-      setOwnWords('');
-      toast(t(`log.${action}`));
-      const everything = refresh(OUTDATES.decideReview);
-      // The next item needs a fresh queue. Staying here needs only the case, already on its way.
-      await (afterwards ? everything.then(afterwards) : inHand.refetch({ cancelRefetch: false }));
-    },
-  );
+      return setOvertakenAfter(history[0]?.id ?? 0);
+    }
+    setAsking(undefined);
+    setOvertakenAfter(undefined);
+    setNote('');
+    setOwnWords('');
+    toast(t(`log.${action}`));
+    if (afterwards) afterwards();
+    else await readAgain();
+  });
 
   return {
     note,
@@ -79,6 +71,7 @@ export function useDeciding(inHand: UseQueryResult<{ history: HistoryEntry[] }>)
     setOwnWords,
     asking,
     busy: perform.busy,
+    onItsWay: perform.busy ? lastSent : undefined,
     /** What others did first, after a decision that came too late. */
     meanwhile: overtakenAfter === undefined ? undefined : changesAfter(overtakenAfter, history),
     begin(decision: Decision) {

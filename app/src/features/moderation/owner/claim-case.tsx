@@ -3,22 +3,20 @@ import { typedYear, type ClaimCase } from '@rental/domain';
 import { ROLE_ICONS } from '../../../components/owners/answer-box';
 import { claimed } from '../../../components/owners/claimed';
 import { DecisionStatus } from '../../../components/owners/decision-status';
-import { YearField } from '../../../components/owners/year-field';
-import { call } from '../../../data/call';
+import { isDeedYear, YearField } from '../../../components/owners/year-field';
+import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
 import { formatAgo } from '../../../i18n/format-time';
-import type { ScreenProps } from '../../../routes';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
-import { Screen } from '../../../ui/screen';
 import { dotted, Text } from '../../../ui/text';
 import { AccountRow } from '../case/account-row';
-import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { CaseFrame, screenOf, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ProofCard } from '../case/proof-card';
-import { TwoColumns } from '../case/two-columns';
-import { AS_SEEN, useDeciding, type Decision } from '../case/use-deciding';
+import { CaseColumns } from '../case/case-columns';
+import { AS_SEEN, type Decision } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 
 function OtherClaims({ others }: Pick<ClaimCase, 'others'>) {
@@ -46,7 +44,6 @@ function OtherClaims({ others }: Pick<ClaimCase, 'others'>) {
 export function ClaimCaseView({ id, ...frame }: CaseProps) {
   const t = useTexts();
   const query = useApi('getClaimCase', { id }, AS_SEEN);
-  const deciding = useDeciding(query);
   const [correctedYear, setYear] = useState<string>();
   const year = correctedYear ?? query.data?.ownedSince?.toString() ?? '';
 
@@ -55,12 +52,13 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
       const ownedSince = action === 'accept_claim' ? typedYear(year) : null;
       return {
         action,
-        send: (words) => call('decideClaim', { id, version, action, ownedSince, ...words }),
+        disabled: action === 'accept_claim' && !isDeedYear(year),
+        send: (words) => change('decideClaim', { id, version, action, ownedSince, ...words }),
       };
     });
 
   return (
-    <CaseFrame {...frame} query={query} deciding={deciding} decisionsOn={decisionsOn}>
+    <CaseFrame {...frame} query={query} decisionsOn={decisionsOn}>
       {(claim) => {
         const { role, proof, actions } = claim;
         const target = claimed(claim);
@@ -74,7 +72,7 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
                 also={{ label: t('owner.document'), value: t(`owner.documents.${role}`) }}
               />
             )}
-            <TwoColumns
+            <CaseColumns
               first={
                 <Card title={t(`translation:owners.claimOf.${role}`)} gap="s">
                   <DecisionStatus {...proof} />
@@ -104,10 +102,4 @@ export function ClaimCaseView({ id, ...frame }: CaseProps) {
   );
 }
 
-export function ModerateClaimScreen({ route: { params } }: ScreenProps<'ModerateClaim'>) {
-  return (
-    <Screen>
-      <ClaimCaseView key={params.id} id={params.id} />
-    </Screen>
-  );
-}
+export const ModerateClaimScreen = screenOf(ClaimCaseView);

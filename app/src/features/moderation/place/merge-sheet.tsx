@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 import {
@@ -11,52 +9,31 @@ import {
   type PlaceCard,
 } from '@rental/domain';
 import { Loaded } from '../../../components/loading/loaded';
-import { useAction } from '../../../components/actions/use-action';
 import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
 import { i18n } from '../../../i18n';
-import { formatScore } from '../../../i18n/format';
-import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { Row, Stack } from '../../../ui/layout';
+import { Stack } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
+import { spokenScore } from '../../../ui/score';
 import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
-import { toast } from '../../../ui/toast';
-import { NoteField } from '../case/note-field';
+import { dotted, Text } from '../../../ui/text';
+import { ConfirmCorrection } from '../case/confirm-correction';
+import { GoesAndStays } from '../case/goes-and-stays';
 import { AS_SEEN } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { Conflict } from './merge-conflict';
 
 const scoreOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
-  [
-    i18n.t('common.reviewCount', { count: reviewCount }),
-    avgOverall !== null && i18n.t('common.outOfFive', { score: formatScore(avgOverall) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  dotted(i18n.t('common.reviewCount', { count: reviewCount }), avgOverall !== null && spokenScore(avgOverall));
 
-function Side({ fate, place }: { fate: 'goes' | 'stays'; place: PlaceCard }) {
-  const t = useTexts();
-  return (
-    <Card gap="xs">
-      <Text variant="label" color={fate === 'goes' ? 'danger' : 'accent'}>
-        {t(`place.${fate}`)}
-      </Text>
-      <Text variant="cardTitle">{placeTitle(place)}</Text>
-      <Text variant="detail" color="muted">
-        {[districtLabel(place), t(`translation:common.types.${place.type}`), scoreOf(place)].join(
-          ' · ',
-        )}
-      </Text>
-    </Card>
-  );
-}
+const sideOf = (place: PlaceCard) => ({
+  title: placeTitle(place),
+  detail: dotted(districtLabel(place), i18n.t(`common.types.${place.type}`), scoreOf(place)),
+});
 
 function Obstacle({ preview, onLeave }: { preview: MergePreview; onLeave: () => void }) {
   const t = useTexts();
-  const navigation = useNavigation();
   const { refusal, decideFirst } = preview;
   if (refusal && decideFirst.length === 0)
     return <Notice tone="danger">{t(`translation:errors.${refusal}`)}</Notice>;
@@ -68,10 +45,7 @@ function Obstacle({ preview, onLeave }: { preview: MergePreview; onLeave: () => 
           key={id}
           icon={MessageSquareText}
           label={title}
-          onPress={() => {
-            onLeave();
-            navigation.navigate('ModerateReview', { id });
-          }}
+          onPress={onLeave} to={{ screen: 'ModerateReview', params: { id } }}
         />
       ))}
     </>
@@ -95,11 +69,6 @@ export function MergeSheet({
     { ...pair, keep },
     { ...AS_SEEN, placeholderData: keepPreviousData },
   );
-  const merge = useAction(async () => {
-    await change('mergePlace', { ...pair, keep, note });
-    onClose();
-    toast(t('log.merge_place'));
-  });
 
   function pick({ reviews }: MergeConflict, id: string | null) {
     const others = keep.filter((kept) => !reviews.some((review) => review.id === kept));
@@ -111,21 +80,7 @@ export function MergeSheet({
       <Loaded query={query}>
         {(preview) => (
           <>
-            <Stack gap="none">
-              <Side fate="goes" place={preview.from} />
-              <Row spread>
-                <Text variant="detail" color="muted">
-                  {t('place.away', { metres: preview.distanceMetres })}
-                </Text>
-                <Button
-                  kind="plain"
-                  icon={ArrowDownUp}
-                  label={t('place.swap')}
-                  onPress={() => setPair({ id: pair.into, into: pair.id })}
-                />
-              </Row>
-              <Side fate="stays" place={preview.into} />
-            </Stack>
+            <GoesAndStays goes={sideOf(preview.from)} stays={sideOf(preview.into)} metres={preview.distanceMetres} onSwap={() => setPair({ id: pair.into, into: pair.id })} />
             {preview.conflicts.map((conflict) => (
               <Conflict
                 key={conflict.reviews[0]?.id}
@@ -148,14 +103,8 @@ export function MergeSheet({
                     </Text>
                   )}
                 </Stack>
-                <NoteField note={note} setNote={setNote} />
                 <Notice tone="warning">{t('deciding.forGood')}</Notice>
-                <Button
-                  label={t('place.merge')}
-                  busy={merge.busy}
-                  disabled={query.isPlaceholderData}
-                  onPress={merge.run}
-                />
+                <ConfirmCorrection action="merge_place" label={t('place.merge')} disabled={query.isPlaceholderData} send={(note) => change('mergePlace', { ...pair, keep, note })} onDone={onClose} />
               </>
             )}
           </>

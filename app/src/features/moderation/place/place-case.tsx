@@ -3,28 +3,26 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo from 'lucide-react-native/icons/undo';
 import { districtLabel, placeTitle, type PlaceCase, type PlaceDecision } from '@rental/domain';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import { useApi } from '../../../data/queries';
-import type { ScreenProps } from '../../../routes';
 import { Card } from '../../../ui/card';
 import { Row, Stack } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/list-row';
 import { Tag } from '../../../ui/notice';
-import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { BuildingOfPlace } from '../building/building-of-place';
-import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { CaseFrame, screenOf, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ReportList } from '../case/report-list';
-import { TwoColumns } from '../case/two-columns';
-import { AS_SEEN, useDeciding, type Decision, type Deciding } from '../case/use-deciding';
+import { CaseColumns } from '../case/case-columns';
+import { AS_SEEN, type Decision, type Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { Duplicates } from './duplicates';
 import { PlaceReviews } from './place-reviews';
 
 const decisionOn = ({ id, version }: PlaceCase, action: PlaceDecision): Decision => ({
   action,
-  send: (words) => call('decidePlace', { id, version, action, ...words }),
+  send: (words) => change('decidePlace', { id, version, action, ...words }),
 });
 
 const noticeDecisions = (place: PlaceCase) =>
@@ -70,11 +68,10 @@ function Address({ place, deciding }: { place: PlaceCase; deciding: Deciding }) 
 export function PlaceCaseView({ id, ...frame }: CaseProps) {
   const t = useTexts();
   const query = useApi('getPlaceCase', { id }, AS_SEEN);
-  const deciding = useDeciding(query);
   return (
-    <CaseFrame {...frame} query={query} deciding={deciding} decisionsOn={noticeDecisions}>
-      {(place) => (
-        <TwoColumns
+    <CaseFrame {...frame} query={query} decisionsOn={noticeDecisions}>
+      {(place, deciding) => (
+        <CaseColumns
           first={
             <>
               <Address place={place} deciding={deciding} />
@@ -95,10 +92,4 @@ export function PlaceCaseView({ id, ...frame }: CaseProps) {
   );
 }
 
-export function ModeratePlaceScreen({ route: { params } }: ScreenProps<'ModeratePlace'>) {
-  return (
-    <Screen>
-      <PlaceCaseView key={params.id} id={params.id} />
-    </Screen>
-  );
-}
+export const ModeratePlaceScreen = screenOf(PlaceCaseView);

@@ -5,7 +5,7 @@ import {
   type ReviewCase,
   type ReviewDecision,
 } from '@rental/domain';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import type { Decision } from '../case/use-deciding';
 
 const OFFERED: Record<QueueName, ReviewDecision[]> = {
@@ -23,7 +23,7 @@ export const decisionOn = (review: ReviewCase, action: ReviewDecision): Decision
   action,
   likelyReason: likelyReason(review),
   send: (words) =>
-    call('decideReview', { id: review.id, version: review.version, action, ...words }),
+    change('decideReview', { id: review.id, version: review.version, action, ...words }),
 });
 
 /** The buttons of one queue, or with none named, of them all. */
@@ -46,21 +46,21 @@ export function toggleSuspension(
   target: { subjectId: string; reportId?: string },
 ): Decision {
   if (suspensionId)
-    return { action: 'reinstate', send: () => call('reinstateAccount', { id: suspensionId }) };
+    return { action: 'reinstate', send: () => change('reinstateAccount', { id: suspensionId }) };
   return {
     action: target.reportId ? 'suspend_reporter' : 'suspend_author',
-    send: (words) => call('suspendAccount', { ...target, ...words }),
+    send: (words) => change('suspendAccount', { ...target, ...words }),
   };
 }
 
 export const askForCorrection = (review: ReviewCase): Decision => ({
   action: 'ask_correction',
   likelyReason: likelyReason(review),
-  send: (words) => call('askForCorrection', { id: review.id, version: review.version, ...words }),
+  send: (words) => change('askForCorrection', { id: review.id, version: review.version, ...words }),
 });
 
 export const takeDown = ({ id, version }: ReviewCase, photo: Photo): Decision => ({
   action: 'take_down_photo',
   photo,
-  send: (words) => call('takeDownPhoto', { id, version, photoId: photo.id, ...words }),
+  send: (words) => change('takeDownPhoto', { id, version, photoId: photo.id, ...words }),
 });

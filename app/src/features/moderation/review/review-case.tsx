@@ -7,18 +7,16 @@ import {
 } from '@rental/domain';
 import { useApi } from '../../../data/queries';
 import { formatAgo } from '../../../i18n/format-time';
-import type { ScreenProps } from '../../../routes';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Notice } from '../../../ui/notice';
-import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { CaseFrame, type CaseProps } from '../case/case-frame';
+import { CaseFrame, screenOf, type CaseProps } from '../case/case-frame';
 import { History } from '../case/history';
 import { ProofCard } from '../case/proof-card';
 import { ReportList } from '../case/report-list';
-import { TwoColumns } from '../case/two-columns';
-import { AS_SEEN, useDeciding, type Deciding } from '../case/use-deciding';
+import { CaseColumns } from '../case/case-columns';
+import { AS_SEEN, type Deciding } from '../case/use-deciding';
 import { useTexts } from '../use-texts';
 import { Changes } from './changes';
 import { mainDecisions, toggleSuspension } from './decisions';
@@ -72,15 +70,13 @@ function Appeals({ appeals }: Pick<ReviewCase, 'appeals'>) {
 export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: QueueName }) {
   const t = useTexts();
   const query = useApi('getReviewCase', { id }, AS_SEEN);
-  const deciding = useDeciding(query);
   return (
     <CaseFrame
       {...frame}
       query={query}
-      deciding={deciding}
       decisionsOn={(review) => mainDecisions(review, queue)}
     >
-      {(review) => {
+      {(review, deciding) => {
         const proof = review.proof && review.proof.status !== 'expired' && !review.own && (
           <ProofCard
             key={review.proof.id}
@@ -100,7 +96,7 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
               reports={review.reports.filter(isOpenNotice)}
               revision={review.revision}
             />
-            <TwoColumns
+            <CaseColumns
               first={
                 <>
                   <ReviewText review={review} />
@@ -127,10 +123,4 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
   );
 }
 
-export function ModerateReviewScreen({ route: { params } }: ScreenProps<'ModerateReview'>) {
-  return (
-    <Screen>
-      <ReviewCaseView key={params.id} id={params.id} />
-    </Screen>
-  );
-}
+export const ModerateReviewScreen = screenOf(ReviewCaseView);

@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import type { ListedReview, ReviewCase } from '@rental/domain';
-import { call } from '../../../data/call';
+import { change } from '../../../data/change';
 import { Button } from '../../../ui/button';
 import { Card, Divider } from '../../../ui/card';
 import { CheckRow } from '../../../ui/list-row';
@@ -43,9 +43,8 @@ export function RingCard({ ring: { reviews, hidden }, deciding, onNext }: Props)
     deciding.begin({
       action: 'suspend_and_remove',
       likelyReason: 'fake_reviews',
-      alsoLoggedAs: 'restore',
       send: (words) =>
-        call('suspendRing', { reviews: ticked(reviews), restore: ticked(hidden), ...words }),
+        change('suspendRing', { reviews: ticked(reviews), restore: ticked(hidden), ...words }),
       afterwards: onNext,
     });
 
