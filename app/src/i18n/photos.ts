@@ -53,7 +53,6 @@ export const proof = texts(
     submitted: 'Proof waiting for a moderator',
     rejected: 'Proof rejected',
     expired: 'Proof deleted before it was checked',
-    reason: 'Reason: {{reason}}',
   },
   {
     title: 'Kiracılık belgesi',
@@ -72,7 +71,6 @@ export const proof = texts(
     submitted: 'Belge inceleniyor',
     rejected: 'Belge reddedildi',
     expired: 'Belge incelenemeden silindi',
-    reason: 'Gerekçe: {{reason}}',
   },
 );
 

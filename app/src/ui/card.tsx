@@ -10,7 +10,6 @@ const useStyles = themed((colors) => ({
   white: { backgroundColor: colors.surface, boxShadow: SHADOW.card },
   raised: { backgroundColor: colors.raised, boxShadow: SHADOW.raised },
   paper: { backgroundColor: colors.canvas },
-  sunken: { backgroundColor: colors.sunken },
   soft: { backgroundColor: colors.softAccent },
   lamp: { backgroundColor: colors.softWarning },
   list: { paddingVertical: SPACE.xs },
@@ -29,7 +28,7 @@ const useStyles = themed((colors) => ({
 interface Props extends StackProps {
   title?: string;
   /** White holds reviews, `soft` and `lamp` invite, and `paper` is for a white screen. */
-  tone?: 'white' | 'raised' | 'paper' | 'sunken' | 'soft' | 'lamp';
+  tone?: 'white' | 'raised' | 'paper' | 'soft' | 'lamp';
 }
 
 export function Card({ title, tone = 'white', style, children, ...props }: Props) {

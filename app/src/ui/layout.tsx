@@ -17,7 +17,7 @@ interface RowProps extends StackProps {
   backwards?: boolean;
 }
 
-export const ASIDE_WIDTH = 400;
+const ASIDE_WIDTH = 400;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -36,7 +36,7 @@ export const spokenScore = (score: number | null): string =>
     : i18n.t('common.outOfFive', { score: formatScore(score) });
 
 /** "Good", for 4.3. */
-export const scoreWord = (score: number): string => i18n.t(`common.stars.of${starsOf(score)}`);
+const scoreWord = (score: number): string => i18n.t(`common.stars.of${starsOf(score)}`);
 
 interface BadgeProps {
   score: number | null;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
 import { Notice, Tag } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { reasonText } from '../reviews/reason-text';
+import { labelledReason } from '../reviews/reason-text';
 
 const LOOKS = {
   submitted: { icon: FileClock, tone: 'neutral' },
@@ -29,7 +29,7 @@ export function ProofOutcome({ review: { verified, proof } }: { review: OwnRevie
     <>
       <Tag {...LOOKS[proof.status]}>{t(`proof.${proof.status}`)}</Tag>
       {proof.reason !== null && (
-        <Text variant="detail">{t('proof.reason', { reason: reasonText(proof.reason) })}</Text>
+        <Text variant="detail">{labelledReason(proof.reason)}</Text>
       )}
     </>
   );

@@ -27,7 +27,7 @@ const AnswerMenu = observer(function AnswerMenu({ id }: { id: string }) {
         session.user?.role === 'moderator' && {
           icon: ShieldCheck,
           label: t('owners.moderateAnswer'),
-          onPress: () => navigation.navigate('ModerateAnswer', { id }),
+          to: { screen: 'ModerateAnswer', params: { id } },
         },
       ]}
     />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AnswerStatus, ProofStatus } from '@rental/domain';
 import { Tag } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { reasonText } from '../reviews/reason-text';
+import { labelledReason } from '../reviews/reason-text';
 
 const WAITS = { icon: Clock, tone: 'warning' } as const;
 const STANDS = { icon: CircleCheck, tone: 'accent' } as const;
@@ -33,7 +33,7 @@ export function DecisionStatus({
     <>
       <Tag {...LOOKS[status]}>{t(`owners.statuses.${status}`)}</Tag>
       {reason !== null && (
-        <Text variant="detail">{t('proof.reason', { reason: reasonText(reason) })}</Text>
+        <Text variant="detail">{labelledReason(reason)}</Text>
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,7 +10,6 @@ import { MoreMenu } from '../../ui/more-menu';
 
 export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hide = useAction(async () => {
     await change('hideReview', { id }, { andWait: true });
   });
@@ -29,12 +27,12 @@ export const ReviewMenu = observer(function ReviewMenu({ id }: { id: string }) {
           icon: Scale,
           label: t('community.notice'),
           value: t('community.noticeAbout'),
-          onPress: () => navigation.navigate('Notice', { reviewId: id }),
+          to: { screen: 'Notice', params: { reviewId: id } },
         },
         session.user?.role === 'moderator' && {
           icon: ShieldCheck,
           label: t('community.moderateReview'),
-          onPress: () => navigation.navigate('ModerateReview', { id }),
+          to: { screen: 'ModerateReview', params: { id } },
         },
       ]}
     />

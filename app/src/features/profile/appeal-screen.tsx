@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, canAppeal, LENGTHS, placeTitle, type OwnReview } from '@rental/domain';
 import { FormText, schemaResolver } from '../../components/forms/form';
-import { reasonText } from '../../components/reviews/reason-text';
+import { labelledReason } from '../../components/reviews/reason-text';
 import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { change } from '../../data/change';
@@ -17,7 +17,7 @@ import { OwnReviewScreen, ReviewStatusScreen } from './my-review-screen';
 
 const appealSchema = api.appealReview.input.pick(['text']);
 
-export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
+export function AppealScreen({ route }: ScreenProps<'Appeal'>) {
   const { t } = useTranslation();
   const { placeId } = route.params;
   const { control, handleSubmit, formState } = useForm({
@@ -44,19 +44,19 @@ export function AppealScreen({ route, navigation }: ScreenProps<'Appeal'>) {
         <Text numberOfLines={3}>{body}</Text>
         {removalReason !== null && (
           <Notice tone="danger">
-            {t('profile.reason', { reason: reasonText(removalReason) })}
+            {labelledReason(removalReason)}
           </Notice>
         )}
         <ButtonRow>
           <Button
             kind="plain"
             label={t('appeal.editFirst')}
-            onPress={() => navigation.navigate('WriteReview', { placeId })}
+            to={{ screen: 'WriteReview', params: { placeId } }}
           />
           <Button
             kind="plain"
             label={t('info.pages.rules')}
-            onPress={() => navigation.navigate('Info', { page: 'rules' })}
+            to={{ screen: 'Info', params: { page: 'rules' } }}
           />
         </ButtonRow>
       </Card>

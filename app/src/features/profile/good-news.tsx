@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { InboxItem } from '@rental/domain';
-import { reasonText } from '../../components/reviews/reason-text';
+import { labelledReason } from '../../components/reviews/reason-text';
 import { newsText } from '../../data/inbox';
 import { useApi } from '../../data/queries';
 import { Notice } from '../../ui/notice';
@@ -9,11 +8,9 @@ const IN_FAVOUR: InboxItem['action'][] = ['dismiss', 'restore', 'grant', 'accept
 
 /** A review's last decision, if it went the author's way. The review's card explains the others. */
 export function GoodNews({ reviewId }: { reviewId: string }) {
-  const { t } = useTranslation();
   const last = useApi('listNotifications', {}).data?.items.find(
     (item) => item.reviewId === reviewId,
   );
   if (!last?.reason || !IN_FAVOUR.includes(last.action)) return null;
-  const reason = t('profile.reason', { reason: reasonText(last.reason) });
-  return <Notice>{`${newsText(last)} ${reason}`}</Notice>;
+  return <Notice>{`${newsText(last)} ${labelledReason(last.reason)}`}</Notice>;
 }

@@ -7,12 +7,13 @@ import Reply from 'lucide-react-native/icons/reply';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { placeTitle, type InboxItem } from '@rental/domain';
-import { reasonText } from '../../components/reviews/reason-text';
+import { labelledReason } from '../../components/reviews/reason-text';
 import { useOpenNews } from '../../components/account/use-open-news';
 import { newsText } from '../../data/inbox';
 import { useApi } from '../../data/queries';
 import { formatAgo } from '../../i18n/format-time';
 import { MenuRow } from '../../ui/list-row';
+import { dotted } from '../../ui/text';
 
 const ICONS = {
   report_outcome: Flag,
@@ -33,8 +34,8 @@ export function NewsRow({ item }: { item: InboxItem }) {
     { enabled: item.placeId !== null },
   ).data;
   const lines = [
-    item.reason && t('profile.reason', { reason: reasonText(item.reason) }),
-    [formatAgo(item.createdAt), place && placeTitle(place)].filter(Boolean).join(' · '),
+    item.reason && labelledReason(item.reason),
+    dotted(formatAgo(item.createdAt), place && placeTitle(place)),
   ];
   return (
     <MenuRow

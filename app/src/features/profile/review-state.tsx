@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnReview } from '@rental/domain';
-import { reasonText } from '../../components/reviews/reason-text';
+import { labelledReason, reasonText } from '../../components/reviews/reason-text';
 import { useApi } from '../../data/queries';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
@@ -20,7 +20,7 @@ export function ReviewState({ review }: { review: OwnReview }) {
     <>
       {situation && review.removalReason !== null && (
         <Notice tone={review.status === 'hidden' ? 'warning' : 'danger'}>
-          {t('profile.reason', { reason: reasonText(review.removalReason) })}
+          {labelledReason(review.removalReason)}
         </Notice>
       )}
       {situation && <Text variant="detail">{t(`profile.situations.${situation}`)}</Text>}

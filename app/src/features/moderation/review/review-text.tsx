@@ -5,7 +5,7 @@ import { districtLabel, placeTitle, type ReviewCase } from '@rental/domain';
 import { answersOf, FactChips } from '../../../components/facts/fact-chips';
 import { PartRatings } from '../../../components/places/part-scores';
 import { PhotoStrip } from '../../../components/photos/photo-strip';
-import { reasonText } from '../../../components/reviews/reason-text';
+import { labelledReason } from '../../../components/reviews/reason-text';
 import { StatusTag } from '../../../components/reviews/status-tag';
 import { i18n } from '../../../i18n';
 import { formatMoney, formatMonth, formatName } from '../../../i18n/format';
@@ -53,7 +53,7 @@ export function ReviewText({ review }: { review: ReviewCase }) {
       </Row>
       {review.removalReason !== null && (
         <Notice tone="danger">
-          {t('translation:profile.reason', { reason: reasonText(review.removalReason) })}
+          {labelledReason(review.removalReason)}
         </Notice>
       )}
       <Heading>{review.title}</Heading>
