@@ -93,6 +93,17 @@ export function MenuRow({ label, value, icon, ...press }: Props & { value?: stri
   );
 }
 
+/** One of a few things to know before going on. */
+export function PointRow({ icon, children }: { icon: Glyph; children: string }) {
+  const largeText = useHasLargeText();
+  return (
+    <Row gap="m">
+      {!largeText && <IconDisc glyph={icon} />}
+      <Text variant="detail">{children}</Text>
+    </Row>
+  );
+}
+
 interface InviteProps extends Props, Pick<TouchProps, 'role' | 'aria-checked'> {
   detail: string;
   icon: Glyph;

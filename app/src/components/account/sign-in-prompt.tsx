@@ -9,8 +9,7 @@ import { session } from '../../data/session';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { StreetHero } from '../../ui/hero';
-import { IconDisc } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { PointRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 
@@ -49,11 +48,10 @@ export const SignedInScreen = observer(function SignedInScreen({ reason, bar, ch
   return (
     <ScrollScreen bar={bar} hero={<StreetHero title={t('signIn.promptTitle')} lead={reason} />}>
       <Card gap="l">
-        {PROMISES.map(([name, glyph]) => (
-          <Row key={name} gap="m">
-            <IconDisc glyph={glyph} />
-            <Text variant="detail">{t(`signIn.promises.${name}`)}</Text>
-          </Row>
+        {PROMISES.map(([name, icon]) => (
+          <PointRow key={name} icon={icon}>
+            {t(`signIn.promises.${name}`)}
+          </PointRow>
         ))}
         <SignInButton />
       </Card>

@@ -28,9 +28,7 @@ export function ProofOutcome({ review: { verified, proof } }: { review: OwnRevie
   return (
     <>
       <Tag {...LOOKS[proof.status]}>{t(`proof.${proof.status}`)}</Tag>
-      {proof.reason !== null && (
-        <Text variant="detail">{labelledReason(proof.reason)}</Text>
-      )}
+      {proof.reason !== null && <Text variant="detail">{labelledReason(proof.reason)}</Text>}
     </>
   );
 }

@@ -32,9 +32,7 @@ export function DecisionStatus({
   return (
     <>
       <Tag {...LOOKS[status]}>{t(`owners.statuses.${status}`)}</Tag>
-      {reason !== null && (
-        <Text variant="detail">{labelledReason(reason)}</Text>
-      )}
+      {reason !== null && <Text variant="detail">{labelledReason(reason)}</Text>}
     </>
   );
 }

@@ -18,8 +18,7 @@ import { session } from '../../data/session';
 import { OUTDATES } from '../../data/topics';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
-import { IconDisc } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { PointRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 
@@ -70,11 +69,10 @@ export const ClaimForm = observer(function ClaimForm({ role, id }: Props) {
   if (current) return <ClaimCard claim={current} />;
   return (
     <Card title={t('owners.claimTitle')}>
-      {TERMS.map(([name, glyph]) => (
-        <Row key={name} gap="m">
-          <IconDisc glyph={glyph} />
-          <Text variant="detail">{t(`owners.terms.${name}`)}</Text>
-        </Row>
+      {TERMS.map(([name, icon]) => (
+        <PointRow key={name} icon={icon}>
+          {t(`owners.terms.${name}`)}
+        </PointRow>
       ))}
       <Section title={t('owners.document')}>
         {here?.[0] && <DecisionStatus {...here[0].proof} />}

@@ -42,11 +42,7 @@ export function AppealScreen({ route }: ScreenProps<'Appeal'>) {
           {placeTitle(place)}
         </Text>
         <Text numberOfLines={3}>{body}</Text>
-        {removalReason !== null && (
-          <Notice tone="danger">
-            {labelledReason(removalReason)}
-          </Notice>
-        )}
+        {removalReason !== null && <Notice tone="danger">{labelledReason(removalReason)}</Notice>}
         <ButtonRow>
           <Button
             kind="plain"

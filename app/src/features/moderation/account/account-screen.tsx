@@ -74,10 +74,7 @@ export function ModerateAccountScreen({ route: { params } }: ScreenProps<'Modera
   const query = useApi('getAccountView', params, AS_SEEN);
   return (
     <Screen>
-      <CaseFrame
-        query={query}
-        decisionsOn={(account) => decisionsOn(account, params)}
-      >
+      <CaseFrame query={query} decisionsOn={(account) => decisionsOn(account, params)}>
         {(account) => <Account {...account} />}
       </CaseFrame>
     </Screen>

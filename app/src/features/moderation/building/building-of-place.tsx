@@ -41,7 +41,12 @@ function MoveSheet({ place: { id, version, moved }, from, onClose }: MoveProps) 
           <Text variant="cardTitle">
             {to ? `${from.title} → ${to.title}` : t('building.moveBack')}
           </Text>
-          <ConfirmCorrection action="move_place" label={t('translation:common.save')} send={(note) => change('movePlace', { id, version, buildingId: to?.id ?? null, note })} onDone={onClose} />
+          <ConfirmCorrection
+            action="move_place"
+            label={t('translation:common.save')}
+            send={(note) => change('movePlace', { id, version, buildingId: to?.id ?? null, note })}
+            onDone={onClose}
+          />
         </>
       )}
     </Sheet>

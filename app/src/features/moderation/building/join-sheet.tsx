@@ -27,9 +27,21 @@ function Joining({ building, other, onClose }: Props & { other: BuildingCase }) 
   const [goes, stays] = swapped ? [building, other] : [other, building];
   return (
     <>
-      <GoesAndStays goes={sideOf(goes)} stays={sideOf(stays)} metres={distanceMetres(goes, stays)} onSwap={() => setSwapped(!swapped)} />
+      <GoesAndStays
+        goes={sideOf(goes)}
+        stays={sideOf(stays)}
+        metres={distanceMetres(goes, stays)}
+        onSwap={() => setSwapped(!swapped)}
+      />
       <Text variant="detail">{t('building.joinHint')}</Text>
-      <ConfirmCorrection action="join_buildings" label={t('actions.join_buildings')} send={(note) => change('joinBuildings', { id: goes.id, version: goes.version, into: stays.id, note })} onDone={onClose} />
+      <ConfirmCorrection
+        action="join_buildings"
+        label={t('actions.join_buildings')}
+        send={(note) =>
+          change('joinBuildings', { id: goes.id, version: goes.version, into: stays.id, note })
+        }
+        onDone={onClose}
+      />
     </>
   );
 }

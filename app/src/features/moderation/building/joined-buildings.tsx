@@ -21,7 +21,12 @@ function SeparateSheet({ building: { id, version }, joined, onClose }: SheetProp
     <Sheet title={t('actions.separate_buildings')} onClose={onClose}>
       <Text variant="cardTitle">{joined.title}</Text>
       <Text color="muted">{t('building.separateHint')}</Text>
-      <ConfirmCorrection action="separate_buildings" label={t('actions.separate_buildings')} send={(note) => change('separateBuildings', { id, version, joinedId: joined.id, note })} onDone={onClose} />
+      <ConfirmCorrection
+        action="separate_buildings"
+        label={t('actions.separate_buildings')}
+        send={(note) => change('separateBuildings', { id, version, joinedId: joined.id, note })}
+        onDone={onClose}
+      />
     </Sheet>
   );
 }

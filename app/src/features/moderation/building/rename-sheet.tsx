@@ -30,7 +30,13 @@ export function RenameSheet({
         onChangeText={setName}
         autoFocus
       />
-      <ConfirmCorrection action="rename_building" label={t('translation:common.save')} disabled={Boolean(error) || input.name === building.givenName} send={(note) => change('renameBuilding', { ...input, note }, { andWait: true })} onDone={onClose} />
+      <ConfirmCorrection
+        action="rename_building"
+        label={t('translation:common.save')}
+        disabled={Boolean(error) || input.name === building.givenName}
+        send={(note) => change('renameBuilding', { ...input, note }, { andWait: true })}
+        onDone={onClose}
+      />
     </Sheet>
   );
 }

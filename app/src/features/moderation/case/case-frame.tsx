@@ -75,7 +75,7 @@ export function CaseFrame<Case extends { id?: string; history: HistoryEntry[] }>
             <Loaded query={query}>{(data) => children(data, deciding)}</Loaded>
           )}
           {!wide && decisions.length > 0 && <NoteField {...deciding} />}
-{largeText && bar}
+          {largeText && bar}
         </Column>
       </ScrollView>
       {bar && !largeText && <BottomBar wide>{bar}</BottomBar>}

@@ -74,7 +74,7 @@ export function DecisionBar({ deciding, decisions, onNext }: Props) {
               kind={KINDS[decision.action]}
               label={t(`actions.${decision.action}`)}
               busy={deciding.onItsWay === decision.action}
- disabled={!ready || deciding.busy || decision.disabled}
+              disabled={!ready || deciding.busy || decision.disabled}
               onPress={() => deciding.begin({ ...decision, afterwards: onNext })}
             />
           </Stack>

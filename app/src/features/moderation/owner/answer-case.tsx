@@ -50,8 +50,10 @@ export function AnswerCaseView({ id, ...frame }: CaseProps) {
                   {!answer.own && <AccountRow id={id} />}
                 </Card>
                 <Card title={answer.reviewTitle} gap="s">
-                  {answer.reviewStatus !== 'published' && <StatusTag status={answer.reviewStatus} />}
-<Text selectable>{answer.reviewBody}</Text>
+                  {answer.reviewStatus !== 'published' && (
+                    <StatusTag status={answer.reviewStatus} />
+                  )}
+                  <Text selectable>{answer.reviewBody}</Text>
                   <MenuRow
                     icon={MessageSquareText}
                     label={t('queue.seeReview')}

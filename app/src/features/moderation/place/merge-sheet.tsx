@@ -25,7 +25,10 @@ import { useTexts } from '../use-texts';
 import { Conflict } from './merge-conflict';
 
 const scoreOf = ({ reviewCount, avgOverall }: Pick<PlaceCard, 'reviewCount' | 'avgOverall'>) =>
-  dotted(i18n.t('common.reviewCount', { count: reviewCount }), avgOverall !== null && spokenScore(avgOverall));
+  dotted(
+    i18n.t('common.reviewCount', { count: reviewCount }),
+    avgOverall !== null && spokenScore(avgOverall),
+  );
 
 const sideOf = (place: PlaceCard) => ({
   title: placeTitle(place),
@@ -45,7 +48,8 @@ function Obstacle({ preview, onLeave }: { preview: MergePreview; onLeave: () => 
           key={id}
           icon={MessageSquareText}
           label={title}
-          onPress={onLeave} to={{ screen: 'ModerateReview', params: { id } }}
+          onPress={onLeave}
+          to={{ screen: 'ModerateReview', params: { id } }}
         />
       ))}
     </>
@@ -80,7 +84,12 @@ export function MergeSheet({
       <Loaded query={query}>
         {(preview) => (
           <>
-            <GoesAndStays goes={sideOf(preview.from)} stays={sideOf(preview.into)} metres={preview.distanceMetres} onSwap={() => setPair({ id: pair.into, into: pair.id })} />
+            <GoesAndStays
+              goes={sideOf(preview.from)}
+              stays={sideOf(preview.into)}
+              metres={preview.distanceMetres}
+              onSwap={() => setPair({ id: pair.into, into: pair.id })}
+            />
             {preview.conflicts.map((conflict) => (
               <Conflict
                 key={conflict.reviews[0]?.id}
@@ -104,7 +113,13 @@ export function MergeSheet({
                   )}
                 </Stack>
                 <Notice tone="warning">{t('deciding.forGood')}</Notice>
-                <ConfirmCorrection action="merge_place" label={t('place.merge')} disabled={query.isPlaceholderData} send={(note) => change('mergePlace', { ...pair, keep, note })} onDone={onClose} />
+                <ConfirmCorrection
+                  action="merge_place"
+                  label={t('place.merge')}
+                  disabled={query.isPlaceholderData}
+                  send={(note) => change('mergePlace', { ...pair, keep, note })}
+                  onDone={onClose}
+                />
               </>
             )}
           </>

@@ -17,12 +17,11 @@ const useStyles = themed((colors) => ({
     boxShadow: SHADOW.raised,
   },
   tab: {
-    justifyContent: 'flex-start',
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.card - SPACE.xs,
   },
   sideBySide: { flexDirection: 'row' },
-  third: { flex: 1 },
+  third: { flex: 1, justifyContent: 'flex-start' },
   selected: { backgroundColor: colors.accent },
 }));
 

@@ -71,11 +71,7 @@ export function ReviewCaseView({ id, queue, ...frame }: CaseProps & { queue?: Qu
   const t = useTexts();
   const query = useApi('getReviewCase', { id }, AS_SEEN);
   return (
-    <CaseFrame
-      {...frame}
-      query={query}
-      decisionsOn={(review) => mainDecisions(review, queue)}
-    >
+    <CaseFrame {...frame} query={query} decisionsOn={(review) => mainDecisions(review, queue)}>
       {(review, deciding) => {
         const proof = review.proof && review.proof.status !== 'expired' && !review.own && (
           <ProofCard

@@ -52,9 +52,7 @@ export function ReviewText({ review }: { review: ReviewCase }) {
         )}
       </Row>
       {review.removalReason !== null && (
-        <Notice tone="danger">
-          {labelledReason(review.removalReason)}
-        </Notice>
+        <Notice tone="danger">{labelledReason(review.removalReason)}</Notice>
       )}
       <Heading>{review.title}</Heading>
       <Text selectable>{review.body}</Text>
