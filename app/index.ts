@@ -3,5 +3,6 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/app';
 import { backendPorts } from './src/data/backend-ports';
+import './src/i18n/every-language';
 
 registerRootComponent(() => createElement(App, { ports: backendPorts }));

@@ -67,7 +67,7 @@ function scriptsByChunk(chunks) {
   return Object.fromEntries(
     chunks
       .filter(({ isEntry, isDynamicEntry }) => isEntry || isDynamicEntry)
-      .map((chunk) => [chunk.name, withImports(chunk)]),
+      .map((chunk) => [chunk.name.split('.')[0], withImports(chunk)]),
   );
 }
 

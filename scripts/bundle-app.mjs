@@ -1,6 +1,7 @@
 // Metro sends every visitor whatever two lazy chunks share, and all of each library that is imported.
 // So the web app that ships is bundled by Rolldown; phones and `npm run dev` stay with Metro.
 import { build } from 'rolldown';
+import { require } from 'tsx/cjs/api';
 
 /** How the app's source reads on the web, whether it then runs in a browser or on the server. */
 export const WEB_SOURCE = {
@@ -13,8 +14,14 @@ export const WEB_SOURCE = {
   tsconfig: false,
   // expo-modules-core imports four types as though they were values.
   shimMissingExports: true,
-  // Its index sets up the global `expo`, although its package declares that file free of effects.
-  treeshake: { moduleSideEffects: [{ test: /expo-modules-core.src.index/, sideEffects: true }] },
+  treeshake: {
+    moduleSideEffects: [
+      // It sets up the global `expo`, although its package declares it free of effects.
+      { test: /expo-modules-core.src.index/, sideEffects: true },
+      // Fast Refresh, for `npm run dev`.
+      { test: /@expo.metro-runtime/, sideEffects: false },
+    ],
+  },
   checks: { shimmedExport: false, moduleLevelDirective: false, eval: false },
   transform: {
     target: 'es2022',
@@ -29,12 +36,25 @@ export const WEB_SOURCE = {
   },
 };
 
+/** A `.constant.ts` file is run here. Its default export ships as JSON, and its imports stay behind. */
+const constants = {
+  name: 'constants',
+  load: {
+    filter: { id: /\.constant\.ts$/ },
+    handler: (path) => ({
+      code: JSON.stringify(require(path, import.meta.url).default),
+      moduleType: 'json',
+    }),
+  },
+};
+
 /** Writes the browser's scripts under `dir`, and describes them. */
 export async function bundleApp(dir) {
   const named = 'static/[name]-[hash].js';
   const { output } = await build({
     ...WEB_SOURCE,
-    input: { index: 'app/index.ts' },
+    input: { index: 'app/index.web.ts' },
+    plugins: [constants],
     platform: 'browser',
     preserveEntrySignatures: false,
     output: { dir, entryFileNames: named, chunkFileNames: named, minify: true },

@@ -44,7 +44,7 @@ const STEPS = {
       ...SHARED,
       'app/src',
       'app/public',
-      'app/index.ts',
+      'app/index.web.ts',
       'scripts/build-web.mjs',
       'scripts/bundle-app.mjs',
     ],

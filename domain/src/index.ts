@@ -25,6 +25,7 @@ export * from './api/replies';
 export * from './api/review-content';
 export * from './api/review-views';
 export * from './api/reviews';
+export { default as ROUTES } from './api/routes.constant';
 export * from './api/sanctions';
 export * from './api/search';
 export * from './api/stats';

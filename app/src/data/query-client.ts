@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { useSyncExternalStore } from 'react';
-import { api, MINUTE, SECOND, type EndpointName } from '@rental/domain';
+import { MINUTE, ROUTES, SECOND, type EndpointName } from '@rental/domain';
 import { isUnreachable } from './failure';
 import { session } from './session';
 
@@ -23,7 +23,7 @@ export const queryClient = new QueryClient({
 export const PUBLIC = 'public';
 
 export const keyOf = (name: EndpointName, input: object) =>
-  [api[name].access === 'public' ? PUBLIC : session.user?.id, name, input] as const;
+  [ROUTES[name].access === 'public' ? PUBLIC : session.user?.id, name, input] as const;
 
 const accountId = () => session.user?.id;
 const onAccountChange = (notify: () => void) => reaction(accountId, notify);

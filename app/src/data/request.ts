@@ -1,8 +1,8 @@
 import { ofetch, type FetchError } from 'ofetch';
 import {
-  api,
   API_PREFIX,
   hasJsonBody,
+  ROUTES,
   SECOND,
   splitInput,
   type Api,
@@ -48,9 +48,9 @@ export async function request<Name extends EndpointName>(
   input: Input<Name>,
   accessToken?: string,
 ): Promise<Output<Name>> {
-  const endpoint = api[name];
-  const { path, rest } = splitInput(endpoint, input);
-  const isFile = 'produces' in endpoint;
+  const route = ROUTES[name];
+  const { path, rest } = splitInput(route, input);
+  const isFile = route.produces !== undefined;
 
   // ofetch's own timeout ends with the headers, and would wait for ever on a stalled body.
   const timeout = new AbortController();
@@ -58,8 +58,8 @@ export async function request<Name extends EndpointName>(
   try {
     const { _data: body, headers } = await ofetch.raw(API_PREFIX + path, {
       baseURL: serverUrl(),
-      method: endpoint.method,
-      [hasJsonBody(endpoint) ? 'body' : 'query']: rest,
+      method: route.method,
+      [hasJsonBody(route) ? 'body' : 'query']: rest,
       headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
       signal: timeout.signal,
       retry: 0,

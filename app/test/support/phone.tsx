@@ -15,6 +15,7 @@ import { startProduct } from '../../../test/support/product';
 import { startServerHost } from '../../../test/support/server-host';
 import '../../src/platform/start-up';
 import { App } from '../../src/app';
+import '../../src/i18n/every-language';
 import { backendPorts } from '../../src/data/backend-ports';
 import { filters, NO_FILTERS } from '../../src/data/filters';
 import { queryClient } from '../../src/data/query-client';

@@ -20,7 +20,7 @@ export const requestsPerDay = (max: number) => ({ max, window: DAY });
 /** For a tight limit: the handler spends it when it changes something, so that a retry is free. */
 export const changesPerDay = (max: number) => ({ max, window: DAY, spentByHandler: true as const });
 
-interface Route {
+interface Contract {
   /** Under `API_PREFIX`. A `{name}` is filled from the input's field of that name. */
   path: string;
   summary: string;
@@ -40,16 +40,19 @@ interface Route {
 }
 
 /** A write does not compile without a limit. A read needs one only if it is costly. */
-export type Endpoint = Route &
+export type Endpoint = Contract &
   (
     { method: 'GET'; limit?: Limit } | { method: 'POST' | 'PUT' | 'PATCH' | 'DELETE'; limit: Limit }
   );
 
 export type Endpoints = Record<string, Endpoint>;
 
+/** What a caller must know to make a request. */
+export type Route = Pick<Endpoint, 'method' | 'path' | 'access' | 'produces' | 'consumes'>;
+
 export const PATH_FIELD = /\{(\w+)\}/g;
 
-export const hasJsonBody = ({ method, consumes }: Endpoint): boolean =>
+export const hasJsonBody = ({ method, consumes }: Route): boolean =>
   method !== 'GET' && method !== 'DELETE' && !consumes;
 
 /** The input as a handler receives it: validated, tidied and with defaults filled in. */
@@ -69,9 +72,9 @@ export const asUrlText = (value: unknown): string =>
   typeof value === 'string' ? value : JSON.stringify(value);
 
 /** Fills an endpoint's path from the input, and gives the rest for its query or body. */
-export function splitInput(endpoint: Endpoint, input: object) {
+export function splitInput(route: Route, input: object) {
   const rest: Record<string, unknown> = { ...input };
-  const path = endpoint.path.replace(PATH_FIELD, (_match, field: string) => {
+  const path = route.path.replace(PATH_FIELD, (_match, field: string) => {
     const value = rest[field];
     delete rest[field];
     return encodeURIComponent(asUrlText(value));

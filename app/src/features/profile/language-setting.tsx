@@ -24,10 +24,10 @@ export function LanguageSetting() {
   const tellServer = useAction(async () =>
     session.updateUser(await call('updateMe', { locale: currentLocale() })),
   );
-  function choose(locale: Locale | null) {
-    void chooseLocale(locale);
+  const choose = useAction(async (locale: Locale | null) => {
+    await chooseLocale(locale);
     if (session.user) tellServer.run();
-  }
+  });
 
   return (
     <>
@@ -42,7 +42,7 @@ export function LanguageSetting() {
           label={t('profile.language')}
           options={options}
           value={chosen}
-          onChange={choose}
+          onChange={choose.run}
           onClose={() => setOpen(false)}
         />
       )}

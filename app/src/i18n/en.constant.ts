@@ -1,0 +1,3 @@
+import { textsIn } from './texts-in';
+
+export default textsIn('en');
