@@ -1,5 +1,6 @@
 export * from './account';
 export * from './address';
+export * from './ads';
 export * from './amount';
 export * from './api';
 export * from './api/accounts';

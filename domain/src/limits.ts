@@ -26,6 +26,8 @@ export const LENGTHS = {
 
 export const MAX_RENT = 10_000_000;
 export const MAX_BODY_BYTES = 64 * 1024;
+export const MAX_SAVED_PLACES = 100;
+export const MAX_COMPARED_PLACES = 3;
 export const DUPLICATE_RADIUS_METRES = 30;
 export const PLACES_PER_PAGE = 20;
 export const REVIEWS_PER_PAGE = 10;

@@ -1,15 +1,11 @@
 import type { InferType } from 'yup';
 import { LOCALES } from '../account';
+import { AD_REPORT_REASONS } from '../ads';
 import { LONGEST_LIST } from '../limits';
 import { requestsPerDay, type Endpoints } from './endpoint';
 import { byId, choice, fields, nothing, uuid } from './fields';
 import { districtName } from './places';
 import { pageOf, reply } from './replies';
-
-export const AD_REPORT_REASONS = ['misleading', 'inappropriate', 'irrelevant'] as const;
-export type AdReportReason = (typeof AD_REPORT_REASONS)[number];
-
-const RESULTS_PER_AD = 8;
 
 const ad = reply.object({
   id: reply.id,
@@ -20,12 +16,6 @@ const ad = reply.object({
   imageUrl: reply.text.nullable(),
 });
 export type Ad = InferType<typeof ad>;
-
-/** The ad that follows a list's result at `index`, if any does. The ads take turns. */
-export function adAfter(index: number, ads: Ad[]): Ad | undefined {
-  const slot = (index + 1) / RESULTS_PER_AD;
-  return Number.isInteger(slot) ? ads[(slot - 1) % ads.length] : undefined;
-}
 
 export const adEndpoints = {
   listAds: {

@@ -1,13 +1,10 @@
-import { LENGTHS } from '../limits';
+import { LENGTHS, MAX_SAVED_PLACES } from '../limits';
 import { buildingCard } from './building-views';
 import { requestsPerDay, type Endpoints } from './endpoint';
 import { byId, fields, line, nothing } from './fields';
 import { placeCard } from './place-views';
 import { districtName } from './places';
 import { pageOf, reply } from './replies';
-
-export const MAX_SAVED_PLACES = 100;
-export const MAX_COMPARED_PLACES = 3;
 
 const savedAddress = reply.object({
   id: reply.id,
