@@ -1,13 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PlaceType, QueueName, Size } from '@rental/domain';
+import type { InfoPage, PlaceType, QueueName, Size } from '@rental/domain';
 import type { FilterParams } from './data/filters';
 
 // Features reach each other by these names, and never by import.
-
-export const INFO_PAGES = ['rules', 'privacy', 'scores', 'contact', 'licences'] as const;
-export type InfoPage = (typeof INFO_PAGES)[number];
 
 export const RIGHTS_TOPICS = [
   'rise',

@@ -44,6 +44,7 @@ export * from './flags';
 export * from './geo';
 export * from './highlights';
 export * from './limits';
+export * from './look';
 export * from './map';
 export * from './media';
 export * from './moderation';

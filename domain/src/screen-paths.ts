@@ -1,3 +1,4 @@
+import type { Locale } from './account';
 import type { DistrictChoice } from './districts/list';
 import { districtSlugs } from './districts/slugs';
 
@@ -15,6 +16,9 @@ export const PUBLIC_PATHS = {
   Info: '/about/:page',
 } as const;
 
+export const INFO_PAGES = ['rules', 'privacy', 'scores', 'contact', 'licences'] as const;
+export type InfoPage = (typeof INFO_PAGES)[number];
+
 /** Search, once a district is chosen. */
 export const DISTRICT_PATH = '/city/:city/:county?/:neighbourhood?';
 
@@ -23,6 +27,12 @@ export const districtPagePath = (district: DistrictChoice): string =>
 
 export const rankingPath = ({ city, county }: DistrictChoice): string =>
   `/districts/${districtSlugs({ city, county })}`;
+
+export const SHARE_PICTURE = { width: 1200, height: 630 };
+
+/** What a chat shows for a link to the public page at `path`. */
+export const sharePicturePath = (path: string, locale: Locale): string =>
+  `/pictures/${locale}${path === PUBLIC_PATHS.Search ? '/home' : path}.png`;
 
 export const PRIVATE_PATHS = {
   Map: '/map',

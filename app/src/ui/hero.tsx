@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Facades, type Scene } from './facades';
+import type { Scene } from '@rental/domain';
+import { Facades } from './facades';
 import { Column, Row, Stack } from './layout';
 import { Teal } from './teal';
 import { Heading, Text } from './text';

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { STARS, type Stars } from '@rental/domain';
+import { STAR, STARS, type Stars } from '@rental/domain';
 import { adjustable } from '../platform/accessibility';
-import { STAR } from './house';
 import { Row, Stack } from './layout';
 import { ScorePill } from './score';
 import { Text } from './text';

@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
-import { INFO_PAGES, type InfoPage } from '../../routes';
+import { INFO_PAGES, type InfoPage } from '@rental/domain';
 import { ListCard, SectionHeading } from '../../ui/card';
 import { MenuRow } from '../../ui/list-row';
 

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
+import { houseHeight } from '@rental/domain';
 import type { MapMarker } from '../../platform/map/types';
-import { House, houseHeight } from '../../ui/house';
+import { House } from '../../ui/house';
 import { useColors } from '../../ui/theme';
 
 export function PinHouse({ width }: { width: number }) {
