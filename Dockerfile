@@ -2,6 +2,8 @@
 FROM node:24-trixie-slim
 
 RUN install -d -o node /data
+# Share pictures bring their own fonts. Without this file, the first one logs a complaint.
+RUN mkdir -p /etc/fonts && echo '<fontconfig><cachedir>/tmp</cachedir></fontconfig>' > /etc/fonts/fonts.conf
 
 COPY rental-reviews-*.tgz /tmp/rental-reviews.tgz
 RUN npm install --global /tmp/rental-reviews.tgz && npm cache clean --force

@@ -19,7 +19,11 @@ const npm = (...words) =>
 
 async function useServer({ url, printed }) {
   const page = await (await fetch(url)).text();
-  for (const path of [/<script src="([^"]+)"/.exec(page)[1], '/vendor/outline.json'])
+  for (const path of [
+    /<script src="([^"]+)"/.exec(page)[1],
+    '/vendor/outline.json',
+    '/pictures/tr/home.png',
+  ])
     assert.equal((await fetch(url + path, { method: 'HEAD' })).status, 200, path);
 
   const visitor = apiClient(url);

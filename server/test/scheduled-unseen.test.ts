@@ -1,10 +1,12 @@
+import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { api, MINUTE } from '@rental/domain';
+import { api, districtPagePath, MINUTE, rankingPath, sharePicturePath } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
 import { owning } from '../../test/support/owning';
 import { aPlace, aReview, CAFERAGA } from '../../test/support/samples';
 import { ACTIONS } from './support/every-action';
 import { attach } from './support/moderating';
+import { readSitemap } from './support/sitemap';
 import { testServer } from './support/test-server';
 
 // Two servers get the same actions. On one, tenants also schedule reviews, which must change nothing.
@@ -74,6 +76,26 @@ async function createWorld(server) {
   };
 }
 
+/** What search engines and chats fetch. */
+async function readAsCrawler({ url }, known) {
+  const pages = [
+    ...['places', 'buildings'].flatMap((kind) => known[kind].map((id) => `/${kind}/${id}`)),
+    districtPagePath(aPlace(UNLISTED.at(-1))),
+    districtPagePath(CAFERAGA),
+    rankingPath(CAFERAGA),
+  ];
+  const pictures = [];
+  for (const page of pages) {
+    const reply = await fetch(url + sharePicturePath(page, 'tr'));
+    pictures.push(
+      createHash('sha1')
+        .update(await reply.bytes())
+        .digest('hex'),
+    );
+  }
+  return { pictures, sitemap: comparable(await readSitemap(url)) };
+}
+
 /** Every read of the endpoint table, about everything known and about the `secrets`. */
 async function readEverything(
   { server, places, reviews, claims, answers, moderator, users },
@@ -103,7 +125,7 @@ async function readEverything(
       replies.push({ name, status, body: comparable(body) });
     }
   const newest = (await moderator.call('searchPlaces')).items.map(comparable);
-  return { replies, newest };
+  return { replies, newest, ...(await readAsCrawler(server, known)) };
 }
 
 test('nobody but its author can tell whether a scheduled review exists', async () => {

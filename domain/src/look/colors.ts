@@ -41,4 +41,3 @@ export const RATING_COLORS: Record<Stars, { fill: string; edge: string; numeral:
   4: { fill: '#7DB9E0', edge: '#3F88B8', numeral: LIGHT.text },
   5: { fill: '#1B5A9E', edge: '#4A86C8', numeral: LIGHT.surface },
 };
-

@@ -77,6 +77,8 @@ export function drawFacades(scene: Scene, colors: typeof LIGHT) {
     x += span + 1;
   }
   const fills: Record<string, string> = { ...colors, awning: RATING_COLORS[2].fill };
-  return { paths: Object.entries(paths).map(([color, d]) => ({ d, fill: fills[color] })), width: x - EAVES };
+  return {
+    paths: Object.entries(paths).map(([color, d]) => ({ d, fill: fills[color] })),
+    width: x - EAVES,
+  };
 }
-

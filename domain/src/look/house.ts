@@ -7,6 +7,5 @@ export const STAR = 'M12 2.2l3.1 6.2 6.8 1-4.9 4.8 1.1 6.8-6.1-3.2L5.9 21 7 14.2
 
 export const houseHeight = (width: number) => Math.round((width * 52) / 48);
 
-
 /** Puts the star on the house, which makes the logo. */
 export const STAR_ON_HOUSE = 'translate(9.6 11) scale(1.2)';

@@ -10,6 +10,8 @@ import { mountEndpoints } from './mount';
 import { serveOpenApi } from './openapi';
 import { shedOverload } from './overload';
 import { sendProblem } from './problems';
+import { serveSharePictures } from './share-pictures';
+import { guideCrawlers } from './sitemap';
 import { serveWebApp } from './web-app';
 
 /** Many clients send the JSON header on every request, so an empty body is no error. */
@@ -59,6 +61,8 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   await serveOpenApi(server, api);
   mountEndpoints(server, services, api);
   vouchForApps(server, services.settings);
+  guideCrawlers(server, services);
+  serveSharePictures(server, services);
   serveWebApp(server, services);
   return server;
 }

@@ -86,6 +86,9 @@ export const PRODUCTION_SETTINGS: Name[] = [
   'CONTACT_EMAIL',
 ];
 
+/** Only a site with an address of its own belongs in search engines. The demo never has one. */
+export const mayBeIndexed = ({ PUBLIC_URL }: Settings): boolean => PUBLIC_URL !== undefined;
+
 /** Each group is given whole or not at all. */
 const GROUPS: Name[][] = [
   ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],

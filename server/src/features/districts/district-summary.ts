@@ -9,7 +9,9 @@ import {
   SIZES,
   STAR_SUMS,
   USUAL_SIZES,
+  type Api,
   type District,
+  type InputOf,
   type PlaceType,
   type Size,
   type StarSums,
@@ -18,6 +20,7 @@ import {
 import type { Handler } from '../../http/handler';
 import { wholeList } from '../../infra/database/paging';
 import { prepare, type Slots } from '../../infra/database/prepare';
+import type { Reader } from '../../infra/database/tables';
 import { requireDistrict } from '../places/districts';
 
 const scoresOf = (totals: StarSums & { places: number }) => ({
@@ -37,20 +40,23 @@ const findTotals = prepare((db, district: Slots<District>) =>
     .where((eb) => eb.and(district)),
 );
 
-export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, typed) => {
-  const { city, county = '', neighbourhood = '' } = requireDistrict(typed);
+export async function readSummaries(
+  db: Reader,
+  { city, county = '', neighbourhood = '' }: InputOf<Api['getDistrictSummary']>,
+) {
   const rows = await findTotals(db, { city, county, neighbourhood });
-  return wholeList(
-    rows
-      .sort((a, b) => PLACE_TYPES.indexOf(a.type) - PLACE_TYPES.indexOf(b.type))
-      .map((row) => {
-        const { type, answers, rents } = row;
-        const typicalRents = smallestFirst(row.typicalRents);
-        const problems = commonestProblems(factCountsOf(readTally(answers), type));
-        return { type, rents, typicalRents, problems, ...scoresOf(row) };
-      }),
-  );
-};
+  return rows
+    .sort((a, b) => PLACE_TYPES.indexOf(a.type) - PLACE_TYPES.indexOf(b.type))
+    .map((row) => {
+      const { type, answers, rents } = row;
+      const typicalRents = smallestFirst(row.typicalRents);
+      const problems = commonestProblems(factCountsOf(readTally(answers), type));
+      return { type, rents, typicalRents, problems, ...scoresOf(row) };
+    });
+}
+
+export const getDistrictSummary: Handler<'getDistrictSummary'> = async ({ db }, typed) =>
+  wholeList(await readSummaries(db, requireDistrict(typed)));
 
 const findNeighbourhoods = prepare(
   (db, { size, ...county }: Slots<{ city: string; county: string; type: PlaceType; size: Size }>) =>
@@ -65,23 +71,23 @@ const findNeighbourhoods = prepare(
       .orderBy('neighbourhood'),
 );
 
-export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async (
-  { db },
-  { type = 'home', size = USUAL_SIZES[type], ...typed },
-) => {
-  const { city, county } = requireDistrict(typed);
-  return wholeList(
-    (await findNeighbourhoods(db, { city, county, type, size }))
-      .map((row) => ({
-        neighbourhood: row.neighbourhood,
-        typicalRent: row.typicalRent,
-        ...scoresOf(row),
-      }))
-      .sort(
-        (a, b) =>
-          Number(a.early) - Number(b.early) ||
-          Number(b.avgOverall) - Number(a.avgOverall) ||
-          b.reviewCount - a.reviewCount,
-      ),
-  );
-};
+export async function readRanking(
+  db: Reader,
+  { city, county, type = 'home', size = USUAL_SIZES[type] }: InputOf<Api['rankNeighbourhoods']>,
+) {
+  return (await findNeighbourhoods(db, { city, county, type, size }))
+    .map((row) => ({
+      neighbourhood: row.neighbourhood,
+      typicalRent: row.typicalRent,
+      ...scoresOf(row),
+    }))
+    .sort(
+      (a, b) =>
+        Number(a.early) - Number(b.early) ||
+        Number(b.avgOverall) - Number(a.avgOverall) ||
+        b.reviewCount - a.reviewCount,
+    );
+}
+
+export const rankNeighbourhoods: Handler<'rankNeighbourhoods'> = async ({ db }, typed) =>
+  wholeList(await readRanking(db, requireDistrict(typed)));

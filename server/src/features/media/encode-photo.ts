@@ -1,16 +1,14 @@
 import { availableParallelism } from 'node:os';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { PHOTO, Refusal } from '@rental/domain';
+import { sharp } from '../../infra/sharp';
 
 const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const THUMBNAIL = { edge: 240, quality: 65 };
 
-// Photos get a quarter of the cores and no cache, so that readers keep their speed and memory.
+// Photos get a quarter of the cores, so that readers keep their speed.
 const inTurn = pLimit(Math.ceil(availableParallelism() / 4));
-sharp.concurrency(1);
-sharp.cache(false);
 
 async function encode(path: string) {
   const { width, height } = await sharp(path, { limitInputPixels: false }).metadata();

@@ -4,11 +4,13 @@ import neighbourhoodList from '@rental/data/neighbourhoods.json';
 import {
   districtLabel,
   DISTRICT_LEVELS,
+  districtSlug,
   districtsNamedBy,
   districtsWithin,
   foldedWords,
   indexDistricts,
   invalidField,
+  levelBelow,
   nameKey,
   officialName,
   type City,
@@ -28,6 +30,18 @@ for (const [city, counties] of Object.entries(neighbourhoods)) {
   namesWithin.set(city, Object.keys(counties));
   for (const [county, names] of Object.entries(counties))
     namesWithin.set(districtLabel({ city, county }), names);
+}
+
+/** The district that a URL's slugs stand for, from its city down. */
+export function districtAt(slugs: string[]): Partial<District> | undefined {
+  const found: Partial<District> = {};
+  for (const slug of slugs) {
+    const level = levelBelow(found);
+    const name = namesWithin.get(districtLabel(found))?.find((each) => districtSlug(each) === slug);
+    if (!level || !name) return undefined;
+    found[level] = name;
+  }
+  return found;
 }
 
 let index: DistrictIndex | undefined;
