@@ -174,6 +174,20 @@ test('mail waits while the mail server is down', async () => {
   expect(toldTo(review.author)).toEqual(['uphold']);
 });
 
+test('a mail whose acceptance was lost is sent again as the same message', async () => {
+  const review = await newReview();
+  for (const action of ['uphold', 'restore']) await decide(review, action);
+  async function sendMail(mail) {
+    await server.services.sendMail(mail);
+    throw new Error('Connection closed');
+  }
+  await deliver({ ...server.services, sendMail });
+  server.advanceClock(MINUTE);
+  await deliver();
+  const ids = mailsTo(review.author).map(({ messageId }) => messageId);
+  expect([ids.length, new Set(ids).size]).toEqual([3, 2]);
+});
+
 test('an unknown mailbox is given up at once, and a full one after days', async () => {
   const [unknown, full] = [await newReview(), await newReview()];
   answer(unknown.author, 550, '5.1.1 No such user');

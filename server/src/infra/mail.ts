@@ -2,6 +2,8 @@ import { createTransport } from 'nodemailer';
 import { SECOND } from '@rental/domain';
 
 export interface Mail {
+  /** Becomes its Message-ID, by which mail servers and programs drop a second copy. */
+  id?: string;
   to: string;
   subject: string;
   text: string;
@@ -31,9 +33,11 @@ export const smtpTransport = (url: string) =>
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = smtpTransport(url);
-  return async ({ unsubscribeUrl, ...mail }) => {
+  const host = /@([\w.-]+)\W*$/.exec(from)?.[1] ?? 'localhost';
+  return async ({ id, unsubscribeUrl, ...mail }) => {
     await transport.sendMail({
       from,
+      messageId: id && `<${id}@${host}>`,
       ...mail,
       ...(unsubscribeUrl && {
         list: { unsubscribe: unsubscribeUrl },

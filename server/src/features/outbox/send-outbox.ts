@@ -56,7 +56,7 @@ export const sendOutbox: Job = {
       // A snapshot or pg_dump makes a copy without a hold. A store that is down must not stop mail.
       if (count === 0 && (await isRehearsal(services).catch(() => false))) return;
       const { id, attempts, ...mail } = claimed;
-      const failure = await sendMail(mail).catch((error: SmtpFailure) => error);
+      const failure = await sendMail({ id, ...mail }).catch((error: SmtpFailure) => error);
       const done = !failure || isUnknownMailbox(failure) || attempts >= MAX_ATTEMPTS;
       if (done) await db.deleteFrom('outbox').where('id', '=', id).execute();
       if (!failure) continue;
