@@ -72,6 +72,7 @@ export const report = texts(
     note: 'Note',
     send: 'Send report',
     sent: 'Thank you. A moderator will look at it.',
+    networkUsedUp: 'Many notices have come from your network today. Sign in to send yours.',
     noticeLead:
       'If this content harms your rights, tell the moderators how. It stays up until one of them decides.',
     noticeText: 'Your objection',
@@ -95,6 +96,7 @@ export const report = texts(
     note: 'Not',
     send: 'Moderatöre gönder',
     sent: 'Teşekkürler. Bir moderatör inceleyecek.',
+    networkUsedUp: 'Bağlandığınız ağdan bugün çok sayıda başvuru geldi. Göndermek için giriş yapın.',
     noticeLead:
       'Bu içerik haklarınızı ihlal ediyorsa moderatörlere anlatın. Karar verilene kadar içerik yayında kalır.',
     noticeText: 'Başvurunuz',

@@ -9,7 +9,9 @@ import { useAction } from '../../components/actions/use-action';
 import { useUnsentText } from '../../components/forms/use-unsent-text';
 import { ReviewInQuestion } from '../../components/reviews/review-in-question';
 import { change } from '../../data/change';
+import { failedWith } from '../../data/failure';
 import { useApi } from '../../data/queries';
+import { session } from '../../data/session';
 import { currentLocale } from '../../i18n';
 import { randomId } from '../../platform/random-id';
 import type { ScreenProps } from '../../routes';
@@ -18,6 +20,7 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { toast } from '../../ui/toast';
 import { ReasonField } from './reason-field';
 
 function PlaceInQuestion({ id }: { id: string }) {
@@ -42,12 +45,18 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const leave = useUnsentText(formState.dirtyFields.text === true);
   const send = useAction(() =>
     handleSubmit(async (notice) => {
+      try {
       const { id } = await change('sendNotice', {
         ...notice,
         idempotencyKey,
         locale: currentLocale(),
       });
       leave(() => navigation.replace('NoticeOutcome', { reference: noticeReference(id) }));
+      } catch (error) {
+        if (session.user || !failedWith(error, 'rate_limited')) throw error;
+        toast(t('report.networkUsedUp'));
+        session.askToSignIn();
+      }
     })(),
   );
 
