@@ -1,11 +1,11 @@
-import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
+import { loadEnvFile } from '../server/src/infra/env-file.ts';
 import { copyMapFiles } from './build-web.mjs';
 
 copyMapFiles();
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 
 /** A phone reaches a server that listens on the network by this computer's address there. */
 function serverHost(host) {

@@ -26,7 +26,7 @@ export function quoteOf(reviews: { overall: number; body: string }[]): string | 
   return typical ? openingOf(typical.body) : null;
 }
 
-export interface Highlight {
+interface Highlight {
   fact: FactName;
   answer: string;
 }

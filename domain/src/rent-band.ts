@@ -28,7 +28,7 @@ export interface Rent {
   rentYear: number | null;
 }
 
-export interface RentBand extends Band {
+interface RentBand extends Band {
   currency: Currency;
   year: number;
 }

@@ -13,7 +13,7 @@ export const rentYear = (
 ): number | null => (rent === null ? null : yearOf(tenancyEnd ?? currentMonth(enteredAt)));
 
 /** How long deleting a review bars its author from reviewing that place again. */
-const BLOCK_DAYS: Record<ReviewStatus, number> = {
+const DAYS_BARRED: Record<ReviewStatus, number> = {
   pending: 0,
   published: 0,
   hidden: 30,
@@ -22,8 +22,8 @@ const BLOCK_DAYS: Record<ReviewStatus, number> = {
 };
 
 /** A notice goes with its review, so deleting and posting again must not be a way around it. */
-export const blockDaysAfterDeleting = (status: ReviewStatus, underNotice: boolean): number =>
-  BLOCK_DAYS[status === 'published' && underNotice ? 'hidden' : status];
+export const daysBarredAfterDeleting = (status: ReviewStatus, underNotice: boolean): number =>
+  DAYS_BARRED[status === 'published' && underNotice ? 'hidden' : status];
 
 export const REVIEW_OBSTACLES = [
   'reviewed_from_another_account',

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Fastify from 'fastify';
 import { expect, test } from 'vitest';
 import { api } from '@rental/domain';
-import { limitByAddress } from '../src/http/backstop';
+import { limitByNetwork } from '../src/http/backstop';
 import { sendProblem } from '../src/http/problems';
 import { testServer } from './support/test-server';
 
@@ -69,7 +69,7 @@ test('logs name the route, and not what was searched for', async () => {
 
 test('the backstop answers 429, whatever a caller claims to be forwarded for', async () => {
   const small = Fastify().setErrorHandler(sendProblem);
-  limitByAddress(small, 2);
+  limitByNetwork(small, 2);
   small.get('/', () => 'ok');
   const replies = [];
   for (const host of [1, 2, 3])

@@ -8,7 +8,7 @@ export const API_PREFIX = '/api/v1';
 export type Access = 'public' | 'user' | 'writer' | 'moderator';
 
 /** How often one person may call an endpoint, or one network where nobody is signed in. */
-export interface Limit {
+interface Limit {
   max: number;
   window: number;
   /** Only what the handler passes to `spend` counts. Without this, every valid request does. */

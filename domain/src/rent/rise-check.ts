@@ -33,7 +33,7 @@ export type Rate =
   | { percent: number; source: 'estimate'; month: Month }
   | { percent: number; source: 'typed' | 'foreign_currency' };
 
-export type RiseStep = Renewal & Rate;
+type RiseStep = Renewal & Rate;
 
 export interface RiseAnswer {
   /** From the rent that was given up to the renewal that is asked about, which is the last. */
@@ -50,7 +50,7 @@ export interface RiseAnswer {
   demand: { rent: number; percent: number; monthly: number; yearly: number } | null;
 }
 
-export type Unanswerable = 'before_index' | 'foreign_after_five_years';
+type Unanswerable = 'before_index' | 'foreign_after_five_years';
 
 function rateOn(date: Day, question: RiseQuestion, cpi: Cpi): Rate | null {
   const { type, currency, start, years, announcedPercent } = question;

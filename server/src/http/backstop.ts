@@ -6,7 +6,7 @@ import { networkOf } from '../infra/network';
 /** Loose, because a mobile carrier puts thousands of people behind one address. */
 const REQUESTS_PER_MINUTE = 30_000;
 
-export function limitByAddress(server: FastifyInstance, points = REQUESTS_PER_MINUTE) {
+export function limitByNetwork(server: FastifyInstance, points = REQUESTS_PER_MINUTE) {
   const limiter = new RateLimiterMemory({ points, duration: 60 });
   server.addHook('onRequest', async ({ ip }) => {
     await limiter.consume(networkOf(ip)).catch(({ msBeforeNext }: RateLimiterRes) => {

@@ -4,7 +4,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { api, MAX_BODY_BYTES } from '@rental/domain';
 import type { Services } from '../infra/services';
 import { vouchForApps } from './app-links';
-import { limitByAddress } from './backstop';
+import { limitByNetwork } from './backstop';
 import { CONNECTION_LIMITS } from './connections';
 import { mountEndpoints } from './mount';
 import { serveOpenApi } from './openapi';
@@ -55,7 +55,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   );
   // Any origin may call: a Bearer token, unlike a cookie, is never sent on another site's behalf.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  limitByAddress(server);
+  limitByNetwork(server);
   shedOverload(server, services.engine);
 
   await serveOpenApi(server, api);

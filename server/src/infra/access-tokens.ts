@@ -5,7 +5,7 @@ import { MINUTE, type Role } from '@rental/domain';
 const ALGORITHM = 'HS256';
 const LIFETIME = 15 * MINUTE;
 
-export interface Claims {
+interface Claims {
   sub: string;
   role: Role;
   /** The sign-in that the token belongs to. */

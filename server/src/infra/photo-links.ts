@@ -4,7 +4,7 @@ import type { Services } from './services';
 import { apiUrlOf, sign } from './signed-links';
 
 /** A `reader`'s link works only while the review is published; an author's or moderator's always. */
-export type Audience = 'reader' | 'insider';
+type Audience = 'reader' | 'insider';
 
 export type StoredPhoto = Pick<Photo, 'id' | 'width' | 'height'>;
 

@@ -4,7 +4,7 @@ import { prepareSql, type Slots } from './database/prepare';
 import type { Db } from './database/tables';
 import { after } from './time';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   max: number;
   window: number;

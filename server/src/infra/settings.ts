@@ -26,7 +26,7 @@ const lines = yup.string().transform((value: string) => value.replaceAll('\\n', 
 const schema = yup.object({
   PORT: port.default(3000),
   HOST: yup.string().default('127.0.0.1'),
-  PUBLIC_URL: url('https', 'http'),
+  PUBLIC_URL: url('https', 'http').transform((value: string) => value.replace(/\/$/, '')),
   DATA_DIR: yup.string().default('.data'),
   DATABASE_URL: yup
     .string()

@@ -6,7 +6,7 @@ import type { ReadServices } from './services';
 
 /** Where the caller reaches this server. */
 export const originOf = ({ settings }: ReadServices, { protocol, host }: FastifyRequest): string =>
-  settings.PUBLIC_URL?.replace(/\/$/, '') ?? `${protocol}://${host}`;
+  settings.PUBLIC_URL ?? `${protocol}://${host}`;
 
 export const apiUrlOf = (services: ReadServices, request: FastifyRequest): string =>
   originOf(services, request) + API_PREFIX;

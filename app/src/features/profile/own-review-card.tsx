@@ -5,7 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import {
-  blockDaysAfterDeleting,
+  daysBarredAfterDeleting,
   canAppeal,
   districtLabel,
   placeTitle,
@@ -35,7 +35,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
 
   async function deletionWarning() {
     const { underNotice } = await call('getMySanctions', {});
-    const days = blockDaysAfterDeleting(review.status, underNotice.includes(id));
+    const days = daysBarredAfterDeleting(review.status, underNotice.includes(id));
     if (days === 0) return t('profile.deleteBody');
     const block =
       days === Infinity ? t('profile.blockedForGood') : t('profile.blockedForDays', { days });

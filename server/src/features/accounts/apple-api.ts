@@ -44,7 +44,7 @@ function connect({ settings, now, log }: Services) {
       .setProtectedHeader({ alg: 'ES256', kid })
       .setIssuedAt()
       .setExpirationTime('5 minutes')
-      .sign(await importPKCS8(privateKey.replaceAll('\\n', '\n'), 'ES256'));
+      .sign(await importPKCS8(privateKey, 'ES256'));
 
   const post = async (path: string, fields: Record<string, string>) => {
     const secret = await clientSecret().catch(() => failOnSettings('not the text of a .p8 file'));

@@ -9,7 +9,7 @@ import type { Reader } from '../../infra/database/tables';
 import { survivingBuilding } from './building-queries';
 import { oldestFirst, relatedPlaces, type PlaceToGroup } from './related-places';
 
-export interface FoundBuilding {
+interface FoundBuilding {
   buildingId: string | null;
   /** Also for a block that is not known yet. */
   estateId: string | null;

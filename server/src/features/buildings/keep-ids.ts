@@ -11,18 +11,18 @@ export function keepIds<Group>(
   column: 'matchedId' | 'matchedEstateId',
   changedId?: string,
 ) {
-  const claims = groups.flatMap((group) => {
+  const candidates = groups.flatMap((group) => {
     const counts = new Map<string, number>();
     // A place whose address was corrected must not take the id away from its old neighbours.
     for (const { [column]: id, id: placeId } of placesOf(group))
       if (id) counts.set(id, (counts.get(id) ?? 0) + Number(placeId !== changedId));
     return [...counts].map(([id, count]) => ({ group, id, count }));
   });
-  claims.sort((a, b) => b.count - a.count);
+  candidates.sort((a, b) => b.count - a.count);
 
   const ids = new Map<Group, string>();
   const taken = new Set<string>();
-  for (const { group, id } of claims) {
+  for (const { group, id } of candidates) {
     if (ids.has(group) || taken.has(id)) continue;
     ids.set(group, id);
     taken.add(id);
@@ -32,6 +32,6 @@ export function keepIds<Group>(
     ids.set(group, id);
     return id;
   }
-  const leftOver = claims.filter(({ id }) => !taken.has(id));
+  const leftOver = candidates.filter(({ id }) => !taken.has(id));
   return { idOf, redirects: new Map(leftOver.map(({ id, group }) => [id, idOf(group)])) };
 }

@@ -8,7 +8,7 @@ import { coversBuilding } from '../places/claims-on';
 import { recalcFreePlaces, recalcPlace } from '../places/recalc-place';
 import { readBuildingCase } from './building-case';
 import type { Viewer } from './case-parts';
-import { discountClaimantsOf, lockAsSeen } from './decide-place';
+import { discountClaimantsOf, lockPlaceAsSeen } from './decide-place';
 import { decision, madeBy } from './decision';
 import { readPlaceCase } from './place-case';
 
@@ -67,7 +67,7 @@ export const separateBuildings = decision<'separateBuildings'>({
 
 export const movePlace = decision<'movePlace'>({
   async apply(trx, { id, version, buildingId: to, note }, viewer) {
-    const { buildingId: from } = await lockAsSeen(trx, { id, version }, viewer);
+    const { buildingId: from } = await lockPlaceAsSeen(trx, { id, version }, viewer);
     if (!from) throw notFound();
     await corrections.lockBuildings(trx, [from, to ?? from]);
     // A place belongs to one of an estate's blocks, never to the estate itself.

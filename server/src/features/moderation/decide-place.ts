@@ -26,7 +26,7 @@ const NOTICES_BECOME: Partial<Record<PlaceDecision, ReportStatus>> = {
   withdraw_place: 'upheld',
 };
 
-export async function lockAsSeen(
+export async function lockPlaceAsSeen(
   trx: Db,
   { id, version }: { id: string; version?: number },
   viewer: Viewer,
@@ -54,7 +54,7 @@ export const decidePlace = decision<'decidePlace'>({
   async apply(trx, { id, version, ...given }, viewer) {
     const event = { ...given, ...madeBy(viewer) };
     const { action } = event;
-    const { id: placeId, actions } = await lockAsSeen(trx, { id, version }, viewer);
+    const { id: placeId, actions } = await lockPlaceAsSeen(trx, { id, version }, viewer);
     if (!actions.includes(action)) throw new Refusal('stale_version');
 
     if (action === 'withdraw_place' || action === 'restore_place') {
@@ -75,7 +75,7 @@ export const discountClaimantsOf = (services: Services, placeId: string) =>
 
 export const correctPlace = decision<'correctPlace'>({
   async apply(trx, { id, version, note, ...changes }, viewer) {
-    const stored = await lockAsSeen(trx, { id, version }, viewer);
+    const stored = await lockPlaceAsSeen(trx, { id, version }, viewer);
     const corrected = requireAddress({ ...stored, ...changes });
     // With or without reviews: a refusal that depended on them would betray a pending one.
     if (revealsUnit(stored, corrected)) throw new Refusal('merge_reveals_unit');

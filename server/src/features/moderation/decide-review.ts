@@ -10,7 +10,7 @@ import { decision, madeBy } from './decision';
 import { lockReviewToModerate } from './moderator-reviews';
 import { readReviewCase } from './review-case';
 
-export async function lockAsSeen(
+export async function lockReviewAsSeen(
   trx: Db,
   seen: { id: string; version: number },
   moderatorId: string,
@@ -22,7 +22,7 @@ export async function lockAsSeen(
 
 export const decideReview = decision<'decideReview'>({
   async apply(trx, { action, reason, note, ...seen }, viewer) {
-    const review = await lockAsSeen(trx, seen, viewer.user.id);
+    const review = await lockReviewAsSeen(trx, seen, viewer.user.id);
     if (!review.actions.includes(action)) throw new Refusal('wrong_status');
 
     const event = { reason, note, ...madeBy(viewer) };
@@ -34,7 +34,7 @@ export const decideReview = decision<'decideReview'>({
 
 export const askForCorrection = decision<'askForCorrection'>({
   async apply(trx, { reason, note, ...seen }, viewer) {
-    const review = await lockAsSeen(trx, seen, viewer.user.id);
+    const review = await lockReviewAsSeen(trx, seen, viewer.user.id);
     if (!canRemove(review)) throw new Refusal('wrong_status');
     await recordAction(trx, review, { action: 'ask_correction', reason, note, ...madeBy(viewer) });
   },
@@ -43,7 +43,7 @@ export const askForCorrection = decision<'askForCorrection'>({
 
 export const takeDownPhoto = decision<'takeDownPhoto'>({
   async apply(trx, { photoId, reason, note, ...seen }, viewer) {
-    const review = await lockAsSeen(trx, seen, viewer.user.id);
+    const review = await lockReviewAsSeen(trx, seen, viewer.user.id);
     if (!(await erasePhoto(trx, review.id, photoId))) throw notFound();
     await noteDeletion(trx, photoId);
     await recordAction(trx, review, { action: 'take_down_photo', reason, note, ...madeBy(viewer) });

@@ -3,7 +3,7 @@ import { logEvent } from '../cases/events';
 import { changeStatus } from '../reviews/change-status';
 import { decision, madeBy } from './decision';
 import { findAccount } from './find-account';
-import { lockAsSeen } from './decide-review';
+import { lockReviewAsSeen } from './decide-review';
 import { lockAllBy, removeAll } from './remove-all';
 import { suspend } from './suspensions';
 
@@ -20,12 +20,12 @@ export const suspendRing = decision<'suspendRing'>({
     );
 
     for (const seen of reviews) {
-      const { id, authorId } = await lockAsSeen(trx, seen, user.id);
+      const { id, authorId } = await lockReviewAsSeen(trx, seen, user.id);
       await suspend(trx, authorId, id, sanction);
       await logEvent(trx, subjectOf('review', id), { ...sanction, action: 'suspend_and_remove' });
     }
     for (const seen of restore) {
-      const review = await lockAsSeen(trx, seen, user.id);
+      const review = await lockReviewAsSeen(trx, seen, user.id);
       await changeStatus(trx, review, { ...sanction, action: 'restore', reason: 'within_rules' });
     }
     await removeAll(trx, written, sanction);

@@ -44,7 +44,7 @@ function newsMail(
   action: NotifiedAction,
 ): Mail {
   const { PUBLIC_URL, HOST, PORT } = services.settings;
-  const origin = PUBLIC_URL?.replace(/\/$/, '') ?? `http://${HOST}:${PORT}`;
+  const origin = PUBLIC_URL ?? `http://${HOST}:${PORT}`;
   const unsubscribe = `${api.unsubscribe.path}?${new URLSearchParams(unsubscribeQuery(services, userId)).toString()}`;
   const words = WORDS[locale];
   return {

@@ -14,7 +14,7 @@ import { markClaimed } from '../places/update-place';
 import { HAS_PROOF, hasTarget, lockClaim, targetExists } from './claim-queries';
 import { discountClaimants } from './discount-claimants';
 
-async function lockTarget(trx: Db, input: InputOf<Api['createClaim']>) {
+async function lockClaimed(trx: Db, input: InputOf<Api['createClaim']>) {
   if (input.placeId) {
     const { id, withdrawnAt } = await lockPlace(trx, input.placeId);
     if (withdrawnAt) throw notFound();
@@ -53,7 +53,7 @@ async function needsProof(db: Db, id: string) {
 export const createClaim: Handler<'createClaim'> = (services, input, { user, request, spend }) =>
   services.db.transaction().execute(async (trx) => {
     await lockName(trx, `claims ${user.id}`);
-    const claim = { ...(await lockTarget(trx, input)), userId: user.id, createdAt: services.now() };
+    const claim = { ...(await lockClaimed(trx, input)), userId: user.id, createdAt: services.now() };
     const earlier = await trx
       .selectFrom('claims')
       .leftJoin('proofDocuments', 'claimId', 'claims.id')

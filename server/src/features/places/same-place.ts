@@ -14,7 +14,7 @@ import { CARD_COLUMNS, IS_LISTED, pinnedPlaces } from './place-queries';
 
 // Two addresses are one place when their building, type and unit agree.
 
-export type PlaceToMatch = PinnedAddress & { type: PlaceType };
+type PlaceToMatch = PinnedAddress & { type: PlaceType };
 
 /** Without the block, which is part of the building wherever it was typed. */
 const unitOf = (place: PinnedAddress) => parseBuilding(place).unit ?? '';

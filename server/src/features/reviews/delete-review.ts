@@ -1,4 +1,4 @@
-import { blockDaysAfterDeleting, DAY } from '@rental/domain';
+import { daysBarredAfterDeleting, DAY } from '@rental/domain';
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { deletingTransaction, noteDeletion } from '../../infra/files/deletion-notes';
@@ -14,11 +14,11 @@ import { answersTo } from './answers-to';
 import { lockOwnReview } from './lock-review';
 import type { ReviewRow } from './tables';
 
-async function blockReposting(trx: Db, { id, authorId, placeId, status }: ReviewRow, now: Date) {
+async function barFromPlace(trx: Db, { id, authorId, placeId, status }: ReviewRow, now: Date) {
   const { noticed } = await trx
     .selectNoFrom(isUnderNotice(id).as('noticed'))
     .executeTakeFirstOrThrow();
-  const days = blockDaysAfterDeleting(status, noticed);
+  const days = daysBarredAfterDeleting(status, noticed);
   if (days === 0) return;
   const expiresAt = Number.isFinite(days) ? after(now, days * DAY) : null;
   await trx
@@ -41,7 +41,7 @@ export async function forgetBars(db: Db, userId: string) {
 /** Erases a locked review. Its revisions, photos, proof, votes, appeals and answers follow by cascade. */
 export async function eraseReview(trx: Db, review: ReviewRow, now: Date) {
   const { id, authorId, placeId, idempotencyKey } = review;
-  await blockReposting(trx, review, now);
+  await barFromPlace(trx, review, now);
   for (const { subjectId } of await answersTo(trx, id)) await eraseCase(trx, subjectId);
   await releaseFiles(trx, id);
   await trx.deleteFrom('reviews').where('id', '=', id).execute();

@@ -10,7 +10,7 @@ export interface Boundary extends Point {
   name: string;
 }
 
-export interface StreetItem {
+interface StreetItem {
   is: 'road' | 'house number';
   name: string;
   terms: string[];

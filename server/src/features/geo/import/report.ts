@@ -20,7 +20,7 @@ export type Reason = keyof typeof REASONS;
 
 export const MOST_EXAMPLES = 20;
 
-export interface LeftOut {
+interface LeftOut {
   why: Reason;
   count: number;
   /** The first few names. */
