@@ -32,6 +32,20 @@ phoneTest('a request that a sign-out overtakes does not ask to sign in', async (
   expect(session.prompt).toBeNull();
 });
 
+phoneTest("one person's request is not repeated for the next to sign in", async ({ product }) => {
+  const [first, second] = [await product.member(), await product.member()];
+  session.set(first);
+  network.intercept = async ({ method }, send) => {
+    if (method === 'DELETE' && session.user.id === first.user.id) {
+      await signOut();
+      session.set(second);
+    }
+    return send();
+  };
+  await expect(call('deleteMe', {})).rejects.toMatchObject({ code: 'sign_in_required' });
+  expect((await second.send('getMe')).status).toBe(200);
+});
+
 phoneTest(
   'signing out offline keeps no token, and ends the sign-in later',
   async ({ product, user }) => {

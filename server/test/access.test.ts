@@ -34,6 +34,7 @@ async function setScene() {
   );
   const pending = await server.addPendingReview(await newPlaceId(), author);
   const photo = (await attach(author, 'Photo', published)).body;
+  const removedPhoto = (await attach(author, 'Photo', removed)).body;
   const reporter = await server.member();
   for (const { id } of [published, removed]) {
     await attach(author, 'Proof', { id });
@@ -49,7 +50,7 @@ async function setScene() {
   const ofReporter = [reporter.email, reporter.user.id];
   const ofAuthor = [author.email, author.user.id, pending.id];
   const ofOwner = [answer.owner.email, answer.owner.user.id];
-  const ofTenants = [...notes, ...ofReporter, ...ofAuthor, 'Removed words'];
+  const ofTenants = [...notes, ...ofReporter, ...ofAuthor, 'Removed words', removedPhoto.id];
   const ofClaim = [...ofOwner, answer.claimId, UNREAD_ANSWER];
   const all = [...ofTenants, ...ofClaim];
   return {

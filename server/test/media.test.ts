@@ -160,6 +160,15 @@ describe('photos', () => {
     ]);
   });
 
+  test("a reader's link ends with the place's withdrawal", async () => {
+    const review = await newReview();
+    await upload(review, 'Photo', JPEG);
+    const { id, photos } = await server.visitor.call('getPlace', { id: review.placeId });
+    const moderator = await server.member({ role: 'moderator' });
+    await moderator.call('decidePlace', { id, action: 'withdraw_place', reason: 'spam' });
+    expect(await statusOf(photos[0].url)).toBe(404);
+  });
+
   test("a reader's link ends with the review's publication, and any link after an hour", async () => {
     const review = await newReview();
     const { body: own } = await upload(review, 'Photo', JPEG);

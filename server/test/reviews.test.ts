@@ -83,6 +83,13 @@ test('readers get the newest first, with years and days but nothing of the autho
     expect(JSON.stringify(detail)).not.toContain(secret);
 });
 
+test('readers get the day of a review and of its edit, and no time of day', async () => {
+  const { id, author } = await server.addReview((await server.addPlace()).id);
+  await author.call('editReview', { id, title: 'On second thoughts' });
+  const shown = JSON.stringify(await server.visitor.call('getReview', { id }));
+  expect(shown.match(/T\d\d:\d\d:\d\d/g)).toEqual(['T00:00:00', 'T00:00:00']);
+});
+
 test('one key makes one review, and never brings it back once deleted', async () => {
   const author = await server.member();
   const review = aReview((await server.addPlace()).id);

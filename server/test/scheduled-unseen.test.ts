@@ -138,7 +138,11 @@ test('nobody but its author can tell whether a scheduled review exists', async (
     const facts = { damp: 'yes' };
     const fields = { publishMonth: '2029-01', rent: 9_000, currency: 'TRY', facts, ...target };
     // Accounts are counted, so each server gets one.
-    const [, author] = await Promise.all(worlds.map((world) => world.member()));
+    const [twin, author] = await Promise.all(worlds.map((world) => world.member()));
+    // Moderators learn things about a reporter, and this review must not be among them.
+    if (target.placeId === secretive.reviews[0].placeId)
+      for (const [index, reporter] of [twin, author].entries())
+        await reporter.send('reportReview', { id: worlds[index].reviews[0].id, reason: 'false' });
     const { status, body } = await author.send('createReview', aReview(undefined, fields));
     // A moderator may have withdrawn the place.
     if (status === 404) return;

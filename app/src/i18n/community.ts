@@ -96,7 +96,8 @@ export const report = texts(
     note: 'Not',
     send: 'Moderatöre gönder',
     sent: 'Teşekkürler. Bir moderatör inceleyecek.',
-    networkUsedUp: 'Bağlandığınız ağdan bugün çok sayıda başvuru geldi. Göndermek için giriş yapın.',
+    networkUsedUp:
+      'Bağlandığınız ağdan bugün çok sayıda başvuru geldi. Göndermek için giriş yapın.',
     noticeLead:
       'Bu içerik haklarınızı ihlal ediyorsa moderatörlere anlatın. Karar verilene kadar içerik yayında kalır.',
     noticeText: 'Başvurunuz',

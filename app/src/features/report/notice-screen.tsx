@@ -46,12 +46,12 @@ export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const send = useAction(() =>
     handleSubmit(async (notice) => {
       try {
-      const { id } = await change('sendNotice', {
-        ...notice,
-        idempotencyKey,
-        locale: currentLocale(),
-      });
-      leave(() => navigation.replace('NoticeOutcome', { reference: noticeReference(id) }));
+        const { id } = await change('sendNotice', {
+          ...notice,
+          idempotencyKey,
+          locale: currentLocale(),
+        });
+        leave(() => navigation.replace('NoticeOutcome', { reference: noticeReference(id) }));
       } catch (error) {
         if (session.user || !failedWith(error, 'rate_limited')) throw error;
         toast(t('report.networkUsedUp'));

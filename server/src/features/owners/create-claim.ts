@@ -53,7 +53,11 @@ async function needsProof(db: Db, id: string) {
 export const createClaim: Handler<'createClaim'> = (services, input, { user, request, spend }) =>
   services.db.transaction().execute(async (trx) => {
     await lockName(trx, `claims ${user.id}`);
-    const claim = { ...(await lockClaimed(trx, input)), userId: user.id, createdAt: services.now() };
+    const claim = {
+      ...(await lockClaimed(trx, input)),
+      userId: user.id,
+      createdAt: services.now(),
+    };
     const earlier = await trx
       .selectFrom('claims')
       .leftJoin('proofDocuments', 'claimId', 'claims.id')
