@@ -35,6 +35,7 @@ const featuresApart = (depth) =>
 export default defineConfig(
   globalIgnores([
     '**/dist',
+    'app/dist-renderer',
     '**/.*',
     'app/public/vendor',
     'app/android',

@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, devices } from '@playwright/test';
 import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
@@ -14,6 +14,8 @@ export default defineConfig({
     // A worker would hide requests from `page.route`. The tests of the worker allow it.
     serviceWorkers: 'block',
     viewport: { width: 360, height: 740 },
+    // The server guesses a page's layout from it.
+    userAgent: devices['Moto G4'].userAgent,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,11 +1,13 @@
 import '@expo/metro-runtime';
 import './src/platform/start-up';
 import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
 import { App } from './src/app';
 import { backendPorts } from './src/data/backend-ports';
 import { loadTexts } from './src/i18n';
+import { chunkOf } from './src/navigation/screens';
+import { mountInPage } from './src/platform/mount-in-page';
+import { servedPage } from './src/platform/served-page';
 
-const root = document.getElementById('root') as HTMLElement;
-
-void loadTexts().then(() => createRoot(root).render(createElement(App, { ports: backendPorts })));
+void Promise.all([loadTexts(), servedPage && chunkOf(servedPage.screen)?.load()]).then(() =>
+  mountInPage(createElement(App, { ports: backendPorts })),
+);

@@ -4,7 +4,7 @@ import { basename, join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import sharp from 'sharp';
-import { bundleApp } from './bundle-app.mjs';
+import { bundleApp, bundleRenderer } from './bundle-app.mjs';
 
 const DIST = 'app/dist';
 
@@ -109,10 +109,10 @@ export async function assembleWeb() {
   rmSync(DIST, { recursive: true, force: true });
   cpSync('app/public', DIST, { recursive: true });
   const scripts = scriptsByChunk(await bundleApp(DIST));
-  writeFileSync(`${DIST}/scripts.json`, JSON.stringify(scripts));
   completeShell(scripts.index);
   completeServiceWorker();
-  await drawIcons();
+  const shell = readFileSync(`${DIST}/index.html`, 'utf8');
+  await Promise.all([bundleRenderer('app/dist-renderer', { shell, scripts }), drawIcons()]);
 }
 
 export const buildWeb = () => assembleWeb().then(precompress);

@@ -61,3 +61,26 @@ export async function bundleApp(dir) {
   });
   return output;
 }
+
+/** Writes the app as the server runs it, which fills in `webBuild`'s shell. */
+export async function bundleRenderer(dir, webBuild) {
+  const { resolve, transform } = WEB_SOURCE;
+  const { output } = await build({
+    ...WEB_SOURCE,
+    input: 'app/renderer.ts',
+    platform: 'node',
+    // Megabytes that only a browser ever loads.
+    external: /\/(map-canvas|pdf-view)$/,
+    resolve: {
+      ...resolve,
+      extensions: ['.server.ts', ...resolve.extensions],
+      mainFields: ['module', 'main'],
+    },
+    transform: {
+      ...transform,
+      define: { ...transform.define, WEB_BUILD: JSON.stringify(webBuild) },
+    },
+    output: { dir, cleanDir: true, entryFileNames: '[name].mjs', chunkFileNames: '[name].mjs' },
+  });
+  return output;
+}

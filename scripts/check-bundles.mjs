@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { buildServer } from './build-server.mjs';
-import { bundleApp } from './bundle-app.mjs';
+import { bundleApp, bundleRenderer } from './bundle-app.mjs';
 import { ROOT, runExpo } from './run.mjs';
 
 const OUTPUT = join(ROOT, 'app/.cache/bundles');
@@ -36,13 +36,14 @@ function exportApp(platform) {
   return read(/\.map$/).flatMap((map) => JSON.parse(map).sources);
 }
 
+const sourcesOf = (chunks) =>
+  chunks.flatMap(({ moduleIds }) => moduleIds.map((path) => relative(ROOT, path)));
+
 /** Each builds one bundle, and gives the files that went into it. */
 const BUNDLES = {
   server: () => buildServer(join(OUTPUT, 'server')),
-  web: async () =>
-    (await bundleApp(join(OUTPUT, 'web'))).flatMap(({ moduleIds }) =>
-      moduleIds.map((path) => relative(ROOT, path)),
-    ),
+  web: () => bundleApp(join(OUTPUT, 'web')).then(sourcesOf),
+  renderer: () => bundleRenderer(join(OUTPUT, 'renderer'), {}).then(sourcesOf),
   ios: () => exportApp('ios'),
   android: () => exportApp('android'),
 };

@@ -45,6 +45,7 @@ const STEPS = {
       'app/src',
       'app/public',
       'app/index.web.ts',
+      'app/renderer.ts',
       'scripts/build-web.mjs',
       'scripts/bundle-app.mjs',
     ],

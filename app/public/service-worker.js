@@ -3,7 +3,8 @@
 /* global BUILD */
 
 const CACHE = `app-${BUILD.version}`;
-const PAGE = '/';
+/** The empty page, which can become any screen. */
+const PAGE = '/index.html';
 const PAGE_PATIENCE_MS = 4000;
 const FILES = new Set([...BUILD.needed, ...BUILD.optional]);
 const NAMED_BY_CONTENT = /^\/static\//;

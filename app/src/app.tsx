@@ -13,13 +13,20 @@ import type { Ports } from './ports';
 import { ConfirmHost } from './ui/confirm';
 import { useIsWide } from './ui/theme';
 import { DARK, LIGHT } from './ui/tokens';
+import { useIsHydrated } from './platform/use-is-hydrated';
+
+/** Without metrics to start from, the provider renders nothing until it has measured. */
+const NO_NOTCH = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
 
 export function App({ ports }: { ports: Ports }) {
   useEffect(() => void sweepDeviceCache().catch(() => undefined), []);
   return (
     <PortsContext value={ports}>
       <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={useIsHydrated() ? undefined : NO_NOTCH}>
           <PaletteValues light={LIGHT} dark={DARK} />
           <StatusBar style={useIsWide() ? 'light' : 'auto'} />
           <WithOfflineBanner>

@@ -51,6 +51,7 @@ export * from './moderation';
 export * from './months';
 export * from './news';
 export * from './owners';
+export * from './pages';
 export * from './personal-data';
 export * from './place';
 export * from './rating';

@@ -39,7 +39,7 @@ test('an estate has a link with a preview, and once saved it joins the account a
 }) => {
   const { estate } = await addEstate(product);
   await user.open(`/buildings/${estate.id}`);
-  await expect(page.locator('[property="og:title"]')).toHaveAttribute('content', 'Gül Sitesi');
+  await expect(page.locator('[property="og:title"]')).toHaveAttribute('content', /^Gül Sitesi, /);
   await user.tap('Save to shortlist');
   await user.sees('Saved. Your shortlist is in Profile.');
 

@@ -9,6 +9,7 @@ import {
   type PlaceType,
   type Rooms,
 } from '@rental/domain';
+import { servedPage, whenHydrated } from '../platform/served-page';
 import { tabMemory } from '../platform/tab-memory';
 
 export const MINIMUM_RATINGS = [2, 3, 4, 4.5];
@@ -62,9 +63,14 @@ class Filters {
   sort: PlaceSort = NO_FILTERS.sort;
 
   constructor() {
-    Object.assign(this, tabMemory.get('filters'));
+    Object.assign(this, servedPage?.filters);
     makeAutoObservable(this, { district: observableRef });
-    autorun(() => tabMemory.set('filters', { ...this }));
+    whenHydrated(() => {
+      const linked = this.params;
+      this.set(tabMemory.get('filters') ?? {});
+      this.follow(linked);
+      autorun(() => tabMemory.set('filters', { ...this }));
+    });
   }
 
   get narrowed(): boolean {

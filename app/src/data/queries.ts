@@ -77,6 +77,11 @@ export function pagesQueryOf<Name extends ListName>(name: Name, input: Input<Nam
   };
 }
 
+export const readApiPages = <Name extends ListName>(name: Name, input: Input<Name>) =>
+  queryClient.fetchInfiniteQuery<Page<unknown>, Error, unknown, QueryKey, { cursor?: string }>(
+    pagesQueryOf(name, input),
+  );
+
 /** An endless list. `data` is the items of all the pages so far, from `input.cursor` on. */
 export function useApiPages<Name extends ListName>(
   name: Name,

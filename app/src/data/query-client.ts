@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { useSyncExternalStore } from 'react';
 import { MINUTE, ROUTES, SECOND, type EndpointName } from '@rental/domain';
+import { servedPage } from '../platform/served-page';
 import { isUnreachable } from './failure';
 import { session } from './session';
 
@@ -19,6 +20,10 @@ export const queryClient = new QueryClient({
   },
 });
 
+// As stale: the page may come from the browser's history, and only a fetch leaves an offline copy.
+for (const [key, data] of servedPage?.queries ?? [])
+  queryClient.setQueryData(key, data, { updatedAt: 0 });
+
 /** Every query's key starts with whose data it is: an account's id, or this. */
 export const PUBLIC = 'public';
 
@@ -29,7 +34,8 @@ const accountId = () => session.user?.id;
 const onAccountChange = (notify: () => void) => reaction(accountId, notify);
 
 /** Renders again for another account, or a screen would keep the last one's keys, and so its data. */
-export const useAccountKeys = () => void useSyncExternalStore(onAccountChange, accountId);
+export const useAccountKeys = () =>
+  void useSyncExternalStore(onAccountChange, accountId, accountId);
 
 reaction(accountId, (_id, previousId) => {
   if (previousId) queryClient.removeQueries({ queryKey: [previousId] });

@@ -1,19 +1,21 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { SignedIn, User } from '@rental/domain';
+import { whenHydrated } from '../platform/served-page';
 import { vault } from '../platform/vault';
 
 const KEY = 'session';
 
-const readStored = () => JSON.parse(vault.get(KEY) ?? 'null') as SignedIn | null;
-
 class Session {
-  current = readStored();
+  current: SignedIn | null = null;
   /** Set while Sign in is wanted, with what to do once it succeeds. */
   prompt: { resume?: () => void } | null = null;
 
   constructor() {
     makeAutoObservable(this, { current: observableRef, prompt: observableRef });
-    vault.watch(KEY, () => this.reload());
+    whenHydrated(() => {
+      this.reload();
+      vault.watch(KEY, () => this.reload());
+    });
   }
 
   get user(): User | null {
@@ -30,7 +32,7 @@ class Session {
   }
 
   reload() {
-    this.current = readStored();
+    this.current = JSON.parse(vault.get(KEY) ?? 'null') as SignedIn | null;
   }
 
   askToSignIn(resume?: () => void) {

@@ -19,4 +19,4 @@ function subscribe(onChange: () => void) {
 const isOffline = () =>
   !onlineManager.isOnline() || queryClient.getQueryCache().findAll(OUT_OF_DATE).length > 0;
 
-export const useOffline = (): boolean => useSyncExternalStore(subscribe, isOffline);
+export const useOffline = (): boolean => useSyncExternalStore(subscribe, isOffline, () => false);

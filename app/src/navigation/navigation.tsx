@@ -13,6 +13,7 @@ import type { StackParams } from '../routes';
 import { useColors, useIsDark } from '../ui/theme';
 import { TitleBar } from '../ui/title-bar';
 import type { Colors } from '../ui/tokens';
+import { documentTitle } from '../ui/use-title';
 import { AccountWatcher } from './account-watcher';
 import { links } from './links';
 import { ModeratorsOnly } from './moderators-only';
@@ -56,10 +57,7 @@ export function Navigation() {
       ref={navigation}
       theme={theme}
       linking={links}
-      documentTitle={{
-        formatter: (options) =>
-          [...new Set([options?.title, t('common.appName')])].filter(Boolean).join(' · '),
-      }}
+      documentTitle={{ formatter: (options) => documentTitle(options?.title as string) }}
     >
       <Stack.Navigator layout={(props) => <WithTopBar {...props} />} screenLayout={ScreenBoundary}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />

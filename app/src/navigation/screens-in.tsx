@@ -5,7 +5,7 @@ import { Skeleton } from '../ui/states';
 
 /** Code that a browser fetches, and a phone evaluates, when one of its screens is first opened. */
 export interface Chunk {
-  /** Its file in `chunks/`. The web build lists the scripts of each in `scripts.json`. */
+  /** Its file in `chunks/`. A served page finds its scripts by it. */
   name: string;
   /** Once this has resolved, its screens appear in their first render. */
   load: () => Promise<unknown>;

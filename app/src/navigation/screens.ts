@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
+import type { PublicScreen } from '@rental/domain';
 import { NotFoundScreen } from '../components/info/not-found-screen';
 import { BuildingScreen } from '../features/building/building-screen';
 import { PlaceScreen } from '../features/place/place-screen';
@@ -188,3 +189,5 @@ export const SCREENS: {
   },
   NotFound: { title: 'common.appName', component: NotFoundScreen },
 };
+
+export const chunkOf = (screen: PublicScreen) => ({ ...TABS, ...SCREENS })[screen].chunk;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWide } from '../ui/theme';
 import { MainMenu, visibleTabs } from './main-menu';
@@ -9,6 +10,14 @@ import { TABS } from './screens';
 
 const Tab = createBottomTabNavigator();
 
+/** Search lies beneath any screen that a link opens, and costs nothing until Back uncovers it. */
+function OnceFocused({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  return seen && <ScreenBoundary>{children}</ScreenBoundary>;
+}
+
 export const Tabs = observer(function Tabs() {
   const { t } = useTranslation();
   const wide = useIsWide();
@@ -16,7 +25,7 @@ export const Tabs = observer(function Tabs() {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={ScreenBoundary}
+      screenLayout={({ children }) => <OnceFocused>{children}</OnceFocused>}
       tabBar={({ state }) => !wide && <MainMenu current={state.routeNames[state.index]} />}
     >
       {visibleTabs().map((name) => (

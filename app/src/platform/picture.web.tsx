@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { files } from './files';
 import type * as Phone from './picture';
+import { useIsHydrated } from './use-is-hydrated';
 
 const FOLDER = 'pictures';
 
@@ -26,6 +27,9 @@ async function load(name: string, url?: string) {
 
 export const Picture: typeof Phone.Picture = ({ name, url, fit = 'cover' }) => {
   const [loaded, setLoaded] = useState<{ name: string; picture?: Blob }>();
+  // A served page shows it by its link, until the device's own copy takes over.
+  const [served] = useState(useIsHydrated() ? undefined : { name, url });
+  const link = served?.name === name ? served.url : undefined;
   const picture = loaded?.name === name ? loaded.picture : undefined;
 
   useEffect(() => {
@@ -53,7 +57,9 @@ export const Picture: typeof Phone.Picture = ({ name, url, fit = 'cover' }) => {
     <img
       ref={show}
       alt=""
-      hidden={!picture}
+      src={link}
+      hidden={!picture && !link}
+      loading={link ? 'lazy' : undefined}
       decoding="async"
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
     />

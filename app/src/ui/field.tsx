@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type TextInputProps } from 'react-native';
 import { FONT_FAMILY } from '../platform/palettes';
+import { TextInput } from '../platform/text-input';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';

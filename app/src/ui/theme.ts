@@ -1,26 +1,31 @@
 import { createContext, use, useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { LAYOUTS } from '@rental/domain';
 import { forStyles } from '../platform/palettes';
-import { DARK, LIGHT, WIDE_FROM, type Color, type Colors } from './tokens';
+import { DARK, LIGHT, type Color, type Colors } from './tokens';
 
 const PALETTES = forStyles({ light: LIGHT, dark: DARK });
 
-// One listener for the whole app: every piece of text asks for the colours.
+// One store for the whole app: every piece of text asks for the colours, and every column for the
+// width. Only a changed answer renders anything again, which a phone's keyboard does not cause.
 const listeners = new Set<() => void>();
+const notify = () => listeners.forEach((listener) => listener());
 let dark = Appearance.getColorScheme() === 'dark';
 Appearance.addChangeListener(({ colorScheme }) => {
   dark = colorScheme === 'dark';
-  for (const listener of listeners) listener();
+  notify();
 });
+Dimensions.addEventListener('change', notify);
 
 function subscribe(listener: () => void) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-const isDark = () => dark;
+const useDevice = (ask: () => boolean) => useSyncExternalStore(subscribe, ask, ask);
 
-export const useIsDark = (): boolean => useSyncExternalStore(subscribe, isDark, isDark);
+const isDark = () => dark;
+export const useIsDark = () => useDevice(isDark);
 
 /** For styles and drawings. On the web these are CSS variables, which a canvas cannot read. */
 export const useColors = (): Colors => (useIsDark() ? PALETTES.dark : PALETTES.light);
@@ -38,19 +43,15 @@ const ON_TEAL: Partial<Record<Color, Color>> = {
 export const useInk = (color: Color): string =>
   useColors()[(use(OnTeal) && ON_TEAL[color]) || color];
 
-export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
-
-const ROOMY_PHONE = 380;
-
-export const useIsNarrow = (): boolean => useWindowDimensions().width < ROOMY_PHONE;
-
-const NARROWEST_PHONE = 280;
+const isWide = () => Dimensions.get('window').width >= LAYOUTS.wide;
+export const useIsWide = () => useDevice(isWide);
 
 /** A browser tells no text size: its zoom makes the window narrower instead. */
-export function useHasLargeText(): boolean {
-  const { fontScale, width } = useWindowDimensions();
-  return fontScale >= 1.5 || width < NARROWEST_PHONE;
+function hasLargeText() {
+  const { fontScale, width } = Dimensions.get('window');
+  return fontScale >= 1.5 || width < LAYOUTS.phone;
 }
+export const useHasLargeText = () => useDevice(hasLargeText);
 
 /** Builds a style sheet for each theme, and gives the hook that picks the current one. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(

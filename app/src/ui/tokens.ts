@@ -58,4 +58,3 @@ export const TOUCH_SIZE = 48;
 /** With their margins: a page of one column, and a page of two. */
 export const COLUMN_WIDTH = 720;
 export const PAGE_WIDTH = 1152 + 2 * SPACE.l;
-export const WIDE_FROM = 1024;

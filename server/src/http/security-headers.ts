@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
-import { OPEN_FREE_MAP } from '@rental/domain';
+import { earlyScript, OPEN_FREE_MAP } from '@rental/domain';
 import type { Settings } from '../infra/settings';
 
 /** For replies that are data: a browser must never run, frame or keep one. */
@@ -8,6 +9,8 @@ export const DATA_HEADERS = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'x-content-type-options': 'nosniff',
 };
+
+const EARLY_SCRIPT = `'sha256-${createHash('sha256').update(earlyScript()).digest('base64')}'`;
 
 const originOf = (url = '') => (URL.canParse(url) ? [new URL(url).origin] : []);
 
@@ -29,7 +32,7 @@ export function pageHeaders(settings: Settings): FastifyHelmetOptions {
       directives: {
         defaultSrc: ["'self'"],
         // The moderators' proof viewer is WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", EARLY_SCRIPT],
         // React Native for Web writes its style sheet as it runs.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: [...own, ...mapOrigins(settings)],

@@ -37,6 +37,8 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: services.settings.TRUST_PROXY,
+    // Three ids, to compare, are longer than the default allows.
+    routerOptions: { ignoreTrailingSlash: true, maxParamLength: 200 },
     frameworkErrors: sendProblem,
   });
   acceptOnlyJson(server);

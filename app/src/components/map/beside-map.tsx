@@ -2,6 +2,7 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { themed } from '../../ui/theme';
+import { useIsHydrated } from '../../platform/use-is-hydrated';
 import type { PlacesMapProps } from './places-map';
 
 const PlacesMap = lazy(async () => ({ default: (await import('./places-map')).PlacesMap }));
@@ -15,14 +16,17 @@ const useStyles = themed((colors) => ({
 /** The map of places, with a list beside it if there is one. */
 export function BesideMap({ children, ...map }: PlacesMapProps & { children: ReactNode }) {
   const styles = useStyles();
+  const hydrated = useIsHydrated();
   return (
     <View style={styles.split}>
       {children ? <View style={styles.list}>{children}</View> : null}
       <View style={styles.map}>
         <ErrorBoundary fallback={null} onError={map.onFail}>
-          <Suspense>
-            <PlacesMap {...map} />
-          </Suspense>
+          {hydrated && (
+            <Suspense>
+              <PlacesMap {...map} />
+            </Suspense>
+          )}
         </ErrorBoundary>
       </View>
     </View>

@@ -18,7 +18,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { themed, useHasLargeText, useIsNarrow } from '../../ui/theme';
+import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { Touch } from '../../ui/touch';
 import { districtAbove, DistrictList } from '../districts/district-list';
@@ -117,7 +117,7 @@ interface Props extends Pick<ChipProps, 'style'> {
 /** Opens the pickers for city, county and neighbourhood. The choice may stop at any of them. */
 export const LocationControl = observer(function LocationControl({ style, onChanged }: Props) {
   const { t } = useTranslation();
-  const narrow = useIsNarrow();
+  const wide = useIsWide();
   const [openedWith, setOpenedWith] = useState<string>();
   const { district } = filters;
   const name =
@@ -134,7 +134,7 @@ export const LocationControl = observer(function LocationControl({ style, onChan
       <Chip
         opens
         icon={MapPin}
-        label={(narrow && (district.neighbourhood ?? district.county)) || name}
+        label={(!wide && (district.neighbourhood ?? district.county)) || name}
         aria-label={`${t('search.area')}: ${name}`}
         onPress={() => setOpenedWith(districtLabel(district))}
         tone="soft"

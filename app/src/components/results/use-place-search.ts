@@ -17,19 +17,16 @@ const joinPages = (found: { pages: SearchResults[] }) => ({
   items: itemsOf(found),
 });
 
+export function searchInput(text = '', bbox?: string) {
+  const { district, type, rooms, minRating, sort } = filters;
+  return { ...(bbox ? { bbox } : district), q: text || undefined, type, rooms, minRating, sort };
+}
+
 /** The places that pass the filters. Call it in an observer. */
 export function usePlaceSearch({ typed = '', bbox }: Wanted) {
-  const { district, type, rooms, minRating, sort } = filters;
   const settled = useSettled(typed);
   const text = useMemo(() => searchText(settled), [settled]);
-  const input = {
-    ...(bbox ? { bbox } : district),
-    q: text || undefined,
-    type,
-    rooms,
-    minRating,
-    sort,
-  };
+  const input = searchInput(text, bbox);
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery<
     SearchResults,
     Error,

@@ -4,7 +4,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { districtLabel, type BuildingCard } from '@rental/domain';
 import { BuildingScores } from '../../components/buildings/building-scores';
 import { coverageText } from '../../components/buildings/building-texts';
@@ -18,8 +17,6 @@ import { Card } from '../../ui/card';
 import { Hero } from '../../ui/hero';
 import { dotted, Text } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
-
-const FULL_SCORES_FROM = 380;
 
 interface Props {
   building: BuildingCard;
@@ -73,7 +70,6 @@ export function PhoneActions({ building }: Props) {
 }
 
 export function PhoneHeader({ building }: Props) {
-  const narrow = useWindowDimensions().width < FULL_SCORES_FROM;
   const lines = [
     building.kind === 'building' && restOfAddress(building),
     districtLabel(building),
@@ -86,7 +82,7 @@ export function PhoneHeader({ building }: Props) {
       overlap={
         building.reviewCount > 0 && (
           <Card style={{ padding: SPACE.m, marginBottom: SPACE.m }}>
-            <BuildingScores building={building} size={narrow ? 'small' : 'medium'} />
+            <BuildingScores building={building} size="small" />
           </Card>
         )
       }

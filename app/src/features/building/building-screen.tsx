@@ -1,7 +1,7 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { commonestProblems, type BuildingReview } from '@rental/domain';
+import { commonestProblems, districtLabel, type BuildingReview } from '@rental/domain';
 import { unitsWord, unitText } from '../../components/buildings/building-texts';
 import { SameEstate } from '../../components/buildings/same-estate';
 import { DistrictsAround } from '../../components/districts/district-trail';
@@ -24,6 +24,7 @@ import { ActionBar, Screen, ScrollScreen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
+import { useTitle } from '../../ui/use-title';
 import {
   MapAndScores,
   PhoneActions,
@@ -56,7 +57,7 @@ export function BuildingScreen({ route, navigation }: ScreenProps<'Building'>) {
   const building = gone ? undefined : detail.data;
   const title = building?.title ?? t('building.kinds.building');
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useTitle(building ? `${title}, ${districtLabel({ ...building, city: null })}` : title);
   // One that was joined to another answers as that one.
   useEffect(() => {
     if (building && building.id !== id) navigation.setParams({ id: building.id });

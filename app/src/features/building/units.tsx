@@ -49,6 +49,8 @@ const useStyles = themed((colors) => ({
   },
 }));
 
+export const tabbedBlocks = ({ blocks }: BuildingDetail) => (blocks.length > 1 ? blocks : []);
+
 function UnitTray({ buildingId: id }: { buildingId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -95,7 +97,7 @@ export function Units({ building }: { building: BuildingDetail }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [tapped, setTapped] = useState<string>();
-  const blocks = building.blocks.length > 1 ? building.blocks : [];
+  const blocks = tabbedBlocks(building);
   const chosen = blocks.find(({ id }) => id === tapped) ?? blocks[0] ?? building;
   return (
     <>

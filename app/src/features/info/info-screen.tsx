@@ -19,6 +19,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TitleBar } from '../../ui/title-bar';
 import { Touch } from '../../ui/touch';
+import { useTitle } from '../../ui/use-title';
 
 function OutsideLink({ url, label, icon }: { url: string; label: string; icon: Glyph }) {
   const open = useAction(() => Linking.openURL(url));
@@ -57,9 +58,12 @@ function Operator({ title }: { title: string }) {
 export function InfoScreen({ route }: ScreenProps<'Info'>) {
   const { t } = useTranslation();
   const { page } = route.params;
-  if (!INFO_PAGES.includes(page))
+  const exists = INFO_PAGES.includes(page);
+  const title = t(exists ? `info.pages.${page}` : 'info.title');
+  useTitle(title);
+  if (!exists)
     return (
-      <ScrollScreen bar={<TitleBar title={t('info.title')} />}>
+      <ScrollScreen bar={<TitleBar title={title} />}>
         <NotFound />
       </ScrollScreen>
     );
@@ -70,7 +74,7 @@ export function InfoScreen({ route }: ScreenProps<'Info'>) {
       key={page}
       wide
       bar={<TitleBar wide />}
-      hero={<Hero wide scene="corner" title={t(`info.pages.${page}`)} lead={lead} />}
+      hero={<Hero wide scene="corner" title={title} lead={lead} />}
     >
       <TwoColumns aside={<InfoMenu except={page} />}>
         {sections.map(({ heading, points, link }) => (

@@ -21,6 +21,7 @@ import { Notice } from '../../ui/notice';
 import { Screen, ScrollScreen } from '../../ui/screen';
 import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
+import { useTitle } from '../../ui/use-title';
 import { BeforeViewing } from './before-viewing';
 import { NoReviews } from './no-reviews';
 import { MapAndScores, PhoneHeader, PlaceActions, WideHeader } from './place-header';
@@ -50,7 +51,7 @@ export const PlaceScreen = observer(function PlaceScreen({
   const place = gone ? undefined : (detail.data ?? rememberedCard(id));
   const title = place ? placeTitle(place) : t('place.title');
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useTitle(place ? `${title}, ${place.county}` : title);
   // A merged place answers as the one it joined.
   useEffect(() => {
     if (place && place.id !== id) navigation.setParams({ id: place.id });

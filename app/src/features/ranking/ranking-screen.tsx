@@ -4,14 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   districtLabel,
-  FACTS,
   FEWEST_BUILDINGS,
   parseAmount,
   PLACE_TYPES,
   sizeFactOf,
-  USUAL_SIZES,
   type RankedNeighbourhood as Ranked,
-  type Size,
 } from '@rental/domain';
 import { UnknownDistrict } from '../../components/districts/unknown-district';
 import { answerText, factName } from '../../components/facts/fact-texts';
@@ -32,6 +29,8 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
+import { useTitle } from '../../ui/use-title';
+import { rankingChoice, sizesOf } from './choice';
 import { RankedNeighbourhood } from './ranked-neighbourhood';
 
 function parseBudget(typed: string): number | undefined {
@@ -44,9 +43,8 @@ type Props = ScreenProps<'Ranking'>;
 function Ranking({ route, navigation, city, county }: Props & { city: string; county: string }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const type = PLACE_TYPES.find((each) => each === route.params.type) ?? 'home';
-  const sizes: readonly Size[] = FACTS[sizeFactOf(type)].answers;
-  const size = sizes.find((each) => each === route.params.size) ?? USUAL_SIZES[type];
+  const { type, size } = rankingChoice(route.params);
+  useTitle(`${districtLabel({ city, county })}: ${t('insights.district.ranking')}`);
   const ranking = useApi('rankNeighbourhoods', { city, county, type, size });
   const [typed, setTyped] = useState('');
   const settled = useSettled(typed);
@@ -62,7 +60,7 @@ function Ranking({ route, navigation, city, county }: Props & { city: string; co
       />
       <ChipChoice
         label={factName(sizeFactOf(type))}
-        options={sizes.map((value) => ({ value, label: answerText(value) }))}
+        options={sizesOf(type).map((value) => ({ value, label: answerText(value) }))}
         value={size}
         onChange={(chosen) => navigation.setParams({ size: chosen })}
       />

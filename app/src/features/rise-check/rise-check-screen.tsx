@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useLayoutEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -27,17 +28,20 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ScrollScreen } from '../../ui/screen';
 import { TitleBar } from '../../ui/title-bar';
-import { checkRiseForm, currencyOf, sendForm, sentForm, type RiseForm } from './rise-form';
+import { useIsHydrated } from '../../platform/use-is-hydrated';
+import { BLANK, checkRiseForm, currencyOf, sendForm, sentForm, type RiseForm } from './rise-form';
 
 const RENT_KINDS = ['current', 'first'] as const;
 
 export function RiseCheckScreen({ navigation }: ScreenProps<'RiseCheck'>) {
   const { t } = useTranslation();
-  const { control, setValue, getValues, handleSubmit, formState } = useForm({
-    defaultValues: sentForm.get(),
+  const { control, setValue, getValues, handleSubmit, formState, reset } = useForm({
+    defaultValues: useIsHydrated() ? sentForm.get() : BLANK,
     resolver: resolverOf(checkRiseForm),
   });
   const form = useWatch({ control }) as RiseForm;
+  // A served page knows nothing of what this tab last sent.
+  useLayoutEffect(() => reset(sentForm.get()), [reset]);
   const { start } = form;
   const now = new Date();
   const renewals = start ? renewalsAround(start, currentDay(now)).choices : [];

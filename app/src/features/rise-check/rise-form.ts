@@ -19,7 +19,7 @@ export interface RiseForm extends Pick<RiseQuestion, 'type' | 'currency' | 'rent
   asked: string;
 }
 
-const BLANK: RiseForm = {
+export const BLANK: RiseForm = {
   type: 'home',
   start: null,
   years: 1,

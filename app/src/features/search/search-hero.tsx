@@ -6,7 +6,7 @@ import { Facades } from '../../ui/facades';
 import { Column, Row, Stack } from '../../ui/layout';
 import { Teal } from '../../ui/teal';
 import { Heading } from '../../ui/text';
-import { useHasLargeText, useIsNarrow } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 
 const HALF_A_BOX = 26;
@@ -14,7 +14,7 @@ const HALF_A_BOX = 26;
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-end', paddingRight: SPACE.l },
   words: { paddingTop: SPACE.l, paddingBottom: SPACE.l },
-  title: { fontSize: 23, lineHeight: 29 },
+  title: { fontSize: 21, lineHeight: 27 },
   behindBox: { position: 'absolute', top: 0, left: 0, right: 0, bottom: HALF_A_BOX },
   aroundBox: { bottom: 0 },
   bar: { paddingVertical: SPACE.s },
@@ -24,7 +24,6 @@ const styles = StyleSheet.create({
 export function SearchHero({ searching, children }: { searching: boolean; children: ReactNode }) {
   const { t } = useTranslation();
   const largeText = useHasLargeText();
-  const narrow = useIsNarrow();
   return (
     <View>
       {!searching && (
@@ -33,7 +32,7 @@ export function SearchHero({ searching, children }: { searching: boolean; childr
             <Row gap="xs" style={styles.line}>
               <Stack fill gap="s" style={styles.words}>
                 <Brand />
-                <Heading level={1} variant="heading" style={!narrow && styles.title}>
+                <Heading level={1} variant="heading" style={styles.title}>
                   {t('search.title')}
                 </Heading>
               </Stack>

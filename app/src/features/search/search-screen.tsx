@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { districtLabel } from '@rental/domain';
 import type { ListHandle } from '../../components/loading/endless-list';
 import { BesideMap } from '../../components/map/beside-map';
 import { RiseCheckBanner, RiseCheckChip } from '../../components/rents/invites';
@@ -17,6 +18,7 @@ import { SearchFieldShortcut } from '../../ui/search-field';
 import { Heading } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { SPACE, TOUCH_SIZE } from '../../ui/tokens';
+import { useTitle } from '../../ui/use-title';
 import { DistrictSuggestions } from './district-suggestions';
 import { DistrictSummary } from './district-summary';
 import { SearchBox } from './search-box';
@@ -135,10 +137,12 @@ const WideSearch = observer(function WideSearch() {
   );
 });
 
-export function SearchScreen(props: TabProps<'Search'>) {
+export const SearchScreen = observer(function SearchScreen(props: TabProps<'Search'>) {
+  const { t } = useTranslation();
+  useTitle(districtLabel(filters.district) || t('search.title'));
   return (
     <FiltersInUrl {...props}>
       <Screen>{useIsWide() ? <WideSearch /> : <PhoneSearch />}</Screen>
     </FiltersInUrl>
   );
-}
+});

@@ -10,7 +10,7 @@ import { searchByAddress } from './search-by-address';
 export const searchPlaces: Handler<'searchPlaces'> = async (
   { db, secret, counters },
   input,
-  { links },
+  { links, request },
 ) => {
   const { q, city, county, neighbourhood, type, minRating, bbox, sort = 'newest', cursor } = input;
   const district = resolveDistrict(input);
@@ -28,8 +28,15 @@ export const searchPlaces: Handler<'searchPlaces'> = async (
   };
   const cursors = sealedCursors(secret);
   function countIfEmpty<Found extends Page<unknown>>(page: Found) {
-    // Only a city on the list is kept, never what was typed. Moving the map is no search.
-    if (page.items.length === 0 && !page.nextCursor && !cursor && !bbox)
+    // Only a city on the list is kept, never what was typed. Moving the map is no search, and
+    // nor is rendering a page, whose reader's app asks again.
+    if (
+      page.items.length === 0 &&
+      !page.nextCursor &&
+      !cursor &&
+      !bbox &&
+      !request.headers['sec-purpose']
+    )
       counters.count('emptySearches', district.city);
     return page;
   }

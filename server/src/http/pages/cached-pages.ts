@@ -1,0 +1,86 @@
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import Negotiator from 'negotiator';
+import { SECOND, type PageRequest } from '@rental/domain';
+import type { Services } from '../../infra/services';
+import { pageRequestOf, VARY } from './page-request';
+import { createRenderer } from './renderer';
+
+/** Counted from before its data was read. So short that no instance has to tell another of a change. */
+const LIFETIME = SECOND;
+/** A page is about 20 KB, and no more than the API's longest replies allow. */
+const MOST_KEPT = 100;
+
+export const NO_INDEX = { 'x-robots-tag': 'noindex' };
+
+const ENCODINGS = {
+  br: (html: string) =>
+    promisify(brotliCompress)(html, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
+  gzip: (html: string) => promisify(gzip)(html),
+};
+type Encoding = keyof typeof ENCODINGS;
+
+function encodingOf(request: FastifyRequest) {
+  const accepted = new Negotiator(request).encodings();
+  return (Object.keys(ENCODINGS) as Encoding[]).find((name) => accepted.includes(name));
+}
+
+interface Reply {
+  status: number;
+  headers: Record<string, string>;
+  body?: Buffer;
+}
+
+/** Gives the function from a request to its page, or to nothing if the renderer is busy or fails. */
+export function cachedPages(server: FastifyInstance, services: Services, rendererFile: string) {
+  const renderer = createRenderer(rendererFile);
+  server.addHook('onClose', renderer.stop);
+
+  /** The renderer's only source of data: the public API, with no token. */
+  const apiFor =
+    ({ ip, protocol, host }: FastifyRequest) =>
+    (url: string) =>
+      server.inject({
+        url,
+        remoteAddress: ip,
+        headers: { host, 'x-forwarded-proto': protocol, 'sec-purpose': 'prefetch' },
+      });
+
+  async function make(
+    request: FastifyRequest,
+    page: PageRequest,
+    encoding?: Encoding,
+  ): Promise<Reply> {
+    const rendered = await renderer.render(page, apiFor(request));
+    const { status } = rendered;
+    if (status === 301) return { status, headers: { location: rendered.location } };
+    return {
+      status,
+      headers: {
+        'content-type': 'text/html; charset=utf-8',
+        'content-language': page.locale,
+        vary: VARY,
+        ...(encoding && { 'content-encoding': encoding }),
+        ...(!rendered.indexed && NO_INDEX),
+      },
+      body: encoding ? await ENCODINGS[encoding](rendered.html) : Buffer.from(rendered.html),
+    };
+  }
+
+  const cache = new LRUCache<string, Promise<Reply | void>>({ ttl: LIFETIME, max: MOST_KEPT });
+
+  return (request: FastifyRequest) => {
+    const page = pageRequestOf(services, request);
+    const encoding = encodingOf(request);
+    const key = JSON.stringify([page, encoding]);
+    const kept = cache.get(key);
+    if (kept || renderer.isBusy()) return kept;
+    const reply = make(request, page, encoding).catch((err: unknown) =>
+      request.log.error({ err }, 'a page was not rendered'),
+    );
+    cache.set(key, reply);
+    return reply;
+  };
+}
