@@ -86,6 +86,12 @@ export function browserUser(page, product) {
   };
 }
 
+/** Answers every page with the empty shell, as a busy server does. */
+export const serveShell = (page) =>
+  page.route(/^(?!.*\/api\/)(?!.*\.\w+$)/, (route, request) =>
+    route.continue({ url: new URL('/index.html', request.url()).href }),
+  );
+
 export async function expectAccessible(page) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, serveShell, test } from './fixtures';
 
 test('a place opens on its first review, and keeps its address in view', async ({
   user,
@@ -10,6 +10,7 @@ test('a place opens on its first review, and keeps its address in view', async (
   await product.addReview(place.id, { facts: { damp: 'yes' } });
   await product.addReview(place.id, { title: 'The newest words' });
   await page.setViewportSize({ width: 390, height: 844 });
+  await serveShell(page);
   await page.route(
     '**/places/*/summary',
     (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }),

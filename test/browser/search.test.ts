@@ -1,6 +1,6 @@
 import { chooseArea, chooseType } from '../acceptance/steps';
 import { aPlace } from '../support/samples';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, serveShell, test } from './fixtures';
 
 test('Search filters by district, type and rating', async ({ user, product, page }) => {
   const home = await product.addPlace({ addressText: 'Konut Sk. No:1' });
@@ -98,6 +98,7 @@ test('a failed search offers Retry, and never says that there are no places', as
   user,
   page,
 }) => {
+  await serveShell(page);
   await page.route(
     '**/api/v1/places?*',
     (route) => route.fulfill({ status: 500, json: { code: 'server_error' } }),
