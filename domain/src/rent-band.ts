@@ -34,7 +34,7 @@ interface RentBand extends Band {
 }
 
 const rentBandOf = ({ rent, currency, rentYear }: Rent): RentBand | null =>
-  rent && currency && rentYear ? { ...bandOf(rent), currency, year: rentYear } : null;
+  rent && currency && rentYear ? { currency, year: rentYear, ...bandOf(rent) } : null;
 
 export const moneyOfBand = ({ low, currency, year }: RentBand) => ({
   amount: middleOfBand(low),

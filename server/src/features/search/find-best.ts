@@ -45,7 +45,7 @@ const firstFound = prepareSql(
       select count(*), min(district) as first_district, max(district) as last_district,
         case when count(*) < most then array_agg(place_id)::text end as ids,
         (array_agg(place_id) filter (where flat <> '' and flat = ${flat}))::text as ids_of_flat,
-        (array_agg(place_id order by abs(nullif(door, '')::int - nullif(${door}::int, 0))))[:${sql.lit(CLOSEST)}] as closest,
+        to_json((array_agg(place_id order by abs(nullif(door, '')::int - nullif(${door}::int, 0))))[:${sql.lit(CLOSEST)}]) as closest,
         bool_and(by_door or kind in ('building', 'estate')) as names_building,
         bool_and(kind = 'estate' and not by_door and not by_block) as names_estate
       from (

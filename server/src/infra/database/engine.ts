@@ -38,8 +38,7 @@ function withCamelCaseKeys(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(withCamelCaseKeys);
   const result: Record<string, unknown> = {};
-  for (const [key, inner] of Object.entries(value))
-    result[camelCase(key)] = withCamelCaseKeys(inner);
+  for (const key in value) result[camelCase(key)] = withCamelCaseKeys(value[key as keyof object]);
   return result;
 }
 
