@@ -34,6 +34,7 @@ export const REVIEWS_PER_PAGE = 10;
 export const PHOTOS_IN_STRIP = 30;
 export const NEARBY_BUILDINGS = 8;
 export const QUEUE_ITEMS_PER_PAGE = 20;
+export const MOST_COUNTED_IN_QUEUE = 1000;
 export const SUSPENSIONS_PER_PAGE = 20;
 export const NOTIFICATIONS_PER_PAGE = 30;
 /** The bound of a list that has neither pages nor a natural end. */

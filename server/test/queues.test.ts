@@ -1,6 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { brokenInvariants } from '../../dev/invariants';
 import { BODY } from '../../test/support/samples';
+import { readQueueStates } from '../src/features/moderation/queues';
 import { attach, moderatedServer, NOTICE } from './support/moderating';
 import { refused } from './support/test-server';
 
@@ -22,6 +23,9 @@ test('Reports lists each review once: the hidden first, then the oldest', async 
   const { reports } = await moderator.call('getQueues');
   const firstReport = (await server.caseOf(reviews[0])).reports.at(-1);
   expect(reports).toEqual({ count: 27, waitingSince: firstReport.createdAt });
+  const countedUpTo = async (most) => (await readQueueStates(server.db, most)).reports;
+  const [some, all] = [await countedUpTo(10), await countedUpTo(null)];
+  expect([some.count, all.count, some.waitingSince]).toEqual([10, 27, all.waitingSince]);
 
   await hidden.author.call('deleteReview', { id: hidden.id });
   await server.runJobs();

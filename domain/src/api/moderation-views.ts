@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { LONGEST_LIST, REVIEWS_PER_PAGE } from '../limits';
+import { MOST_COUNTED_IN_QUEUE, LONGEST_LIST, REVIEWS_PER_PAGE } from '../limits';
 import {
   LOGGED_ACTIONS,
   PATTERNS,
@@ -17,7 +17,12 @@ import { placeAddress, placeCard } from './place-views';
 import { reply } from './replies';
 import { reviewBase } from './review-views';
 
-const queueState = reply.object({ count: reply.count, waitingSince: reply.timestamp.nullable() });
+const queueState = reply.object({
+  count: reply.count
+    .max(MOST_COUNTED_IN_QUEUE)
+    .meta({ description: 'At its maximum, there may be more' }),
+  waitingSince: reply.timestamp.nullable(),
+});
 
 export const queueStates = reply.object({
   reports: queueState,

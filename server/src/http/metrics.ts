@@ -33,7 +33,7 @@ async function readBacklog({ db, now }: Services) {
 
   const items = gauge('rental_queue_items', 'Items that wait for a moderator', 'queue');
   const age = gauge('rental_queue_age_seconds', 'How long the oldest has waited', 'queue');
-  for (const [queue, { count, waitingSince }] of Object.entries(await readQueueStates(db))) {
+  for (const [queue, { count, waitingSince }] of Object.entries(await readQueueStates(db, null))) {
     items.set({ queue }, count);
     age.set({ queue }, waitingSince ? (now().getTime() - Date.parse(waitingSince)) / SECOND : 0);
   }

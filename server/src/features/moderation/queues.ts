@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import {
+  MOST_COUNTED_IN_QUEUE,
   QUEUE_ITEMS_PER_PAGE,
   type QueueItem,
   type QueueName,
@@ -13,13 +14,17 @@ import type { Services } from '../../infra/services';
 import { openReportsOn } from '../cases/reports';
 import { BLANK_SUMMARY, SUMMARIES } from './queue-summaries';
 
-/** Each queue's size, and since when its oldest item has waited. */
-export function readQueueStates(db: Db): Promise<QueueStates> {
+/** Each queue's size, counted up to `most`, and since when its oldest item has waited. */
+export function readQueueStates(
+  db: Db,
+  most: number | null = MOST_COUNTED_IN_QUEUE,
+): Promise<QueueStates> {
   const stateOf = <Queue extends QueueName>(queue: Queue) =>
-    sql<QueueStates[Queue]>`json_build_object(
-      'count', (select count(*) from queue_items where queue = ${queue}),
-      'waitingSince', (select min(waiting_since) from queue_items where queue = ${queue})
-    )`.as(queue);
+    sql<QueueStates[Queue]>`(
+      select json_build_object('count', count(*), 'waitingSince', min(waiting_since)) from (
+        select waiting_since from queue_items where queue = ${queue}
+        order by waiting_since limit ${sql.lit(most)}
+      ) as oldest)`.as(queue);
   return db
     .selectNoFrom([stateOf('reports'), stateOf('appeals'), stateOf('proofs')])
     .executeTakeFirstOrThrow();

@@ -1,4 +1,4 @@
-import { QUEUES, type QueueName } from '@rental/domain';
+import { MOST_COUNTED_IN_QUEUE, QUEUES, type QueueName } from '@rental/domain';
 import { useApi } from '../../../data/queries';
 import { formatNumber } from '../../../i18n/format';
 import { formatTimeSince } from '../../../i18n/format-time';
@@ -37,7 +37,8 @@ export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName)
         const { count, waitingSince } = queues?.[name] ?? {};
         const title = t(`queue.names.${name}`);
         const oldest = waitingSince && t('queue.oldest', { time: formatTimeSince(waitingSince) });
-        const waiting = count === undefined ? '–' : formatNumber(count);
+        const orMore = count === MOST_COUNTED_IN_QUEUE ? '+' : '';
+        const waiting = count === undefined ? '–' : formatNumber(count) + orMore;
         const selected = name === props.value;
         const color = selected ? 'onAccent' : 'text';
         return (
