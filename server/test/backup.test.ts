@@ -200,7 +200,8 @@ describe('a backup', async () => {
   });
 
   test('fails whole when its folder is missing, or the store fails halfway', async () => {
-    await expect(backUp(services, join(folder, 'absent', 'saved'))).rejects.toThrow('ENOENT');
+    await expect(backUp(services, join(folder, 'absent', 'saved'))).rejects.toThrow('no folder');
+    await expect(backUp(services, folder)).rejects.toThrow('Name a file');
     const get = (key) =>
       key.endsWith('.jpg') ? Promise.reject(new Error('gone')) : services.files.get(key);
     const before = readdirSync(folder);

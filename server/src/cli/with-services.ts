@@ -1,4 +1,4 @@
-import { openDatabase } from '../infra/database/open';
+import { hasDatabase, openDatabase } from '../infra/database/open';
 import { openFileStore } from '../infra/files/open';
 import type { Stores } from '../infra/files/ownership';
 import { createLog } from '../infra/log';
@@ -25,6 +25,11 @@ export async function withServices(
   work: (services: Services) => Promise<void>,
   settings = readSettings(process.env),
 ) {
+  if (!hasDatabase(settings)) {
+    console.error(
+      `DATABASE_URL is not set, so this makes a new database in ${settings.DATA_DIR}. To reach your server's, run it in the server's folder.`,
+    );
+  }
   const services = await openServices(settings);
   try {
     await work(services);

@@ -1,5 +1,6 @@
+import { statSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, join, sep } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { sql } from 'kysely';
@@ -13,6 +14,14 @@ import { checkArchive, dumpFile, MANIFEST_FILE, MIGRATIONS_FILE, type Manifest }
 import { countRows, dumpRows } from './dump-rows';
 import { FEW_AT_ONCE, photoKeys } from './photo-keys';
 import { withUnfinishedArchive } from './unfinished';
+
+const isFolder = (path: string) => statSync(path, { throwIfNoEntry: false })?.isDirectory();
+
+function refuseWrongTarget(file: string) {
+  if (isFolder(file) || file.endsWith(sep))
+    throw new OperatorError(`Name a file, such as ${join(file, 'rental.tar.gz')}.`);
+  if (!isFolder(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
+}
 
 async function refuseWrongSettings({ db, files }: Stores) {
   if ((await appliedMigrations(db)).length === 0)
@@ -76,6 +85,7 @@ async function write(stores: Stores, path: string) {
 }
 
 export async function backUp(stores: Stores, file: string) {
+  refuseWrongTarget(file);
   await refuseWrongSettings(stores);
   return withUnfinishedArchive(stores.settings.DATA_DIR, file, async (unfinished) => {
     const lost = await write(stores, unfinished);

@@ -1,5 +1,5 @@
 import { appliedMigrations, migrate, missingMigrations } from '../../infra/database/migrate';
-import type { Db } from '../../infra/database/tables';
+import { embeddedFolder } from '../../infra/database/open';
 import type { Stores } from '../../infra/files/ownership';
 import { makeJobsDue } from '../../infra/job-loop';
 import { OperatorError } from '../../infra/operator-error';
@@ -12,19 +12,22 @@ import { holdsData, loadRows } from './load-rows';
 import { findDeletions, repeatDeletions } from './repeat-deletions';
 import { restoreFiles } from './restore-files';
 
+function needsNewDatabase(reason: string, { DATABASE_URL, DATA_DIR }: Stores['settings']) {
+  const step = DATABASE_URL
+    ? 'create a new database and name it in DATABASE_URL'
+    : `first move the folder ${embeddedFolder(DATA_DIR)} away`;
+  return new OperatorError(`${reason} To restore, ${step}.`);
+}
+
 /**
  * Loads the rows into the tables that they were made for, and only then brings those up to date.
  * Gives the archive's tables that are not this program's.
  */
-async function restoreRows(trx: Db, file: string, { migrations, rows }: Contents) {
+async function restoreRows({ db: trx, settings }: Stores, file: string, { migrations, rows }: Contents) {
   await migrate(trx, await missingMigrations(migrations));
-  if (await holdsData(trx))
-    throw new OperatorError('The database already holds data. Restore into an empty one.');
-  if ((await appliedMigrations(trx)).length > migrations.length) {
-    throw new OperatorError(
-      'This backup is from an earlier version. Restore it into a database that has no tables yet.',
-    );
-  }
+  if (await holdsData(trx)) throw needsNewDatabase('The database already holds data.', settings);
+  if ((await appliedMigrations(trx)).length > migrations.length)
+    throw needsNewDatabase("The backup is older than this database's tables.", settings);
   await loadRows(trx, readDump(file));
   const loaded = await countRows(trx);
   expectRows(loaded, rows, Object.keys(loaded));
@@ -43,7 +46,7 @@ export async function restore(stores: Stores, file: string, { move = false } = {
 
   return stores.db.transaction().execute(async (trx) => {
     const restored = { ...stores, db: trx };
-    const skippedTables = await restoreRows(trx, file, contents);
+    const skippedTables = await restoreRows(restored, file, contents);
     if (move) await goLive(restored);
     else {
       // The old server has most likely sent it.

@@ -14,7 +14,7 @@ export interface Database {
   engine: Engine;
 }
 
-const embeddedFolder = (dataDir: string) => join(dataDir, 'database');
+export const embeddedFolder = (dataDir: string) => join(dataDir, 'database');
 
 export const hasDatabase = ({ DATABASE_URL, DATA_DIR }: Settings): boolean =>
   DATABASE_URL !== undefined || existsSync(embeddedFolder(DATA_DIR));
