@@ -46,7 +46,9 @@ phoneTest('a draft of version 0.1.0 opens and is sent whole', async ({ user, pro
   await goToStep(user, 3);
   await user.findsValue('Title', 'Güneş alan, sakin bir daire');
   await submit(user);
-  expect(await reviewsOf(author)).toMatchObject([{ ...WITH_FILES, facts: { dues: { amount: 750 } } }]);
+  expect(await reviewsOf(author)).toMatchObject([
+    { ...WITH_FILES, facts: { dues: { amount: 750 } } },
+  ]);
   expect(await leftOnPhone()).toEqual([]);
 });
 
@@ -69,7 +71,9 @@ for (const recording of readdirSync(RELEASES).filter((name) => /(?<!^0\.1\.0)\.j
     });
 
     expect((await author.call('listSavedPlaces')).items).toMatchObject([{ id: names.PLACE_ID }]);
-    expect((await author.call('listSavedBuildings')).items).toMatchObject([{ id: names.BUILDING_ID }]);
+    expect((await author.call('listSavedBuildings')).items).toMatchObject([
+      { id: names.BUILDING_ID },
+    ]);
     expect((await earlierUser.send('getMe')).status).toBe(401);
     await user.open('/checklist');
     await user.sees(/^1 \/ \d+$/);

@@ -65,9 +65,13 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
     const expected = [UNSTEADY, ...(CHANGED_SINCE[version] ?? [])];
     const surprises = [];
     for (const { reader, path, body } of replies)
-      for (const { field, was, is } of differences(body, await read(server.url, path, accessTokens[reader]))) {
+      for (const { field, was, is } of differences(
+        body,
+        await read(server.url, path, accessTokens[reader]),
+      )) {
         const where = `${reader} ${path} ${field}`;
-        if (!expected.some((pattern) => pattern.test(where))) surprises.push(`${where}: ${JSON.stringify({ was, is })}`);
+        if (!expected.some((pattern) => pattern.test(where)))
+          surprises.push(`${where}: ${JSON.stringify({ was, is })}`);
       }
     expect(surprises).toEqual([]);
     expect(replies.length).toBeGreaterThan(100);
@@ -133,8 +137,12 @@ function testWhatFollowsFromTheFirstRelease({ db, visitor, member, addReview }) 
   test('what was in Cumhurıyet is listed, summed up and geocoded in Cumhuriyet', async () => {
     const district = { city: 'Samsun', county: 'Atakum', neighbourhood: 'Cumhuriyet' };
     expect(await search(district)).toMatchObject([district]);
-    expect((await visitor.call('getDistrictSummary', district)).items).toMatchObject([{ reviewCount: 1 }]);
-    expect((await visitor.call('geocode', { q: 'dalga sk' })).items).toMatchObject([{ suburb: 'Cumhuriyet' }]);
+    expect((await visitor.call('getDistrictSummary', district)).items).toMatchObject([
+      { reviewCount: 1 },
+    ]);
+    expect((await visitor.call('geocode', { q: 'dalga sk' })).items).toMatchObject([
+      { suburb: 'Cumhuriyet' },
+    ]);
   });
 }
 

@@ -28,7 +28,9 @@ async function addDrafts({ author, place, review }) {
 
   const whole = draftOf(place);
   const facts = { ...form.facts, dues: '0', rooms: '2+1' };
-  await changeDraft(whole, () => ({ payload: { ...form, title: 'With files', rent: '17,5 bin', facts } }));
+  await changeDraft(whole, () => ({
+    payload: { ...form, title: 'With files', rent: '17,5 bin', facts },
+  }));
   picker.next = [await photo()];
   await attachPhoto(whole, (await pickPhotos())[0].file);
   picker.next = [pdf()];
@@ -67,6 +69,9 @@ phoneTest(`record version ${version}`, async ({ product }) => {
   const stored = JSON.stringify({ keychain: Object.fromEntries(keychain), entries }, null, 2);
   writeFileSync(
     join(__dirname, `${version}.json`),
-    Object.entries(names).reduce((text, [name, value]) => text.replaceAll(value, name), `${stored}\n`),
+    Object.entries(names).reduce(
+      (text, [name, value]) => text.replaceAll(value, name),
+      `${stored}\n`,
+    ),
   );
 });

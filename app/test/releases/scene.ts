@@ -21,7 +21,8 @@ export async function setScene(product) {
     REVIEW_ID: review.id,
     PHOTO_ID: review.photos[0].id,
     AD_ID: ad.id,
-    ENDED_SESSION_ID: JSON.parse(Buffer.from(earlierUser.accessToken.split('.')[1], 'base64url')).sid,
+    ENDED_SESSION_ID: JSON.parse(Buffer.from(earlierUser.accessToken.split('.')[1], 'base64url'))
+      .sid,
   };
   return { names, place, review, author, earlierUser };
 }

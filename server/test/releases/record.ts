@@ -67,7 +67,9 @@ mkdirSync(folder, { recursive: true });
 
 const idsIn = async (table) =>
   (await services.db.selectFrom(table).select('id').execute()).map(({ id }) => id);
-const ids = await Promise.all(['places', 'buildings', 'reviews', 'claims', 'answers', 'ads'].map(idsIn));
+const ids = await Promise.all(
+  ['places', 'buildings', 'reviews', 'claims', 'answers', 'ads'].map(idsIn),
+);
 const references = (await idsIn('notices')).map(noticeReference);
 const replies = await readEverything(url, people, [...ids.flat(), ...references]);
 writeFileSync(join(folder, 'replies.json.br'), brotliCompressSync(JSON.stringify(replies)));

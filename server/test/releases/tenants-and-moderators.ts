@@ -89,7 +89,8 @@ export async function addTenantsAndModerators({ services, visitor, moderator, pe
     facts: { dues: { amount: 750, currency: 'TRY' }, deposit: 'part', damp: 'yes' },
   });
   const photos = [];
-  for (let count = 0; count < 3; count++) photos.push((await upload(edited, 'Photo', jpeg)).body.id);
+  for (let count = 0; count < 3; count++)
+    photos.push((await upload(edited, 'Photo', jpeg)).body.id);
   await as(edited, 'orderPhotos', { order: [...photos].reverse() });
   await as(edited, 'requestPhotoUpload', { idempotencyKey: 'never sent' });
   await after(edited, bora, 'dismiss', can, 'proof', 'reject_proof');

@@ -23,7 +23,11 @@ function needsNewDatabase(reason: string, { DATABASE_URL, DATA_DIR }: Stores['se
  * Loads the rows into the tables that they were made for, and only then brings those up to date.
  * Gives the archive's tables that are not this program's.
  */
-async function restoreRows({ db: trx, settings }: Stores, file: string, { migrations, rows }: Contents) {
+async function restoreRows(
+  { db: trx, settings }: Stores,
+  file: string,
+  { migrations, rows }: Contents,
+) {
   await migrate(trx, await missingMigrations(migrations));
   if (await holdsData(trx)) throw needsNewDatabase('The database already holds data.', settings);
   if ((await appliedMigrations(trx)).length > migrations.length)
