@@ -40,12 +40,17 @@ export function cachedPages(server: FastifyInstance, services: Services, rendere
 
   /** The renderer's only source of data: the public API, with no token. */
   const apiFor =
-    ({ ip, protocol, host }: FastifyRequest) =>
+    ({ socket, ip, protocol, host }: FastifyRequest) =>
     (url: string) =>
       server.inject({
         url,
-        remoteAddress: ip,
-        headers: { host, 'x-forwarded-proto': protocol, 'sec-purpose': 'prefetch' },
+        remoteAddress: socket.remoteAddress,
+        headers: {
+          host,
+          'x-forwarded-for': ip,
+          'x-forwarded-proto': protocol,
+          'sec-purpose': 'prefetch',
+        },
       });
 
   async function make(
