@@ -61,6 +61,22 @@ for (const width of [360, 1280]) {
   });
 }
 
+test('at 200% zoom on a phone, the Queue fits and its buttons follow the case', async ({
+  user,
+  product,
+  page,
+}) => {
+  await page.setViewportSize({ width: 180, height: 370 });
+  await reportedReview(product);
+  await user.open('/queue', { as: await moderatorOf(product) });
+  for (const name of ['Skip', 'More for moderators', /^Reports: 1/])
+    await expect(user.control(name)).toBeInViewport({ ratio: 1 });
+  await user.findsEnabled('Dismiss');
+  await expect(user.control('Dismiss')).not.toBeInViewport();
+  await user.tap('Dismiss');
+  await user.sees('All done');
+});
+
 test('a decision that comes too late says what happened', async ({ user, product, page }) => {
   const review = await reportedReview(product);
   const deleted = await reportedReview(product, { title: 'Soon gone' });

@@ -27,7 +27,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: 6 },
-  icon: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
+  icon: { width: 54, maxWidth: '100%', alignItems: 'center', paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
   current: { backgroundColor: colors.softAccent },
   inline: { flexDirection: 'row' },
   inlineItem: {
@@ -83,6 +83,7 @@ function MenuItem({ name, current, hasNews, inline }: ItemProps) {
         bold={current}
         color={color}
         maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
       >
         {label}
       </Text>

@@ -87,7 +87,7 @@ export function MenuRow({ label, value, icon, ...press }: Props & { value?: stri
             </Text>
           )}
         </Stack>
-        {CHEVRON}
+        {!largeText && CHEVRON}
       </Row>
     </Touch>
   );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useHasLargeText } from './theme';
 import { RADIUS, SPACE, type Color } from './tokens';
 
 const TONES = {
@@ -42,7 +42,7 @@ export function Notice({ children, tone = 'accent', icon }: Props) {
   const { ink, ground } = TONES[tone];
   const backgroundColor = useColors()[ground];
   return (
-    <Row top style={[styles.notice, { backgroundColor }]}>
+    <Row top wrap={useHasLargeText()} style={[styles.notice, { backgroundColor }]}>
       <Icon
         glyph={icon ?? (tone === 'warning' || tone === 'danger' ? TriangleAlert : Info)}
         color={ink}

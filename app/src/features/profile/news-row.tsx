@@ -5,7 +5,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Reply from 'lucide-react-native/icons/reply';
 import Scale from 'lucide-react-native/icons/scale';
-import { useTranslation } from 'react-i18next';
 import { placeTitle, type InboxItem } from '@rental/domain';
 import { labelledReason } from '../../components/reviews/reason-text';
 import { useOpenNews } from '../../components/account/use-open-news';
@@ -26,7 +25,6 @@ const ICONS = {
 };
 
 export function NewsRow({ item }: { item: InboxItem }) {
-  const { t } = useTranslation();
   const openNews = useOpenNews();
   const place = useApi(
     'getPlace',

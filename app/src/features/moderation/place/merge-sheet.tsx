@@ -66,7 +66,6 @@ export function MergeSheet({
 }) {
   const t = useTexts();
   const [pair, setPair] = useState(first);
-  const [note, setNote] = useState('');
   const [keep, setKeep] = useState<string[]>([]);
   const query = useApi(
     'previewMerge',
