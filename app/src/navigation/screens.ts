@@ -109,7 +109,7 @@ export const SCREENS: {
   Report: { title: 'report.title', ...reporting('ReportScreen') },
   Notice: { title: 'community.notice', ...reporting('NoticeScreen') },
   NoticeOutcome: {
-    title: 'notices.lookUp',
+    title: 'notices.title',
     ...reporting('NoticeOutcomeScreen'),
   },
   Owner: { title: 'owners.title', ...owner('OwnerScreen'), bar: 'own' },
