@@ -27,7 +27,13 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   barItem: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: 6 },
-  icon: { width: 54, maxWidth: '100%', alignItems: 'center', paddingVertical: SPACE.xs, borderRadius: RADIUS.pill },
+  icon: {
+    width: 54,
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
   current: { backgroundColor: colors.softAccent },
   inline: { flexDirection: 'row' },
   inlineItem: {
