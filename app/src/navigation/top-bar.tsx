@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationControl } from '../components/results/location-control';
+import { useLinkedDistrict } from '../data/linked-district';
 import { SearchBox } from '../features/search/search-box';
 import { searchWith } from '../routes';
 import { Brand } from '../ui/brand';
@@ -27,11 +28,20 @@ const useStyles = themed((colors) => ({
   location: { maxWidth: '45%', marginRight: 5 },
 }));
 
-function TopBar({ current }: { current: string | undefined }) {
+interface Props {
+  current: string | undefined;
+  /** Those of the current tab. */
+  params: object | undefined;
+}
+
+function TopBar({ current, params }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const linked = useLinkedDistrict(params);
+  // Until then the filters still hold the last district.
+  const lookedUp = linked.data !== undefined || linked.error !== null;
   const edgeToEdge = current === 'Search' || current === 'Map' || current === 'Queue';
 
   function showResults() {
@@ -49,7 +59,7 @@ function TopBar({ current }: { current: string | undefined }) {
           <SearchBox
             onSubmitEditing={showResults}
             end={
-              <LocationControl
+              lookedUp && <LocationControl
                 style={styles.location}
                 onChanged={current === 'Map' ? undefined : showResults}
               />
@@ -65,11 +75,12 @@ function TopBar({ current }: { current: string | undefined }) {
 /** Tops every wide screen with the name, the search box and the tabs. */
 export function WithTopBar({ state, children }: { state: NavigationState; children: ReactNode }) {
   const route = state.routes[state.index];
+  const tabs = route?.state;
   const current =
     route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Search') : undefined;
   return (
     <View style={{ flex: 1 }}>
-      {useIsWide() && <TopBar current={current} />}
+      {useIsWide() && <TopBar current={current} params={tabs?.routes[tabs.index ?? 0]?.params} />}
       {children}
     </View>
   );

@@ -7,6 +7,7 @@ import type { Services } from '../infra/services';
 import { mayBeIndexed } from '../infra/settings';
 import { originOf } from '../infra/signed-links';
 import { createThrottle } from '../infra/throttle';
+import { compress, encodingOf } from './compress';
 
 function toXml(origin: string, root: string, item: string, entries: Entry[]) {
   const site = escapeXml(origin);
@@ -47,10 +48,12 @@ export function guideCrawlers(server: FastifyInstance, services: Services) {
   for (const path of ['/sitemap.xml', '/sitemap-:name.xml'])
     server.get<{ Params: { name?: string } }>(path, async (request, reply) => {
       const origin = originOf(services, request);
-      const xml = await throttled(() => sitemapXml(services, origin, request.params.name));
+      const { headers, body } = await throttled(async () =>
+        compress(await sitemapXml(services, origin, request.params.name), encodingOf(request)),
+      );
       return reply
         .type('application/xml; charset=utf-8')
-        .header('cache-control', 'no-cache')
-        .send(xml);
+        .headers({ ...headers, 'cache-control': 'no-cache', vary: 'accept-encoding' })
+        .send(body);
     });
 }
