@@ -23,6 +23,7 @@ const settings = readSettings({
   MAP_STYLE_URL,
   DATA_DIR: '.demo-data',
   LOG_LEVEL: 'warn',
+  NO_INDEX: 'true',
 });
 
 if (!existsSync(settings.DATA_DIR)) {

@@ -100,7 +100,7 @@ test('ratings and the way up are structured data, and a building has no score fo
     name: 'Söğüt Sk. No:9, D:4',
     aggregateRating: { ratingValue: 4, reviewCount: 1 },
   });
-  expect(trail.itemListElement[1]).toMatchObject({
+  expect(trail.itemListElement[2]).toMatchObject({
     name: 'Kadıköy',
     item: `${SITE}/city/istanbul/kadikoy`,
   });
@@ -150,6 +150,7 @@ test.each([
   '/city/istanbul/cankaya',
   '/districts/atlantis/merkez',
   '/about/constructor',
+  '/rights/pets',
   '/nowhere',
   '//elsewhere/places',
 ])('%s is a real 404', async (path) => {

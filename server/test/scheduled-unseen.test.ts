@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { api, districtPagePath, MINUTE, rankingPath, sharePicturePath } from '@rental/domain';
 import { seededRandom } from '../../dev/random';
 import { owning } from '../../test/support/owning';
@@ -76,6 +76,14 @@ async function createWorld(server) {
   };
 }
 
+/** A page's status and head. Its body is made of the reads below. */
+async function pageAt(url) {
+  const reply = await fetch(`${url}?uncached=${crypto.randomUUID()}`);
+  const head = (await reply.text()).match(/<title>.*?<|<meta name="description".*?>|data-view/g);
+  expect(head, 'the empty shell was served').toContain('data-view');
+  return { status: reply.status, robots: reply.headers.get('x-robots-tag'), head };
+}
+
 /** What search engines and chats fetch. */
 async function readAsCrawler({ url }, known) {
   const pages = [
@@ -84,8 +92,9 @@ async function readAsCrawler({ url }, known) {
     districtPagePath(CAFERAGA),
     rankingPath(CAFERAGA),
   ];
-  const pictures = [];
+  const [heads, pictures] = [[], []];
   for (const page of pages) {
+    heads.push(await vi.waitFor(() => pageAt(url + page), MINUTE));
     const reply = await fetch(url + sharePicturePath(page, 'tr'));
     pictures.push(
       createHash('sha1')
@@ -93,7 +102,7 @@ async function readAsCrawler({ url }, known) {
         .digest('hex'),
     );
   }
-  return { pictures, sitemap: comparable(await readSitemap(url)) };
+  return { heads, pictures, sitemap: comparable(await readSitemap(url)) };
 }
 
 /** Every read of the endpoint table, about everything known and about the `secrets`. */

@@ -11,14 +11,13 @@ const text = async (path) => (await fetch(url + path)).text();
 const listed = async () =>
   (await readSitemap(url)).filter(({ file }) => file !== '/sitemap-pages.xml');
 
-test('robots.txt names the sitemap, unless the server has no address of its own', async () => {
+test('robots.txt names the sitemap, unless the site is not to be indexed', async () => {
   expect(await text('/robots.txt')).toBe(
     'User-agent: *\nAllow: /\n\nSitemap: https://rental.test/sitemap.xml\n',
   );
-  const { PUBLIC_URL } = services.settings;
-  services.settings.PUBLIC_URL = undefined;
+  services.settings.NO_INDEX = true;
   expect(await text('/robots.txt')).toBe('User-agent: *\nDisallow: /\n');
-  services.settings.PUBLIC_URL = PUBLIC_URL;
+  services.settings.NO_INDEX = false;
 });
 
 test('before the first review there are only the fixed pages', async () => {

@@ -59,10 +59,12 @@ function TopBar({ current, params }: Props) {
           <SearchBox
             onSubmitEditing={showResults}
             end={
-              lookedUp && <LocationControl
-                style={styles.location}
-                onChanged={current === 'Map' ? undefined : showResults}
-              />
+              lookedUp && (
+                <LocationControl
+                  style={styles.location}
+                  onChanged={current === 'Map' ? undefined : showResults}
+                />
+              )
             }
           />
         </View>

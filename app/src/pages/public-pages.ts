@@ -22,10 +22,9 @@ import { currentLocale, i18n } from '../i18n';
 import { formatScore } from '../i18n/format';
 import * as infoPages from '../i18n/pages';
 import { descriptions } from '../i18n/pages/descriptions';
-import { rights } from '../i18n/pages/rights';
-import type { StackParams, TabParams } from '../routes';
+import { RIGHTS_TOPICS, type StackParams, type TabParams } from '../routes';
 import { dotted } from '../ui/text';
-import { buildingData, districtData, placeData, trailTo } from './structured-data';
+import { buildingData, districtData, placeData, siteData, trailTo } from './structured-data';
 
 export interface AboutPage {
   /** Where it lives. Any other way to it is redirected there. */
@@ -72,7 +71,8 @@ export const PUBLIC_PAGES: {
       levelBelow(district) && readApi('countDistrictReviews', district),
       prefetchCpi(),
     ]);
-    if (!summaries) return { path: PUBLIC_PATHS.Search, description: words().home };
+    if (!summaries)
+      return { path: PUBLIC_PATHS.Search, description: words().home, structured: [siteData()] };
 
     const name = districtLabel(district);
     const summary = summaries.items.find(({ reviewCount }) => reviewCount > 0);
@@ -146,11 +146,14 @@ export const PUBLIC_PAGES: {
 
   Checklist: () => ({ path: PUBLIC_PATHS.Checklist, description: words().checklist }),
 
-  Rights: ({ topic } = {}) => ({
-    path: topic ? `/rights/${encodeURIComponent(topic)}` : '/rights',
-    sameAs: '/rights',
-    description: rights[currentLocale()].lead,
-  }),
+  Rights({ topic } = {}) {
+    if (topic && !RIGHTS_TOPICS.includes(topic)) throw new Failure('not_found');
+    return {
+      path: topic ? `/rights/${topic}` : '/rights',
+      sameAs: '/rights',
+      description: words().rights,
+    };
+  },
 
   async Info({ page }) {
     if (!INFO_PAGES.includes(page)) throw new Failure('not_found');

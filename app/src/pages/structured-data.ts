@@ -3,6 +3,7 @@ import {
   districtIn,
   districtPagePath,
   placeTitle,
+  PUBLIC_PATHS,
   type BuildingCard,
   type District,
   type DistrictChoice,
@@ -41,6 +42,12 @@ const addressOf = ({
   addressCountry: 'TR',
 });
 
+export const siteData = () => ({
+  '@type': 'WebSite',
+  name: i18n.t('common.appName'),
+  url: serverUrl() + PUBLIC_PATHS.Search,
+});
+
 export const placeData = (place: PlaceCard) => ({
   '@type': place.type === 'home' ? 'Accommodation' : 'Place',
   name: placeTitle(place),
@@ -61,15 +68,17 @@ export const districtData = (name: string, summary?: DistrictSummary) => ({
   aggregateRating: summary && ratingOf('overall', summary.avgOverall, summary.reviewCount),
 });
 
+/** From the country down, since Google wants two steps at least. */
 export function trailTo(district: DistrictChoice) {
   const levels = Object.entries(districtIn(district));
+  const names = [i18n.t('search.everywhere'), ...levels.map(([, name]) => name)];
   return {
     '@type': 'BreadcrumbList',
-    itemListElement: levels.map(([, name], index) => ({
+    itemListElement: names.map((name, index) => ({
       '@type': 'ListItem',
       position: index + 1,
       name,
-      item: serverUrl() + districtPagePath(Object.fromEntries(levels.slice(0, index + 1))),
+      item: serverUrl() + districtPagePath(Object.fromEntries(levels.slice(0, index))),
     })),
   };
 }

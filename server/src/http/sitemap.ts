@@ -4,7 +4,6 @@ import { notFound } from '@rental/domain';
 import { listFiles } from '../features/sitemap/list-files';
 import type { Entry } from '../features/sitemap/list-pages';
 import type { Services } from '../infra/services';
-import { mayBeIndexed } from '../infra/settings';
 import { originOf } from '../infra/signed-links';
 import { createThrottle } from '../infra/throttle';
 import { compress, encodingOf } from './compress';
@@ -39,9 +38,9 @@ export function guideCrawlers(server: FastifyInstance, services: Services) {
   // Nothing is barred: a crawler needs the API to render a page, and must fetch a private screen to
   // see its `noindex`.
   server.get('/robots.txt', (request) =>
-    mayBeIndexed(services.settings)
-      ? `User-agent: *\nAllow: /\n\nSitemap: ${originOf(services, request)}/sitemap.xml\n`
-      : 'User-agent: *\nDisallow: /\n',
+    services.settings.NO_INDEX
+      ? 'User-agent: *\nDisallow: /\n'
+      : `User-agent: *\nAllow: /\n\nSitemap: ${originOf(services, request)}/sitemap.xml\n`,
   );
 
   const throttled = createThrottle();

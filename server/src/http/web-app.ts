@@ -12,7 +12,6 @@ import {
   SECOND,
 } from '@rental/domain';
 import type { Services } from '../infra/services';
-import { mayBeIndexed } from '../infra/settings';
 import { WEB_APP } from '../paths';
 import { cachedPages, NO_INDEX } from './pages/cached-pages';
 import { pageHeaders } from './security-headers';
@@ -51,7 +50,7 @@ export function serveWebApp(server: FastifyInstance, services: Services, build =
   // A scope of its own, so that the API does not pay for a page's headers.
   server.register(async (scope) => {
     await scope.register(helmet, pageHeaders(services.settings));
-    if (!mayBeIndexed(services.settings))
+    if (services.settings.NO_INDEX)
       scope.addHook('onRequest', (_request, reply, done) => {
         reply.headers(NO_INDEX);
         done();

@@ -27,6 +27,7 @@ const schema = yup.object({
   PORT: port.default(3000),
   HOST: yup.string().default('127.0.0.1'),
   PUBLIC_URL: url('https', 'http').transform((value: string) => value.replace(/\/$/, '')),
+  NO_INDEX: yup.boolean().typeError('${path} must be true or false').default(false),
   DATA_DIR: yup.string().default('.data'),
   DATABASE_URL: yup
     .string()
@@ -85,9 +86,6 @@ export const PRODUCTION_SETTINGS: Name[] = [
   'PUBLIC_URL',
   'CONTACT_EMAIL',
 ];
-
-/** Only a site with an address of its own belongs in search engines. The demo never has one. */
-export const mayBeIndexed = ({ PUBLIC_URL }: Settings): boolean => PUBLIC_URL !== undefined;
 
 /** Each group is given whole or not at all. */
 const GROUPS: Name[][] = [

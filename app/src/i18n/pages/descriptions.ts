@@ -8,6 +8,8 @@ export const descriptions = texts(
       `What past tenants say about homes, shops and offices in ${name}: owners, buildings, rents and dues.`,
     ranking: (name: string) =>
       `The neighbourhoods of ${name}, ranked by their tenants’ scores, with typical rents.`,
+    rights:
+      'What Turkish law gives a tenant, in short: rent rises, the deposit, eviction, repairs and dues, each with its source.',
     checklist: 'What to ask and what to look at when you view a home or a shop to rent.',
   },
   {
@@ -16,6 +18,8 @@ export const descriptions = texts(
       `${name} için konut, iş yeri ve ofis yorumları: mülk sahiplerini, binaları, kiraları ve aidatları eski kiracılar anlatıyor.`,
     ranking: (name) =>
       `${name} mahalleleri, kiracıların verdiği puana göre sıralı; tipik kiralarıyla birlikte.`,
+    rights:
+      'Kiracı hakları kısaca: kira artışı, depozito, tahliye, tamirat ve aidat. Her biri dayanağıyla birlikte.',
     checklist: 'Kiralık ev ya da dükkân gezerken sorulacak sorular ve bakılacak yerler.',
   },
 );

@@ -1,10 +1,8 @@
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import Negotiator from 'negotiator';
 import { SECOND, type PageRequest } from '@rental/domain';
 import type { Services } from '../../infra/services';
+import { compress, encodingOf, type Encoding } from '../compress';
 import { pageRequestOf, VARY } from './page-request';
 import { createRenderer } from './renderer';
 
@@ -14,18 +12,6 @@ const LIFETIME = SECOND;
 const MOST_KEPT = 100;
 
 export const NO_INDEX = { 'x-robots-tag': 'noindex' };
-
-const ENCODINGS = {
-  br: (html: string) =>
-    promisify(brotliCompress)(html, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
-  gzip: (html: string) => promisify(gzip)(html),
-};
-type Encoding = keyof typeof ENCODINGS;
-
-function encodingOf(request: FastifyRequest) {
-  const accepted = new Negotiator(request).encodings();
-  return (Object.keys(ENCODINGS) as Encoding[]).find((name) => accepted.includes(name));
-}
 
 interface Reply {
   status: number;
@@ -61,16 +47,17 @@ export function cachedPages(server: FastifyInstance, services: Services, rendere
     const rendered = await renderer.render(page, apiFor(request));
     const { status } = rendered;
     if (status === 301) return { status, headers: { location: rendered.location } };
+    const { headers, body } = await compress(rendered.html, encoding);
     return {
       status,
       headers: {
         'content-type': 'text/html; charset=utf-8',
         'content-language': page.locale,
         vary: VARY,
-        ...(encoding && { 'content-encoding': encoding }),
+        ...headers,
         ...(!rendered.indexed && NO_INDEX),
       },
-      body: encoding ? await ENCODINGS[encoding](rendered.html) : Buffer.from(rendered.html),
+      body,
     };
   }
 
