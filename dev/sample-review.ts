@@ -28,7 +28,7 @@ export function sampleReview(
   const about = (name: RatingName) => random.pick(PHRASES[type][name][moodOf(ratings[name])]);
 
   const thisMonth = currentMonth(writtenAt);
-  const tenancy = sampleTenancy(random, flat, thisMonth);
+  const tenancy = sampleTenancy(random, thisMonth);
   const lastMonth = tenancy.tenancyEnd ?? thisMonth;
   const costs = {
     firstRent: priceIn(tenancy.tenancyStart, flat.rentToday),

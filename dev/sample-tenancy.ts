@@ -22,11 +22,9 @@ const inflation = inflationOf(cpi);
 export const priceIn = (month: Month, today: number) =>
   roughly(today / (inflation(Math.max(yearOf(month), FIRST_INDEXED_YEAR)) ?? 1));
 
-export interface Flat {
+interface Flat {
   sizeStep: number;
   rentToday: number;
-  /** The start of its earliest tenancy so far. */
-  takenFrom?: Month;
 }
 
 export function sampleFlat(random: Random, type: PlaceType): Flat {
@@ -35,11 +33,9 @@ export function sampleFlat(random: Random, type: PlaceType): Flat {
   return { sizeStep, rentToday };
 }
 
-/** A tenancy that ends before the flat's others begin. The first may still be running. */
-export function sampleTenancy(random: Random, { takenFrom }: Flat, thisMonth: Month) {
-  const isCurrent = !takenFrom && random.chance(0.3);
-  const emptyFor = isCurrent ? 0 : random.between(1, takenFrom ? 3 : 30);
-  const lastMonth = addMonths(takenFrom ?? thisMonth, -emptyFor);
+export function sampleTenancy(random: Random, thisMonth: Month) {
+  const isCurrent = random.chance(0.3);
+  const lastMonth = addMonths(thisMonth, isCurrent ? 0 : -random.between(1, 30));
   const tenancyStart = addMonths(lastMonth, -random.between(12, 36));
   return { tenancyStart, tenancyEnd: isCurrent ? null : lastMonth };
 }

@@ -5,7 +5,6 @@ import { startServer } from '../../server/src/start';
 import { signedInClient } from '../api-client';
 import { seededRandom } from '../random';
 import { signTestJwt } from '../test-jwt';
-import { freshReviews } from './fresh-reviews';
 
 /** A private server whose clock can be set back, so that the samples enter through the real API. */
 export async function openStage(settings: Settings) {
@@ -13,20 +12,16 @@ export async function openStage(settings: Settings) {
   const now = () => new Date(Date.now() - daysAgo * DAY);
   const services = await openServices({ ...settings, PORT: 0, HOST: '127.0.0.1' }, { now });
   const { url, stop } = await startServer(services, []);
-  const random = seededRandom(1);
 
   return {
     url,
     services,
     stop,
-    random,
-    reviewOf: freshReviews(random, now),
+    random: seededRandom(1),
     setDaysAgo: (days: number) => void (daysAgo = days),
-    async member(who?: { email?: string; role?: Role }) {
-      const member = signedInClient(url, await signTestJwt(services, who));
-      await member.call('updateMe', { displayName: 'Örnek kiracı (sample)' });
-      return member;
-    },
+    /** Signed in as `name@rental.test`. */
+    member: async (name: string, role?: Role) =>
+      signedInClient(url, await signTestJwt(services, { email: `${name}@rental.test`, role })),
   };
 }
 

@@ -80,14 +80,6 @@ export const NAMED_STREETS = TOWNS.flatMap((town) =>
   ),
 );
 
-export type Street = (typeof NAMED_STREETS)[number];
-
-export const addressOn = ({ name, district, pinOf }: Street, door: number, building = '') => ({
-  ...district,
-  ...pinOf(door),
-  addressText: `${name} No:${door} ${building}`.trim(),
-});
-
 export const ringAround = ({ west, south, east, north }: Box): [number, number][] => [
   [west, south],
   [east, south],
