@@ -45,9 +45,9 @@ const listed = async (product) => (await product.visitor.call('searchPlaces')).i
 
 const PASTED = 'Caferağa Mah. Lale Sk. No:7 Kat:2 Daire:14, 34710 Kadıköy/İstanbul';
 
-for (const [tenant, endTaps, lastTaps] of [
-  ['former', ['2024', 'May'], []],
-  ['current', ['I still rent here'], ['Show the flat']],
+for (const [tenant, factTaps, lastTaps, facts] of [
+  ['former', ['2024', 'May', 'All'], [], { deposit: 'all' }],
+  ['current', ['I still rent here', 'Yes'], ['Show the full address'], { rentAgain: 'yes' }],
 ]) {
   test(`a ${tenant} tenant with a copied address publishes in at most 18 taps`, async ({
     user,
@@ -67,7 +67,9 @@ for (const [tenant, endTaps, lastTaps] of [
     for (const [name, stars] of Object.entries(RATINGS)) await user.rate(name, stars);
     await user.tap('Next');
     await pickMonth(user, 'Tenancy start', 2022, 'March');
-    for (const name of [...endTaps, 'All', 'Next']) await user.tap(name);
+    for (const name of factTaps) await user.tap(name);
+    await expect(page.getByRole('radiogroup', { name: /deposit/ })).toHaveCount(facts.deposit ? 1 : 0);
+    await user.tap('Next');
     await expect(user.field('Title')).toBeFocused();
     await page.keyboard.insertText('A fair deal');
     await user.field('Your review').click();
@@ -78,7 +80,7 @@ for (const [tenant, endTaps, lastTaps] of [
     expect(await taps.jsonValue()).toEqual({ count: 18 });
     expect(await reviewsOf(author)).toMatchObject([
       {
-        facts: { deposit: 'all' },
+        facts,
         place: { ...CAFERAGA, addressText: 'Lale Sk. No:7', floor: '2', unit: '14' },
       },
     ]);
@@ -142,7 +144,7 @@ test('with only the building shown, no request holds the flat, and a neighbour i
   await expectAccessible(page);
   await user.tap('Next');
   await fillReview(user);
-  for (const name of ['Submit', 'Show the flat', 'See my review']) await user.tap(name);
+  for (const name of ['Submit', 'Show the full address', 'See my review']) await user.tap(name);
   const pinned = { addressText: 'Lale Sk. No:7', lat: 40.986, lon: 29.027, approximate: false };
   expect(await listed(product)).toMatchObject([
     { ...pinned, unit: '3' },

@@ -81,7 +81,7 @@ test('a current tenant publishes later, and then early', async ({ user, product 
   await pickMonth(user, 'Publish', year, 'June');
   await user.sees(/an owner may still guess/);
   await user.tap('Submit');
-  await user.sees(/^Send your proof from Profile once the review is published/);
+  await user.sees(/^Moderators see a proof only once the review is published/);
   await user.sees(`Your review will be published in June ${year}.`);
   expect(await reviewCount()).toBe(0);
 

@@ -15,7 +15,7 @@ test('a browser that blocks site data can still search', async ({ page, user, pr
   await user.open('/');
   await chooseArea(user);
   await user.seesLabel(/^Area: Caferağa/);
-  await user.sees(/· 1 review$/);
+  await user.sees(/· 1\sreview$/);
 });
 
 test('without a clipboard, as on plain http, Share shows the link', async ({

@@ -30,8 +30,8 @@ test('places saved without an account can be compared, and join it at sign-in', 
   await user.seesLabel('Add to comparison: Örnek Sk. No:1');
   await expectAccessible(page);
   await user.tap('Compare');
-  await user.sees('Where they differDamp0 of 11 of 1');
-  await user.sees('Known of one place onlyNoiseNot given0 of 1');
+  await user.sees('Where they differDampNoYes');
+  await user.sees('Known of one place onlyNoiseNot givenNo');
   await expectAccessible(page);
 
   await page.goBack();
@@ -85,11 +85,11 @@ test('Compare follows edits, merges and withdrawals, and says what it lacks', as
   );
   await page.unrouteAll();
   await user.tap('Retry');
-  await user.sees('Damp1 of 10 of 1Not given');
+  await user.sees('DampYesNoNot given');
 
   await page.route('**/api/**', (route) => route.abort());
   await user.open(path);
-  await user.sees('Damp1 of 10 of 1Not given');
+  await user.sees('DampYesNoNot given');
   await page.unrouteAll();
 
   const moderator = await moderatorOf(product);
@@ -97,7 +97,7 @@ test('Compare follows edits, merges and withdrawals, and says what it lacks', as
   await moderator.call('mergePlace', { id: third.id, into: first.id });
   await user.open(path);
   await user.sees('These include the same place twice, so it is shown once.');
-  await user.sees('Damp1 of 20 of 1');
+  await user.sees('Damp1 of 2No');
 
   const { version } = await moderator.call('getPlaceCase', { id: second.id });
   await moderator.call('decidePlace', {

@@ -26,12 +26,6 @@ export const insights = texts(
       noRanking: 'Nothing to compare yet',
       noRankingBody: 'No place of this type has a review in this county.',
     },
-    form: {
-      publishNow: 'Publish now',
-      publishFlatBody:
-        'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
-      publishNowBody: 'Everyone will be able to read it. An owner may still guess who wrote it.',
-    },
   },
   {
     someTenants: '{{total, number}} kiracıdan {{given, number}}’{{given, ending}}',
@@ -61,13 +55,6 @@ export const insights = texts(
       rankingLead: 'Mahalleler, kiracıların verdiği genel puana göre sıralanır.',
       noRanking: 'Henüz karşılaştırılacak mahalle yok',
       noRankingBody: 'Bu ilçede bu türden bir yere henüz yorum yazılmamış.',
-    },
-    form: {
-      publishNow: 'Şimdi yayımla',
-      publishFlatBody:
-        'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
-      publishNowBody:
-        'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',
     },
   },
 );

@@ -41,7 +41,7 @@ export const proof = texts(
     hint: 'A lease or a bill in your name, as a PDF of up to 10 MB, earns the “Verified tenant” badge. Only moderators see it.',
     advice: 'Cover id numbers and IBANs first. The address and the dates are enough.',
     afterPublishing:
-      'Send your proof from Profile once the review is published. Moderators cannot see it before then, and a proof that waits 60 days is deleted.',
+      'Moderators see a proof only once the review is published, and one that waits 60 days is deleted. If the wait is longer, send it later from Profile.',
     attach: 'Attach a PDF',
     attached: 'PDF, {{size}} MB',
     remove: 'Remove the proof',
@@ -51,6 +51,7 @@ export const proof = texts(
     sendAnother: 'Send a new proof',
     sent: 'Your proof is sent. A moderator will look at it.',
     submitted: 'Proof waiting for a moderator',
+    held: 'Proof waiting for publication',
     rejected: 'Proof rejected',
     expired: 'Proof deleted before it was checked',
   },
@@ -59,7 +60,7 @@ export const proof = texts(
     hint: 'Kira sözleşmenizi ya da adınıza bir faturayı (PDF, en fazla 10 MB) ekleyerek “Doğrulanmış kiracı” rozeti alabilirsiniz. Belgeyi yalnızca moderatörler görür.',
     advice: 'Önce kimlik numaralarını ve IBAN’ları kapatın. Adres ve tarihler yeterli.',
     afterPublishing:
-      'Belgenizi yorum yayımlandıktan sonra Profil’den gönderin. Moderatörler o zamana kadar belgeyi göremez; 60 gün bekleyen belge de silinir.',
+      'Moderatörler belgeyi yorum yayımlanınca görür; 60 gün bekleyen belge silinir. Yayına daha çok varsa belgeyi sonra Profil’den gönderin.',
     attach: 'PDF ekle',
     attached: 'PDF, {{size}} MB',
     remove: 'Belgeyi kaldır',
@@ -69,6 +70,7 @@ export const proof = texts(
     sendAnother: 'Yeni belge gönder',
     sent: 'Belgeniz gönderildi. Bir moderatör inceleyecek.',
     submitted: 'Belge inceleniyor',
+    held: 'Belge yayını bekliyor',
     rejected: 'Belge reddedildi',
     expired: 'Belge incelenemeden silindi',
   },

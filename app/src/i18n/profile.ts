@@ -15,6 +15,11 @@ export const profile = texts(
       removed: 'Removed',
       superseded: 'Not counted',
     },
+    publishNow: {
+      action: 'Publish now',
+      body: 'Everyone will be able to read it. An owner may still guess who wrote it.',
+      stillThere: 'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
+    },
     myReview: 'My review',
     standsNow: 'Where it stands now',
     gone: 'No review of yours here',
@@ -69,6 +74,11 @@ export const profile = texts(
       appealed: 'İtiraz edildi',
       removed: 'Kaldırıldı',
       superseded: 'Yayın dışı',
+    },
+    publishNow: {
+      action: 'Şimdi yayımla',
+      body: 'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',
+      stillThere: 'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
     },
     myReview: 'Yorumum',
     standsNow: 'Son durum',

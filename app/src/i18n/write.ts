@@ -71,11 +71,11 @@ export const write = texts(
     },
     now: 'Right away',
     flat: {
-      title: 'Show your flat number?',
-      body: 'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you. With only the building it appears under “{{building}}”, and your flat and floor are not sent.',
+      title: 'Show your full address?',
+      body: 'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you. With only the building it appears under “{{building}}”, and your unit and floor are not sent.',
       building: 'Show only the building',
       later: 'Publish later',
-      unit: 'Show the flat',
+      unit: 'Show the full address',
     },
     sent: {
       title: 'Your review is published',
@@ -179,11 +179,11 @@ export const write = texts(
     },
     now: 'Hemen',
     flat: {
-      title: 'Daire numaranız görünsün mü?',
-      body: 'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler. Yalnızca binayı seçerseniz yorumunuz “{{building}}” altında çıkar; daire ve kat gönderilmez.',
+      title: 'Tam adresiniz görünsün mü?',
+      body: 'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler. Yalnızca binayı seçerseniz yorumunuz “{{building}}” altında çıkar; kat ve iç kapı numarası gönderilmez.',
       building: 'Yalnızca bina görünsün',
       later: 'Daha sonra yayımla',
-      unit: 'Daire görünsün',
+      unit: 'Tam adres görünsün',
     },
     sent: {
       title: 'Yorumunuz yayımlandı',

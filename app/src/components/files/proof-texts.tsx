@@ -15,7 +15,7 @@ const LOOKS = {
 } as const;
 
 /** What became of the last proof, if there was one. */
-export function ProofOutcome({ review: { verified, proof } }: { review: OwnReview }) {
+export function ProofOutcome({ review: { verified, proof, status } }: { review: OwnReview }) {
   const { t } = useTranslation();
   if (verified)
     return (
@@ -25,9 +25,10 @@ export function ProofOutcome({ review: { verified, proof } }: { review: OwnRevie
     );
   // An accepted proof whose badge has been cleared counts for nothing.
   if (!proof || proof.status === 'accepted') return null;
+  const held = status === 'pending' && proof.status === 'submitted';
   return (
     <>
-      <Tag {...LOOKS[proof.status]}>{t(`proof.${proof.status}`)}</Tag>
+      <Tag {...LOOKS[proof.status]}>{t(`proof.${held ? 'held' : proof.status}`)}</Tag>
       {proof.reason !== null && <Text variant="detail">{labelledReason(proof.reason)}</Text>}
     </>
   );

@@ -13,7 +13,7 @@ import { ScoreBadge } from '../../ui/score';
 import { dotted, Text } from '../../ui/text';
 import { themed, useHasLargeText, useIsWide } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
-import { Touch, type Press, type TouchProps } from '../../ui/touch';
+import { Touch } from '../../ui/touch';
 import { FactChips } from '../facts/fact-chips';
 import { answerText } from '../facts/fact-texts';
 import { useTodaysMoney } from '../facts/todays-money';
@@ -33,7 +33,8 @@ export const typeAndCount = ({ type, reviewCount }: Place, district?: string): s
   dotted(
     i18n.t(`common.types.${type}`),
     district,
-    i18n.t('common.reviewCount', { count: reviewCount }),
+    // The line often wraps just here, and must not part the number from its word.
+    i18n.t('common.reviewCount', { count: reviewCount }).replace(' ', '\u00A0'),
   );
 
 function RentAndMark({ place: { size, rentBand, verified } }: { place: Place }) {
@@ -68,11 +69,8 @@ interface Props {
   withoutCity?: boolean;
 }
 
-type CardProps = Props &
-  Pick<TouchProps, keyof Press | 'onHoverIn' | 'onHoverOut'> & { outlined?: boolean };
-
 /** A place, and what its tenants say of it. Whatever is missing is left out. */
-export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps) {
+export const PlaceLink = observer(function PlaceLink({ place, withoutCity }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
@@ -80,8 +78,8 @@ export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps)
   const picture = place.photo && !largeText && thumbnailOf(place.photo);
   const district = districtLabel(withoutCity ? { ...place, city: null } : place);
   return (
-    <Touch label={null} style={styles.touch} {...touch}>
-      <Card gap="l" style={[styles.card, outlined && styles.pointedAt]}>
+    <Touch label={null} style={styles.touch} {...linkToPlace(place)} onHoverIn={() => pointAt(place.id)} onHoverOut={() => pointAt()}>
+      <Card gap="l" style={[styles.card, isPointedAt(place.id) && styles.pointedAt]}>
         <Stack fill gap="s">
           <Row gap="m" backwards style={largeText && styles.stacked}>
             <Stack gap="none" style={styles.name}>
@@ -116,19 +114,6 @@ export function PlaceCard({ place, withoutCity, outlined, ...touch }: CardProps)
         {picture && wide && <PhotoFrame picture={picture} size={124} height="auto" />}
       </Card>
     </Touch>
-  );
-}
-
-export const PlaceLink = observer(function PlaceLink(props: Props) {
-  const { id } = props.place;
-  return (
-    <PlaceCard
-      {...props}
-      {...linkToPlace(props.place)}
-      outlined={isPointedAt(id)}
-      onHoverIn={() => pointAt(id)}
-      onHoverOut={() => pointAt()}
-    />
   );
 });
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { NearbyPlace } from '@rental/domain';
-import { PlaceCard } from '../../components/places/place-card';
+import { placeTitle, type NearbyPlace } from '@rental/domain';
+import { typeAndCount } from '../../components/places/place-card';
+import { ListCard } from '../../ui/card';
+import { ScoreRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Heading, Text } from '../../ui/text';
 
@@ -15,11 +17,11 @@ interface Props {
 
 export function NearbySheet({ places, onChoose, onClose, children }: Props) {
   const { t } = useTranslation();
-  const cards = (likelySame: boolean) =>
+  const rows = (likelySame: boolean) =>
     places
       .filter((place) => place.likelySame === likelySame)
-      .map((place) => <PlaceCard key={place.id} place={place} onPress={() => onChoose(place)} />);
-  const [likely, others] = [cards(true), cards(false)];
+      .map((place) => <ScoreRow key={place.id} label={placeTitle(place)} detail={typeAndCount(place)} score={place.avgOverall} onPress={() => onChoose(place)} />);
+  const [likely, others] = [rows(true), rows(false)];
   const nearby = t('addPlace.nearby');
 
   return (
@@ -29,9 +31,9 @@ export function NearbySheet({ places, onChoose, onClose, children }: Props) {
       footer={children}
     >
       <Text color="muted">{t('addPlace.nearbyHelp')}</Text>
-      {likely}
+      {likely.length > 0 && <ListCard tone="soft">{likely}</ListCard>}
       {likely.length > 0 && others.length > 0 && <Heading level={3}>{nearby}</Heading>}
-      {others}
+      {others.length > 0 && <ListCard tone="paper">{others}</ListCard>}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
-import { useController, useFormState, type Control } from 'react-hook-form';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PLACE_TYPES, placeTitle } from '@rental/domain';
 import { FormCell } from '../../components/forms/form';
@@ -34,15 +34,23 @@ export function TypeChoice({ control }: Props) {
   );
 }
 
+function useUnitLabels({ control }: Props) {
+  const { t } = useTranslation();
+  const type = useWatch({ control, name: 'type' });
+  const unit = type === 'home' ? t('addPlace.unit') : t('addPlace.unit', { context: type });
+  return { floor: t('addPlace.floor'), unit };
+}
+
 export function UnitCells({ control }: Props) {
   const { t } = useTranslation();
+  const labels = useUnitLabels({ control });
   return UNIT_FIELDS.map((name) => (
     <FormCell
       key={name}
       half
       control={control}
       name={name}
-      label={t('common.optional', { label: t(`addPlace.${name}`) })}
+      label={t('common.optional', { label: labels[name] })}
     />
   ));
 }
@@ -51,11 +59,12 @@ export function UnitCells({ control }: Props) {
 export function UnitNotes({ control, address }: Props & { address: Partial<AddressForm> }) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
+  const labels = useUnitLabels({ control });
   const shown = tidied(address);
   return (
     <>
       {UNIT_FIELDS.map((name) => (
-        <CellError key={name} label={t(`addPlace.${name}`)} error={errors[name]?.message} />
+        <CellError key={name} label={labels[name]} error={errors[name]?.message} />
       ))}
       {shown.addressText ? (
         <Text variant="label">{t('addPlace.shownAs', { title: placeTitle(shown) })}</Text>

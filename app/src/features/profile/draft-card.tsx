@@ -17,7 +17,7 @@ import { transfers } from '../../data/drafts/send-files';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Notice, Tag } from '../../ui/notice';
-import { Heading, Text } from '../../ui/text';
+import { dotted, Heading, Text } from '../../ui/text';
 
 /** The files still to send, with the progress or the failure of the next one. */
 const UnsentFiles = observer(function UnsentFiles({ draft }: { draft: Draft }) {
@@ -26,12 +26,10 @@ const UnsentFiles = observer(function UnsentFiles({ draft }: { draft: Draft }) {
   if (unsent.length === 0) return null;
 
   const count = unsent.filter((file) => file !== draft.proof).length;
-  const summary = [
+  const summary = dotted(
     count > 0 && t('drafts.photoCount', { count }),
     count < unsent.length && t('drafts.withProof'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const states = unsent.flatMap(({ key }) => transfers.get(key) ?? []);
   const running = states.find((state) => 'progress' in state);
   const failed = states.find((state) => 'error' in state);
@@ -62,7 +60,7 @@ export const DraftCard = observer(function DraftCard({ draft }: { draft: Draft }
         {payload.title.trim() || t('drafts.untitled')}
       </Heading>
       <Text variant="detail" color="muted">
-        {`${placeTitle(place)} · ${districtLabel(place)}`}
+        {dotted(placeTitle(place), districtLabel(place))}
       </Text>
       <UnsentFiles draft={draft} />
       <NotStoredWarning draft={draft} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
@@ -22,7 +21,7 @@ import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
 import { MenuRow } from '../../ui/list-row';
 import { StarRow } from '../../ui/stars';
-import { Heading } from '../../ui/text';
+import { dotted, Heading, Text } from '../../ui/text';
 import { toast } from '../../ui/toast';
 import { PublishEarly } from './publish-early';
 import { ReviewState } from './review-state';
@@ -30,7 +29,6 @@ import { SetAside } from './set-aside';
 
 export function OwnReviewCard({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { id, place } = review;
 
   async function deletionWarning() {
@@ -62,12 +60,15 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
       <Heading level={3} variant="quote" bold>
         {review.title}
       </Heading>
-      <MenuRow
+      {review.status === 'pending' ? (
+        // Its place may have no page yet.
+        <Text variant="detail" color="muted">{dotted(placeTitle(place), districtLabel(place))}</Text>
+      ) : (<MenuRow
         icon={MapPin}
         label={placeTitle(place)}
         value={districtLabel(place)}
-        onPress={() => navigation.navigate('Place', { id: place.id })}
-      />
+        to={{ screen: 'Place', params: { id: place.id } }}
+      />)}
       {review.superseded ? (
         <SetAside review={review} />
       ) : (
@@ -83,7 +84,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
             kind="plain"
             icon={Scale}
             label={t('appeal.title')}
-            onPress={() => navigation.navigate('Appeal', { placeId: place.id })}
+            to={{ screen: 'Appeal', params: { placeId: place.id } }}
           />
         )}
         {!review.superseded && !review.final && (
@@ -91,7 +92,7 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
             kind="plain"
             icon={Pencil}
             label={t('common.edit')}
-            onPress={() => navigation.navigate('WriteReview', { placeId: place.id })}
+            to={{ screen: 'WriteReview', params: { placeId: place.id } }}
           />
         )}
         <Button

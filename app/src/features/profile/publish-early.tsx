@@ -11,18 +11,17 @@ import { Notice } from '../../ui/notice';
 /** For a pending review: when it will appear, and the way to bring that forward. */
 export function PublishEarly({ review }: { review: OwnReview }) {
   const { t } = useTranslation();
-  const { id, status, publishMonth, place, tenancyEnd } = review;
+  const { id, publishMonth, place, tenancyEnd } = review;
   const body =
     place.unit && !tenancyEnd
-      ? t('insights.form.publishFlatBody', { unit: placeTitle(place) })
-      : t('insights.form.publishNowBody');
-  const label = t('insights.form.publishNow');
+      ? t('profile.publishNow.stillThere', { unit: placeTitle(place) })
+      : t('profile.publishNow.body');
+  const label = t('profile.publishNow.action');
   const publish = useAction(async () => {
     if (!(await confirm({ title: label, body, yes: label }))) return;
     await change('publishReview', { id }, { andWait: true });
   });
 
-  if (status !== 'pending') return null;
   return (
     <>
       <Notice tone={publishMonth ? 'neutral' : 'warning'}>

@@ -26,7 +26,7 @@ export function OwnerMessage(answered: Answered) {
   const message = t(`rise.message.${kindOf(answered)}`, {
     date: formatDay(date),
     percent: formatPercent(percent),
-    rent: formatMoney(maxRent, currency),
+    rent: formatMoney(answered.answer.estimated ? Math.round(maxRent) : maxRent, currency),
     asked: formatMoney(asked, currency),
   });
   const handOver = useAction(async (how: typeof copyText) => {

@@ -63,7 +63,8 @@ function totalCell({ place, summary }: Compared, inflation: Inflation): Cell | u
 
 function countCell(counted: FactCount): Cell {
   const { fact, answer, count, total } = counted;
-  const someOf = i18n.t('shortlist.someOf', { given: count, total });
+  // A count tells something only where tenants disagree.
+  const someOf = count > 0 && count < total ? i18n.t('shortlist.someOf', { given: count, total }) : '';
   if (!factOf(fact).headline)
     return { value: answer, shown: <Figure small value={answerText(answer)} label={someOf} /> };
   return {
@@ -71,7 +72,7 @@ function countCell(counted: FactCount): Cell {
     shown: (
       <Row top gap="xs" fill>
         <FactIcon counted={counted} />
-        <Text variant="label">{someOf}</Text>
+        <Text variant="label">{someOf || answerText(count > 0 ? 'yes' : 'no')}</Text>
       </Row>
     ),
   };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../ui/button';
 import { Stack } from '../../ui/layout';
@@ -7,7 +6,6 @@ import { Text } from '../../ui/text';
 /** Worded to cover every way of signing in. */
 export function Consent() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Stack gap="none">
       <Text variant="detail" color="muted" center>
@@ -19,7 +17,7 @@ export function Consent() {
             key={page}
             kind="plain"
             label={t(`info.pages.${page}`)}
-            onPress={() => navigation.navigate('Info', { page })}
+            to={{ screen: 'Info', params: { page } }}
           />
         ))}
       </ButtonRow>

@@ -69,6 +69,12 @@ function RareQuestions({ facts, ...props }: AnswerProps & { facts: FactName[] })
 }
 
 export function FactsStep({ type, ...props }: AnswerProps & { type: PlaceType }) {
+  const [start, end, deposit] = useWatch({
+    control: props.control,
+    name: ['tenancyStart', 'tenancyEnd', 'facts.deposit'],
+  });
+  // Someone who has not moved out would answer "None", which reads as a deposit that was kept.
+  const tooEarly = start !== null && end === null && !deposit ? 'deposit' : undefined;
   const rare = factsFor(type).filter((name) => factOf(name).rare);
   // The dues stand beside the rent.
   const common = factsFor(type).filter((name) => !rare.includes(name) && name !== 'dues');
@@ -79,7 +85,7 @@ export function FactsStep({ type, ...props }: AnswerProps & { type: PlaceType })
   return (
     <Stack>
       {common
-        .filter((name) => !problems.includes(name))
+        .filter((name) => !problems.includes(name) && name !== tooEarly)
         .map((name) => (
           <Question key={name} name={name} {...props} />
         ))}
