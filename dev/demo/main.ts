@@ -30,4 +30,6 @@ if (!existsSync(settings.DATA_DIR)) {
 
 await runServer(await openServices({ ...settings, ...(!MAP_STYLE_URL && serveMap()) }));
 console.log('This is the demo: every street, tenant and review in it is invented.');
-console.log('Sign in as renter@rental.test for a shortlist and a scheduled review, or as owner@rental.test.');
+console.log(
+  'Sign in as renter@rental.test for a shortlist and a scheduled review, or as owner@rental.test.',
+);

@@ -63,7 +63,9 @@ export const STORIES: Record<string, Step[]> = {
   'personal-data': [hoursAgo(2), endsWith('Ev sahibine ornek@example.com adresinden ulaşılıyor.')],
   notice: [
     hoursAgo(16),
-    objectedTo('Bu dükkânın sahibiyim. Baca için söz verilmedi, sözleşmede de böyle bir madde yok.'),
+    objectedTo(
+      'Bu dükkânın sahibiyim. Baca için söz verilmedi, sözleşmede de böyle bir madde yok.',
+    ),
   ],
   'listed-twice': [
     hoursAgo(100),
@@ -76,7 +78,14 @@ export const STORIES: Record<string, Step[]> = {
     drownedOut(
       3.5,
       'Ev sahibi dünyanın en anlayışlı insanı, daire sıcacık ve tertemiz, kirası da bu semt için çok uygun.',
-      ['Harika daire', 'Kaçırmayın', 'Mükemmel ev sahibi', 'Tek kelimeyle süper', 'Çok memnunuz', 'Herkese öneririm'],
+      [
+        'Harika daire',
+        'Kaçırmayın',
+        'Mükemmel ev sahibi',
+        'Tek kelimeyle süper',
+        'Çok memnunuz',
+        'Herkese öneririm',
+      ],
     ),
   ],
 };

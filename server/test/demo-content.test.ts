@@ -80,11 +80,14 @@ test.each([
   ['pressure', 'yes', /baskı/, 'owner'],
   ['keyMoney', 'yes', /hava parası/, 'fees'],
   ['urbanRenewal', 'yes', /dönüşüm/, 'building'],
-])('a demo review has %s = %s exactly if it says %s, and few stars for %s', (fact, answer, words, rating) => {
-  const answering = titlesWhere(({ facts }) => facts[fact] === answer);
-  expect(answering).not.toEqual([]);
-  expect(titlesWhere((review) => says(review, words) && review[rating] <= 2)).toEqual(answering);
-});
+])(
+  'a demo review has %s = %s exactly if it says %s, and few stars for %s',
+  (fact, answer, words, rating) => {
+    const answering = titlesWhere(({ facts }) => facts[fact] === answer);
+    expect(answering).not.toEqual([]);
+    expect(titlesWhere((review) => says(review, words) && review[rating] <= 2)).toEqual(answering);
+  },
+);
 
 test.each([
   ['noise', 'yes', /gürültü|ses/, 'building'],

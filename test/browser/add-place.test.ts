@@ -68,7 +68,9 @@ for (const [tenant, factTaps, lastTaps, facts] of [
     await user.tap('Next');
     await pickMonth(user, 'Tenancy start', 2022, 'March');
     for (const name of factTaps) await user.tap(name);
-    await expect(page.getByRole('radiogroup', { name: /deposit/ })).toHaveCount(facts.deposit ? 1 : 0);
+    await expect(page.getByRole('radiogroup', { name: /deposit/ })).toHaveCount(
+      facts.deposit ? 1 : 0,
+    );
     await user.tap('Next');
     await expect(user.field('Title')).toBeFocused();
     await page.keyboard.insertText('A fair deal');

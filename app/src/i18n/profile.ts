@@ -18,7 +18,8 @@ export const profile = texts(
     publishNow: {
       action: 'Publish now',
       body: 'Everyone will be able to read it. An owner may still guess who wrote it.',
-      stillThere: 'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
+      stillThere:
+        'You still rent here, so “{{unit}}” tells the owner and everyone else where to find you.',
     },
     myReview: 'My review',
     standsNow: 'Where it stands now',
@@ -78,7 +79,8 @@ export const profile = texts(
     publishNow: {
       action: 'Şimdi yayımla',
       body: 'Yorumunuzu herkes okuyabilecek. Mülk sahibi kimin yazdığını tahmin edebilir.',
-      stillThere: 'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
+      stillThere:
+        'Hâlâ burada kiracısınız; “{{unit}}” adresi mülk sahibine de herkese de yerinizi söyler.',
     },
     myReview: 'Yorumum',
     standsNow: 'Son durum',

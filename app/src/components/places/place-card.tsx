@@ -78,7 +78,13 @@ export const PlaceLink = observer(function PlaceLink({ place, withoutCity }: Pro
   const picture = place.photo && !largeText && thumbnailOf(place.photo);
   const district = districtLabel(withoutCity ? { ...place, city: null } : place);
   return (
-    <Touch label={null} style={styles.touch} {...linkToPlace(place)} onHoverIn={() => pointAt(place.id)} onHoverOut={() => pointAt()}>
+    <Touch
+      label={null}
+      style={styles.touch}
+      {...linkToPlace(place)}
+      onHoverIn={() => pointAt(place.id)}
+      onHoverOut={() => pointAt()}
+    >
       <Card gap="l" style={[styles.card, isPointedAt(place.id) && styles.pointedAt]}>
         <Stack fill gap="s">
           <Row gap="m" backwards style={largeText && styles.stacked}>

@@ -20,7 +20,15 @@ export function NearbySheet({ places, onChoose, onClose, children }: Props) {
   const rows = (likelySame: boolean) =>
     places
       .filter((place) => place.likelySame === likelySame)
-      .map((place) => <ScoreRow key={place.id} label={placeTitle(place)} detail={typeAndCount(place)} score={place.avgOverall} onPress={() => onChoose(place)} />);
+      .map((place) => (
+        <ScoreRow
+          key={place.id}
+          label={placeTitle(place)}
+          detail={typeAndCount(place)}
+          score={place.avgOverall}
+          onPress={() => onChoose(place)}
+        />
+      ));
   const [likely, others] = [rows(true), rows(false)];
   const nearby = t('addPlace.nearby');
 

@@ -67,7 +67,9 @@ export function PlaceSummary({ query }: { query: UseQueryResult<Summary> }) {
   return (
     <Stack gap="none">
       <InShort summary={summary} />
-      {[summary.rent, ...summary.amounts].some((cost) => cost?.currency === 'TRY') && <AdjustedNote />}
+      {[summary.rent, ...summary.amounts].some((cost) => cost?.currency === 'TRY') && (
+        <AdjustedNote />
+      )}
       {summary.building && (
         <SameBuilding building={summary.building} unreviewed={!summary.histogram.some(Boolean)} />
       )}

@@ -62,13 +62,17 @@ export function OwnReviewCard({ review }: { review: OwnReview }) {
       </Heading>
       {review.status === 'pending' ? (
         // Its place may have no page yet.
-        <Text variant="detail" color="muted">{dotted(placeTitle(place), districtLabel(place))}</Text>
-      ) : (<MenuRow
-        icon={MapPin}
-        label={placeTitle(place)}
-        value={districtLabel(place)}
-        to={{ screen: 'Place', params: { id: place.id } }}
-      />)}
+        <Text variant="detail" color="muted">
+          {dotted(placeTitle(place), districtLabel(place))}
+        </Text>
+      ) : (
+        <MenuRow
+          icon={MapPin}
+          label={placeTitle(place)}
+          value={districtLabel(place)}
+          to={{ screen: 'Place', params: { id: place.id } }}
+        />
+      )}
       {review.superseded ? (
         <SetAside review={review} />
       ) : (

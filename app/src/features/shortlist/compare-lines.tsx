@@ -64,7 +64,8 @@ function totalCell({ place, summary }: Compared, inflation: Inflation): Cell | u
 function countCell(counted: FactCount): Cell {
   const { fact, answer, count, total } = counted;
   // A count tells something only where tenants disagree.
-  const someOf = count > 0 && count < total ? i18n.t('shortlist.someOf', { given: count, total }) : '';
+  const someOf =
+    count > 0 && count < total ? i18n.t('shortlist.someOf', { given: count, total }) : '';
   if (!factOf(fact).headline)
     return { value: answer, shown: <Figure small value={answerText(answer)} label={someOf} /> };
   return {
