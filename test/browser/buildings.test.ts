@@ -60,7 +60,7 @@ test('an estate has a link with a preview, and once saved it joins the account a
     .toMatchObject({ items: [{ id: estate.id }] });
 });
 
-test('a moderator moves a place, joins two buildings and names the one that stays', async ({
+test('a moderator moves a place, joins two buildings, names one and undoes the join', async ({
   user,
   product,
   page,
@@ -91,4 +91,12 @@ test('a moderator moves a place, joins two buildings and names the one that stay
   await user.open(`/buildings/${side.buildingId}`);
   await user.sees('Köşe Han');
   await user.findsEnabled('D:4 New');
+
+  await user.open(`/moderation/buildings/${corner.buildingId}`);
+  await user.tap('Yan Sk. No:2');
+  await user.tap('Undo the join');
+  await user.seesNo('Joined to it');
+  await user.open(`/buildings/${side.buildingId}`);
+  await user.sees('Yan Sk. No:2');
+  await user.seesNo('Köşe Han');
 });
