@@ -116,7 +116,8 @@ test("a ring or a merge's preview shows where one person has lived only as a log
   expect(await views()).toEqual([0, 0, 0]);
 
   await runJobs();
-  for (const _ of [1, 2]) expect((await caseOf(written[0])).ring.reviews).toHaveLength(3);
+  for (let read = 0; read < 2; read++)
+    expect((await caseOf(written[0])).ring.reviews).toHaveLength(3);
   expect(await views()).toEqual([1, 0, 0]);
   await moderator.call('previewMerge', { id: written[1].placeId, into: written[2].placeId });
   expect(await views()).toEqual([1, 1, 1]);

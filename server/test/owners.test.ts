@@ -359,7 +359,13 @@ test('a manager cannot review a flat that is new to the building, now or by sche
 });
 
 test.each([
-  ['a merge', (from, into) => moderator.call('mergePlace', { id: from.id, into: into.id })],
+  [
+    'a merge',
+    async ({ id }, { id: into }) => {
+      expect(await moderator.call('previewMerge', { id, into })).toMatchObject({ avgOverall: 1 });
+      await moderator.call('mergePlace', { id, into });
+    },
+  ],
   [
     'a move',
     ({ id }, { buildingId }) => moderator.call('movePlace', { id, buildingId, version: 1 }),

@@ -101,7 +101,6 @@ export const moderatorReview = reviewBase.shape({
   openReports: reply.count,
   actions: reply.list(reply.oneOf(REVIEW_DECISIONS), REVIEW_DECISIONS.length),
 });
-export type ModeratorReview = InferType<typeof moderatorReview>;
 
 /** A review in a moderator's list, which leads to its case. */
 export const listedReview = moderatorReview

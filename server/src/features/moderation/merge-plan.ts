@@ -11,6 +11,7 @@ import {
 import type { Handler } from '../../http/handler';
 import type { Db } from '../../infra/database/tables';
 import { personOf } from '../accounts/people';
+import { hasClaimedAfterMerge } from '../places/claims-on';
 import { CARD_COLUMNS, survivorOf } from '../places/place-queries';
 import { isBarInForce } from '../reviews/earlier-reviews';
 import { logLinkedView } from './log-linked-view';
@@ -96,6 +97,7 @@ export const previewMerge: Handler<'previewMerge'> = async (
     ])
     .where('placeId', 'in', [from.id, into.id])
     .where(sql<boolean>`counted and id <> all(${supersededIds}::uuid[])`)
+    .where((eb) => eb.not(hasClaimedAfterMerge(sql.ref('reviews.authorId'), from.id, into.id)))
     .executeTakeFirstOrThrow();
   return {
     ...plan,

@@ -26,6 +26,10 @@ const hasClaim = (userId: Id, matching: Expression<boolean>) =>
 /** Whether this person has a claim that covers the place, accepted or still waiting. */
 export const hasClaimed = (userId: Id, placeId: Id) => hasClaim(userId, coversPlace(placeId));
 
+/** The same once `fromId`, with its owners' claims, has been merged into the place. */
+export const hasClaimedAfterMerge = (userId: Id, fromId: Id, placeId: Id) =>
+  hasClaim(userId, sql`(claims.place_id = ${fromId} or ${coversPlace(placeId)})`);
+
 /** The same for a concealed place. It has no building yet, so this goes by the one it would join. */
 export async function hasClaimedConcealed(db: Db, userId: string, placeId: string) {
   const place = await concealedPlaces(db)

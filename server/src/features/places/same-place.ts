@@ -19,18 +19,20 @@ type PlaceToMatch = PinnedAddress & { type: PlaceType };
 /** Without the block, which is part of the building wherever it was typed. */
 const unitOf = (place: PinnedAddress) => parseBuilding(place).unit ?? '';
 
+/** A condition on `places` that spares parsing most of those with another type or unit. */
+const mayBeSameUnit = (wanted: PlaceToMatch) =>
+  sql<boolean>`type = ${wanted.type}
+    and coalesce(unit, '') like ${`%${/[1-9]\d*/.exec(unitOf(wanted))?.[0] ?? ''}%`}`;
+
 /** The listed places of a building that have this type and unit, oldest first. */
 export async function sameUnitsIn(db: Reader, buildingId: string, wanted: PlaceToMatch) {
   const unit = unitOf(wanted);
-  const number = /[1-9]\d*/.exec(unit)?.[0] ?? '';
   const candidates = await db
     .selectFrom('places')
     .select(CARD_COLUMNS)
     .where('buildingId', '=', buildingId)
-    .where('type', '=', wanted.type)
     .where(IS_LISTED)
-    // Spares parsing every address of a large building.
-    .where(sql`coalesce(unit, '')`, 'like', `%${number}%`)
+    .where(mayBeSameUnit(wanted))
     .orderBy('createdAt')
     .execute();
   return candidates.filter((place) => unitOf(place) === unit);
@@ -52,6 +54,7 @@ async function findWithdrawnAs(db: Reader, wanted: PlaceToMatch) {
   const withdrawn = await pinnedPlaces(db)
     .where((eb) => eb.and({ city, county, concealed: false }))
     .where('withdrawnAt', 'is not', null)
+    .where(mayBeSameUnit(wanted))
     .execute();
   return withdrawn.find(isSameAs(wanted));
 }
