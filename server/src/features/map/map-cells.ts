@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { cellSize, ZOOMS, type MapPin, type PlaceType } from '@rental/domain';
-import { matchesAny, rowsAsQuery } from '../../infra/database/bulk';
+import { rowsAsQuery } from '../../infra/database/bulk';
 import type { Db } from '../../infra/database/tables';
 import type { Derivation } from '../../infra/derived/derivation';
 import { parentsOf, replaceSums } from '../../infra/derived/replace-sums';

@@ -53,7 +53,7 @@ function latestAmounts(reviews: CountedReview[]) {
 
 /** All that is stored about a place's published reviews: its own columns, and its row of totals. */
 export function sumUpPlace(place: CardPlace, reviews: CountedReview[]) {
-  const stars = starSumsOf(reviews);
+  const starSums = starSumsOf(reviews);
   const answers = answersOf(reviews);
   const summary = {
     histogram: STARS.map((stars) => reviews.filter(({ overall }) => overall === stars).length),
@@ -65,7 +65,7 @@ export function sumUpPlace(place: CardPlace, reviews: CountedReview[]) {
     ...latestAmounts(reviews),
   };
   const { rent } = summary;
-  const scores = { reviewCount: reviews.length, ...averagesOf(stars) };
+  const scores = { reviewCount: reviews.length, ...averagesOf(starSums) };
   const size = sizeOf(answers, place.type);
   const rents = rentsOf(reviews, size);
   const card = cardOf({
@@ -93,7 +93,7 @@ export function sumUpPlace(place: CardPlace, reviews: CountedReview[]) {
       answers: writeTally(answers),
       rents: writeTally(rents),
       rentedBuildings: rentedBuildingOf(bandsOf(rents), place.buildingId),
-      ...stars,
+      ...starSums,
     },
   };
 }

@@ -26,15 +26,6 @@ export function rowsAsQuery(table: keyof Tables, rows: object[]) {
     from json_populate_recordset(null::${sql.table(table)}, ${json}::text::json)`;
 }
 
-/** A condition: the row has all the values of one of `keys`. */
-export const matchesAny = <Table extends keyof Tables>(
-  table: Table,
-  keys: Updateable<Tables[Table]>[],
-) =>
-  keys.length > 0
-    ? sql<boolean>`(${list(columnsOf(keys))}) in (${rowsAsQuery(table, keys)})`
-    : sql.lit(false);
-
 const insert = (table: keyof Tables, rows: object[]) =>
   sql`insert into ${sql.table(table)} as stored (${list(columnsOf(rows))}) ${rowsAsQuery(table, rows)}`;
 
@@ -84,5 +75,6 @@ export async function deleteRows<Table extends keyof Tables>(
   keys: Updateable<Tables[Table]>[],
 ) {
   if (keys.length === 0) return;
-  await sql`delete from ${sql.table(table)} where ${matchesAny(table, keys)}`.execute(db);
+  await sql`delete from ${sql.table(table)}
+    where (${list(columnsOf(keys))}) in (${rowsAsQuery(table, keys)})`.execute(db);
 }
