@@ -35,6 +35,10 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
         />
       }
     >
+      {(action === 'deny' || action === 'take_down_photo') && (
+        <Notice tone="warning">{t('deciding.forGood')}</Notice>
+      )}
+      {action === 'suspend_and_remove' && <Notice tone="warning">{t('account.removesAll')}</Notice>}
       {photo && <PhotoFrame picture={thumbnailOf(photo)} size={120} />}
       <Field label={t('deciding.reason')} hint={t('deciding.reasonHint')}>
         <Stack role="radiogroup" aria-label={t('deciding.reason')} gap="none">
@@ -58,10 +62,6 @@ export function ReasonSheet({ deciding, decision }: { deciding: Deciding; decisi
         />
       )}
       <NoteField {...deciding} />
-      {(action === 'deny' || action === 'take_down_photo') && (
-        <Notice tone="warning">{t('deciding.forGood')}</Notice>
-      )}
-      {action === 'suspend_and_remove' && <Notice tone="warning">{t('account.removesAll')}</Notice>}
     </Sheet>
   );
 }
