@@ -20,8 +20,8 @@ const VENDOR_FILES = [
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
 const KEPT_ON_FIRST_USE = /\/(moderation|pdf|roboto)/;
 
-/** Brotli's highest quality is slow, and worth it only for the script that every visitor waits for. */
-const qualityFor = (path) => (/\/index-/.test(path) ? 11 : 9);
+/** Brotli's highest quality is slow, and worth it only for the scripts that every visitor waits for. */
+const qualityFor = (path) => (/\/index-|\.constant-/.test(path) ? 11 : 9);
 
 const ENCODINGS = {
   br: (bytes, path) =>

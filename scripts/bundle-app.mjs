@@ -1,12 +1,17 @@
 // Metro sends every visitor whatever two lazy chunks share, and all of each library that is imported.
 // So the web app that ships is bundled by Rolldown; phones and `npm run dev` stay with Metro.
+import { join } from 'node:path';
 import { build } from 'rolldown';
 import { require } from 'tsx/cjs/api';
+import { ROOT } from './run.mjs';
 
 /** How the app's source reads on the web, whether it then runs in a browser or on the server. */
-export const WEB_SOURCE = {
+const WEB_SOURCE = {
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: {
+      'react-native': 'react-native-web',
+      'react-native-svg': join(ROOT, 'app/src/platform/svg-elements.ts'),
+    },
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
   },
   // React Native's libraries are published with their JSX.

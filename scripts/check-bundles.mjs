@@ -8,6 +8,7 @@ import { ROOT, runExpo } from './run.mjs';
 
 const OUTPUT = join(ROOT, 'app/.cache/bundles');
 const MAX_BYTECODE = 6_000_000;
+const LOADED_LATER = /\/(yup|react-hook-form|maplibre-gl|expo-modules-core)\/|i18n\/areas/;
 const NEVER_SHIPPED = /(^|\/)(dev|test|bench)\//;
 
 const EXPO_PUBLIC_API_URL = 'https://bundled.rental.test';
@@ -39,10 +40,18 @@ function exportApp(platform) {
 const sourcesOf = (chunks) =>
   chunks.flatMap(({ moduleIds }) => moduleIds.map((path) => relative(ROOT, path)));
 
+async function webSources() {
+  const chunks = await bundleApp(join(OUTPUT, 'web'));
+  const first = sourcesOf(chunks.filter(({ isEntry }) => isEntry));
+  const early = first.filter((path) => LOADED_LATER.test(path));
+  assert(early.length === 0, `The web app's first script imports ${early.join(', ')}.`);
+  return sourcesOf(chunks);
+}
+
 /** Each builds one bundle, and gives the files that went into it. */
 const BUNDLES = {
   server: () => buildServer(join(OUTPUT, 'server')),
-  web: () => bundleApp(join(OUTPUT, 'web')).then(sourcesOf),
+  web: webSources,
   renderer: () => bundleRenderer(join(OUTPUT, 'renderer'), {}).then(sourcesOf),
   ios: () => exportApp('ios'),
   android: () => exportApp('android'),

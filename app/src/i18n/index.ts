@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import { LOCALES, type Locale } from '@rental/domain';
 import { declareLanguage, deviceLanguages } from '../platform/language';
 import { vault } from '../platform/vault';
+import { numberText } from './number-text';
 import type { Texts } from './texts-in';
 import { turkishEnding } from './turkish-ending';
 
@@ -34,6 +35,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter?.add('ending', turkishEnding);
+i18n.services.formatter?.add('number', numberText);
 
 const TEXTS = { en: () => import('./en.constant'), tr: () => import('./tr.constant') };
 

@@ -1,6 +1,7 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { districtLabel, placeTitle, type PlaceCard } from '@rental/domain';
@@ -54,7 +55,7 @@ export function PlaceActions({ place }: Props) {
   );
 }
 
-export function PhoneHeader({ place }: Props) {
+export const PhoneHeader = memo(function PhoneHeader({ place }: Props) {
   return (
     <>
       <Beside
@@ -73,7 +74,7 @@ export function PhoneHeader({ place }: Props) {
       <PlaceScores place={place} />
     </>
   );
-}
+});
 
 export function WideHeader({ place, wroteOne }: Props & { wroteOne: boolean }) {
   return (

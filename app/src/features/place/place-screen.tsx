@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { placeTitle } from '@rental/domain';
 import { DistrictsAround } from '../../components/districts/district-trail';
@@ -47,6 +47,8 @@ export const PlaceScreen = observer(function PlaceScreen({
   const [view, setView] = useState<ReviewView>({ sort: 'newest' });
   const [addressGone, setAddressGone] = useState(false);
   const reviews = usePlaceReviews(id, detail, view);
+  // What follows the reviews is drawn in a later frame, so that they need not wait for it.
+  const reviewsShown = useDeferredValue(detail.data !== undefined);
   const gone = failedWith(detail.error, 'not_found', 'invalid_input');
   const place = gone ? undefined : (detail.data ?? rememberedCard(id));
   const title = place ? placeTitle(place) : t('place.title');
@@ -136,7 +138,7 @@ export const PlaceScreen = observer(function PlaceScreen({
       <EndlessList
         key={place?.id}
         pages={reviews}
-        firstRows={REVIEWS_BEFORE_SUMMARY}
+        firstRows={1}
         onScroll={(offset) => setAddressGone(offset > ADDRESS_ENDS_AT)}
         hero={false}
         header={
@@ -158,7 +160,7 @@ export const PlaceScreen = observer(function PlaceScreen({
         renderItem={(review) => (
           <>
             <PlaceReview review={review} />
-            {review === lastBeforeSummary && afterReviews}
+            {review === lastBeforeSummary && reviewsShown && afterReviews}
           </>
         )}
       />
