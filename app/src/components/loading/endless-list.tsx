@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LongList, type LongListRef } from '../../platform/long-list';
 import { Column } from '../../ui/layout';
@@ -31,6 +31,16 @@ const styles = StyleSheet.create({
   margin: { height: SPACE.l },
   row: { paddingBottom: SPACE.m },
 });
+
+type RowProps<Item> = Pick<PagesProps<Item>, 'renderItem'> & { item: Item; index: number };
+
+/** Stays as it is while the list scrolls, or goes behind another screen. */
+function ItemRow<Item>({ item, index, renderItem }: RowProps<Item>) {
+  return useMemo(
+    () => <Column style={styles.row}>{renderItem(item, index)}</Column>,
+    [item, index, renderItem],
+  );
+}
 
 export function EndlessList<Item extends { id: string }>(props: ListProps & PagesProps<Item>) {
   const { ref, pages, hero, header, empty, renderItem, question, firstRows, onScroll } = props;
@@ -64,7 +74,7 @@ export function EndlessList<Item extends { id: string }>(props: ListProps & Page
       firstRows={firstRows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <Column style={styles.row}>{renderItem(item, index)}</Column>
+        <ItemRow item={item} index={index} renderItem={renderItem} />
       )}
       ListHeaderComponent={
         <>
