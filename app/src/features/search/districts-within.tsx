@@ -17,7 +17,6 @@ const SHOWN_AT_FIRST = 6;
 
 const styles = StyleSheet.create({
   section: { paddingTop: SPACE.s },
-  chips: { rowGap: 0 },
   // Folded links stay in the page, where a crawler finds them.
   folded: { display: 'none' },
 });
@@ -36,7 +35,7 @@ export const DistrictsWithin = observer(function DistrictsWithin() {
   return (
     <Stack gap="xs" style={styles.section}>
       <Heading>{t(`search.within.${level}`)}</Heading>
-      <Row wrap style={styles.chips}>
+      <Row wrap style={{ rowGap: 0 }}>
         {mostReviewedFirst.map(({ name, reviewCount }, rank) => (
           <Chip
             key={name}
