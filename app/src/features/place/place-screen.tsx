@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { placeTitle } from '@rental/domain';
+import { districtLabel, placeTitle } from '@rental/domain';
 import { DistrictsAround } from '../../components/districts/district-trail';
 import { NotFound } from '../../components/info/not-found-screen';
 import { EndlessList } from '../../components/loading/endless-list';
@@ -53,7 +53,7 @@ export const PlaceScreen = observer(function PlaceScreen({
   const place = gone ? undefined : (detail.data ?? rememberedCard(id));
   const title = place ? placeTitle(place) : t('place.title');
 
-  useTitle(place ? `${title}, ${place.county}` : title);
+  useTitle(place ? `${title}, ${districtLabel({ ...place, city: null })}` : title);
   // A merged place answers as the one it joined.
   useEffect(() => {
     if (place && place.id !== id) navigation.setParams({ id: place.id });
