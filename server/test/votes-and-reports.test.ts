@@ -132,12 +132,13 @@ test('a notice needs a target, and one network may send 20 a day', async () => {
 
 test("withdrawing a user's votes and reports leaves a hidden review waiting", async () => {
   const [liked, disliked] = [await newReview(), await newReview()];
-  const reporters = await report(disliked, 3);
+  const reporters = await report(disliked, 2);
   await reporters[0].call('addVote', { id: liked.id });
   expect(await reporters[0].call('exportMyData')).toMatchObject({
     votes: [{ reviewId: liked.id }],
     reports: [{ reviewId: disliked.id, reason: 'false' }],
   });
+  reporters.push(...(await report(disliked)));
 
   for (const { user } of reporters) await withdrawParticipation(server.db, user.id);
   expect(await caseOf(liked)).toMatchObject({ helpfulCount: 0 });
