@@ -16,7 +16,9 @@
     <style>
       /* The device's own typeface, which Android also knows as Tahoma. Only the rest fetch ours. */
       :root {
-        --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Tahoma, Bundled, sans-serif;
+        --font:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Tahoma, Bundled, Meanwhile,
+          sans-serif;
       }
       @font-face {
         font-family: Bundled;
@@ -31,6 +33,19 @@
         font-display: swap;
         src: url('/vendor/roboto-latin-wght-normal.woff2');
         unicode-range: U+20-FF, U+131, U+2000-206F, U+20AC;
+      }
+      /* As wide as ours, so that lines break alike before and after it arrives. */
+      @font-face {
+        font-family: Meanwhile;
+        font-weight: 400 500;
+        src: local('Liberation Sans');
+        size-adjust: 98.5%;
+      }
+      @font-face {
+        font-family: Meanwhile;
+        font-weight: 600 700;
+        src: local('Liberation Sans Bold');
+        size-adjust: 94.3%;
       }
       html,
       body,

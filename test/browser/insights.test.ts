@@ -130,7 +130,7 @@ test("a place's link is shared, has a preview and opens signed out", async ({
   const link = await page.evaluate(() => navigator.clipboard.readText());
   expect(link).toBe(page.url());
   expect(await (await fetch(link)).text()).toMatch(
-    /og:title" content="Örnek Sk. No:12, Kadıköy.*Genel 4,0\/5/,
+    /og:title" content="Örnek Sk. No:12 · Konut.*Genel 4,0\/5/,
   );
 });
 

@@ -3,6 +3,7 @@ import { texts } from './texts';
 export const search = texts(
   {
     title: 'Homes, shops, offices: hear from past tenants.',
+    titleIn: 'Renting in {{name}}? Hear from past tenants.',
     tenantsTell: 'What tenants say',
     results: 'Results',
     area: 'Area',
@@ -56,6 +57,7 @@ export const search = texts(
   },
   {
     title: 'Evi, dükkânı, ofisi eski kiracısından dinleyin.',
+    titleIn: '{{name}} nasıl bir yer? Kiracısından dinleyin.',
     tenantsTell: 'Kiracılar anlatıyor',
     results: 'Sonuçlar',
     area: 'Bölge',

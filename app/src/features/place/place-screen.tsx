@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../routes';
 import { Stack, TwoColumns } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen, ScrollScreen } from '../../ui/screen';
+import { dotted } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
 import { useTitle } from '../../ui/use-title';
@@ -53,7 +54,11 @@ export const PlaceScreen = observer(function PlaceScreen({
   const place = gone ? undefined : (detail.data ?? rememberedCard(id));
   const title = place ? placeTitle(place) : t('place.title');
 
-  useTitle(place ? `${title}, ${districtLabel({ ...place, city: null })}` : title);
+  useTitle(
+    place
+      ? dotted(title, t(`common.types.${place.type}`), districtLabel({ ...place, city: null }))
+      : title,
+  );
   // A merged place answers as the one it joined.
   useEffect(() => {
     if (place && place.id !== id) navigation.setParams({ id: place.id });

@@ -20,8 +20,15 @@ const styles = StyleSheet.create({
   bar: { paddingVertical: SPACE.s },
 });
 
+interface Props {
+  searching: boolean;
+  /** The chosen district's name. */
+  area?: string;
+  children: ReactNode;
+}
+
 /** A phone's opening: what the app is, above the search box. While someone searches, the box alone. */
-export function SearchHero({ searching, children }: { searching: boolean; children: ReactNode }) {
+export function SearchHero({ searching, area, children }: Props) {
   const { t } = useTranslation();
   const largeText = useHasLargeText();
   return (
@@ -33,7 +40,7 @@ export function SearchHero({ searching, children }: { searching: boolean; childr
               <Stack fill gap="s" style={styles.words}>
                 <Brand />
                 <Heading level={1} variant="heading" style={styles.title}>
-                  {t('search.title')}
+                  {area ? t('search.titleIn', { name: area }) : t('search.title')}
                 </Heading>
               </Stack>
               {!largeText && <Facades scene="corner" />}

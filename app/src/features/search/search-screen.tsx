@@ -35,6 +35,11 @@ const styles = StyleSheet.create({
   pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
 });
 
+function chosenArea() {
+  const { city, county, neighbourhood } = filters.district;
+  return neighbourhood ?? county ?? city;
+}
+
 const PhoneSearch = observer(function PhoneSearch() {
   const { t } = useTranslation();
   const { query } = filters;
@@ -57,7 +62,7 @@ const PhoneSearch = observer(function PhoneSearch() {
         places={places}
         onScroll={(offset) => setBoxGone(offset > (searching ? 0 : BOX_ENDS_AT))}
         hero={
-          <SearchHero searching={searching}>
+          <SearchHero searching={searching} area={chosenArea()}>
             <SearchBox ref={box} />
           </SearchHero>
         }
@@ -103,14 +108,13 @@ const WideSearch = observer(function WideSearch() {
   const places = usePlaceSearch({ typed: query });
   const [mapFailed, setMapFailed] = useState(false);
   const found = places.data?.length !== 0;
-  const area = district.neighbourhood ?? district.county ?? district.city;
   const list = (
     <SearchResults
       places={places}
       header={
         <Stack gap="s">
           <Row wrap spread gap="l" style={styles.title}>
-            <PageTitle title={area ?? t(query ? 'search.results' : 'search.title')} />
+            <PageTitle title={chosenArea() ?? t(query ? 'search.results' : 'search.title')} />
             {query && found ? (
               <Cell min={180}>
                 <DistrictSuggestions typed={query} />
