@@ -1,4 +1,4 @@
-import { findPersonalData, placeTitle, withoutUnit } from '@rental/domain';
+import { findPersonalData, placeTitle, tidyAddress, withoutUnit } from '@rental/domain';
 import type { Draft } from '../../data/drafts/draft';
 import { discardDraft } from '../../data/drafts/drafts';
 import { stillAhead, type ReviewForm } from '../../data/drafts/review-form';
@@ -33,7 +33,8 @@ export async function mayPost({ title, body }: ReviewForm): Promise<boolean> {
 
 /** A flat number and "still renting" together tell everyone where the author lives. */
 export const wouldTellHome = ({ place, payload, reviewId, shows }: Draft): boolean =>
-  place.unit !== null &&
+  // A draft from version 0.1.0 may have the flat in its address.
+  tidyAddress(place).unit !== null &&
   payload.tenancyEnd === null &&
   stillAhead(payload.publishMonth) === null &&
   reviewId === null &&
