@@ -41,6 +41,20 @@ test('serve names everything that is missing or wrong', async () => {
   expect(stderr).toContain('TRUST_PROXY must list addresses');
 });
 
+test.each([
+  [{ DATABASE_URL: 'postgres://rental:p#ss@127.0.0.1/rental' }, '# as %23'],
+  [{ SMTP_URL: 'smtps://rental:p/ss@127.0.0.1' }, '/ as %2F'],
+  [{ PUBLIC_URL: 'reviews.example.com' }, /^PUBLIC_URL must start with https:\/\/ or http:\/\/$/],
+  [{ MAIL_FROM: 'Kiracı Yorumları' }, 'must hold an address'],
+])('the setting %j is refused with what to change', (settings, advice) => {
+  expect(() => readSettings(settings)).toThrow(advice);
+});
+
+test.each(['postgres:///rental', 'postgresql://rental@/rental?host=/run/postgresql'])(
+  '%s names a socket',
+  (DATABASE_URL) => expect(readSettings({ DATABASE_URL })).toMatchObject({ DATABASE_URL }),
+);
+
 test('check passes a sound installation', async () => {
   const { status, stdout } = await runCommand(['check'], { DATA_DIR, SMTP_URL: mailbox.url });
   expect(stdout.match(/^\w+ +ok/gm)).toHaveLength(4);

@@ -5,12 +5,17 @@ import { CODE_PATTERN, SIGN_IN_CODE } from '@rental/domain';
 import { OperatorError } from './operator-error';
 
 const url = (...protocols: string[]) =>
-  yup.string().test({
-    message: `\${path} must be a URL that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
-    test: (value) =>
-      value === undefined ||
-      (URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))),
-  });
+  yup
+    .string()
+    .matches(
+      new RegExp(`^(${protocols.join('|')})://`, 'i'),
+      `\${path} must start with ${protocols.map((name) => `${name}://`).join(' or ')}`,
+    )
+    .test({
+      message: '${path} is not a URL. In a password, write / as %2F, # as %23 and ? as %3F',
+      // The address of a Postgres socket has no host.
+      test: (value) => !value?.includes('://') || URL.canParse(value.replace('@/', '@host/')),
+    });
 
 const port = yup.number().typeError('${path} must be a number').integer().min(0).max(65_535);
 
@@ -29,11 +34,9 @@ const schema = yup.object({
   PUBLIC_URL: url('https', 'http').transform((value: string) => value.replace(/\/$/, '')),
   NO_INDEX: yup.boolean().typeError('${path} must be true or false').default(false),
   DATA_DIR: yup.string().default('.data'),
-  DATABASE_URL: yup
-    .string()
-    .matches(/^postgres(ql)?:\/\//, 'DATABASE_URL must start with postgres://'),
+  DATABASE_URL: url('postgres', 'postgresql'),
   SMTP_URL: url('smtp', 'smtps'),
-  MAIL_FROM: yup.string().default('Rental Review Community <no-reply@localhost>'),
+  MAIL_FROM: yup.string().matches(/@/, '${path} must hold an address, as in Name <no-reply@example.com>').default('Rental Review Community <no-reply@localhost>'),
   JWT_SECRET: yup.string().min(32),
   CONTACT_EMAIL: yup.string().email(),
   OPERATOR_NAME: yup.string(),
