@@ -29,6 +29,7 @@ import { restore } from '../src/features/backup/restore';
 import { dataStatements, rowsIn } from '../src/features/backup/statements';
 import { dropProofFiles } from '../src/features/media/expire-proofs';
 import { discardUnsentMail } from '../src/features/notifications/mail-news';
+import { releaseMail } from '../src/features/outbox/hold';
 import { dataTables } from '../src/infra/database/catalog';
 import { appliedMigrations, migrate, missingMigrations } from '../src/infra/database/migrate';
 import { diskStore } from '../src/infra/files/disk';
@@ -109,6 +110,7 @@ describe.each(JOURNEYS)('a backup from %s, restored into %s', async (from, to) =
   test('gives the same rows and photos, less proof files and unsent mail', async () => {
     await dropProofFiles(source.db);
     await discardUnsentMail(source.db);
+    await releaseMail(restored.db);
     expect(await everyRow(restored.db)).toEqual(await everyRow(source.db));
     const photo = await source.db.selectFrom('photos').selectAll().executeTakeFirstOrThrow();
     for (const key of [photo.storageKey, photo.thumbnailKey]) {

@@ -58,7 +58,7 @@ phoneTest(`record version ${version}`, async ({ product }) => {
   await signOut();
   await addToShortlist('place', names.PLACE_ID);
   await addToShortlist('building', names.BUILDING_ID);
-  await keepTicks('home', ['damp']);
+  await keepTicks('home', ['mould']);
   hideAd(names.AD_ID);
   await chooseLocale('en');
   session.set(scene.author);
