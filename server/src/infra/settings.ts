@@ -36,7 +36,10 @@ const schema = yup.object({
   DATA_DIR: yup.string().default('.data'),
   DATABASE_URL: url('postgres', 'postgresql'),
   SMTP_URL: url('smtp', 'smtps'),
-  MAIL_FROM: yup.string().matches(/@/, '${path} must hold an address, as in Name <no-reply@example.com>').default('Rental Review Community <no-reply@localhost>'),
+  MAIL_FROM: yup
+    .string()
+    .matches(/@/, '${path} must hold an address, as in Name <no-reply@example.com>')
+    .default('Rental Review Community <no-reply@localhost>'),
   JWT_SECRET: yup.string().min(32),
   CONTACT_EMAIL: yup.string().email(),
   OPERATOR_NAME: yup.string(),
