@@ -65,6 +65,16 @@ for (const hasTouch of [false, true])
     });
   });
 
+test('a phone zoomed to 200% still shows every star', async ({ user, product, page }) => {
+  await startWriting(user, product);
+  await page.setViewportSize({ width: 180, height: 370 });
+  for (const name of ['Overall 1', 'Overall 5', 'Fees 5']) {
+    const star = page.getByLabel(name, { exact: true });
+    await star.scrollIntoViewIfNeeded();
+    await expect(star).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test('signing in outlasts a reload, and returns to what was begun', async ({
   user,
   product,

@@ -114,11 +114,11 @@ interface InviteProps extends Props, Pick<TouchProps, 'role' | 'aria-checked'> {
 }
 
 /** A line of a `ListCard` that offers the next useful thing. */
-export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touch }: InviteProps) {
+export function InviteRow({ detail, icon, tone = 'white', end, ...touch }: InviteProps) {
   const largeText = useHasLargeText();
   const styles = useStyles();
   return (
-    <Touch {...touch} label={`${touch.label}: ${detail}`} style={tone !== 'lamp' && styles.row}>
+    <Touch {...touch} label={`${touch.label}: ${detail}`} style={(tone !== 'lamp' || largeText) && styles.row}>
       <Row gap="m">
         {!largeText && <IconDisc glyph={icon} tone={tone} />}
         <Stack fill gap="none">
@@ -127,7 +127,7 @@ export function InviteRow({ detail, icon, tone = 'white', end = CHEVRON, ...touc
             {detail}
           </Text>
         </Stack>
-        {end}
+        {end ?? (!largeText && CHEVRON)}
       </Row>
     </Touch>
   );
@@ -151,11 +151,11 @@ export function ScoreRow({ label, detail, note, quote, score, ...touch }: ScoreR
       <Row gap="m" backwards>
         {!largeText && CHEVRON}
         <Stack fill gap="none">
-          <Row wrap gap="xs" style={styles.oneLine}>
+          <Row wrap style={styles.oneLine}>
             <Text variant="cardTitle">{label}</Text>
             {note !== undefined && (
               <Text variant="detail" color="muted">
-                {largeText ? note : `· ${note}`}
+                {note}
               </Text>
             )}
           </Row>

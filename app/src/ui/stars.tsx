@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { STAR, STARS, type Stars } from '@rental/domain';
 import { adjustable } from '../platform/accessibility';
@@ -7,9 +7,17 @@ import { Row, Stack } from './layout';
 import { ScorePill } from './score';
 import { Text } from './text';
 import { useColors } from './theme';
+import { SPACE, TOUCH_SIZE } from './tokens';
 import { Touch } from './touch';
 
 const BOX = 24;
+
+// A zoomed browser is narrower than five whole targets, and every star must stay within reach.
+const styles = StyleSheet.create({
+  fits: { maxWidth: '100%' },
+  star: { width: TOUCH_SIZE, minWidth: 0, flexShrink: 1 },
+  largeStar: { width: TOUCH_SIZE + SPACE.s, alignItems: 'center' },
+});
 
 /** One star for each of `lit`, in one drawing. */
 export function StarShapes({ lit, size }: { lit: boolean[]; size: number }) {
@@ -19,6 +27,7 @@ export function StarShapes({ lit, size }: { lit: boolean[]; size: number }) {
       aria-hidden
       width={size * lit.length}
       height={size}
+      style={styles.fits}
       viewBox={`0 0 ${BOX * lit.length} ${BOX}`}
     >
       {lit.map((on, index) => (
@@ -72,7 +81,8 @@ export function StarInput({ label, hint, large, value, onChange }: Props) {
       </Row>
       <Row wrap spread gap="xs" style={line}>
         <Row
-          gap={large ? 's' : 'none'}
+          gap="none"
+          style={styles.fits}
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={STARS.length}
@@ -88,7 +98,7 @@ export function StarInput({ label, hint, large, value, onChange }: Props) {
               aria-hidden
               label={`${label} ${star}`}
               onPress={() => onChange(star)}
-              style={large && { alignItems: 'center' }}
+              style={[styles.star, large && styles.largeStar]}
             >
               <StarShapes lit={[star <= given]} size={large ? 46 : 34} />
             </Touch>

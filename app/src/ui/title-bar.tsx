@@ -40,6 +40,7 @@ export function TitleBar({ title, detail, plain, wide, start, below, children }:
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const belowTopBar = useIsWide();
+  const largeText = useHasLargeText();
   const Ground = plain ? View : Teal;
   return (
     <Ground
@@ -55,21 +56,21 @@ export function TitleBar({ title, detail, plain, wide, start, below, children }:
           paddingVertical: belowTopBar && title ? SPACE.l : SPACE.xs,
         }}
       >
-        <Row gap="none" wrap={useHasLargeText()}>
+        <Row gap="none" wrap={largeText}>
           {start ?? <BackButton />}
           <Stack fill gap="none">
             {title !== undefined && (
-              <Heading level={1} variant={belowTopBar ? 'title' : 'cardTitle'} numberOfLines={2}>
+              <Heading level={1} variant={belowTopBar ? 'title' : 'cardTitle'} numberOfLines={largeText ? 1 : 2}>
                 {title}
               </Heading>
             )}
             {detail !== undefined && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" numberOfLines={1}>
                 {detail}
               </Text>
             )}
           </Stack>
-          {children}
+          <Row gap="none" style={{ marginLeft: 'auto' }}>{children}</Row>
         </Row>
       </Column>
       {below}

@@ -73,6 +73,9 @@ export function demoStyle(colors: (typeof THEMES)['light'], folder: string) {
   });
   const layers = [
     { type: 'background', paint: { 'background-color': colors.land } },
+    // From afar the straits close up, and the sea's one polygon would spill over the land.
+    { type: 'background', paint: { 'background-color': colors.water }, maxzoom: 8 },
+    { ...fill('outline', 'land', colors.land), maxzoom: 8 },
     fill('towns', 'park', colors.park, 11),
     fill('towns', 'house', colors.house, 14.2),
     stroke('towns', 'street', colors.street, 9, 11.5),
@@ -80,7 +83,7 @@ export function demoStyle(colors: (typeof THEMES)['light'], folder: string) {
     stroke('towns', 'avenue', colors.avenue, 16, 10),
     stroke('shore', 'sea', colors.street, 104, 11.5),
     stroke('shore', 'sea', colors.park, 80, 11),
-    fill('shore', 'sea', colors.water),
+    fill('shore', 'sea', colors.water, 8),
     { ...fill('outline', 'abroad', colors.house), maxzoom: 8 },
     fill('outline', 'lake', colors.water),
     names('towns', 'park', [15.3, 24], { 'text-size': 11 }),

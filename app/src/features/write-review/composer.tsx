@@ -123,7 +123,7 @@ export const Composer = observer(function Composer(props: Props) {
       {step === 'story' && (
         <>
           <StoryFields control={control} onTitleDone={() => setFocus('body')} />
-          <Stack gap="xs">
+          <Stack gap="s">
             <PhotosSection {...files} />
             <ProofSection control={control} review={review} {...files} />
             <WhoSeesWhat control={control} review={review} onChooseMonth={chooseMonth} />

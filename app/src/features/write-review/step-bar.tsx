@@ -20,7 +20,7 @@ const useStyles = themed((colors) => ({
   count: { flexShrink: 0, paddingHorizontal: SPACE.m },
   // Full targets around thin lines, which take little of the screen.
   steps: { marginTop: -SPACE.l, marginBottom: -SPACE.l },
-  step: { flex: 1, outlineOffset: -SPACE.l },
+  step: { flex: 1, minWidth: 0, outlineOffset: -SPACE.l },
   line: { height: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
   reached: { backgroundColor: colors.accent },
 }));
