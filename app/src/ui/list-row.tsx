@@ -118,7 +118,11 @@ export function InviteRow({ detail, icon, tone = 'white', end, ...touch }: Invit
   const largeText = useHasLargeText();
   const styles = useStyles();
   return (
-    <Touch {...touch} label={`${touch.label}: ${detail}`} style={(tone !== 'lamp' || largeText) && styles.row}>
+    <Touch
+      {...touch}
+      label={`${touch.label}: ${detail}`}
+      style={(tone !== 'lamp' || largeText) && styles.row}
+    >
       <Row gap="m">
         {!largeText && <IconDisc glyph={icon} tone={tone} />}
         <Stack fill gap="none">

@@ -60,7 +60,11 @@ export function TitleBar({ title, detail, plain, wide, start, below, children }:
           {start ?? <BackButton />}
           <Stack fill gap="none">
             {title !== undefined && (
-              <Heading level={1} variant={belowTopBar ? 'title' : 'cardTitle'} numberOfLines={largeText ? 1 : 2}>
+              <Heading
+                level={1}
+                variant={belowTopBar ? 'title' : 'cardTitle'}
+                numberOfLines={largeText ? 1 : 2}
+              >
                 {title}
               </Heading>
             )}
@@ -70,7 +74,9 @@ export function TitleBar({ title, detail, plain, wide, start, below, children }:
               </Text>
             )}
           </Stack>
-          <Row gap="none" style={{ marginLeft: 'auto' }}>{children}</Row>
+          <Row gap="none" style={{ marginLeft: 'auto' }}>
+            {children}
+          </Row>
         </Row>
       </Column>
       {below}
