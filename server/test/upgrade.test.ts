@@ -115,7 +115,7 @@ describe.each(cases)('the %s of version %s', async (way, version) => {
   });
 });
 
-function testWhatFollowsFromTheFirstRelease({ db, visitor, member, addReview }) {
+function testWhatFollowsFromTheFirstRelease({ visitor, addReview }) {
   const search = async (input) => (await visitor.call('searchPlaces', input)).items;
 
   test.each([
