@@ -36,8 +36,13 @@ const styles = StyleSheet.create({
   aside: { width: ASIDE_WIDTH },
 });
 
+// Not inline, where on the web a gap would override a style sheet's `rowGap`.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
 export function Stack({ gap = 'm', fill, style, ...props }: StackProps) {
-  return <View style={[{ gap: SPACE[gap] }, fill && styles.fill, style]} {...props} />;
+  return <View style={[gaps[gap], fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 's', wrap, spread, top, backwards, style, ...props }: RowProps) {

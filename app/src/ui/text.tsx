@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONT_FAMILY } from '../platform/palettes';
-import { useInk } from './theme';
+import { themed, useInkName } from './theme';
 import { TYPE, type Color } from './tokens';
 
 interface Props extends TextProps {
@@ -20,6 +20,10 @@ const styles = StyleSheet.create({
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });
 
+const useInks = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -37,7 +41,7 @@ export function Text({
         center && styles.center,
         bold && styles.bold,
         unseen && styles.unseen,
-        { color: useInk(color) },
+        useInks()[useInkName(color)],
         style,
       ]}
       {...props}

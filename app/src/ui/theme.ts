@@ -40,8 +40,9 @@ const ON_TEAL: Partial<Record<Color, Color>> = {
   warning: 'lamp',
 };
 
-export const useInk = (color: Color): string =>
-  useColors()[(use(OnTeal) && ON_TEAL[color]) || color];
+export const useInkName = (color: Color): Color => (use(OnTeal) && ON_TEAL[color]) || color;
+
+export const useInk = (color: Color): string => useColors()[useInkName(color)];
 
 const isWide = () => Dimensions.get('window').width >= LAYOUTS.wide;
 export const useIsWide = () => useDevice(isWide);
