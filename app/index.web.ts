@@ -1,4 +1,5 @@
-import '@expo/metro-runtime';
+// Metro's loader of chunks and Fast Refresh, for `npm run dev`. The build drops it.
+import 'expo';
 import './src/platform/start-up';
 import { createElement } from 'react';
 import { App } from './src/app';

@@ -23,8 +23,6 @@ const WEB_SOURCE = {
     moduleSideEffects: [
       // It sets up the global `expo`, although its package declares it free of effects.
       { test: /expo-modules-core.src.index/, sideEffects: true },
-      // Fast Refresh, for `npm run dev`.
-      { test: /@expo.metro-runtime/, sideEffects: false },
     ],
   },
   checks: { shimmedExport: false, moduleLevelDirective: false, eval: false },
