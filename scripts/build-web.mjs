@@ -18,7 +18,8 @@ const VENDOR_FILES = [
 ];
 
 /** Large, and not needed to read or write offline, so a browser keeps them only once it has used them. */
-const KEPT_ON_FIRST_USE = /\/(moderation|pdf|roboto)/;
+const isKeptOnFirstUse = (path, scripts) =>
+  path === scripts.moderation[0] || /\/(pdf|roboto)/.test(path);
 
 /** Brotli's highest quality is slow, and worth it only for the scripts that every visitor waits for. */
 const qualityFor = (path) => (/\/index-|\.constant-/.test(path) ? 11 : 9);
@@ -81,14 +82,14 @@ function completeShell([entry, ...imported]) {
 }
 
 /** Tells the worker this build's files. Its text so changes with each release, which makes browsers renew it. */
-function completeServiceWorker() {
+function completeServiceWorker(scripts) {
   const files = built(/^\/(static|vendor)\/.*\.\w+$|^\/icon\.svg$/);
   const hash = createHash('sha256');
   for (const path of ['/index.html', ...files]) hash.update(readFileSync(DIST + path));
   const build = {
     version: hash.digest('hex').slice(0, 16),
-    needed: files.filter((path) => !KEPT_ON_FIRST_USE.test(path)),
-    optional: files.filter((path) => KEPT_ON_FIRST_USE.test(path)),
+    needed: files.filter((path) => !isKeptOnFirstUse(path, scripts)),
+    optional: files.filter((path) => isKeptOnFirstUse(path, scripts)),
   };
   const worker = `${DIST}/service-worker.js`;
   writeFileSync(worker, `const BUILD = ${JSON.stringify(build)};\n${readFileSync(worker, 'utf8')}`);
@@ -110,7 +111,7 @@ export async function assembleWeb() {
   cpSync('app/public', DIST, { recursive: true });
   const scripts = scriptsByChunk(await bundleApp(DIST));
   completeShell(scripts.index);
-  completeServiceWorker();
+  completeServiceWorker(scripts);
   const shell = readFileSync(`${DIST}/index.html`, 'utf8');
   await Promise.all([bundleRenderer('app/dist-renderer', { shell, scripts }), drawIcons()]);
 }
