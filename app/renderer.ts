@@ -4,18 +4,17 @@ import './src/i18n/every-language';
 import { renderPage } from './src/pages/render-page';
 
 /** The thread has no network. The server answers each of its reads itself. */
-const fetchThrough = (api: MessagePort) => (url: RequestInfo | URL) =>
+const fetchThrough = (api: MessagePort, origin: string) => (url: RequestInfo | URL) =>
   new Promise<Response>((resolve) => {
-    const { pathname, search } = new URL(url as string);
     const { port1, port2: reply } = new MessageChannel();
     port1.onmessage = ({ data }: MessageEvent<{ status: number; body: string }>) => {
       port1.close();
       resolve(new Response(data.body, data));
     };
-    api.postMessage({ url: pathname + search, reply }, [reply]);
+    api.postMessage({ url: (url as string).slice(origin.length), reply }, [reply]);
   });
 
 export default function render({ page, api }: { page: PageRequest; api: MessagePort }) {
-  globalThis.fetch = fetchThrough(api);
+  globalThis.fetch = fetchThrough(api, page.origin);
   return renderPage(page);
 }

@@ -20,7 +20,7 @@ const npm = (...words) =>
 async function useServer({ url, printed }) {
   const page = await (await fetch(url)).text();
   for (const path of [
-    /<script src="([^"]+)"/.exec(page)[1],
+    /<script type="module" src="([^"]+)"/.exec(page)[1],
     '/vendor/outline.json',
     '/pictures/tr/home.png',
   ])
@@ -36,6 +36,7 @@ async function useServer({ url, printed }) {
   await upload({ id, author }, 'Photo', await anImage().jpeg().toBuffer());
   const { items } = await visitor.call('searchPlaces', { q: 'ornek sokak caferaga' });
   assert.equal(items[0].reviewCount, 1);
+  assert.match(await (await fetch(`${url}/places/${place.id}`)).text(), /"AggregateRating"/);
 }
 
 try {

@@ -133,6 +133,8 @@ test('a merged place and the links of release 0.1.0 redirect', async () => {
   const moves = {
     [`/places/${from.id}`]: `/places/${into.id}`,
     [`/places/${into.id.toUpperCase()}/`]: `/places/${into.id}`,
+    '//': '/',
+    '//city': '/',
     '/?city=İstanbul&county=Kadıköy&sort=highest': '/city/istanbul/kadikoy?sort=highest',
     '/districts/İstanbul/Kadıköy?type=office': '/districts/istanbul/kadikoy?type=office',
   };

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Fastify from 'fastify';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { vouchForApps } from '../src/http/app-links';
 import { sendProblem } from '../src/http/problems';
 import { serveWebApp } from '../src/http/web-app';
@@ -20,9 +20,11 @@ const renderer = join(root, 'renderer.mjs');
 writeFileSync(
   renderer,
   `let count = 0;
-  export default async ({ page: { url }, api }) => {
+  export default async ({ page: { url, origin }, api }) => {
+    if (url.includes('origin')) return { status: 200, html: origin };
     if (url.includes('throw')) throw new Error('A screen threw');
     if (url.includes('crash')) process.exit(1);
+    if (url.includes('later')) setTimeout(() => { throw new Error('A timer threw'); }, 200);
     const { port1, port2: reply } = new MessageChannel();
     if (url.includes('wait')) {
       api.postMessage({ url: '/api/slow', reply }, [reply]);
@@ -36,7 +38,7 @@ function serve(given = {}, build = { files: root, renderer }) {
   const settings = readSettings(given);
   const server = Fastify().setErrorHandler(sendProblem);
   vouchForApps(server, settings);
-  serveWebApp(server, { settings }, build);
+  serveWebApp(server, { settings, log: server.log }, build);
   onTestFinished(() => server.close());
   return server;
 }
@@ -96,6 +98,29 @@ test('a renderer that dies costs one page, and one that is missing leaves the ap
   const broken = serve({}, { files: root, renderer: join(root, 'absent.mjs') });
   expect(await broken.inject('/')).toMatchObject({ statusCode: 200, body: PAGE });
   expect(await broken.inject('/nowhere')).toMatchObject({ statusCode: 404, body: PAGE });
+});
+
+test('a renderer that dies between pages does not take the server along', async () => {
+  const server = serve();
+  const logged = vi.spyOn(server.log, 'error');
+  await server.inject('/?later');
+  await expect.poll(() => logged.mock.lastCall?.[0].err.message).toBe('A timer threw');
+  expect((await server.inject('/')).body).toBe('page 1');
+});
+
+test('pages are rendered in the order in which they were asked for', async () => {
+  const server = serve();
+  await server.inject('/');
+  const turns = [2, 3, 4, 5, 6, 7];
+  const replies = await Promise.all(turns.map((turn) => server.inject(`/?turn=${turn}`)));
+  expect(replies.map(({ body }) => body)).toEqual(turns.map((turn) => `page ${turn}`));
+});
+
+test.each([
+  ['[::1]:3000', '[::1]:3000'],
+  ['rental.test/checklist?', 'rental.test'],
+])("with the host %s, the renderer's reads go to the API of %s", async (host, name) => {
+  expect((await get('/?origin', { headers: { host } })).body).toBe(`http://${name}`);
 });
 
 test('while pages wait for a slow database, visitors get the shell, which may still be indexed', async () => {

@@ -71,7 +71,7 @@ export async function renderPage(request: PageRequest): Promise<RenderedPage> {
     return { status: 404, html: documentOf({ request, ...renderScreen(NOWHERE) }), indexed: false };
 
   const { screen, about } = page;
-  const location = new URL(request.url, 'http://host');
+  const location = new URL(`http://host${request.url}`);
   if (location.pathname !== about.path) {
     for (const level of DISTRICT_LEVELS) location.searchParams.delete(level);
     return { status: 301, location: about.path + location.search };

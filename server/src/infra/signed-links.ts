@@ -4,9 +4,9 @@ import { API_PREFIX, Refusal } from '@rental/domain';
 import { keyedHash } from './secret';
 import type { ReadServices } from './services';
 
-/** Where the caller reaches this server. */
+/** Where the caller reaches this server. A `Host` header can hold anything, such as a path. */
 export const originOf = ({ settings }: ReadServices, { protocol, host }: FastifyRequest): string =>
-  settings.PUBLIC_URL ?? `${protocol}://${host}`;
+  settings.PUBLIC_URL ?? `${protocol}://${host.replace(/[^\w.:[\]-].*/, '')}`;
 
 export const apiUrlOf = (services: ReadServices, request: FastifyRequest): string =>
   originOf(services, request) + API_PREFIX;

@@ -21,7 +21,7 @@ interface Reply {
 
 /** Gives the function from a request to its page, or to nothing if the renderer is busy or fails. */
 export function cachedPages(server: FastifyInstance, services: Services, rendererFile: string) {
-  const renderer = createRenderer(rendererFile);
+  const renderer = createRenderer(rendererFile, services);
   server.addHook('onClose', renderer.stop);
 
   /** The renderer's only source of data: the public API, with no token. */
