@@ -27,6 +27,8 @@ test('a ring is flagged without being hidden, and one decision undoes it', async
     underReviewCount: 2,
   });
   expect(await server.inboxOf(fakes[0])).toEqual([]);
+  expect(await caseOf(fakes[0])).toMatchObject({ openReports: 4, openFlags: 4 });
+  expect(await caseOf(honest[0])).toMatchObject({ openReports: 3, openFlags: 0 });
 
   const { ring, reports } = await caseOf(honest[0]);
   expect(reports[0].reporter.starsHere).toBe(5);

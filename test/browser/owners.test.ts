@@ -36,6 +36,8 @@ test('an owner claims a flat and answers its review, and the tenant reports the 
   await user.open(`/places/${id}`, { as: owner });
   await user.sees('Under a previous owner');
   await user.findsDisabled('Helpful');
+  await user.sees('Owner’s claim');
+  await user.seesNo('Are you the owner?');
   await user.tap('Answer');
   await user.type('Your answer', ANSWER);
   await expectAccessible(page);

@@ -10,6 +10,10 @@ test('a ring of six accounts is undone in at most ten taps', async ({ user, prod
   const waiting = async () => (await moderator.call('getQueues')).reports.count;
   await expect.poll(waiting, { timeout: 30_000 }).toBe(8);
 
+  await user.open('/moderation/reviews', { as: moderator });
+  await user.sees(/ · 4 automatic flags$/);
+  await user.seesNo(/\d reports/);
+
   await user.open('/', { as: moderator });
   const taps = await page.evaluateHandle(() => {
     const events = [];

@@ -31,6 +31,12 @@ export const queueStates = reply.object({
 });
 export type QueueStates = InferType<typeof queueStates>;
 
+const openReports = {
+  openReports: reply.count,
+  /** Those of them that the server raised itself. */
+  openFlags: reply.count,
+};
+
 /** A case that waits. `reviewId`, `title` and `status` are null unless its subject is a review. */
 export const queueItem = reply.object({
   /** The subject's. */
@@ -43,7 +49,7 @@ export const queueItem = reply.object({
   version: reply.count,
   /** I wrote it, so a colleague must decide. */
   own: reply.flag,
-  openReports: reply.count,
+  ...openReports,
   waitingSince: reply.timestamp,
 });
 export type QueueItem = InferType<typeof queueItem>;
@@ -98,14 +104,14 @@ export const moderatorReview = reviewBase.shape({
   version: reply.count,
   /** I wrote it, so I get no actions, reports or history. */
   own: reply.flag,
-  openReports: reply.count,
+  ...openReports,
   actions: reply.list(reply.oneOf(REVIEW_DECISIONS), REVIEW_DECISIONS.length),
 });
 
 /** A review in a moderator's list, which leads to its case. */
 export const listedReview = moderatorReview
-  .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'openReports', 'version'])
-  .shape({ place: placeAddress, publishedAt: reply.timestamp, accountAgeDays: reply.count });
+  .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'version'])
+  .shape({ ...openReports, place: placeAddress, publishedAt: reply.timestamp, accountAgeDays: reply.count });
 export type ListedReview = InferType<typeof listedReview>;
 
 /** What one person wrote and reported, from all of their accounts, newest first. */

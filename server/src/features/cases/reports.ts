@@ -6,10 +6,16 @@ import { openCase, updateCase } from './cases';
 
 export const OWN_REPORT_COLUMNS = ['id', 'reason', 'note', 'status', 'createdAt'] as const;
 
-/** How many reports are open on the subject whose id is in `column`. */
-export const openReportsOn = (column: string) =>
+const countOpen = (column: string, matching = sql`true`) =>
   sql<number>`(select count(*) from reports
-    where reports.subject_id = ${sql.ref(column)} and status = 'open')`;
+    where reports.subject_id = ${sql.ref(column)} and status = 'open' and ${matching})`;
+
+/** How many reports are open on the subject whose id is in `column`, and how many of them are flags. */
+export const openReportsOn = (column: string) =>
+  [
+    countOpen(column).as('openReports'),
+    countOpen(column, sql`source = 'flag'`).as('openFlags'),
+  ] as const;
 
 export const isUnderNotice = (subjectId: string | Expression<unknown>) =>
   sql<boolean>`exists (select from reports

@@ -33,7 +33,7 @@ async function readAnswerCase(db: Db, id: string, viewer: Viewer): Promise<Answe
       'reviews.body as reviewBody',
       'reviews.status as reviewStatus',
       versionOf('answers.id').as('version'),
-      openReportsOn('answers.id').as('openReports'),
+      ...openReportsOn('answers.id'),
       reportsOn(db, id, viewer).as('reports'),
       historyOf(db, id, viewer).as('history'),
     ])

@@ -14,7 +14,7 @@ export const listedReviews = (db: Db, now: Date) =>
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.authorId')
     .select(['reviews.id', 'title', 'body', 'overall', 'status', 'verified', 'publishedAt'])
-    .select([PLACE, openReportsOn('reviews.id').as('openReports'), ...accountFacts(now)])
+    .select([PLACE, ...openReportsOn('reviews.id'), ...accountFacts(now)])
     .select(versionOf('reviews.id').as('version'))
     .where(OPEN_TO_MODERATORS)
     .where('publishedAt', 'is not', null)

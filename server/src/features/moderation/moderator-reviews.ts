@@ -32,7 +32,7 @@ export const moderatorReviews = (db: Db, moderatorId: string) =>
       PHOTOS,
       PROOF_STATE,
       isSamePerson('authorId', moderatorId).as('own'),
-      openReportsOn('reviews.id').as('openReports'),
+      ...openReportsOn('reviews.id'),
     ])
     .where(OPEN_TO_MODERATORS);
 

@@ -42,7 +42,7 @@ async function readPage(db: Db, queue: QueueName, cursor?: string) {
     )
     .innerJoin('cases', 'cases.subjectId', 'item.subjectId')
     .select(['item.subjectId as id', 'subjectType', 'version', 'rank', 'waitingSince'])
-    .select(openReportsOn('item.subjectId').as('openReports'))
+    .select(openReportsOn('item.subjectId'))
     .orderBy('rank')
     .orderBy('item.subjectId')
     .execute();

@@ -6,6 +6,7 @@ import { Stack } from '../../../ui/layout';
 import { ScoreRow } from '../../../ui/list-row';
 import { dotted, Text } from '../../../ui/text';
 import { useTexts } from '../use-texts';
+import { openReportsText } from './report-name';
 
 /** A review's whole text, under a link to its case. */
 export function ReviewInList({ review }: { review: ListedReview }) {
@@ -25,7 +26,7 @@ export function ReviewInList({ review }: { review: ListedReview }) {
           formatAgo(review.publishedAt),
           t('review.accountAge', { count: review.accountAgeDays }),
           review.verified && t('translation:place.verified'),
-          review.openReports > 0 && t('queue.reports', { count: review.openReports }),
+          openReportsText(review),
         )}
       </Text>
     </Stack>

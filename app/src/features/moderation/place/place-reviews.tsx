@@ -5,6 +5,7 @@ import { formatMonth } from '../../../i18n/format';
 import { Card } from '../../../ui/card';
 import { MenuRow } from '../../../ui/list-row';
 import { dotted, Text } from '../../../ui/text';
+import { openReportsText } from '../case/report-name';
 import { useTexts } from '../use-texts';
 
 /** Also those that readers do not see. Each leads to its case. */
@@ -22,7 +23,7 @@ export function PlaceReviews({ id }: { id: string }) {
             label={review.title}
             value={dotted(
               t(`translation:profile.statuses.${review.status}`),
-              review.openReports > 0 && t('queue.reports', { count: review.openReports }),
+              openReportsText(review),
               formatMonth(review.createdAt),
             )}
             to={{ screen: 'ModerateReview', params: { id: review.id } }}

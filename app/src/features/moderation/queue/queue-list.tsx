@@ -9,6 +9,7 @@ import { dotted, Text } from '../../../ui/text';
 import { themed, useIsWide } from '../../../ui/theme';
 import { RADIUS, SPACE } from '../../../ui/tokens';
 import { Touch } from '../../../ui/touch';
+import { openReportsText } from '../case/report-name';
 import { useTexts } from '../use-texts';
 import type { Queue } from './use-queue';
 
@@ -35,7 +36,7 @@ export function QueueList({ queue, header, onChoose }: Props) {
     const title = item.title ?? t(`queue.about.${item.subjectType}`);
     const facts = dotted(
       formatTimeSince(item.waitingSince),
-      item.openReports > 0 && t('queue.reports', { count: item.openReports }),
+      openReportsText(item),
       item.own && t(item.reviewId ? 'translation:community.yours' : 'queue.concernsYou'),
     );
     return (
