@@ -111,7 +111,12 @@ export const moderatorReview = reviewBase.shape({
 /** A review in a moderator's list, which leads to its case. */
 export const listedReview = moderatorReview
   .pick(['id', 'title', 'body', 'overall', 'status', 'verified', 'version'])
-  .shape({ ...openReports, place: placeAddress, publishedAt: reply.timestamp, accountAgeDays: reply.count });
+  .shape({
+    ...openReports,
+    place: placeAddress,
+    publishedAt: reply.timestamp,
+    accountAgeDays: reply.count,
+  });
 export type ListedReview = InferType<typeof listedReview>;
 
 /** What one person wrote and reported, from all of their accounts, newest first. */
