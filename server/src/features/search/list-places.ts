@@ -62,7 +62,9 @@ function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
   if (matches) page = page.where(passesAnyMatch(matches));
   if (sparseBox) page = page.where(isInBox(sparseBox));
   // Most rows are passed over, so the ids come from an index alone and only a page of rows is read.
-  if (sparseBox ?? matches) page = sorted.where(sql<boolean>`id = any(array${page.select('id')})`);
+  // That also settles a plan without values on the right index, as no other has all the columns.
+  if (sparseBox ?? matches ?? given.rooms ?? given.minRating ?? given.type)
+    page = sorted.where(sql<boolean>`id = any(array${page.select('id')})`);
   return page.select([...STORED_CARD, rank.as('rank')]);
 }
 
