@@ -195,6 +195,7 @@ test('a map link places the pin, and a correction after a lost reply moves the r
   });
   await user.tap('Submit');
   await user.sees(/saved as a draft/);
+  await user.tap(/^Step 1: /);
   await page.goBack();
   await user.type('Address', 'Lale Sk. No:9');
   for (const name of ['Confirm pin', 'No, add a new place']) await user.tap(name);

@@ -75,7 +75,7 @@ test('a phone zoomed to 200% still shows every star', async ({ user, product, pa
   }
 });
 
-test('signing in outlasts a reload, and returns to what was begun', async ({
+test('signing in outlasts a reload and returns to what was begun, and so does a typed address', async ({
   user,
   product,
   page,
@@ -89,5 +89,13 @@ test('signing in outlasts a reload, and returns to what was begun', async ({
   await page.reload();
   await user.type('6-digit code', await product.codeFor(email));
   await user.sees(FIRST_STEP);
-  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(email);
+
+  await user.open('/add');
+  await user.type('Address', 'Lale Sk. No:7');
+  await user.sees(/^Will be shown as/);
+  await page.reload();
+  await user.findsValue('Address', 'Lale Sk. No:7');
+  for (const name of ['Profile', 'Sign out']) await user.tap(name);
+  await user.findsEnabled('Sign in');
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/tenant@|Lale/);
 });

@@ -19,6 +19,7 @@ import { SPACE } from '../../ui/tokens';
 import type { Address } from './address';
 import { AddressFields } from './address-fields';
 import { PinSection, StrayWarning } from './pin-section';
+import { addressBeforeReload, useKeptOverReload } from './unfinished-address';
 import { TypeChoice } from './unit-fields';
 import { useAddressForm, type AddressState } from './use-address-form';
 import { unsentDraft, useNewPlace } from './use-new-place';
@@ -35,6 +36,7 @@ const AddPlaceForm = observer(function AddPlaceForm({ address, ...options }: For
   const { t } = useTranslation();
   const { proceed, busy, hasDraft, sheet } = useNewPlace(options);
   const map = usePin(address);
+  useKeptOverReload(address, hasDraft);
   const scroller = useRef<ScrollView>(null);
   const hasMap = map.pin !== undefined;
   const hadMap = useRef(hasMap);
@@ -111,7 +113,8 @@ function AddPlace({ suggested, draftPlaceId, onDone }: Props) {
   const { t } = useTranslation();
   const [draft] = useState(() => unsentDraft(session.user?.id ?? '', draftPlaceId));
   const [placeId] = useState(() => draft?.place.id ?? randomId());
-  const address = useAddressForm(draft?.place ?? suggested, draft?.pin);
+  const [begun] = useState(() => draft ?? (suggested.addressText ? {} : addressBeforeReload()));
+  const address = useAddressForm(begun.place ?? suggested, begun.pin);
 
   const readSuggestion = useEffectEvent(() => !draft && address.spread({ pasted: true }));
   useEffect(() => void readSuggestion(), []);
