@@ -72,13 +72,18 @@ function scriptsByChunk(chunks) {
   );
 }
 
-function completeShell([entry, ...imported]) {
-  const tags = [
+const withInHead = (page, tags) => page.replace('</head>', `${tags.join('')}</head>`);
+const preload = (path) => `<link rel="modulepreload" href="${path}" />`;
+
+/** Writes the shell with the likeliest language, and gives it without one for served pages to fill. */
+function completeShell({ index: [entry, ...imported], tr }) {
+  const file = `${DIST}/index.html`;
+  const shell = withInHead(readFileSync(file, 'utf8'), [
     `<script type="module" src="${entry}"></script>`,
-    ...imported.map((path) => `<link rel="modulepreload" href="${path}" />`),
-  ];
-  const shell = `${DIST}/index.html`;
-  writeFileSync(shell, readFileSync(shell, 'utf8').replace('</head>', `${tags.join('')}</head>`));
+    ...imported.map(preload),
+  ]);
+  writeFileSync(file, withInHead(shell, tr.map(preload)));
+  return shell;
 }
 
 /** Tells the worker this build's files. Its text so changes with each release, which makes browsers renew it. */
@@ -110,9 +115,8 @@ export async function assembleWeb() {
   rmSync(DIST, { recursive: true, force: true });
   cpSync('app/public', DIST, { recursive: true });
   const scripts = scriptsByChunk(await bundleApp(DIST));
-  completeShell(scripts.index);
+  const shell = completeShell(scripts);
   completeServiceWorker(scripts);
-  const shell = readFileSync(`${DIST}/index.html`, 'utf8');
   await Promise.all([bundleRenderer('app/dist-renderer', { shell, scripts }), drawIcons()]);
 }
 
