@@ -1,7 +1,11 @@
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules, Platform } from 'react-native';
 import { nativeNetInfo, network } from './network';
 
 Object.assign(NativeModules.RNCNetInfo, nativeNetInfo);
+
+// Both presets have text at 200%, and many screens have another layout at the usual size.
+if (Platform.OS === 'android')
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // A native addon loads once per process, so it comes from outside Jest's sandbox.
 jest.mock('sharp', () => globalThis.sharp);

@@ -55,7 +55,6 @@ export function QueueTabs(props: { value: QueueName; onChange: (name: QueueName)
             </Text>
             {sideBySide && (
               <>
-                {' '}
                 <Text variant="heading" color={color} center>
                   {waiting}
                 </Text>
