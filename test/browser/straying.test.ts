@@ -99,3 +99,14 @@ test('signing in outlasts a reload and returns to what was begun, and so does a 
   await user.findsEnabled('Sign in');
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/tenant@|Lale/);
 });
+
+test('a half-typed address is not shown to the next person in the tab', async ({
+  user,
+  product,
+}) => {
+  await user.open('/add', { as: await product.member() });
+  await user.type('Address', 'Lale Sk. No:7');
+  await user.sees(/^Will be shown as/);
+  await user.open('/add', { as: await product.member() });
+  await user.findsValue('Address', '');
+});
