@@ -61,9 +61,10 @@ function pageQuery(db: Reader, rank: RawBuilder<number>, given: Slots<Values>) {
   }
   if (matches) page = page.where(passesAnyMatch(matches));
   if (sparseBox) page = page.where(isInBox(sparseBox));
+  // A planner that expects one row takes any index, unless only the right one has all the columns.
+  const seemsRare = given.rooms ?? (given.neighbourhood && (given.type ?? given.minRating));
   // Most rows are passed over, so the ids come from an index alone and only a page of rows is read.
-  // That also settles a plan without values on the right index, as no other has all the columns.
-  if (sparseBox ?? matches ?? given.rooms ?? given.minRating ?? given.type)
+  if (sparseBox ?? matches ?? seemsRare)
     page = sorted.where(sql<boolean>`id = any(array${page.select('id')})`);
   return page.select([...STORED_CARD, rank.as('rank')]);
 }
