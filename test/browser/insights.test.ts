@@ -1,4 +1,4 @@
-import { chooseArea, fillReview, goToStep, pickMonth, startWriting } from '../acceptance/steps';
+import { chooseArea, fillReview, goToStep, pickMonth, pickMonth, startWriting } from '../acceptance/steps';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('quick facts are answered in the form and counted on the place', async ({
@@ -10,6 +10,7 @@ test('quick facts are answered in the form and counted on the place', async ({
   await product.addReview(place.id, { facts: { deposit: 'none' } });
   await fillReview(user);
   await goToStep(user, 2);
+  await pickMonth(user, 'Tenancy end', 2024, 'May');
   await user.tap('More questions');
   await user.sees('How is it heated?');
   await user.seesNo('How busy is the street?');

@@ -45,7 +45,7 @@ test('with only a keyboard, a tenant signs in, adds a place, reviews it and find
     await keys.press(page.getByRole('slider', { name }), 'ArrowRight', stars);
   await keys.tap('Next');
   await pickMonth(keys, 'Tenancy start', 2022, 'March');
-  await keys.tap('I still rent here');
+  for (const end of ['2024', 'May']) await keys.tap(end);
   await expect(user.control('Tenancy start: March 2022')).toBeFocused();
   await keys.press(user.control('All'), 'Space');
   await keys.tap('Next');
