@@ -89,7 +89,7 @@ export function EndlessList<Item extends { id: string }>(props: ListProps & Page
       // The first rows replace the skeleton. Were it the footer, they would push it down the page.
       ListEmptyComponent={
         <Column style={styles.row}>
-          {pages.data ? empty : awaited(refresh.run, 4)}
+          {pages.data ? empty : awaited(refresh.run, firstRows ?? 4)}
           {!pages.data && Boolean(pages.error) && props.afterFailure}
         </Column>
       }
