@@ -1,11 +1,4 @@
-import {
-  chooseArea,
-  fillReview,
-  goToStep,
-  pickMonth,
-  pickMonth,
-  startWriting,
-} from '../acceptance/steps';
+import { chooseArea, fillReview, goToStep, pickMonth, startWriting } from '../acceptance/steps';
 import { expect, expectAccessible, test } from './fixtures';
 
 test('quick facts are answered in the form and counted on the place', async ({
