@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { WithOfflineBanner } from './components/loading/offline-banner';
 import { sweepDeviceCache } from './data/device-cache';
 import { PortsContext } from './data/ports-context';
@@ -13,9 +13,8 @@ import type { Ports } from './ports';
 import { ConfirmHost } from './ui/confirm';
 import { useIsWide } from './ui/theme';
 import { DARK, LIGHT } from './ui/tokens';
-import { useIsHydrated } from './platform/use-is-hydrated';
 
-/** Without metrics to start from, the provider renders nothing until it has measured. */
+/** The web has no metrics to start from, and without any the provider would render no page. */
 const NO_NOTCH = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
   frame: { x: 0, y: 0, width: 0, height: 0 },
@@ -26,7 +25,7 @@ export function App({ ports }: { ports: Ports }) {
   return (
     <PortsContext value={ports}>
       <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider initialMetrics={useIsHydrated() ? undefined : NO_NOTCH}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_NOTCH}>
           <PaletteValues light={LIGHT} dark={DARK} />
           <StatusBar style={useIsWide() ? 'light' : 'auto'} />
           <WithOfflineBanner>
