@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { FlatList, View, type CellRendererProps, type FlatListProps } from 'react-native';
-import { useIsHydrated } from './use-is-hydrated';
 
 /** Behind another screen a row measures nothing. Told so, the list would lose its position. */
 function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>) {
@@ -19,9 +17,12 @@ export function LongList<Item>({
   firstRows,
   ...props
 }: FlatListProps<Item> & { firstRows?: number }) {
-  // A served page cannot grow until its script arrives, so it starts with the usual number.
-  const [rows] = useState(useIsHydrated() ? firstRows : undefined);
   return (
-    <FlatList windowSize={7} initialNumToRender={rows} CellRendererComponent={Cell} {...props} />
+    <FlatList
+      windowSize={7}
+      initialNumToRender={firstRows}
+      CellRendererComponent={Cell}
+      {...props}
+    />
   );
 }

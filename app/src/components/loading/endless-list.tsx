@@ -1,9 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LongList, type LongListRef } from '../../platform/long-list';
+import { useIsHydrated } from '../../platform/use-is-hydrated';
 import { Column } from '../../ui/layout';
 import { Skeleton } from '../../ui/states';
+import { useIsWide } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { useAction } from '../actions/use-action';
 import { LoadFailure } from './loaded';
@@ -42,8 +52,15 @@ function ItemRow<Item>({ item, index, renderItem }: RowProps<Item>) {
   );
 }
 
+/** A served page cannot grow until its script arrives, so it has a few screens' worth. */
+function useStartingRows(firstRows: number | undefined) {
+  const served = useIsWide() ? 10 : 6;
+  return useState(useIsHydrated() ? firstRows : served)[0];
+}
+
 export function EndlessList<Item extends { id: string }>(props: ListProps & PagesProps<Item>) {
   const { ref, pages, hero, header, empty, renderItem, question, firstRows, onScroll } = props;
+  const startingRows = useStartingRows(firstRows);
   const focused = useIsFocused();
   const refresh = useAction(() => pages.refetch());
   const more = () => loadMore(pages);
@@ -71,7 +88,7 @@ export function EndlessList<Item extends { id: string }>(props: ListProps & Page
     <LongList
       ref={list}
       data={pages.data}
-      firstRows={firstRows}
+      firstRows={startingRows}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <ItemRow item={item} index={index} renderItem={renderItem} />
