@@ -101,3 +101,13 @@ test('a chosen language is served, and a search engine keeps its Turkish', async
   await expect(page).toHaveTitle('Topluluk kuralları · Kiracı Yorumları');
   await user.sees('Topluluk kuralları');
 });
+
+test('a mistyped link with a doubled slash says that the page is missing', async ({
+  user,
+  product,
+  page,
+}) => {
+  await user.open('//nowhere');
+  await expect(page).toHaveURL(`${product.url}/nowhere`);
+  await user.sees('Page not found');
+});

@@ -1,4 +1,4 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { DISTRICT_PATH, districtSlug, PRIVATE_PATHS, PUBLIC_PATHS } from '@rental/domain';
 import { serverUrl } from '../platform/server-url';
 import type { StackParams, TabParams } from '../routes';
@@ -40,6 +40,8 @@ export const links = {
       ...stack,
     },
   },
+  // The path is written back to the browser, which reads two leading slashes as another host.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/+/, '/'), config),
   // Absent levels leave a slash before the query, and without any Search is at its alias.
   getPathFromState: (state, config) =>
     getPathFromState(state, config)
