@@ -37,6 +37,7 @@ test('the list scrolls on past its first page; Back keeps the position, and a ne
   const member = await product.member();
   for (let door = 1; door <= 30; door++)
     await member.call('createPlace', aPlace({ addressText: `Örnek Sk. No:${door}` }));
+  await page.clock.install();
   await user.open('/');
   await page.getByText('Örnek Sk. No:30').hover();
   const oldest = page.getByRole('link', { name: /^Örnek Sk\. No:1 / });
@@ -44,9 +45,16 @@ test('the list scrolls on past its first page; Back keeps the position, and a ne
     await page.mouse.wheel(0, 1500);
     await expect(oldest).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await oldest.click();
+  // Tapped before the scroll has ended, so that the list hears of the end while it is covered.
+  await oldest.evaluate((link) => {
+    addEventListener('scroll', () => setTimeout(() => link.click()), { capture: true, once: true });
+    link.scrollIntoView({ block: 'end' });
+  });
   await user.sees('Be the first to review');
+  await page.clock.runFor(1000);
   await page.goBack();
+  await expect(oldest).toBeVisible();
+  await page.clock.runFor(1000);
   await expect(oldest).toBeInViewport();
 
   const laterPages = [];

@@ -1,14 +1,33 @@
-import { FlatList, View, type CellRendererProps, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 
-/** Behind another screen a row measures nothing. Told so, the list would lose its position. */
+/** Behind another screen everything measures nothing. Told so, the list would lose its position. */
+const isShown = ({ height }: { height: number }) => height > 0;
+
 function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>) {
   return (
     <View
       style={style}
-      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+      onLayout={(event) => isShown(event.nativeEvent.layout) && onLayout?.(event)}
     >
       {children}
     </View>
+  );
+}
+
+/** A scroll's last event comes 100 ms after its end, when a tap may have covered the list. */
+function Scroller({ onScroll, ...props }: ScrollViewProps) {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => isShown(event.nativeEvent.layoutMeasurement) && onScroll?.(event)}
+    />
   );
 }
 
@@ -22,6 +41,7 @@ export function LongList<Item>({
       windowSize={7}
       initialNumToRender={firstRows}
       CellRendererComponent={Cell}
+      renderScrollComponent={(scroller) => <Scroller {...scroller} />}
       {...props}
     />
   );
