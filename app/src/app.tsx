@@ -10,7 +10,6 @@ import './i18n';
 import { Navigation } from './navigation/navigation';
 import { PaletteValues } from './platform/palettes';
 import type { Ports } from './ports';
-import { ConfirmHost } from './ui/confirm';
 import { useIsWide } from './ui/theme';
 import { DARK, LIGHT } from './ui/tokens';
 
@@ -31,7 +30,6 @@ export function App({ ports }: { ports: Ports }) {
           <WithOfflineBanner>
             <Navigation />
           </WithOfflineBanner>
-          <ConfirmHost />
         </SafeAreaProvider>
       </QueryClientProvider>
     </PortsContext>

@@ -26,6 +26,42 @@ test('Back closes a sheet, then goes through the steps, and only then leaves', a
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('Back closes a question without answering it, and none outlasts its screen', async ({
+  user,
+  product,
+  page,
+}) => {
+  const question = page.getByRole('dialog');
+  const { place, author } = await startWriting(user, product);
+  await fillReview(user, { body: `${BODY} 0532 000 00 00` });
+  await user.tap('Submit');
+  await user.sees('This looks like personal data');
+  await page.goBack();
+  await expect(question).toHaveCount(0);
+  await expect(page).toHaveURL(/step=story$/);
+  expect(await reviewsOf(author)).toEqual([]);
+
+  await product.addReview(place.id);
+  await user.open(`/places/${place.id}`);
+  await user.tap('Report');
+  await user.type('Note (optional)', 'An agent wrote this');
+  for (const questions of [1, 0, 1]) {
+    await page.goBack();
+    await expect(question).toHaveCount(questions);
+    await expect(page).toHaveURL(/report$/);
+  }
+  await user.tap('Discard');
+  await expect(page).toHaveURL(`${product.url}/places/${place.id}`);
+
+  for (const name of ['Back', 'Profile', 'Delete my account']) await user.tap(name);
+  await page.goBack();
+  await user.seesLabel('Search by address');
+  await expect(question).toHaveCount(0);
+  await user.tap('Profile');
+  await user.findsEnabled('Delete my account');
+  await expect(question).toHaveCount(0);
+});
+
 for (const hasTouch of [false, true])
   test.describe(hasTouch ? 'by finger' : 'by mouse', () => {
     test.use({ hasTouch });

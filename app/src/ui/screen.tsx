@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmHost } from './confirm';
 import { Column, Row, Stack } from './layout';
 import { LightStatusBar, Teal } from './teal';
 import { Heading, Text } from './text';
@@ -34,8 +35,8 @@ const useStyles = themed((colors) => ({
   footer: { paddingVertical: SPACE.m, borderTopWidth: 1, borderColor: colors.divider },
 }));
 
-function ScreenToast({ fallback }: { fallback?: boolean }) {
-  return useIsFocused() && <ToastHost fallback={fallback} />;
+function WhileFocused({ children }: { children: ReactNode }) {
+  return useIsFocused() && children;
 }
 
 /** Buttons below scrolling content. A toast goes above them, so that they never move under a finger. */
@@ -43,7 +44,9 @@ export function BottomBar({ wide, children }: Pick<Props, 'wide' | 'children'>) 
   const styles = useStyles();
   return (
     <>
-      <ScreenToast />
+      <WhileFocused>
+        <ToastHost />
+      </WhileFocused>
       <View style={[styles.footer, styles.white]}>
         <Column gap="s" wide={wide}>
           {children}
@@ -83,7 +86,11 @@ export function Screen({ bar, footer, white, wide, children }: Props) {
         <View role="main" style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
           {use(ScreenBanner)}
           <View style={styles.fill}>{children}</View>
-          {footer ? <BottomBar wide={wide}>{footer}</BottomBar> : <ScreenToast fallback />}
+          {footer ? <BottomBar wide={wide}>{footer}</BottomBar> : null}
+          <WhileFocused>
+            {!footer && <ToastHost fallback />}
+            <ConfirmHost />
+          </WhileFocused>
         </View>
       </KeyboardAvoidingView>
     </View>
