@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { BuildingDetail } from '@rental/domain';
 import { byName, unitsWord, unitText } from '../../components/buildings/building-texts';
 import { PartFailure } from '../../components/loading/loaded';
@@ -41,12 +41,15 @@ const useStyles = themed((colors) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
+  // Takes most of the last row's spare room, or a lone unit would stretch across the tray.
+  rest: { flexGrow: 8, marginLeft: -GAP },
 }));
 
 export const tabbedBlocks = ({ blocks }: BuildingDetail) => (blocks.length > 1 ? blocks : []);
@@ -75,6 +78,7 @@ function UnitTray({ buildingId: id }: { buildingId: string }) {
             )}
           </Touch>
         ))}
+        <View style={styles.rest} />
       </Row>
       {!pages.data || pages.isFetchNextPageError ? (
         <PartFailure title={t('building.noUnits')} query={pages} />
