@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { apiClient, signedInClient } from '../dev/api-client';
 import { launch } from '../scripts/launch';
 import { anImage, upload } from '../server/test/support/files';
+import { rendererStarted } from './support/renderer';
 import { aPlace, aReview } from './support/samples';
 
 const folder = mkdtempSync(join(tmpdir(), 'rental-package-'));
@@ -18,6 +19,7 @@ const npm = (...words) =>
   execFileSync('npm', words, { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] }).trim();
 
 async function useServer({ url, printed }) {
+  await rendererStarted(url);
   const page = await (await fetch(url)).text();
   for (const path of [
     /<script type="module" src="([^"]+)"/.exec(page)[1],

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { parse } from 'node-html-parser';
 import { expect, test, vi } from 'vitest';
 import { PRIVATE_PATHS, SECOND } from '@rental/domain';
+import { rendererStarted } from '../../test/support/renderer';
 import { aPlace, aReview } from '../../test/support/samples';
 import { testServer } from './support/test-server';
 
@@ -12,6 +13,7 @@ const moderator = await server.member({ role: 'moderator' });
 const place = await server.addPlace({ addressText: 'Söğüt Sk. No:9', unit: '4' });
 await server.addReview(place.id, { title: 'Sessiz bir bina' });
 await server.runJobs();
+await rendererStarted(server.url);
 
 async function visit(path, headers) {
   const response = await fetch(server.url + path, { headers, redirect: 'manual' });
@@ -36,10 +38,6 @@ async function visit(path, headers) {
       .map(({ rawText }) => JSON.parse(rawText)),
   };
 }
-
-// On a busy machine the renderer may take longer to start than a visitor is kept waiting.
-while (!(await visit('/checklist')).text)
-  expect(server.logLines.join()).not.toContain('not rendered');
 
 const PAGES = {
   '/': 'Söğüt Sk. No:9, D:4',

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
 import { startProduct } from '../support/product';
+import { rendererStarted } from '../support/renderer';
 import { startServerHost } from '../support/server-host';
 
 const PRESSABLE = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
@@ -108,6 +109,7 @@ export const test = base.extend({
   answeredLocally: ['', { option: true }],
   async product({ settings }, use) {
     const product = await startProduct(settings, (host ??= startServerHost()));
+    await rendererStarted(product.url);
     await use(product);
     await product.stop();
   },

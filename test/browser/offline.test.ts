@@ -39,6 +39,8 @@ test('the web app can be installed, opens offline and gives way to a new release
   await user.goOffline();
   const [worker] = context.serviceWorkers();
   await expect(worker.evaluate(() => fetch('/api/v1/health'))).rejects.toThrow('Failed to fetch');
+  // Chromium 150 blocks a new page's requests, but tells it that it is online.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await user.open('/profile');
   await user.sees(OFFLINE);
   await user.sees('Sign in');
